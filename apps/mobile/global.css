@@ -1,0 +1,8 @@
+@import 'tailwindcss';
+@import 'uniwind';
+@import 'heroui-native/styles';
+
+@config '../../packages/ui/src/theme/tailwind.config.cjs';
+
+/* Outside this folder, so Tailwind would silently leave its classes out. */
+@source '../../packages/ui/src';

@@ -1,0 +1,6 @@
+import './global.css';
+import { registerRootComponent } from 'expo';
+import { App, launch } from './src/App';
+
+launch();
+registerRootComponent(App);

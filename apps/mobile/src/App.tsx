@@ -1,0 +1,37 @@
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmHost } from '@/components/confirm';
+import { loadFonts } from '@/device/fonts';
+import { applyLanguage } from '@/i18n/setup';
+import { Navigator } from '@/navigation/Navigator';
+import { CrashBoundary } from '@/shell/CrashBoundary';
+import { Toasts } from '@/shell/Toasts';
+import { warmUpHistory } from '@/stores/history';
+import { restoreLiveWorkout } from '@/stores/live';
+import { usePreferences } from '@/stores/preferences';
+
+/** Runs once, outside React, so that no render error can stop a workout. */
+export function launch() {
+  loadFonts();
+  applyLanguage(usePreferences.getState().language);
+  usePreferences.subscribe(({ language }) => applyLanguage(language));
+  restoreLiveWorkout();
+  warmUpHistory();
+}
+
+export function App() {
+  return (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="dark" />
+        <CrashBoundary>
+          <Navigator />
+          <ConfirmHost />
+        </CrashBoundary>
+        <Toasts />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Icon, Text } from '@tracker/ui';
+import { Pressable, View } from 'react-native';
+import { useWords } from '@/i18n/words';
+import { useAppNavigation } from '@/navigation/routes';
+import { useLive } from '@/stores/live';
+import { TotalClock } from './LiveClock';
+
+export function LiveBar({ className }: { className: string }) {
+  const { t } = useWords();
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  // A covered screen neither ticks nor renders for the workout's sake.
+  const live = useLive(state => (isFocused ? state.live : undefined));
+  if (!live) return null;
+  const { session, progress } = live;
+  return (
+    <View className={`${className} px-3 py-2`}>
+      <Pressable
+        role="button"
+        testID="live-bar"
+        onPress={() => navigation.navigate('Live')}
+        className="min-h-14 flex-row items-center gap-3 rounded-full bg-charcoal px-5 py-1 active:opacity-80"
+      >
+        <Icon name={progress.pause ? 'pause' : 'interval'} colour="flame-bright" />
+        <View className="flex-1">
+          <Text variant="label" tone="chalk" numberOfLines={1}>
+            {session.routine.name}
+          </Text>
+          <Text variant="caption" tone="chalk-soft" numberOfLines={1}>
+            {t(progress.pause ? 'live.paused' : 'common.backToWorkout')}
+          </Text>
+        </View>
+        <TotalClock progress={progress} variant="heading" tone="chalk" />
+      </Pressable>
+    </View>
+  );
+}

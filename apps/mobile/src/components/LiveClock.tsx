@@ -1,0 +1,55 @@
+import { clockAt, formatSeconds, wholeSeconds, type Progress } from '@tracker/core';
+import { Text, type TextProps } from '@tracker/ui';
+import { useCallback, useSyncExternalStore } from 'react';
+import { onForegroundChange } from '@/device/clock';
+import { liveNow } from '@/stores/live';
+
+export type ClockSpec = {
+  progress: Progress;
+  /** The workout clock's reading at which this one starts; without it, this one waits at 0. */
+  fromMs: number | undefined;
+  /** Counts down from this. */
+  countdownMs?: number;
+};
+
+/** Wakes only when the shown second changes. */
+export function useClockText({ progress, fromMs, countdownMs }: ClockSpec): string {
+  const elapsedMs = useCallback(
+    () => (fromMs === undefined ? 0 : clockAt(progress, liveNow()) - fromMs),
+    [progress, fromMs],
+  );
+  const isStill = progress.pause !== undefined || fromMs === undefined;
+
+  const subscribe = useCallback(
+    (repaint: () => void) => {
+      if (isStill) return () => {};
+      let timer: ReturnType<typeof setTimeout>;
+      const tick = () => {
+        clearTimeout(timer);
+        timer = setTimeout(tick, 1000 - (elapsedMs() % 1000));
+        repaint();
+      };
+      tick();
+      const stopListening = onForegroundChange(tick);
+      return () => {
+        clearTimeout(timer);
+        stopListening();
+      };
+    },
+    [isStill, elapsedMs],
+  );
+
+  const seconds = useSyncExternalStore(subscribe, () => wholeSeconds(elapsedMs()));
+  return formatSeconds(
+    countdownMs === undefined ? seconds : Math.max(0, countdownMs / 1000 - seconds),
+  );
+}
+
+/** A leaf, so that a tick repaints nothing else. */
+export function TotalClock({ progress, ...props }: TextProps & { progress: Progress }) {
+  return (
+    <Text tabular {...props}>
+      {useClockText({ progress, fromMs: progress.origin?.clock })}
+    </Text>
+  );
+}

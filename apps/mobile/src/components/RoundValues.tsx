@@ -1,0 +1,58 @@
+import {
+  cellKey,
+  percentOfTarget,
+  type Participant,
+  type RoundValue,
+  type Routine,
+} from '@tracker/core';
+import { Text } from '@tracker/ui';
+import { View } from 'react-native';
+import { DASH, dotted, useWords } from '@/i18n/words';
+
+/** More people than this start folded, so that a class stays quick to open and to scroll. */
+export const MOST_UNFOLDED_PEOPLE = 4;
+
+type RoundValuesProps = {
+  routine: Routine;
+  participant: Participant;
+  values: readonly RoundValue[];
+  rounds: number;
+};
+
+/** One person's value against the target, for each exercise across the rounds. */
+export function RoundValues({ routine, participant, values, rounds }: RoundValuesProps) {
+  const { t, number, target } = useWords();
+  const byCell = new Map(values.map(entry => [cellKey(entry), entry.value]));
+  return routine.exercises.map(exercise => (
+    <View key={exercise.id} className="gap-1">
+      <Text variant="label">
+        {dotted(
+          exercise.name,
+          exercise.target && `${t('workout.target')} ${target(exercise.target)}`,
+        )}
+      </Text>
+      <View className="flex-row flex-wrap gap-1">
+        {Array.from({ length: rounds }, (_, index) => {
+          const round = index + 1;
+          const value = byCell.get(
+            cellKey({ round, participantId: participant.id, exerciseId: exercise.id }),
+          );
+          const percent = value === undefined ? undefined : percentOfTarget(value, exercise);
+          return (
+            <View key={round} className="min-w-18 items-center rounded-tile bg-field px-2 py-1">
+              <Text variant="caption" tone="ink-faint" tabular>
+                {dotted(
+                  t('workout.roundShort', { round }),
+                  percent !== undefined && `${percent} %`,
+                )}
+              </Text>
+              <Text variant="heading" tabular testID="round-value">
+                {value === undefined ? DASH : number(value)}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  ));
+}

@@ -1,0 +1,68 @@
+import { breakdownOf, formatMs, type HeartReport, type Workout } from '@tracker/core';
+import { palette, Text } from '@tracker/ui';
+import { View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+import Svg, { Rect } from 'react-native-svg';
+import { useWords } from '@/i18n/words';
+import { AXIS_PROPS, CHART_HEIGHT, useChartWidth } from './layout';
+
+const AXIS_WIDTH = 32;
+const BPM_STEP = 20;
+/** The chart leaves this much above its top rule. */
+const TOP_MARGIN = 10;
+
+export function HeartCurve({ workout, report }: { workout: Workout; report: HeartReport }) {
+  const { t } = useWords();
+  const width = useChartWidth() - AXIS_WIDTH;
+  const { splits, ms } = breakdownOf(workout);
+  const floor =
+    Math.floor((Math.min(...report.curve.flatMap(bpm => bpm ?? [])) - 1) / BPM_STEP) * BPM_STEP;
+  const sections = Math.ceil((report.overall.maxBpm - floor) / BPM_STEP);
+  const x = (atMs: number) => (atMs / ms.total) * width;
+  const bands = splits.flatMap(split =>
+    split.phase && split.step.kind !== 'rest' ? [{ split, ...split.phase }] : [],
+  );
+
+  return (
+    <View role="img" aria-label={t('heart.curve')}>
+      <View className="absolute" style={{ left: AXIS_WIDTH, top: TOP_MARGIN }}>
+        <Svg width={width} height={CHART_HEIGHT}>
+          {bands.map(({ split, startMs, endMs }, index) => (
+            <Rect
+              key={split.step.index}
+              x={x(startMs)}
+              width={x(endMs - startMs)}
+              height={CHART_HEIGHT}
+              fill={split === report.hottest?.split ? palette.flame : palette.stone}
+              opacity={index % 2 === 0 ? 0.3 : 0.18}
+            />
+          ))}
+        </Svg>
+      </View>
+      <LineChart
+        {...AXIS_PROPS}
+        data={report.curve.map(bpm => ({ value: bpm === undefined ? undefined : bpm - floor }))}
+        width={width}
+        spacing={width / report.curve.length}
+        initialSpacing={0}
+        endSpacing={0}
+        yAxisLabelWidth={AXIS_WIDTH}
+        noOfSections={sections}
+        maxValue={sections * BPM_STEP}
+        formatYLabel={label => String(Number(label) + floor)}
+        xAxisLabelsHeight={0}
+        extrapolateMissingValues={false}
+        hideDataPoints
+        thickness={2}
+        color={palette['flame-fill']}
+      />
+      <View className="flex-row justify-between" style={{ paddingLeft: AXIS_WIDTH }}>
+        {[0, ms.total / 2, ms.total].map(atMs => (
+          <Text key={atMs} variant="caption" tone="ink-faint" tabular>
+            {formatMs(atMs)}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import { formatSeconds } from '@tracker/core';
+import { palette, Text } from '@tracker/ui';
+import { View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { DASH } from '@/i18n/words';
+import { AXIS_PROPS, useChartWidth } from './layout';
+import { Swatch } from './Swatch';
+
+/** Without `seconds` the bar is a gap. `stacked` sits on top of it. */
+export type TimeBar = { label: string; seconds: number | undefined; stacked?: number };
+
+const AXIS_WIDTH = 48;
+const MOST_SECTIONS = 4;
+const WIDEST_BAR = 44;
+const RADIUS = 6;
+const ROUND_SECONDS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1200, 1800, 3600];
+
+const STACK_COLOURS = { lower: palette.charcoal, upper: palette.stone };
+type StackLabels = Record<keyof typeof STACK_COLOURS, string>;
+
+function axisFor(longest: number) {
+  const stepValue =
+    ROUND_SECONDS.find(step => step * MOST_SECTIONS >= longest) ??
+    Math.ceil(longest / MOST_SECTIONS / 3600) * 3600;
+  const noOfSections = Math.max(1, Math.ceil(longest / stepValue));
+  return {
+    noOfSections,
+    maxValue: stepValue * noOfSections,
+    yAxisLabelTexts: Array.from({ length: noOfSections + 1 }, (_, section) =>
+      formatSeconds(section * stepValue),
+    ),
+  };
+}
+
+function seriesOf(bars: readonly TimeBar[]) {
+  if (bars.every(bar => bar.stacked === undefined)) {
+    const colourOf = (index: number) => (index === bars.length - 1 ? palette.flame : palette.stone);
+    return {
+      data: bars.map(({ seconds = 0 }, index) => ({ value: seconds, frontColor: colourOf(index) })),
+    };
+  }
+  return {
+    stackData: bars.map(({ seconds = 0, stacked = 0 }) => ({
+      stacks: [
+        { value: seconds, color: STACK_COLOURS.lower },
+        { value: stacked, color: STACK_COLOURS.upper },
+      ],
+    })),
+  };
+}
+
+/** The figures stand under the bars as text, since the drawing says nothing to a screen reader. */
+export function TimeBars({ bars, legend }: { bars: readonly TimeBar[]; legend?: StackLabels }) {
+  const width = useChartWidth() - AXIS_WIDTH;
+  const slot = width / bars.length;
+  const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
+  return (
+    <View>
+      <View aria-hidden className="pointer-events-none overflow-hidden">
+        <BarChart
+          {...AXIS_PROPS}
+          {...axisFor(Math.max(...bars.map(({ seconds = 0, stacked = 0 }) => seconds + stacked)))}
+          {...seriesOf(bars)}
+          width={width}
+          barWidth={barWidth}
+          spacing={slot - barWidth}
+          initialSpacing={(slot - barWidth) / 2}
+          endSpacing={0}
+          yAxisLabelWidth={AXIS_WIDTH}
+          xAxisLabelsHeight={0}
+          barBorderTopLeftRadius={RADIUS}
+          barBorderTopRightRadius={RADIUS}
+          disablePress
+        />
+      </View>
+      <View className="flex-row" style={{ paddingLeft: AXIS_WIDTH }}>
+        {bars.map(({ label, seconds, stacked }) => (
+          <View key={label} accessible className="flex-1 items-center">
+            <Text variant="label">{label}</Text>
+            <Text variant="small" tabular testID="bar-time">
+              {seconds === undefined ? DASH : formatSeconds(seconds)}
+            </Text>
+            {stacked !== undefined && (
+              <Text variant="small" tone="ink-faint" tabular>
+                {formatSeconds(stacked)}
+              </Text>
+            )}
+          </View>
+        ))}
+      </View>
+      {legend && <Legend {...legend} />}
+    </View>
+  );
+}
+
+function Legend(labels: StackLabels) {
+  return (
+    <View className="flex-row justify-center gap-4 pt-2">
+      {(['lower', 'upper'] as const).map(part => (
+        <View key={part} className="flex-row items-center gap-1.5">
+          <Swatch colour={STACK_COLOURS[part]} />
+          <Text variant="caption" tone="ink-soft">
+            {labels[part]}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { HeartCurve } from './HeartCurve';
+export { Pie } from './Pie';
+export { TimeBars } from './TimeBars';

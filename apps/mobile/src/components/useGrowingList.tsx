@@ -1,0 +1,22 @@
+import { Button } from '@tracker/ui';
+import { useDeferredValue, useState } from 'react';
+import { useWords } from '@/i18n/words';
+
+const FIRST_PAINT_ROWS = 4;
+const PAGE_ROWS = 200;
+
+/** For a table inside a scrolling page: a screenful paints first, then a page of rows, and more on request. */
+export function useGrowingList<Row>(rows: readonly Row[]) {
+  const { t } = useWords();
+  const [limit, setLimit] = useState(PAGE_ROWS);
+  const shown = rows.slice(0, useDeferredValue(limit, FIRST_PAINT_ROWS));
+  const more = rows.length > limit && (
+    <Button
+      size="small"
+      look="soft"
+      label={t('common.showMore')}
+      onPress={() => setLimit(limit + PAGE_ROWS)}
+    />
+  );
+  return { shown, more };
+}

@@ -1,0 +1,10 @@
+/** Separate files, so that launch and checkpoints never pay for the size of the history. */
+export type Area = 'live' | 'app' | 'index' | 'workouts';
+
+/** `set` and `remove` throw when storage is full. */
+export type KeyValue = {
+  get(area: Area, key: string): string | undefined;
+  set(area: Area, key: string, value: string): void;
+  remove(area: Area, key: string): void;
+  keys(area: Area): string[];
+};

@@ -1,0 +1,19 @@
+import { createMMKV, type MMKV } from 'react-native-mmkv';
+import type { Area, KeyValue } from './keyValue';
+
+const instances: Partial<Record<Area, MMKV>> = {};
+
+// MMKV's default answer to a damaged file is to discard all of it.
+const open = (id: Area) =>
+  (instances[id] ??= createMMKV({ id, recoveryStrategy: 'recover-on-error' }));
+
+export const mmkv: KeyValue = {
+  get: (area, key) => open(area).getString(key),
+  set: (area, key, value) => open(area).set(key, value),
+  remove(area, key) {
+    // A removal is a write too, but one that reports failure without throwing.
+    if (!open(area).remove(key) && open(area).contains(key))
+      throw new Error(`Could not remove ${key}`);
+  },
+  keys: area => open(area).getAllKeys(),
+};

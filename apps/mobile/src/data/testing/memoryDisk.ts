@@ -1,0 +1,57 @@
+import { idSource } from '@tracker/core/src/testing';
+import { openDatabase } from '../database';
+
+/** Storage in memory. Once `writesLeft` runs out, every write throws, as on a full disk. */
+export function memoryDisk(content = {}) {
+  const areas = Object.fromEntries(
+    ['live', 'app', 'index', 'workouts'].map(area => [
+      area,
+      new Map(Object.entries(content[area] ?? {})),
+    ]),
+  );
+  const spend = () => {
+    if (disk.writesLeft <= 0) throw new Error('Disk full');
+    disk.writesLeft--;
+  };
+  const disk = {
+    writesLeft: Infinity,
+    get: (area, key) => areas[area].get(key),
+    keys: area => [...areas[area].keys()],
+    set(area, key, value) {
+      spend();
+      areas[area].set(key, value);
+    },
+    remove(area, key) {
+      spend();
+      areas[area].delete(key);
+    },
+    content: () =>
+      Object.fromEntries(
+        Object.entries(areas).map(([area, map]) => [area, Object.fromEntries(map)]),
+      ),
+  };
+  return disk;
+}
+
+const newId = idSource();
+
+/** A launch, with a note of all that it reports. */
+export function launchOn(disk, options = {}) {
+  const heard = { blocked: [], unreadable: [], erased: [] };
+  const database = openDatabase({
+    disk,
+    newId,
+    onBlockedChange: isBlocked => heard.blocked.push(isBlocked),
+    onUnreadable: key => heard.unreadable.push(key),
+    eraseAttachments: id => heard.erased.push(id),
+    ...options,
+  });
+  function listAll() {
+    database.workouts.loadAll();
+    return database.workouts.list();
+  }
+  return { ...database, heard, listAll };
+}
+
+/** A kill and a launch: only what reached the disk is left. */
+export const relaunch = disk => launchOn(memoryDisk(disk.content()));

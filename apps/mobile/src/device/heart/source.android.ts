@@ -1,0 +1,95 @@
+import { bestCovered, groupBy, type HeartSample } from '@tracker/core';
+import {
+  getGrantedPermissions,
+  getSdkStatus,
+  initialize,
+  openHealthConnectSettings,
+  readRecords,
+  requestPermission,
+  SdkAvailabilityStatus,
+  type RecordResult,
+} from 'react-native-health-connect';
+import type { HeartAccess, HeartSource } from './types';
+
+const PERMISSION = { accessType: 'read', recordType: 'HeartRate' } as const;
+
+/** A record is a series, and is found only by its start; some watches write one a day. */
+const LONGEST_SERIES_MS = 24 * 60 * 60 * 1000;
+
+type Series = RecordResult<'HeartRate'>;
+
+async function accessFrom(
+  getGrants: typeof getGrantedPermissions | (() => ReturnType<typeof requestPermission>),
+): Promise<HeartAccess> {
+  try {
+    if ((await getSdkStatus()) !== SdkAvailabilityStatus.SDK_AVAILABLE || !(await initialize()))
+      return 'unavailable';
+    const grants = await getGrants();
+    const isGranted = grants.some(
+      grant =>
+        grant.accessType === PERMISSION.accessType && grant.recordType === PERMISSION.recordType,
+    );
+    return isGranted ? 'granted' : 'denied';
+  } catch {
+    return 'unavailable';
+  }
+}
+
+const access = () => accessFrom(getGrantedPermissions);
+
+async function readSeries(startMs: number, endMs: number): Promise<Series[]> {
+  const timeRangeFilter = {
+    operator: 'between',
+    startTime: new Date(startMs - LONGEST_SERIES_MS).toISOString(),
+    // The filter's end is exclusive.
+    endTime: new Date(endMs + 1).toISOString(),
+  } as const;
+  const series: Series[] = [];
+  let pageToken: string | undefined;
+  do {
+    const page = await readRecords(
+      'HeartRate',
+      pageToken ? { timeRangeFilter, pageToken } : { timeRangeFilter },
+    );
+    series.push(...page.records);
+    pageToken = page.pageToken;
+  } while (pageToken);
+  return series;
+}
+
+function samplesWithin(series: readonly Series[], startMs: number, endMs: number): HeartSample[] {
+  const byTime = new Map<number, HeartSample>();
+  for (const { time, beatsPerMinute: bpm } of series.flatMap(record => record.samples)) {
+    const timeMs = Date.parse(time);
+    if (timeMs >= startMs && timeMs <= endMs) byTime.set(timeMs, { timeMs, bpm });
+  }
+  return [...byTime.values()].sort((a, b) => a.timeMs - b.timeMs);
+}
+
+export const heartSource: HeartSource = {
+  access,
+  requestAccess: () => accessFrom(() => requestPermission([PERMISSION])),
+  async read(start, end) {
+    const status = await access();
+    if (status !== 'granted') return { status };
+    const [startMs, endMs] = [Date.parse(start), Date.parse(end)];
+    try {
+      // Several apps may have written the same beats.
+      const origins = groupBy(
+        await readSeries(startMs, endMs),
+        record => record.metadata?.dataOrigin,
+      );
+      return {
+        status,
+        samples: bestCovered(
+          [...origins.values()].map(series => samplesWithin(series, startMs, endMs)),
+        ),
+      };
+    } catch {
+      // Either the grant was revoked during the read, or the store is busy and has nothing for now.
+      const statusNow = await access();
+      return statusNow === 'granted' ? { status: statusNow, samples: [] } : { status: statusNow };
+    }
+  },
+  openSettings: openHealthConnectSettings,
+};

@@ -1,0 +1,32 @@
+import type { Texts } from './types';
+
+export const race = {
+  less: ['{{name}}: 5 percent less', '{{name}}: 5 Prozent weniger'],
+  more: ['{{name}}: 5 percent more', '{{name}}: 5 Prozent mehr'],
+  shortcuts: ['Common scalings', 'Übliche Skalierungen'],
+  full: ['Full', 'Voll'],
+  threeQuarters: ['75\u00a0%', '75\u00a0%'],
+  half: ['Half', 'Halb'],
+  halfRuns: ['Half runs', 'Halbe Läufe'],
+  runsOnly: ['Runs only', 'Nur Läufe'],
+  stationsOnly: ['Stations only', 'Nur Stationen'],
+  course: ['Your race', 'Dein Rennen'],
+  running: ['{{distance}} of running', '{{distance}} Laufstrecke'],
+  setup: ['Loads and base targets', 'Gewichte und Basisziele'],
+  division: ['Division', 'Klasse'],
+  noLoads: ['No loads', 'Ohne Gewichte'],
+  ownLoads: ['Your own loads', 'Eigene Gewichte'],
+  ownBases: ['own base targets', 'eigene Basisziele'],
+  openWomen: ['Open women', 'Open Frauen'],
+  openMen: ['Open men', 'Open Männer'],
+  proWomen: ['Pro women', 'Pro Frauen'],
+  proMen: ['Pro men', 'Pro Männer'],
+  base: ['Base ({{unit}})', 'Basis ({{unit}})'],
+  load: ['Load (kg)', 'Gewicht (kg)'],
+  loadPerHand: ['Per hand (kg)', 'Je Hand (kg)'],
+  loadsNeverScale: [
+    'The percentages scale distances and reps, never loads.',
+    'Die Prozentwerte skalieren Strecken und Wiederholungen, nie Gewichte.',
+  ],
+  reset: ['Reset base targets', 'Basisziele zurücksetzen'],
+} satisfies Texts;

@@ -1,0 +1,32 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import { createNavigationContainerRef, useNavigation } from '@react-navigation/native';
+import type { Mode } from '@tracker/core';
+
+export type TabRoutes = {
+  Home: undefined;
+  Templates: undefined;
+  History: undefined;
+  Analysis: { workoutId: string } | undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Builder: { mode: Mode; templateId?: string };
+  Live: undefined;
+  /** `isFresh` right after completion; otherwise it is the workout's detail. */
+  Summary: { workoutId: string; isFresh?: boolean };
+  Story: { workoutId: string };
+  Comparison: { workoutIds: string[] };
+  Trash: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const navigationRef = createNavigationContainerRef<Routes>();
+
+export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<Routes>>();

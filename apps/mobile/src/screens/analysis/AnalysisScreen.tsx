@@ -1,0 +1,186 @@
+import type { RouteProp } from '@react-navigation/native';
+import {
+  COMPARE_COUNT,
+  compareRefusal,
+  raceCombinations,
+  scalingKey,
+  type Digest,
+  type Mode,
+} from '@tracker/core';
+import { Button, Choice, EmptyBox, Icon, Overline, PressableCard, Text } from '@tracker/ui';
+import { memo, useCallback, useEffect, useMemo, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { preloadCharts } from '@/components/charts';
+import { ModeChoice } from '@/components/ModeChoice';
+import { LONG_LIST_PROPS, TabScreen } from '@/components/Screen';
+import { WorkoutLine } from '@/components/WorkoutLine';
+import { useWords } from '@/i18n/words';
+import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
+import { useHistory } from '@/stores/history';
+
+/** Without a mode, that of the latest workout is shown. */
+type Selection = { mode?: Mode; combination?: string; ids: string[] };
+
+type CandidateProps = {
+  digest: Digest;
+  isChosen: boolean;
+  isDisabled: boolean;
+  onToggle: (digest: Digest) => void;
+};
+
+const Candidate = memo(function Candidate({
+  digest,
+  isChosen,
+  isDisabled,
+  onToggle,
+}: CandidateProps) {
+  const box = (
+    <View
+      className={`size-7 items-center justify-center rounded-full ${isChosen ? 'bg-flame-fill' : 'border-2 border-ink-faint'}`}
+    >
+      {isChosen && <Icon name="check" colour="card" size={18} />}
+    </View>
+  );
+  return (
+    <PressableCard
+      role="checkbox"
+      aria-checked={isChosen}
+      disabled={isDisabled}
+      className={isDisabled ? 'opacity-50' : ''}
+      testID="analysis-row"
+      onPress={() => onToggle(digest)}
+    >
+      <WorkoutLine digest={digest} trailing={box} />
+    </PressableCard>
+  );
+});
+
+function Combinations({
+  digests,
+  value,
+  onChange,
+}: {
+  digests: readonly Digest[];
+  value?: string;
+  onChange: (key: string) => void;
+}) {
+  const { t, scaling } = useWords();
+  const options = raceCombinations(digests).map(combination => ({
+    value: scalingKey(combination),
+    label: `${scaling(combination)} (${combination.count})`,
+    testID: 'race-combination',
+  }));
+  if (options.length === 0) return null;
+  return (
+    <>
+      <Overline>{t('analysis.combination')}</Overline>
+      <Choice
+        label={t('analysis.combination')}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+      <Text variant="caption" tone="ink-soft" className="px-1">
+        {t('analysis.combinationHint')}
+      </Text>
+    </>
+  );
+}
+
+/** "Compare" on a workout arrives as new params, and starts a selection from that workout. */
+function useSelection(digests: readonly Digest[], params: TabRoutes['Analysis']) {
+  const [selection, setSelection] = useState<Selection>({ ids: [] });
+  const [seenParams, setSeenParams] = useState<typeof params>();
+  if (params !== seenParams) {
+    setSeenParams(params);
+    const first = digests.find(({ id }) => id === params?.workoutId);
+    if (first) setSelection({ mode: first.mode, combination: scalingKey(first), ids: [first.id] });
+  }
+  return [selection, setSelection] as const;
+}
+
+export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysis'> }) {
+  const { t } = useWords();
+  const navigation = useAppNavigation();
+  const { digests } = useHistory();
+  const [{ mode = digests[0]?.mode ?? 'station', combination, ids }, setSelection] = useSelection(
+    digests,
+    route.params,
+  );
+
+  const ofMode = useMemo(() => digests.filter(digest => digest.mode === mode), [digests, mode]);
+  const candidates = useMemo(
+    () => (mode === 'race' ? ofMode.filter(digest => scalingKey(digest) === combination) : ofMode),
+    [ofMode, mode, combination],
+  );
+  const chosen = useMemo(() => candidates.filter(({ id }) => ids.includes(id)), [candidates, ids]);
+  const awaitsCombination = candidates.length === 0 && ofMode.length >= COMPARE_COUNT.min;
+  const hasEnough = candidates.length >= COMPARE_COUNT.min;
+  useEffect(() => {
+    if (hasEnough) preloadCharts();
+  }, [hasEnough]);
+
+  const toggle = useCallback(
+    ({ id, mode: itsMode }: Digest) =>
+      setSelection(current => ({
+        ...current,
+        mode: itsMode,
+        ids: current.ids.includes(id)
+          ? current.ids.filter(other => other !== id)
+          : [...current.ids, id],
+      })),
+    [setSelection],
+  );
+
+  const header = (
+    <View className="gap-3">
+      <ModeChoice
+        value={mode}
+        onChange={next => setSelection({ mode: next, ids: [] })}
+        testID="analysis-mode"
+      />
+      {mode === 'race' && (
+        <Combinations
+          digests={ofMode}
+          value={combination}
+          onChange={key => setSelection({ mode, combination: key, ids: [] })}
+        />
+      )}
+    </View>
+  );
+  const footer = hasEnough && (
+    <Button
+      label={
+        chosen.length < COMPARE_COUNT.min
+          ? t('analysis.choose', COMPARE_COUNT)
+          : t('analysis.compare', { count: chosen.length })
+      }
+      disabled={compareRefusal(chosen) !== undefined}
+      testID="analysis-compare"
+      onPress={() => navigation.navigate('Comparison', { workoutIds: chosen.map(({ id }) => id) })}
+    />
+  );
+  return (
+    <TabScreen title={t('common.analysis')} caption={t('analysis.caption')} footer={footer}>
+      <FlatList
+        {...LONG_LIST_PROPS}
+        data={hasEnough ? candidates : []}
+        renderItem={({ item }) => {
+          const isChosen = chosen.includes(item);
+          return (
+            <Candidate
+              digest={item}
+              isChosen={isChosen}
+              isDisabled={!isChosen && chosen.length >= COMPARE_COUNT.max}
+              onToggle={toggle}
+            />
+          );
+        }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          awaitsCombination ? null : <EmptyBox icon="analysis" title={t('analysis.tooFew')} />
+        }
+      />
+    </TabScreen>
+  );
+}

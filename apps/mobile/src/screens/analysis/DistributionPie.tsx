@@ -1,0 +1,24 @@
+import { distributionOf, type Share, type Workout } from '@tracker/core';
+import { Text } from '@tracker/ui';
+import { Pie } from '@/components/charts';
+import { useWords } from '@/i18n/words';
+
+const KEYS = {
+  other: 'analysis.other',
+  rest: 'workout.rest',
+  transition: 'workout.transitions',
+  manual: 'workout.manual',
+} as const;
+
+export function DistributionPie({ workout }: { workout: Workout }) {
+  const { t, exerciseName } = useWords();
+  const shares = distributionOf(workout);
+  if (shares.length === 0) return <Text tone="ink-soft">{t('analysis.noTime')}</Text>;
+
+  function nameOf(of: Share['of']): string {
+    if (of === 'transition' && workout.routine.mode === 'circuit') return t('workout.valueEntry');
+    return typeof of === 'string' ? t(KEYS[of]) : exerciseName(of);
+  }
+
+  return <Pie shares={shares.map(({ of, seconds }) => ({ label: nameOf(of), seconds }))} />;
+}

@@ -1,0 +1,77 @@
+import {
+  exerciseKey,
+  groupBy,
+  RACE_STANDARD,
+  RACE_STATIONS,
+  type Exercise,
+  type Target,
+} from '@tracker/core';
+import { Button } from '@tracker/ui';
+import { useMemo } from 'react';
+import { ScrollView } from 'react-native';
+import { PAGE_CLASS } from '@/components/Screen';
+import { useWords } from '@/i18n/words';
+import { usePreferences } from '@/stores/preferences';
+
+const MOST_SHOWN = 16;
+
+const reps = (value: number): Target => ({ value, unit: 'reps' });
+
+const COMMON = [
+  ['run', { value: 1000, unit: 'meters' }],
+  ...RACE_STATIONS.map(slot => [slot, RACE_STANDARD[slot].target] as const),
+  ['squats', reps(20)],
+  ['pushUps', reps(15)],
+  ['pullUps', reps(10)],
+  ['swings', reps(20)],
+  ['boxJumps', reps(15)],
+  ['sitUps', reps(20)],
+  ['plank', { value: 60, unit: 'seconds' }],
+] as const;
+
+type SuggestionsProps = {
+  typed: string;
+  onPick: (exercise: Exercise, completesTyping: boolean) => void;
+};
+
+/** Earlier exercises, then common ones; narrowed to those that would complete the name being typed. */
+export function Suggestions({ typed, onPick }: SuggestionsProps) {
+  const { t } = useWords();
+  const used = usePreferences(preferences => preferences.usedExercises);
+  const known = useMemo(() => {
+    const common = COMMON.map(([id, target]): Exercise => ({
+      id,
+      name: t(`exercises.${id}`),
+      kind: id === 'run' ? 'run' : 'station',
+      target,
+    }));
+    return [...groupBy([...used, ...common], ({ name }) => exerciseKey(name))].flatMap(
+      ([key, [exercise]]) => (exercise ? [{ key, exercise }] : []),
+    );
+  }, [used, t]);
+
+  const typedKey = exerciseKey(typed);
+  const matches = typedKey === '' ? [] : known.filter(({ key }) => key.includes(typedKey));
+  const isCompleting = matches.length > 0;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      className={`${PAGE_CLASS} shrink-0 grow-0`}
+      contentContainerClassName="gap-2 px-5 py-2"
+    >
+      {(isCompleting ? matches : known).slice(0, MOST_SHOWN).map(({ key, exercise }) => (
+        <Button
+          key={key}
+          size="small"
+          look="light"
+          icon={isCompleting ? 'check' : 'add'}
+          label={exercise.name}
+          testID="suggestion"
+          onPress={() => onPick(exercise, isCompleting)}
+        />
+      ))}
+    </ScrollView>
+  );
+}

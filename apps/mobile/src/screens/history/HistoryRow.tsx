@@ -1,0 +1,41 @@
+import type { Digest } from '@tracker/core';
+import { Icon, PressableCard } from '@tracker/ui';
+import { memo, useRef } from 'react';
+import { View } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useTrashWithUndo } from '@/components/useTrashWithUndo';
+import { WorkoutLine } from '@/components/WorkoutLine';
+import { useAppNavigation } from '@/navigation/routes';
+
+const SWIPE_DISTANCE = 90;
+
+const renderTrashSign = () => (
+  <View className="flex-1 items-end justify-center rounded-hero bg-flame-fill px-6">
+    <Icon name="trash" colour="card" size={24} />
+  </View>
+);
+
+export const HistoryRow = memo(function HistoryRow({ digest }: { digest: Digest }) {
+  const navigation = useAppNavigation();
+  const trashWithUndo = useTrashWithUndo();
+  // A browser ends a swipe with a click.
+  const wasSwiped = useRef(false);
+  return (
+    <ReanimatedSwipeable
+      rightThreshold={SWIPE_DISTANCE}
+      renderRightActions={renderTrashSign}
+      onSwipeableOpenStartDrag={() => (wasSwiped.current = true)}
+      onSwipeableWillOpen={() => trashWithUndo(digest.id)}
+      onSwipeableClose={() => (wasSwiped.current = false)}
+    >
+      <PressableCard
+        testID="history-row"
+        onPress={() =>
+          wasSwiped.current || navigation.navigate('Summary', { workoutId: digest.id })
+        }
+      >
+        <WorkoutLine digest={digest} />
+      </PressableCard>
+    </ReanimatedSwipeable>
+  );
+});

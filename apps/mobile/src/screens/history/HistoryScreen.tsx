@@ -1,0 +1,71 @@
+import type { Digest, Mode } from '@tracker/core';
+import { Button, EmptyBox, Overline } from '@tracker/ui';
+import { useMemo, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { ModeChoice } from '@/components/ModeChoice';
+import { LONG_LIST_PROPS, TabScreen } from '@/components/Screen';
+import { useWords } from '@/i18n/words';
+import { useAppNavigation } from '@/navigation/routes';
+import { useHistory } from '@/stores/history';
+import { HistoryRow } from './HistoryRow';
+
+export function HistoryScreen() {
+  const { t, month } = useWords();
+  const navigation = useAppNavigation();
+  const { digests } = useHistory();
+  const [filter, setFilter] = useState<Mode | 'all'>('all');
+  const shown = useMemo(
+    () => (filter === 'all' ? digests : digests.filter(({ mode }) => mode === filter)),
+    [digests, filter],
+  );
+
+  // Months are found row by row, so that opening the list costs the same after years.
+  function renderRow({ item, index }: { item: Digest; index: number }) {
+    const above = shown[index - 1];
+    const heading = month(item.startedAt);
+    return (
+      <View className="gap-3">
+        {(!above || month(above.startedAt) !== heading) && <Overline>{heading}</Overline>}
+        <HistoryRow digest={item} />
+      </View>
+    );
+  }
+
+  return (
+    <TabScreen
+      title={t('common.history')}
+      caption={t('history.count', { count: digests.length })}
+      action={
+        <Button
+          size="icon"
+          look="light"
+          icon="trash"
+          label={t('common.trash')}
+          testID="open-trash"
+          onPress={() => navigation.navigate('Trash')}
+        />
+      }
+    >
+      <FlatList
+        {...LONG_LIST_PROPS}
+        data={shown}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <ModeChoice
+            first={{ value: 'all', label: t('history.all') }}
+            value={filter}
+            onChange={setFilter}
+            testID="history-filter"
+          />
+        }
+        ListEmptyComponent={
+          <EmptyBox
+            icon="history"
+            title={t(digests.length > 0 ? 'history.emptyMode' : 'history.empty')}
+            hint={t('history.emptyHint')}
+          />
+        }
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import { daysLeft, TRASH_DAYS } from '@tracker/core';
+import { Button, Card, EmptyBox, Text } from '@tracker/ui';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { askFirst } from '@/components/confirm';
+import { LONG_LIST_PROPS, PushedScreen } from '@/components/Screen';
+import { WorkoutLine } from '@/components/WorkoutLine';
+import { useWords } from '@/i18n/words';
+import { purgeWorkouts, restoreWorkout, useHistory, type TrashedWorkout } from '@/stores/history';
+
+export function TrashScreen() {
+  const { t } = useWords();
+  const { trash } = useHistory();
+  const [openedMs] = useState(Date.now);
+
+  const purge = (items: readonly TrashedWorkout[], confirmLabel: string) =>
+    askFirst({
+      title: t('history.purge', { count: items.length }),
+      body: t('history.purgeBody'),
+      confirmLabel,
+      onConfirm: () => purgeWorkouts(items.map(({ digest }) => digest.id)),
+    });
+
+  const renderRow = ({ item }: { item: TrashedWorkout }) => (
+    <Card testID="trash-row">
+      <WorkoutLine digest={item.digest} />
+      <Text variant="label" tone="flame-text">
+        {t('history.daysLeft', { days: daysLeft(item.deletedAt, openedMs) })}
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          size="small"
+          look="dark"
+          className="grow"
+          label={t('history.restore')}
+          onPress={() => restoreWorkout(item.digest.id)}
+        />
+        <Button
+          size="small"
+          look="soft"
+          className="grow"
+          label={t('history.deleteNow')}
+          onPress={() => purge([item], t('history.deleteNow'))}
+        />
+      </View>
+    </Card>
+  );
+
+  return (
+    <PushedScreen
+      title={t('common.trash')}
+      footer={
+        trash.length > 0 && (
+          <Button
+            look="light"
+            icon="trash"
+            label={t('history.emptyTrash')}
+            onPress={() => purge(trash, t('history.emptyTrash'))}
+          />
+        )
+      }
+    >
+      <FlatList
+        {...LONG_LIST_PROPS}
+        data={trash}
+        keyExtractor={({ digest }) => digest.id}
+        renderItem={renderRow}
+        ListEmptyComponent={
+          <EmptyBox
+            icon="trash"
+            title={t('history.trashEmpty')}
+            hint={t('history.trashHint', { days: TRASH_DAYS })}
+          />
+        }
+      />
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,137 @@
+import { MODES, type Mode } from '@tracker/core';
+import {
+  Button,
+  Card,
+  Divider,
+  EmptyBox,
+  HeroCard,
+  Icon,
+  IconTile,
+  Overline,
+  PressableCard,
+  Text,
+} from '@tracker/ui';
+import { Fragment } from 'react';
+import { Pressable, View } from 'react-native';
+import { ScrollBody, TabScreen } from '@/components/Screen';
+import { WorkoutLine } from '@/components/WorkoutLine';
+import { useWords } from '@/i18n/words';
+import { useAppNavigation } from '@/navigation/routes';
+import { useRecentWorkouts } from '@/stores/history';
+import { useLive } from '@/stores/live';
+
+function Hero() {
+  const { t } = useWords();
+  const navigation = useAppNavigation();
+  const isLive = useLive(state => state.live !== undefined);
+  return (
+    <HeroCard>
+      <View className="gap-1">
+        <Text variant="overline" tone="chalk-soft">
+          {t('home.heroOverline')}
+        </Text>
+        <Text variant="dialog" tone="chalk">
+          {t(isLive ? 'home.heroLive' : 'home.heroTitle')}
+        </Text>
+      </View>
+      <Button
+        icon="play"
+        label={t(isLive ? 'common.backToWorkout' : 'home.start')}
+        testID="home-start"
+        onPress={() =>
+          isLive ? navigation.navigate('Live') : navigation.navigate('Builder', { mode: 'station' })
+        }
+      />
+    </HeroCard>
+  );
+}
+
+function ModeCard({ mode }: { mode: Mode }) {
+  const { t } = useWords();
+  const navigation = useAppNavigation();
+  return (
+    <PressableCard
+      testID={`mode-${mode}`}
+      className="grow basis-2/5"
+      onPress={() => navigation.navigate('Builder', { mode })}
+    >
+      <IconTile name={mode} />
+      <View className="gap-0.5">
+        <Text variant="heading">{t(`workout.${mode}`)}</Text>
+        <Text variant="caption" tone="ink-faint">
+          {t(`home.${mode}`)}
+        </Text>
+      </View>
+    </PressableCard>
+  );
+}
+
+function RecentWorkouts() {
+  const { t } = useWords();
+  const navigation = useAppNavigation();
+  const recent = useRecentWorkouts();
+  if (recent.length === 0)
+    return <EmptyBox icon="interval" title={t('home.empty')} hint={t('home.emptyHint')} />;
+  return recent.map(digest => (
+    <PressableCard
+      key={digest.id}
+      testID="recent-row"
+      onPress={() => navigation.navigate('Summary', { workoutId: digest.id })}
+    >
+      <WorkoutLine digest={digest} />
+    </PressableCard>
+  ));
+}
+
+function Links() {
+  const { t } = useWords();
+  const navigation = useAppNavigation();
+  const links = [
+    ['templates', () => navigation.navigate('Tabs', { screen: 'Templates' })],
+    ['history', () => navigation.navigate('Tabs', { screen: 'History' })],
+    ['analysis', () => navigation.navigate('Tabs', { screen: 'Analysis' })],
+    ['trash', () => navigation.navigate('Trash')],
+    ['settings', () => navigation.navigate('Settings')],
+  ] as const;
+  return (
+    <Card>
+      <View className="-my-3">
+        {links.map(([name, open], index) => (
+          <Fragment key={name}>
+            {index > 0 && <Divider />}
+            <Pressable
+              role="button"
+              testID={`link-${name}`}
+              onPress={open}
+              className="min-h-13 flex-row items-center gap-3 active:opacity-60"
+            >
+              <Icon name={name} colour="flame-fill" />
+              <Text className="flex-1">{t(`common.${name}`)}</Text>
+              <Icon name="forward" colour="ink-faint" size={16} />
+            </Pressable>
+          </Fragment>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+export function HomeScreen() {
+  const { t } = useWords();
+  return (
+    <TabScreen title={t('home.title')} caption={t('home.caption')}>
+      <ScrollBody>
+        <Hero />
+        <View className="flex-row flex-wrap gap-3">
+          {MODES.map(mode => (
+            <ModeCard key={mode} mode={mode} />
+          ))}
+        </View>
+        <Overline>{t('home.recent')}</Overline>
+        <RecentWorkouts />
+        <Overline>{t('home.more')}</Overline>
+        <Links />
+      </ScrollBody>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { roundsEntered, roundValuesOf, type Session } from '@tracker/core';
+import { Disclosure } from '@tracker/ui';
+import { memo } from 'react';
+import { MOST_UNFOLDED_PEOPLE, RoundValues } from '@/components/RoundValues';
+import type { Live } from '@/stores/live';
+
+type PeopleProps = Pick<Session, 'routine' | 'participants' | 'typed'> & { rounds: number };
+
+const People = memo(function People({ rounds, ...session }: PeopleProps) {
+  const { routine, participants } = session;
+  const values = roundValuesOf(session, rounds);
+  return participants.map(participant => (
+    <Disclosure
+      key={participant.id}
+      title={participant.name}
+      startsOpen={participants.length <= MOST_UNFOLDED_PEOPLE}
+    >
+      <RoundValues routine={routine} participant={participant} values={values} rounds={rounds} />
+    </Disclosure>
+  ));
+});
+
+export function RoundsSoFar({ live: { session, progress } }: { live: Live }) {
+  const rounds = roundsEntered(progress);
+  return (
+    rounds > 0 && (
+      <People
+        routine={session.routine}
+        participants={session.participants}
+        typed={session.typed}
+        rounds={rounds}
+      />
+    )
+  );
+}

@@ -1,0 +1,77 @@
+import {
+  formatDifference,
+  formatMs,
+  gapAtSplit,
+  type ClosedSpan,
+  type Routine,
+  type Workout,
+} from '@tracker/core';
+import { Button, Text } from '@tracker/ui';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
+
+const LATEST_SHOWN = 5;
+
+const SplitLine = memo(function SplitLine({
+  name,
+  ms,
+  gap,
+}: {
+  name: string;
+  ms: number;
+  gap: number | undefined;
+}) {
+  return (
+    <View testID="live-split" className="flex-row gap-3 border-t border-charcoal-raised px-1 py-2">
+      <Text tone="chalk" numberOfLines={1} className="flex-1">
+        {name}
+      </Text>
+      {gap !== undefined && (
+        <Text tone={gap > 0 ? 'flame-bright' : 'chalk-soft'} tabular>
+          {formatDifference(gap)}
+        </Text>
+      )}
+      <Text tone="chalk" tabular className="min-w-12 text-right">
+        {formatMs(ms)}
+      </Text>
+    </View>
+  );
+});
+
+type SplitsSoFarProps = {
+  routine: Routine;
+  closed: readonly ClosedSpan[];
+  best: Workout | undefined;
+};
+
+export function SplitsSoFar({ routine, closed, best }: SplitsSoFarProps) {
+  const { t, stepLabel } = useWords();
+  const [showsAll, setShowsAll] = useState(false);
+  const splits = closed.filter(({ kind, step }) => kind === 'phase' && step.kind !== 'rest');
+  if (splits.length === 0) return null;
+  const shown = splits.slice(showsAll ? 0 : -LATEST_SHOWN).reverse();
+  return (
+    <View>
+      <Text variant="overline" tone="chalk-soft" role="heading" className="px-1 pb-2">
+        {t('live.splits')}
+      </Text>
+      {shown.map(span => (
+        <SplitLine
+          key={span.step.index}
+          name={stepLabel(span.step, routine)}
+          ms={span.end.clock - span.start.clock}
+          gap={best && gapAtSplit(span, best)}
+        />
+      ))}
+      {shown.length < splits.length && (
+        <Button
+          size="small"
+          look="plainOnDark"
+          label={t('common.showAll', { count: splits.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { plannedCount, type Routine, type Span } from '@tracker/core';
+import { View } from 'react-native';
+
+/** More would be too thin to tell apart, and merge into one bar. */
+const MOST_TICKS = 24;
+
+export function Ticks({ routine, open }: { routine: Routine; open: Span }) {
+  const count = plannedCount(routine);
+  const isWorking = open.kind === 'phase' && open.step.kind !== 'rest';
+  const done = open.step.position - (isWorking || open.kind === 'leadIn' ? 1 : 0);
+  if (count > MOST_TICKS) {
+    return (
+      <View className="h-1.5 rounded-full bg-charcoal-raised">
+        <View
+          className="h-1.5 rounded-full bg-chalk"
+          style={{ width: `${(done / count) * 100}%` }}
+        />
+      </View>
+    );
+  }
+  const colourOf = (index: number) =>
+    index < done
+      ? 'bg-chalk'
+      : index === done && isWorking
+        ? 'bg-flame-bright'
+        : 'bg-charcoal-raised';
+  return (
+    <View className="flex-row gap-1">
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} className={`h-1.5 flex-1 rounded-full ${colourOf(index)}`} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { Button } from '@tracker/ui';
+import { useEffect } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { buzz } from '@/device/haptics';
+import { useWords } from '@/i18n/words';
+
+const HOLD_MS = 800;
+const SCREEN_READER_ACTIONS = [{ name: 'activate' }];
+
+/** Takes every touch, and Android's Back, while the clocks stay in view. */
+export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
+  const { t } = useWords();
+  const { bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, []);
+
+  function unlock() {
+    buzz('toggle');
+    onUnlock();
+  }
+
+  return (
+    <View className="absolute inset-0 justify-end" onStartShouldSetResponder={() => true}>
+      <View className="bg-charcoal" style={{ paddingBottom: bottom }}>
+        <View className="h-47 w-full max-w-page justify-center self-center px-4">
+          <Button
+            look="light"
+            className="min-h-24"
+            icon="lock"
+            label={t('live.unlock')}
+            testID="live-unlock"
+            delayLongPress={HOLD_MS}
+            onLongPress={unlock}
+            accessibilityActions={SCREEN_READER_ACTIONS}
+            onAccessibilityAction={unlock}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}

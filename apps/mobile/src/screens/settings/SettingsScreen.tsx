@@ -1,0 +1,52 @@
+import { Card, Choice, Text, Toggle } from '@tracker/ui';
+import { Platform } from 'react-native';
+import { PushedScreen, ScrollBody } from '@/components/Screen';
+import { useWords } from '@/i18n/words';
+import { useStorageHealth } from '@/stores/database';
+import { LANGUAGE_CHOICES, setPreferences, usePreferences } from '@/stores/preferences';
+import { HeartSetting } from './HeartSetting';
+
+export function SettingsScreen() {
+  const { t } = useWords();
+  const { soundOn, language } = usePreferences();
+  const count = useStorageHealth(health => health.unreadable.length);
+  return (
+    <PushedScreen title={t('common.settings')}>
+      <ScrollBody>
+        {count > 0 && (
+          <Card
+            title={t('common.unreadable', { count })}
+            caption={t('common.unreadableBody')}
+            testID="unreadable-notice"
+          />
+        )}
+        <Card>
+          <Toggle
+            label={t('settings.sound')}
+            caption={t('settings.soundCaption')}
+            isOn={soundOn}
+            onChange={isOn => setPreferences({ soundOn: isOn })}
+            testID="setting-sound"
+          />
+          <HeartSetting />
+        </Card>
+        <Card title={t('settings.language')}>
+          <Choice
+            layout="track"
+            label={t('settings.language')}
+            options={LANGUAGE_CHOICES.map(value => ({ value, label: t(`settings.${value}`) }))}
+            value={language}
+            onChange={choice => setPreferences({ language: choice })}
+          />
+        </Card>
+        <Card title={t('settings.privacy')}>
+          <Text tone="ink-soft">{t('settings.privacyBody')}</Text>
+          {Platform.OS === 'ios' && <Text tone="ink-soft">{t('settings.iosBackup')}</Text>}
+        </Card>
+        <Card title={t('settings.medical')}>
+          <Text tone="ink-soft">{t('settings.medicalBody')}</Text>
+        </Card>
+      </ScrollBody>
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,162 @@
+import type { Workout } from '@tracker/core';
+import { Button, Text } from '@tracker/ui';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { toast } from 'sonner-native';
+import { useHeart } from '@/components/heart/useHeart';
+import { PushedScreen } from '@/components/Screen';
+import { photos } from '@/device/photos';
+import { pickPhoto } from '@/device/photos/pickPhoto';
+import { useWords } from '@/i18n/words';
+import type { ScreenProps } from '@/navigation/routes';
+import { readWorkout } from '@/stores/history';
+import { CANVAS, StoryCanvas } from './StoryCanvas';
+import { storyContent } from './storyContent';
+import { usePlacement } from './usePlacement';
+
+const NUDGES = [
+  ['left', { x: -0.05 }],
+  ['right', { x: 0.05 }],
+  ['up', { y: -0.1 }],
+  ['down', { y: 0.1 }],
+  ['subtract', { scale: 1 / 1.1 }],
+  ['add', { scale: 1.1 }],
+] as const;
+
+function StoryEditor({ workout }: { workout: Workout }) {
+  const words = useWords();
+  const { t } = words;
+  const content = storyContent(words, workout, useHeart(workout)?.report?.overall.maxBpm);
+  const canvas = useRef<View>(null);
+  const [photo, setPhoto] = useState<{ uri: string; isLoaded: boolean }>();
+  const [isBusy, setIsBusy] = useState(false);
+  const [zoom, setZoom] = useState(0);
+  const { placement, gesture, nudge, reset } = usePlacement(
+    CANVAS.width * zoom,
+    photo !== undefined,
+  );
+  const picture = { content, placement, photo: photo?.uri };
+  const isWaiting = isBusy || photo?.isLoaded === false;
+
+  async function deliver(way: 'save' | 'share') {
+    if (!canvas.current) return;
+    setIsBusy(true);
+    try {
+      const outcome = await photos[way](await photos.capture(canvas.current));
+      if (outcome) toast[outcome === 'refused' ? 'error' : 'success'](t(`story.${outcome}`));
+    } catch {
+      toast.error(t('story.failed'));
+    }
+    setIsBusy(false);
+  }
+
+  function removePhoto() {
+    setPhoto(undefined);
+    reset();
+  }
+
+  function rejectPhoto() {
+    removePhoto();
+    toast.error(t('story.photoFailed'));
+  }
+
+  const choosePhoto = () =>
+    void pickPhoto().then(uri => uri && setPhoto({ uri, isLoaded: false }), rejectPhoto);
+
+  const footer = (
+    <>
+      <View className="flex-row gap-2">
+        <Button
+          size="small"
+          look="light"
+          className="grow"
+          icon={photo ? 'close' : 'image'}
+          label={t(photo ? 'story.removePhoto' : 'story.place')}
+          testID="story-photo"
+          onPress={photo ? removePhoto : choosePhoto}
+        />
+        <Button
+          size="small"
+          look="light"
+          className="grow"
+          icon="share"
+          label={t('story.share')}
+          testID="story-share"
+          disabled={isWaiting}
+          onPress={() => void deliver('share')}
+        />
+      </View>
+      <Button
+        icon="save"
+        label={t('story.save')}
+        testID="story-save"
+        disabled={isWaiting}
+        onPress={() => void deliver('save')}
+      />
+    </>
+  );
+  return (
+    <PushedScreen title={t('summary.story')} footer={footer}>
+      {/* What is captured: the same picture at its true size, untransformed and out of sight. */}
+      <View aria-hidden className="pointer-events-none absolute size-px overflow-hidden opacity-0">
+        <StoryCanvas
+          ref={canvas}
+          {...picture}
+          onLoad={() =>
+            setPhoto(current =>
+              current?.isLoaded === false ? { ...current, isLoaded: true } : current,
+            )
+          }
+          onError={rejectPhoto}
+        />
+      </View>
+      <View
+        className="mx-5 mt-3 flex-1 items-center justify-center"
+        onLayout={({ nativeEvent: { layout } }) =>
+          setZoom(Math.min(layout.width / CANVAS.width, layout.height / CANVAS.height))
+        }
+      >
+        <GestureDetector gesture={gesture}>
+          <View
+            role="img"
+            aria-label={t('story.preview')}
+            testID="story-preview"
+            collapsable={false}
+            className="absolute items-center justify-center overflow-hidden rounded-tile bg-stone"
+            style={{ width: CANVAS.width * zoom, height: CANVAS.height * zoom }}
+          >
+            <View
+              className="pointer-events-none select-none"
+              style={{ transform: [{ scale: zoom || 1 }] }}
+            >
+              <StoryCanvas {...picture} />
+            </View>
+          </View>
+        </GestureDetector>
+      </View>
+      <Text variant="caption" tone="ink-soft" className="px-5 py-2 text-center">
+        {t(photo ? 'story.placeHint' : 'story.transparent')}
+      </Text>
+      {photo && (
+        <View className="flex-row justify-center gap-1 pb-2">
+          {NUDGES.map(([name, change]) => (
+            <Button
+              key={name}
+              size="icon"
+              look="light"
+              icon={name}
+              label={t(`story.${name}`)}
+              onPress={() => nudge(change)}
+            />
+          ))}
+        </View>
+      )}
+    </PushedScreen>
+  );
+}
+
+export function StoryScreen({ route }: ScreenProps<'Story'>) {
+  const [workout] = useState(() => readWorkout(route.params.workoutId));
+  return workout ? <StoryEditor workout={workout} /> : null;
+}

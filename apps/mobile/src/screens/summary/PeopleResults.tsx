@@ -1,0 +1,66 @@
+import {
+  breakdownOf,
+  formatMs,
+  personResults,
+  type PersonResult,
+  type Workout,
+} from '@tracker/core';
+import { Disclosure, Text, ValueRow } from '@tracker/ui';
+import { useMemo } from 'react';
+import { MOST_UNFOLDED_PEOPLE, RoundValues } from '@/components/RoundValues';
+import { useGrowingList } from '@/components/useGrowingList';
+import { DASH, useWords } from '@/i18n/words';
+
+const timeOrDash = (ms: number | undefined) => (ms === undefined ? DASH : formatMs(ms));
+
+function PersonSplits({ workout, splits }: { workout: Workout; splits: PersonResult['splits'] }) {
+  const { t, stepLabel } = useWords();
+  const { shown, more } = useGrowingList(splits);
+  return (
+    <>
+      <Text variant="overline" tone="ink-faint">
+        {t('live.splits')}
+      </Text>
+      {shown.map(({ split: { step }, ms }) => (
+        <ValueRow
+          key={step.index}
+          label={stepLabel(step, workout.routine)}
+          value={timeOrDash(ms)}
+          testID="person-split"
+        />
+      ))}
+      {more}
+    </>
+  );
+}
+
+export function PeopleResults({ workout }: { workout: Workout }) {
+  const { t } = useWords();
+  const { routine, participants, roundValues } = workout;
+  const isGroup = participants.length > 1;
+  const isCircuit = routine.mode === 'circuit';
+  const results = useMemo(
+    () => (isGroup || isCircuit ? personResults(workout) : []),
+    [workout, isGroup, isCircuit],
+  );
+  const rounds = breakdownOf(workout).splits.findLast(split => split.phase)?.step.round ?? 0;
+  return results.map(({ participant, splits, finishMs }) => (
+    <Disclosure
+      key={participant.id}
+      title={participant.name}
+      caption={isGroup ? `${t('summary.finishTime')} ${timeOrDash(finishMs)}` : undefined}
+      startsOpen={participants.length <= MOST_UNFOLDED_PEOPLE}
+      testID="person-result"
+    >
+      {isCircuit && (
+        <RoundValues
+          routine={routine}
+          participant={participant}
+          values={roundValues}
+          rounds={rounds}
+        />
+      )}
+      {isGroup && <PersonSplits workout={workout} splits={splits} />}
+    </Disclosure>
+  ));
+}

@@ -1,0 +1,143 @@
+import {
+  editRefusal,
+  fastest,
+  formatMs,
+  type Digest,
+  type Routine,
+  type Template,
+} from '@tracker/core';
+import { Badge, Button, Icon, IconTile, Note, PressableCard, Text } from '@tracker/ui';
+import { View } from 'react-native';
+import { askFirst } from '@/components/confirm';
+import { dotted, useWords, type Words } from '@/i18n/words';
+import { useAppNavigation } from '@/navigation/routes';
+import { useLive } from '@/stores/live';
+import { addTemplateCopy, deleteTemplate } from '@/stores/templates';
+
+function describeRoutine({ t, scaling, target, load, exerciseName }: Words, routine: Routine) {
+  const { mode, rounds, exercises } = routine;
+  if (mode === 'race') {
+    const loads = exercises.flatMap(exercise =>
+      exercise.loadKg ? `${exerciseName(exercise)} ${load(exercise)}` : [],
+    );
+    return { size: scaling(routine), content: loads.join(', ') || t('race.noLoads') };
+  }
+  const lines = exercises.map(exercise => {
+    const demand =
+      mode === 'interval'
+        ? `${exercise.workSec}/${exercise.restSec} s`
+        : exercise.target && target(exercise.target);
+    return demand ? `${exercise.name} ${demand}` : exercise.name;
+  });
+  return {
+    size: dotted(
+      t('workout.exercises', { count: exercises.length }),
+      rounds > 1 && t('workout.rounds', { count: rounds }),
+    ),
+    content: lines.join(', '),
+  };
+}
+
+/** `attempts` are newest first. */
+type TemplateItemProps = { template: Template; attempts: readonly Digest[]; onStart: () => void };
+
+function TrackRecord({ attempts }: Pick<TemplateItemProps, 'attempts'>) {
+  const { t } = useWords();
+  const [last] = attempts;
+  const best = fastest(attempts);
+  if (!last) return <Badge>{t('templates.neverDone')}</Badge>;
+  const { reached, planned } = last;
+  return (
+    <>
+      <Badge>{t('templates.done', { count: attempts.length })}</Badge>
+      {best && <Badge>{t('templates.best', { time: formatMs(best.netMs) })}</Badge>}
+      <Badge>
+        {dotted(
+          t('templates.last', { time: formatMs(last.netMs) }),
+          reached < planned && t('workout.endedEarly', { reached, planned }),
+        )}
+      </Badge>
+    </>
+  );
+}
+
+export function TemplateItem({ template, attempts, onStart }: TemplateItemProps) {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useAppNavigation();
+  const { id, routine, frozen } = template;
+  const refusal = useLive(({ live }) => editRefusal(template, live?.session));
+  const { size, content } = describeRoutine(words, routine);
+
+  const remove = () =>
+    askFirst({
+      title: t('templates.deleteTitle'),
+      body: t('templates.deleteBody', { name: routine.name }),
+      confirmLabel: t('common.delete'),
+      onConfirm: () => deleteTemplate(id),
+    });
+
+  return (
+    <View className="rounded-card bg-card" testID="template-row">
+      <PressableCard
+        onPress={onStart}
+        accessibilityHint={t('templates.tapToStart')}
+        testID="template-start"
+      >
+        <View className="flex-row items-center gap-3">
+          <IconTile name={routine.mode} />
+          <View className="flex-1">
+            <Text variant="heading">{routine.name}</Text>
+            <Text variant="caption" tone="ink-faint">
+              {size}
+            </Text>
+          </View>
+          {frozen && (
+            <View role="img" aria-label={t('templates.locked')} testID="template-lock">
+              <Icon name="lock" colour="ink-soft" />
+            </View>
+          )}
+          <View className="size-11 items-center justify-center rounded-full bg-flame-fill">
+            <Icon name="play" colour="card" />
+          </View>
+        </View>
+        <Text variant="caption" tone="ink-soft" numberOfLines={3}>
+          {content}
+        </Text>
+        <View className="flex-row flex-wrap gap-2">
+          <Badge isAccent>{t(`workout.${routine.mode}`)}</Badge>
+          <TrackRecord attempts={attempts} />
+        </View>
+        <Note icon={frozen ? 'lock' : 'edit'}>{t(`templates.${refusal ?? 'willLock'}`)}</Note>
+      </PressableCard>
+      <View className="flex-row flex-wrap gap-2 px-4 pb-4">
+        {!refusal && (
+          <Button
+            size="small"
+            look="soft"
+            className="grow"
+            label={t('templates.edit')}
+            testID="template-edit"
+            onPress={() => navigation.navigate('Builder', { mode: routine.mode, templateId: id })}
+          />
+        )}
+        <Button
+          size="small"
+          look="soft"
+          className="grow"
+          label={t('builder.duplicate')}
+          testID="template-duplicate"
+          onPress={() => addTemplateCopy(routine)}
+        />
+        <Button
+          size="small"
+          look="soft"
+          className="grow"
+          label={t('common.delete')}
+          testID="template-delete"
+          onPress={remove}
+        />
+      </View>
+    </View>
+  );
+}

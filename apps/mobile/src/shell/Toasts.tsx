@@ -1,0 +1,77 @@
+import { FONT_FAMILY, palette } from '@tracker/ui';
+import { useEffect } from 'react';
+import { toast, Toaster } from 'sonner-native';
+import { useWords } from '@/i18n/words';
+import { navigationRef } from '@/navigation/routes';
+import { useStorageHealth } from '@/stores/database';
+import { useLive } from '@/stores/live';
+
+const LOOK = {
+  style: {
+    backgroundColor: palette.card,
+    borderRadius: 18,
+    borderWidth: 1,
+    borderColor: palette.line,
+  },
+  titleStyle: { fontFamily: FONT_FAMILY, color: palette.ink },
+  descriptionStyle: { fontFamily: FONT_FAMILY, fontWeight: '500', color: palette['ink-soft'] },
+  actionButtonStyle: {
+    minHeight: 44,
+    justifyContent: 'center',
+    paddingHorizontal: 16,
+    backgroundColor: palette.charcoal,
+  },
+  actionButtonTextStyle: { fontFamily: FONT_FAMILY, color: palette.chalk },
+} as const;
+
+function useStorageToasts() {
+  const { t } = useWords();
+  const { isBlocked, unreadable } = useStorageHealth();
+  useEffect(() => {
+    if (!isBlocked) return;
+    const id = toast.error(t('common.storageFull'), { description: t('common.storageFullBody') });
+    return () => {
+      if (useStorageHealth.getState().isBlocked) return;
+      toast.dismiss(id);
+      toast.success(t('common.storageRecovered'));
+    };
+  }, [isBlocked, t]);
+
+  const count = unreadable.length;
+  useEffect(() => {
+    if (count > 0)
+      toast.warning(t('common.unreadable', { count }), {
+        id: 'unreadable',
+        description: t('common.unreadableBody'),
+      });
+  }, [count, t]);
+}
+
+/** An interval can end while another screen is open. */
+function useCompletionToast() {
+  const { t } = useWords();
+  useEffect(() => {
+    const announce = ({ completion }: ReturnType<typeof useLive.getState>) => {
+      if (
+        !completion ||
+        (navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Live')
+      )
+        return;
+      const open = () => {
+        toast.dismiss('completion');
+        navigationRef.navigate('Summary', { workoutId: completion.workout.id, isFresh: true });
+      };
+      toast.success(t('common.workoutComplete'), {
+        id: 'completion',
+        action: { label: t('common.view'), onClick: open },
+      });
+    };
+    return useLive.subscribe(announce);
+  }, [t]);
+}
+
+export function Toasts() {
+  useStorageToasts();
+  useCompletionToast();
+  return <Toaster theme="light" duration={6000} toastOptions={LOOK} />;
+}

@@ -1,0 +1,42 @@
+export function sum(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+export function groupBy<Item, Key>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** The first item with the lowest score. */
+export function minBy<Item>(
+  items: readonly Item[],
+  scoreOf: (item: Item) => number,
+): Item | undefined {
+  return items.reduce<Item | undefined>(
+    (lowest, item) => (lowest === undefined || scoreOf(item) < scoreOf(lowest) ? item : lowest),
+    undefined,
+  );
+}
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Remembers what was derived from an immutable object for as long as it lives. */
+export function derivedFrom<Source extends object, Result>(derive: (source: Source) => Result) {
+  const results = new WeakMap<Source, Result>();
+  return (source: Source): Result => {
+    const result = results.get(source) ?? derive(source);
+    results.set(source, result);
+    return result;
+  };
+}

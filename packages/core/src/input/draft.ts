@@ -1,0 +1,112 @@
+import { LIMITS, type Exercise, type Mode, type Routine, type Unit } from '../model';
+import { stepsOf } from '../plan/steps';
+import { createForm, type Form, type FormReading } from './form';
+import {
+  isBlank,
+  readName,
+  readNumber,
+  readOptionalNumber,
+  VALUE_RULE,
+  type NumberRule,
+} from './text';
+
+/** A builder's content, with every field as typed. */
+export type Draft = Pick<Routine, 'name' | 'mode' | 'stationPct' | 'runPct'> & {
+  rounds: string;
+  rows: DraftRow[];
+};
+
+export type DraftRow = Pick<Exercise, 'id' | 'name' | 'kind' | 'slot'> & {
+  unit: Unit;
+  target: string;
+  load: string;
+  work: string;
+  rest: string;
+};
+
+export type RowField = 'name' | 'target' | 'load' | 'work' | 'rest';
+
+const POSITIVE_RULE: NumberRule = { min: 0.01, max: LIMITS.amount };
+export const RACE_BASE_RULE: NumberRule = { ...VALUE_RULE, whole: true };
+
+export function fieldOf(row: Pick<DraftRow, 'id'>, field: RowField): string {
+  return `${row.id}.${field}`;
+}
+
+export function hasRounds(mode: Mode): mode is keyof typeof LIMITS.rounds {
+  return mode in LIMITS.rounds;
+}
+
+export function isBlankRow(row: DraftRow): boolean {
+  return isBlank(row.name) && isBlank(row.target);
+}
+
+export function rowFrom(exercise: Exercise): DraftRow {
+  const { id, name, kind, slot, target } = exercise;
+  return {
+    id,
+    name,
+    kind,
+    slot,
+    unit: target?.unit ?? (kind === 'run' ? 'meters' : 'reps'),
+    target: String(target?.value ?? ''),
+    load: String(exercise.loadKg ?? ''),
+    work: String(exercise.workSec ?? 40),
+    rest: String(exercise.restSec ?? 20),
+  };
+}
+
+export function draftFrom({ exercises, rounds, ...rest }: Routine): Draft {
+  return { ...rest, rounds: String(rounds), rows: exercises.map(rowFrom) };
+}
+
+function readRow(form: Form, row: DraftRow, mode: Mode): Exercise {
+  const name = form.take(fieldOf(row, 'name'), readName(row.name, LIMITS.exerciseName)) ?? '';
+  const exercise: Exercise = { id: row.id, name, kind: row.kind };
+  const take = (field: RowField, rule: NumberRule, read: typeof readOptionalNumber = readNumber) =>
+    form.take(fieldOf(row, field), read(row[field], rule));
+
+  if (mode === 'interval') {
+    exercise.workSec = take('work', { ...LIMITS.workSec, whole: true });
+    exercise.restSec = take('rest', { ...LIMITS.restSec, whole: true });
+    return exercise;
+  }
+  const value =
+    mode === 'race'
+      ? take('target', RACE_BASE_RULE)
+      : take('target', POSITIVE_RULE, readOptionalNumber);
+  if (value !== undefined) exercise.target = { value, unit: row.unit };
+  if (mode === 'race') {
+    const loadKg = take('load', VALUE_RULE, readOptionalNumber);
+    if (loadKg) exercise.loadKg = loadKg;
+    exercise.slot = row.slot;
+  }
+  return exercise;
+}
+
+/** Problems are keyed `name`, `rounds`, `rows` or by `fieldOf`. Rows left blank are passed over. */
+export function readDraft(draft: Draft): FormReading<Routine> {
+  const { mode, stationPct, runPct } = draft;
+  const form = createForm();
+  const name = form.take('name', readName(draft.name, LIMITS.routineName)) ?? '';
+  const rounds = hasRounds(mode)
+    ? form.take(
+        'rounds',
+        readNumber(draft.rounds, { min: 1, max: LIMITS.rounds[mode], whole: true }),
+      )
+    : 1;
+
+  const rows = draft.rows.filter(row => !isBlankRow(row));
+  const [firstRow] = draft.rows;
+  if (rows.length === 0)
+    form.refuse(firstRow ? fieldOf(firstRow, 'name') : 'rows', { code: 'noExercise' });
+  if (rows.length > LIMITS.exercises)
+    form.refuse('rows', { code: 'tooMany', max: LIMITS.exercises });
+
+  const exercises = rows.map(row => readRow(form, row, mode));
+  const routine = { name, mode, exercises, rounds: rounds ?? 1, stationPct, runPct };
+  if (mode === 'race' && stepsOf(routine).every(step => step.skipped)) {
+    form.refuse('rows', { code: 'nothingToDo' });
+  }
+  return form.close(routine);
+}

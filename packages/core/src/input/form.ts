@@ -1,0 +1,26 @@
+import type { Problem, Reading } from './text';
+
+/** Problems by field, in the order of the form. */
+export type Problems = Readonly<Record<string, Problem>>;
+
+export type FormReading<Value> =
+  { value: Value; problems?: undefined } | { value?: undefined; problems: Problems };
+
+export type Form = ReturnType<typeof createForm>;
+
+/** Gathers every field's problem, so that one attempt shows them all. */
+export function createForm() {
+  const problems: Record<string, Problem> = {};
+  return {
+    take<Value>(field: string, reading: Reading<Value>): Value | undefined {
+      if (reading.problem) problems[field] = reading.problem;
+      return reading.value;
+    },
+    refuse(field: string, problem: Problem) {
+      problems[field] = problem;
+    },
+    close<Value>(value: Value): FormReading<Value> {
+      return Object.keys(problems).length > 0 ? { problems } : { value };
+    },
+  };
+}

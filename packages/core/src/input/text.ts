@@ -1,0 +1,78 @@
+import { LIMITS } from '../model';
+
+export type Problem =
+  | {
+      code:
+        | 'required'
+        | 'notNumber'
+        | 'negative'
+        | 'ambiguous'
+        | 'notWhole'
+        | 'tooPrecise'
+        | 'duplicateName'
+        | 'noExercise'
+        | 'nothingToDo';
+    }
+  | { code: 'tooLong' | 'tooMany'; max: number }
+  | { code: 'outOfRange'; min: number; max: number };
+
+export type Reading<Value> =
+  { value: Value; problem?: undefined } | { value?: undefined; problem: Problem };
+
+export type NumberRule = { min: number; max: number; whole?: boolean };
+
+export const VALUE_RULE: NumberRule = { min: 0, max: LIMITS.amount };
+
+const LONGEST_NUMBER = 32;
+const SPACED_THOUSANDS = /^\d{1,3}([ '’]\d{3})+([.,]\d*)?$/;
+const PUNCTUATED_THOUSANDS = /^[1-9]\d{0,2}([.,]\d{3})+([.,]\d+)?$/;
+const DECIMAL = /^\+?(\d+[.,]?\d*|[.,]\d+)$/;
+
+function parseDecimal(typed: string): Reading<number> {
+  const text = typed.normalize('NFKC');
+  if (/^[-−–]\s*[\d.,]/.test(text)) return { problem: { code: 'negative' } };
+  if (PUNCTUATED_THOUSANDS.test(text)) return { problem: { code: 'ambiguous' } };
+  const digits = SPACED_THOUSANDS.test(text) ? text.replace(/[ '’]/g, '') : text;
+  if (!DECIMAL.test(digits)) return { problem: { code: 'notNumber' } };
+  return { value: Number(digits.replace(',', '.')) };
+}
+
+export function readNumber(typed: string, { min, max, whole }: NumberRule): Reading<number> {
+  const text = typed.trim();
+  if (text === '') return { problem: { code: 'required' } };
+  if (text.length > LONGEST_NUMBER) return { problem: { code: 'tooLong', max: LONGEST_NUMBER } };
+  const { value, problem } = parseDecimal(text);
+  if (problem) return { problem };
+  if (whole && !Number.isInteger(value)) return { problem: { code: 'notWhole' } };
+  if (value < min || value > max) return { problem: { code: 'outOfRange', min, max } };
+  // Three decimals would read as thousands when the value is edited again.
+  if (Number(value.toFixed(2)) !== value) return { problem: { code: 'tooPrecise' } };
+  return { value };
+}
+
+export function readOptionalNumber(typed: string, rule: NumberRule): Reading<number | undefined> {
+  return isBlank(typed) ? { value: undefined } : readNumber(typed, rule);
+}
+
+export function readName(typed: string, max: number): Reading<string> {
+  const value = typed.trim();
+  if (value === '') return { problem: { code: 'required' } };
+  // The first test refuses a huge paste without splitting it into characters.
+  if (value.length > max * 2 || [...value].length > max)
+    return { problem: { code: 'tooLong', max } };
+  return { value };
+}
+
+export function isBlank(typed: string): boolean {
+  return typed.trim() === '';
+}
+
+/** Equal for names that differ only in case, spacing or Unicode form. */
+export function nameKey(name: string): string {
+  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toUpperCase().toLowerCase();
+}
+
+/** "Wall balls" and "wallballs" are one exercise. */
+export function exerciseKey(name: string): string {
+  return nameKey(name).replace(/ /g, '');
+}

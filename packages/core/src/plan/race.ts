@@ -1,0 +1,67 @@
+import {
+  RACE_STATIONS,
+  type Exercise,
+  type NewId,
+  type RaceStation,
+  type Scaling,
+  type Target,
+} from '../model';
+
+export const DIVISIONS = ['openWomen', 'openMen', 'proWomen', 'proMen'] as const;
+export type Division = (typeof DIVISIONS)[number];
+
+type StationStandard = { name: string; target: Target; loads?: Record<Division, number> };
+
+const meters = (value: number): Target => ({ value, unit: 'meters' });
+const loads = (light: number, middle: number, heavy: number) => ({
+  openWomen: light,
+  openMen: middle,
+  proWomen: middle,
+  proMen: heavy,
+});
+
+const RUN_TARGET = meters(1000);
+
+export const RACE_STANDARD: Record<RaceStation, StationStandard> = {
+  ski: { name: 'Ski erg', target: meters(1000) },
+  sledPush: { name: 'Sled push', target: meters(50), loads: loads(102, 152, 202) },
+  sledPull: { name: 'Sled pull', target: meters(50), loads: loads(78, 103, 153) },
+  burpees: { name: 'Burpee broad jumps', target: meters(80) },
+  row: { name: 'Row', target: meters(1000) },
+  carry: { name: 'Farmers carry', target: meters(200), loads: loads(16, 24, 32) },
+  lunges: { name: 'Sandbag lunges', target: meters(100), loads: loads(10, 20, 30) },
+  wallBalls: { name: 'Wall balls', target: { value: 100, unit: 'reps' }, loads: loads(4, 6, 9) },
+};
+
+export function standardOf({ slot }: Pick<Exercise, 'slot'>): StationStandard | undefined {
+  return slot && slot !== 'run' ? RACE_STANDARD[slot] : undefined;
+}
+
+export function isLoadPerHand({ slot }: Pick<Exercise, 'slot'>): boolean {
+  return slot === 'carry';
+}
+
+/** The 16 exercises of a race, with the bases and loads of `remembered` where it has them. */
+export function raceExercises(newId: NewId, remembered: readonly Exercise[] = []): Exercise[] {
+  return RACE_STATIONS.flatMap((slot): Exercise[] => {
+    const { name, target } = RACE_STANDARD[slot];
+    const station = remembered.find(exercise => exercise.slot === slot) ?? {
+      name,
+      kind: 'station',
+      target,
+      slot,
+    };
+    return [
+      { id: newId(), name: 'Run', kind: 'run', target: RUN_TARGET, slot: 'run' },
+      { ...station, id: newId() },
+    ];
+  });
+}
+
+export function scaleTarget(base: number, kind: Exercise['kind'], scaling: Scaling): number {
+  return Math.round((base * (kind === 'run' ? scaling.runPct : scaling.stationPct)) / 100);
+}
+
+export function scalingKey({ stationPct, runPct }: Scaling): string {
+  return `${stationPct}/${runPct}`;
+}

@@ -1,0 +1,18 @@
+import type { Split } from './breakdown';
+
+/** Seconds per kilometre, for a finished run with a distance. */
+export function paceOf({ step, status, ms }: Split): number | undefined {
+  const { kind, target } = step;
+  if (status !== 'done' || kind !== 'run' || target?.unit !== 'meters') return undefined;
+  return Math.round(ms / target.value);
+}
+
+/** How much slower (+) the last run was than the first, in seconds per kilometre and in percent. */
+export function slowdownOf(
+  splits: readonly Split[],
+): { seconds: number; percent: number } | undefined {
+  const [first, ...later] = splits.flatMap(split => paceOf(split) ?? []);
+  const last = later.at(-1);
+  if (!first || last === undefined) return undefined;
+  return { seconds: last - first, percent: Math.round(((last - first) / first) * 100) };
+}

@@ -1,0 +1,63 @@
+import { applyCommand, completeSession, progressOf, raceExercises, startSession } from '..';
+
+export const START_MS = Date.parse('2027-03-01T09:00:00Z');
+
+export function idSource(prefix = 'id') {
+  let count = 0;
+  return () => `${prefix}-${++count}`;
+}
+
+export const people = (...names) => names.map(name => ({ id: name, name }));
+
+/** An exercise is a name, or an object with what should differ from a plain station. */
+export function routineOf(mode, exercises, changes = {}) {
+  return {
+    name: 'Test',
+    mode,
+    rounds: 1,
+    stationPct: 100,
+    runPct: 100,
+    exercises: exercises.map((exercise, index) => ({
+      id: `e${index}`,
+      kind: 'station',
+      ...(typeof exercise === 'string' ? { name: exercise } : exercise),
+    })),
+    ...changes,
+  };
+}
+
+export const raceOf = (stationPct = 100, runPct = 100) =>
+  routineOf('race', raceExercises(idSource('e')), { stationPct, runPct });
+
+/** A script is seconds to wait and commands to send: `[20, 'next', 5, { mark: 'Ann' }]`. */
+export function play(
+  routine,
+  script,
+  { id = 'w', wallMs = START_MS, participants = people('Me'), templateId, typed = {} } = {},
+) {
+  let session = {
+    ...startSession({ routine, participants, ...(templateId && { templateId }) }, id, wallMs),
+    typed,
+  };
+  let at = 0;
+  for (const entry of script) {
+    if (typeof entry === 'number') at += Math.round(entry * 1000);
+    else
+      session = applyCommand(
+        session,
+        entry.mark ? { type: 'mark', participantId: entry.mark } : { type: entry },
+        at,
+      );
+  }
+  session = { ...session, checkpoint: { at, wallMs: wallMs + at } };
+  return { session, at, progress: progressOf(session, at) };
+}
+
+export function workoutOf(routine, script, options) {
+  const { session, progress } = play(routine, script, options);
+  if (progress.open) throw new Error('The script does not complete the workout');
+  return completeSession(session, progress);
+}
+
+/** A script that spends these seconds on each phase. */
+export const splitsScript = seconds => seconds.flatMap(time => [time, 'next']);

@@ -1,0 +1,37 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+// Real recordings are not part of the project; tests that need them are skipped without them.
+const FOLDER = process.env.RECORDINGS_DIR ?? path.resolve('../shared/data');
+
+export const hasRecordings = existsSync(path.join(FOLDER, 'race-splits.csv'));
+
+/** Rows of numbers, without the header. */
+export function readRecording(name) {
+  const [, ...lines] = readFileSync(path.join(FOLDER, `${name}.csv`), 'utf8')
+    .trim()
+    .split('\n');
+  return lines.map(line => line.split(',').map(Number));
+}
+
+export function recordedRaces() {
+  return readRecording('race-splits').map(row => {
+    const legs = Array.from({ length: 8 }, (_, leg) => row.slice(leg * 3, leg * 3 + 3));
+    const [runs, stations, transitions, total] = row.slice(24);
+    const script = legs.flatMap(([run, station, transition]) => [
+      run,
+      'next',
+      station,
+      ...(transition ? ['endPhase', transition] : []),
+      'next',
+    ]);
+    return {
+      script,
+      splits: legs.flatMap(leg => leg.slice(0, 2)),
+      runs,
+      stations,
+      transitions,
+      total,
+    };
+  });
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { Pressable, View, type PressableProps, type ViewProps } from 'react-native';
+import { Text } from './Text';
+
+const CARD_CLASS = 'gap-3 rounded-card bg-card p-4';
+
+type CardProps = ViewProps & { title?: string; caption?: string };
+
+export function Card({ title, caption, children, className = '', ...props }: CardProps) {
+  return (
+    <View className={`${CARD_CLASS} ${className}`} {...props}>
+      {title !== undefined && (
+        <View className="gap-0.5">
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          {caption !== undefined && (
+            <Text variant="caption" tone="ink-faint">
+              {caption}
+            </Text>
+          )}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function PressableCard({ className = '', ...props }: PressableProps) {
+  return (
+    <Pressable
+      role="button"
+      className={`${CARD_CLASS} active:bg-recessed ${className}`}
+      {...props}
+    />
+  );
+}
+
+export function HeroCard({ children }: { children: ReactNode }) {
+  return <View className="gap-4 rounded-hero bg-charcoal p-5">{children}</View>;
+}
+
+export function Divider() {
+  return <View className="h-px bg-line" />;
+}
+
+export function Overline({ children }: { children: string }) {
+  return (
+    <Text variant="overline" tone="ink-soft" role="heading" className="px-1 pt-3">
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,46 @@
+import { Modal, ScrollView, View } from 'react-native';
+import { Button } from './Button';
+import { Text } from './Text';
+
+export type DialogContent = {
+  title: string;
+  body: string;
+  confirmLabel: string;
+  cancelLabel: string;
+};
+
+type DialogProps = DialogContent & { onAnswer: (isConfirmed: boolean) => void };
+
+/** One dialog for every platform, since `Alert` does nothing in a browser. */
+export function Dialog({ title, body, confirmLabel, cancelLabel, onAnswer }: DialogProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onAnswer(false)}
+    >
+      <View className="flex-1 items-center justify-center bg-scrim px-5 py-10">
+        <ScrollView
+          className="w-full max-w-dialog grow-0 rounded-hero bg-card"
+          contentContainerClassName="gap-2 p-6"
+        >
+          <Text variant="dialog" role="heading">
+            {title}
+          </Text>
+          <Text tone="ink-soft" className="pb-3">
+            {body}
+          </Text>
+          <Button label={confirmLabel} testID="dialog-confirm" onPress={() => onAnswer(true)} />
+          <Button
+            label={cancelLabel}
+            look="soft"
+            testID="dialog-cancel"
+            onPress={() => onAnswer(false)}
+          />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

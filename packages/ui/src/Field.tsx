@@ -1,0 +1,56 @@
+import type { ComponentType, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { FONT_CLASS, Text } from './Text';
+import { palette } from './theme/palette';
+
+export type FieldProps = TextInputProps & {
+  label: string;
+  /** Shown above the field; without it, the surroundings must say what the field is. */
+  caption?: string;
+  error?: string;
+  /** For a field too narrow for its message, which the parent then shows. */
+  isInvalid?: boolean;
+  ref?: Ref<TextInput>;
+  /** The input to draw, where a container needs its own kind. */
+  input?: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+};
+
+export function FieldError({ children }: { children: string | undefined }) {
+  if (!children) return null;
+  return (
+    <Text role="alert" variant="caption" tone="flame-text" className="px-1">
+      {children}
+    </Text>
+  );
+}
+
+export function Field({
+  label,
+  caption,
+  error,
+  isInvalid = error !== undefined,
+  input: Input = TextInput,
+  className = '',
+  ...props
+}: FieldProps) {
+  return (
+    <View className={`min-w-0 gap-1 ${className}`}>
+      {caption !== undefined && (
+        <Text variant="caption" tone="ink-soft" className="px-1">
+          {caption}
+        </Text>
+      )}
+      <Input
+        aria-label={label}
+        aria-invalid={isInvalid}
+        autoCorrect={false}
+        autoComplete="off"
+        maxFontSizeMultiplier={1.6}
+        placeholderTextColor={palette['ink-faint']}
+        className={`${FONT_CLASS} min-h-11 w-full rounded-input border bg-field px-3 py-2 text-body font-medium text-ink ${isInvalid ? 'border-flame-text' : 'border-line'}`}
+        {...props}
+      />
+      <FieldError>{error}</FieldError>
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export function IconTile({ name }: { name: IconName }) {
+  return (
+    <View className="size-11 items-center justify-center rounded-tile bg-flame-tint">
+      <Icon name={name} colour="flame-fill" size={22} />
+    </View>
+  );
+}
+
+export function Badge({ children, isAccent }: { children: string; isAccent?: boolean }) {
+  return (
+    <Text
+      variant="label"
+      tabular
+      tone={isAccent ? 'flame-text' : 'ink-soft'}
+      className={`max-w-full overflow-hidden rounded-tile px-2.5 py-1 ${isAccent ? 'bg-flame-tint' : 'bg-field'}`}
+    >
+      {children}
+    </Text>
+  );
+}
+
+type FigureProps = { label: string; value: string; isOnDark?: boolean; testID?: string };
+
+/** Shares a wrapping row with its siblings. */
+export function Figure({ label, value, isOnDark, testID }: FigureProps) {
+  return (
+    <View className="grow gap-0.5">
+      <Text variant="overline" tone={isOnDark ? 'chalk-soft' : 'ink-faint'}>
+        {label}
+      </Text>
+      <Text variant="dialog" tabular tone={isOnDark ? 'chalk' : 'ink'} testID={testID}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+type ValueRowProps = { label: string; value: string; isAccent?: boolean; testID?: string };
+
+export function ValueRow({ label, value, isAccent, testID }: ValueRowProps) {
+  return (
+    <View className="flex-row items-baseline gap-3">
+      <Text variant="label" tone={isAccent ? 'flame-text' : 'ink-soft'} className="flex-1">
+        {label}
+      </Text>
+      <Text variant="label" tabular tone={isAccent ? 'flame-text' : 'ink'} testID={testID}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** `share` runs from 0 to 1. The figure that it shows must also stand as text. */
+export function Meter({ share, isAccent }: { share: number; isAccent?: boolean }) {
+  return (
+    <View
+      className={`h-1.5 rounded-full ${isAccent ? 'bg-flame' : 'bg-stone'}`}
+      style={{ width: `${Math.min(1, share || 0) * 100}%` }}
+    />
+  );
+}
