@@ -182,8 +182,7 @@ for (const view of VIEWS) {
       await app.id('participant-chip').nth(1).click();
       await inspect('live-class');
       await app.play(5, 'next', 30, 'next');
-      await expect(app.id('sheet-fill')).toBeAttached();
-      await app.wait(1);
+      await app.untilInView('sheet-done');
       await app.tap('sheet-fill');
       await inspect('sheet');
       await app.tap('sheet-done', 'live-finish', 'dialog-confirm');

@@ -92,6 +92,12 @@ function drive(page, url) {
       for (const [testId, text] of Object.entries(expected))
         await expect(id(testId)).toHaveText(text);
     },
+    /** For what moves into place only while the clock runs. */
+    untilInView: testId =>
+      expect(async () => {
+        await app.wait(0.05);
+        await expect(id(testId)).toBeInViewport({ timeout: 100 });
+      }).toPass({ intervals: [0], timeout: 10_000 }),
     async drag(locator, dx, dy) {
       const { x, y, width, height } = await locator.boundingBox();
       const [fromX, fromY] = [x + width / 2, y + height / 2];

@@ -1,3 +1,4 @@
+import { UiProvider } from '@tracker/ui';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -26,10 +27,12 @@ export function App() {
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
-        <CrashBoundary>
-          <Navigator />
-          <ConfirmHost />
-        </CrashBoundary>
+        <UiProvider>
+          <CrashBoundary>
+            <Navigator />
+            <ConfirmHost />
+          </CrashBoundary>
+        </UiProvider>
         <Toasts />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -22,24 +22,23 @@ export function Dialog({ title, body, confirmLabel, cancelLabel, onAnswer }: Dia
       onRequestClose={() => onAnswer(false)}
     >
       <View className="flex-1 items-center justify-center bg-scrim px-5 py-10">
-        <ScrollView
-          className="w-full max-w-dialog grow-0 rounded-hero bg-card"
-          contentContainerClassName="gap-2 p-6"
-        >
-          <Text variant="dialog" role="heading">
-            {title}
-          </Text>
-          <Text tone="ink-soft" className="pb-3">
-            {body}
-          </Text>
-          <Button label={confirmLabel} testID="dialog-confirm" onPress={() => onAnswer(true)} />
-          <Button
-            label={cancelLabel}
-            look="soft"
-            testID="dialog-cancel"
-            onPress={() => onAnswer(false)}
-          />
-        </ScrollView>
+        <View className="max-h-full w-full max-w-dialog overflow-hidden rounded-hero bg-card">
+          <ScrollView contentContainerClassName="gap-2 p-6">
+            <Text variant="dialog" role="heading">
+              {title}
+            </Text>
+            <Text tone="ink-soft" className="pb-3">
+              {body}
+            </Text>
+            <Button label={confirmLabel} testID="dialog-confirm" onPress={() => onAnswer(true)} />
+            <Button
+              label={cancelLabel}
+              look="soft"
+              testID="dialog-cancel"
+              onPress={() => onAnswer(false)}
+            />
+          </ScrollView>
+        </View>
       </View>
     </Modal>
   );

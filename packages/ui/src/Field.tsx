@@ -47,7 +47,7 @@ export function Field({
         autoComplete="off"
         maxFontSizeMultiplier={1.6}
         placeholderTextColor={palette['ink-faint']}
-        className={`${FONT_CLASS} min-h-11 w-full rounded-input border bg-field px-3 py-2 text-body font-medium text-ink ${isInvalid ? 'border-flame-text' : 'border-line'}`}
+        className={`${FONT_CLASS} min-h-11 w-full rounded-input border bg-shade px-3 py-2 text-body font-medium text-ink ${isInvalid ? 'border-flame-text' : 'border-line'}`}
         {...props}
       />
       <FieldError>{error}</FieldError>

@@ -16,7 +16,7 @@ export function Badge({ children, isAccent }: { children: string; isAccent?: boo
       variant="label"
       tabular
       tone={isAccent ? 'flame-text' : 'ink-soft'}
-      className={`max-w-full overflow-hidden rounded-tile px-2.5 py-1 ${isAccent ? 'bg-flame-tint' : 'bg-field'}`}
+      className={`max-w-full overflow-hidden rounded-tile px-2.5 py-1 ${isAccent ? 'bg-flame-tint' : 'bg-shade'}`}
     >
       {children}
     </Text>

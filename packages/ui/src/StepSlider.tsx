@@ -80,8 +80,9 @@ export function StepSlider({
             animation="disable-all"
             onChange={next => onChange(Number(next))}
           >
-            <Slider.Track className="h-11 rounded-full bg-recessed">
-              <Slider.Fill className="rounded-full bg-flame" />
+            <Slider.Track className="h-11 bg-transparent">
+              <View className="h-2 rounded-full bg-recessed" />
+              <Slider.Fill className="top-4.5 bottom-4.5 rounded-full bg-flame" />
               <Slider.Thumb
                 aria-label={labels.name}
                 aria-valuemin={min}
@@ -89,8 +90,8 @@ export function StepSlider({
                 aria-valuenow={value}
                 aria-valuetext={labels.value}
                 classNames={{
-                  thumbContainer: 'size-11 rounded-full bg-flame p-1',
-                  thumbKnob: 'rounded-full bg-card',
+                  thumbContainer: 'size-11 bg-transparent p-1.5',
+                  thumbKnob: 'rounded-full border-4 border-flame bg-card',
                 }}
                 {...assistiveProps}
               />

@@ -39,7 +39,7 @@ export function RoundValues({ routine, participant, values, rounds }: RoundValue
           );
           const percent = value === undefined ? undefined : percentOfTarget(value, exercise);
           return (
-            <View key={round} className="min-w-18 items-center rounded-tile bg-field px-2 py-1">
+            <View key={round} className="min-w-18 items-center rounded-tile bg-shade px-2 py-1">
               <Text variant="caption" tone="ink-faint" tabular>
                 {dotted(
                   t('workout.roundShort', { round }),

@@ -58,7 +58,7 @@ export function TabScreen({ title, caption, action, ...props }: ScreenProps & { 
   const { t } = useWords();
   const navigation = useAppNavigation();
   const header = (
-    <View className={`${PAGE_CLASS} flex-row items-center gap-2 px-5 pb-1 pt-4`}>
+    <View className={`${PAGE_CLASS} flex-row items-center gap-2 px-5 pb-2 pt-4`}>
       <View className="flex-1">
         <Text variant="title" role="heading" numberOfLines={1}>
           {title}

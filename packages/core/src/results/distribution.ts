@@ -15,12 +15,10 @@ export function distributionOf(workout: Workout): Share[] {
     ...groupBy(exerciseSplits, split => exerciseKey(split.step.exercise.name)).values(),
   ]
     .flatMap(group =>
-      group
-        .slice(0, 1)
-        .map(({ step }) => ({
-          of: step.exercise,
-          seconds: sum(group.map(split => split.seconds)),
-        })),
+      group.slice(0, 1).map(({ step }) => ({
+        of: step.exercise,
+        seconds: sum(group.map(split => split.seconds)),
+      })),
     )
     .sort((a, b) => b.seconds - a.seconds);
   const shares: Share[] = [

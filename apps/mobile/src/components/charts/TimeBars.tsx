@@ -1,8 +1,8 @@
 import { formatSeconds } from '@tracker/core';
-import { palette, Text } from '@tracker/ui';
+import { palette, Text, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { DASH } from '@/i18n/words';
+import { DASH, dotted } from '@/i18n/words';
 import { AXIS_PROPS, useChartWidth } from './layout';
 import { Swatch } from './Swatch';
 
@@ -12,6 +12,7 @@ export type TimeBar = { label: string; seconds: number | undefined; stacked?: nu
 const AXIS_WIDTH = 48;
 const MOST_SECTIONS = 4;
 const WIDEST_BAR = 44;
+const FIGURE_CHARACTER_WIDTH = 7;
 const RADIUS = 6;
 const ROUND_SECONDS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1200, 1800, 3600];
 
@@ -49,11 +50,19 @@ function seriesOf(bars: readonly TimeBar[]) {
   };
 }
 
+function figuresOf({ seconds, stacked }: Omit<TimeBar, 'label'>): string[] {
+  if (seconds === undefined) return [DASH];
+  return (stacked === undefined ? [seconds] : [seconds, stacked]).map(formatSeconds);
+}
+
 /** The figures stand under the bars as text, since the drawing says nothing to a screen reader. */
 export function TimeBars({ bars, legend }: { bars: readonly TimeBar[]; legend?: StackLabels }) {
   const width = useChartWidth() - AXIS_WIDTH;
   const slot = width / bars.length;
   const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
+  const fitsUnderBars = bars
+    .flatMap(figuresOf)
+    .every(text => text.length * FIGURE_CHARACTER_WIDTH <= slot);
   return (
     <View>
       <View aria-hidden className="pointer-events-none overflow-hidden">
@@ -74,20 +83,28 @@ export function TimeBars({ bars, legend }: { bars: readonly TimeBar[]; legend?: 
         />
       </View>
       <View className="flex-row" style={{ paddingLeft: AXIS_WIDTH }}>
-        {bars.map(({ label, seconds, stacked }) => (
+        {bars.map(({ label, ...figures }) => (
           <View key={label} accessible className="flex-1 items-center">
             <Text variant="label">{label}</Text>
-            <Text variant="small" tabular testID="bar-time">
-              {seconds === undefined ? DASH : formatSeconds(seconds)}
-            </Text>
-            {stacked !== undefined && (
-              <Text variant="small" tone="ink-faint" tabular>
-                {formatSeconds(stacked)}
-              </Text>
-            )}
+            {fitsUnderBars &&
+              figuresOf(figures).map((text, line) => (
+                <Text
+                  key={line}
+                  variant="small"
+                  tone={line > 0 ? 'ink-faint' : 'ink'}
+                  tabular
+                  testID="bar-time"
+                >
+                  {text}
+                </Text>
+              ))}
           </View>
         ))}
       </View>
+      {!fitsUnderBars &&
+        bars.map(bar => (
+          <ValueRow key={bar.label} label={bar.label} value={dotted(...figuresOf(bar))} />
+        ))}
       {legend && <Legend {...legend} />}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { Texts } from './types';
 
 export const analysis = {
-  caption: ['See where time was won and lost', 'Sieh, wo du Zeit gewonnen und verloren hast'],
+  caption: ['See where time was won and lost', 'Zeit gewonnen, Zeit verloren'],
   tooFew: [
     'Complete at least two workouts to compare.',
     'Schließe mindestens zwei Trainings ab, um zu vergleichen.',

@@ -5,7 +5,7 @@ export const common = {
   cancel: ['Cancel', 'Abbrechen'],
   delete: ['Delete', 'Löschen'],
   undo: ['Undo', 'Rückgängig'],
-  home: ['Home', 'Start'],
+  home: ['Home', 'Übersicht'],
   templates: ['Templates', 'Vorlagen'],
   history: ['History', 'Verlauf'],
   analysis: ['Analysis', 'Analyse'],
@@ -55,5 +55,5 @@ export const common = {
     'Your workouts are safe, and a running one keeps its time.',
     'Deine Trainings sind sicher, und ein laufendes zählt weiter.',
   ],
-  backHome: ['Back to Home', 'Zurück zum Start'],
+  backHome: ['Back to Home', 'Zurück zur Übersicht'],
 } satisfies Texts;

@@ -6,7 +6,7 @@ export const home = {
   heroTitle: ['Ready when you are', 'Bereit, wenn du es bist'],
   heroLive: ['Your workout is under way', 'Dein Training läuft'],
   start: ['Start workout', 'Training starten'],
-  caption: ['Timed on this phone, kept on this phone', 'Auf diesem Handy gestoppt und gespeichert'],
+  caption: ['Timed and kept on this phone', 'Alles bleibt auf diesem Handy'],
   station: ['One exercise after another, each timed', 'Eine Übung nach der anderen, jede gestoppt'],
   circuit: ['Rounds with targets and your values', 'Runden mit Zielen und deinen Werten'],
   race: ['8 runs and 8 stations, scaled to you', '8 Läufe und 8 Stationen, frei skaliert'],

@@ -1,7 +1,7 @@
 import type { Texts } from './types';
 
 export const templates = {
-  caption: ['Fixed yardsticks for your progress', 'Feste Maßstäbe für deinen Fortschritt'],
+  caption: ['Fixed yardsticks for your progress', 'Feste Maßstäbe für dein Training'],
   empty: [
     'Save a workout as a template to reuse it.',
     'Speichere ein Training als Vorlage, um es wiederzuverwenden.',

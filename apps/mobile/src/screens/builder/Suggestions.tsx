@@ -8,7 +8,7 @@ import {
 } from '@tracker/core';
 import { Button } from '@tracker/ui';
 import { useMemo } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { PAGE_CLASS } from '@/components/Screen';
 import { useWords } from '@/i18n/words';
 import { usePreferences } from '@/stores/preferences';
@@ -54,24 +54,26 @@ export function Suggestions({ typed, onPick }: SuggestionsProps) {
   const matches = typedKey === '' ? [] : known.filter(({ key }) => key.includes(typedKey));
   const isCompleting = matches.length > 0;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      className={`${PAGE_CLASS} shrink-0 grow-0`}
-      contentContainerClassName="gap-2 px-5 py-2"
-    >
-      {(isCompleting ? matches : known).slice(0, MOST_SHOWN).map(({ key, exercise }) => (
-        <Button
-          key={key}
-          size="small"
-          look="light"
-          icon={isCompleting ? 'check' : 'add'}
-          label={exercise.name}
-          testID="suggestion"
-          onPress={() => onPick(exercise, isCompleting)}
-        />
-      ))}
-    </ScrollView>
+    <View className={PAGE_CLASS}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+
+        contentContainerClassName="gap-2 px-5 py-2"
+      >
+        {(isCompleting ? matches : known).slice(0, MOST_SHOWN).map(({ key, exercise }) => (
+          <Button
+            key={key}
+            size="small"
+            look="light"
+            icon={isCompleting ? 'check' : 'add'}
+            label={exercise.name}
+            testID="suggestion"
+            onPress={() => onPick(exercise, isCompleting)}
+          />
+        ))}
+      </ScrollView>
+    </View>
   );
 }

@@ -57,8 +57,14 @@ function LiveWorkout({ live }: { live: Live }) {
           <Ticks routine={routine} open={open} />
           <UnsavedNotice />
           {progress.pause?.recovered && <RecoveryOffer />}
-          <PhaseDisplay routine={routine} progress={progress} open={open} best={best} />
-          {session.participants.length > 1 && <Chips live={live} open={open} />}
+          <PhaseDisplay
+            routine={routine}
+            progress={progress}
+            open={open}
+            best={best}
+            chips={session.participants.length > 1 && <Chips live={live} open={open} />}
+          />
+
           <Hints session={session} isFirstPhase={progress.closed.length === 0} />
           {isCircuit && <RoundsSoFar live={live} />}
           <SplitsSoFar routine={routine} closed={progress.closed} best={best} />

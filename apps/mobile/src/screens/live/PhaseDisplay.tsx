@@ -10,6 +10,7 @@ import {
   type Workout,
 } from '@tracker/core';
 import { Text, type Tone } from '@tracker/ui';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { TotalClock, useClockText, type ClockSpec } from '@/components/LiveClock';
 import { useWords } from '@/i18n/words';
@@ -20,7 +21,13 @@ const GUTTERS = 24;
 const DIGIT_EM = 0.63;
 const COLON_EM = 0.28;
 const CLOCK_SIZE = { least: 80, shareOfHeight: 0.155 };
-const LONG_NAME = 18;
+const ROOMY_HEIGHT = 720;
+
+/** As large as the name and the screen allow, to be read from across the floor. */
+function nameVariant({ length }: string, isRoomy: boolean) {
+  if (isRoomy) return length > 13 ? 'title' : 'display';
+  return length > 18 ? 'dialog' : 'title';
+}
 
 function PhaseClock({ tone, ...spec }: ClockSpec & { tone: Tone }) {
   const text = useClockText(spec);
@@ -68,12 +75,16 @@ type PhaseDisplayProps = {
   progress: Progress;
   open: Span;
   best: Workout | undefined;
+  /** A group's chips, which get the room that large type would take. */
+  chips: ReactNode;
 };
 
-export function PhaseDisplay({ routine, progress, open, best }: PhaseDisplayProps) {
+export function PhaseDisplay({ routine, progress, open, best, chips }: PhaseDisplayProps) {
   const words = useWords();
   const { t } = words;
   const { status, name, target, load, next, isEffort } = describeSpan(words, routine, open);
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT && !chips;
+  const demandVariant = isRoomy ? 'figure' : 'dialog';
   const isPaused = progress.pause !== undefined;
   return (
     <View className="gap-2">
@@ -87,20 +98,22 @@ export function PhaseDisplay({ routine, progress, open, best }: PhaseDisplayProp
           {isPaused ? t('live.paused') : status}
         </Text>
         <Text
-          variant={name.length > LONG_NAME ? 'dialog' : 'title'}
+          variant={nameVariant(name, isRoomy)}
           tone="chalk"
           role="heading"
           testID="live-phase-name"
-          className="min-h-9 max-w-full text-center"
+          className="max-w-full text-center"
         >
           {name}
         </Text>
-        <View className="min-h-7 flex-row flex-wrap justify-center gap-x-3">
-          <Text variant="dialog" tone="flame-bright" tabular testID="live-phase-target">
+        <View
+          className={`flex-row flex-wrap justify-center gap-x-3 ${isRoomy ? 'min-h-9' : 'min-h-7'}`}
+        >
+          <Text variant={demandVariant} tone="flame-bright" tabular testID="live-phase-target">
             {target}
           </Text>
           {load !== undefined && (
-            <Text variant="dialog" tone="chalk-soft" tabular testID="live-phase-load">
+            <Text variant={demandVariant} tone="chalk-soft" tabular testID="live-phase-load">
               {load}
             </Text>
           )}
@@ -127,6 +140,7 @@ export function PhaseDisplay({ routine, progress, open, best }: PhaseDisplayProp
         </View>
         {best && <BestFigure progress={progress} best={best} />}
       </View>
+      {chips}
       <View className="min-h-11 flex-row items-center justify-center gap-3 rounded-input bg-charcoal-raised px-4 py-2">
         <Text variant="overline" tone="chalk-soft">
           {t(next ? 'live.upNext' : 'live.lastPhase')}

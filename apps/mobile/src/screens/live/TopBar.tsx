@@ -43,7 +43,7 @@ export const TopBar = memo(function TopBar({
     });
 
   return (
-    <View className="flex-row items-center gap-1.5 py-1.5 pl-1 pr-4">
+    <View className="flex-row items-center gap-1 py-1.5 pl-1 pr-4">
       <Button
         size="icon"
         look="plainOnDark"
@@ -73,7 +73,7 @@ export const TopBar = memo(function TopBar({
         size="small"
         look="onDark"
         className="shrink"
-        icon="race"
+
         label={t('live.finish')}
         testID="live-finish"
         disabled={!canFinish}

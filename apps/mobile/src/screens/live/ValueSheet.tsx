@@ -1,5 +1,6 @@
 import BottomSheet, {
   BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {
@@ -22,10 +23,14 @@ import { DASH, dotted, useWords } from '@/i18n/words';
 import { liveSession, send, typeRoundValues } from '@/stores/live';
 import { SheetInput } from './SheetInput';
 
-const FULL_HEIGHT = ['100%'];
+// At 100% the library takes position 0 for none, and the sheet stays off screen.
+const FULL_HEIGHT = ['99%'];
 const BACKGROUND = { backgroundColor: palette.card, borderRadius: 28 };
 /** Leaves the top bar, with Finish and Abort, in reach. */
 const TOP_BAR_HEIGHT = 56;
+
+/** The library's own announces itself as a slider. */
+const Backdrop = ({ style }: BottomSheetBackgroundProps) => <View style={style} />;
 
 type ValueFieldProps = {
   cell: string;
@@ -182,6 +187,7 @@ export function ValueSheet({ round }: { round: number }) {
       keyboardBehavior="extend"
       handleComponent={null}
       backgroundStyle={BACKGROUND}
+      backgroundComponent={Backdrop}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}

@@ -36,7 +36,7 @@ export function Totals({ workout, best }: { workout: Workout; best: Workout | un
   return (
     <HeroCard>
       <View className="gap-0.5">
-        <Text variant="dialog" tone="chalk" role="heading">
+        <Text variant="heading" tone="chalk" role="heading">
           {routine.name}
         </Text>
         <Text variant="caption" tone="chalk-soft">

@@ -85,18 +85,26 @@ export function TemplateItem({ template, attempts, onStart }: TemplateItemProps)
         testID="template-start"
       >
         <View className="flex-row items-center gap-3">
-          <IconTile name={routine.mode} />
+          <View>
+            <IconTile name={routine.mode} />
+            {frozen && (
+              <View
+                role="img"
+                aria-label={t('templates.locked')}
+                testID="template-lock"
+                className="absolute -right-1.5 -bottom-1.5 rounded-full bg-charcoal p-1"
+              >
+                <Icon name="lock" colour="chalk" size={14} />
+              </View>
+            )}
+          </View>
           <View className="flex-1">
             <Text variant="heading">{routine.name}</Text>
             <Text variant="caption" tone="ink-faint">
               {size}
             </Text>
           </View>
-          {frozen && (
-            <View role="img" aria-label={t('templates.locked')} testID="template-lock">
-              <Icon name="lock" colour="ink-soft" />
-            </View>
-          )}
+
           <View className="size-11 items-center justify-center rounded-full bg-flame-fill">
             <Icon name="play" colour="card" />
           </View>

@@ -5,72 +5,68 @@ import {
   sum,
   VALUE_RULE,
   type Draft,
+  type DraftRow,
 } from '@tracker/core';
 import { Card, Text } from '@tracker/ui';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { DASH, dotted, useWords } from '@/i18n/words';
 
-type CourseRowProps = { name: string; target: string; isRun: boolean; isSkipped: boolean };
+/** Undefined while the base cannot be read. */
+function scaledValue(row: DraftRow, draft: Draft): number | undefined {
+  const base = readNumber(row.target, RACE_BASE_RULE).value;
+  return base && scaleTarget(base, row.kind, draft);
+}
 
-const CourseRow = memo(function CourseRow({ name, target, isRun, isSkipped }: CourseRowProps) {
-  const tone = isSkipped ? 'ink-faint' : 'ink';
+const CoursePhase = memo(function CoursePhase({
+  row,
+  number,
+  value,
+}: {
+  row: DraftRow;
+  number: number;
+  value: number | undefined;
+}) {
+  const { t, target, load, exerciseName } = useWords();
+  const isRun = row.kind === 'run';
+  const loadText = load({ slot: row.slot, loadKg: readNumber(row.load, VALUE_RULE).value });
   return (
     <View
-      className={`flex-row items-baseline gap-3 rounded-tile px-2 py-1.5 ${isRun ? '' : 'bg-field'}`}
+      className={`justify-center px-2 py-1 ${isRun ? 'w-[35%]' : 'w-[64%] grow'} ${number % 2 === 1 ? 'bg-shade' : ''}`}
     >
-      <Text variant="label" tone={tone} className="flex-1">
-        {name}
+      <Text variant="caption" tone="ink-soft">
+        {isRun ? `${exerciseName(row)} ${number}` : dotted(exerciseName(row), loadText)}
       </Text>
       <Text
         variant="label"
-        tone={tone}
+        tone={value === 0 ? 'ink-faint' : 'ink'}
         tabular
-        testID={isRun ? 'race-run-target' : 'race-station-target'}
+        testID={`race-${row.kind}-target`}
       >
-        {target}
+        {value === undefined
+          ? DASH
+          : value === 0
+            ? t('workout.skipped')
+            : target({ value, unit: row.unit })}
       </Text>
     </View>
   );
 });
 
-/** All 16 phases as they are scaled now. A base that cannot be read shows a dash. */
+/** All 16 phases as they are scaled now: each run beside the station that follows it. */
 export function RaceCourse({ draft }: { draft: Draft }) {
-  const { t, target, load, number, exerciseName } = useWords();
-  const phases = draft.rows.map(row => {
-    const base = readNumber(row.target, RACE_BASE_RULE).value;
-    return { row, value: base && scaleTarget(base, row.kind, draft) };
-  });
+  const { t, number } = useWords();
+  const phases = draft.rows.map(row => ({ row, value: scaledValue(row, draft) }));
   const meters = sum(phases.map(({ row, value = 0 }) => (row.kind === 'run' ? value : 0)));
   return (
     <Card
       title={t('race.course')}
       caption={t('race.running', { distance: `${number(meters / 1000)} km` })}
     >
-      <View className="-mx-2">
-        {phases.map(({ row, value }, index) => {
-          const isRun = row.kind === 'run';
-          const loadText = load({ slot: row.slot, loadKg: readNumber(row.load, VALUE_RULE).value });
-          return (
-            <CourseRow
-              key={row.id}
-              name={
-                isRun
-                  ? `${exerciseName(row)} ${index / 2 + 1}`
-                  : dotted(exerciseName(row), loadText)
-              }
-              target={
-                value === undefined
-                  ? DASH
-                  : value === 0
-                    ? t('workout.skipped')
-                    : target({ value, unit: row.unit })
-              }
-              isRun={isRun}
-              isSkipped={value === 0}
-            />
-          );
-        })}
+      <View className="flex-row flex-wrap overflow-hidden rounded-tile">
+        {phases.map((phase, index) => (
+          <CoursePhase key={phase.row.id} number={Math.floor(index / 2) + 1} {...phase} />
+        ))}
       </View>
     </Card>
   );
