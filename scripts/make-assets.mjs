@@ -1,8 +1,9 @@
 // Redraws the icon from mark.svg and synthesises the three beeps.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
-import palette from '../packages/ui/src/theme/colours.json' with { type: 'json' };
 import { findChromium } from './chromium.mjs';
+
+const palette = JSON.parse(readFileSync('packages/ui/src/theme/colours.json', 'utf8'));
 
 const ASSETS = 'apps/mobile/assets';
 const SAMPLE_RATE = 22_050;

@@ -48,6 +48,12 @@ function drive(page, url) {
         window.isHidden = value;
         document.dispatchEvent(new Event('visibilitychange'));
       }, isHidden),
+    /** A locked phone: the date moves on while the monotonic clock stands still. */
+    async sleep(seconds) {
+      await app.setHidden(true);
+      await app.shiftDate(seconds);
+      await app.setHidden(false);
+    },
     setDiskFull: isFull => page.evaluate(value => (window.isDiskFull = value), isFull),
     /** No last save gets through, as in a real kill. */
     async killAndRelaunch(secondsLater = 0) {
@@ -93,10 +99,12 @@ function drive(page, url) {
         await expect(id(testId)).toHaveText(text);
     },
     /** For what moves into place only while the clock runs. */
-    untilInView: testId =>
+    untilInView: target =>
       expect(async () => {
         await app.wait(0.05);
-        await expect(id(testId)).toBeInViewport({ timeout: 100 });
+        await expect(typeof target === 'string' ? id(target) : target).toBeInViewport({
+          timeout: 100,
+        });
       }).toPass({ intervals: [0], timeout: 10_000 }),
     async drag(locator, dx, dy) {
       const { x, y, width, height } = await locator.boundingBox();
@@ -125,7 +133,7 @@ export const test = base.extend({
     page.on('pageerror', error => note(error.message));
     page.on('console', message => message.type() === 'error' && note(message.text()));
     await page.route(
-      address => !address.href.startsWith(server.url),
+      address => address.protocol !== 'blob:' && !address.href.startsWith(server.url),
       route => {
         faults.push(`Request to ${route.request().url()}`);
         return route.abort();

@@ -27,6 +27,7 @@ export function createWorkoutIndex({ queue }: Storage, records: Records) {
   let pages: Digest[][] = [];
   let sorted: readonly Digest[] | undefined;
   let isChecked = false;
+  let hasGap = false;
 
   const writePage = (fromLast: number) =>
     pageTable.write(String(pageCount - 1 - fromLast), pages[fromLast] ?? []);
@@ -56,8 +57,11 @@ export function createWorkoutIndex({ queue }: Storage, records: Records) {
   function loadMore(): boolean {
     if (isChecked) return false;
     if (pages.length < pageCount) {
-      pages.push(pageTable.read(String(pageCount - 1 - pages.length)) ?? []);
+      const page = pageTable.read(String(pageCount - 1 - pages.length));
+      pages.push(page ?? []);
       sorted = undefined;
+      // With a page missing, even the most recent workouts are in doubt.
+      if (!page) hasGap = true;
     } else {
       check();
     }
@@ -72,6 +76,7 @@ export function createWorkoutIndex({ queue }: Storage, records: Records) {
     loadMore,
     loadAll,
     isComplete: () => isChecked,
+    hasGap: () => hasGap,
     /** Newest first. */
     loaded,
     add(digest: Digest) {

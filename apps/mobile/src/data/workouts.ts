@@ -58,7 +58,7 @@ export function createWorkouts(storage: Storage, eraseAttachments: (id: string) 
     isComplete: index.isComplete,
     /** Newest first, without the trash. Until `isComplete`, only the most recent ones are sure to be in it. */
     list(): readonly Digest[] {
-      while (kept().length < RECENT_COUNT && index.loadMore());
+      while ((index.hasGap() || kept().length < RECENT_COUNT) && index.loadMore());
       return kept();
     },
     /** Latest deletion first. */

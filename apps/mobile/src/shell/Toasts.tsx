@@ -1,10 +1,14 @@
 import { FONT_FAMILY, palette } from '@tracker/ui';
 import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { useWords } from '@/i18n/words';
 import { navigationRef } from '@/navigation/routes';
 import { useStorageHealth } from '@/stores/database';
 import { useLive } from '@/stores/live';
+
+/** A toast must not cover Back, Finish or Settings. */
+const HEADER_CLEARANCE = 72;
 
 const LOOK = {
   style: {
@@ -27,15 +31,16 @@ const LOOK = {
 function useStorageToasts() {
   const { t } = useWords();
   const { isBlocked, unreadable } = useStorageHealth();
+  // Said again on completion, when closing the app is the natural next step.
+  const completion = useLive(state => state.completion);
   useEffect(() => {
     if (!isBlocked) return;
     const id = toast.error(t('common.storageFull'), { description: t('common.storageFullBody') });
     return () => {
-      if (useStorageHealth.getState().isBlocked) return;
       toast.dismiss(id);
-      toast.success(t('common.storageRecovered'));
+      if (!useStorageHealth.getState().isBlocked) toast.success(t('common.storageRecovered'));
     };
-  }, [isBlocked, t]);
+  }, [isBlocked, completion, t]);
 
   const count = unreadable.length;
   useEffect(() => {
@@ -73,5 +78,8 @@ function useCompletionToast() {
 export function Toasts() {
   useStorageToasts();
   useCompletionToast();
-  return <Toaster theme="light" duration={6000} toastOptions={LOOK} />;
+  const { top } = useSafeAreaInsets();
+  return (
+    <Toaster offset={top + HEADER_CLEARANCE} theme="light" duration={6000} toastOptions={LOOK} />
+  );
 }

@@ -29,7 +29,8 @@ const PUNCTUATED_THOUSANDS = /^[1-9]\d{0,2}([.,]\d{3})+([.,]\d+)?$/;
 const DECIMAL = /^\+?(\d+[.,]?\d*|[.,]\d+)$/;
 
 function parseDecimal(typed: string): Reading<number> {
-  const text = typed.normalize('NFKC');
+  // Only full-width forms and spaces: normalising everything would read 10² as 102.
+  const text = typed.replace(/[\uff01-\uff5e\s]/g, character => character.normalize('NFKC'));
   if (/^[-−–]\s*[\d.,]/.test(text)) return { problem: { code: 'negative' } };
   if (PUNCTUATED_THOUSANDS.test(text)) return { problem: { code: 'ambiguous' } };
   const digits = SPACED_THOUSANDS.test(text) ? text.replace(/[ '’]/g, '') : text;

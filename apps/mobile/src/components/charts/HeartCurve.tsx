@@ -9,7 +9,7 @@ import { AXIS_PROPS, CHART_HEIGHT, useChartWidth } from './layout';
 const AXIS_WIDTH = 32;
 const BPM_STEP = 20;
 /** The chart leaves this much above its top rule. */
-const TOP_MARGIN = 10;
+const TOP_MARGIN = CHART_HEIGHT / 20;
 
 export function HeartCurve({ workout, report }: { workout: Workout; report: HeartReport }) {
   const { t } = useWords();

@@ -8,12 +8,12 @@ let pendingKey: Promise<AESEncryptionKey> | undefined;
 async function readOrCreateKey(): Promise<AESEncryptionKey> {
   // A read that throws may work later, so only a key that is truly missing is replaced.
   const stored = await getItemAsync(KEY_NAME);
-  if (stored !== null) return (await AESEncryptionKey.import(stored, 'hex')) as AESEncryptionKey;
+  if (stored !== null) return await AESEncryptionKey.import(stored, 'hex');
   const key = await AESEncryptionKey.generate();
   await setItemAsync(KEY_NAME, await key.encoded('hex'), {
     keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY,
   });
-  return key as AESEncryptionKey;
+  return key;
 }
 
 /** Shared while it is under way, so that two first uses cannot make two keys. */

@@ -1,0 +1,90 @@
+import { routineOf, splitsScript } from '@tracker/core/src/testing';
+import { expect, test } from './support/app';
+import { record, seasonOf } from './support/athlete';
+
+test('History groups by local month and filters by mode', async ({ app }) => {
+  // Half an hour into March in Berlin, and still February in UTC.
+  await app.open(database => {
+    record(database, routineOf('station', ['A']), [60, 'next'], 0, {
+      wallMs: Date.parse('2027-02-28T23:30:00Z'),
+    });
+    record(database, routineOf('circuit', ['A']), [60, 'next', 1, 'next'], 60);
+  });
+  await app.tap('tab-history');
+  await expect(app.page.getByRole('heading', { name: /2027$/ })).toHaveText([
+    'March 2027',
+    'January 2027',
+  ]);
+  await app.tap('history-filter-circuit');
+  await app.shows({ 'history-row': [/Circuit/] });
+});
+
+test('a swipe trashes, Undo brings back, and deleting for good asks first', async ({ app }) => {
+  await app.open(seasonOf());
+  await app.tap('tab-history');
+  await app.wait(1);
+  await app.drag(app.id('history-row').first(), -170, 0);
+  await expect(app.text('8 workouts')).toBeVisible();
+  await app.wait(1);
+  await app.text('Undo').click();
+  await expect(app.text('9 workouts')).toBeVisible();
+  await app.wait(1);
+  await app.tap('open-trash');
+  await app.button('Delete now').click();
+  await app.tap('dialog-cancel');
+  await app.shows({ 'trash-row': /Days left: 26/ });
+  await app.button('Delete now').click();
+  await app.tap('dialog-confirm');
+  await expect(app.text('Trash is empty')).toBeVisible();
+});
+
+test('Analysis takes five at most, and draws zero times, one phase and 100 phases', async ({
+  app,
+}) => {
+  const hundred = routineOf(
+    'station',
+    Array.from({ length: 100 }, (_, index) => `E${index}`),
+  );
+  await app.open(database => {
+    record(database, hundred, splitsScript(Array(100).fill(6)), 9);
+    for (const day of [8, 7, 6, 5])
+      record(database, routineOf('station', [' e 1']), [30, 'next'], day);
+    record(database, routineOf('station', ['E0']), ['finish'], 1);
+  });
+  await app.tap('tab-analysis');
+  for (const row of [0, 1, 2, 3, 5]) await app.id('analysis-row').nth(row).click();
+  await expect(app.id('analysis-row').nth(4)).toBeDisabled();
+  await app.tap('analysis-compare');
+  await expect(app.id('compared-exercise')).toHaveCount(100);
+  await expect(app.id('compared-exercise').first().getByTestId('split-cell')).toHaveText([
+    '0:06',
+    '–',
+    '–',
+    '–',
+    '0:00−0:06',
+  ]);
+  await expect(app.text('This workout took under a second.')).toBeVisible();
+  for (const [letter, legend] of [
+    ['A', /Other exercises91 % · 9:06/],
+    ['B', /100 % · 0:30/],
+  ]) {
+    await app.page.getByRole('radio', { name: letter, exact: true }).click();
+    await app.shows({ 'chart-distribution': legend });
+  }
+  expect(await app.page.content()).not.toContain('NaN');
+});
+
+test.describe('on a German device', () => {
+  test.use({ locale: 'de-AT' });
+
+  test('the app is German until another language is chosen', async ({ app }) => {
+    await app.open();
+    await expect(app.text('Noch keine Trainings')).toBeVisible();
+    await app.tap('link-settings');
+    await app.page.getByRole('radio', { name: 'English' }).click();
+    for (const text of ['not a medical product', 'No data leaves this device', 'Unavailable'])
+      await expect(app.text(text)).toBeVisible();
+    await app.killAndRelaunch();
+    await expect(app.text('No workouts yet')).toBeVisible();
+  });
+});

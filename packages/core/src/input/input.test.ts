@@ -1,0 +1,101 @@
+import {
+  copyRoutine,
+  draftFrom,
+  readDraft,
+  readName,
+  readNumber,
+  readParticipants,
+  VALUE_RULE,
+} from '..';
+import { idSource, people, routineOf } from '../testing';
+
+test.each([
+  ['65,5', 65.5],
+  [' 65.5 ', 65.5],
+  ['1000', 1000],
+  ['1 000', 1000],
+  ['1\u00a0000,5', 1000.5],
+  [',5', 0.5],
+  ['12.', 12],
+  ['１２', 12],
+  ['0', 0],
+  ['100000', 100_000],
+])('%j reads as %d', (typed, value) => expect(readNumber(typed, VALUE_RULE)).toEqual({ value }));
+
+test.each([
+  ['1,000', 'ambiguous'],
+  ['1.000', 'ambiguous'],
+  ['1.000,5', 'ambiguous'],
+  ['-3', 'negative'],
+  ['−3', 'negative'],
+  ['ten', 'notNumber'],
+  ['1e3', 'notNumber'],
+  ['0x10', 'notNumber'],
+  ['1 2', 'notNumber'],
+  ['10²', 'notNumber'],
+  ['100001', 'outOfRange'],
+  ['0,125', 'tooPrecise'],
+  [' ', 'required'],
+])('%j is refused as %s', (typed, code) =>
+  expect(readNumber(typed, VALUE_RULE).problem.code).toBe(code),
+);
+
+test('a name is counted in characters and kept as typed', () => {
+  expect(readName(` ${'🏋'.repeat(30)} `, 30)).toEqual({ value: '🏋'.repeat(30) });
+  expect(readName('<b>"Row"</b>', 30)).toEqual({ value: '<b>"Row"</b>' });
+  expect(readName('x'.repeat(31), 30)).toEqual({ problem: { code: 'tooLong', max: 30 } });
+});
+
+test('participants are one to twelve, with names that differ in more than case or spaces', () => {
+  expect(readParticipants(people('Ann', ' aNN ')).problems).toEqual({
+    ' aNN ': { code: 'duplicateName' },
+  });
+  expect(readParticipants(people(' ')).problems).toEqual({ ' ': { code: 'required' } });
+  expect(readParticipants(people(...'ABCDEFGHIJKLM')).problems).toEqual({
+    M: { code: 'tooMany', max: 12 },
+  });
+  expect(readParticipants(people('Ann', '')).value).toEqual(people('Ann'));
+});
+
+describe('a draft', () => {
+  test('reads back as the routine that it came from', () => {
+    const routine = routineOf(
+      'circuit',
+      ['A', { name: 'B', kind: 'run', target: { value: 1000.25, unit: 'meters' } }],
+      { rounds: 20 },
+    );
+    expect(readDraft(draftFrom(routine))).toEqual({ value: routine });
+  });
+
+  test('names every field that is wrong', () => {
+    const routine = routineOf('interval', [{ name: 'A', workSec: 4, restSec: 601 }], {
+      name: '',
+      rounds: 100,
+    });
+    expect(readDraft(draftFrom(routine)).problems).toEqual({
+      name: { code: 'required' },
+      rounds: { code: 'outOfRange', min: 1, max: 99 },
+      'e0.work': { code: 'outOfRange', min: 5, max: 600 },
+      'e0.rest': { code: 'outOfRange', min: 0, max: 600 },
+    });
+  });
+
+  test('passes over a blank row, but not one with a target', () => {
+    const problemsOf = exercises => readDraft(draftFrom(routineOf('station', exercises))).problems;
+    expect(problemsOf(['A', ''])).toBeUndefined();
+    expect(problemsOf([''])).toEqual({ 'e0.name': { code: 'noExercise' } });
+    expect(problemsOf(['A', { name: '', target: { value: 5, unit: 'reps' } }])).toEqual({
+      'e1.name': { code: 'required' },
+    });
+    expect(problemsOf(Array(101).fill('A'))).toEqual({ rows: { code: 'tooMany', max: 100 } });
+  });
+});
+
+test('a copy has new ids and a distinct name within 60 characters', () => {
+  const copy = (name, taken) =>
+    copyRoutine(routineOf('station', ['A'], { name }), taken, idSource());
+  expect(copy('Legs', ['legs (2)']).name).toBe('Legs (3)');
+  expect(copy('Legs (2)', []).name).toBe('Legs (3)');
+  expect(copy('🏋'.repeat(60), []).name).toBe(`${'🏋'.repeat(56)} (2)`);
+  expect(copy('Legs', []).exercises[0].id).toBe('id-1');
+});

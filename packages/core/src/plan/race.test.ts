@@ -1,0 +1,100 @@
+import {
+  breakdownOf,
+  draftFrom,
+  raceExercises,
+  readDraft,
+  scaleTarget,
+  slowdownOf,
+  stepsOf,
+} from '..';
+import { idSource, play, raceOf, splitsScript, workoutOf } from '../testing';
+import { hasRecordings, recordedRaces } from '../testing/recordings';
+
+const PERCENTS = Array.from({ length: 41 }, (_, step) => step * 5);
+const BASES = [1000, 50, 50, 80, 1000, 200, 100, 100];
+const halvesUp = (base, percent) => Number((BigInt(base * percent) + 50n) / 100n);
+
+test('all 41 × 41 combinations follow the formula, and only 0 and 0 is refused', () => {
+  for (const stationPct of PERCENTS) {
+    for (const runPct of PERCENTS) {
+      const race = raceOf(stationPct, runPct);
+      const expected = BASES.flatMap(base => [
+        ['run', halvesUp(1000, runPct)],
+        ['station', halvesUp(base, stationPct)],
+      ]);
+      expect(
+        stepsOf(race).map(({ kind, target, skipped }) => [kind, target.value, skipped]),
+      ).toEqual(expected.map(([kind, value]) => [kind, value, value === 0]));
+      expect(readDraft(draftFrom(race)).problems).toEqual(
+        stationPct + runPct === 0 ? { rows: { code: 'nothingToDo' } } : undefined,
+      );
+    }
+  }
+});
+
+test('halves round up', () => {
+  expect(scaleTarget(50, 'station', { stationPct: 5 })).toBe(3);
+  expect(scaleTarget(4, 'station', { stationPct: 10 })).toBe(0);
+});
+
+test.each([
+  [0, 50],
+  [50, 0],
+])('at %i and %i the skipped phases take no tap and no time', (stationPct, runPct) => {
+  const workout = workoutOf(raceOf(stationPct, runPct), [
+    10,
+    'endPhase',
+    3,
+    'next',
+    ...splitsScript(Array(7).fill(10)),
+  ]);
+  const skipped = workout.phases.filter(({ scaledTarget }) => scaledTarget === 0);
+  expect(skipped.map(({ startMs, endMs }) => endMs - startMs)).toEqual(Array(8).fill(0));
+  expect(breakdownOf(workout)).toMatchObject({
+    reached: 8,
+    planned: 8,
+    seconds: { total: 83, transition: 3 },
+  });
+});
+
+test('Undo steps back over a skipped phase', () => {
+  expect(play(raceOf(0, 50), [10, 'next', 10, 'next', 'undo']).progress.open.step.index).toBe(2);
+});
+
+test('remembered bases and loads return under new ids, and loads never scale', () => {
+  const sled = {
+    id: 'old',
+    slot: 'sledPush',
+    name: 'Sled push',
+    kind: 'station',
+    target: { value: 30, unit: 'meters' },
+    loadKg: 152,
+  };
+  const [, , , step] = stepsOf({
+    ...raceOf(50, 100),
+    exercises: raceExercises(idSource(), [sled]),
+  });
+  expect([step.exercise.id, step.target.value, step.exercise.loadKg]).toEqual(['id-4', 15, 152]);
+});
+
+test('the slowdown is per kilometre, from the first run to the last', () => {
+  const { splits } = breakdownOf(
+    workoutOf(raceOf(0, 50), splitsScript([120, 1, 1, 1, 1, 1, 1, 135])),
+  );
+  expect(slowdownOf(splits)).toEqual({ seconds: 30, percent: 13 });
+});
+
+(hasRecordings ? test : test.skip)('ten real races give back every split and total', () => {
+  const races = recordedRaces();
+  expect(races).toHaveLength(10);
+  for (const { script, splits, runs, stations, transitions, total } of races) {
+    const breakdown = breakdownOf(workoutOf(raceOf(), script));
+    expect(breakdown.splits.map(({ seconds }) => seconds)).toEqual(splits);
+    expect(breakdown.seconds).toMatchObject({
+      total,
+      run: runs,
+      station: stations,
+      detected: transitions,
+    });
+  }
+});

@@ -1,0 +1,177 @@
+import {
+  comparableBefore,
+  compareWorkouts,
+  daysLeft,
+  digestOf,
+  distributionOf,
+  fastest,
+  formatDifference,
+  formatSeconds,
+  gapAtSplit,
+  isExpired,
+  newBestSplits,
+  raceCombinations,
+} from '..';
+import { play, raceOf, routineOf, splitsScript, START_MS, workoutOf } from '../testing';
+
+const DAY_MS = 86_400_000;
+const onDay = (day, routine, script) =>
+  workoutOf(routine, script, { id: `day-${day}`, wallMs: START_MS + day * DAY_MS });
+const two = routineOf('station', ['Row', 'Wall balls']);
+const raceOn = (day, stationPct, runPct) =>
+  onDay(day, raceOf(stationPct, runPct), splitsScript(Array(16).fill(60)));
+
+test('times read m:ss, and h:mm:ss from one hour', () => {
+  expect([0, 59, 600, 3599, 3600, 36_061].map(formatSeconds)).toEqual([
+    '0:00',
+    '0:59',
+    '10:00',
+    '59:59',
+    '1:00:00',
+    '10:01:01',
+  ]);
+  expect([-61, 0, 5].map(formatDifference)).toEqual(['−1:01', '±0:00', '+0:05']);
+});
+
+describe('bests', () => {
+  test('count transitions but not manual pauses, and only the same work done earlier in full', () => {
+    const history = [
+      onDay(1, two, [50, 'endPhase', 40, 'next', 50, 'next']),
+      onDay(2, routineOf('station', ['row', 'wallballs'], { name: 'Other' }), [
+        60,
+        'pause',
+        500,
+        'resume',
+        'next',
+        60,
+        'next',
+      ]),
+      onDay(3, two, [5, 'finish']),
+      onDay(
+        4,
+        routineOf('station', ['Row', { name: 'Wall balls', target: { value: 5, unit: 'reps' } }]),
+        splitsScript([1, 1]),
+      ),
+      onDay(9, two, splitsScript([1, 1])),
+    ].map(digestOf);
+    expect(fastest(comparableBefore(onDay(5, two, splitsScript([70, 70])), history)).id).toBe(
+      'day-2',
+    );
+  });
+
+  test('the live gap is on the total clock at each split', () => {
+    const best = onDay(1, two, [10, 'pause', 99, 'resume', 50, 'endPhase', 20, 'next', 60, 'next']);
+    expect(
+      play(two, splitsScript([65, 70])).progress.closed.map(span => gapAtSplit(span, best)),
+    ).toEqual([5, -5]);
+  });
+
+  test('a best split beats every earlier race, and is never a skipped phase', () => {
+    const race = (day, first, second) =>
+      onDay(day, raceOf(0, 100), splitsScript([first, second, ...Array(6).fill(60)]));
+    const earlier = [race(1, 60, 50), race(2, 55, 70)].map(digestOf);
+    expect(newBestSplits(race(3, 54, 51), earlier).map(({ step }) => step.index)).toEqual([0]);
+    expect(newBestSplits(race(3, 54, 51), [])).toEqual([]);
+  });
+});
+
+describe('a comparison', () => {
+  test('refuses too few, too many, mixed modes and mixed percentages', () => {
+    const race = raceOn(1, 100, 100);
+    const sets = [
+      [race],
+      Array(6).fill(race),
+      [race, onDay(2, two, splitsScript([1, 1]))],
+      [race, raceOn(2, 100, 50)],
+      [raceOn(1, 50, 100), raceOn(2, 100, 50)],
+    ];
+    expect(sets.map(set => compareWorkouts(set).refusal)).toEqual([
+      'count',
+      'count',
+      'modes',
+      'scalings',
+      'scalings',
+    ]);
+  });
+
+  test('matches exercises by name and occurrence, with a gap where one is missing', () => {
+    const older = onDay(
+      1,
+      routineOf('station', ['Run', 'Wall balls', 'Run']),
+      splitsScript([60, 40, 70]),
+    );
+    const newer = onDay(
+      2,
+      routineOf('station', ['WALL  BALLS', 'run', 'Row']),
+      splitsScript([45, 50, 30]),
+    );
+    const { exercises, won, lost, differs } = compareWorkouts([newer, older]).comparison;
+    expect(exercises.map(({ splits }) => splits.map(split => split?.seconds))).toEqual([
+      [60, 50],
+      [40, 45],
+      [70, undefined],
+      [undefined, 30],
+    ]);
+    expect([won.step.exercise.name, won.seconds, lost.step.exercise.name, lost.seconds]).toEqual([
+      'Run',
+      -10,
+      'Wall balls',
+      5,
+    ]);
+    expect(differs).toEqual([false, true]);
+  });
+
+  test('an early finish wins no time in what it left out', () => {
+    const three = routineOf('station', ['A', 'B', 'C']);
+    const full = onDay(1, three, [60, 'next', 60, 'endPhase', 30, 'next', 60, 'next']);
+    expect(
+      compareWorkouts([full, onDay(2, three, [60, 'next', 5, 'finish'])]).comparison.won,
+    ).toBeUndefined();
+  });
+
+  test('transitions can be where most time was lost', () => {
+    const { lost } = compareWorkouts([
+      onDay(1, two, splitsScript([60, 60])),
+      onDay(2, two, [61, 'endPhase', 30, 'next', 60, 'next']),
+    ]).comparison;
+    expect(lost).toEqual({ seconds: 30 });
+  });
+
+  test('only combinations with a race are listed', () => {
+    const history = [
+      raceOn(1, 100, 100),
+      raceOn(2, 100, 50),
+      raceOn(3, 100, 100),
+      onDay(4, two, splitsScript([1, 1])),
+    ];
+    expect(raceCombinations(history.map(digestOf))).toEqual([
+      { stationPct: 100, runPct: 100, count: 2 },
+      { stationPct: 100, runPct: 50, count: 1 },
+    ]);
+  });
+});
+
+test('100 phases make nine slices and the rest; no time makes none', () => {
+  const hundred = routineOf(
+    'station',
+    Array.from({ length: 100 }, (_, index) => `E${index}`),
+  );
+  expect(
+    distributionOf(onDay(1, hundred, splitsScript(Array(100).fill(2)))).map(
+      ({ seconds }) => seconds,
+    ),
+  ).toEqual([...Array(9).fill(2), 182]);
+  expect(distributionOf(onDay(1, two, ['finish']))).toEqual([]);
+});
+
+test.each([
+  [-400, 30, false],
+  [0, 30, false],
+  [0.5, 30, false],
+  [29.5, 1, false],
+  [30, 0, false],
+  [30.001, 0, true],
+])('%d days after deletion, %i days are left and expiry is %s', (days, left, expired) => {
+  const args = [new Date(START_MS).toISOString(), START_MS + days * DAY_MS];
+  expect([daysLeft(...args), isExpired(...args)]).toEqual([left, expired]);
+});
