@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from '@/components/confirm';
 import { loadFonts } from '@/device/fonts';
-import { applyLanguage } from '@/i18n/setup';
+import { applyLanguage } from '@/i18n/words';
 import { Navigator } from '@/navigation/Navigator';
 import { CrashBoundary } from '@/shell/CrashBoundary';
 import { Toasts } from '@/shell/Toasts';

@@ -9,8 +9,10 @@ import {
 import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
-import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { createStore } from 'zustand';
+import type { Language } from './resources';
+import { resolveLanguage, translatorFor } from './translator';
 
 export const DASH = '–';
 
@@ -24,8 +26,9 @@ export function dotted(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-function createWords(t: TFunction, language: string) {
-  const { locale, decimal, ...patterns } = language === 'de' ? STYLES.de : STYLES.en;
+function createWords(language: Language) {
+  const t = translatorFor(language);
+  const { locale, decimal, ...patterns } = STYLES[language];
   const number = (value: number) => String(value).replace('.', decimal);
   const target = ({ value, unit }: Target) => `${number(value)} ${t(`workout.${unit}`)}`;
   const exerciseName = ({ name, slot }: Pick<Exercise, 'name' | 'slot'>) =>
@@ -50,6 +53,7 @@ function createWords(t: TFunction, language: string) {
   }
 
   return {
+    language,
     t,
     number,
     target,
@@ -78,12 +82,17 @@ function createWords(t: TFunction, language: string) {
 
 export type Words = ReturnType<typeof createWords>;
 
-const wordsByLanguage = new Map<string, Words>();
+// Launch fills this before anything renders.
+const currentWords = createStore(() => ({}) as Words);
+
+export function applyLanguage(choice: Language | 'system') {
+  const language = resolveLanguage(choice);
+  if (language === currentWords.getState().language) return;
+  currentWords.setState(createWords(language), true);
+  if (typeof document !== 'undefined') document.documentElement.lang = language;
+}
 
 /** Translation and the app's formats. The same object for as long as the language stays. */
 export function useWords(): Words {
-  const { t, i18n } = useTranslation();
-  const words = wordsByLanguage.get(i18n.language) ?? createWords(t, i18n.language);
-  wordsByLanguage.set(i18n.language, words);
-  return words;
+  return useSyncExternalStore(currentWords.subscribe, currentWords.getState);
 }

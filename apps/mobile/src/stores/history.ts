@@ -1,5 +1,5 @@
 import type { Workout } from '@tracker/core';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { create } from 'zustand';
 import { RECENT_COUNT } from '@/data/workouts';
 import { database } from './database';
@@ -37,12 +37,13 @@ export function warmUpHistory() {
   setTimeout(step, WARM_UP_DELAY_MS);
 }
 
-export const useRecentWorkouts = () => useHistoryStore(state => state.recent);
+// Deferred, so that a Summary does not wait for the lists hidden behind it.
+export const useRecentWorkouts = () => useDeferredValue(useHistoryStore(state => state.recent));
 
 /** The whole history. A screen that opens before the warm-up is done paints first, then gets the rest. */
 export function useHistory() {
   useEffect(loadHistory, []);
-  return useHistoryStore();
+  return useDeferredValue(useHistoryStore());
 }
 
 const cache = new Map<string, Workout>();

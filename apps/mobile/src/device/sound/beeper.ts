@@ -7,6 +7,21 @@ import './silence';
 
 export type Beep = 'work' | 'rest' | 'end';
 
+function loadPlayer(source: number): () => void {
+  // An audio session that stays active starts the next beep without delay.
+  const player = createAudioPlayer(source, { keepAudioSessionActive: true });
+  const rewind = () => {
+    player.pause();
+    return player.seekTo(0).catch(() => {});
+  };
+  // A finished sound stays at its end. Rewinding it right away lets the next beep start at once.
+  player.addListener(
+    'playbackStatusUpdate',
+    ({ didJustFinish }) => void (didJustFinish && rewind()),
+  );
+  return () => (player.currentTime > 0 ? void rewind().then(() => player.play()) : player.play());
+}
+
 export async function createBeeper(): Promise<(beep: Beep) => void> {
   await setAudioModeAsync({
     playsInSilentMode: true,
@@ -15,15 +30,10 @@ export async function createBeeper(): Promise<(beep: Beep) => void> {
     shouldPlayInBackground: false,
     shouldRouteThroughEarpiece: false,
   });
-  // An audio session that stays active starts the next beep without delay.
-  const load = (source: number) => createAudioPlayer(source, { keepAudioSessionActive: true });
-  const players = { work: load(workSound), rest: load(restSound), end: load(endSound) };
-  return beep => {
-    const player = players[beep];
-    // A finished sound stays at its end until it is rewound.
-    player
-      .seekTo(0)
-      .then(() => player.play())
-      .catch(() => {});
+  const players = {
+    work: loadPlayer(workSound),
+    rest: loadPlayer(restSound),
+    end: loadPlayer(endSound),
   };
+  return beep => players[beep]();
 }

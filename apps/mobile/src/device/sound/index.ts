@@ -1,19 +1,18 @@
-import type { Beep, createBeeper } from './beeper';
+import type { Beep } from './beeper';
 
-export type { Beep };
+let play: ((beep: Beep) => void) | undefined;
+let loading: Promise<unknown> | undefined;
 
-let beeper: ReturnType<typeof createBeeper> | undefined;
-
-/** Loads the sounds ahead of the first beep, and off the launch path. */
+/** Loads the sounds ahead of the first beep, and off the launch path. Without them the workout runs silently. */
 export function prepareBeeps() {
-  beeper ??= import('./beeper').then(module => module.createBeeper());
-  beeper.catch(() => (beeper = undefined));
-  return beeper;
+  loading ??= import('./beeper')
+    .then(async ({ createBeeper }) => (play = await createBeeper()))
+    .catch(() => (loading = undefined));
+  return loading;
 }
 
+/** At once if the sounds are loaded, so that the beep does not wait for the screen to redraw. */
 export function playBeep(beep: Beep) {
-  prepareBeeps().then(
-    play => play(beep),
-    () => {},
-  );
+  if (play) play(beep);
+  else void prepareBeeps().then(() => play?.(beep));
 }

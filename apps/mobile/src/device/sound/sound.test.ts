@@ -21,12 +21,16 @@ function phone(OS, volume) {
     setAudioModeAsync: async ({ playsInSilentMode, interruptionMode }) =>
       log.push({ playsInSilentMode, interruptionMode }),
     createAudioPlayer(name) {
-      let isAtEnd = false;
       return {
-        seekTo: async () => (isAtEnd = false),
+        currentTime: 0,
+        addListener: (_, listener) => (listeners[name] = listener),
+        pause() {},
+        async seekTo(seconds) {
+          this.currentTime = seconds;
+        },
         play() {
-          if (!isAtEnd) log.push(name);
-          isAtEnd = true;
+          if (this.currentTime === 0) log.push(name);
+          this.currentTime = 0.4;
         },
       };
     },
@@ -37,7 +41,10 @@ function phone(OS, volume) {
 test('beeps mix with music, sound on silent, and can repeat', async () => {
   const { log } = phone('ios');
   const play = await jest.requireActual('./beeper').createBeeper();
-  for (const beep of ['work', 'rest', 'work', 'end']) await play(beep);
+  for (const beep of ['work', 'rest', 'work', 'end']) {
+    play(beep);
+    await new Promise(setImmediate);
+  }
   expect(log).toEqual([
     'category reset',
     { playsInSilentMode: true, interruptionMode: 'mixWithOthers' },
@@ -46,6 +53,15 @@ test('beeps mix with music, sound on silent, and can repeat', async () => {
     'work',
     'end',
   ]);
+});
+
+test('a beep that has finished starts again without waiting for a rewind', async () => {
+  const { log, listeners } = phone('android');
+  const play = await jest.requireActual('./beeper').createBeeper();
+  play('work');
+  listeners.work({ didJustFinish: true });
+  play('work');
+  expect(log.slice(2)).toEqual(['work', 'work']);
 });
 
 test('Android is silenced by its media volume alone', async () => {

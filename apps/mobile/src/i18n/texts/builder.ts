@@ -43,8 +43,8 @@ export const builder = {
   discard: ['Discard', 'Verwerfen'],
   keepEditing: ['Keep editing', 'Weiter bearbeiten'],
   untied: [
-    'Changed: save first if this workout should count towards the template.',
-    'Geändert: Speichere zuerst, wenn dieses Training zur Vorlage zählen soll.',
+    'A workout started with unsaved changes does not count towards the template.',
+    'Ein Training mit ungespeicherten Änderungen zählt nicht zur Vorlage.',
   ],
   refused: ['This template cannot be changed', 'Diese Vorlage lässt sich nicht ändern'],
   saveCopy: ['Save as a copy', 'Als Kopie speichern'],

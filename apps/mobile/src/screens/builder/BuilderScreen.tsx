@@ -1,66 +1,97 @@
 import { followsTemplate, hasRounds, type Routine } from '@tracker/core';
-import { Button, Card, Field, FieldError, Note } from '@tracker/ui';
+import { Button, Card, Field, FieldError, Note, type FieldProps } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { askFirst } from '@/components/confirm';
 import { ModeChoice } from '@/components/ModeChoice';
 import { ParticipantsEditor, useParticipants } from '@/components/Participants';
 import { PushedScreen } from '@/components/Screen';
+import { useInputs } from '@/components/useInputs';
 import { useStartWorkout } from '@/components/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { rememberRoutine } from '@/stores/preferences';
 import { addTemplate, addTemplateCopy, readTemplate, updateTemplate } from '@/stores/templates';
+import {
+  createDraftStore,
+  problemsOf,
+  readingOf,
+  useFieldError,
+  type DraftStore,
+} from './draftStore';
 import { ExerciseList } from './ExerciseList';
 import { RaceSetup } from './race/RaceSetup';
-import { useDraft, type DraftState } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
 
-function Basics({ state: { draft, edit, inputs, problems } }: { state: DraftState }) {
-  const { t, problem } = useWords();
-  const props = (field: 'name' | 'rounds') => ({
-    ref: inputs.register(field),
-    label: t(`builder.${field}`),
-    caption: t(`builder.${field}`),
-    value: draft[field],
-    error: problem(problems?.[field]),
-    selectTextOnFocus: true,
-    onChangeText: (typed: string) => edit({ [field]: typed }),
-  });
+function DraftInput({
+  store,
+  field,
+  ...props
+}: Partial<FieldProps> & { store: DraftStore; field: 'name' | 'rounds' }) {
+  const { t } = useWords();
+  const value = useStore(store, ({ draft }) => draft[field]);
+  const error = useFieldError(store, field);
+  const label = t(`builder.${field}`);
   return (
-    <Card>
-      <Field {...props('name')} testID="builder-name" />
-      {hasRounds(draft.mode) && <Field {...props('rounds')} testID="rounds" inputMode="numeric" />}
-    </Card>
+    <Field
+      ref={store.inputs.register(field)}
+      label={label}
+      caption={label}
+      value={value}
+      error={error}
+      selectTextOnFocus
+      onChangeText={typed => store.edit({ [field]: typed })}
+      {...props}
+    />
   );
 }
 
-export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
+function FormProblem({ store }: { store: DraftStore }) {
   const { t, problem } = useWords();
-  const { mode, templateId } = route.params;
+  const message = useStore(store, state => {
+    // An empty race is plain from the sliders, so it is said before any attempt.
+    const problems =
+      state.draft.mode === 'race' ? readingOf(state.draft).problems : problemsOf(state);
+    return problem(problems?.rows) ?? (problemsOf(state) && t('builder.checkFields'));
+  });
+  return <FieldError>{message}</FieldError>;
+}
+
+export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
+  const { t } = useWords();
+  const { templateId } = route.params;
   const [template] = useState(() =>
     templateId === undefined ? undefined : readTemplate(templateId),
   );
-  const state = useDraft(mode, template);
+  const inputs = useInputs();
+  const [store] = useState(() =>
+    createDraftStore({
+      mode: route.params.mode,
+      template,
+      inputs,
+      defaultName: name => t(`workout.${name}Name`),
+    }),
+  );
+  const mode = useStore(store, ({ draft }) => draft.mode);
+  const isEdited = useStore(store, state => state.isEdited);
   const people = useParticipants();
-  const leave = useLeaveGuard(state.isEdited || people.isEdited);
+  const leave = useLeaveGuard(isEdited || people.isEdited);
   const startWorkout = useStartWorkout();
 
-  const templateFollowedBy = (routine: Routine | undefined) =>
-    routine && template && followsTemplate(routine, template) ? template : undefined;
-
   function start() {
-    const routine = state.read();
+    const routine = store.read();
     const participants = routine && people.read();
     if (!routine || !participants) return;
-    startWorkout({ routine, participants, templateId: templateFollowedBy(routine)?.id }, () => {
+    const isAttempt = template && followsTemplate(routine, template);
+    startWorkout({ routine, participants, templateId: isAttempt ? template.id : undefined }, () => {
       rememberRoutine(routine);
       leave(() => navigation.replace('Live'));
     });
   }
 
   function save() {
-    const routine = navigation.isFocused() && state.read();
+    const routine = navigation.isFocused() && store.read();
     if (!routine) return;
     const saveBy = (write?: (routine: Routine) => unknown) => {
       write?.(routine);
@@ -78,11 +109,9 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
     });
   }
 
-  // An empty race is plain from the sliders, so it is said before any attempt.
-  const listProblem = problem(state.reading.problems?.rows);
   const footer = (
     <>
-      <FieldError>{listProblem ?? (state.problems && t('builder.checkFields'))}</FieldError>
+      <FormProblem store={store} />
       <View className="flex-row gap-2">
         <Button
           look="light"
@@ -104,20 +133,27 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
   const header = (
     <View className="gap-3">
       {template ? (
-        <Note icon="lock">
-          {t(templateFollowedBy(state.reading.value) ? 'templates.willLock' : 'builder.untied')}
-        </Note>
+        <Note icon="lock">{t(isEdited ? 'builder.untied' : 'templates.willLock')}</Note>
       ) : (
-        <ModeChoice value={state.draft.mode} onChange={state.switchMode} testID="builder-mode" />
+        <ModeChoice value={mode} onChange={store.switchMode} testID="builder-mode" />
       )}
-      <Basics state={state} />
+      <Card>
+        <DraftInput store={store} field="name" testID="builder-name" />
+        {hasRounds(mode) && (
+          <DraftInput store={store} field="rounds" testID="rounds" inputMode="numeric" />
+        )}
+      </Card>
       <ParticipantsEditor state={people} />
     </View>
   );
-  const Body = state.draft.mode === 'race' ? RaceSetup : ExerciseList;
+
   return (
     <PushedScreen title={t(template ? 'builder.editTitle' : 'builder.title')} footer={footer}>
-      <Body state={state} header={header} />
+      {mode === 'race' ? (
+        <RaceSetup store={store} header={header} />
+      ) : (
+        <ExerciseList store={store} header={header} />
+      )}
     </PushedScreen>
   );
 }

@@ -1,97 +1,50 @@
-import { fieldOf, isBlank, LIMITS, type DraftRow, type Exercise } from '@tracker/core';
+import { LIMITS, type Exercise } from '@tracker/core';
 import { Button, Note, Overline } from '@tracker/ui';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, type ReactElement } from 'react';
 import { View, type FlatList } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { PAGE_CLASS } from '@/components/Screen';
 import { useRevealFocusedInput } from '@/components/useRevealFocusedInput';
-import { newId } from '@/device/ids';
 import { useWords } from '@/i18n/words';
-import { blankRow, changeRow, duplicateRow, isFull, moveRow, takeSuggestion } from './draftEdits';
-import { ExerciseRow, type RowActions } from './ExerciseRow';
+import { moveRow } from './draftEdits';
+import type { DraftStore } from './draftStore';
+import { ExerciseRow } from './ExerciseRow';
+import { addRow, applySuggestion } from './rowActions';
 import { Suggestions } from './Suggestions';
-import type { DraftState } from './useDraft';
 
-const keyOf = (row: DraftRow) => row.id;
+const FIRST_PAINT_ROWS = 3;
 
-export function ExerciseList({ state, header }: { state: DraftState; header: ReactElement }) {
-  const { t, problem } = useWords();
-  const {
-    draft: { rows, mode },
-    editRows,
-    inputs,
-    problems,
-  } = state;
-  const list = useRef<FlatList<DraftRow>>(null);
+export function ExerciseList({ store, header }: { store: DraftStore; header: ReactElement }) {
+  const { t } = useWords();
+  const ids = useStore(
+    store,
+    useShallow(({ draft }) => draft.rows.map(row => row.id)),
+  );
+  const shownCount = useDeferredValue<number>(LIMITS.exercises, FIRST_PAINT_ROWS);
+  const list = useRef<FlatList<string>>(null);
   const followsEnd = useRef(false);
-  const latestRows = useRef(rows);
-  useEffect(() => {
-    latestRows.current = rows;
-  });
-  const [typingId, setTypingId] = useState<string>();
-  useRevealFocusedInput(useCallback(() => list.current?.getScrollResponder(), []));
+  useRevealFocusedInput(() => list.current?.getScrollResponder());
 
-  const actions = useMemo(() => {
-    const add = () => {
-      if (isFull(latestRows.current)) return;
-      const row = blankRow(newId(), latestRows.current.at(-1));
-      followsEnd.current = true;
-      editRows(current => [...current, row]);
-      inputs.focus(fieldOf(row, 'name'));
-    };
-    return {
-      add,
-      register: inputs.register,
-      change(id, changes) {
-        setTypingId(changes.name === undefined ? undefined : id);
-        editRows(current => changeRow(current, id, changes));
-      },
-      submitName(index) {
-        const [row, next] = latestRows.current.slice(index);
-        if (next) inputs.focus(fieldOf(next, 'name'));
-        else if (row && !isBlank(row.name)) add();
-      },
-      move: (from, to) => editRows(current => moveRow(current, from, to)),
-      duplicate(id) {
-        const copyId = newId();
-        editRows(current => duplicateRow(current, id, copyId));
-      },
-      remove: id => editRows(current => current.filter(row => row.id !== id)),
-    } satisfies RowActions & { add: () => void };
-  }, [editRows, inputs]);
-
-  function suggest(exercise: Exercise, completesTyping: boolean) {
-    const id = newId();
-    followsEnd.current = !completesTyping;
-    editRows(current =>
-      takeSuggestion(current, exercise, completesTyping ? typingId : undefined, id),
-    );
-    setTypingId(undefined);
+  function add() {
+    followsEnd.current = true;
+    addRow(store);
   }
 
-  const renderRow = ({ item: row, index }: { item: DraftRow; index: number }) => (
-    <ExerciseRow
-      row={row}
-      index={index}
-      isLast={index === rows.length - 1}
-      canDuplicate={!isFull(rows)}
-      isTimed={mode === 'interval'}
-      actions={actions}
-      nameError={problem(problems?.[fieldOf(row, 'name')])}
-      targetError={problem(problems?.[fieldOf(row, 'target')])}
-      workError={problem(problems?.[fieldOf(row, 'work')])}
-      restError={problem(problems?.[fieldOf(row, 'rest')])}
-    />
-  );
+  function suggest(exercise: Exercise, completesTyping: boolean) {
+    applySuggestion(store, exercise, completesTyping);
+    followsEnd.current = store.rows().length > ids.length;
+  }
 
   return (
     <>
       <ReorderableList
         ref={list}
-        data={rows}
-        keyExtractor={keyOf}
-        renderItem={renderRow}
-        onReorder={({ from, to }) => actions.move(from, to)}
+        data={ids.slice(0, shownCount)}
+        keyExtractor={id => id}
+        renderItem={({ item, index }) => <ExerciseRow store={store} rowId={item} index={index} />}
+        onReorder={({ from, to }) => store.editRows(rows => moveRow(rows, from, to))}
         // Every row stays mounted, so that any field can take the focus for its error.
         initialNumToRender={LIMITS.exercises}
         keyboardShouldPersistTaps="handled"
@@ -107,7 +60,7 @@ export function ExerciseList({ state, header }: { state: DraftState; header: Rea
         }
         ListFooterComponent={
           <View className={`${PAGE_CLASS} px-5 pb-3`}>
-            {isFull(rows) ? (
+            {ids.length >= LIMITS.exercises ? (
               <Note icon="alert">{t('builder.full', { max: LIMITS.exercises })}</Note>
             ) : (
               <Button
@@ -115,13 +68,13 @@ export function ExerciseList({ state, header }: { state: DraftState; header: Rea
                 icon="add"
                 label={t('builder.add')}
                 testID="add-exercise"
-                onPress={actions.add}
+                onPress={add}
               />
             )}
           </View>
         }
       />
-      <Suggestions typed={rows.find(row => row.id === typingId)?.name ?? ''} onPick={suggest} />
+      <Suggestions store={store} onPick={suggest} />
     </>
   );
 }

@@ -1,50 +1,32 @@
-import { fieldOf, isBlank, UNITS, type DraftRow, type RowField } from '@tracker/core';
-import { Button, Field, FieldError, Icon, Text } from '@tracker/ui';
+import { fieldOf, isBlank, UNITS } from '@tracker/core';
+import { Button, FieldError, Icon, Text } from '@tracker/ui';
 import { memo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useStore } from 'zustand';
 import { PAGE_CLASS } from '@/components/Screen';
-import type { Inputs } from '@/components/useInputs';
+import { newId } from '@/device/ids';
 import { useWords } from '@/i18n/words';
+import { duplicateRow, isFull, moveRow } from './draftEdits';
+import { useFieldError, type DraftStore } from './draftStore';
+import { editRow, submitName } from './rowActions';
+import { RowInput } from './RowInput';
 
-export type RowActions = {
-  register: Inputs['register'];
-  change: (id: string, changes: Partial<DraftRow>) => void;
-  submitName: (index: number) => void;
-  move: (from: number, to: number) => void;
-  duplicate: (id: string) => void;
-  remove: (id: string) => void;
-};
+type RowProps = { store: DraftStore; rowId: string; index: number };
 
-type ExerciseRowProps = Partial<Record<`${Exclude<RowField, 'load'>}Error`, string>> & {
-  row: DraftRow;
-  index: number;
-  isLast: boolean;
-  canDuplicate: boolean;
-  isTimed: boolean;
-  actions: RowActions;
-};
-
-function bind({ row, actions }: ExerciseRowProps, field: RowField) {
-  return {
-    ref: actions.register(fieldOf(row, field)),
-    value: row[field],
-    onChangeText: (typed: string) => actions.change(row.id, { [field]: typed }),
-  };
-}
-
-function Timing(props: ExerciseRowProps) {
+function Timing({ store, rowId }: RowProps) {
   const { t } = useWords();
   return (
     <View className="flex-row gap-2">
       {(['work', 'rest'] as const).map(field => (
-        <Field
+        <RowInput
           key={field}
-          {...bind(props, field)}
+          store={store}
+          rowId={rowId}
+          field={field}
           className="flex-1"
           label={t(`builder.${field}Seconds`)}
           caption={t(`builder.${field}Seconds`)}
-          error={props[`${field}Error`]}
           testID={`${field}-seconds`}
           inputMode="numeric"
           selectTextOnFocus
@@ -54,19 +36,19 @@ function Timing(props: ExerciseRowProps) {
   );
 }
 
-function Demand(props: ExerciseRowProps) {
+function Demand({ store, rowId, index }: RowProps) {
   const { t } = useWords();
-  const { row, index, actions, targetError } = props;
+  const kind = useStore(store, ({ draft }) => draft.rows[index]?.kind ?? 'station');
+  const unit = useStore(store, ({ draft }) => draft.rows[index]?.unit ?? 'reps');
+  const error = useFieldError(store, fieldOf({ id: rowId }, 'target'));
   const number = index + 1;
-  const [kind, unit] = [t(`workout.${row.kind}`), t(`workout.${row.unit}`)];
+  const [kindName, unitName] = [t(`workout.${kind}`), t(`workout.${unit}`)];
 
   function toggleKind() {
-    const isRun = row.kind !== 'run';
+    const isRun = kind !== 'run';
     const usualUnit = isRun ? 'meters' : 'reps';
-    actions.change(row.id, {
-      kind: isRun ? 'run' : 'station',
-      unit: isBlank(row.target) ? usualUnit : row.unit,
-    });
+    const hasTarget = !isBlank(store.rows()[index]?.target ?? '');
+    editRow(store, rowId, { kind: isRun ? 'run' : 'station', unit: hasTarget ? unit : usualUnit });
   }
 
   return (
@@ -75,18 +57,20 @@ function Demand(props: ExerciseRowProps) {
         <Button
           size="small"
           look="soft"
-          icon={row.kind}
-          label={kind}
-          aria-label={t('builder.kindOf', { kind, number })}
+          icon={kind}
+          label={kindName}
+          aria-label={t('builder.kindOf', { kind: kindName, number })}
           testID="exercise-kind"
           onPress={toggleKind}
         />
-        <Field
-          {...bind(props, 'target')}
+        <RowInput
+          store={store}
+          rowId={rowId}
+          field="target"
+          hidesError
           className="grow basis-18"
           label={t('builder.targetOf', { number })}
           placeholder={t('workout.target')}
-          isInvalid={targetError !== undefined}
           testID="exercise-target"
           inputMode="decimal"
         />
@@ -94,96 +78,101 @@ function Demand(props: ExerciseRowProps) {
           size="small"
           look="soft"
           icon="cycle"
-          label={unit}
-          aria-label={t('builder.unitOf', { unit, number })}
+          label={unitName}
+          aria-label={t('builder.unitOf', { unit: unitName, number })}
           testID="exercise-unit"
           onPress={() =>
-            actions.change(row.id, { unit: UNITS[(UNITS.indexOf(row.unit) + 1) % UNITS.length] })
+            editRow(store, rowId, { unit: UNITS[(UNITS.indexOf(unit) + 1) % UNITS.length] })
           }
         />
       </View>
-      <FieldError>{targetError}</FieldError>
+      <FieldError>{error}</FieldError>
     </>
   );
 }
 
-function Tools({ row, index, isLast, canDuplicate, actions }: ExerciseRowProps) {
+const TOOL = { size: 'small', look: 'soft', className: 'grow basis-2/5' } as const;
+
+function Tools({ store, rowId, index }: RowProps) {
   const { t } = useWords();
+  const rows = useStore(store, ({ draft }) => draft.rows);
+  const moveBy = (places: number) => store.edit({ rows: moveRow(rows, index, index + places) });
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <Button
-        size="small"
-        look="soft"
-        className="grow basis-2/5"
+        {...TOOL}
         icon="up"
         label={t('builder.moveUp')}
         disabled={index === 0}
-        onPress={() => actions.move(index, index - 1)}
+        onPress={() => moveBy(-1)}
       />
       <Button
-        size="small"
-        look="soft"
-        className="grow basis-2/5"
+        {...TOOL}
         icon="down"
         label={t('builder.moveDown')}
-        disabled={isLast}
-        onPress={() => actions.move(index, index + 1)}
+        disabled={index === rows.length - 1}
+        onPress={() => moveBy(1)}
       />
       <Button
-        size="small"
-        look="soft"
-        className="grow basis-2/5"
+        {...TOOL}
         icon="copy"
         label={t('builder.duplicate')}
-        disabled={!canDuplicate}
-        onPress={() => actions.duplicate(row.id)}
+        disabled={isFull(rows)}
+        onPress={() => store.edit({ rows: duplicateRow(rows, rowId, newId()) })}
       />
       <Button
-        size="small"
-        look="soft"
-        className="grow basis-2/5"
+        {...TOOL}
         icon="trash"
         label={t('builder.remove')}
-        onPress={() => actions.remove(row.id)}
+        onPress={() => store.edit({ rows: rows.filter(row => row.id !== rowId) })}
       />
     </View>
   );
 }
 
-export const ExerciseRow = memo(function ExerciseRow(props: ExerciseRowProps) {
-  const { t } = useWords();
-  const { index, isTimed, actions, nameError } = props;
-  const number = index + 1;
+function Grip({ number }: { number: number }) {
   const startDrag = useReorderableDrag();
+  // Hidden from keyboards and screen readers, for which the row's tools do the same.
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      testID="exercise-grip"
+      onPressIn={startDrag}
+      className="size-11 flex-row items-center"
+    >
+      <Icon name="grip" colour="ink-faint" size={18} />
+      <Text variant="label" tone="ink-soft" tabular maxFontSizeMultiplier={1}>
+        {number}
+      </Text>
+    </Pressable>
+  );
+}
+
+export const ExerciseRow = memo(function ExerciseRow(props: RowProps) {
+  const { t } = useWords();
+  const { store, rowId, index } = props;
+  const number = index + 1;
+  const name = t('builder.exercise', { number });
+  const isTimed = useStore(store, ({ draft }) => draft.mode === 'interval');
   const [showsTools, setShowsTools] = useState(false);
   return (
     <View className={`${PAGE_CLASS} px-5 pb-3`}>
       <View className="gap-2 rounded-card bg-card p-2.5">
         <View className="flex-row items-start">
-          {/* The buttons under "more" do the same for keyboards and screen readers. */}
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            testID="exercise-grip"
-            onPressIn={startDrag}
-            className="size-11 flex-row items-center"
-          >
-            <Icon name="grip" colour="ink-faint" size={18} />
-            <Text variant="label" tone="ink-soft" tabular maxFontSizeMultiplier={1}>
-              {number}
-            </Text>
-          </Pressable>
-          <Field
-            {...bind(props, 'name')}
+          <Grip number={number} />
+          <RowInput
+            store={store}
+            rowId={rowId}
+            field="name"
             className="flex-1"
-            label={t('builder.exercise', { number })}
-            placeholder={t('builder.exercise', { number })}
-            error={nameError}
+            label={name}
+            placeholder={name}
             testID="exercise-name"
             enterKeyHint="next"
             submitBehavior="submit"
             blurOnSubmit={false}
-            onSubmitEditing={() => actions.submitName(index)}
+            onSubmitEditing={() => submitName(store, index)}
           />
           <Button
             size="icon"

@@ -7,13 +7,17 @@ import {
   type Target,
 } from '@tracker/core';
 import { Button } from '@tracker/ui';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { PAGE_CLASS } from '@/components/Screen';
 import { useWords } from '@/i18n/words';
 import { usePreferences } from '@/stores/preferences';
+import type { DraftStore } from './draftStore';
 
 const MOST_SHOWN = 16;
+const FIRST_PAINT_SHOWN = 4;
 
 const reps = (value: number): Target => ({ value, unit: 'reps' });
 
@@ -30,12 +34,12 @@ const COMMON = [
 ] as const;
 
 type SuggestionsProps = {
-  typed: string;
+  store: DraftStore;
   onPick: (exercise: Exercise, completesTyping: boolean) => void;
 };
 
 /** Earlier exercises, then common ones; narrowed to those that would complete the name being typed. */
-export function Suggestions({ typed, onPick }: SuggestionsProps) {
+export function Suggestions({ store, onPick }: SuggestionsProps) {
   const { t } = useWords();
   const used = usePreferences(preferences => preferences.usedExercises);
   const known = useMemo(() => {
@@ -50,8 +54,16 @@ export function Suggestions({ typed, onPick }: SuggestionsProps) {
     );
   }, [used, t]);
 
-  const typedKey = exerciseKey(typed);
-  const matches = typedKey === '' ? [] : known.filter(({ key }) => key.includes(typedKey));
+  const typed = useStore(
+    store,
+    useShallow(({ draft, typingId }) => {
+      const typedKey = exerciseKey(draft.rows.find(row => row.id === typingId)?.name ?? '');
+      return typedKey === '' ? [] : known.filter(({ key }) => key.includes(typedKey));
+    }),
+  );
+  // Neither a keystroke nor the screen's first paint waits for the chips.
+  const matches = useDeferredValue(typed);
+  const shownCount = useDeferredValue(MOST_SHOWN, FIRST_PAINT_SHOWN);
   const isCompleting = matches.length > 0;
   return (
     <View className={PAGE_CLASS}>
@@ -59,10 +71,9 @@ export function Suggestions({ typed, onPick }: SuggestionsProps) {
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-
         contentContainerClassName="gap-2 px-5 py-2"
       >
-        {(isCompleting ? matches : known).slice(0, MOST_SHOWN).map(({ key, exercise }) => (
+        {(isCompleting ? matches : known).slice(0, shownCount).map(({ key, exercise }) => (
           <Button
             key={key}
             size="small"

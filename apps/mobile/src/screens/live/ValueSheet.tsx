@@ -12,7 +12,7 @@ import {
   type Session,
 } from '@tracker/core';
 import { Button, Field, palette, Text } from '@tracker/ui';
-import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_CLASS } from '@/components/Screen';
@@ -79,7 +79,7 @@ function SheetContent({ session, round }: { session: Session; round: number }) {
   const { bottom } = useSafeAreaInsets();
   const inputs = useInputs();
   const scroll = useRef<BottomSheetScrollViewMethods>(null);
-  useRevealFocusedInput(useCallback(() => scroll.current?.getScrollResponder(), []));
+  useRevealFocusedInput(() => scroll.current?.getScrollResponder());
   // A field that "Fill in targets" has written starts afresh under a new key.
   const [fills, setFills] = useState<Record<string, number>>({});
   const cells = useMemo(
@@ -90,6 +90,7 @@ function SheetContent({ session, round }: { session: Session; round: number }) {
     [session, round],
   );
   const { exercises, rounds } = session.routine;
+  const shownPeople = useDeferredValue(session.participants.length, 2);
 
   function fillTargets() {
     const targets = targetsForBlanks(liveSession() ?? session, round);
@@ -143,7 +144,7 @@ function SheetContent({ session, round }: { session: Session; round: number }) {
       </View>
       <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled">
         <View className={`${PAGE_CLASS} gap-5 px-5 pt-2`} style={{ paddingBottom: bottom + 24 }}>
-          {session.participants.map(({ id, name }, row) => (
+          {session.participants.slice(0, shownPeople).map(({ id, name }, row) => (
             <View key={id} className="gap-1">
               <Text variant="heading" role="heading">
                 {name}

@@ -1,6 +1,6 @@
 import { comparableBefore, DOUBLE_TAP_MS, fastest, type Workout } from '@tracker/core';
 import { Button, EmptyBox, Note } from '@tracker/ui';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { HeartPanel } from '@/components/heart/HeartPanel';
 import { PushedScreen, ScrollBody } from '@/components/Screen';
@@ -66,6 +66,7 @@ function Report({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
   const frozeTemplate = useLive(
     ({ completion }) => completion?.workout.id === workout.id && completion.frozeTemplate,
   );
+  const showsBelowFold = useDeferredValue(true, false);
   const earlier = useMemo(() => comparableBefore(workout, digests), [workout, digests]);
   const best = useMemo(() => {
     const digest = fastest(earlier);
@@ -81,10 +82,14 @@ function Report({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
       )}
       {workout.routine.mode === 'race' && <RaceFigures workout={workout} earlier={earlier} />}
       <PhaseTable workout={workout} best={best} />
-      <PeopleResults workout={workout} />
-      <HeartPanel workout={workout} />
-      <TemplateTrend workout={workout} history={digests} />
-      <Actions workout={workout} isFresh={isFresh} />
+      {showsBelowFold && (
+        <>
+          <PeopleResults workout={workout} />
+          <HeartPanel workout={workout} />
+          <TemplateTrend workout={workout} history={digests} />
+          <Actions workout={workout} isFresh={isFresh} />
+        </>
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { groupBy, type Template } from '@tracker/core';
 import { Button, EmptyBox } from '@tracker/ui';
-import { useCallback, useMemo, useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { FlatList } from 'react-native';
 import { ParticipantsEditor, useParticipants } from '@/components/Participants';
 import { SCROLL_PROPS, TabScreen } from '@/components/Screen';
@@ -21,7 +21,7 @@ export function TemplatesScreen() {
   const people = useParticipants();
   const startWorkout = useStartWorkout();
   const list = useRef<FlatList<Template>>(null);
-  useRevealFocusedInput(useCallback(() => list.current?.getScrollResponder(), []));
+  useRevealFocusedInput(() => list.current?.getScrollResponder());
 
   function start({ id: templateId, routine }: Template) {
     const participants = people.read();

@@ -10,7 +10,9 @@ import {
 import { Card, Text } from '@tracker/ui';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { DASH, dotted, useWords } from '@/i18n/words';
+import type { DraftStore } from '../draftStore';
 
 /** Undefined while the base cannot be read. */
 function scaledValue(row: DraftRow, draft: Draft): number | undefined {
@@ -54,7 +56,8 @@ const CoursePhase = memo(function CoursePhase({
 });
 
 /** All 16 phases as they are scaled now: each run beside the station that follows it. */
-export function RaceCourse({ draft }: { draft: Draft }) {
+export function RaceCourse({ store }: { store: DraftStore }) {
+  const draft = useStore(store, state => state.draft);
   const { t, number } = useWords();
   const phases = draft.rows.map(row => ({ row, value: scaledValue(row, draft) }));
   const meters = sum(phases.map(({ row, value = 0 }) => (row.kind === 'run' ? value : 0)));

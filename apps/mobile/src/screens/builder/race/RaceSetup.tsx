@@ -1,11 +1,12 @@
 import { LIMITS, scalingKey } from '@tracker/core';
 import { Card, Choice, StepSlider } from '@tracker/ui';
-import { memo, useCallback, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
 import { ScrollBody } from '@/components/Screen';
 import { useRevealFocusedInput } from '@/components/useRevealFocusedInput';
 import { useWords } from '@/i18n/words';
-import type { DraftState } from '../useDraft';
+import type { DraftStore } from '../draftStore';
 import { RaceCourse } from './RaceCourse';
 import { StationSettings } from './StationSettings';
 
@@ -18,18 +19,9 @@ const SHORTCUTS = [
   { name: 'stationsOnly', stationPct: 100, runPct: 0 },
 ] as const;
 
-type Edit = DraftState['edit'];
-
-const PercentSlider = memo(function PercentSlider({
-  kind,
-  value,
-  edit,
-}: {
-  kind: 'station' | 'run';
-  value: number;
-  edit: Edit;
-}) {
+function PercentSlider({ store, kind }: { store: DraftStore; kind: 'station' | 'run' }) {
   const { t } = useWords();
+  const value = useStore(store, ({ draft }) => draft[`${kind}Pct`]);
   const name = t(`workout.${kind}s`);
   return (
     <StepSlider
@@ -41,23 +33,21 @@ const PercentSlider = memo(function PercentSlider({
       }}
       range={LIMITS.percent}
       value={value}
-      onChange={percent => edit({ [`${kind}Pct`]: percent })}
+      onChange={percent => store.edit({ [`${kind}Pct`]: percent })}
       testID={`${kind}-pct`}
     />
   );
-});
+}
 
-const Shortcuts = memo(function Shortcuts({
-  chosen,
-  edit,
-}: {
-  chosen: string | undefined;
-  edit: Edit;
-}) {
+function Shortcuts({ store }: { store: DraftStore }) {
   const { t } = useWords();
+  const chosen = useStore(
+    store,
+    ({ draft }) => SHORTCUTS.find(shortcut => scalingKey(shortcut) === scalingKey(draft))?.name,
+  );
   function choose(name: string) {
     const shortcut = SHORTCUTS.find(other => other.name === name);
-    if (shortcut) edit({ stationPct: shortcut.stationPct, runPct: shortcut.runPct });
+    if (shortcut) store.edit({ stationPct: shortcut.stationPct, runPct: shortcut.runPct });
   }
   return (
     <Choice
@@ -67,25 +57,21 @@ const Shortcuts = memo(function Shortcuts({
       onChange={choose}
     />
   );
-});
+}
 
-export function RaceSetup({ state, header }: { state: DraftState; header: ReactElement }) {
-  const { draft, edit, editRows, inputs, problems } = state;
+export function RaceSetup({ store, header }: { store: DraftStore; header: ReactElement }) {
   const scroll = useRef<ScrollView>(null);
-  useRevealFocusedInput(useCallback(() => scroll.current, []));
+  useRevealFocusedInput(() => scroll.current);
   return (
     <ScrollBody ref={scroll}>
       {header}
       <Card>
-        <PercentSlider kind="station" value={draft.stationPct} edit={edit} />
-        <PercentSlider kind="run" value={draft.runPct} edit={edit} />
-        <Shortcuts
-          chosen={SHORTCUTS.find(shortcut => scalingKey(shortcut) === scalingKey(draft))?.name}
-          edit={edit}
-        />
+        <PercentSlider store={store} kind="station" />
+        <PercentSlider store={store} kind="run" />
+        <Shortcuts store={store} />
       </Card>
-      <RaceCourse draft={draft} />
-      <StationSettings rows={draft.rows} editRows={editRows} inputs={inputs} problems={problems} />
+      <RaceCourse store={store} />
+      <StationSettings store={store} />
     </ScrollBody>
   );
 }

@@ -6,12 +6,13 @@ import {
   type Division,
   type DraftRow,
 } from '@tracker/core';
-import { Button, Choice, Disclosure, Field, Text } from '@tracker/ui';
-import { memo, useState } from 'react';
+import { Button, Choice, Disclosure, Text } from '@tracker/ui';
+import { useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { dotted, useWords } from '@/i18n/words';
-import { changeRow } from '../draftEdits';
-import type { DraftState } from '../useDraft';
+import { problemsOf, type DraftStore } from '../draftStore';
+import { RowInput } from '../RowInput';
 
 const PRESETS = ['noLoads', ...DIVISIONS] as const;
 
@@ -19,29 +20,19 @@ const presetLoad = (row: DraftRow, preset: Division | 'noLoads') =>
   preset === 'noLoads' ? '' : String(standardOf(row)?.loads?.[preset] ?? '');
 const standardBase = (row: DraftRow) => String(standardOf(row)?.target.value ?? row.target);
 
-type StationSettingsProps = Pick<DraftState, 'editRows' | 'inputs' | 'problems'> & {
-  rows: DraftRow[];
-};
-
-function StationFields({
-  row,
-  editRows,
-  inputs,
-  problems,
-}: Omit<StationSettingsProps, 'rows'> & { row: DraftRow }) {
-  const { t, exerciseName, problem } = useWords();
+function StationFields({ store, row }: { store: DraftStore; row: DraftRow }) {
+  const { t, exerciseName } = useWords();
   const field = (name: 'target' | 'load', caption: string) => (
-    <Field
-      ref={inputs.register(fieldOf(row, name))}
+    <RowInput
+      store={store}
+      rowId={row.id}
+      field={name}
       className="flex-1"
       label={dotted(exerciseName(row), caption)}
       caption={caption}
       testID={`race-${name}`}
       inputMode={name === 'load' ? 'decimal' : 'numeric'}
       selectTextOnFocus
-      value={row[name]}
-      error={problem(problems?.[fieldOf(row, name)])}
-      onChangeText={typed => editRows(rows => changeRow(rows, row.id, { [name]: typed }))}
     />
   );
   return (
@@ -56,12 +47,11 @@ function StationFields({
   );
 }
 
-export const StationSettings = memo(function StationSettings({
-  rows,
-  ...form
-}: StationSettingsProps) {
+export function StationSettings({ store }: { store: DraftStore }) {
   const { t } = useWords();
-  const { editRows, problems } = form;
+  const { editRows } = store;
+  const rows = useStore(store, ({ draft }) => draft.rows);
+  const problems = useStore(store, problemsOf);
   const stations = rows.filter(row => row.kind === 'station');
   // Two divisions share their loads, so the one that was tapped is remembered to tell them apart.
   const [tapped, setTapped] = useState<(typeof PRESETS)[number]>('noLoads');
@@ -92,7 +82,7 @@ export const StationSettings = memo(function StationSettings({
         {t('race.loadsNeverScale')}
       </Text>
       {stations.map(row => (
-        <StationFields key={row.id} row={row} {...form} />
+        <StationFields key={row.id} row={row} store={store} />
       ))}
       <Button
         size="small"
@@ -106,4 +96,4 @@ export const StationSettings = memo(function StationSettings({
       />
     </Disclosure>
   );
-});
+}

@@ -1,0 +1,85 @@
+import {
+  derivedFrom,
+  draftFrom,
+  readDraft,
+  type Draft,
+  type DraftRow,
+  type Mode,
+  type Template,
+} from '@tracker/core';
+import { createStore, useStore } from 'zustand';
+import type { Inputs } from '@/components/useInputs';
+import { newId } from '@/device/ids';
+import { useWords } from '@/i18n/words';
+import { usePreferences } from '@/stores/preferences';
+import { newDraft } from './draftEdits';
+
+export type DraftState = {
+  draft: Draft;
+  /** A race and an exercise list share no rows, so one waits here while the other is shown. */
+  setAside?: Draft;
+  /** The row whose name is being typed. */
+  typingId?: string;
+  isEdited: boolean;
+  showsProblems: boolean;
+};
+
+export type DraftStore = ReturnType<typeof createDraftStore>;
+
+export const readingOf = derivedFrom(readDraft);
+
+export const problemsOf = ({ draft, showsProblems }: DraftState) =>
+  showsProblems ? readingOf(draft).problems : undefined;
+
+type Origin = {
+  mode: Mode;
+  template: Template | undefined;
+  defaultName: (mode: Mode) => string;
+  inputs: Inputs;
+};
+
+/** A store rather than screen state, so that a keystroke renders its own row and no other. */
+export function createDraftStore({ mode: firstMode, template, defaultName, inputs }: Origin) {
+  const fresh = (mode: Mode) =>
+    newDraft(mode, defaultName(mode), usePreferences.getState().raceStations, newId);
+  const store = createStore<DraftState>(() => ({
+    draft: template ? draftFrom(template.routine) : fresh(firstMode),
+    isEdited: false,
+    showsProblems: false,
+  }));
+
+  const edit = (changes: Partial<Draft>, typingId?: string) =>
+    store.setState(({ draft }) => ({ draft: { ...draft, ...changes }, typingId, isEdited: true }));
+  const rows = () => store.getState().draft.rows;
+
+  return {
+    ...store,
+    inputs,
+    rows,
+    edit,
+    editRows: (change: (current: DraftRow[]) => DraftRow[], typingId?: string) =>
+      edit({ rows: change(rows()) }, typingId),
+    switchMode(mode: Mode) {
+      const { draft, setAside } = store.getState();
+      const swapsRows = (mode === 'race') !== (draft.mode === 'race');
+      const name = draft.name === defaultName(draft.mode) ? defaultName(mode) : draft.name;
+      store.setState({
+        draft: { ...(swapsRows ? (setAside ?? fresh(mode)) : draft), mode, name },
+        setAside: swapsRows ? draft : setAside,
+        showsProblems: false,
+      });
+    },
+    /** The routine; or undefined, with the reasons shown at their fields. */
+    read() {
+      const { value, problems } = readingOf(store.getState().draft);
+      store.setState({ showsProblems: problems !== undefined });
+      if (problems) inputs.focus(Object.keys(problems)[0]);
+      return value;
+    },
+  };
+}
+
+export function useFieldError(store: DraftStore, field: string): string | undefined {
+  const { problem } = useWords();
+  return useStore(store, state => problem(problemsOf(state)?.[field]));
+}

@@ -1,0 +1,27 @@
+import { fieldOf, isBlank, type DraftRow, type Exercise } from '@tracker/core';
+import { newId } from '@/device/ids';
+import { blankRow, changeRow, isFull, takeSuggestion } from './draftEdits';
+import type { DraftStore } from './draftStore';
+
+export function editRow(store: DraftStore, id: string, changes: Partial<DraftRow>) {
+  store.editRows(rows => changeRow(rows, id, changes), changes.name === undefined ? undefined : id);
+}
+
+export function addRow(store: DraftStore) {
+  if (isFull(store.rows())) return;
+  const row = blankRow(newId(), store.rows().at(-1));
+  store.editRows(rows => [...rows, row]);
+  store.inputs.focus(fieldOf(row, 'name'));
+}
+
+/** Enter in a name goes on to the next name, in a new row if need be. */
+export function submitName(store: DraftStore, index: number) {
+  const [row, next] = store.rows().slice(index);
+  if (next) store.inputs.focus(fieldOf(next, 'name'));
+  else if (row && !isBlank(row.name)) addRow(store);
+}
+
+export function applySuggestion(store: DraftStore, exercise: Exercise, completesTyping: boolean) {
+  const typingId = completesTyping ? store.getState().typingId : undefined;
+  store.editRows(rows => takeSuggestion(rows, exercise, typingId, newId()));
+}
