@@ -27,6 +27,11 @@ test('six suggestions make a six-exercise workout, and used exercises come first
   await valuesOf(app, 'exercise-name').toEqual(['Hill sprint']);
 });
 
+test('a name that says run makes it a run in metres', async ({ app }) => {
+  await app.build('station', ['Hill run', 'Crunches']);
+  await app.shows({ 'exercise-kind': ['Run', 'Station'], 'exercise-unit': ['m', 'reps'] });
+});
+
 test('Enter goes on to a new row', async ({ app }) => {
   await app.build('station', ['A']);
   await app.page.keyboard.press('Enter');

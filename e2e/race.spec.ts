@@ -94,7 +94,11 @@ test('a comparison keeps to one scaling, leaves out the trash, labels odd races 
   for (const row of [1, 2]) await app.id('analysis-row').nth(row).click();
   await app.tap('analysis-compare');
   await app.shows({
-    'compared-workout': [/10:00$/, /Other base targets or loads/, /Ended early, 3 of 16/],
+    'compared-workout': [
+      /10:00$/,
+      /Other base targets or loads than A: Sled push · 50 m · 202 kg/,
+      /Ended early, 3 of 16/,
+    ],
     'time-lost': 'Ski erg +0:50',
   });
   await app.id('compared-exercise').nth(3).click();

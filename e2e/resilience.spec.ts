@@ -13,7 +13,7 @@ test.describe('a live workout', () => {
     await app.play(10, 'next');
     await app.wait(7);
     await app.killAndRelaunch(59);
-    await app.shows({ 'live-status': 'Paused', 'live-phase-name': 'B', 'live-phase-time': '0:06' });
+    await app.shows({ 'live-status': /Paused/, 'live-phase-name': 'B', 'live-phase-time': '0:06' });
     await app.play('resume', 4, 'next');
     await app.shows({
       'summary-total': '1:20',
@@ -37,7 +37,7 @@ test.describe('a live workout', () => {
   test('offers only Resume if it was paused already', async ({ app }) => {
     await app.play(10, 'pause');
     await app.killAndRelaunch(60);
-    await app.shows({ 'live-status': 'Paused', 'live-total-time': '0:10', 'live-kept-going': [] });
+    await app.shows({ 'live-status': /Paused/, 'live-total-time': '0:10', 'live-kept-going': [] });
   });
 
   test('is saved on leaving the foreground', async ({ app }) => {

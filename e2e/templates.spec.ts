@@ -24,7 +24,8 @@ test('it cannot be edited while live; Abort leaves it editable and an early Fini
   await expect(app.id('template-edit')).toBeVisible();
   await app.tap('template-row', 'live-finish', 'dialog-confirm');
   await app.killAndRelaunch();
-  await app.tap('recent-row', 'summary-trash', 'link-trash');
+  await app.tap('recent-row', 'summary-trash', 'tab-history', 'open-trash');
+  await app.wait(10);
   await app.button('Empty trash').click();
   await app.tap('dialog-confirm');
   await app.killAndRelaunch();

@@ -16,7 +16,7 @@ const SIZES = {
   icon: { box: 'size-11', text: 'label', icon: 20 },
   small: { box: 'min-h-11 min-w-11 flex-row gap-1.5 px-3', text: 'label', icon: 16 },
   medium: { box: 'min-h-13 flex-row gap-2 px-4 py-1', text: 'body', icon: 20 },
-  stacked: { box: 'h-16 gap-0.5 px-1', text: 'label', icon: 22 },
+  stacked: { box: 'h-16 gap-0.5 px-1', text: 'caption', icon: 22 },
   giant: { box: 'h-24 flex-row gap-3 px-6', text: 'title', icon: 30 },
 } satisfies Record<string, { box: string; text: TextProps['variant']; icon: number }>;
 

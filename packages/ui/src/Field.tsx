@@ -28,11 +28,12 @@ export function Field({
   label,
   caption,
   error,
-  isInvalid = error !== undefined,
+  isInvalid: isMarkedInvalid,
   input: Input = TextInput,
   className = '',
   ...props
 }: FieldProps) {
+  const isInvalid = isMarkedInvalid || error !== undefined;
   return (
     <View className={`min-w-0 gap-1 ${className}`}>
       {caption !== undefined && (

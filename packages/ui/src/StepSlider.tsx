@@ -7,7 +7,8 @@ type StepSliderProps = {
   labels: { name: string; value: string; less: string; more: string };
   range: { min: number; max: number; step: number };
   value: number;
-  onChange: (value: number) => void;
+  /** Gets the way from the current value to the next, so that the buttons need not render for each step. */
+  onChange: (update: (value: number) => number) => void;
   /** The buttons get `-minus` and `-plus` added. */
   testID: string;
 };
@@ -33,7 +34,8 @@ export function StepSlider({
   onChange,
   testID,
 }: StepSliderProps) {
-  const move = (steps: number) => onChange(Math.min(max, Math.max(min, value + steps * step)));
+  const move = (steps: number) =>
+    onChange(current => Math.min(max, Math.max(min, current + steps * step)));
   const assistiveProps =
     Platform.OS === 'web'
       ? {
@@ -78,7 +80,7 @@ export function StepSlider({
             maxValue={max}
             step={step}
             animation="disable-all"
-            onChange={next => onChange(Number(next))}
+            onChange={next => onChange(() => Number(next))}
           >
             <Slider.Track className="h-11 bg-transparent">
               <View className="h-2 rounded-full bg-recessed" />
@@ -90,7 +92,7 @@ export function StepSlider({
                 aria-valuenow={value}
                 aria-valuetext={labels.value}
                 classNames={{
-                  thumbContainer: 'size-11 bg-transparent p-1.5',
+                  thumbContainer: 'size-11 rounded-full bg-card p-1.5',
                   thumbKnob: 'rounded-full border-4 border-flame bg-card',
                 }}
                 {...assistiveProps}

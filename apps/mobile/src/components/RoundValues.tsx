@@ -9,9 +9,6 @@ import { Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { DASH, dotted, useWords } from '@/i18n/words';
 
-/** More people than this start folded, so that a class stays quick to open and to scroll. */
-export const MOST_UNFOLDED_PEOPLE = 4;
-
 type RoundValuesProps = {
   routine: Routine;
   participant: Participant;

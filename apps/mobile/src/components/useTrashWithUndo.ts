@@ -13,6 +13,7 @@ export function useTrashWithUndo() {
         toast.dismiss(id);
       };
       const id = toast(t('history.trashed'), {
+        position: 'bottom-center',
         action: { label: t('common.undo'), onClick: undo },
       });
     },

@@ -1,4 +1,4 @@
-import { FONT_FAMILY, palette } from '@tracker/ui';
+import { FONT_FAMILY, Icon, palette } from '@tracker/ui';
 import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
@@ -27,6 +27,10 @@ const LOOK = {
   },
   actionButtonTextStyle: { fontFamily: FONT_FAMILY, color: palette.chalk },
 } as const;
+
+const ALERT = <Icon name="alert" colour="flame-text" />;
+const DONE = <Icon name="check" />;
+const ICONS = { error: ALERT, warning: ALERT, success: DONE, info: DONE };
 
 function useStorageToasts() {
   const { t } = useWords();
@@ -80,6 +84,12 @@ export function Toasts() {
   useCompletionToast();
   const { top } = useSafeAreaInsets();
   return (
-    <Toaster offset={top + HEADER_CLEARANCE} theme="light" duration={6000} toastOptions={LOOK} />
+    <Toaster
+      offset={top + HEADER_CLEARANCE}
+      theme="light"
+      duration={6000}
+      toastOptions={LOOK}
+      icons={ICONS}
+    />
   );
 }

@@ -95,10 +95,10 @@ export function startWorkout(plan: Plan): boolean {
   return true;
 }
 
-export function send(command: Command) {
+/** `at` may be earlier than now, for a tap that was then confirmed. */
+export function send(command: Command, at = liveNow()) {
   const before = liveSession();
   if (!before) return;
-  const at = liveNow();
   const session = applyCommand(before, command, at);
   if (session === before) return;
   const progress = progressOf(session, at);

@@ -1,6 +1,7 @@
 import {
   breakdownOf,
   draftFrom,
+  paceOf,
   raceExercises,
   readDraft,
   scaleTarget,
@@ -82,6 +83,13 @@ test('the slowdown is per kilometre, from the first run to the last', () => {
     workoutOf(raceOf(0, 50), splitsScript([120, 1, 1, 1, 1, 1, 1, 135])),
   );
   expect(slowdownOf(splits)).toEqual({ seconds: 30, percent: 13 });
+});
+
+test('the pace of a kilometre is its shown time', () => {
+  const { splits } = breakdownOf(workoutOf(raceOf(0, 100), splitsScript(Array(8).fill(259.6))));
+  const runs = splits.filter(({ status }) => status === 'done');
+  expect(runs.map(paceOf)).toEqual([260, 260, 260, 260, 259, 259, 259, 259]);
+  expect(runs.map(paceOf)).toEqual(runs.map(({ seconds }) => seconds));
 });
 
 (hasRecordings ? test : test.skip)('ten real races give back every split and total', () => {

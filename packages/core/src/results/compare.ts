@@ -1,10 +1,10 @@
 import { groupBy, minBy, sum } from '../collections';
 import { exerciseKey } from '../input/text';
-import type { Routine, Scaling, Workout } from '../model';
+import type { Exercise, Routine, Scaling, Workout } from '../model';
 import { scalingKey } from '../plan/race';
 import { signatureOf } from '../plan/signature';
 import type { Step } from '../plan/steps';
-import { breakdownOf, type Split } from './breakdown';
+import { breakdownOf, endedEarly, type Split } from './breakdown';
 import { newestFirst, type Digest } from './digest';
 
 export const COMPARE_COUNT = { min: 2, max: 5 } as const;
@@ -23,12 +23,18 @@ export type ComparedExercise = {
 /** Time won or lost by the newest workout against the oldest; without a step, in transitions. */
 export type Swing = { step?: Step; seconds: number };
 
+/** A workout that ended early has no difference: it did less. */
+export type ComparedTotal = { seconds: number; difference?: number }[];
+
 export type Comparison = {
   /** Oldest first. */
   workouts: Workout[];
   exercises: ComparedExercise[];
   /** Whether each workout asked for other work than the oldest. */
   differs: boolean[];
+  transitions: ComparedTotal;
+  /** Total less manual pauses. */
+  net: ComparedTotal;
   won?: Swing;
   lost?: Swing;
 };
@@ -75,6 +81,16 @@ function transitionSwing(exercises: readonly ComparedExercise[]): Swing {
   return { seconds: sum(differences) };
 }
 
+function compareTotal(workouts: readonly Workout[], total: 'net' | 'transition'): ComparedTotal {
+  const breakdowns = workouts.map(breakdownOf);
+  const [oldest] = breakdowns;
+  return breakdowns.map((breakdown, column) => {
+    const seconds = breakdown.seconds[total];
+    if (!oldest || column === 0 || endedEarly(oldest) || endedEarly(breakdown)) return { seconds };
+    return { seconds, difference: seconds - oldest.seconds[total] };
+  });
+}
+
 export function compareWorkouts(
   chosen: readonly Workout[],
 ):
@@ -94,6 +110,8 @@ export function compareWorkouts(
       workouts,
       exercises,
       differs: signatures.map(signature => signature !== signatures[0]),
+      transitions: compareTotal(workouts, 'transition'),
+      net: compareTotal(workouts, 'net'),
       won: minBy(
         swings.filter(swing => swing.seconds < 0),
         swing => swing.seconds,
@@ -106,12 +124,23 @@ export function compareWorkouts(
   };
 }
 
-/** The percentage combinations that have a race, most recent first. */
+/** The stations of a race whose base or load is not that of `other`. */
+export function stationsUnlike({ exercises }: Routine, other: Routine): Exercise[] {
+  return exercises.filter(
+    ({ target, loadKg }, index) =>
+      target?.value !== other.exercises[index]?.target?.value ||
+      loadKg !== other.exercises[index]?.loadKg,
+  );
+}
+
+/** The percentage combinations that have a race, largest first. */
 export function raceCombinations(history: readonly Digest[]): (Scaling & { count: number })[] {
   const races = history.filter(digest => digest.mode === 'race');
-  return [...groupBy(races, scalingKey).values()].flatMap(group =>
-    group
-      .slice(0, 1)
-      .map(({ stationPct, runPct }) => ({ stationPct, runPct, count: group.length })),
-  );
+  return [...groupBy(races, scalingKey).values()]
+    .flatMap(group =>
+      group
+        .slice(0, 1)
+        .map(({ stationPct, runPct }) => ({ stationPct, runPct, count: group.length })),
+    )
+    .sort((a, b) => b.stationPct - a.stationPct || b.runPct - a.runPct);
 }

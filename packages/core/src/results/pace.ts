@@ -1,10 +1,11 @@
 import type { Split } from './breakdown';
 
 /** Seconds per kilometre, for a finished run with a distance. */
-export function paceOf({ step, status, ms }: Split): number | undefined {
+export function paceOf({ step, status, ms, seconds }: Split): number | undefined {
   const { kind, target } = step;
   if (status !== 'done' || kind !== 'run' || target?.unit !== 'meters') return undefined;
-  return Math.round(ms / target.value);
+  // From a kilometre up the shown time is exact enough, and a 4:19 kilometre must not read 4:20 /km.
+  return Math.round((target.value >= 1000 ? seconds * 1000 : ms) / target.value);
 }
 
 /** How much slower (+) the last run was than the first, in seconds per kilometre and in percent. */

@@ -124,9 +124,11 @@ describe('a comparison', () => {
   test('an early finish wins no time in what it left out', () => {
     const three = routineOf('station', ['A', 'B', 'C']);
     const full = onDay(1, three, [60, 'next', 60, 'endPhase', 30, 'next', 60, 'next']);
-    expect(
-      compareWorkouts([full, onDay(2, three, [60, 'next', 5, 'finish'])]).comparison.won,
-    ).toBeUndefined();
+    const { won, net, transitions } = compareWorkouts([
+      full,
+      onDay(2, three, [60, 'next', 5, 'finish']),
+    ]).comparison;
+    expect([won, net[1], transitions[1]]).toEqual([undefined, { seconds: 65 }, { seconds: 0 }]);
   });
 
   test('transitions can be where most time was lost', () => {

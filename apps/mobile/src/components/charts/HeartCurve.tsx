@@ -24,7 +24,7 @@ export function HeartCurve({ workout, report }: { workout: Workout; report: Hear
   );
 
   return (
-    <View role="img" aria-label={t('heart.curve')}>
+    <View accessible role="img" aria-label={t('heart.curve')}>
       <View className="absolute" style={{ left: AXIS_WIDTH, top: TOP_MARGIN }}>
         <Svg width={width} height={CHART_HEIGHT}>
           {bands.map(({ split, startMs, endMs }, index) => (

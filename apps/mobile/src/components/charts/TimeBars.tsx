@@ -33,21 +33,25 @@ function axisFor(longest: number) {
   };
 }
 
-function seriesOf(bars: readonly TimeBar[]) {
+/** An empty first bar stands in for `initialSpacing`, which the library applies twice in a browser. */
+function seriesOf(bars: readonly TimeBar[], leadWidth: number) {
+  const lead = { barWidth: leadWidth, spacing: 0 };
   if (bars.every(bar => bar.stacked === undefined)) {
     const colourOf = (index: number) => (index === bars.length - 1 ? palette.flame : palette.stone);
     return {
-      data: bars.map(({ seconds = 0 }, index) => ({ value: seconds, frontColor: colourOf(index) })),
+      data: [
+        { ...lead, value: 0 },
+        ...bars.map(({ seconds = 0 }, index) => ({ value: seconds, frontColor: colourOf(index) })),
+      ],
     };
   }
-  return {
-    stackData: bars.map(({ seconds = 0, stacked = 0 }) => ({
-      stacks: [
-        { value: seconds, color: STACK_COLOURS.lower },
-        { value: stacked, color: STACK_COLOURS.upper },
-      ],
-    })),
-  };
+  const stacks = bars.map(({ seconds = 0, stacked = 0 }) => ({
+    stacks: [
+      { value: seconds, color: STACK_COLOURS.lower },
+      { value: stacked, color: STACK_COLOURS.upper },
+    ],
+  }));
+  return { stackData: [{ ...lead, stacks: [{ value: 0, barWidth: leadWidth }] }, ...stacks] };
 }
 
 function figuresOf({ seconds, stacked }: Omit<TimeBar, 'label'>): string[] {
@@ -69,11 +73,11 @@ export function TimeBars({ bars, legend }: { bars: readonly TimeBar[]; legend?: 
         <BarChart
           {...AXIS_PROPS}
           {...axisFor(Math.max(...bars.map(({ seconds = 0, stacked = 0 }) => seconds + stacked)))}
-          {...seriesOf(bars)}
+          {...seriesOf(bars, (slot - barWidth) / 2)}
           width={width}
           barWidth={barWidth}
           spacing={slot - barWidth}
-          initialSpacing={(slot - barWidth) / 2}
+          initialSpacing={0}
           endSpacing={0}
           yAxisLabelWidth={AXIS_WIDTH}
           xAxisLabelsHeight={0}

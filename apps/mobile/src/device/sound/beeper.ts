@@ -2,8 +2,7 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import endSound from '../../../assets/sounds/end.wav';
 import restSound from '../../../assets/sounds/rest.wav';
 import workSound from '../../../assets/sounds/work.wav';
-// On iOS this import resets the audio category, so it must come before the mode is set.
-import './silence';
+import { startSilenceDetection } from './silence';
 
 export type Beep = 'work' | 'rest' | 'end';
 
@@ -23,6 +22,7 @@ function loadPlayer(source: number): () => void {
 }
 
 export async function createBeeper(): Promise<(beep: Beep) => void> {
+  await startSilenceDetection();
   await setAudioModeAsync({
     playsInSilentMode: true,
     interruptionMode: 'mixWithOthers',

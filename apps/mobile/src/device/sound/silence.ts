@@ -1,6 +1,11 @@
 import { Platform } from 'react-native';
 import { addSilentListener, addVolumeListener, getVolume } from 'react-native-volume-manager';
 
+/** On iOS the library resets the audio category as it starts, so the audio mode is set after this. */
+export async function startSilenceDetection() {
+  await getVolume();
+}
+
 /** Reports whether the media volume is at zero or an iPhone's switch is on silent. */
 export function watchSilence(onChange: (isSilenced: boolean) => void): () => void {
   const causes = { volume: false, switch: false };

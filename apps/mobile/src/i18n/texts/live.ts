@@ -46,8 +46,8 @@ export const live = {
     'Die Zeiten gehen endgültig verloren. Mit „Beenden“ bleiben sie erhalten.',
   ],
   recovered: [
-    'The app was closed. Resume counts the gap as a pause.',
-    'Die App war geschlossen. „Fortsetzen“ zählt die Lücke als Pause.',
+    'The app closed {{gap}} ago. Resume counts that as a pause. Were you still training?',
+    'Die App wurde vor {{gap}} geschlossen. „Fortsetzen“ zählt das als Pause. Hast du trainiert?',
   ],
   keptGoing: ['I kept going', 'Ich habe weitergemacht'],
   willLock: [
@@ -62,4 +62,6 @@ export const live = {
   sheetTitle: ['Values for round {{round}}', 'Werte für Runde {{round}}'],
   fillTargets: ['Fill in targets', 'Ziele eintragen'],
   nextRound: ['Next round', 'Nächste Runde'],
+  letGo: ['Let go to unlock', 'Zum Entsperren loslassen'],
+  gapColumn: ['Total against best', 'Gesamt zur Bestzeit'],
 } satisfies Texts;

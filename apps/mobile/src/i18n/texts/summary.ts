@@ -31,4 +31,5 @@ export const summary = {
   story: ['Story image', 'Story-Bild'],
   compare: ['Compare', 'Vergleichen'],
   unreadable: ['This workout cannot be read', 'Dieses Training ist nicht lesbar'],
+  bestSplit: ['Best split', 'Beste Teilzeit'],
 } satisfies Texts;

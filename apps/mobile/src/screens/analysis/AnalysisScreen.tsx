@@ -103,10 +103,9 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
   const { t } = useWords();
   const navigation = useAppNavigation();
   const { digests } = useHistory();
-  const [{ mode = digests[0]?.mode ?? 'station', combination, ids }, setSelection] = useSelection(
-    digests,
-    route.params,
-  );
+  const [selection, setSelection] = useSelection(digests, route.params);
+  const { combination, ids } = selection;
+  const mode = selection.mode ?? digests[0]?.mode ?? 'station';
 
   const ofMode = useMemo(() => digests.filter(digest => digest.mode === mode), [digests, mode]);
   const candidates = useMemo(

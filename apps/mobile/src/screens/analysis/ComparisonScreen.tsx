@@ -3,6 +3,7 @@ import {
   compareWorkouts,
   endedEarly,
   formatDifference,
+  stationsUnlike,
   type Comparison,
   type Swing,
   type Workout,
@@ -21,15 +22,24 @@ import { letterOf } from './letters';
 import { SplitTable } from './SplitTable';
 
 function Entrants({ comparison: { workouts, differs } }: { comparison: Comparison }) {
-  const { t, moment } = useWords();
+  const { t, moment, exerciseName, target, load } = useWords();
+  const [oldest] = workouts;
+
+  function describeDifference({ routine }: Workout): string {
+    if (routine.mode !== 'race' || !oldest) return t('analysis.differs');
+    const stations = stationsUnlike(routine, oldest.routine).map(station =>
+      dotted(exerciseName(station), station.target && target(station.target), load(station)),
+    );
+    return `${t('analysis.differsRace')}: ${stations.join(', ')}`;
+  }
+
   return (
     <Card>
       {workouts.map((workout, column) => {
         const { reached, planned } = breakdownOf(workout);
         const caveat = dotted(
           endedEarly({ reached, planned }) && t('workout.endedEarly', { reached, planned }),
-          differs[column] &&
-            t(workout.routine.mode === 'race' ? 'analysis.differsRace' : 'analysis.differs'),
+          differs[column] && describeDifference(workout),
         );
         return (
           <View key={workout.id} className="flex-row gap-3" testID="compared-workout">

@@ -1,19 +1,21 @@
 import {
-  breakdownOf,
   formatDifference,
   formatSeconds,
   hasTransitions,
   type ComparedExercise,
+  type ComparedTotal,
   type Comparison,
   type Split,
 } from '@tracker/core';
 import { Card, Icon, Text } from '@tracker/ui';
-import { memo, useState } from 'react';
+import { Fragment, memo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { TimeBars } from '@/components/charts';
 import { useGrowingList } from '@/components/useGrowingList';
 import { DASH, dotted, useWords } from '@/i18n/words';
 import { letterOf } from './letters';
+
+const ROWS_PER_HEADER = 8;
 
 const timeOf = (split: Split | undefined) => (split?.phase ? split.seconds : undefined);
 
@@ -88,49 +90,50 @@ const ExerciseLine = memo(function ExerciseLine({
   );
 });
 
-function TotalLine({ label, seconds }: { label: string; seconds: number[] }) {
-  const [oldest = 0] = seconds;
+function TotalLine({ label, total }: { label: string; total: ComparedTotal }) {
   return (
-    <View className="gap-0.5 border-t border-line py-2">
+    <View className="gap-0.5 border-t border-line py-2" testID="compared-total">
       <Text variant="label">{label}</Text>
       <View className="flex-row">
-        {seconds.map((value, column) => (
-          <Cell key={column} seconds={value} difference={column > 0 ? value - oldest : undefined} />
+        {total.map((cell, column) => (
+          <Cell key={column} {...cell} />
         ))}
       </View>
     </View>
   );
 }
 
-export function SplitTable({ comparison: { workouts, exercises } }: { comparison: Comparison }) {
+export function SplitTable({
+  comparison: { workouts, exercises, transitions, net },
+}: {
+  comparison: Comparison;
+}) {
   const { t } = useWords();
   const { shown, more } = useGrowingList(exercises);
   const rounds = Math.max(...workouts.map(({ routine }) => routine.rounds));
-  const totals = workouts.map(workout => breakdownOf(workout).seconds);
+  const letters = (
+    <View className="flex-row rounded-tile bg-shade py-1">
+      {workouts.map(({ id }, column) => (
+        <Text key={id} variant="label" className="flex-1 pl-2">
+          {letterOf(column)}
+        </Text>
+      ))}
+    </View>
+  );
   return (
     <Card title={t('analysis.splits')} caption={t('analysis.splitsHint')}>
       <View>
-        <View className="flex-row pb-1">
-          {workouts.map(({ id }, column) => (
-            <Text key={id} variant="label" className="flex-1">
-              {letterOf(column)}
-            </Text>
-          ))}
-        </View>
-        {shown.map(exercise => (
-          <ExerciseLine key={exercise.key} exercise={exercise} rounds={rounds} />
+        {shown.map((exercise, row) => (
+          <Fragment key={exercise.key}>
+            {row % ROWS_PER_HEADER === 0 && letters}
+            <ExerciseLine exercise={exercise} rounds={rounds} />
+          </Fragment>
         ))}
         {more}
         {workouts.some(({ routine }) => hasTransitions(routine)) && (
-          <TotalLine
-            label={t('workout.transitions')}
-            seconds={totals.map(({ transition }) => transition)}
-          />
+          <TotalLine label={t('workout.transitions')} total={transitions} />
         )}
-        <TotalLine
-          label={`${t('workout.total')} ${t('summary.withoutManual')}`}
-          seconds={totals.map(({ net }) => net)}
-        />
+        <TotalLine label={`${t('workout.total')} ${t('summary.withoutManual')}`} total={net} />
       </View>
     </Card>
   );

@@ -51,8 +51,9 @@ function FormProblem({ store }: { store: DraftStore }) {
   const { t, problem } = useWords();
   const message = useStore(store, state => {
     // An empty race is plain from the sliders, so it is said before any attempt.
+    const { stationPct, runPct } = state.draft;
     const problems =
-      state.draft.mode === 'race' ? readingOf(state.draft).problems : problemsOf(state);
+      stationPct + runPct === 0 ? readingOf(state.draft).problems : problemsOf(state);
     return problem(problems?.rows) ?? (problemsOf(state) && t('builder.checkFields'));
   });
   return <FieldError>{message}</FieldError>;
@@ -130,13 +131,13 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
       </View>
     </>
   );
-  const header = (
-    <View className="gap-3">
-      {template ? (
-        <Note icon="lock">{t(isEdited ? 'builder.untied' : 'templates.willLock')}</Note>
-      ) : (
-        <ModeChoice value={mode} onChange={store.switchMode} testID="builder-mode" />
-      )}
+  const lead = template ? (
+    <Note icon="lock">{t(isEdited ? 'builder.untied' : 'templates.willLock')}</Note>
+  ) : (
+    <ModeChoice value={mode} onChange={store.switchMode} testID="builder-mode" />
+  );
+  const details = (
+    <>
       <Card>
         <DraftInput store={store} field="name" testID="builder-name" />
         {hasRounds(mode) && (
@@ -144,15 +145,22 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
         )}
       </Card>
       <ParticipantsEditor state={people} />
-    </View>
+    </>
   );
-
   return (
     <PushedScreen title={t(template ? 'builder.editTitle' : 'builder.title')} footer={footer}>
       {mode === 'race' ? (
-        <RaceSetup store={store} header={header} />
+        <RaceSetup store={store} header={lead} footer={details} />
       ) : (
-        <ExerciseList store={store} header={header} />
+        <ExerciseList
+          store={store}
+          header={
+            <>
+              {lead}
+              {details}
+            </>
+          }
+        />
       )}
     </PushedScreen>
   );

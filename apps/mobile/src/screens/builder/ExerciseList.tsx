@@ -1,7 +1,8 @@
 import { LIMITS, type Exercise } from '@tracker/core';
 import { Button, Note, Overline } from '@tracker/ui';
-import { useDeferredValue, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { View, type FlatList } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
@@ -24,6 +25,8 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
   );
   const shownCount = useDeferredValue<number>(LIMITS.exercises, FIRST_PAINT_ROWS);
   const list = useRef<FlatList<string>>(null);
+  // Vertical only, so that the system's swipe back still works over the list.
+  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-5, 5]));
   const followsEnd = useRef(false);
   useRevealFocusedInput(() => list.current?.getScrollResponder());
 
@@ -41,6 +44,7 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
     <>
       <ReorderableList
         ref={list}
+        panGesture={panGesture}
         data={ids.slice(0, shownCount)}
         keyExtractor={id => id}
         renderItem={({ item, index }) => <ExerciseRow store={store} rowId={item} index={index} />}

@@ -1,4 +1,4 @@
-import { fieldOf, isBlank, UNITS } from '@tracker/core';
+import { fieldOf, UNITS } from '@tracker/core';
 import { Button, FieldError, Icon, Text } from '@tracker/ui';
 import { memo, useState } from 'react';
 import { Pressable, View } from 'react-native';
@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { PAGE_CLASS } from '@/components/Screen';
 import { newId } from '@/device/ids';
 import { useWords } from '@/i18n/words';
-import { duplicateRow, isFull, moveRow } from './draftEdits';
+import { duplicateRow, isFull, moveRow, withKind } from './draftEdits';
 import { useFieldError, type DraftStore } from './draftStore';
 import { editRow, submitName } from './rowActions';
 import { RowInput } from './RowInput';
@@ -44,12 +44,8 @@ function Demand({ store, rowId, index }: RowProps) {
   const number = index + 1;
   const [kindName, unitName] = [t(`workout.${kind}`), t(`workout.${unit}`)];
 
-  function toggleKind() {
-    const isRun = kind !== 'run';
-    const usualUnit = isRun ? 'meters' : 'reps';
-    const hasTarget = !isBlank(store.rows()[index]?.target ?? '');
-    editRow(store, rowId, { kind: isRun ? 'run' : 'station', unit: hasTarget ? unit : usualUnit });
-  }
+  const toggleKind = () =>
+    editRow(store, rowId, row => withKind(row, kind === 'run' ? 'station' : 'run'));
 
   return (
     <>
@@ -82,7 +78,7 @@ function Demand({ store, rowId, index }: RowProps) {
           aria-label={t('builder.unitOf', { unit: unitName, number })}
           testID="exercise-unit"
           onPress={() =>
-            editRow(store, rowId, { unit: UNITS[(UNITS.indexOf(unit) + 1) % UNITS.length] })
+            editRow(store, rowId, () => ({ unit: UNITS[(UNITS.indexOf(unit) + 1) % UNITS.length] }))
           }
         />
       </View>
@@ -160,7 +156,9 @@ export const ExerciseRow = memo(function ExerciseRow(props: RowProps) {
     <View className={`${PAGE_CLASS} px-5 pb-3`}>
       <View className="gap-2 rounded-card bg-card p-2.5">
         <View className="flex-row items-start">
-          <Grip number={number} />
+          <View className="web:touch-none">
+            <Grip number={number} />
+          </View>
           <RowInput
             store={store}
             rowId={rowId}

@@ -2,7 +2,7 @@ import { fieldOf, type RowField } from '@tracker/core';
 import { Field, type FieldProps } from '@tracker/ui';
 import { useStore } from 'zustand';
 import { useFieldError, type DraftStore } from './draftStore';
-import { editRow } from './rowActions';
+import { typeInRow } from './rowActions';
 
 type RowInputProps = FieldProps & {
   store: DraftStore;
@@ -26,7 +26,7 @@ export function RowInput({ store, rowId, field, hidesError, ...props }: RowInput
       value={value}
       error={hidesError ? undefined : error}
       isInvalid={error !== undefined}
-      onChangeText={typed => editRow(store, rowId, { [field]: typed })}
+      onChangeText={typed => typeInRow(store, rowId, field, typed)}
       {...props}
     />
   );

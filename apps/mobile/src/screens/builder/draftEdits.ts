@@ -1,5 +1,6 @@
 import {
   clamp,
+  isBlank,
   isBlankRow,
   LIMITS,
   raceExercises,
@@ -33,9 +34,23 @@ export function newDraft(
 export function changeRow(
   rows: readonly DraftRow[],
   id: string,
-  changes: Partial<DraftRow>,
+  changesOf: (row: DraftRow) => Partial<DraftRow>,
 ): DraftRow[] {
-  return rows.map(row => (row.id === id ? { ...row, ...changes } : row));
+  return rows.map(row => (row.id === id ? { ...row, ...changesOf(row) } : row));
+}
+
+const NAMES_A_RUN = /(^|\s)(run|running|lauf|laufen)(\s|$)/i;
+
+/** Changing the kind also picks its usual unit, unless a target is typed already. */
+export function withKind(row: DraftRow, kind: DraftRow['kind']): Partial<DraftRow> {
+  return isBlank(row.target) ? { kind, unit: kind === 'run' ? 'meters' : 'reps' } : { kind };
+}
+
+/** "Run" and 400 should not mean 400 reps of a station, so the kind follows such a name until a target is typed. */
+export function withName(row: DraftRow, name: string): Partial<DraftRow> {
+  const isRun = NAMES_A_RUN.test(name);
+  const follows = isRun !== NAMES_A_RUN.test(row.name) && isBlank(row.target);
+  return follows ? { name, ...withKind(row, isRun ? 'run' : 'station') } : { name };
 }
 
 export function moveRow(rows: readonly DraftRow[], from: number, to: number): DraftRow[] {
@@ -64,10 +79,8 @@ export function takeSuggestion(
   const { name, kind, unit, target } = rowFrom(suggestion);
   const row = rows.find(({ id }) => id === typingId) ?? rows.find(isBlankRow);
   if (row)
-    return changeRow(
-      rows,
-      row.id,
-      row.target.trim() ? { name, kind } : { name, kind, unit, target },
+    return changeRow(rows, row.id, () =>
+      isBlank(row.target) ? { name, kind, unit, target } : { name, kind },
     );
   return isFull(rows)
     ? rows

@@ -1,10 +1,20 @@
-import { fieldOf, isBlank, type DraftRow, type Exercise } from '@tracker/core';
+import { fieldOf, isBlank, type DraftRow, type Exercise, type RowField } from '@tracker/core';
 import { newId } from '@/device/ids';
-import { blankRow, changeRow, isFull, takeSuggestion } from './draftEdits';
+import { blankRow, changeRow, isFull, takeSuggestion, withName } from './draftEdits';
 import type { DraftStore } from './draftStore';
 
-export function editRow(store: DraftStore, id: string, changes: Partial<DraftRow>) {
-  store.editRows(rows => changeRow(rows, id, changes), changes.name === undefined ? undefined : id);
+export function editRow(
+  store: DraftStore,
+  id: string,
+  changesOf: (row: DraftRow) => Partial<DraftRow>,
+) {
+  store.editRows(rows => changeRow(rows, id, changesOf));
+}
+
+export function typeInRow(store: DraftStore, id: string, field: RowField, typed: string) {
+  if (field === 'name')
+    store.editRows(rows => changeRow(rows, id, row => withName(row, typed)), id);
+  else editRow(store, id, () => ({ [field]: typed }));
 }
 
 export function addRow(store: DraftStore) {

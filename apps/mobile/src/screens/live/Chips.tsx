@@ -16,13 +16,13 @@ const Chip = memo(function Chip({ id, name, splitMs, isDisabled }: ChipProps) {
       disabled={isDisabled}
       testID="participant-chip"
       onPress={() => send({ type: 'mark', participantId: id })}
-      className={`min-h-12 grow basis-1/4 items-center justify-center rounded-input px-2 ${isMarked ? 'bg-chalk' : 'bg-charcoal-raised'} ${isDisabled ? 'opacity-40' : PRESS_CLASS}`}
+      className={`min-h-11 grow basis-1/4 items-center justify-center rounded-input px-2 ${isMarked ? 'bg-chalk' : 'bg-charcoal-raised'} ${isDisabled ? 'opacity-40' : PRESS_CLASS}`}
     >
       <Text
         variant="label"
         tone={isMarked ? 'ink' : 'chalk'}
-        numberOfLines={1}
-        className="max-w-full"
+        numberOfLines={2}
+        className="max-w-full text-center"
       >
         {name}
       </Text>

@@ -1,7 +1,6 @@
 import { allows, hasTransitions, upcomingStep, type Command, type Span } from '@tracker/core';
 import { Button, type ButtonProps } from '@tracker/ui';
-import { memo } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type GestureResponderEvent } from 'react-native';
 import { useWords } from '@/i18n/words';
 import { send, type Live } from '@/stores/live';
 
@@ -10,7 +9,12 @@ type CommandType = Exclude<Command['type'], 'mark'>;
 // A wet thumb slides: the press still counts well outside the button.
 const SLIDE_ALLOWANCE = 60;
 
-const Control = memo(function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
+function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
+  // A browser sends no click after a touch that slid, so there the touch itself is the press.
+  function pressByTouch(event: GestureResponderEvent) {
+    if (event.cancelable) event.preventDefault();
+    send({ type });
+  }
   return (
     <Button
       size="stacked"
@@ -18,10 +22,11 @@ const Control = memo(function Control({ type, ...props }: ButtonProps & { type: 
       className="flex-1"
       pressRetentionOffset={SLIDE_ALLOWANCE}
       onPress={() => send({ type })}
+      onTouchEnd={Platform.OS === 'web' ? pressByTouch : undefined}
       {...props}
     />
   );
-});
+}
 
 /** Each control keeps its place in every state: what cannot be used is dimmed, never removed. */
 export function Controls({ live: { session, progress }, open }: { live: Live; open: Span }) {
@@ -30,7 +35,7 @@ export function Controls({ live: { session, progress }, open }: { live: Live; op
   const command = (type: CommandType) => ({ type, disabled: !allows(session, progress, type) });
   const completes = routine.mode !== 'circuit' && !upcomingStep(routine, open);
   return (
-    <View className="gap-2 px-4 pb-3 pt-2">
+    <View className="gap-2 px-4 pb-3 pt-2 web:touch-none">
       <View className="flex-row gap-2">
         <Control {...command('undo')} icon="undo" label={t('common.undo')} testID="live-undo" />
         {progress.pause ? (

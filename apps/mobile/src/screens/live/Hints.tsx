@@ -1,21 +1,23 @@
-import type { Session } from '@tracker/core';
+import { formatMs, type Session } from '@tracker/core';
 import { Button, Note, Text } from '@tracker/ui';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { watchSilence } from '@/device/sound/silence';
 import { useWords } from '@/i18n/words';
-import { send } from '@/stores/live';
+import { liveNow, send } from '@/stores/live';
 import { usePreferences } from '@/stores/preferences';
 import { readTemplate } from '@/stores/templates';
 
-export function RecoveryOffer() {
+export function RecoveryOffer({ pausedAt }: { pausedAt: number }) {
   const { t } = useWords();
+  const [gapMs] = useState(() => liveNow() - pausedAt);
   return (
     <View className="gap-2 rounded-card bg-charcoal-raised p-3">
-      <Text variant="label" tone="chalk" className="text-center">
-        {t('live.recovered')}
+      <Text variant="caption" tone="chalk" className="text-center">
+        {t('live.recovered', { gap: formatMs(gapMs) })}
       </Text>
       <Button
+        size="small"
         label={t('live.keptGoing')}
         testID="live-kept-going"
         onPress={() => send({ type: 'keptGoing' })}

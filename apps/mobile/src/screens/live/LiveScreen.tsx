@@ -1,6 +1,13 @@
 import { allows, comparableTo, fastest, type Routine } from '@tracker/core';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { withdrawQuestion } from '@/components/confirm';
@@ -37,6 +44,8 @@ function LiveWorkout({ live }: { live: Live }) {
   const { session, progress } = live;
   const { routine } = session;
   const { open } = progress;
+  // A tap's first frame is for the phase and the clocks; the lists follow.
+  const settled = useDeferredValue(live);
   const best = useBestWorkout(routine);
   const isCircuit = routine.mode === 'circuit';
   useEffect(() => {
@@ -54,9 +63,9 @@ function LiveWorkout({ live }: { live: Live }) {
       >
         <TopBar canFinish={allows(session, progress, 'finish')} onLock={lock} />
         <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="gap-3 px-4 pb-3">
-          <Ticks routine={routine} open={open} />
+          <Ticks routine={routine} open={settled.progress.open ?? open} />
           <UnsavedNotice />
-          {progress.pause?.recovered && <RecoveryOffer />}
+          {progress.pause?.recovered && <RecoveryOffer pausedAt={progress.pause.at} />}
           <PhaseDisplay
             routine={routine}
             progress={progress}
@@ -66,8 +75,8 @@ function LiveWorkout({ live }: { live: Live }) {
           />
 
           <Hints session={session} isFirstPhase={progress.closed.length === 0} />
-          {isCircuit && <RoundsSoFar live={live} />}
-          <SplitsSoFar routine={routine} closed={progress.closed} best={best} />
+          {isCircuit && <RoundsSoFar live={settled} />}
+          <SplitsSoFar routine={routine} closed={settled.progress.closed} best={best} />
         </ScrollView>
         <Controls live={live} open={open} />
       </View>

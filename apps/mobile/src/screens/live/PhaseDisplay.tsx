@@ -13,7 +13,7 @@ import { Text, type Tone } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { TotalClock, useClockText, type ClockSpec } from '@/components/LiveClock';
-import { useWords } from '@/i18n/words';
+import { dotted, useWords } from '@/i18n/words';
 import { describeSpan } from './phaseWords';
 
 const WIDEST_CLOCK = 640;
@@ -26,7 +26,7 @@ const ROOMY_HEIGHT = 720;
 /** As large as the name and the screen allow, to be read from across the floor. */
 function nameVariant({ length }: string, isRoomy: boolean) {
   if (isRoomy) return length > 13 ? 'title' : 'display';
-  return length > 18 ? 'dialog' : 'title';
+  return length > 15 ? 'dialog' : 'title';
 }
 
 function PhaseClock({ tone, ...spec }: ClockSpec & { tone: Tone }) {
@@ -63,7 +63,7 @@ function BestFigure({ progress, best }: { progress: Progress; best: Workout }) {
       <Text variant="overline" tone="chalk-soft" className="text-center">
         {t(`live.${label}`)}
       </Text>
-      <Text variant="figure" tone={label === 'behind' ? 'flame-bright' : 'chalk'} testID="live-gap">
+      <Text variant="figure" tone={label === 'ahead' ? 'flame-bright' : 'chalk'} testID="live-gap">
         {gap === undefined ? formatSeconds(breakdownOf(best).seconds.net) : formatDifference(gap)}
       </Text>
     </View>
@@ -82,7 +82,11 @@ type PhaseDisplayProps = {
 export function PhaseDisplay({ routine, progress, open, best, chips }: PhaseDisplayProps) {
   const words = useWords();
   const { t } = words;
-  const { status, name, target, load, next, isEffort } = describeSpan(words, routine, open);
+  const { status, position, name, target, load, next, isEffort } = describeSpan(
+    words,
+    routine,
+    open,
+  );
   const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT && !chips;
   const demandVariant = isRoomy ? 'figure' : 'dialog';
   const isPaused = progress.pause !== undefined;
@@ -95,7 +99,7 @@ export function PhaseDisplay({ routine, progress, open, best, chips }: PhaseDisp
           testID="live-status"
           className={`overflow-hidden rounded-tile px-3 py-1 text-center ${isPaused ? 'bg-chalk' : ''}`}
         >
-          {isPaused ? t('live.paused') : status}
+          {dotted(isPaused ? t('live.paused') : status, position)}
         </Text>
         <Text
           variant={nameVariant(name, isRoomy)}
@@ -125,6 +129,7 @@ export function PhaseDisplay({ routine, progress, open, best, chips }: PhaseDisp
         countdownMs={durationOf(open)}
         tone={isPaused ? 'chalk-soft' : isEffort ? 'chalk' : 'flame-bright'}
       />
+      {chips}
       <View className="flex-row">
         <View className="flex-1 items-center">
           <Text variant="overline" tone="chalk-soft">
@@ -140,7 +145,6 @@ export function PhaseDisplay({ routine, progress, open, best, chips }: PhaseDisp
         </View>
         {best && <BestFigure progress={progress} best={best} />}
       </View>
-      {chips}
       <View className="min-h-11 flex-row items-center justify-center gap-3 rounded-input bg-charcoal-raised px-4 py-2">
         <Text variant="overline" tone="chalk-soft">
           {t(next ? 'live.upNext' : 'live.lastPhase')}

@@ -1,8 +1,11 @@
 import { roundsEntered, roundValuesOf, type Session } from '@tracker/core';
 import { Disclosure } from '@tracker/ui';
 import { memo } from 'react';
-import { MOST_UNFOLDED_PEOPLE, RoundValues } from '@/components/RoundValues';
+import { RoundValues } from '@/components/RoundValues';
 import type { Live } from '@/stores/live';
+
+/** More start folded, so that closing the sheet stays quick. */
+const MOST_UNFOLDED_PEOPLE = 4;
 
 type PeopleProps = Pick<Session, 'routine' | 'participants' | 'typed'> & { rounds: number };
 

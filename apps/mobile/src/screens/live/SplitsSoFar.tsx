@@ -28,7 +28,7 @@ const SplitLine = memo(function SplitLine({
         {name}
       </Text>
       {gap !== undefined && (
-        <Text tone={gap > 0 ? 'flame-bright' : 'chalk-soft'} tabular>
+        <Text tone={gap < 0 ? 'flame-bright' : 'chalk-soft'} tabular>
           {formatDifference(gap)}
         </Text>
       )}
@@ -53,9 +53,16 @@ export function SplitsSoFar({ routine, closed, best }: SplitsSoFarProps) {
   const shown = splits.slice(showsAll ? 0 : -LATEST_SHOWN).reverse();
   return (
     <View>
-      <Text variant="overline" tone="chalk-soft" role="heading" className="px-1 pb-2">
-        {t('live.splits')}
-      </Text>
+      <View className="flex-row justify-between gap-3 px-1 pb-2">
+        <Text variant="overline" tone="chalk-soft" role="heading">
+          {t('live.splits')}
+        </Text>
+        {best && (
+          <Text variant="small" tone="chalk-soft" className="shrink pr-15 text-right">
+            {t('live.gapColumn')}
+          </Text>
+        )}
+      </View>
       {shown.map(span => (
         <SplitLine
           key={span.step.index}

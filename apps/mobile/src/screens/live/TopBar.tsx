@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { askFirst } from '@/components/confirm';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
-import { abortWorkout, send, useLive } from '@/stores/live';
+import { abortWorkout, liveNow, send, useLive } from '@/stores/live';
 
 export const TopBar = memo(function TopBar({
   canFinish,
@@ -20,7 +20,8 @@ export const TopBar = memo(function TopBar({
 
   function finish() {
     const { live } = useLive.getState();
-    const onConfirm = () => send({ type: 'finish' });
+    const tappedAt = liveNow();
+    const onConfirm = () => send({ type: 'finish' }, tappedAt);
     const leftOut = live && finishLeavesOut(live.session, live.progress);
     if (!leftOut) return onConfirm();
     const question = leftOut === 'values' ? 'finishPaused' : 'finishEarly';

@@ -1,11 +1,12 @@
 import { Button } from '@tracker/ui';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { buzz } from '@/device/haptics';
 import { useWords } from '@/i18n/words';
 
 const HOLD_MS = 800;
+const RELEASE_MS = 250;
 const SCREEN_READER_ACTIONS = [{ name: 'activate' }];
 
 /** Takes every touch, and Android's Back, while the clocks stay in view. */
@@ -18,25 +19,30 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
     return () => subscription.remove();
   }, []);
 
-  function unlock() {
+  const [isHeld, setIsHeld] = useState(false);
+  function hold() {
     buzz('toggle');
-    onUnlock();
+    setIsHeld(true);
   }
+
+  // The lock outlasts the finger, or lifting it would press the Next that lies beneath.
+  const release = () => isHeld && setTimeout(onUnlock, RELEASE_MS);
 
   return (
     <View className="absolute inset-0 justify-end" onStartShouldSetResponder={() => true}>
       <View className="bg-charcoal" style={{ paddingBottom: bottom }}>
         <View className="h-47 w-full max-w-page justify-center self-center px-4">
           <Button
-            look="light"
+            look={isHeld ? 'primary' : 'light'}
             className="min-h-24"
             icon="lock"
-            label={t('live.unlock')}
+            label={t(isHeld ? 'live.letGo' : 'live.unlock')}
             testID="live-unlock"
             delayLongPress={HOLD_MS}
-            onLongPress={unlock}
+            onLongPress={hold}
+            onPressOut={release}
             accessibilityActions={SCREEN_READER_ACTIONS}
-            onAccessibilityAction={unlock}
+            onAccessibilityAction={onUnlock}
           />
         </View>
       </View>

@@ -50,12 +50,10 @@ export function describeSpan(words: Words, routine: Routine, span: Span) {
     const status = span.kind === 'leadIn' ? t('live.preStart') : t('live.between');
     return { status, name, next, isEffort: false };
   }
-  const status = dotted(
-    t(step.kind === 'work' ? 'workout.work' : 'live.running'),
-    positionOf(words, routine, step),
-  );
+  const status = t(routine.mode === 'interval' ? `workout.${step.kind}` : 'live.running');
   return {
     status,
+    position: positionOf(words, routine, step),
     name: nameOf(step),
     target: stepTarget(step),
     load: load(step.exercise),

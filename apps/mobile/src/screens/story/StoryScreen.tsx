@@ -44,7 +44,8 @@ function StoryEditor({ workout }: { workout: Workout }) {
     setIsBusy(true);
     try {
       const outcome = await photos[way](await photos.capture(canvas.current));
-      if (outcome) toast[outcome === 'refused' ? 'error' : 'success'](t(`story.${outcome}`));
+      if (outcome)
+        toast[outcome === 'refused' ? 'error' : 'success'](t(`story.${outcome}`), { id: outcome });
     } catch {
       toast.error(t('story.failed'));
     }
@@ -119,6 +120,7 @@ function StoryEditor({ workout }: { workout: Workout }) {
       >
         <GestureDetector gesture={gesture}>
           <View
+            accessible
             role="img"
             aria-label={t('story.preview')}
             testID="story-preview"

@@ -7,9 +7,12 @@ import {
 } from '@tracker/core';
 import { Disclosure, Text, ValueRow } from '@tracker/ui';
 import { useMemo } from 'react';
-import { MOST_UNFOLDED_PEOPLE, RoundValues } from '@/components/RoundValues';
+import { RoundValues } from '@/components/RoundValues';
 import { useGrowingList } from '@/components/useGrowingList';
 import { DASH, useWords } from '@/i18n/words';
+
+/** Past this the cards start folded, so that a long class stays quick to open and to scroll. */
+const MOST_UNFOLDED_FIGURES = 240;
 
 const timeOrDash = (ms: number | undefined) => (ms === undefined ? DASH : formatMs(ms));
 
@@ -49,7 +52,7 @@ export function PeopleResults({ workout }: { workout: Workout }) {
       key={participant.id}
       title={participant.name}
       caption={isGroup ? `${t('summary.finishTime')} ${timeOrDash(finishMs)}` : undefined}
-      startsOpen={participants.length <= MOST_UNFOLDED_PEOPLE}
+      startsOpen={participants.length * splits.length <= MOST_UNFOLDED_FIGURES}
       testID="person-result"
     >
       {isCircuit && (

@@ -19,6 +19,7 @@ type PhaseRowProps = {
   routine: Routine;
   longestMs: number;
   difference: number | undefined;
+  isBestSplit: boolean;
 };
 
 function FollowUp({ label, seconds, testID }: { label: string; seconds: number; testID: string }) {
@@ -34,7 +35,13 @@ function FollowUp({ label, seconds, testID }: { label: string; seconds: number; 
   );
 }
 
-const PhaseRow = memo(function PhaseRow({ split, routine, longestMs, difference }: PhaseRowProps) {
+const PhaseRow = memo(function PhaseRow({
+  split,
+  routine,
+  longestMs,
+  difference,
+  isBestSplit,
+}: PhaseRowProps) {
   const { t, stepLabel, stepDemand } = useWords();
   const { step, status, seconds, transition } = split;
   if (step.kind === 'rest')
@@ -44,6 +51,7 @@ const PhaseRow = memo(function PhaseRow({ split, routine, longestMs, difference 
     status !== 'done' && t(`workout.${status}`),
     status !== 'skipped' && stepDemand(step),
     pace !== undefined && t('summary.pace', { pace: formatSeconds(pace) }),
+    isBestSplit && t('summary.bestSplit'),
   );
   const tone = split.phase ? 'ink' : 'ink-faint';
   return (
@@ -86,7 +94,15 @@ const PhaseRow = memo(function PhaseRow({ split, routine, longestMs, difference 
   );
 });
 
-export function PhaseTable({ workout, best }: { workout: Workout; best: Workout | undefined }) {
+export function PhaseTable({
+  workout,
+  best,
+  bestSplits,
+}: {
+  workout: Workout;
+  best: Workout | undefined;
+  bestSplits: readonly Split[];
+}) {
   const { t } = useWords();
   const { splits, seconds } = breakdownOf(workout);
   const { shown, more } = useGrowingList(
@@ -101,6 +117,7 @@ export function PhaseTable({ workout, best }: { workout: Workout; best: Workout 
           split={split}
           routine={workout.routine}
           longestMs={longestMs}
+          isBestSplit={bestSplits.includes(split)}
           difference={best && splitDifference(split, best)}
         />
       ))}

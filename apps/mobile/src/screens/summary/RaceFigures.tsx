@@ -2,26 +2,31 @@ import {
   breakdownOf,
   formatDifference,
   formatSeconds,
-  newBestSplits,
   slowdownOf,
-  type Digest,
+  type Split,
   type Workout,
 } from '@tracker/core';
 import { Card, Figure, Note, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/words';
 
+/** More are only counted here; the table marks each. */
+const MOST_NAMED = 4;
+
 export function RaceFigures({
   workout,
-  earlier,
+  bestSplits,
 }: {
   workout: Workout;
-  earlier: readonly Digest[];
+  bestSplits: readonly Split[];
 }) {
   const { t, stepName } = useWords();
   const { seconds, splits } = breakdownOf(workout);
   const slowdown = slowdownOf(splits);
-  const bests = newBestSplits(workout, earlier);
+  const bestNames =
+    bestSplits.length > MOST_NAMED
+      ? bestSplits.length
+      : bestSplits.map(({ step }) => stepName(step)).join(', ');
   return (
     <Card>
       <View className="flex-row flex-wrap gap-3">
@@ -41,12 +46,12 @@ export function RaceFigures({
           testID="summary-slowdown"
         />
       )}
-      {bests.length > 0 && (
+      {bestSplits.length > 0 && (
         <Note
           icon="best"
           look="accent"
           testID="summary-best-splits"
-        >{`${t('summary.bestSplits')}: ${bests.map(({ step }) => stepName(step)).join(', ')}`}</Note>
+        >{`${t('summary.bestSplits')}: ${bestNames}`}</Note>
       )}
     </Card>
   );

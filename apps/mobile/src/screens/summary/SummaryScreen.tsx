@@ -1,4 +1,10 @@
-import { comparableBefore, DOUBLE_TAP_MS, fastest, type Workout } from '@tracker/core';
+import {
+  comparableBefore,
+  DOUBLE_TAP_MS,
+  fastest,
+  newBestSplits,
+  type Workout,
+} from '@tracker/core';
 import { Button, EmptyBox, Note } from '@tracker/ui';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -24,11 +30,12 @@ function Actions({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
   const [openedMs] = useState(steadyNow);
   const { id: workoutId, routine, participants, templateId } = workout;
 
-  function again() {
-    // This button may be right where the last Next was tapped twice.
-    if (isFresh && steadyNow() - openedMs < DOUBLE_TAP_MS) return;
+  // These buttons may be right where the last Next was tapped twice.
+  const deliberate = (action: () => void) => () => {
+    if (!isFresh || steadyNow() - openedMs >= DOUBLE_TAP_MS) action();
+  };
+  const again = () =>
     startWorkout({ routine, participants, templateId }, () => navigation.replace('Live'));
-  }
 
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -38,7 +45,7 @@ function Actions({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
         icon="image"
         label={t('summary.story')}
         testID="summary-story"
-        onPress={() => navigation.navigate('Story', { workoutId })}
+        onPress={deliberate(() => navigation.navigate('Story', { workoutId }))}
       />
       <Button
         look="light"
@@ -46,7 +53,9 @@ function Actions({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
         icon="analysis"
         label={t('summary.compare')}
         testID="summary-compare"
-        onPress={() => navigation.popTo('Tabs', { screen: 'Analysis', params: { workoutId } })}
+        onPress={deliberate(() =>
+          navigation.popTo('Tabs', { screen: 'Analysis', params: { workoutId } }),
+        )}
       />
       <Button
         look="dark"
@@ -54,7 +63,7 @@ function Actions({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
         icon="again"
         label={t('summary.again')}
         testID="summary-again"
-        onPress={again}
+        onPress={deliberate(again)}
       />
     </View>
   );
@@ -72,6 +81,7 @@ function Report({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
     const digest = fastest(earlier);
     return digest && readWorkout(digest.id);
   }, [earlier]);
+  const bestSplits = newBestSplits(workout, earlier);
   return (
     <>
       <Totals workout={workout} best={best} />
@@ -80,8 +90,8 @@ function Report({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
           {t('summary.locked')}
         </Note>
       )}
-      {workout.routine.mode === 'race' && <RaceFigures workout={workout} earlier={earlier} />}
-      <PhaseTable workout={workout} best={best} />
+      {workout.routine.mode === 'race' && <RaceFigures workout={workout} bestSplits={bestSplits} />}
+      <PhaseTable workout={workout} best={best} bestSplits={bestSplits} />
       {showsBelowFold && (
         <>
           <PeopleResults workout={workout} />

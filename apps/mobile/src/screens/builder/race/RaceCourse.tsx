@@ -1,4 +1,5 @@
 import {
+  derivedFrom,
   RACE_BASE_RULE,
   readNumber,
   scaleTarget,
@@ -8,28 +9,55 @@ import {
   type DraftRow,
 } from '@tracker/core';
 import { Card, Text } from '@tracker/ui';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { DASH, dotted, useWords } from '@/i18n/words';
 import type { DraftStore } from '../draftStore';
 
+const baseOf = derivedFrom((row: DraftRow) => readNumber(row.target, RACE_BASE_RULE));
+
 /** Undefined while the base cannot be read. */
 function scaledValue(row: DraftRow, draft: Draft): number | undefined {
-  const base = readNumber(row.target, RACE_BASE_RULE).value;
+  const base = baseOf(row).value;
   return base && scaleTarget(base, row.kind, draft);
 }
 
-const CoursePhase = memo(function CoursePhase({
-  row,
-  number,
-  value,
-}: {
-  row: DraftRow;
-  number: number;
-  value: number | undefined;
-}) {
-  const { t, target, load, exerciseName } = useWords();
+type PhaseProps = { store: DraftStore; row: DraftRow };
+
+/** A leaf, so that a slider step renders only the figures that it changes. */
+function ScaledTarget({ store, row }: PhaseProps) {
+  const { t, target } = useWords();
+  const value = useStore(store, ({ draft }) => scaledValue(row, draft));
+  return (
+    <Text
+      variant="label"
+      tone={value === 0 ? 'ink-faint' : 'ink'}
+      tabular
+      testID={`race-${row.kind}-target`}
+    >
+      {value === undefined
+        ? DASH
+        : value === 0
+          ? t('workout.skipped')
+          : target({ value, unit: row.unit })}
+    </Text>
+  );
+}
+
+function RunningDistance({ store }: { store: DraftStore }) {
+  const { t, number } = useWords();
+  const meters = useStore(store, ({ draft }) =>
+    sum(draft.rows.map(row => (row.kind === 'run' && scaledValue(row, draft)) || 0)),
+  );
+  return (
+    <Text variant="label" tone="flame-text">
+      {t('race.running', { distance: `${number(meters / 1000)} km` })}
+    </Text>
+  );
+}
+
+function CoursePhase({ store, row, number }: PhaseProps & { number: number }) {
+  const { load, exerciseName } = useWords();
   const isRun = row.kind === 'run';
   const loadText = load({ slot: row.slot, loadKg: readNumber(row.load, VALUE_RULE).value });
   return (
@@ -39,36 +67,26 @@ const CoursePhase = memo(function CoursePhase({
       <Text variant="caption" tone="ink-soft">
         {isRun ? `${exerciseName(row)} ${number}` : dotted(exerciseName(row), loadText)}
       </Text>
-      <Text
-        variant="label"
-        tone={value === 0 ? 'ink-faint' : 'ink'}
-        tabular
-        testID={`race-${row.kind}-target`}
-      >
-        {value === undefined
-          ? DASH
-          : value === 0
-            ? t('workout.skipped')
-            : target({ value, unit: row.unit })}
-      </Text>
+      <ScaledTarget store={store} row={row} />
     </View>
   );
-});
+}
 
 /** All 16 phases as they are scaled now: each run beside the station that follows it. */
 export function RaceCourse({ store }: { store: DraftStore }) {
-  const draft = useStore(store, state => state.draft);
-  const { t, number } = useWords();
-  const phases = draft.rows.map(row => ({ row, value: scaledValue(row, draft) }));
-  const meters = sum(phases.map(({ row, value = 0 }) => (row.kind === 'run' ? value : 0)));
+  const { t } = useWords();
+  const rows = useStore(store, ({ draft }) => draft.rows);
   return (
-    <Card
-      title={t('race.course')}
-      caption={t('race.running', { distance: `${number(meters / 1000)} km` })}
-    >
+    <Card>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="heading" role="heading">
+          {t('race.course')}
+        </Text>
+        <RunningDistance store={store} />
+      </View>
       <View className="flex-row flex-wrap overflow-hidden rounded-tile">
-        {phases.map((phase, index) => (
-          <CoursePhase key={phase.row.id} number={Math.floor(index / 2) + 1} {...phase} />
+        {rows.map((row, index) => (
+          <CoursePhase key={row.id} store={store} row={row} number={Math.floor(index / 2) + 1} />
         ))}
       </View>
     </Card>

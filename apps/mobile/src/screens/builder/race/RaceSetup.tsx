@@ -21,7 +21,8 @@ const SHORTCUTS = [
 
 function PercentSlider({ store, kind }: { store: DraftStore; kind: 'station' | 'run' }) {
   const { t } = useWords();
-  const value = useStore(store, ({ draft }) => draft[`${kind}Pct`]);
+  const field = `${kind}Pct` as const;
+  const value = useStore(store, ({ draft }) => draft[field]);
   const name = t(`workout.${kind}s`);
   return (
     <StepSlider
@@ -33,7 +34,7 @@ function PercentSlider({ store, kind }: { store: DraftStore; kind: 'station' | '
       }}
       range={LIMITS.percent}
       value={value}
-      onChange={percent => store.edit({ [`${kind}Pct`]: percent })}
+      onChange={update => store.edit({ [field]: update(store.getState().draft[field]) })}
       testID={`${kind}-pct`}
     />
   );
@@ -59,7 +60,9 @@ function Shortcuts({ store }: { store: DraftStore }) {
   );
 }
 
-export function RaceSetup({ store, header }: { store: DraftStore; header: ReactElement }) {
+type RaceSetupProps = { store: DraftStore; header: ReactElement; footer: ReactElement };
+
+export function RaceSetup({ store, header, footer }: RaceSetupProps) {
   const scroll = useRef<ScrollView>(null);
   useRevealFocusedInput(() => scroll.current);
   return (
@@ -70,8 +73,9 @@ export function RaceSetup({ store, header }: { store: DraftStore; header: ReactE
         <PercentSlider store={store} kind="run" />
         <Shortcuts store={store} />
       </Card>
-      <RaceCourse store={store} />
       <StationSettings store={store} />
+      <RaceCourse store={store} />
+      {footer}
     </ScrollBody>
   );
 }

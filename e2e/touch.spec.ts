@@ -1,0 +1,60 @@
+import { expect, test } from './support/app';
+import { seasonOf } from './support/athlete';
+
+test.use({ hasTouch: true, isMobile: true });
+
+/** A finger that lands on an element, moves for `seconds` and lifts. */
+async function finger(app, locator, { dx = 0, dy = 0, seconds = 0.5 }) {
+  const devtools = await app.page.context().newCDPSession(app.page);
+  const { x, y, width, height } = await locator.boundingBox();
+  const at = share => [{ x: x + width / 2 + dx * share, y: y + height / 2 + dy * share }];
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+  for (let step = 1; step <= 10; step++) {
+    await app.wait(seconds / 10);
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: at(step / 10),
+    });
+  }
+  await app.wait(0.05);
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test.beforeEach(({ app }) => app.open(seasonOf()));
+
+test('Next counts once, also when the thumb slides', async ({ app }) => {
+  await app.startStations('A', 'B', 'C', 'D');
+  await finger(app, app.id('live-next'), { dx: 50, seconds: 1 });
+  await app.shows({ 'live-phase-name': 'B' });
+  await app.id('live-pause').tap();
+  await app.shows({ 'live-status': /Paused/ });
+});
+
+test('lifting the finger that unlocked does not press Next', async ({ app }) => {
+  await app.startStations('A', 'B');
+  await app.id('live-lock').tap();
+  await finger(app, app.id('live-unlock'), { seconds: 1.2 });
+  await app.untilInView('live-next');
+  await app.wait(1);
+  await app.shows({ 'live-unlock': [], 'live-phase-name': 'A' });
+});
+
+test('the builder scrolls by its rows and reorders by their grips', async ({ app }) => {
+  await app.build('station', ['A', 'B', 'C', 'D', 'E']);
+  await app.wait(1);
+  await finger(app, app.id('exercise-grip').nth(3), { dy: -140 });
+  await app.wait(1);
+  await expect(app.id('exercise-name').nth(2)).toHaveValue('D');
+  await expect(app.id('builder-name')).not.toBeInViewport();
+  await finger(app, app.id('exercise-tools').nth(1), { dy: 400 });
+  await expect(app.id('builder-name')).toBeInViewport();
+});
+
+test('History scrolls by its rows, and a swipe trashes one', async ({ app }) => {
+  await app.tap('tab-history');
+  await app.wait(1);
+  await finger(app, app.id('history-row').first(), { dx: -170 });
+  await app.untilInView(app.text('8 workouts'));
+  await finger(app, app.id('history-row').nth(2), { dy: -350 });
+  await expect(app.id('history-filter-all')).not.toBeInViewport();
+});
