@@ -9,7 +9,7 @@ import { applyLanguage } from '@/i18n/words';
 import { Navigator } from '@/navigation/Navigator';
 import { CrashBoundary } from '@/shell/CrashBoundary';
 import { Toasts } from '@/shell/Toasts';
-import { warmUpHistory } from '@/stores/history';
+import { warmUp } from '@/shell/warmUp';
 import { restoreLiveWorkout } from '@/stores/live';
 import { usePreferences } from '@/stores/preferences';
 
@@ -19,7 +19,7 @@ export function launch() {
   applyLanguage(usePreferences.getState().language);
   usePreferences.subscribe(({ language }) => applyLanguage(language));
   restoreLiveWorkout();
-  warmUpHistory();
+  warmUp();
 }
 
 export function App() {

@@ -8,7 +8,6 @@ export type { TrashedWorkout } from '@/data/workouts';
 
 const { workouts } = database;
 
-const WARM_UP_DELAY_MS = 300;
 const CACHED_WORKOUTS = 12;
 
 function snapshot() {
@@ -31,10 +30,11 @@ function loadHistory() {
   refreshHistory();
 }
 
-/** Reads the rest of the index after launch, a page at a time between taps. */
-export function warmUpHistory() {
-  const step = () => (workouts.loadMore() ? setTimeout(step) : loadHistory());
-  setTimeout(step, WARM_UP_DELAY_MS);
+/** Reads one more page of the index. False once it is complete. */
+export function loadMoreHistory(): boolean {
+  if (workouts.loadMore()) return true;
+  loadHistory();
+  return false;
 }
 
 // Deferred, so that a Summary does not wait for the lists hidden behind it.

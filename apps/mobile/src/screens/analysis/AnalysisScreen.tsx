@@ -16,7 +16,7 @@ import { LONG_LIST_PROPS, TabScreen } from '@/components/Screen';
 import { WorkoutLine } from '@/components/WorkoutLine';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
-import { useHistory } from '@/stores/history';
+import { readWorkout, useHistory } from '@/stores/history';
 
 /** Without a mode, that of the latest workout is shown. */
 type Selection = { mode?: Mode; combination?: string; ids: string[] };
@@ -118,6 +118,9 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
   useEffect(() => {
     if (hasEnough) preloadCharts();
   }, [hasEnough]);
+
+  // Read while they are being chosen, so that Compare has only to draw.
+  useEffect(() => chosen.forEach(({ id }) => readWorkout(id)), [chosen]);
 
   const toggle = useCallback(
     ({ id, mode: itsMode }: Digest) =>

@@ -1,6 +1,6 @@
 import { followsTemplate, hasRounds, type Routine } from '@tracker/core';
 import { Button, Card, Field, FieldError, Note, type FieldProps } from '@tracker/ui';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { askFirst } from '@/components/confirm';
@@ -75,7 +75,8 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
     }),
   );
   const mode = useStore(store, ({ draft }) => draft.mode);
-  const isEdited = useStore(store, state => state.isEdited);
+  // Deferred, so that the first edit is as quick as the rest.
+  const isEdited = useDeferredValue(useStore(store, state => state.isEdited));
   const people = useParticipants();
   const leave = useLeaveGuard(isEdited || people.isEdited);
   const startWorkout = useStartWorkout();

@@ -10,7 +10,7 @@ import {
   type Workout,
 } from '@tracker/core';
 import { Text, type Tone } from '@tracker/ui';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { TotalClock, useClockText, type ClockSpec } from '@/components/LiveClock';
 import { dotted, useWords } from '@/i18n/words';
@@ -89,6 +89,7 @@ export function PhaseDisplay({ routine, progress, open, best, chips }: PhaseDisp
   );
   const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT && !chips;
   const demandVariant = isRoomy ? 'figure' : 'dialog';
+  const settled = useDeferredValue(progress);
   const isPaused = progress.pause !== undefined;
   return (
     <View className="gap-2">
@@ -143,7 +144,7 @@ export function PhaseDisplay({ routine, progress, open, best, chips }: PhaseDisp
             className="self-stretch text-center"
           />
         </View>
-        {best && <BestFigure progress={progress} best={best} />}
+        {best && <BestFigure progress={settled} best={best} />}
       </View>
       <View className="min-h-11 flex-row items-center justify-center gap-3 rounded-input bg-charcoal-raised px-4 py-2">
         <Text variant="overline" tone="chalk-soft">
