@@ -1,10 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { Progress } from '@tracker/core';
 import { Icon, Text } from '@tracker/ui';
 import { Pressable, View } from 'react-native';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { useLive } from '@/stores/live';
-import { TotalClock } from './LiveClock';
+import { useTotalText } from './useClockText';
+
+function TotalClock({ progress }: { progress: Progress }) {
+  return (
+    <Text variant="heading" tone="chalk" tabular>
+      {useTotalText(progress)}
+    </Text>
+  );
+}
 
 export function LiveBar({ className }: { className: string }) {
   const { t } = useWords();
@@ -31,7 +40,7 @@ export function LiveBar({ className }: { className: string }) {
             {t(progress.pause ? 'live.paused' : 'common.backToWorkout')}
           </Text>
         </View>
-        <TotalClock progress={progress} variant="heading" tone="chalk" />
+        <TotalClock progress={progress} />
       </Pressable>
     </View>
   );

@@ -8,6 +8,7 @@ import {
   type Plan,
   type Progress,
   type Session,
+  type Span,
 } from '@tracker/core';
 import { create } from 'zustand';
 import type { Completion } from '@/data/database';
@@ -21,11 +22,13 @@ import { refreshTemplates } from './templates';
 
 const CHECKPOINT_MS = 3000;
 
-export type Live = { session: Session; progress: Progress };
+export type Live = { session: Session; progress: Progress; open: Span };
 
 type LiveState = {
   /** Changes only when the workout moves on: not with the clock, checkpoints or typing. */
   live?: Live;
+  /** The last state of the workout that has just ended. */
+  ended?: Live;
   /** How the last live workout ended, unless it was aborted. */
   completion?: Completion;
 };
@@ -53,8 +56,9 @@ function scheduleTick(progress: Progress | undefined) {
 
 function publish(state: LiveState) {
   scheduleTick(state.live?.progress);
-  if (!state.live !== !useLive.getState().live) keepScreenOn(state.live !== undefined);
-  useLive.setState(state, true);
+  const before = useLive.getState().live;
+  if (!state.live !== !before) keepScreenOn(state.live !== undefined);
+  useLive.setState(state.live ? state : { ...state, ended: before }, true);
 }
 
 function commit(session: Session, progress: Progress, at: number) {
@@ -64,7 +68,8 @@ function commit(session: Session, progress: Progress, at: number) {
     refreshHistory();
     if (completion.frozeTemplate) refreshTemplates();
   }
-  publish(completion ? { completion } : { live: { session, progress } });
+  const { open } = progress;
+  publish(open ? { live: { session, progress, open } } : { completion });
 }
 
 /** Saves a checkpoint and passes any interval boundary. It adds no time of its own. */

@@ -32,6 +32,10 @@ export function clockAt({ pause, pausedMs }: Progress, at: number): number {
   return (pause?.at ?? at) - pausedMs;
 }
 
+export function isExercise({ kind, step }: Span): boolean {
+  return kind === 'phase' && step.kind !== 'rest';
+}
+
 export function durationOf(span: Span): number | undefined {
   return span.kind === 'leadIn' ? LEAD_IN_MS : span.step.durationMs;
 }

@@ -1,6 +1,6 @@
 import type { Session, SessionEvent } from '../model';
 import { hasTransitions } from '../plan/steps';
-import { isFinalExercise, progressOf, type Progress, type Span } from './progress';
+import { isExercise, isFinalExercise, progressOf, type Progress, type Span } from './progress';
 
 export const DOUBLE_TAP_MS = 500;
 
@@ -25,7 +25,7 @@ export function allows(
   type: Command['type'],
 ): boolean {
   if (!open) return false;
-  const isExercising = !pause && open.kind === 'phase' && open.step.kind !== 'rest';
+  const isExercising = !pause && isExercise(open);
   const rules: Record<Command['type'], boolean> = {
     next: !pause,
     endPhase: isExercising && hasTransitions(session.routine),

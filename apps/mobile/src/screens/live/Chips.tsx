@@ -1,13 +1,15 @@
-import { allows, formatMs, type Span } from '@tracker/core';
+import { allows, formatMs, type Participant } from '@tracker/core';
 import { PRESS_CLASS, Text } from '@tracker/ui';
-import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { DASH } from '@/i18n/words';
-import { send, type Live } from '@/stores/live';
+import { send } from '@/stores/live';
+import { useShown } from './useShown';
 
-type ChipProps = { id: string; name: string; splitMs: number | undefined; isDisabled: boolean };
-
-const Chip = memo(function Chip({ id, name, splitMs, isDisabled }: ChipProps) {
+function Chip({ id, name }: Participant) {
+  const splitMs = useShown(
+    ({ open: { marks, start } }) => marks[id] && marks[id].clock - start.clock,
+  );
+  const isDisabled = useShown(({ session, progress }) => !allows(session, progress, 'mark'));
   const isMarked = splitMs !== undefined;
   return (
     <Pressable
@@ -31,24 +33,14 @@ const Chip = memo(function Chip({ id, name, splitMs, isDisabled }: ChipProps) {
       </Text>
     </Pressable>
   );
-});
+}
 
-export function Chips({ live: { session, progress }, open }: { live: Live; open: Span }) {
-  const isDisabled = !allows(session, progress, 'mark');
+export function Chips({ participants }: { participants: readonly Participant[] }) {
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      {session.participants.map(({ id, name }) => {
-        const mark = open.marks[id];
-        return (
-          <Chip
-            key={id}
-            id={id}
-            name={name}
-            splitMs={mark && mark.clock - open.start.clock}
-            isDisabled={isDisabled}
-          />
-        );
-      })}
+      {participants.map(({ id, name }) => (
+        <Chip key={id} id={id} name={name} />
+      ))}
     </View>
   );
 }

@@ -1,8 +1,9 @@
-import { allows, hasTransitions, upcomingStep, type Command, type Span } from '@tracker/core';
+import { allows, hasTransitions, upcomingStep, type Command, type Routine } from '@tracker/core';
 import { Button, type ButtonProps } from '@tracker/ui';
 import { Platform, View, type GestureResponderEvent } from 'react-native';
 import { useWords } from '@/i18n/words';
-import { send, type Live } from '@/stores/live';
+import { send } from '@/stores/live';
+import { useShown } from './useShown';
 
 type CommandType = Exclude<Command['type'], 'mark'>;
 
@@ -10,6 +11,7 @@ type CommandType = Exclude<Command['type'], 'mark'>;
 const SLIDE_ALLOWANCE = 60;
 
 function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
+  const isAllowed = useShown(({ session, progress }) => allows(session, progress, type));
   // A browser sends no click after a touch that slid, so there the touch itself is the press.
   function pressByTouch(event: GestureResponderEvent) {
     if (event.cancelable) event.preventDefault();
@@ -17,6 +19,7 @@ function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
   }
   return (
     <Button
+      disabled={!isAllowed}
       size="stacked"
       look="onDark"
       className="flex-1"
@@ -28,49 +31,50 @@ function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
   );
 }
 
-/** Each control keeps its place in every state: what cannot be used is dimmed, never removed. */
-export function Controls({ live: { session, progress }, open }: { live: Live; open: Span }) {
+function PauseOrResume() {
   const { t } = useWords();
-  const { routine } = session;
-  const command = (type: CommandType) => ({ type, disabled: !allows(session, progress, type) });
-  const completes = routine.mode !== 'circuit' && !upcomingStep(routine, open);
+  return useShown(({ progress }) => progress.pause !== undefined) ? (
+    <Control type="resume" look="light" icon="play" label={t('live.resume')} testID="live-resume" />
+  ) : (
+    <Control type="pause" icon="pause" label={t('workout.pause')} testID="live-pause" />
+  );
+}
+
+function Next({ routine }: { routine: Routine }) {
+  const { t } = useWords();
+  const completes = useShown(
+    ({ open }) => routine.mode !== 'circuit' && !upcomingStep(routine, open),
+  );
+  return (
+    <Control
+      type="next"
+      size="giant"
+      look="primary"
+      className=""
+      label={t(completes ? 'live.complete' : 'live.next')}
+      testID="live-next"
+    />
+  );
+}
+
+/** Each control keeps its place in every state: what cannot be used is dimmed, never removed. */
+export function Controls({ routine }: { routine: Routine }) {
+  const { t } = useWords();
   return (
     <View className="gap-2 px-4 pb-3 pt-2 web:touch-none">
       <View className="flex-row gap-2">
-        <Control {...command('undo')} icon="undo" label={t('common.undo')} testID="live-undo" />
-        {progress.pause ? (
-          <Control
-            {...command('resume')}
-            look="light"
-            icon="play"
-            label={t('live.resume')}
-            testID="live-resume"
-          />
-        ) : (
-          <Control
-            {...command('pause')}
-            icon="pause"
-            label={t('workout.pause')}
-            testID="live-pause"
-          />
-        )}
+        <Control type="undo" icon="undo" label={t('common.undo')} testID="live-undo" />
+        <PauseOrResume />
         {hasTransitions(routine) && (
           <Control
-            {...command('endPhase')}
+            type="endPhase"
             icon="endPhase"
             label={t('live.endPhase')}
             testID="live-end-phase"
           />
         )}
       </View>
-      <Control
-        {...command('next')}
-        size="giant"
-        look="primary"
-        className=""
-        label={t(completes ? 'live.complete' : 'live.next')}
-        testID="live-next"
-      />
+      <Next routine={routine} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { formatMs, type Session } from '@tracker/core';
+import { formatMs } from '@tracker/core';
 import { Button, Note, Text } from '@tracker/ui';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -7,8 +7,9 @@ import { useWords } from '@/i18n/words';
 import { liveNow, send } from '@/stores/live';
 import { usePreferences } from '@/stores/preferences';
 import { readTemplate } from '@/stores/templates';
+import { useShown } from './useShown';
 
-export function RecoveryOffer({ pausedAt }: { pausedAt: number }) {
+function KeptGoingQuestion({ pausedAt }: { pausedAt: number }) {
   const { t } = useWords();
   const [gapMs] = useState(() => liveNow() - pausedAt);
   return (
@@ -26,7 +27,12 @@ export function RecoveryOffer({ pausedAt }: { pausedAt: number }) {
   );
 }
 
-function SoundHint() {
+export function RecoveryOffer() {
+  const pausedAt = useShown(({ progress: { pause } }) => (pause?.recovered ? pause.at : undefined));
+  return pausedAt !== undefined && <KeptGoingQuestion pausedAt={pausedAt} />;
+}
+
+export function SoundHint() {
   const { t } = useWords();
   const isSoundOn = usePreferences(preferences => preferences.soundOn);
   const [isSilenced, setIsSilenced] = useState(false);
@@ -39,25 +45,18 @@ function SoundHint() {
   );
 }
 
-export function Hints({
-  session: { routine, templateId },
-  isFirstPhase,
-}: {
-  session: Session;
-  isFirstPhase: boolean;
-}) {
+export function LockHint() {
   const { t } = useWords();
+  const templateId = useShown(({ session }) => session.templateId);
   const [willLock] = useState(
     () => templateId !== undefined && readTemplate(templateId)?.frozen === false,
   );
+  const isShown = useShown(({ progress }) => willLock && progress.closed.length === 0);
   return (
-    <>
-      {routine.mode === 'interval' && <SoundHint />}
-      {willLock && isFirstPhase && (
-        <Note icon="lock" look="onDark">
-          {t('live.willLock')}
-        </Note>
-      )}
-    </>
+    isShown && (
+      <Note icon="lock" look="onDark">
+        {t('live.willLock')}
+      </Note>
+    )
   );
 }

@@ -1,13 +1,6 @@
-import { allows, comparableTo, fastest, type Routine } from '@tracker/core';
+import { comparableTo, fastest, type Routine } from '@tracker/core';
 import { StatusBar } from 'expo-status-bar';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useState,
-} from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { withdrawQuestion } from '@/components/confirm';
@@ -16,16 +9,19 @@ import { PAGE_CLASS } from '@/components/Screen';
 import { UnsavedNotice } from '@/components/UnsavedNotice';
 import type { ScreenProps } from '@/navigation/routes';
 import { readWorkout, useHistory } from '@/stores/history';
-import { useLive, type Live } from '@/stores/live';
+import { useLive } from '@/stores/live';
 import { Chips } from './Chips';
 import { Controls } from './Controls';
-import { Hints, RecoveryOffer } from './Hints';
-import { PhaseDisplay } from './PhaseDisplay';
+import { LockHint, RecoveryOffer, SoundHint } from './Hints';
+import { PhaseClock } from './PhaseClock';
+import { PhaseHeading, UpNext } from './PhaseHeading';
 import { RoundsSoFar } from './RoundsSoFar';
+import { RunningTotals } from './RunningTotals';
 import { SplitsSoFar } from './SplitsSoFar';
 import { Ticks } from './Ticks';
 import { TopBar } from './TopBar';
 import { TouchLock } from './TouchLock';
+import { useShown } from './useShown';
 
 const ValueSheet = onDemand(async () => (await import('./ValueSheet')).ValueSheet);
 
@@ -37,23 +33,21 @@ function useBestWorkout(routine: Routine) {
   }, [routine, digests]);
 }
 
-function LiveWorkout({ live }: { live: Live }) {
+function SheetAfterRound() {
+  const round = useShown(({ open, progress }) =>
+    open.kind === 'sheet' && !progress.pause ? open.step.round : undefined,
+  );
+  useEffect(() => ValueSheet.preload(), []);
+  return round !== undefined && <ValueSheet key={round} round={round} />;
+}
+
+function LiveWorkout() {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [isLocked, setIsLocked] = useState(false);
-  const lock = useCallback(() => setIsLocked(true), []);
-  const { session, progress } = live;
-  const { routine } = session;
-  const { open } = progress;
-  // A tap's first frame is for the phase and the clocks; the lists follow.
-  const settled = useDeferredValue(live);
+  const routine = useShown(({ session }) => session.routine);
+  const participants = useShown(({ session }) => session.participants);
   const best = useBestWorkout(routine);
-  const isCircuit = routine.mode === 'circuit';
-  useEffect(() => {
-    if (isCircuit) ValueSheet.preload();
-  }, [isCircuit]);
-  if (!open) return null;
-
-  const showsSheet = open.kind === 'sheet' && !progress.pause;
+  const isGroup = participants.length > 1;
   return (
     <View className="flex-1 bg-charcoal">
       <StatusBar style="light" />
@@ -61,34 +55,32 @@ function LiveWorkout({ live }: { live: Live }) {
         className={`${PAGE_CLASS} flex-1`}
         style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
       >
-        <TopBar canFinish={allows(session, progress, 'finish')} onLock={lock} />
-        <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="gap-3 px-4 pb-3">
-          <Ticks routine={routine} open={settled.progress.open ?? open} />
+        <TopBar onLock={() => setIsLocked(true)} />
+        <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="gap-2 px-4 pb-3">
+          <Ticks routine={routine} />
           <UnsavedNotice />
-          {progress.pause?.recovered && <RecoveryOffer pausedAt={progress.pause.at} />}
-          <PhaseDisplay
-            routine={routine}
-            progress={progress}
-            open={open}
-            best={best}
-            chips={session.participants.length > 1 && <Chips live={live} open={open} />}
-          />
-
-          <Hints session={session} isFirstPhase={progress.closed.length === 0} />
-          {isCircuit && <RoundsSoFar live={settled} />}
-          <SplitsSoFar routine={routine} closed={settled.progress.closed} best={best} />
+          <RecoveryOffer />
+          <PhaseHeading isCompact={isGroup} />
+          <PhaseClock />
+          {isGroup && <Chips participants={participants} />}
+          <RunningTotals best={best} />
+          <UpNext />
+          {routine.mode === 'interval' && <SoundHint />}
+          <LockHint />
+          {routine.mode === 'circuit' && <RoundsSoFar />}
+          <SplitsSoFar routine={routine} best={best} />
         </ScrollView>
-        <Controls live={live} open={open} />
+        <Controls routine={routine} />
       </View>
-      {showsSheet && <ValueSheet key={open.step.round} round={open.step.round} />}
+      {routine.mode === 'circuit' && <SheetAfterRound />}
       {isLocked && <TouchLock onUnlock={() => setIsLocked(false)} />}
     </View>
   );
 }
 
 export function LiveScreen({ navigation }: ScreenProps<'Live'>) {
-  const { live, completion } = useLive();
-  const isOver = live === undefined;
+  const isOver = useLive(state => state.live === undefined);
+  const completion = useLive(state => state.completion);
   useLayoutEffect(() => {
     if (!isOver) return;
     // An interval can end under an open question about it.
@@ -97,5 +89,5 @@ export function LiveScreen({ navigation }: ScreenProps<'Live'>) {
       navigation.replace('Summary', { workoutId: completion.workout.id, isFresh: true });
     else navigation.goBack();
   }, [isOver, completion, navigation]);
-  return live ? <LiveWorkout live={live} /> : null;
+  return !isOver && <LiveWorkout />;
 }

@@ -1,8 +1,8 @@
 import { roundsEntered, roundValuesOf, type Session } from '@tracker/core';
 import { Disclosure } from '@tracker/ui';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { RoundValues } from '@/components/RoundValues';
-import type { Live } from '@/stores/live';
+import { useShown } from './useShown';
 
 /** More start folded, so that closing the sheet stays quick. */
 const MOST_UNFOLDED_PEOPLE = 4;
@@ -23,7 +23,8 @@ const People = memo(function People({ rounds, ...session }: PeopleProps) {
   ));
 });
 
-export function RoundsSoFar({ live: { session, progress } }: { live: Live }) {
+export function RoundsSoFar() {
+  const { session, progress } = useDeferredValue(useShown(live => live));
   const rounds = roundsEntered(progress);
   return (
     rounds > 0 && (

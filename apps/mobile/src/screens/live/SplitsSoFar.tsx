@@ -2,14 +2,15 @@ import {
   formatDifference,
   formatMs,
   gapAtSplit,
-  type ClosedSpan,
+  isExercise,
   type Routine,
   type Workout,
 } from '@tracker/core';
 import { Button, Text } from '@tracker/ui';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/words';
+import { useShown } from './useShown';
 
 const LATEST_SHOWN = 5;
 
@@ -41,18 +42,20 @@ const SplitLine = memo(function SplitLine({
 
 type SplitsSoFarProps = {
   routine: Routine;
-  closed: readonly ClosedSpan[];
+
   best: Workout | undefined;
 };
 
-export function SplitsSoFar({ routine, closed, best }: SplitsSoFarProps) {
+export function SplitsSoFar({ routine, best }: SplitsSoFarProps) {
+  // A tap's first frame is for the phase and the clocks; the list follows.
+  const closed = useDeferredValue(useShown(({ progress }) => progress.closed));
   const { t, stepLabel } = useWords();
   const [showsAll, setShowsAll] = useState(false);
-  const splits = closed.filter(({ kind, step }) => kind === 'phase' && step.kind !== 'rest');
+  const splits = closed.filter(isExercise);
   if (splits.length === 0) return null;
   const shown = splits.slice(showsAll ? 0 : -LATEST_SHOWN).reverse();
   return (
-    <View>
+    <View className="pt-1">
       <View className="flex-row justify-between gap-3 px-1 pb-2">
         <Text variant="overline" tone="chalk-soft" role="heading">
           {t('live.splits')}

@@ -1,12 +1,15 @@
-import { plannedCount, type Routine, type Span } from '@tracker/core';
+import { isExercise, plannedCount, type Routine } from '@tracker/core';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
+import { useShown } from './useShown';
 
 /** More would be too thin to tell apart, and merge into one bar. */
 const MOST_TICKS = 24;
 
-export function Ticks({ routine, open }: { routine: Routine; open: Span }) {
+export function Ticks({ routine }: { routine: Routine }) {
+  const open = useDeferredValue(useShown(live => live.open));
   const count = plannedCount(routine);
-  const isWorking = open.kind === 'phase' && open.step.kind !== 'rest';
+  const isWorking = isExercise(open);
   const done = open.step.position - (isWorking || open.kind === 'leadIn' ? 1 : 0);
   if (count > MOST_TICKS) {
     return (

@@ -1,19 +1,14 @@
-import { finishLeavesOut } from '@tracker/core';
+import { allows, finishLeavesOut } from '@tracker/core';
 import { Button } from '@tracker/ui';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { askFirst } from '@/components/confirm';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { abortWorkout, liveNow, send, useLive } from '@/stores/live';
+import { useShown } from './useShown';
 
-export const TopBar = memo(function TopBar({
-  canFinish,
-  onLock,
-}: {
-  canFinish: boolean;
-  onLock: () => void;
-}) {
+export function TopBar({ onLock }: { onLock: () => void }) {
+  const canFinish = useShown(({ session, progress }) => allows(session, progress, 'finish'));
   const { t } = useWords();
   const navigation = useAppNavigation();
   const cancelLabel = t('live.keepGoing');
@@ -82,4 +77,4 @@ export const TopBar = memo(function TopBar({
       />
     </View>
   );
-});
+}

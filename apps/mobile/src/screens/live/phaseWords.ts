@@ -48,7 +48,7 @@ export function describeSpan(words: Words, routine: Routine, span: Span) {
       )[span.kind],
     );
     const status = span.kind === 'leadIn' ? t('live.preStart') : t('live.between');
-    return { status, name, next, isEffort: false };
+    return { status, name, next };
   }
   const status = t(routine.mode === 'interval' ? `workout.${step.kind}` : 'live.running');
   return {
@@ -58,6 +58,5 @@ export function describeSpan(words: Words, routine: Routine, span: Span) {
     target: stepTarget(step),
     load: load(step.exercise),
     next,
-    isEffort: step.kind !== 'rest',
   };
 }

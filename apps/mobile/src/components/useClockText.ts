@@ -1,10 +1,9 @@
 import { clockAt, formatSeconds, wholeSeconds, type Progress } from '@tracker/core';
-import { Text, type TextProps } from '@tracker/ui';
 import { useCallback, useSyncExternalStore } from 'react';
 import { onForegroundChange } from '@/device/clock';
 import { liveNow } from '@/stores/live';
 
-export type ClockSpec = {
+type ClockSpec = {
   progress: Progress;
   /** The workout clock's reading at which this one starts; without it, this one waits at 0. */
   fromMs: number | undefined;
@@ -12,7 +11,7 @@ export type ClockSpec = {
   countdownMs?: number;
 };
 
-/** Wakes only when the shown second changes. */
+/** Wakes only when the shown second changes. For leaf components, so that a tick renders nothing else. */
 export function useClockText({ progress, fromMs, countdownMs }: ClockSpec): string {
   const elapsedMs = useCallback(
     () => (fromMs === undefined ? 0 : clockAt(progress, liveNow()) - fromMs),
@@ -45,11 +44,5 @@ export function useClockText({ progress, fromMs, countdownMs }: ClockSpec): stri
   );
 }
 
-/** A leaf, so that a tick repaints nothing else. */
-export function TotalClock({ progress, ...props }: TextProps & { progress: Progress }) {
-  return (
-    <Text tabular {...props}>
-      {useClockText({ progress, fromMs: progress.origin?.clock })}
-    </Text>
-  );
-}
+export const useTotalText = (progress: Progress) =>
+  useClockText({ progress, fromMs: progress.origin?.clock });

@@ -1,0 +1,102 @@
+import { derivedFrom } from '@tracker/core';
+import { Text } from '@tracker/ui';
+import { useWindowDimensions, View } from 'react-native';
+import { dotted, useWords, type Words } from '@/i18n/words';
+import type { Live } from '@/stores/live';
+import { describeSpan } from './phaseWords';
+import { useShown } from './useShown';
+
+const ROOMY_HEIGHT = 720;
+
+const describer = derivedFrom((words: Words) =>
+  derivedFrom(({ session, open }: Live) => describeSpan(words, session.routine, open)),
+);
+
+function useDescription<Part extends keyof ReturnType<typeof describeSpan>>(part: Part) {
+  const describe = describer(useWords());
+  return useShown(live => describe(live)[part]);
+}
+
+function Status() {
+  const { t } = useWords();
+  const isPaused = useShown(({ progress }) => progress.pause !== undefined);
+  const [status, position] = [useDescription('status'), useDescription('position')];
+  return (
+    <Text
+      variant="overline"
+      tone={isPaused ? 'ink' : 'chalk-soft'}
+      testID="live-status"
+      className={`overflow-hidden rounded-tile px-3 py-1 text-center ${isPaused ? 'bg-chalk' : ''}`}
+    >
+      {dotted(isPaused ? t('live.paused') : status, position)}
+    </Text>
+  );
+}
+
+/** As large as the name and the screen allow, to be read from across the floor. */
+function Name({ isRoomy }: { isRoomy: boolean }) {
+  const name = useDescription('name');
+  const [large, small, longest] = isRoomy
+    ? (['display', 'title', 13] as const)
+    : (['title', 'dialog', 15] as const);
+  return (
+    <Text
+      variant={name.length > longest ? small : large}
+      tone="chalk"
+      role="heading"
+      testID="live-phase-name"
+      className="max-w-full text-center"
+    >
+      {name}
+    </Text>
+  );
+}
+
+function Demand({ part, isRoomy }: { part: 'target' | 'load'; isRoomy: boolean }) {
+  const text = useDescription(part);
+  if (part === 'load' && !text) return null;
+  return (
+    <Text
+      variant={isRoomy ? 'figure' : 'dialog'}
+      tone={part === 'target' ? 'flame-bright' : 'chalk-soft'}
+      tabular
+      testID={`live-phase-${part}`}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** A group's chips get the room that large type would take. */
+export function PhaseHeading({ isCompact }: { isCompact: boolean }) {
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT && !isCompact;
+  return (
+    <View className="items-center" aria-live="polite">
+      <Status />
+      <Name isRoomy={isRoomy} />
+      <View
+        className={`flex-row flex-wrap justify-center gap-x-3 ${isRoomy ? 'min-h-9' : 'min-h-7'}`}
+      >
+        <Demand part="target" isRoomy={isRoomy} />
+        <Demand part="load" isRoomy={isRoomy} />
+      </View>
+    </View>
+  );
+}
+
+export function UpNext() {
+  const { t } = useWords();
+  const next = useDescription('next');
+  return (
+    <View className="min-h-11 flex-row items-center justify-center gap-3 rounded-input bg-charcoal-raised px-4 py-2">
+      <Text variant="overline" tone="chalk-soft">
+        {t(next ? 'live.upNext' : 'live.lastPhase')}
+      </Text>
+      {next !== undefined && (
+        <Text variant="heading" tone="chalk" testID="live-up-next" className="shrink">
+          {next}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { useLive, type Live } from '@/stores/live';
+
+/**
+ * A part of the live workout. Each figure and control subscribes by itself, so
+ * that a tap renders what it changes and none of the layout around it.
+ */
+export function useShown<Part>(select: (live: Live) => Part): Part {
+  return useLive(({ live, ended }) => {
+    // Selectors run once more at the end, before the screen is replaced.
+    const shown = live ?? ended;
+    if (!shown) throw new Error('No workout is live');
+    return select(shown);
+  });
+}
