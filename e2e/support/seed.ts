@@ -1,7 +1,7 @@
 import { launchOn, memoryDisk } from '../../apps/mobile/src/data/testing/memoryDisk';
 
 /** What MMKV would hold in a browser after `fill` has used the database. */
-export function browserStorage(fill) {
+function browserStorage(fill) {
   const disk = memoryDisk();
   fill(launchOn(disk));
   return Object.fromEntries(

@@ -1,4 +1,5 @@
 import { Slider } from 'heroui-native/slider';
+import { useDeferredValue } from 'react';
 import { Platform, View, type AccessibilityActionEvent } from 'react-native';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -34,6 +35,10 @@ export function StepSlider({
   onChange,
   testID,
 }: StepSliderProps) {
+  // The figures that depend on the value paint first; the library's track is the slowest part.
+  const thumbValue = useDeferredValue(value);
+  const thumbText = useDeferredValue(labels.value);
+  const { name } = labels;
   const move = (steps: number) =>
     onChange(current => Math.min(max, Math.max(min, current + steps * step)));
   const assistiveProps =
@@ -75,7 +80,7 @@ export function StepSlider({
         />
         <View className="flex-1">
           <Slider
-            value={value}
+            value={thumbValue}
             minValue={min}
             maxValue={max}
             step={step}
@@ -86,11 +91,11 @@ export function StepSlider({
               <View className="h-2 rounded-full bg-recessed" />
               <Slider.Fill className="top-4.5 bottom-4.5 rounded-full bg-flame" />
               <Slider.Thumb
-                aria-label={labels.name}
+                aria-label={name}
                 aria-valuemin={min}
                 aria-valuemax={max}
-                aria-valuenow={value}
-                aria-valuetext={labels.value}
+                aria-valuenow={thumbValue}
+                aria-valuetext={thumbText}
                 classNames={{
                   thumbContainer: 'size-11 rounded-full bg-card p-1.5',
                   thumbKnob: 'rounded-full border-4 border-flame bg-card',

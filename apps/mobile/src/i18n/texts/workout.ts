@@ -17,7 +17,6 @@ export const workout = {
   transition: ['Transition', 'Wechsel'],
   transitions: ['Transitions', 'Wechsel'],
   valueEntry: ['Entering values', 'Werteingabe'],
-  round: ['Round {{round}}', 'Runde {{round}}'],
   roundShort: ['R{{round}}', 'R{{round}}'],
   rounds_one: ['{{count}} round', '{{count}} Runde'],
   rounds_other: ['{{count}} rounds', '{{count}} Runden'],

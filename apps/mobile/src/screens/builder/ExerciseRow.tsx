@@ -153,7 +153,7 @@ export const ExerciseRow = memo(function ExerciseRow(props: RowProps) {
   const isTimed = useStore(store, ({ draft }) => draft.mode === 'interval');
   const [showsTools, setShowsTools] = useState(false);
   return (
-    <View className={`${PAGE_CLASS} px-5 pb-3 web:contain-layout`}>
+    <View className={`${PAGE_CLASS} px-5 pb-3`}>
       <View className="gap-2 rounded-card bg-card p-2.5">
         <View className="flex-row items-start">
           <View className="web:touch-none">

@@ -145,7 +145,7 @@ function SheetContent({ session, round }: { session: Session; round: number }) {
       <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled">
         <View className={`${PAGE_CLASS} gap-5 px-5 pt-2`} style={{ paddingBottom: bottom + 24 }}>
           {session.participants.slice(0, shownPeople).map(({ id, name }, row) => (
-            <View key={id} className="gap-1 web:contain-layout">
+            <View key={id} className="gap-1">
               <Text variant="heading" role="heading">
                 {name}
               </Text>

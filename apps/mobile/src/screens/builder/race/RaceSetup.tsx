@@ -1,6 +1,6 @@
 import { LIMITS, scalingKey } from '@tracker/core';
 import { Card, Choice, StepSlider } from '@tracker/ui';
-import { useRef, type ReactElement } from 'react';
+import { useDeferredValue, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { ScrollBody } from '@/components/Screen';
@@ -46,6 +46,7 @@ function Shortcuts({ store }: { store: DraftStore }) {
     store,
     ({ draft }) => SHORTCUTS.find(shortcut => scalingKey(shortcut) === scalingKey(draft))?.name,
   );
+  const shown = useDeferredValue(chosen);
   function choose(name: string) {
     const shortcut = SHORTCUTS.find(other => other.name === name);
     if (shortcut) store.edit({ stationPct: shortcut.stationPct, runPct: shortcut.runPct });
@@ -54,7 +55,7 @@ function Shortcuts({ store }: { store: DraftStore }) {
     <Choice
       label={t('race.shortcuts')}
       options={SHORTCUTS.map(({ name }) => ({ value: name, label: t(`race.${name}`) }))}
-      value={chosen}
+      value={shown}
       onChange={choose}
     />
   );
