@@ -36,7 +36,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   // Relative addresses let the web build run from any folder.
-  experiments: { reactCompiler: true, ...(process.env.TRACKER_WEB_EXPORT && { baseUrl: '.' }) },
+  experiments: { reactCompiler: true, baseUrl: process.env.TRACKER_WEB_EXPORT ? '.' : undefined },
   plugins: [
     './plugins/withAndroidPrivacy.ts',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
