@@ -15,7 +15,7 @@ export const SCROLL_PROPS = {
   contentContainerClassName: `${PAGE_CLASS} gap-3 px-5 pb-6 pt-3`,
 } as const;
 
-export const LONG_LIST_PROPS = { ...SCROLL_PROPS, initialNumToRender: 6, windowSize: 7 } as const;
+export const LONG_LIST_PROPS = { ...SCROLL_PROPS, initialNumToRender: 6, windowSize: 3 } as const;
 
 type FrameProps = {
   header: ReactNode;
