@@ -84,12 +84,7 @@ test('deleting it while its workout is live leaves the workouts whole and compar
 test('every mode keeps what its builder held', async ({ app }) => {
   await app.tap('tab-home');
   await app.build('interval', ['Burpees']);
-  for (const [field, text] of [
-    ['work-seconds', '25'],
-    ['rest-seconds', '0'],
-    ['rounds', '7'],
-  ])
-    await app.id(field).fill(text);
+  await app.setTiming({ work: 25, rest: 0, rounds: 7 });
   await app.tap('builder-save', 'tab-home');
   await app.jump(1);
   await app.build('circuit', ['Squats']);

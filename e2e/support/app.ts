@@ -87,6 +87,11 @@ function drive(page, url) {
       for (const entry of script)
         await (typeof entry === 'number' ? app.jump(entry) : app.tap(`live-${entry}`));
     },
+    async setTiming({ work, rest, rounds }) {
+      await id('work-seconds').fill(String(work));
+      await id('rest-seconds').fill(String(rest));
+      await id('rounds').fill(String(rounds));
+    },
     async setScaling(scaling) {
       for (const [kind, percent] of Object.entries(scaling)) {
         for (let step = 0; step < Math.abs(percent - 100) / 5; step++)
