@@ -16,12 +16,37 @@ const forbid = (files, patterns, message) => ({
     ],
   },
 });
-const layer = (folder, above) =>
-  forbid(
-    `apps/mobile/src/${folder}/**`,
-    above.flatMap(name => [`@/${name}`, `@/${name}/*`, `../**/${name}/*`]),
-    'Imports point down: screens → components → stores → data and device → core.',
+
+/** Each list runs from the top down; the folders of one line stand side by side. */
+const APP_LAYERS = [
+  ['app'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['services'],
+  ['stores'],
+  ['data', 'i18n', 'navigation'],
+  ['device'],
+];
+
+function importsPointDown(root, layers, forbidden = []) {
+  return layers.flatMap((folders, depth) =>
+    folders.map(folder =>
+      forbid(
+        `${root}/${folder}/**`,
+        [
+          ...forbidden,
+          ...layers
+            .slice(0, depth + 1)
+            .flat()
+            .filter(name => name !== folder)
+            .flatMap(name => [`@/${name}/*`, `../**/${name}/*`]),
+        ],
+        `Imports point down: ${layers.map(names => names.join(', ')).join(' → ')}.`,
+      ),
+    ),
   );
+}
 
 export default defineConfig(
   globalIgnores([
@@ -76,8 +101,5 @@ export default defineConfig(
     'The core has no React and no I/O.',
   ),
   forbid('packages/ui/**', ['@/*', '@tracker/*'], 'The design system knows nothing of workouts.'),
-  layer('{data,device,i18n}', ['screens', 'components', 'navigation', 'shell', 'stores']),
-  layer('stores', ['screens', 'components', 'navigation', 'shell']),
-  layer('components', ['screens', 'shell', 'data']),
-  layer('screens', ['shell', 'data']),
+  importsPointDown('apps/mobile/src', APP_LAYERS),
 );

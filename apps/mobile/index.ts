@@ -1,6 +1,6 @@
 import './global.css';
 import { registerRootComponent } from 'expo';
-import { App, launch } from './src/App';
+import { App, launch } from './src/app/App';
 
 launch();
 registerRootComponent(App);

@@ -40,7 +40,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
-import { memo } from 'react';
 import { palette, type Colour } from './theme/palette';
 
 // Imported one by one: the package's index would bundle every icon.
@@ -93,7 +92,7 @@ export type IconName = keyof typeof GLYPHS;
 
 type IconProps = { name: IconName; colour?: Colour; size?: number };
 
-export const Icon = memo(function Icon({ name, colour = 'ink', size = 20 }: IconProps) {
+export function Icon({ name, colour = 'ink', size = 20 }: IconProps) {
   const Glyph = GLYPHS[name];
   return <Glyph aria-hidden color={palette[colour]} size={size} strokeWidth={1.75} />;
-});
+}

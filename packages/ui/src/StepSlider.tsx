@@ -1,5 +1,4 @@
 import { Slider } from 'heroui-native/slider';
-import { useDeferredValue } from 'react';
 import { Platform, View, type AccessibilityActionEvent } from 'react-native';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -35,9 +34,6 @@ export function StepSlider({
   onChange,
   testID,
 }: StepSliderProps) {
-  // The figures that depend on the value paint first; the library's track is the slowest part.
-  const thumbValue = useDeferredValue(value);
-  const thumbText = useDeferredValue(labels.value);
   const { name } = labels;
   const move = (steps: number) =>
     onChange(current => Math.min(max, Math.max(min, current + steps * step)));
@@ -80,7 +76,7 @@ export function StepSlider({
         />
         <View className="flex-1">
           <Slider
-            value={thumbValue}
+            value={value}
             minValue={min}
             maxValue={max}
             step={step}
@@ -94,8 +90,8 @@ export function StepSlider({
                 aria-label={name}
                 aria-valuemin={min}
                 aria-valuemax={max}
-                aria-valuenow={thumbValue}
-                aria-valuetext={thumbText}
+                aria-valuenow={value}
+                aria-valuetext={labels.value}
                 classNames={{
                   thumbContainer: 'size-11 rounded-full bg-card p-1.5',
                   thumbKnob: 'rounded-full border-4 border-flame bg-card',

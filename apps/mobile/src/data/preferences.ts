@@ -2,11 +2,9 @@ import { exerciseSchema } from '@tracker/core';
 import * as z from 'zod/mini';
 import { createTable, type Storage } from './table';
 
-export const LANGUAGE_CHOICES = ['system', 'en', 'de'] as const;
-
 const preferencesSchema = z.object({
   soundOn: z.boolean(),
-  language: z.enum(LANGUAGE_CHOICES),
+  language: z.string(),
   heartRateEnabled: z.boolean(),
   healthPermission: z.enum(['notAsked', 'granted', 'denied']),
   /** For the builder's suggestions, latest first. */

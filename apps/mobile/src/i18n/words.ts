@@ -7,29 +7,20 @@ import {
   type Target,
 } from '@tracker/core';
 import { format } from 'date-fns/format';
-import { de } from 'date-fns/locale/de';
-import { enUS } from 'date-fns/locale/en-US';
-import { useSyncExternalStore } from 'react';
-import { createStore } from 'zustand';
-import type { Language } from './resources';
-import { resolveLanguage, translatorFor } from './translator';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { LANGUAGES, type Language } from './languages';
 
 export const DASH = '–';
-
-const STYLES = {
-  en: { locale: enUS, decimal: '.', day: 'd MMM yyyy', moment: 'EEE d MMM yyyy, HH:mm' },
-  de: { locale: de, decimal: ',', day: 'd. MMM yyyy', moment: 'EEE d. MMM yyyy, HH:mm' },
-};
 
 /** Joins the parts that are present. */
 export function dotted(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-function createWords(language: Language) {
-  const t = translatorFor(language);
-  const { locale, decimal, ...patterns } = STYLES[language];
-  const number = (value: number) => String(value).replace('.', decimal);
+function createWords(t: TFunction, language: Language) {
+  const locale = LANGUAGES[language].dates;
+  const number = (value: number) => String(value).replace('.', t('language.decimal'));
   const target = ({ value, unit }: Target) => `${number(value)} ${t(`workout.${unit}`)}`;
   const exerciseName = ({ name, slot }: Pick<Exercise, 'name' | 'slot'>) =>
     slot ? t(`exercises.${slot}`) : name;
@@ -53,7 +44,6 @@ function createWords(language: Language) {
   }
 
   return {
-    language,
     t,
     number,
     target,
@@ -74,25 +64,16 @@ function createWords(language: Language) {
         ...problem,
         min: 'min' in problem ? number(problem.min) : undefined,
       }),
-    day: (instant: string | number) => format(instant, patterns.day, { locale }),
-    moment: (instant: string) => format(instant, patterns.moment, { locale }),
-    month: (instant: string) => format(instant, 'LLLL yyyy', { locale }),
+    day: (instant: string | number) => format(instant, t('language.day'), { locale }),
+    moment: (instant: string) => format(instant, t('language.moment'), { locale }),
+    month: (instant: string) => format(instant, t('language.month'), { locale }),
   };
 }
 
 export type Words = ReturnType<typeof createWords>;
 
-// Launch fills this before anything renders.
-const currentWords = createStore(() => ({}) as Words);
-
-export function applyLanguage(choice: Language | 'system') {
-  const language = resolveLanguage(choice);
-  if (language === currentWords.getState().language) return;
-  currentWords.setState(createWords(language), true);
-  if (typeof document !== 'undefined') document.documentElement.lang = language;
-}
-
-/** Translation and the app's formats. The same object for as long as the language stays. */
+/** Translation, and the app's ways of writing numbers, dates and steps. */
 export function useWords(): Words {
-  return useSyncExternalStore(currentWords.subscribe, currentWords.getState);
+  const { t, i18n } = useTranslation();
+  return createWords(t, i18n.language as Language);
 }

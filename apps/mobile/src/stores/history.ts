@@ -1,5 +1,5 @@
 import type { Workout } from '@tracker/core';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { RECENT_COUNT } from '@/data/workouts';
 import { database } from './database';
@@ -30,20 +30,12 @@ function loadHistory() {
   refreshHistory();
 }
 
-/** Reads one more page of the index. False once it is complete. */
-export function loadMoreHistory(): boolean {
-  if (workouts.loadMore()) return true;
-  loadHistory();
-  return false;
-}
-
-// Deferred, so that a Summary does not wait for the lists hidden behind it.
-export const useRecentWorkouts = () => useDeferredValue(useHistoryStore(state => state.recent));
+export const useRecentWorkouts = () => useHistoryStore(state => state.recent);
 
 /** The whole history. A screen that opens before the warm-up is done paints first, then gets the rest. */
 export function useHistory() {
   useEffect(loadHistory, []);
-  return useDeferredValue(useHistoryStore());
+  return useHistoryStore();
 }
 
 const cache = new Map<string, Workout>();

@@ -3,8 +3,6 @@ import { create } from 'zustand';
 import type { Preferences } from '@/data/preferences';
 import { database } from './database';
 
-export { LANGUAGE_CHOICES } from '@/data/preferences';
-
 const REMEMBERED_EXERCISES = 40;
 
 export const usePreferences = create<Preferences>(() => database.preferences.read());

@@ -8,15 +8,15 @@ import {
   type Mode,
 } from '@tracker/core';
 import { Button, Choice, EmptyBox, Icon, Overline, PressableCard, Text } from '@tracker/ui';
-import { memo, useCallback, useEffect, useMemo, useState } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { preloadCharts } from '@/components/charts';
-import { ModeChoice } from '@/components/ModeChoice';
-import { LONG_LIST_PROPS, TabScreen } from '@/components/Screen';
-import { WorkoutLine } from '@/components/WorkoutLine';
+import { ModeChoice } from '@/components/workout/ModeChoice';
+import { LONG_LIST_PROPS, TabScreen } from '@/components/layout/Screen';
+import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
-import { readWorkout, useHistory } from '@/stores/history';
+import { useHistory } from '@/stores/history';
 
 /** Without a mode, that of the latest workout is shown. */
 type Selection = { mode?: Mode; combination?: string; ids: string[] };
@@ -28,12 +28,7 @@ type CandidateProps = {
   onToggle: (digest: Digest) => void;
 };
 
-const Candidate = memo(function Candidate({
-  digest,
-  isChosen,
-  isDisabled,
-  onToggle,
-}: CandidateProps) {
+function Candidate({ digest, isChosen, isDisabled, onToggle }: CandidateProps) {
   const box = (
     <View
       className={`size-7 items-center justify-center rounded-full ${isChosen ? 'bg-flame-fill' : 'border-2 border-ink-faint'}`}
@@ -53,7 +48,7 @@ const Candidate = memo(function Candidate({
       <WorkoutLine digest={digest} trailing={box} />
     </PressableCard>
   );
-});
+}
 
 function Combinations({
   digests,
@@ -100,39 +95,27 @@ function useSelection(digests: readonly Digest[], params: TabRoutes['Analysis'])
 }
 
 export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysis'> }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { digests } = useHistory();
   const [selection, setSelection] = useSelection(digests, route.params);
   const { combination, ids } = selection;
   const mode = selection.mode ?? digests[0]?.mode ?? 'station';
 
-  const ofMode = useMemo(() => digests.filter(digest => digest.mode === mode), [digests, mode]);
-  const candidates = useMemo(
-    () => (mode === 'race' ? ofMode.filter(digest => scalingKey(digest) === combination) : ofMode),
-    [ofMode, mode, combination],
-  );
-  const chosen = useMemo(() => candidates.filter(({ id }) => ids.includes(id)), [candidates, ids]);
+  const ofMode = digests.filter(digest => digest.mode === mode);
+  const candidates =
+    mode === 'race' ? ofMode.filter(digest => scalingKey(digest) === combination) : ofMode;
+  const chosen = candidates.filter(({ id }) => ids.includes(id));
   const awaitsCombination = candidates.length === 0 && ofMode.length >= COMPARE_COUNT.min;
   const hasEnough = candidates.length >= COMPARE_COUNT.min;
-  useEffect(() => {
-    if (hasEnough) preloadCharts();
-  }, [hasEnough]);
 
-  // Read while they are being chosen, so that Compare has only to draw.
-  useEffect(() => chosen.forEach(({ id }) => readWorkout(id)), [chosen]);
-
-  const toggle = useCallback(
-    ({ id, mode: itsMode }: Digest) =>
-      setSelection(current => ({
-        ...current,
-        mode: itsMode,
-        ids: current.ids.includes(id)
-          ? current.ids.filter(other => other !== id)
-          : [...current.ids, id],
-      })),
-    [setSelection],
-  );
+  // Built from what is chosen now, so that a workout restored from the Trash does not rejoin.
+  function toggle(digest: Digest) {
+    const next = chosen.includes(digest)
+      ? chosen.filter(other => other !== digest)
+      : [...chosen, digest];
+    setSelection({ mode, combination, ids: next.map(({ id }) => id) });
+  }
 
   const header = (
     <View className="gap-3">

@@ -9,11 +9,12 @@ import {
   type Workout,
 } from '@tracker/core';
 import { Card, Choice, EmptyBox, HeroCard, Text } from '@tracker/ui';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TimeBars } from '@/components/charts';
-import { HeartPanel } from '@/components/heart/HeartPanel';
-import { PushedScreen, ScrollBody } from '@/components/Screen';
+import { TimeBars } from '@/components/charts/TimeBars';
+import { HeartPanel } from '@/components/workout/HeartPanel';
+import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { dotted, useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { readWorkout } from '@/stores/history';
@@ -94,7 +95,7 @@ function Swings({ comparison, newest }: { comparison: Comparison; newest: Workou
 }
 
 function OneWorkout({ workouts }: { workouts: Workout[] }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [shownId, setShownId] = useState(workouts.at(-1)?.id);
   const shown = workouts.find(({ id }) => id === shownId);
   if (!shown) return null;
@@ -116,11 +117,10 @@ function OneWorkout({ workouts }: { workouts: Workout[] }) {
 }
 
 function Charts({ comparison }: { comparison: Comparison }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { workouts } = comparison;
   const newest = workouts.at(-1);
   const totals = workouts.map(workout => breakdownOf(workout).seconds);
-  const showsBelowFold = useDeferredValue(true, false);
   return (
     <>
       {newest && <Swings comparison={comparison} newest={newest} />}
@@ -130,28 +130,24 @@ function Charts({ comparison }: { comparison: Comparison }) {
           bars={totals.map(({ total }, column) => ({ label: letterOf(column), seconds: total }))}
         />
       </Card>
-      {showsBelowFold && (
-        <>
-          <Card title={t('analysis.activeAndPause')} testID="chart-active">
-            <TimeBars
-              bars={totals.map(({ total, active }, column) => ({
-                label: letterOf(column),
-                seconds: active,
-                stacked: total - active,
-              }))}
-              legend={{ lower: t('workout.active'), upper: t('workout.pause') }}
-            />
-          </Card>
-          <SplitTable comparison={comparison} />
-          <OneWorkout workouts={workouts} />
-        </>
-      )}
+      <Card title={t('analysis.activeAndPause')} testID="chart-active">
+        <TimeBars
+          bars={totals.map(({ total, active }, column) => ({
+            label: letterOf(column),
+            seconds: active,
+            stacked: total - active,
+          }))}
+          legend={{ lower: t('workout.active'), upper: t('workout.pause') }}
+        />
+      </Card>
+      <SplitTable comparison={comparison} />
+      <OneWorkout workouts={workouts} />
     </>
   );
 }
 
 export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { workoutIds } = route.params;
   const { comparison, refusal } = useMemo(
     () => compareWorkouts(workoutIds.flatMap(id => readWorkout(id) ?? [])),

@@ -1,6 +1,6 @@
 import { distributionOf, type Share, type Workout } from '@tracker/core';
 import { Text } from '@tracker/ui';
-import { Pie } from '@/components/charts';
+import { Pie } from '@/components/charts/Pie';
 import { useWords } from '@/i18n/words';
 
 const KEYS = {

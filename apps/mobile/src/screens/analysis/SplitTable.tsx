@@ -8,10 +8,11 @@ import {
   type Split,
 } from '@tracker/core';
 import { Card, Icon, Text } from '@tracker/ui';
-import { Fragment, memo, useState } from 'react';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { TimeBars } from '@/components/charts';
-import { useGrowingList } from '@/components/useGrowingList';
+import { TimeBars } from '@/components/charts/TimeBars';
+import { useGrowingList } from '@/hooks/useGrowingList';
 import { DASH, dotted, useWords } from '@/i18n/words';
 import { letterOf } from './letters';
 
@@ -37,13 +38,7 @@ function Cell({ seconds, difference, isCut }: CellProps) {
   );
 }
 
-const ExerciseLine = memo(function ExerciseLine({
-  exercise,
-  rounds,
-}: {
-  exercise: ComparedExercise;
-  rounds: number;
-}) {
+function ExerciseLine({ exercise, rounds }: { exercise: ComparedExercise; rounds: number }) {
   const { t, stepLabel } = useWords();
   const [isOpen, setIsOpen] = useState(false);
   const { step, splits, differences } = exercise;
@@ -88,7 +83,7 @@ const ExerciseLine = memo(function ExerciseLine({
       )}
     </View>
   );
-});
+}
 
 function TotalLine({ label, total }: { label: string; total: ComparedTotal }) {
   return (
@@ -108,7 +103,7 @@ export function SplitTable({
 }: {
   comparison: Comparison;
 }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { shown, more } = useGrowingList(exercises);
   const rounds = Math.max(...workouts.map(({ routine }) => routine.rounds));
   const letters = (

@@ -1,14 +1,15 @@
 import { followsTemplate, hasRounds, type Routine } from '@tracker/core';
 import { Button, Card, Field, FieldError, Note, type FieldProps } from '@tracker/ui';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { askFirst } from '@/components/confirm';
-import { ModeChoice } from '@/components/ModeChoice';
-import { ParticipantsEditor, useParticipants } from '@/components/Participants';
-import { PushedScreen } from '@/components/Screen';
-import { useInputs } from '@/components/useInputs';
-import { useStartWorkout } from '@/components/useStartWorkout';
+import { askFirst } from '@/stores/question';
+import { ModeChoice } from '@/components/workout/ModeChoice';
+import { ParticipantsEditor, useParticipants } from '@/components/workout/Participants';
+import { PushedScreen } from '@/components/layout/Screen';
+import { useInputs } from '@/hooks/useInputs';
+import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { rememberRoutine } from '@/stores/preferences';
@@ -22,14 +23,14 @@ import {
 } from './draftStore';
 import { ExerciseList } from './ExerciseList';
 import { RaceSetup } from './race/RaceSetup';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 function DraftInput({
   store,
   field,
   ...props
 }: Partial<FieldProps> & { store: DraftStore; field: 'name' | 'rounds' }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const value = useStore(store, ({ draft }) => draft[field]);
   const error = useFieldError(store, field);
   const label = t(`builder.${field}`);
@@ -60,7 +61,7 @@ function FormProblem({ store }: { store: DraftStore }) {
 }
 
 export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { templateId } = route.params;
   const [template] = useState(() =>
     templateId === undefined ? undefined : readTemplate(templateId),
@@ -75,8 +76,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
     }),
   );
   const mode = useStore(store, ({ draft }) => draft.mode);
-  // Deferred, so that the first edit is as quick as the rest.
-  const isEdited = useDeferredValue(useStore(store, state => state.isEdited));
+  const isEdited = useStore(store, state => state.isEdited);
   const people = useParticipants();
   const leave = useLeaveGuard(isEdited || people.isEdited);
   const startWorkout = useStartWorkout();

@@ -1,29 +1,26 @@
 import { LIMITS, type Exercise } from '@tracker/core';
 import { Button, Note, Overline } from '@tracker/ui';
-import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import { PAGE_CLASS } from '@/components/Screen';
-import { useRevealFocusedInput } from '@/components/useRevealFocusedInput';
-import { useWords } from '@/i18n/words';
+import { PAGE_CLASS } from '@/components/layout/Screen';
+import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
 import { moveRow } from './draftEdits';
 import type { DraftStore } from './draftStore';
 import { ExerciseRow } from './ExerciseRow';
 import { addRow, applySuggestion } from './rowActions';
 import { Suggestions } from './Suggestions';
 
-const FIRST_PAINT_ROWS = 3;
-
 export function ExerciseList({ store, header }: { store: DraftStore; header: ReactElement }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const ids = useStore(
     store,
     useShallow(({ draft }) => draft.rows.map(row => row.id)),
   );
-  const shownCount = useDeferredValue<number>(LIMITS.exercises, FIRST_PAINT_ROWS);
   const list = useRef<FlatList<string>>(null);
   // Vertical only, so that the system's swipe back still works over the list.
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-5, 5]));
@@ -45,7 +42,7 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
       <ReorderableList
         ref={list}
         panGesture={panGesture}
-        data={ids.slice(0, shownCount)}
+        data={ids}
         keyExtractor={id => id}
         renderItem={({ item, index }) => <ExerciseRow store={store} rowId={item} index={index} />}
         onReorder={({ from, to }) => store.editRows(rows => moveRow(rows, from, to))}

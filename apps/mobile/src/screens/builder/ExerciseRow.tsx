@@ -1,12 +1,12 @@
 import { fieldOf, UNITS } from '@tracker/core';
 import { Button, FieldError, Icon, Text } from '@tracker/ui';
-import { memo, useState } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
-import { PAGE_CLASS } from '@/components/Screen';
+import { PAGE_CLASS } from '@/components/layout/Screen';
 import { newId } from '@/device/ids';
-import { useWords } from '@/i18n/words';
 import { duplicateRow, isFull, moveRow, withKind } from './draftEdits';
 import { useFieldError, type DraftStore } from './draftStore';
 import { editRow, submitName } from './rowActions';
@@ -15,7 +15,7 @@ import { RowInput } from './RowInput';
 type RowProps = { store: DraftStore; rowId: string; index: number };
 
 function Timing({ store, rowId }: RowProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <View className="flex-row gap-2">
       {(['work', 'rest'] as const).map(field => (
@@ -37,7 +37,7 @@ function Timing({ store, rowId }: RowProps) {
 }
 
 function Demand({ store, rowId, index }: RowProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const kind = useStore(store, ({ draft }) => draft.rows[index]?.kind ?? 'station');
   const unit = useStore(store, ({ draft }) => draft.rows[index]?.unit ?? 'reps');
   const error = useFieldError(store, fieldOf({ id: rowId }, 'target'));
@@ -90,7 +90,7 @@ function Demand({ store, rowId, index }: RowProps) {
 const TOOL = { size: 'small', look: 'soft', className: 'grow basis-2/5' } as const;
 
 function Tools({ store, rowId, index }: RowProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const rows = useStore(store, ({ draft }) => draft.rows);
   const moveBy = (places: number) => store.edit({ rows: moveRow(rows, index, index + places) });
   return (
@@ -145,8 +145,8 @@ function Grip({ number }: { number: number }) {
   );
 }
 
-export const ExerciseRow = memo(function ExerciseRow(props: RowProps) {
-  const { t } = useWords();
+export function ExerciseRow(props: RowProps) {
+  const { t } = useTranslation();
   const { store, rowId, index } = props;
   const number = index + 1;
   const name = t('builder.exercise', { number });
@@ -187,4 +187,4 @@ export const ExerciseRow = memo(function ExerciseRow(props: RowProps) {
       </View>
     </View>
   );
-});
+}

@@ -7,17 +7,16 @@ import {
   type Target,
 } from '@tracker/core';
 import { Button } from '@tracker/ui';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import { PAGE_CLASS } from '@/components/Screen';
-import { useWords } from '@/i18n/words';
+import { PAGE_CLASS } from '@/components/layout/Screen';
 import { usePreferences } from '@/stores/preferences';
 import type { DraftStore } from './draftStore';
 
 const MOST_SHOWN = 16;
-const FIRST_PAINT_SHOWN = 4;
 
 const reps = (value: number): Target => ({ value, unit: 'reps' });
 
@@ -40,7 +39,7 @@ type SuggestionsProps = {
 
 /** Earlier exercises, then common ones; narrowed to those that would complete the name being typed. */
 export function Suggestions({ store, onPick }: SuggestionsProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const used = usePreferences(preferences => preferences.usedExercises);
   const known = useMemo(() => {
     const common = COMMON.map(([id, target]): Exercise => ({
@@ -54,16 +53,13 @@ export function Suggestions({ store, onPick }: SuggestionsProps) {
     );
   }, [used, t]);
 
-  const typed = useStore(
+  const matches = useStore(
     store,
     useShallow(({ draft, typingId }) => {
       const typedKey = exerciseKey(draft.rows.find(row => row.id === typingId)?.name ?? '');
       return typedKey === '' ? [] : known.filter(({ key }) => key.includes(typedKey));
     }),
   );
-  // Neither a keystroke nor the screen's first paint waits for the chips.
-  const matches = useDeferredValue(typed);
-  const shownCount = useDeferredValue(MOST_SHOWN, FIRST_PAINT_SHOWN);
   const isCompleting = matches.length > 0;
   return (
     <View className={PAGE_CLASS}>
@@ -73,7 +69,7 @@ export function Suggestions({ store, onPick }: SuggestionsProps) {
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-5 py-2"
       >
-        {(isCompleting ? matches : known).slice(0, shownCount).map(({ key, exercise }) => (
+        {(isCompleting ? matches : known).slice(0, MOST_SHOWN).map(({ key, exercise }) => (
           <Button
             key={key}
             size="small"

@@ -8,7 +8,7 @@ import {
   type Template,
 } from '@tracker/core';
 import { createStore, useStore } from 'zustand';
-import type { Inputs } from '@/components/useInputs';
+import type { Inputs } from '@/hooks/useInputs';
 import { newId } from '@/device/ids';
 import { useWords } from '@/i18n/words';
 import { usePreferences } from '@/stores/preferences';

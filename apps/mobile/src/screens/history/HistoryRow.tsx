@@ -1,10 +1,10 @@
 import type { Digest } from '@tracker/core';
 import { Icon, PressableCard } from '@tracker/ui';
-import { memo, useRef } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useTrashWithUndo } from '@/components/useTrashWithUndo';
-import { WorkoutLine } from '@/components/WorkoutLine';
+import { useTrashWithUndo } from '@/hooks/useTrashWithUndo';
+import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useAppNavigation } from '@/navigation/routes';
 
 const SWIPE_DISTANCE = 90;
@@ -15,7 +15,7 @@ const renderTrashSign = () => (
   </View>
 );
 
-export const HistoryRow = memo(function HistoryRow({ digest }: { digest: Digest }) {
+export function HistoryRow({ digest }: { digest: Digest }) {
   const navigation = useAppNavigation();
   const trashWithUndo = useTrashWithUndo();
   // A browser ends a swipe with a click.
@@ -38,4 +38,4 @@ export const HistoryRow = memo(function HistoryRow({ digest }: { digest: Digest 
       </PressableCard>
     </ReanimatedSwipeable>
   );
-});
+}

@@ -1,9 +1,9 @@
 import type { Digest, Mode } from '@tracker/core';
 import { Button, EmptyBox, Overline } from '@tracker/ui';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { ModeChoice } from '@/components/ModeChoice';
-import { LONG_LIST_PROPS, TabScreen } from '@/components/Screen';
+import { ModeChoice } from '@/components/workout/ModeChoice';
+import { LONG_LIST_PROPS, TabScreen } from '@/components/layout/Screen';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { useHistory } from '@/stores/history';
@@ -14,10 +14,7 @@ export function HistoryScreen() {
   const navigation = useAppNavigation();
   const { digests } = useHistory();
   const [filter, setFilter] = useState<Mode | 'all'>('all');
-  const shown = useMemo(
-    () => (filter === 'all' ? digests : digests.filter(({ mode }) => mode === filter)),
-    [digests, filter],
-  );
+  const shown = filter === 'all' ? digests : digests.filter(({ mode }) => mode === filter);
 
   // Months are found row by row, so that opening the list costs the same after years.
   function renderRow({ item, index }: { item: Digest; index: number }) {

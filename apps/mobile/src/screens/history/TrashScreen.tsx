@@ -1,15 +1,15 @@
 import { daysLeft, TRASH_DAYS } from '@tracker/core';
 import { Button, Card, EmptyBox, Text } from '@tracker/ui';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { askFirst } from '@/components/confirm';
-import { LONG_LIST_PROPS, PushedScreen } from '@/components/Screen';
-import { WorkoutLine } from '@/components/WorkoutLine';
-import { useWords } from '@/i18n/words';
+import { askFirst } from '@/stores/question';
+import { LONG_LIST_PROPS, PushedScreen } from '@/components/layout/Screen';
+import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { purgeWorkouts, restoreWorkout, useHistory, type TrashedWorkout } from '@/stores/history';
 
 export function TrashScreen() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { trash } = useHistory();
   const [openedMs] = useState(Date.now);
 

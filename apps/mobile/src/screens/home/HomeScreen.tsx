@@ -12,16 +12,16 @@ import {
   Text,
 } from '@tracker/ui';
 import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { ScrollBody, TabScreen } from '@/components/Screen';
-import { WorkoutLine } from '@/components/WorkoutLine';
-import { useWords } from '@/i18n/words';
+import { ScrollBody, TabScreen } from '@/components/layout/Screen';
+import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useAppNavigation } from '@/navigation/routes';
 import { useRecentWorkouts } from '@/stores/history';
 import { useLive } from '@/stores/live';
 
 function Hero() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLive = useLive(state => state.live !== undefined);
   return (
@@ -47,7 +47,7 @@ function Hero() {
 }
 
 function ModeCard({ mode }: { mode: Mode }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <PressableCard
@@ -67,7 +67,7 @@ function ModeCard({ mode }: { mode: Mode }) {
 }
 
 function RecentWorkouts() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const recent = useRecentWorkouts();
   if (recent.length === 0)
@@ -84,7 +84,7 @@ function RecentWorkouts() {
 }
 
 function Links() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const links = [
     ['templates', () => navigation.navigate('Tabs', { screen: 'Templates' })],
@@ -117,7 +117,7 @@ function Links() {
 }
 
 export function HomeScreen() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <TabScreen title={t('home.title')} caption={t('home.caption')}>
       <ScrollBody>

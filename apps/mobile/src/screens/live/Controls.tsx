@@ -1,7 +1,7 @@
 import { allows, hasTransitions, upcomingStep, type Command, type Routine } from '@tracker/core';
 import { Button, type ButtonProps } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
 import { Platform, View, type GestureResponderEvent } from 'react-native';
-import { useWords } from '@/i18n/words';
 import { send } from '@/stores/live';
 import { useShown } from './useShown';
 
@@ -32,7 +32,7 @@ function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
 }
 
 function PauseOrResume() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return useShown(({ progress }) => progress.pause !== undefined) ? (
     <Control type="resume" look="light" icon="play" label={t('live.resume')} testID="live-resume" />
   ) : (
@@ -41,7 +41,7 @@ function PauseOrResume() {
 }
 
 function Next({ routine }: { routine: Routine }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const completes = useShown(
     ({ open }) => routine.mode !== 'circuit' && !upcomingStep(routine, open),
   );
@@ -59,7 +59,7 @@ function Next({ routine }: { routine: Routine }) {
 
 /** Each control keeps its place in every state: what cannot be used is dimmed, never removed. */
 export function Controls({ routine }: { routine: Routine }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <View className="gap-2 px-4 pb-3 pt-2 web:touch-none">
       <View className="flex-row gap-2">

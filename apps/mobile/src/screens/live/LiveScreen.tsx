@@ -1,12 +1,11 @@
 import { comparableTo, fastest, type Routine } from '@tracker/core';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { withdrawQuestion } from '@/components/confirm';
-import { onDemand } from '@/components/onDemand';
-import { PAGE_CLASS } from '@/components/Screen';
-import { UnsavedNotice } from '@/components/UnsavedNotice';
+import { withdrawQuestion } from '@/stores/question';
+import { PAGE_CLASS } from '@/components/layout/Screen';
+import { UnsavedNotice } from '@/components/layout/UnsavedNotice';
 import type { ScreenProps } from '@/navigation/routes';
 import { readWorkout, useHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
@@ -22,8 +21,7 @@ import { Ticks } from './Ticks';
 import { TopBar } from './TopBar';
 import { TouchLock } from './TouchLock';
 import { useShown } from './useShown';
-
-const ValueSheet = onDemand(async () => (await import('./ValueSheet')).ValueSheet);
+import { ValueSheet } from './ValueSheet';
 
 function useBestWorkout(routine: Routine) {
   const { digests } = useHistory();
@@ -37,7 +35,6 @@ function SheetAfterRound() {
   const round = useShown(({ open, progress }) =>
     open.kind === 'sheet' && !progress.pause ? open.step.round : undefined,
   );
-  useEffect(() => ValueSheet.preload(), []);
   return round !== undefined && <ValueSheet key={round} round={round} />;
 }
 

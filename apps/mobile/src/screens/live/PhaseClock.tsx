@@ -1,7 +1,7 @@
 import { durationOf, isExercise } from '@tracker/core';
 import { Text } from '@tracker/ui';
 import { useWindowDimensions } from 'react-native';
-import { useClockText } from '@/components/useClockText';
+import { useClockText } from '@/hooks/useClockText';
 import { useShown } from './useShown';
 
 const WIDEST_CLOCK = 640;

@@ -1,24 +1,21 @@
-import { derivedFrom } from '@tracker/core';
 import { Text } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { dotted, useWords, type Words } from '@/i18n/words';
-import type { Live } from '@/stores/live';
+import { dotted, useWords } from '@/i18n/words';
 import { describeSpan } from './phaseWords';
 import { useShown } from './useShown';
 
 const ROOMY_HEIGHT = 720;
 
-const describer = derivedFrom((words: Words) =>
-  derivedFrom(({ session, open }: Live) => describeSpan(words, session.routine, open)),
-);
-
 function useDescription<Part extends keyof ReturnType<typeof describeSpan>>(part: Part) {
-  const describe = describer(useWords());
-  return useShown(live => describe(live)[part]);
+  const words = useWords();
+  const routine = useShown(({ session }) => session.routine);
+  const open = useShown(live => live.open);
+  return describeSpan(words, routine, open)[part];
 }
 
 function Status() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const isPaused = useShown(({ progress }) => progress.pause !== undefined);
   const [status, position] = [useDescription('status'), useDescription('position')];
   return (
@@ -85,7 +82,7 @@ export function PhaseHeading({ isCompact }: { isCompact: boolean }) {
 }
 
 export function UpNext() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const next = useDescription('next');
   return (
     <View className="min-h-11 flex-row items-center justify-center gap-3 rounded-input bg-charcoal-raised px-4 py-2">

@@ -1,7 +1,6 @@
 import { roundsEntered, roundValuesOf, type Session } from '@tracker/core';
 import { Disclosure } from '@tracker/ui';
-import { memo, useDeferredValue } from 'react';
-import { RoundValues } from '@/components/RoundValues';
+import { RoundValues } from '@/components/workout/RoundValues';
 import { useShown } from './useShown';
 
 /** More start folded, so that closing the sheet stays quick. */
@@ -9,7 +8,7 @@ const MOST_UNFOLDED_PEOPLE = 4;
 
 type PeopleProps = Pick<Session, 'routine' | 'participants' | 'typed'> & { rounds: number };
 
-const People = memo(function People({ rounds, ...session }: PeopleProps) {
+function People({ rounds, ...session }: PeopleProps) {
   const { routine, participants } = session;
   const values = roundValuesOf(session, rounds);
   return participants.map(participant => (
@@ -21,10 +20,10 @@ const People = memo(function People({ rounds, ...session }: PeopleProps) {
       <RoundValues routine={routine} participant={participant} values={values} rounds={rounds} />
     </Disclosure>
   ));
-});
+}
 
 export function RoundsSoFar() {
-  const { session, progress } = useDeferredValue(useShown(live => live));
+  const { session, progress } = useShown(live => live);
   const rounds = roundsEntered(progress);
   return (
     rounds > 0 && (

@@ -6,10 +6,9 @@ import {
   type Workout,
 } from '@tracker/core';
 import { Text } from '@tracker/ui';
-import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTotalText } from '@/components/useClockText';
-import { useWords } from '@/i18n/words';
+import { useTotalText } from '@/hooks/useClockText';
 import { useShown } from './useShown';
 
 function TotalClock() {
@@ -27,12 +26,11 @@ function TotalClock() {
 }
 
 function BestFigure({ best }: { best: Workout }) {
-  const { t } = useWords();
-  const latestGap = useShown(({ progress }) => {
+  const { t } = useTranslation();
+  const gap = useShown(({ progress }) => {
     const lastSplit = progress.closed.findLast(span => span.kind === 'phase');
     return lastSplit && gapAtSplit(lastSplit, best);
   });
-  const gap = useDeferredValue(latestGap);
   const label = gap === undefined ? 'best' : gap < 0 ? 'ahead' : gap > 0 ? 'behind' : 'level';
   return (
     <View className="flex-1 items-center">
@@ -47,7 +45,7 @@ function BestFigure({ best }: { best: Workout }) {
 }
 
 export function RunningTotals({ best }: { best: Workout | undefined }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <View className="flex-row">
       <View className="flex-1 items-center">

@@ -7,22 +7,14 @@ import {
   type Workout,
 } from '@tracker/core';
 import { Button, Text } from '@tracker/ui';
-import { memo, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/words';
 import { useShown } from './useShown';
 
 const LATEST_SHOWN = 5;
 
-const SplitLine = memo(function SplitLine({
-  name,
-  ms,
-  gap,
-}: {
-  name: string;
-  ms: number;
-  gap: number | undefined;
-}) {
+function SplitLine({ name, ms, gap }: { name: string; ms: number; gap: number | undefined }) {
   return (
     <View testID="live-split" className="flex-row gap-3 border-t border-charcoal-raised px-1 py-2">
       <Text tone="chalk" numberOfLines={1} className="flex-1">
@@ -38,7 +30,7 @@ const SplitLine = memo(function SplitLine({
       </Text>
     </View>
   );
-});
+}
 
 type SplitsSoFarProps = {
   routine: Routine;
@@ -47,8 +39,7 @@ type SplitsSoFarProps = {
 };
 
 export function SplitsSoFar({ routine, best }: SplitsSoFarProps) {
-  // A tap's first frame is for the phase and the clocks; the list follows.
-  const closed = useDeferredValue(useShown(({ progress }) => progress.closed));
+  const closed = useShown(({ progress }) => progress.closed);
   const { t, stepLabel } = useWords();
   const [showsAll, setShowsAll] = useState(false);
   const splits = closed.filter(isExercise);

@@ -1,5 +1,4 @@
 import { isExercise, plannedCount, type Routine } from '@tracker/core';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useShown } from './useShown';
 
@@ -7,7 +6,7 @@ import { useShown } from './useShown';
 const MOST_TICKS = 24;
 
 export function Ticks({ routine }: { routine: Routine }) {
-  const open = useDeferredValue(useShown(live => live.open));
+  const open = useShown(live => live.open);
   const count = plannedCount(routine);
   const isWorking = isExercise(open);
   const done = open.step.position - (isWorking || open.kind === 'leadIn' ? 1 : 0);

@@ -1,15 +1,15 @@
 import { allows, finishLeavesOut } from '@tracker/core';
 import { Button } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { askFirst } from '@/components/confirm';
-import { useWords } from '@/i18n/words';
+import { askFirst } from '@/stores/question';
 import { useAppNavigation } from '@/navigation/routes';
 import { abortWorkout, liveNow, send, useLive } from '@/stores/live';
 import { useShown } from './useShown';
 
 export function TopBar({ onLock }: { onLock: () => void }) {
   const canFinish = useShown(({ session, progress }) => allows(session, progress, 'finish'));
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const cancelLabel = t('live.keepGoing');
 

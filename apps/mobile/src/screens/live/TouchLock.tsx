@@ -1,9 +1,9 @@
 import { Button } from '@tracker/ui';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { buzz } from '@/device/haptics';
-import { useWords } from '@/i18n/words';
 
 const HOLD_MS = 800;
 const RELEASE_MS = 250;
@@ -11,7 +11,7 @@ const SCREEN_READER_ACTIONS = [{ name: 'activate' }];
 
 /** Takes every touch, and Android's Back, while the clocks stay in view. */
 export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (Platform.OS !== 'android') return;

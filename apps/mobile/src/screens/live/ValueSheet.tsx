@@ -12,13 +12,14 @@ import {
   type Session,
 } from '@tracker/core';
 import { Button, Field, palette, Text } from '@tracker/ui';
-import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PAGE_CLASS } from '@/components/Screen';
-import { UnsavedNotice } from '@/components/UnsavedNotice';
-import { useInputs, type Inputs } from '@/components/useInputs';
-import { useRevealFocusedInput } from '@/components/useRevealFocusedInput';
+import { PAGE_CLASS } from '@/components/layout/Screen';
+import { UnsavedNotice } from '@/components/layout/UnsavedNotice';
+import { useInputs, type Inputs } from '@/hooks/useInputs';
+import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
 import { DASH, dotted, useWords } from '@/i18n/words';
 import { liveSession, send, typeRoundValues } from '@/stores/live';
 import { SheetInput } from './SheetInput';
@@ -41,13 +42,7 @@ type ValueFieldProps = {
 };
 
 /** Holds its own text, so that a keystroke renders one field however large the class. */
-const ValueField = memo(function ValueField({
-  cell,
-  nextCell,
-  person,
-  exercise,
-  inputs,
-}: ValueFieldProps) {
+function ValueField({ cell, nextCell, person, exercise, inputs }: ValueFieldProps) {
   const { target, problem } = useWords();
   const [text, setText] = useState(() => liveSession()?.typed[cell] ?? '');
   const caption = dotted(exercise.name, exercise.target && target(exercise.target));
@@ -72,10 +67,10 @@ const ValueField = memo(function ValueField({
       onSubmitEditing={() => inputs.focus(nextCell)}
     />
   );
-});
+}
 
 function SheetContent({ session, round }: { session: Session; round: number }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const inputs = useInputs();
   const scroll = useRef<BottomSheetScrollViewMethods>(null);
@@ -90,7 +85,6 @@ function SheetContent({ session, round }: { session: Session; round: number }) {
     [session, round],
   );
   const { exercises, rounds } = session.routine;
-  const shownPeople = useDeferredValue(session.participants.length, 2);
 
   function fillTargets() {
     const targets = targetsForBlanks(liveSession() ?? session, round);
@@ -144,7 +138,7 @@ function SheetContent({ session, round }: { session: Session; round: number }) {
       </View>
       <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled">
         <View className={`${PAGE_CLASS} gap-5 px-5 pt-2`} style={{ paddingBottom: bottom + 24 }}>
-          {session.participants.slice(0, shownPeople).map(({ id, name }, row) => (
+          {session.participants.map(({ id, name }, row) => (
             <View key={id} className="gap-1">
               <Text variant="heading" role="heading">
                 {name}

@@ -1,21 +1,18 @@
 import { Button, Divider, Text, Toggle } from '@tracker/ui';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { onForegroundChange } from '@/device/clock';
-import { useWords } from '@/i18n/words';
+import { checkHeartAccess, enableHeartRate, openHealthSettings } from '@/stores/heart';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
-const heart = () => import('@/stores/heart');
-
 export function HeartSetting() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { heartRateEnabled, healthPermission } = usePreferences();
   const [isUnavailable, setIsUnavailable] = useState(false);
 
   useEffect(() => {
     const check = () =>
-      void heart()
-        .then(store => store.checkHeartAccess())
-        .then(access => setIsUnavailable(access === 'unavailable'));
+      void checkHeartAccess().then(access => setIsUnavailable(access === 'unavailable'));
     check();
     return onForegroundChange(isForeground => isForeground && check());
   }, []);
@@ -30,9 +27,7 @@ export function HeartSetting() {
         isOn={heartRateEnabled && status === 'granted'}
         isDisabled={isUnavailable}
         onChange={isOn =>
-          isOn
-            ? void heart().then(store => store.enableHeartRate())
-            : setPreferences({ heartRateEnabled: false })
+          isOn ? void enableHeartRate() : setPreferences({ heartRateEnabled: false })
         }
         testID="setting-heart"
       />
@@ -46,7 +41,7 @@ export function HeartSetting() {
           size="small"
           look="soft"
           label={t('settings.openHealth')}
-          onPress={() => void heart().then(store => store.openHealthSettings())}
+          onPress={openHealthSettings}
         />
       )}
     </>

@@ -1,13 +1,19 @@
 import { Card, Choice, Text, Toggle } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { PushedScreen, ScrollBody } from '@/components/Screen';
-import { useWords } from '@/i18n/words';
+import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
+import { LANGUAGES } from '@/i18n/languages';
 import { useStorageHealth } from '@/stores/database';
-import { LANGUAGE_CHOICES, setPreferences, usePreferences } from '@/stores/preferences';
+import { setPreferences, usePreferences } from '@/stores/preferences';
 import { HeartSetting } from './HeartSetting';
 
+const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { translation }]) => ({
+  value,
+  label: translation.language.name,
+}));
+
 export function SettingsScreen() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { soundOn, language } = usePreferences();
   const count = useStorageHealth(health => health.unreadable.length);
   return (
@@ -34,7 +40,7 @@ export function SettingsScreen() {
           <Choice
             layout="track"
             label={t('settings.language')}
-            options={LANGUAGE_CHOICES.map(value => ({ value, label: t(`settings.${value}`) }))}
+            options={[{ value: 'system', label: t('settings.system') }, ...LANGUAGE_OPTIONS]}
             value={language}
             onChange={choice => setPreferences({ language: choice })}
           />

@@ -7,8 +7,9 @@ import {
 } from '@tracker/core';
 import { Disclosure, Text, ValueRow } from '@tracker/ui';
 import { useMemo } from 'react';
-import { RoundValues } from '@/components/RoundValues';
-import { useGrowingList } from '@/components/useGrowingList';
+import { useTranslation } from 'react-i18next';
+import { RoundValues } from '@/components/workout/RoundValues';
+import { useGrowingList } from '@/hooks/useGrowingList';
 import { DASH, useWords } from '@/i18n/words';
 
 /** Past this the cards start folded, so that a long class stays quick to open and to scroll. */
@@ -38,7 +39,7 @@ function PersonSplits({ workout, splits }: { workout: Workout; splits: PersonRes
 }
 
 export function PeopleResults({ workout }: { workout: Workout }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { routine, participants, roundValues } = workout;
   const isGroup = participants.length > 1;
   const isCircuit = routine.mode === 'circuit';

@@ -9,9 +9,9 @@ import {
   type Workout,
 } from '@tracker/core';
 import { Card, Divider, Meter, Text, ValueRow } from '@tracker/ui';
-import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useGrowingList } from '@/components/useGrowingList';
+import { useGrowingList } from '@/hooks/useGrowingList';
 import { DASH, dotted, useWords } from '@/i18n/words';
 
 type PhaseRowProps = {
@@ -35,13 +35,7 @@ function FollowUp({ label, seconds, testID }: { label: string; seconds: number; 
   );
 }
 
-const PhaseRow = memo(function PhaseRow({
-  split,
-  routine,
-  longestMs,
-  difference,
-  isBestSplit,
-}: PhaseRowProps) {
+function PhaseRow({ split, routine, longestMs, difference, isBestSplit }: PhaseRowProps) {
   const { t, stepLabel, stepDemand } = useWords();
   const { step, status, seconds, transition } = split;
   if (step.kind === 'rest')
@@ -92,7 +86,7 @@ const PhaseRow = memo(function PhaseRow({
       )}
     </View>
   );
-});
+}
 
 export function PhaseTable({
   workout,
@@ -103,7 +97,7 @@ export function PhaseTable({
   best: Workout | undefined;
   bestSplits: readonly Split[];
 }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { splits, seconds } = breakdownOf(workout);
   const { shown, more } = useGrowingList(
     splits.filter(split => split.phase ?? split.step.kind !== 'rest'),

@@ -6,14 +6,14 @@ import {
   type Workout,
 } from '@tracker/core';
 import { Button, EmptyBox, Note } from '@tracker/ui';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { HeartPanel } from '@/components/heart/HeartPanel';
-import { PushedScreen, ScrollBody } from '@/components/Screen';
-import { useStartWorkout } from '@/components/useStartWorkout';
-import { useTrashWithUndo } from '@/components/useTrashWithUndo';
+import { HeartPanel } from '@/components/workout/HeartPanel';
+import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
+import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useTrashWithUndo } from '@/hooks/useTrashWithUndo';
 import { steadyNow } from '@/device/clock';
-import { useWords } from '@/i18n/words';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { readWorkout, useHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
@@ -24,7 +24,7 @@ import { TemplateTrend } from './TemplateTrend';
 import { Totals } from './Totals';
 
 function Actions({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const startWorkout = useStartWorkout();
   const [openedMs] = useState(steadyNow);
@@ -70,12 +70,11 @@ function Actions({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
 }
 
 function Report({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { digests } = useHistory();
   const frozeTemplate = useLive(
     ({ completion }) => completion?.workout.id === workout.id && completion.frozeTemplate,
   );
-  const showsBelowFold = useDeferredValue(true, false);
   const earlier = useMemo(() => comparableBefore(workout, digests), [workout, digests]);
   const best = useMemo(() => {
     const digest = fastest(earlier);
@@ -92,20 +91,16 @@ function Report({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
       )}
       {workout.routine.mode === 'race' && <RaceFigures workout={workout} bestSplits={bestSplits} />}
       <PhaseTable workout={workout} best={best} bestSplits={bestSplits} />
-      {showsBelowFold && (
-        <>
-          <PeopleResults workout={workout} />
-          <HeartPanel workout={workout} />
-          <TemplateTrend workout={workout} history={digests} />
-          <Actions workout={workout} isFresh={isFresh} />
-        </>
-      )}
+      <PeopleResults workout={workout} />
+      <HeartPanel workout={workout} />
+      <TemplateTrend workout={workout} history={digests} />
+      <Actions workout={workout} isFresh={isFresh} />
     </>
   );
 }
 
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { workoutId, isFresh = false } = route.params;
   const workout = useMemo(() => readWorkout(workoutId), [workoutId]);
   const trashWithUndo = useTrashWithUndo();

@@ -6,11 +6,12 @@ import {
   type Workout,
 } from '@tracker/core';
 import { Figure, HeroCard, Note, Text } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dotted, useWords } from '@/i18n/words';
 
 function AgainstBest({ workout, best }: { workout: Workout; best: Workout }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [own, other] = [breakdownOf(workout).seconds, breakdownOf(best).seconds];
   const difference = own.net - other.net;
   const text = t(difference < 0 ? 'summary.newBest' : 'summary.againstBest', {

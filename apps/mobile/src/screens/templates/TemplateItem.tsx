@@ -7,8 +7,9 @@ import {
   type Template,
 } from '@tracker/core';
 import { Badge, Button, Icon, IconTile, Note, PressableCard, Text } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { askFirst } from '@/components/confirm';
+import { askFirst } from '@/stores/question';
 import { dotted, useWords, type Words } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { useLive } from '@/stores/live';
@@ -42,7 +43,7 @@ function describeRoutine({ t, scaling, target, load, exerciseName }: Words, rout
 type TemplateItemProps = { template: Template; attempts: readonly Digest[]; onStart: () => void };
 
 function TrackRecord({ attempts }: Pick<TemplateItemProps, 'attempts'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [last] = attempts;
   const best = fastest(attempts);
   if (!last) return <Badge>{t('templates.neverDone')}</Badge>;

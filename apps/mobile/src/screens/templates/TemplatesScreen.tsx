@@ -1,23 +1,23 @@
 import { groupBy, type Template } from '@tracker/core';
 import { Button, EmptyBox } from '@tracker/ui';
-import { useMemo, useRef } from 'react';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { ParticipantsEditor, useParticipants } from '@/components/Participants';
-import { SCROLL_PROPS, TabScreen } from '@/components/Screen';
-import { useRevealFocusedInput } from '@/components/useRevealFocusedInput';
-import { useStartWorkout } from '@/components/useStartWorkout';
-import { useWords } from '@/i18n/words';
+import { ParticipantsEditor, useParticipants } from '@/components/workout/Participants';
+import { SCROLL_PROPS, TabScreen } from '@/components/layout/Screen';
+import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
+import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useAppNavigation } from '@/navigation/routes';
 import { useHistory } from '@/stores/history';
 import { useTemplates } from '@/stores/templates';
 import { TemplateItem } from './TemplateItem';
 
 export function TemplatesScreen() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const templates = useTemplates();
   const { digests } = useHistory();
-  const attempts = useMemo(() => groupBy(digests, digest => digest.templateId), [digests]);
+  const attempts = groupBy(digests, digest => digest.templateId);
   const people = useParticipants();
   const startWorkout = useStartWorkout();
   const list = useRef<FlatList<Template>>(null);

@@ -9,6 +9,7 @@ import {
   type DraftRow,
 } from '@tracker/core';
 import { Card, Text } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { DASH, dotted, useWords } from '@/i18n/words';
@@ -74,7 +75,7 @@ function CoursePhase({ store, row, number }: PhaseProps & { number: number }) {
 
 /** All 16 phases as they are scaled now: each run beside the station that follows it. */
 export function RaceCourse({ store }: { store: DraftStore }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const rows = useStore(store, ({ draft }) => draft.rows);
   return (
     <Card>

@@ -1,11 +1,11 @@
 import { LIMITS, scalingKey } from '@tracker/core';
 import { Card, Choice, StepSlider } from '@tracker/ui';
-import { useDeferredValue, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
-import { ScrollBody } from '@/components/Screen';
-import { useRevealFocusedInput } from '@/components/useRevealFocusedInput';
-import { useWords } from '@/i18n/words';
+import { ScrollBody } from '@/components/layout/Screen';
+import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
 import type { DraftStore } from '../draftStore';
 import { RaceCourse } from './RaceCourse';
 import { StationSettings } from './StationSettings';
@@ -20,7 +20,7 @@ const SHORTCUTS = [
 ] as const;
 
 function PercentSlider({ store, kind }: { store: DraftStore; kind: 'station' | 'run' }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const field = `${kind}Pct` as const;
   const value = useStore(store, ({ draft }) => draft[field]);
   const name = t(`workout.${kind}s`);
@@ -41,12 +41,11 @@ function PercentSlider({ store, kind }: { store: DraftStore; kind: 'station' | '
 }
 
 function Shortcuts({ store }: { store: DraftStore }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const chosen = useStore(
     store,
     ({ draft }) => SHORTCUTS.find(shortcut => scalingKey(shortcut) === scalingKey(draft))?.name,
   );
-  const shown = useDeferredValue(chosen);
   function choose(name: string) {
     const shortcut = SHORTCUTS.find(other => other.name === name);
     if (shortcut) store.edit({ stationPct: shortcut.stationPct, runPct: shortcut.runPct });
@@ -55,7 +54,7 @@ function Shortcuts({ store }: { store: DraftStore }) {
     <Choice
       label={t('race.shortcuts')}
       options={SHORTCUTS.map(({ name }) => ({ value: name, label: t(`race.${name}`) }))}
-      value={shown}
+      value={chosen}
       onChange={choose}
     />
   );

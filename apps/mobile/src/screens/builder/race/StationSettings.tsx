@@ -8,6 +8,7 @@ import {
 } from '@tracker/core';
 import { Button, Choice, Disclosure, Text } from '@tracker/ui';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { dotted, useWords } from '@/i18n/words';
@@ -48,7 +49,7 @@ function StationFields({ store, row }: { store: DraftStore; row: DraftRow }) {
 }
 
 export function StationSettings({ store }: { store: DraftStore }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { editRows } = store;
   const rows = useStore(store, ({ draft }) => draft.rows);
   const problems = useStore(store, problemsOf);

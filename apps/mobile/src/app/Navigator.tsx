@@ -1,0 +1,66 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { palette } from '@tracker/ui';
+import { useState } from 'react';
+import { navigationRef, type Routes, type TabRoutes } from '@/navigation/routes';
+import { AnalysisScreen } from '@/screens/analysis/AnalysisScreen';
+import { ComparisonScreen } from '@/screens/analysis/ComparisonScreen';
+import { BuilderScreen } from '@/screens/builder/BuilderScreen';
+import { HistoryScreen } from '@/screens/history/HistoryScreen';
+import { TrashScreen } from '@/screens/history/TrashScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { LiveScreen } from '@/screens/live/LiveScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { StoryScreen } from '@/screens/story/StoryScreen';
+import { SummaryScreen } from '@/screens/summary/SummaryScreen';
+import { TemplatesScreen } from '@/screens/templates/TemplatesScreen';
+import { useLive } from '@/stores/live';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<Routes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.ground } };
+const NO_HEADER = { headerShown: false };
+// A wet thumb must not swipe the timer away.
+const LIVE_OPTIONS = { gestureEnabled: false, contentStyle: { backgroundColor: palette.charcoal } };
+
+// `getComponent` leaves a screen's code unrun until the screen is opened.
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={props => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Templates" getComponent={() => TemplatesScreen} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tab.Screen name="Analysis" getComponent={() => AnalysisScreen} />
+    </Tab.Navigator>
+  );
+}
+
+function openingState(): InitialState | undefined {
+  return useLive.getState().live && { routes: [{ name: 'Tabs' }, { name: 'Live' }] };
+}
+
+export function Navigator() {
+  const [initialState] = useState(openingState);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Builder" getComponent={() => BuilderScreen} />
+        <Stack.Screen name="Live" getComponent={() => LiveScreen} options={LIVE_OPTIONS} />
+        <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
+        <Stack.Screen name="Story" getComponent={() => StoryScreen} />
+        <Stack.Screen name="Comparison" getComponent={() => ComparisonScreen} />
+        <Stack.Screen name="Trash" getComponent={() => TrashScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

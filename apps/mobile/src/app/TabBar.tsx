@@ -1,0 +1,35 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Icon, Text } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { TabRoutes } from '@/navigation/routes';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="items-center bg-card" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="w-full max-w-page flex-row">
+        {state.routes.map((route, index) => {
+          const key = route.name.toLowerCase() as Lowercase<keyof TabRoutes>;
+          const isActive = index === state.index;
+          const tone = isActive ? 'flame-text' : 'ink-faint';
+          return (
+            <Pressable
+              key={route.key}
+              role="tab"
+              aria-selected={isActive}
+              testID={`tab-${key}`}
+              onPress={() => navigation.navigate(route.name)}
+              className="min-h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
+            >
+              <Icon name={key} colour={tone} size={24} />
+              <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {t(`common.${key}`)}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import { Button, Text } from '@tracker/ui';
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppNavigation } from '@/navigation/routes';
+import { LiveBar } from './LiveBar';
+import { UnsavedNotice } from './UnsavedNotice';
+
+export const PAGE_CLASS = 'w-full max-w-page self-center';
+
+/** For every scrolling body. */
+export const SCROLL_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerClassName: `${PAGE_CLASS} gap-3 px-5 pb-6 pt-3`,
+} as const;
+
+export const LONG_LIST_PROPS = { ...SCROLL_PROPS, initialNumToRender: 6, windowSize: 3 } as const;
+
+type FrameProps = {
+  header: ReactNode;
+  footer?: ReactNode;
+  bottomInset?: number;
+  children: ReactNode;
+};
+
+function Frame({ header, footer, bottomInset = 0, children }: FrameProps) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-ground"
+      style={{
+        paddingTop: top,
+        paddingLeft: left,
+        paddingRight: right,
+        paddingBottom: bottomInset,
+      }}
+    >
+      {/* Android draws edge to edge and no longer resizes for the keyboard, so both systems need the padding. */}
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        {header}
+        <UnsavedNotice className={`${PAGE_CLASS} px-5 pt-2`} />
+        <View className="flex-1">{children}</View>
+        <LiveBar className={PAGE_CLASS} />
+        {footer && (
+          <View className="border-t border-line">
+            <View className={`${PAGE_CLASS} gap-2 px-5 py-2`}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+type ScreenProps = Pick<FrameProps, 'footer' | 'children'> & { title: string; action?: ReactNode };
+
+export function TabScreen({ title, caption, action, ...props }: ScreenProps & { caption: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const header = (
+    <View className={`${PAGE_CLASS} flex-row items-center gap-2 px-5 pb-2 pt-4`}>
+      <View className="flex-1">
+        <Text variant="title" role="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="caption" tone="ink-faint">
+          {caption}
+        </Text>
+      </View>
+      {action}
+      <Button
+        size="icon"
+        look="light"
+        icon="settings"
+        label={t('common.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+  return <Frame header={header} {...props} />;
+}
+
+export function PushedScreen({ title, action, ...props }: ScreenProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const header = (
+    <View className="border-b border-line">
+      <View className={`${PAGE_CLASS} min-h-14 flex-row items-center gap-1 pl-2 pr-5`}>
+        <Button
+          size="icon"
+          look="plain"
+          icon="back"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+        <Text variant="heading" role="heading" numberOfLines={1} className="flex-1">
+          {title}
+        </Text>
+        {action}
+      </View>
+    </View>
+  );
+  return <Frame header={header} bottomInset={useSafeAreaInsets().bottom} {...props} />;
+}
+
+export function ScrollBody({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
+  return (
+    <ScrollView ref={ref} {...SCROLL_PROPS}>
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,68 @@
+import type { HeartFigures, HeartReport, Workout } from '@tracker/core';
+import { Card, Divider, Figure, Note, Text, ValueRow } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
+import { HeartCurve } from '../charts/HeartCurve';
+import { useGrowingList } from '@/hooks/useGrowingList';
+import { useHeart } from '@/hooks/useHeart';
+
+const pair = ({ avgBpm, maxBpm }: HeartFigures) => `${avgBpm} / ${maxBpm}`;
+
+function HeartDetails({ workout, report }: { workout: Workout; report: HeartReport }) {
+  const { t, stepLabel } = useWords();
+  const { overall, hottest, pauses } = report;
+  const { shown, more } = useGrowingList(report.splits);
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        <Figure label={t('heart.average')} value={t('heart.bpm', { bpm: overall.avgBpm })} />
+        <Figure
+          label={t('heart.maximum')}
+          value={t('heart.bpm', { bpm: overall.maxBpm })}
+          testID="heart-maximum"
+        />
+      </View>
+      <HeartCurve workout={workout} report={report} />
+      {hottest && (
+        <Note icon="heart" look="accent" testID="heart-hottest">
+          {t('heart.hottest', { name: stepLabel(hottest.split.step, workout.routine) })}
+        </Note>
+      )}
+      <Text variant="overline" tone="ink-faint" className="text-right">
+        {t('heart.columns')}
+      </Text>
+      <Divider />
+      {shown.map(figures => (
+        <ValueRow
+          key={figures.split.step.index}
+          label={stepLabel(figures.split.step, workout.routine)}
+          value={pair(figures)}
+          isAccent={figures === hottest}
+          testID="heart-phase"
+        />
+      ))}
+      {more}
+      {pauses && <ValueRow label={t('heart.pauses')} value={pair(pauses)} />}
+    </>
+  );
+}
+
+export function HeartPanel({ workout }: { workout: Workout }) {
+  const { t } = useTranslation();
+  const heart = useHeart(workout);
+  if (!heart) return null;
+  return (
+    <Card
+      title={t('heart.title')}
+      caption={workout.participants.length > 1 ? t('heart.owner') : undefined}
+      testID="heart-panel"
+    >
+      {heart.report ? (
+        <HeartDetails workout={workout} report={heart.report} />
+      ) : (
+        <Text tone="ink-soft">{t('heart.noData')}</Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { askFirst } from '@/stores/question';
+import { useAppNavigation } from '@/navigation/routes';
+
+/** Asks before edits are lost. Returns a way to leave without the question, once they are used. */
+export function useLeaveGuard(hasEdits: boolean) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isReleased = useRef(false);
+
+  usePreventRemove(hasEdits, ({ data }) => {
+    const leave = () => navigation.dispatch(data.action);
+    if (isReleased.current) return leave();
+    askFirst({
+      title: t('builder.leave'),
+      body: t('builder.leaveBody'),
+      confirmLabel: t('builder.discard'),
+      cancelLabel: t('builder.keepEditing'),
+      onConfirm: leave,
+    });
+  });
+
+  return (navigate: () => void) => {
+    isReleased.current = true;
+    navigate();
+  };
+}
