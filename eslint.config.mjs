@@ -12,7 +12,16 @@ const forbid = (files, patterns, message) => ({
   rules: {
     'no-restricted-imports': [
       'error',
-      { patterns: [{ group: [...patterns, '**/testing', '**/testing/*'], message }] },
+      {
+        patterns: [{ group: [...patterns, '**/testing', '**/testing/*'], message }],
+        paths: [
+          {
+            name: 'react-native',
+            importNames: ['Pressable', 'TouchableOpacity', 'Button'],
+            message: 'Use Touchable, which takes a double tap once.',
+          },
+        ],
+      },
     ],
   },
 });
@@ -28,6 +37,9 @@ const APP_LAYERS = [
   ['data', 'i18n', 'navigation'],
   ['device'],
 ];
+
+const CORE_LAYERS = [['results'], ['record'], ['draft', 'live'], ['plan'], ['input'], ['formats']];
+const NOT_IN_CORE = ['react*', 'expo*', 'node:*', '@/*', '@tracker/*'];
 
 function importsPointDown(root, layers, forbidden = []) {
   return layers.flatMap((folders, depth) =>
@@ -78,6 +90,14 @@ export default defineConfig(
     rules: {
       'max-lines-per-function': ['error', { max: 130, skipBlankLines: true, skipComments: true }],
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "BinaryExpression[right.type='Literal']:matches([left.name='mode'], [left.property.name='mode'])",
+          message: 'Ask rulesOf what a mode does.',
+        },
+      ],
       // Factories return closures, which have no `this` to lose.
       '@typescript-eslint/unbound-method': 'off',
       'import/no-default-export': 'error',
@@ -95,11 +115,8 @@ export default defineConfig(
     files: ['apps/mobile/{app.config.ts,plugins/*,types/*}'],
     rules: { 'import/no-default-export': 'off' },
   },
-  forbid(
-    'packages/core/**',
-    ['react*', 'expo*', 'node:*', '@/*', '@tracker/*'],
-    'The core has no React and no I/O.',
-  ),
+  forbid('packages/core/**', NOT_IN_CORE, 'The core has no React and no I/O.'),
+  importsPointDown('packages/core/src', CORE_LAYERS, NOT_IN_CORE),
   forbid('packages/ui/**', ['@/*', '@tracker/*'], 'The design system knows nothing of workouts.'),
   importsPointDown('apps/mobile/src', APP_LAYERS),
 );

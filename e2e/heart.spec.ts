@@ -3,6 +3,7 @@ import { hasRecordings, readRecording } from '@tracker/core/src/testing/recordin
 import { seriesOf } from '../apps/mobile/src/device/testing/healthConnect';
 import { expect, test } from './support/app';
 import { daysAgo, record } from './support/athlete';
+import { decodePng } from './support/png';
 
 test.use({ build: 'apps/mobile/.cache/stand-ins' });
 
@@ -52,6 +53,39 @@ test('Summary, Analysis and the story show heart rate, and storage holds none of
   await app.page.getByRole('radio', { name: 'A', exact: true }).click();
   await app.shows({ 'heart-panel': /No heart-rate data\./ });
   expect(JSON.stringify(await app.stored())).not.toMatch(/\b(141|145|149|173|180|187)\b/);
+});
+
+test('a gap in the recording keeps its row and is not drawn, and a failed read says so', async ({
+  app,
+}) => {
+  const beats = Array.from({ length: 180 }, (_, index) => [index * 10, 130 + (index % 20)]);
+  await openWithHeart(
+    app,
+    beats.filter(([seconds]) => seconds < 600 || seconds >= 1200),
+    database => {
+      record(
+        database,
+        routineOf('station', ['Row', 'Ski', 'Sled']),
+        [595, 'next', 605, 'endPhase', 5, 'next', 595, 'next'],
+        1,
+      );
+      record(database, two, splitsScript([60, 60]), 2);
+    },
+  );
+  await app.shows({ 'heart-phase': [/149/, '–', /149/], 'heart-transitions': '130 / 130' });
+  await app.wait(1);
+  const { pixel } = decodePng(await app.page.getByRole('img', { name: /curve/ }).screenshot());
+  const hasLineAt = x =>
+    Array.from({ length: 200 }, (_, y) => pixel(x, y / 200)).some(
+      ([red, , blue]) => red > 150 && blue < 90,
+    );
+  expect([0.25, 0.55, 0.85].map(hasLineAt)).toEqual([true, false, true]);
+  if (process.env.SCREENSHOTS)
+    await app.id('heart-panel').screenshot({ path: `${process.env.SCREENSHOTS}/heart-gap.png` });
+  await app.page.evaluate(() => void (window.healthStore.onRead = () => JSON.parse('busy')));
+  await app.tap('summary-home');
+  await app.id('recent-row').last().click();
+  await app.shows({ 'heart-panel': /could not be read/ });
 });
 
 for (const name of ['heart-1', 'heart-2']) {

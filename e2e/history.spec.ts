@@ -52,7 +52,7 @@ test('Analysis takes five at most, and draws zero times, one phase and 100 phase
     record(database, routineOf('station', ['E0']), ['finish'], 1);
   });
   await app.tap('tab-analysis');
-  for (const row of [0, 1, 2, 3, 5]) await app.id('analysis-row').nth(row).click();
+  for (const row of [0, 1, 2, 3, 5]) await app.tapAgain(app.id('analysis-row').nth(row));
   await expect(app.id('analysis-row').nth(4)).toBeDisabled();
   await app.tap('analysis-compare');
   await expect(app.id('compared-exercise')).toHaveCount(100);

@@ -2,7 +2,7 @@ import { formatSeconds } from '@tracker/core';
 import { raceOf } from '@tracker/core/src/testing';
 import { hasRecordings, recordedRaces } from '@tracker/core/src/testing/recordings';
 import { expect, test } from './support/app';
-import { raceScript, record } from './support/athlete';
+import { daysAgo, raceScript, record } from './support/athlete';
 
 const radio = (app, name) => app.page.getByRole('radio', { name, exact: true });
 const onScreen = script => script.map(entry => (entry === 'endPhase' ? 'end-phase' : entry));
@@ -45,7 +45,7 @@ test('loads never scale, and bases and loads are remembered until they are reset
     'live-phase-load': '140.5 kg',
     'live-status': /Station 2 of 8/,
   });
-  await app.play('undo', 'undo');
+  await app.play('undo', 1, 'undo');
   await app.shows({ 'live-phase-name': 'Run 1 of 8' });
   await app.play('leave');
   await app.tap('mode-race', 'race-settings');
@@ -82,10 +82,7 @@ test('a comparison keeps to one scaling, leaves out the trash, labels odd races 
     record(database, raceOf(), raceScript(), 9);
     record(database, heavy, raceScript(), 8);
     record(database, raceOf(100, 50), raceScript(), 7);
-    database.workouts.moveToTrash(
-      record(database, raceOf(), raceScript(), 6).id,
-      '2027-03-09T00:00:00.000Z',
-    );
+    database.trash.add(record(database, raceOf(), raceScript(), 6).id, daysAgo(1));
     record(database, raceOf(), [270, 'next', 200, 'next', 5, 'finish'], 5);
   });
   await app.id('recent-row').first().click();

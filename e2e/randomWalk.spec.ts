@@ -1,16 +1,18 @@
 import fc from 'fast-check';
 import { expect, test } from './support/app';
 
-const STEPS = 350;
+const STEPS = 300;
 const SEEDS = process.env.SEED ? [Number(process.env.SEED)] : [1, 2, 3];
+
+const rollsOf = (seed, numRuns) => fc.sample(fc.noBias(fc.nat(1e6)), { seed, numRuns });
 
 // The walk is about workouts surviving, so it never deletes one for good or leaves for a system dialog.
 const AVOIDED = /Delete now|Empty trash|story-(save|share|photo)|live-lock|Deutsch/;
 const FAVOURED =
-  /live-(next|resume|bar|finish)|sheet-done|builder-(start|save)|template-start|summary-(home|again)|dialog-confirm|analysis-/;
+  /live-(next|resume|bar|finish)|sheet-done|builder-(start|save)|template-start|summary-(home|again)|dialog-confirm|analysis-|edit-save|suggestion Run/;
 
-/** Runs in the page: presses one of the controls that a user could reach. */
-function pressSomething({ roll, avoided, favoured }) {
+/** Runs in the page: brings one of the controls that a user could reach into view. */
+function aimAtSomething({ roll, avoided, favoured }) {
   const scope = document.querySelector('[aria-modal=true]') ?? document;
   const nameOf = element => `${element.dataset.testid} ${element.ariaLabel ?? element.textContent}`;
   const controls = [
@@ -24,14 +26,47 @@ function pressSomething({ roll, avoided, favoured }) {
   const weighted = controls.flatMap(element =>
     Array(favoured.test(nameOf(element)) ? 10 : 1).fill(element),
   );
-  weighted[roll % weighted.length]?.click();
+  const control = weighted[roll % weighted.length];
+  control.scrollIntoView({ block: 'nearest' });
+  const { left, top, width, height } = control.getBoundingClientRect();
+  const [x, y] = [left + width / 2, top + height / 2];
+  return control.contains(document.elementFromPoint(x, y)) && { x, y, name: nameOf(control) };
 }
 
 const storedIds = async (app, pattern) =>
   Object.keys(await app.stored()).flatMap(key => key.match(pattern)?.[1] ?? []);
 
+/** What the taps of a station workout should come to, in seconds, worked out without the app. */
+function createLedger() {
+  const stretches = [{ kind: 'phase', seconds: 0 }];
+  const ledger = {
+    isPaused: false,
+    pausedSeconds: 0,
+    of: kind => stretches.filter(stretch => stretch.kind === kind).map(({ seconds }) => seconds),
+    pass(seconds) {
+      if (ledger.isPaused) ledger.pausedSeconds += seconds;
+      else stretches.at(-1).seconds += seconds;
+    },
+    controls: () => [
+      ...(ledger.isPaused ? ['resume', 'resume'] : ['next', 'next', 'next', 'pause']),
+      ...(!ledger.isPaused && stretches.at(-1).kind === 'phase' ? ['end-phase'] : []),
+      ...(stretches.length > 1 ? ['undo'] : []),
+    ],
+    tap(control) {
+      if (control === 'pause' || control === 'resume') ledger.isPaused = control === 'pause';
+      else if (control !== 'undo')
+        stretches.push({ kind: control === 'next' ? 'phase' : 'transition', seconds: 0 });
+      else stretches.at(-2).seconds += stretches.pop().seconds;
+    },
+  };
+  return ledger;
+}
+
+const clockText = seconds => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+const total = list => list.reduce((a, b) => a + b, 0);
+
 for (const seed of SEEDS) {
-  test(`a random walk with kills, clock jumps and a failing disk loses no workout (seed ${seed})`, async ({
+  test(`a random walk with double taps, kills, clock jumps and a failing disk loses no workout (seed ${seed})`, async ({
     app,
   }) => {
     const workoutIds = () => storedIds(app, /workout\/(.+)/);
@@ -48,13 +83,24 @@ for (const seed of SEEDS) {
     ];
 
     await app.open();
-    for (const roll of fc.sample(fc.noBias(fc.nat(1e6)), { seed, numRuns: STEPS })) {
-      await expect(app.page.getByRole('button').first()).toBeAttached();
+    for (const roll of rollsOf(seed, STEPS)) {
       await mishaps[roll % 61]?.();
+      await expect(app.page.getByRole('button').first()).toBeAttached();
       await app.jump(1 + (roll % 7));
-      if ((await app.text('Abort this workout?').count()) > 0)
-        (await liveIds()).forEach(id => aborted.add(id));
-      await app.page.evaluate(pressSomething, { roll, avoided: AVOIDED, favoured: FAVOURED });
+      const spot = await app.page.evaluate(aimAtSomething, {
+        roll,
+        avoided: AVOIDED,
+        favoured: FAVOURED,
+      });
+      if (!spot) continue;
+      if (spot.name === 'dialog-confirm Abort') (await liveIds()).forEach(id => aborted.add(id));
+      await app.page.mouse.click(spot.x, spot.y);
+      if (roll % 3 === 0) {
+        await app.jump(0.2);
+        const afterOne = await app.stored();
+        await app.page.mouse.click(spot.x, spot.y);
+        expect(await app.stored(), `after ${spot.name}`).toEqual(afterOne);
+      }
       const [workouts, live] = [await workoutIds(), await liveIds()];
       [...workouts, ...live].forEach(id => seen.add(id));
       expect(
@@ -63,6 +109,7 @@ for (const seed of SEEDS) {
     }
 
     await app.killAndRelaunch();
+    await expect(app.page.getByRole('button').first()).toBeAttached();
     if ((await liveIds()).length > 0) await app.tap('live-leave');
     await app.tap('tab-history');
     const [workouts, trashed] = [await workoutIds(), await storedIds(app, /trash\/(.+)/)];
@@ -71,5 +118,32 @@ for (const seed of SEEDS) {
       app.text(new RegExp(`^${workouts.length - trashed.length} workouts?$`)),
     ).toBeVisible();
     await expect(app.text('cannot be read')).toHaveCount(0);
+  });
+
+  test(`a race of random double taps and sleeps comes to what a ledger says (seed ${seed})`, async ({
+    app,
+  }) => {
+    const ledger = createLedger();
+    await app.open();
+    await app.tap('mode-race', 'builder-start');
+    for (const roll of rollsOf(seed, 200)) {
+      const seconds = 1 + (roll % 17);
+      await (roll % 5 === 0 ? app.sleep(seconds) : app.jump(seconds));
+      ledger.pass(seconds);
+      const control = ledger.controls()[roll % ledger.controls().length];
+      await app.doubleTap(`live-${control}`);
+      if (ledger.of('phase').length === 16 && /next|end-phase/.test(control)) break;
+      ledger.tap(control);
+      // A double tap takes a second.
+      ledger.pass(1);
+    }
+    const [phases, transitions] = [ledger.of('phase'), ledger.of('transition')];
+    const detected = total(transitions.filter(seconds => seconds > 10));
+    await app.shows({
+      'phase-time': phases.map(clockText),
+      'transition-time': transitions.map(clockText),
+      'summary-pause': clockText(ledger.pausedSeconds + detected),
+      'summary-total': clockText(total([...phases, ...transitions, ledger.pausedSeconds])),
+    });
   });
 }

@@ -19,6 +19,7 @@ test.beforeEach(async ({ app }) => {
   await app.id('recent-row').first().click();
   await app.tap('summary-story');
   await expect(app.id('story-save')).toBeVisible();
+  await app.jump(1);
   await app.page.clock.resume();
 });
 
@@ -55,6 +56,25 @@ test('a file that is no picture gets a message, and the overlay can still be sav
   await choosePhoto(app, Buffer.from('not a picture'));
   await expect(app.text('That photo cannot be opened.')).toBeVisible();
   expect((await saveStory(app)).pixel(0, 0)[3]).toBe(0);
+});
+
+test('a double tap saves one image', async ({ app }) => {
+  await app.page.evaluate(() => {
+    window.saved = 0;
+    HTMLAnchorElement.prototype.click = () => window.saved++;
+    // However long the first image takes, the second touch comes 200 ms after the first.
+    const times = [1e6, 1e6 + 200];
+    addEventListener(
+      'click',
+      event => Object.defineProperty(event, 'timeStamp', { value: times.shift() ?? 2e6 }),
+      true,
+    );
+  });
+  await app.tap('story-save');
+  await expect(app.text('Image downloaded')).toBeVisible();
+  await app.tap('story-save');
+  await expect(app.id('story-save')).toBeEnabled();
+  expect(await app.page.evaluate(() => window.saved)).toBe(1);
 });
 
 test('sharing hands over the image, and cancelling says nothing', async ({ app }) => {

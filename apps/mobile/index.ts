@@ -1,6 +1,7 @@
 import './global.css';
 import { registerRootComponent } from 'expo';
-import { App, launch } from './src/app/App';
+import { App } from './src/app/App';
+import { launch } from './src/app/launch';
 
 launch();
 registerRootComponent(App);

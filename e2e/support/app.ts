@@ -27,11 +27,27 @@ function drive(page, url) {
   const id = testId => page.getByTestId(testId).filter({ visible: true });
   const app = {
     page,
+    url,
     id,
     text: text => page.getByText(text).filter({ visible: true }),
     button: name => page.getByRole('button', { name, exact: true }),
     tap: async (...testIds) => {
       for (const testId of testIds) await id(testId).click();
+    },
+    /** A tap after a moment, for a control that may lie where the last one was. */
+    async tapAgain(target) {
+      await app.jump(0.5);
+      await (typeof target === 'string' ? id(target) : target).click();
+    },
+    /** Two touches on one spot, whatever lies there by the second. `at` is a share of the target's box. */
+    async doubleTap(target, at = [0.5, 0.5]) {
+      const locator = typeof target === 'string' ? id(target) : target;
+      await locator.hover();
+      const { x, y, width, height } = await locator.boundingBox();
+      await page.mouse.click(x + width * at[0], y + height * at[1]);
+      await app.wait(0.2);
+      await page.mouse.click(x + width * at[0] + 3, y + height * at[1] + 2);
+      await app.wait(0.8);
     },
     async open(fill) {
       if (fill) await seedStorage(page, fill);

@@ -12,7 +12,7 @@ export function record(database, routine, script, days, options = {}) {
     wallMs: daysAgo(days),
     ...options,
   });
-  return database.saveSession(session).workout;
+  return database.run(session);
 }
 
 export const raceScript = (pace = 1) =>
@@ -51,19 +51,16 @@ export function seasonOf(name = text => text) {
       [150, 'next', 260, 'next', 40, 'finish'],
       15,
     );
-    database.workouts.moveToTrash(
-      record(database, tabata, [245], 14).id,
-      new Date(daysAgo(4)).toISOString(),
-    );
+    database.trash.add(record(database, tabata, [245], 14).id, daysAgo(4));
     const circuit = routineOf('circuit', exercises.slice(2), {
       name: name('Lunch class', 60),
       rounds: 2,
     });
     const participants = people(name('Ann', 30), name('Ben', 30));
     const typed = {
-      [`1/${participants[0].id}/e0`]: '55',
-      [`2/${participants[0].id}/e0`]: '62',
-      [`1/${participants[1].id}/e1`]: '450',
+      [`1/${participants[0].id}`]: ['55'],
+      [`2/${participants[0].id}`]: ['62'],
+      [`1/${participants[1].id}`]: ['', '450'],
     };
     record(database, circuit, splitsScript([90, 110, 20, 95, 115, 15]), 9, { participants, typed });
     record(

@@ -19,6 +19,7 @@ export function plainPng(width, height, colour) {
 
 /** Capturing waits for frames, so the page's clock runs from here on. */
 export async function saveStory(app) {
+  await app.jump(0.5);
   await app.page.clock.resume();
   const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap('story-save')]);
   if (process.env.SCREENSHOTS)

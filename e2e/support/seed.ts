@@ -1,21 +1,20 @@
 import { launchOn, memoryDisk } from '../../apps/mobile/src/data/testing/memoryDisk';
 
-/** What MMKV would hold in a browser after `fill` has used the database. */
-function browserStorage(fill) {
-  const disk = memoryDisk();
-  fill(launchOn(disk));
-  return Object.fromEntries(
-    Object.entries(disk.content()).flatMap(([area, entries]) =>
-      Object.entries(entries).map(([key, value]) => [`${area}\\${key}`, value]),
-    ),
+/** Stores it as MMKV does in a browser, before the first launch only. */
+export function seedContent(page, content) {
+  const entries = Object.entries(content).flatMap(([area, texts]) =>
+    Object.entries(texts).map(([key, text]) => [`${area}\\${key}`, text]),
   );
+  return page.addInitScript(stored => {
+    if (sessionStorage.seeded) return;
+    stored.forEach(([key, text]) => localStorage.setItem(key, text));
+    sessionStorage.seeded = true;
+  }, entries);
 }
 
-/** Puts it there before the first launch only. */
+/** What is stored after `fill` has used the database. */
 export function seedStorage(page, fill) {
-  return page.addInitScript(entries => {
-    if (sessionStorage.seeded) return;
-    Object.entries(entries).forEach(([key, value]) => localStorage.setItem(key, value));
-    sessionStorage.seeded = true;
-  }, browserStorage(fill));
+  const disk = memoryDisk();
+  fill(launchOn(disk));
+  return seedContent(page, disk.content());
 }

@@ -27,6 +27,14 @@ export function minBy<Item>(
   );
 }
 
+/** Pages of at most `size` items, and of at least one. */
+export function inPages<Item>(items: readonly Item[], size: number): Item[][] {
+  const count = Math.max(1, Math.floor(size));
+  return Array.from({ length: Math.ceil(items.length / count) }, (_, page) =>
+    items.slice(page * count, (page + 1) * count),
+  );
+}
+
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }

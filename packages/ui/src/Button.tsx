@@ -1,6 +1,6 @@
-import { Pressable, type PressableProps } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text, type TextProps, type Tone } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const LOOKS = {
   primary: { box: 'bg-flame-fill', tone: 'card' },
@@ -22,7 +22,7 @@ const SIZES = {
 
 export const PRESS_CLASS = 'active:scale-[0.96] active:opacity-80';
 
-export type ButtonProps = Omit<PressableProps, 'children'> & {
+export type ButtonProps = Omit<TouchableProps, 'children'> & {
   /** At size `icon` it is only spoken. */
   label: string;
   icon?: IconName;
@@ -42,7 +42,7 @@ export function Button({
   const metrics = SIZES[size];
   const hasFixedHeight = size === 'stacked' || size === 'giant';
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       className={`items-center justify-center rounded-full ${box} ${metrics.box} ${props.disabled ? 'opacity-40' : PRESS_CLASS} ${className}`}
@@ -60,6 +60,6 @@ export function Button({
           {label}
         </Text>
       )}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const CARD_CLASS = 'gap-3 rounded-card bg-card p-4';
 
@@ -26,9 +27,9 @@ export function Card({ title, caption, children, className = '', ...props }: Car
   );
 }
 
-export function PressableCard({ className = '', ...props }: PressableProps) {
+export function PressableCard({ className = '', ...props }: TouchableProps) {
   return (
-    <Pressable
+    <Touchable
       role="button"
       className={`${CARD_CLASS} active:bg-recessed ${className}`}
       {...props}

@@ -1,6 +1,5 @@
-import { Pressable, View } from 'react-native';
-import { PRESS_CLASS } from './Button';
-import { Text } from './Text';
+import { View } from 'react-native';
+import { Chip } from './Chip';
 
 type Option<Value> = { value: Value; label: string; testID?: string };
 
@@ -28,23 +27,17 @@ export function Choice<Value extends string>({
       aria-label={label}
       className={`flex-row flex-wrap ${isTrack ? 'rounded-card bg-recessed' : 'gap-2'}`}
     >
-      {options.map(option => {
-        const isChosen = option.value === value;
-        return (
-          <Pressable
-            key={option.value}
-            role="radio"
-            aria-checked={isChosen}
-            testID={option.testID}
-            onPress={() => onChange(option.value)}
-            className={`min-h-11 min-w-11 max-w-full items-center justify-center rounded-full ${PRESS_CLASS} ${isTrack ? 'grow px-1' : 'px-3.5'} ${isChosen ? 'bg-charcoal' : 'bg-recessed'}`}
-          >
-            <Text variant="label" tone={isChosen ? 'chalk' : 'ink-soft'}>
-              {option.label}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          isOn={option.value === value}
+          testID={option.testID}
+          onPress={() => onChange(option.value)}
+          className={isTrack ? 'grow px-1' : undefined}
+        />
+      ))}
     </View>
   );
 }

@@ -6,20 +6,31 @@ export type DialogContent = {
   title: string;
   body: string;
   confirmLabel: string;
+  /** A second way to go on. */
+  otherLabel?: string;
   cancelLabel: string;
 };
 
-type DialogProps = DialogContent & { onAnswer: (isConfirmed: boolean) => void };
+export type DialogAnswer = 'confirm' | 'other' | 'cancel';
+
+type DialogProps = DialogContent & { onAnswer: (answer: DialogAnswer) => void };
 
 /** One dialog for every platform, since `Alert` does nothing in a browser. */
-export function Dialog({ title, body, confirmLabel, cancelLabel, onAnswer }: DialogProps) {
+export function Dialog({
+  title,
+  body,
+  confirmLabel,
+  otherLabel,
+  cancelLabel,
+  onAnswer,
+}: DialogProps) {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={() => onAnswer(false)}
+      onRequestClose={() => onAnswer('cancel')}
     >
       <View className="flex-1 items-center justify-center bg-scrim px-5 py-10">
         <View className="max-h-full w-full max-w-dialog overflow-hidden rounded-hero bg-card">
@@ -30,12 +41,24 @@ export function Dialog({ title, body, confirmLabel, cancelLabel, onAnswer }: Dia
             <Text tone="ink-soft" className="pb-3">
               {body}
             </Text>
-            <Button label={confirmLabel} testID="dialog-confirm" onPress={() => onAnswer(true)} />
+            <Button
+              label={confirmLabel}
+              testID="dialog-confirm"
+              onPress={() => onAnswer('confirm')}
+            />
+            {otherLabel !== undefined && (
+              <Button
+                label={otherLabel}
+                look="dark"
+                testID="dialog-other"
+                onPress={() => onAnswer('other')}
+              />
+            )}
             <Button
               label={cancelLabel}
               look="soft"
               testID="dialog-cancel"
-              onPress={() => onAnswer(false)}
+              onPress={() => onAnswer('cancel')}
             />
           </ScrollView>
         </View>

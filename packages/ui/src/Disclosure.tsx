@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type DisclosureProps = {
   title: string;
@@ -28,7 +29,7 @@ export function Disclosure({
   if (mustOpen && !isOpen) setIsOpen(true);
   return (
     <View className="rounded-card bg-card">
-      <Pressable
+      <Touchable
         role="button"
         aria-expanded={isOpen}
         testID={testID}
@@ -45,7 +46,7 @@ export function Disclosure({
           )}
         </View>
         <Icon name={isOpen ? 'collapse' : 'expand'} colour="ink-soft" />
-      </Pressable>
+      </Touchable>
       {isOpen && <View className="gap-3 px-4 pb-4">{children}</View>}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { noteTyping } from './doubleTap';
 import { FONT_CLASS, Text } from './Text';
 import { palette } from './theme/palette';
 
@@ -43,6 +44,7 @@ export function Field({
       )}
       <Input
         aria-label={label}
+        onChange={noteTyping}
         aria-invalid={isInvalid}
         autoCorrect={false}
         autoComplete="off"

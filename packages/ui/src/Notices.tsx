@@ -32,13 +32,14 @@ type NoteProps = {
   icon: IconName;
   look?: keyof typeof NOTE_LOOKS;
   children: string;
+  className?: string;
   testID?: string;
 };
 
-export function Note({ icon, look = 'quiet', children, testID }: NoteProps) {
+export function Note({ icon, look = 'quiet', children, className = '', testID }: NoteProps) {
   const { box, tone } = NOTE_LOOKS[look];
   return (
-    <View testID={testID} className={`flex-row items-center gap-2 ${box}`}>
+    <View testID={testID} className={`flex-row items-center gap-2 ${box} ${className}`}>
       <Icon name={icon} colour={tone} size={16} />
       <Text variant="caption" tone={tone} className="flex-1">
         {children}

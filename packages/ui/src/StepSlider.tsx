@@ -67,6 +67,7 @@ export function StepSlider({
       </View>
       <View className="flex-row items-center gap-3">
         <Button
+          repeats
           size="icon"
           look="soft"
           icon="subtract"
@@ -102,6 +103,7 @@ export function StepSlider({
           </Slider>
         </View>
         <Button
+          repeats
           size="icon"
           look="soft"
           icon="add"

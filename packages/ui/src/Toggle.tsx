@@ -1,6 +1,7 @@
 import { Switch } from 'heroui-native/switch';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type ToggleProps = {
   label: string;
@@ -14,7 +15,7 @@ type ToggleProps = {
 /** The whole row is the control; the switch only shows its state. */
 export function Toggle({ label, caption, isOn, isDisabled, onChange, testID }: ToggleProps) {
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-checked={isOn}
       disabled={isDisabled}
@@ -47,6 +48,6 @@ export function Toggle({ label, caption, isOn, isDisabled, onChange, testID }: T
           />
         </Switch>
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

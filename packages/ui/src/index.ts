@@ -1,5 +1,6 @@
 export * from './Button';
 export * from './Card';
+export * from './Chip';
 export * from './Choice';
 export * from './Dialog';
 export * from './Disclosure';
@@ -7,8 +8,10 @@ export * from './Field';
 export * from './Figures';
 export * from './Icon';
 export * from './Notices';
+export * from './Pager';
 export { StepSlider } from './StepSlider';
 export * from './Text';
 export { Toggle } from './Toggle';
+export * from './Touchable';
 export * from './theme/palette';
 export * from './UiProvider';

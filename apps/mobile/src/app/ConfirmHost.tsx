@@ -1,4 +1,4 @@
-import { Dialog } from '@tracker/ui';
+import { Dialog, type DialogAnswer } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
 import { useQuestion, withdrawQuestion } from '@/stores/question';
 
@@ -6,10 +6,11 @@ export function ConfirmHost() {
   const { t } = useTranslation();
   const { question } = useQuestion();
   if (!question) return null;
-  const { onConfirm, cancelLabel = t('common.cancel'), ...content } = question;
-  const answer = (isConfirmed: boolean) => {
+  const { onConfirm, onOther, cancelLabel = t('common.cancel'), ...content } = question;
+  const answer = (given: DialogAnswer) => {
     withdrawQuestion();
-    if (isConfirmed) onConfirm();
+    if (given === 'confirm') onConfirm();
+    if (given === 'other') onOther?.();
   };
   return <Dialog {...content} cancelLabel={cancelLabel} onAnswer={answer} />;
 }

@@ -7,6 +7,7 @@ import { navigationRef, type Routes, type TabRoutes } from '@/navigation/routes'
 import { AnalysisScreen } from '@/screens/analysis/AnalysisScreen';
 import { ComparisonScreen } from '@/screens/analysis/ComparisonScreen';
 import { BuilderScreen } from '@/screens/builder/BuilderScreen';
+import { CorrectionScreen } from '@/screens/correction/CorrectionScreen';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { TrashScreen } from '@/screens/history/TrashScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -56,6 +57,7 @@ export function Navigator() {
         <Stack.Screen name="Builder" getComponent={() => BuilderScreen} />
         <Stack.Screen name="Live" getComponent={() => LiveScreen} options={LIVE_OPTIONS} />
         <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
+        <Stack.Screen name="Correction" getComponent={() => CorrectionScreen} />
         <Stack.Screen name="Story" getComponent={() => StoryScreen} />
         <Stack.Screen name="Comparison" getComponent={() => ComparisonScreen} />
         <Stack.Screen name="Trash" getComponent={() => TrashScreen} />

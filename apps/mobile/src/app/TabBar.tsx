@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Icon, Text } from '@tracker/ui';
+import { Icon, Text, Touchable } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { TabRoutes } from '@/navigation/routes';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -14,9 +14,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const isActive = index === state.index;
           const tone = isActive ? 'flame-text' : 'ink-faint';
           return (
-            <Pressable
+            <Touchable
               key={route.key}
               role="tab"
+              repeats
               aria-selected={isActive}
               testID={`tab-${key}`}
               onPress={() => navigation.navigate(route.name)}
@@ -26,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {t(`common.${key}`)}
               </Text>
-            </Pressable>
+            </Touchable>
           );
         })}
       </View>

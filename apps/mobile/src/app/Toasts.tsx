@@ -36,7 +36,7 @@ function useStorageToasts() {
   const { t } = useTranslation();
   const { isBlocked, unreadable } = useStorageHealth();
   // Said again on completion, when closing the app is the natural next step.
-  const completion = useLive(state => state.completion);
+  const completedId = useLive(state => state.completion?.workoutId);
   useEffect(() => {
     if (!isBlocked) return;
     const id = toast.error(t('common.storageFull'), { description: t('common.storageFullBody') });
@@ -44,7 +44,7 @@ function useStorageToasts() {
       toast.dismiss(id);
       if (!useStorageHealth.getState().isBlocked) toast.success(t('common.storageRecovered'));
     };
-  }, [isBlocked, completion, t]);
+  }, [isBlocked, completedId, t]);
 
   const count = unreadable.length;
   useEffect(() => {
@@ -60,22 +60,18 @@ function useStorageToasts() {
 function useCompletionToast() {
   const { t } = useTranslation();
   useEffect(() => {
-    const announce = ({ completion }: ReturnType<typeof useLive.getState>) => {
-      if (
-        !completion ||
-        (navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Live')
-      )
-        return;
+    return useLive.subscribe(({ completion }, { live: wasLive }) => {
+      const isOnLive = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Live';
+      if (!completion || !wasLive || isOnLive) return;
       const open = () => {
         toast.dismiss('completion');
-        navigationRef.navigate('Summary', { workoutId: completion.workout.id, isFresh: true });
+        navigationRef.navigate('Summary', { workoutId: completion.workoutId, isFresh: true });
       };
       toast.success(t('common.workoutComplete'), {
         id: 'completion',
         action: { label: t('common.view'), onClick: open },
       });
-    };
-    return useLive.subscribe(announce);
+    });
   }, [t]);
 }
 

@@ -1,76 +1,123 @@
 import {
   completeSession,
+  followsTemplate,
   progressOf,
-  sessionSchema,
-  type NewId,
+  type Progress,
+  type SavedSession,
   type Session,
-  type Workout,
 } from '@tracker/core';
 import type { KeyValue } from './keyValue';
 import { createPreferences } from './preferences';
-import { createTable } from './table';
+import { createSessions } from './sessions';
+import { aboutWorkout } from './table';
 import { createTemplates } from './templates';
+import { createTrash } from './trash';
 import { createWorkouts } from './workouts';
 import { createWriteQueue } from './writeQueue';
 
 type Options = {
   disk: KeyValue;
-  newId: NewId;
+  newId: () => string;
   onBlockedChange: (isBlocked: boolean) => void;
   onUnreadable: (key: string) => void;
+  /** Removes what is stored elsewhere for a workout, and throws if it cannot. */
   eraseAttachments: (workoutId: string) => void;
 };
 
-export type Completion = { workout: Workout; frozeTemplate: boolean };
-
-/** Opens storage as a launch does: completes what a kill interrupted and purges the expired trash. */
-export function openDatabase({
+/**
+ * The changes that take several writes. A session on disk is always the truth
+ * about its workout, and `launch` repeats what follows from it, so a kill
+ * between any two writes leaves exactly one whole workout.
+ */
+export function createDatabase({
   disk,
   newId,
   onBlockedChange,
   onUnreadable,
   eraseAttachments,
 }: Options) {
-  const storage = { queue: createWriteQueue(disk, onBlockedChange), onUnreadable };
-  const sessions = createTable(storage, 'live', 'session', sessionSchema);
-  let live: Session | undefined;
-  const workouts = createWorkouts(storage, eraseAttachments);
-  const templates = createTemplates(storage, { newId, liveSession: () => live });
+  const queue = createWriteQueue(disk, onBlockedChange);
+  const storage = { queue, onUnreadable };
+  const sessions = createSessions(storage);
+  const workouts = createWorkouts(storage);
+  const trash = createTrash(storage);
+  const templates = createTemplates(storage, newId);
 
-  /**
-   * The finished session is on disk from before the first of these writes until
-   * after the last, and each can be repeated, so a kill between them loses nothing.
-   */
-  function completeIfOver(session: Session): Completion | undefined {
-    const progress = progressOf(session, session.checkpoint.at);
-    if (progress.open) {
-      live = session;
-      return undefined;
-    }
-    if (live?.id === session.id) live = undefined;
-    const workout = completeSession(session, progress);
-    const frozeTemplate = session.templateId !== undefined && templates.freeze(session.templateId);
-    workouts.add(workout);
+  /** For a session that is over and has been saved. True if that froze its template. */
+  function complete(session: Session, progress: Progress): boolean {
+    const template =
+      session.templateId === undefined ? undefined : templates.read(session.templateId);
+    // A kill on full storage can lose the edit of the template that the workout was started from.
+    const templateId =
+      !template || followsTemplate(session.routine, template) ? session.templateId : undefined;
+    const frozeTemplate = templateId !== undefined && templates.freeze(templateId);
+    workouts.save(
+      completeSession({ ...session, templateId }, progress),
+      templateId && templates.keyOf(templateId),
+    );
     sessions.remove(session.id);
-    return { workout, frozeTemplate };
+    return frozeTemplate;
   }
 
-  sessions.readAll().forEach(completeIfOver);
-  workouts.purgeExpired(Date.now());
+  function tryErasingAttachments(id: string): boolean {
+    try {
+      eraseAttachments(id);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  /** What waits to be written for it is given up: the room may be what other writes wait for. */
+  function erase(id: string) {
+    queue.drop(aboutWorkout(id).subject);
+    workouts.remove(id);
+    sessions.remove(id);
+  }
+
+  /** One whose attachments cannot be erased stays in the trash for a later try. */
+  function purge(ids: readonly string[]) {
+    for (const id of ids) {
+      if (!trash.deletionOf(id) || !tryErasingAttachments(id)) continue;
+      erase(id);
+      trash.forget(id);
+    }
+    queue.flush();
+  }
 
   return {
+    sessions,
     workouts,
+    trash,
     templates,
     preferences: createPreferences(storage),
-    liveSession: () => live,
-    /** Saves the live workout, and completes it if it is over at its checkpoint. */
-    saveSession(session: Session): Completion | undefined {
-      sessions.write(session.id, session);
-      return completeIfOver(session);
+    complete,
+    purge,
+    /** Makes a completed workout live again. Its template stays frozen. */
+    reopen(session: SavedSession) {
+      sessions.begin(session);
+      workouts.remove(session.id);
+      trash.restore(session.id);
+      tryErasingAttachments(session.id);
     },
-    discardSession() {
-      if (live) sessions.remove(live.id);
-      live = undefined;
+    abort(id: string) {
+      erase(id);
+      queue.flush();
+    },
+    /** Finishes what a kill interrupted and purges the expired trash. Gives the live workout. */
+    launch(): SavedSession | undefined {
+      workouts.load();
+      let live: SavedSession | undefined;
+      for (const session of sessions.load()) {
+        const progress = progressOf(session, session.checkpoint.at);
+        if (progress.open) {
+          workouts.remove(session.id);
+          live = session;
+        } else complete(session, progress);
+      }
+      const [newest] = workouts.list();
+      purge(trash.load(Date.now(), newest ? Date.parse(newest.startedAt) : 0));
+      return live;
     },
   };
 }

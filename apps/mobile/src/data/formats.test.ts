@@ -1,5 +1,5 @@
 // Each fixture is what a released version stored. It is never regenerated: later versions must open it.
-import { breakdownOf, comparableTo, personResults, progressOf } from '@tracker/core';
+import { bestFor, breakdownOf, personResults, progressOf } from '@tracker/core';
 import { loadSamples } from '@/device/heart/vault';
 import { phone } from '@/device/testing/secureDevice';
 import format1 from './testing/format-1.json';
@@ -12,17 +12,45 @@ jest.mock(
 );
 jest.mock('expo-file-system', () => jest.requireActual('@/device/testing/secureDevice').fileSystem);
 
+const NOW = Date.parse('2027-03-02T00:00:00Z');
+
+const launchWith = (storage, writesLeft) => {
+  const disk = Object.assign(memoryDisk(storage), { writesLeft });
+  return { disk, database: launchOn(disk) };
+};
+
+test('a kill or a full disk at any write of the upgrade from format 1 loses nothing', () => {
+  jest.useFakeTimers({ now: NOW });
+  const contentOf = ({ read, listed, live, trash, heard }) => [
+    ['station', 'race', 'circuit', 'interval'].map(read),
+    listed(),
+    live(),
+    trash.deletionOf('interval'),
+    heard,
+  ];
+  const whole = launchWith(format1.storage, 99);
+  const writes = 99 - whole.disk.writesLeft;
+  expect(writes).toBeGreaterThan(10);
+  for (let count = 0; count <= writes; count++) {
+    const stopped = launchWith(format1.storage, count);
+    const next = launchWith(stopped.disk.content(), Infinity);
+    expect(contentOf(stopped.database)).toEqual(contentOf(whole.database));
+    expect(contentOf(next.database)).toEqual(contentOf(whole.database));
+    expect(next.disk.content()).toEqual(whole.disk.content());
+  }
+});
+
 describe('format 1', () => {
   let database;
   beforeEach(() => {
-    jest.useFakeTimers({ now: Date.parse('2027-03-02T00:00:00Z') });
+    jest.useFakeTimers({ now: NOW });
     database = launchOn(memoryDisk(format1.storage));
   });
   afterEach(() => expect(database.heard.unreadable).toEqual([]));
 
   test('workouts of every mode open whole', () => {
     const [station, race, circuit, interval] = ['station', 'race', 'circuit', 'interval'].map(
-      database.workouts.read,
+      database.read,
     );
     expect(breakdownOf(station).seconds).toMatchObject({
       total: 185,
@@ -36,18 +64,22 @@ describe('format 1', () => {
         .splits.slice(0, 7)
         .map(({ status }) => status),
     ).toEqual(['done', 'skipped', 'done', 'skipped', 'cut', 'skipped', 'notReached']);
-    expect(circuit.roundValues.map(({ value }) => value)).toEqual([20, 12.5]);
+    expect(circuit.recorded.values).toEqual({ '1/Ann': [20], '2/Ben': [12.5] });
     expect(breakdownOf(interval).seconds).toMatchObject({ work: 40, rest: 20 });
   });
 
   test('the index, the trash and the bests hold', () => {
-    expect(database.listAll().map(({ id }) => id)).toEqual(['circuit', 'race', 'station']);
-    expect(database.workouts.listTrash()).toMatchObject([
-      { digest: { id: 'interval' }, deletedAt: '2027-03-01T13:00:00.000Z' },
+    expect(database.listed().map(({ id }) => id)).toEqual(['circuit', 'race', 'station']);
+    expect(database.trash.deletionOf('interval')).toEqual({
+      deletedAt: '2027-03-01T13:00:00.000Z',
+    });
+    expect(database.listed()).toMatchObject([
+      { netMs: 75_000, activeSeconds: 65 },
+      { reached: 3, planned: 8, people: [{ isOwner: true }] },
+      { netMs: 155_000, totalMs: 185_000, templateId: 'id-1' },
     ]);
-    expect(
-      comparableTo(database.workouts.read('station').routine, database.listAll()),
-    ).toMatchObject([{ id: 'station', netMs: 155_000 }]);
+    // It was a group's.
+    expect(bestFor(database.read('station'), database.listed())).toBeUndefined();
   });
 
   test('templates, preferences and the live workout open whole', () => {
@@ -63,12 +95,12 @@ describe('format 1', () => {
       language: 'de',
       healthPermission: 'granted',
     });
-    const live = database.liveSession();
+    const live = database.live();
     expect(progressOf(live, live.checkpoint.at)).toMatchObject({
       open: { kind: 'sheet' },
       pause: { at: 34_000 },
     });
-    expect(live.typed).toEqual({ '1/Me/e0': '1' });
+    expect(live.typed).toEqual({ '1/Me': ['1'] });
   });
 
   test('a heart file opens with its key', async () => {

@@ -1,4 +1,4 @@
-import { play, routineOf, splitsScript } from '@tracker/core/src/testing';
+import { corrected, play, routineOf, splitsScript } from '@tracker/core/src/testing';
 import fc from 'fast-check';
 import { launchOn, memoryDisk, relaunch } from './testing/memoryDisk';
 
@@ -20,9 +20,9 @@ function createWorld() {
 const freshRoutine = world => routineOf('station', ['A', `B${++world.count}`]);
 
 function finish(world, script) {
-  const live = world.database.liveSession();
+  const live = world.database.live();
   if (!live) return;
-  world.database.saveSession(
+  world.database.run(
     play(live.routine, script, { id: live.id, templateId: live.templateId }).session,
   );
   if (world.database.templates.read(live.templateId))
@@ -33,18 +33,18 @@ function finish(world, script) {
 const ACTIONS = {
   save: world => world.ids.push(world.database.templates.create(freshRoutine(world)).id),
   edit(world, id) {
-    const { templates, liveSession } = world.database;
+    const { templates, live } = world.database;
     const isEditable =
-      templates.read(id) !== undefined && !world.frozen.has(id) && liveSession()?.templateId !== id;
-    expect(templates.update(id, freshRoutine(world)) === undefined).toBe(isEditable);
+      templates.read(id) !== undefined && !world.frozen.has(id) && live()?.templateId !== id;
+    expect(templates.update(id, freshRoutine(world), live()) === undefined).toBe(isEditable);
   },
   start(world, id) {
-    const { templates, liveSession, saveSession } = world.database;
+    const { templates, live, run } = world.database;
     const template = templates.read(id);
-    if (template && !liveSession())
-      saveSession(play(template.routine, [], { id: `w${++world.count}`, templateId: id }).session);
+    if (template && !live())
+      run(play(template.routine, [], { id: `w${++world.count}`, templateId: id }).session);
   },
-  abort: world => world.database.discardSession(),
+  abort: world => world.database.abort(),
   finish: world => finish(world, splitsScript([5, 5])),
   finishEarly: world => finish(world, [5, 'finish']),
   duplicate(world, id) {
@@ -53,11 +53,17 @@ const ACTIONS = {
   },
   delete: (world, id) => world.database.templates.remove(id),
   trash(world, _, choice) {
-    const digest = pick(world.database.listAll(), choice);
-    if (digest) world.database.workouts.moveToTrash(digest.id, new Date().toISOString());
+    const digest = pick(world.database.listed(), choice);
+    if (digest) world.database.trash.add(digest.id, Date.now());
   },
-  purge: ({ database: { workouts } }) =>
-    workouts.purge(workouts.listTrash().map(({ digest }) => digest.id)),
+  purge: ({ database }) => database.purge(database.workouts.list().map(({ id }) => id)),
+  correct({ database }, _, choice) {
+    const digest = pick(database.listed(), choice);
+    if (digest)
+      database.workouts.save(
+        corrected(database.read(digest.id), { name: 'Other', '1/e0 phase': '9' }),
+      );
+  },
   failWrites: (world, _, choice) => (world.disk.writesLeft = choice),
   freeSpace(world) {
     world.disk.writesLeft = Infinity;
@@ -78,8 +84,8 @@ function expectFrozen(database, frozen) {
       routine: frozen.get(id) ?? routine,
     });
   }
-  for (const digest of database.listAll()) {
-    const { templateId, routine } = database.workouts.read(digest.id);
+  for (const digest of database.listed()) {
+    const { templateId, routine } = database.read(digest.id);
     const template = database.templates.read(templateId);
     if (template) expect(template).toMatchObject({ frozen: true, routine });
   }

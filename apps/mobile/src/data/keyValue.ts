@@ -1,4 +1,4 @@
-/** Separate files, so that launch and checkpoints never pay for the size of the history. */
+/** Separate files, so that a checkpoint never pays for the size of the history. */
 export type Area = 'live' | 'app' | 'index' | 'workouts';
 
 /** `set` and `remove` throw when storage is full. */

@@ -1,9 +1,6 @@
-import type * as z from 'zod/mini';
+import { decode, encode, type Format } from '@tracker/core';
 import type { Area } from './keyValue';
-import type { WriteQueue } from './writeQueue';
-
-/** Raise this only together with a migration in `decode` and a new fixture. */
-const FORMAT_VERSION = 1;
+import type { WriteOrder, WriteQueue } from './writeQueue';
 
 export type Storage = {
   queue: WriteQueue;
@@ -11,57 +8,58 @@ export type Storage = {
   onUnreadable: (key: string) => void;
 };
 
-function decode<Row>(text: string, schema: z.ZodMiniType<Row>): Row | undefined {
-  try {
-    const { version, data } = JSON.parse(text) as { version?: unknown; data?: unknown };
-    return version === FORMAT_VERSION ? schema.parse(data) : undefined;
-  } catch {
-    return undefined;
-  }
-}
+export type Table<Row> = ReturnType<typeof createTable<Row>>;
 
 /** Versioned, validated records under the keys `<name>/<id>`. */
 export function createTable<Row>(
   { queue, onUnreadable }: Storage,
   area: Area,
   name: string,
-  schema: z.ZodMiniType<Row>,
+  format: Format<Row>,
 ) {
-  const prefix = `${name}/`;
+  const keyOf = (id: string) => `${name}/${id}`;
+  const textOf = (id: string) => queue.get(area, keyOf(id));
+  const write = (id: string, row: Row, order?: WriteOrder) =>
+    queue.put(area, keyOf(id), encode(format, row), order);
 
+  /** An older version is replaced in one write. Without room for that it stays, and is migrated again. */
   function read(id: string): Row | undefined {
-    const text = queue.get(area, prefix + id);
+    const text = textOf(id);
     if (text === undefined) return undefined;
-    const row = decode(text, schema);
-    if (row === undefined) onUnreadable(prefix + id);
-    return row;
+    const decoded = decode(format, text);
+    if (!decoded) onUnreadable(keyOf(id));
+    else if (decoded.isMigrated) write(id, decoded.row, { isOptional: true });
+    return decoded?.row;
   }
 
-  const ids = () =>
+  const ids = (prefix = '') =>
     queue
       .keys(area)
-      .filter(key => key.startsWith(prefix))
-      .map(key => key.slice(prefix.length));
+      .filter(key => key.startsWith(keyOf(prefix)))
+      .map(key => key.slice(name.length + 1));
 
   return {
+    keyOf,
+    textOf,
     read,
     ids,
-    readAll: () =>
+    readAll: (prefix?: string) =>
       new Map(
-        ids().flatMap(id => {
+        ids(prefix).flatMap(id => {
           const row = read(id);
           return row === undefined ? [] : [[id, row] as const];
         }),
       ),
-    write: (id: string, data: Row) =>
-      queue.set(area, prefix + id, JSON.stringify({ version: FORMAT_VERSION, data })),
-    remove: (id: string) => queue.remove(area, prefix + id),
-    erase: (id: string) => queue.erase(area, prefix + id),
+    write,
+    remove: (id: string, order?: WriteOrder) => queue.put(area, keyOf(id), undefined, order),
     /** For a record with a fixed id: copies it aside if it is unreadable, so that a write loses nothing. */
     keepIfUnreadable(id: string) {
-      const text = queue.get(area, prefix + id);
-      if (text !== undefined && decode(text, schema) === undefined)
-        queue.set(area, `kept/${prefix}${id}/${Date.now()}`, text);
+      const text = textOf(id);
+      if (text !== undefined && !decode(format, text))
+        queue.put(area, `kept/${keyOf(id)}/${Date.now()}`, text, { subject: keyOf(id) });
     },
   };
 }
+
+/** All writes of one workout, live or completed, land in order. */
+export const aboutWorkout = (id: string) => ({ subject: `workout/${id}` });

@@ -2,58 +2,60 @@ import {
   copyRoutine,
   createTemplate,
   editRefusal,
-  templateSchema,
+  FORMATS,
   type EditRefusal,
-  type NewId,
+  type Plan,
   type Routine,
-  type Session,
   type Template,
 } from '@tracker/core';
 import { createTable, type Storage } from './table';
 
-type Surroundings = { newId: NewId; liveSession: () => Session | undefined };
-
 /** The only writer of templates: nothing here changes a frozen one. */
-export function createTemplates(storage: Storage, { newId, liveSession }: Surroundings) {
-  const table = createTable(storage, 'app', 'template', templateSchema);
+export function createTemplates(storage: Storage, newId: () => string) {
+  const table = createTable(storage, 'app', 'template', FORMATS.template);
   const now = () => new Date().toISOString();
-  const list = () =>
-    [...table.readAll().values()].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  let listed: Template[] | undefined;
 
-  function create(routine: Routine): Template {
-    const template = createTemplate(routine, newId(), now());
+  /** Newest first; the same list until one changes. */
+  const list = () =>
+    (listed ??= [...table.readAll().values()].sort(
+      (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
+    ));
+
+  function write(template: Template): Template {
+    listed = undefined;
     table.write(template.id, template);
     return template;
   }
 
-  function createCopy(routine: Routine): Template {
-    return create(
-      copyRoutine(
-        routine,
-        list().map(template => template.routine.name),
-        newId,
-      ),
-    );
-  }
+  const create = (routine: Routine) => write(createTemplate(routine, newId(), now()));
 
   return {
+    keyOf: table.keyOf,
     read: table.read,
     list,
     create,
-    createCopy,
-    update(id: string, routine: Routine): EditRefusal | undefined {
+    createCopy(routine: Routine): Template {
+      const takenNames = list().map(template => template.routine.name);
+      return create(copyRoutine(routine, takenNames, newId));
+    },
+    update(id: string, routine: Routine, live: Plan | undefined): EditRefusal | undefined {
       const template = table.read(id);
-      const refusal = editRefusal(template, liveSession());
-      if (template && !refusal) table.write(id, { ...template, routine, updatedAt: now() });
+      const refusal = editRefusal(template, live);
+      if (template && !refusal) write({ ...template, routine, updatedAt: now() });
       return refusal;
     },
     /** True if the template was editable until now. */
     freeze(id: string): boolean {
       const template = table.read(id);
       if (!template || template.frozen) return false;
-      table.write(id, { ...template, frozen: true });
+      write({ ...template, frozen: true });
       return true;
     },
-    remove: table.remove,
+    remove(id: string) {
+      listed = undefined;
+      storage.queue.drop(table.keyOf(id));
+      table.remove(id);
+    },
   };
 }

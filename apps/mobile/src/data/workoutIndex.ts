@@ -1,109 +1,64 @@
-import { digestSchema, newestFirst, type Digest } from '@tracker/core';
-import * as z from 'zod/mini';
-import { createTable, type Storage } from './table';
+import { DIGEST_VERSION, digestOf, newestFirst, type Digest, type Workout } from '@tracker/core';
+import { aboutWorkout, type Storage, type Table } from './table';
 
-const PAGE_SIZE = 25;
-const MOST_PAGES = 100_000;
+/** `size` is the length of the record that the digest was made from. */
+type Entry = { version: number; size: number | undefined; digest: Digest };
 
-type Records = { ids: () => string[]; digest: (id: string) => Digest | undefined };
+const keyOf = (id: string) => `digest/${id}`;
 
-/**
- * Digests in small pages, oldest page first, so that launch and save touch one
- * page however long the history is. Only the records are the truth: once every
- * page is read, the index is checked against them and rebuilt if it is off.
- */
-export function createWorkoutIndex({ queue }: Storage, records: Records) {
-  const rebuildable = { queue, onUnreadable: () => {} };
-  const pageTable = createTable(rebuildable, 'index', 'page', z.array(digestSchema));
-  const head = createTable(
-    rebuildable,
-    'index',
-    'head',
-    z.int().check(z.gte(0), z.lte(MOST_PAGES)),
-  );
+/** A digest of each workout. It is only a cache: whatever is missing or off is made anew from the record. */
+export function createWorkoutIndex({ queue }: Storage, records: Table<Workout>) {
+  let digests: readonly Digest[] = [];
 
-  let pageCount = head.read('pages') ?? 0;
-  /** The pages read so far, from the last one backwards. */
-  let pages: Digest[][] = [];
-  let sorted: readonly Digest[] | undefined;
-  let isChecked = false;
-  let hasGap = false;
-
-  const writePage = (fromLast: number) =>
-    pageTable.write(String(pageCount - 1 - fromLast), pages[fromLast] ?? []);
-  const loaded = () => (sorted ??= pages.flatMap(page => [...page].reverse()).sort(newestFirst));
-
-  function rebuild(digests: Digest[]) {
-    digests.sort((a, b) => newestFirst(b, a));
-    pageTable.ids().forEach(pageTable.remove);
-    pageCount = Math.ceil(digests.length / PAGE_SIZE);
-    pages = Array.from({ length: pageCount }, (_, page) =>
-      digests.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE),
-    ).reverse();
-    sorted = undefined;
-    pages.forEach((_, fromLast) => writePage(fromLast));
-    head.write('pages', pageCount);
-  }
-
-  function check() {
-    const listed = new Map(loaded().map(digest => [digest.id, digest]));
-    const actual = records.ids().flatMap(id => listed.get(id) ?? records.digest(id) ?? []);
-    if (actual.length !== loaded().length || actual.some(({ id }) => !listed.has(id)))
-      rebuild(actual);
-    isChecked = true;
-  }
-
-  /** One short piece of the loading. False once nothing is left to do. */
-  function loadMore(): boolean {
-    if (isChecked) return false;
-    if (pages.length < pageCount) {
-      const page = pageTable.read(String(pageCount - 1 - pages.length));
-      pages.push(page ?? []);
-      sorted = undefined;
-      // With a page missing, even the most recent workouts are in doubt.
-      if (!page) hasGap = true;
-    } else {
-      check();
+  function readEntry(id: string): Digest | undefined {
+    try {
+      const { version, size, digest } = JSON.parse(queue.get('index', keyOf(id)) ?? '') as Entry;
+      const isCurrent = version === DIGEST_VERSION && size === records.textOf(id)?.length;
+      return isCurrent && digest.id === id ? digest : undefined;
+    } catch {
+      return undefined;
     }
-    return true;
   }
 
-  function loadAll() {
-    while (loadMore());
+  function writeEntry(workout: Workout): Digest {
+    const { id } = workout;
+    const entry: Entry = {
+      version: DIGEST_VERSION,
+      size: records.textOf(id)?.length,
+      digest: digestOf(workout),
+    };
+    queue.put('index', keyOf(id), JSON.stringify(entry), { ...aboutWorkout(id), isOptional: true });
+    return entry.digest;
+  }
+
+  function rebuildEntry(id: string): Digest | undefined {
+    const workout = records.read(id);
+    return workout && writeEntry(workout);
   }
 
   return {
-    loadMore,
-    loadAll,
-    isComplete: () => isChecked,
-    hasGap: () => hasGap,
-    /** Newest first. */
-    loaded,
-    add(digest: Digest) {
-      if (pages.length === 0 && pageCount > 0) loadMore();
-      // A completion that a kill interrupted is run again.
-      if (pages.slice(0, 2).some(page => page.some(({ id }) => id === digest.id))) return;
-      const [newest] = sorted ?? [];
-      sorted =
-        sorted && newest && newestFirst(digest, newest) <= 0 ? [digest].concat(sorted) : undefined;
-      if (pages[0] && pages[0].length < PAGE_SIZE) {
-        pages[0].push(digest);
-      } else {
-        pages.unshift([digest]);
-        head.write('pages', ++pageCount);
-      }
-      writePage(0);
+    load() {
+      const ids = records.ids();
+      const wanted = new Set(ids.map(keyOf));
+      for (const key of queue.keys('index'))
+        if (!wanted.has(key)) queue.put('index', key, undefined, { isOptional: true });
+      digests = ids.flatMap(id => readEntry(id) ?? rebuildEntry(id) ?? []).sort(newestFirst);
     },
-    remove(ids: ReadonlySet<string>) {
-      // Expired workouts are mostly recent ones, so launch seldom reads far back.
-      const found = () =>
-        pages.reduce((count, page) => count + page.filter(({ id }) => ids.has(id)).length, 0);
-      while (found() < ids.size && loadMore());
-      pages.forEach((page, fromLast) => {
-        pages[fromLast] = page.filter(({ id }) => !ids.has(id));
-        if (pages[fromLast].length < page.length) writePage(fromLast);
-      });
-      sorted = sorted?.filter(({ id }) => !ids.has(id));
+    /** Newest first; a new list after each change. */
+    list: () => digests,
+    /** After the record is written. */
+    add(workout: Workout): Digest {
+      const digest = writeEntry(workout);
+      const place = digests.findIndex(other => newestFirst(digest, other) < 0);
+      const newer = digests.slice(0, place < 0 ? digests.length : place);
+      digests = newer.concat(digest, digests.slice(newer.length));
+      return digest;
+    },
+    /** Before the record changes, so that no kill leaves an old digest beside a new record. */
+    remove(id: string) {
+      if (queue.get('index', keyOf(id)) !== undefined)
+        queue.put('index', keyOf(id), undefined, aboutWorkout(id));
+      digests = digests.filter(digest => digest.id !== id);
     },
   };
 }

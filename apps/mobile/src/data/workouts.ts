@@ -1,88 +1,32 @@
-import {
-  digestOf,
-  instantSchema,
-  isExpired,
-  workoutSchema,
-  type Digest,
-  type Workout,
-} from '@tracker/core';
-import { createTable, type Storage } from './table';
+import { FORMATS, type Digest, type Workout } from '@tracker/core';
+import { aboutWorkout, createTable, type Storage } from './table';
 import { createWorkoutIndex } from './workoutIndex';
 
-export const RECENT_COUNT = 3;
-
-export type TrashedWorkout = { digest: Digest; deletedAt: string };
-
-/** `eraseAttachments` removes what is stored elsewhere for a workout, and throws if it cannot. */
-export function createWorkouts(storage: Storage, eraseAttachments: (id: string) => void) {
-  const records = createTable(storage, 'workouts', 'workout', workoutSchema);
-  // Beside the record, so that trashing and restoring are one small write each.
-  const trashTable = createTable(storage, 'app', 'trash', instantSchema);
-  const trash = trashTable.readAll();
-  const index = createWorkoutIndex(storage, {
-    ids: records.ids,
-    digest(id) {
-      const workout = records.read(id);
-      return workout && digestOf(workout);
-    },
-  });
-
-  const kept = () =>
-    trash.size === 0 ? index.loaded() : index.loaded().filter(({ id }) => !trash.has(id));
-
-  function leaveTrash(id: string) {
-    if (trash.delete(id)) trashTable.remove(id);
-  }
-
-  function tryErase(id: string): boolean {
-    try {
-      eraseAttachments(id);
-    } catch {
-      return false;
-    }
-    records.erase(id);
-    return true;
-  }
-
-  /** The trash entry goes last, so that whatever is left over is purged at a later launch. */
-  function purge(ids: readonly string[]) {
-    const erased = new Set(ids.filter(id => trash.has(id) && tryErase(id)));
-    if (erased.size > 0) index.remove(erased);
-    erased.forEach(leaveTrash);
-  }
+/** Completed workouts, those in the trash included. */
+export function createWorkouts(storage: Storage) {
+  const records = createTable(storage, 'workouts', 'workout', FORMATS.workout);
+  const index = createWorkoutIndex(storage, records);
+  // A digest is replaced with its workout, and figures derived from a workout are kept with the object.
+  const opened = new WeakMap<Digest, Workout>();
 
   return {
-    read: records.read,
-    loadMore: index.loadMore,
-    loadAll: index.loadAll,
-    isComplete: index.isComplete,
-    /** Newest first, without the trash. Until `isComplete`, only the most recent ones are sure to be in it. */
-    list(): readonly Digest[] {
-      while ((index.hasGap() || kept().length < RECENT_COUNT) && index.loadMore());
-      return kept();
+    load: index.load,
+    list: index.list,
+    /** The same object each time. A record that turns out damaged leaves the list. */
+    open(digest: Digest): Workout | undefined {
+      const workout = opened.get(digest) ?? records.read(digest.id);
+      if (workout) opened.set(digest, workout);
+      else index.remove(digest.id);
+      return workout;
     },
-    /** Latest deletion first. */
-    listTrash(): TrashedWorkout[] {
-      if (trash.size === 0) return [];
-      return index
-        .loaded()
-        .flatMap(digest => {
-          const deletedAt = trash.get(digest.id);
-          return deletedAt ? [{ digest, deletedAt }] : [];
-        })
-        .sort((a, b) => Date.parse(b.deletedAt) - Date.parse(a.deletedAt));
+    save(workout: Workout, after?: string) {
+      index.remove(workout.id);
+      records.write(workout.id, workout, { ...aboutWorkout(workout.id), after });
+      opened.set(index.add(workout), workout);
     },
-    add(workout: Workout) {
-      records.write(workout.id, workout);
-      index.add(digestOf(workout));
+    remove(id: string) {
+      index.remove(id);
+      if (records.textOf(id) !== undefined) records.remove(id, aboutWorkout(id));
     },
-    moveToTrash(id: string, deletedAt: string) {
-      trash.set(id, deletedAt);
-      trashTable.write(id, deletedAt);
-    },
-    restore: leaveTrash,
-    purge,
-    purgeExpired: (wallMs: number) =>
-      purge([...trash].filter(([, deletedAt]) => isExpired(deletedAt, wallMs)).map(([id]) => id)),
   };
 }

@@ -2,45 +2,70 @@ import type { Area, KeyValue } from './keyValue';
 
 const RETRY_MS = 2000;
 
-type Write = { area: Area; key: string; value: string | undefined };
+export type WriteOrder = {
+  /** Writes about one subject land in order. By default it is the key. */
+  subject?: string;
+  /** Another subject whose earlier writes must have landed. */
+  after?: string;
+  /** Nothing is lost without it, so it gets one try. */
+  isOptional?: boolean;
+};
+
+type Write = WriteOrder & { area: Area; key: string; value: string | undefined; subject: string };
 
 export type WriteQueue = ReturnType<typeof createWriteQueue>;
 
 /**
  * Storage that never throws on a write. What fails waits in memory, where reads
- * see it, and is retried. Writes land strictly in order, so a failure leaves
- * nothing on disk that a kill could not.
+ * see it, and is retried. It holds up only later writes about the same subject,
+ * so a failure leaves nothing of a subject on disk that a kill could not.
  */
 export function createWriteQueue(disk: KeyValue, onBlockedChange: (isBlocked: boolean) => void) {
   let waiting: Write[] = [];
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  function land({ area, key, value }: Write): boolean {
+  function land({ area, key, value, isOptional = false }: Write): boolean {
     try {
       if (value === undefined) disk.remove(area, key);
       else disk.set(area, key, value);
       return true;
     } catch {
-      return false;
+      return isOptional;
     }
   }
 
-  function flush() {
-    const wasBlocked = retry !== undefined;
-    clearTimeout(retry);
-    while (waiting[0] && land(waiting[0])) waiting.shift();
-    const isBlocked = waiting.length > 0;
-    retry = isBlocked ? setTimeout(flush, RETRY_MS) : undefined;
-    if (isBlocked !== wasBlocked) onBlockedChange(isBlocked);
+  function landOrWait(write: Write) {
+    const isHeldUp = waiting.some(
+      ({ subject }) => subject === write.subject || subject === write.after,
+    );
+    if (isHeldUp || !land(write)) waiting.push(write);
   }
 
-  const isFor = (area: Area, key: string) => (write: Write | undefined) =>
-    write?.area === area && write.key === key;
+  function report() {
+    const [wasBlocked, isBlocked] = [retry !== undefined, waiting.length > 0];
+    if (isBlocked === wasBlocked) return;
+    clearInterval(retry);
+    retry = isBlocked ? setInterval(flush, RETRY_MS) : undefined;
+    onBlockedChange(isBlocked);
+  }
 
-  function enqueue(area: Area, key: string, value?: string) {
-    if (isFor(area, key)(waiting.at(-1))) waiting.pop();
-    waiting.push({ area, key, value });
-    flush();
+  function flush() {
+    waiting.splice(0).forEach(landOrWait);
+    report();
+  }
+
+  const isFor = (area: Area, key: string) => (write: Write) =>
+    write.area === area && write.key === key;
+
+  function enqueue(area: Area, key: string, value: string | undefined, order: WriteOrder = {}) {
+    const write = { ...order, area, key, value, subject: order.subject ?? key };
+    // A newer value takes the waiting one's turn, unless a removal stands between them.
+    const latest = waiting.findLast(
+      other => other.subject === write.subject && (other.value === undefined || other.key === key),
+    );
+    if (latest && isFor(area, key)(latest) && value !== undefined) latest.value = value;
+    else landOrWait(write);
+    report();
   }
 
   return {
@@ -56,13 +81,12 @@ export function createWriteQueue(disk: KeyValue, onBlockedChange: (isBlocked: bo
       }
       return [...keys];
     },
-    set: (area: Area, key: string, value: string) => enqueue(area, key, value),
-    remove: (area: Area, key: string) => enqueue(area, key),
-    /** Removes out of turn, since the space that it frees may be what the queue waits for. */
-    erase(area: Area, key: string) {
-      waiting = waiting.filter(write => !isFor(area, key)(write));
-      if (land({ area, key, value: undefined })) flush();
-      else enqueue(area, key);
+    /** An undefined value removes the key. */
+    put: enqueue,
+    /** Gives up what waits for a subject that is about to be removed. */
+    drop(subject: string) {
+      waiting = waiting.filter(write => write.subject !== subject);
     },
+    flush,
   };
 }

@@ -1,7 +1,7 @@
 import { clockAt, formatSeconds, wholeSeconds, type Progress } from '@tracker/core';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { onForegroundChange } from '@/device/clock';
-import { liveNow } from '@/stores/live';
+import { liveNow } from '@/services/liveClock';
 
 type ClockSpec = {
   progress: Progress;
@@ -11,32 +11,27 @@ type ClockSpec = {
   countdownMs?: number;
 };
 
+function everySecond(elapsedMs: () => number, repaint: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const tick = () => {
+    clearTimeout(timer);
+    timer = setTimeout(tick, 1000 - (elapsedMs() % 1000));
+    repaint();
+  };
+  tick();
+  const stopListening = onForegroundChange(tick);
+  return () => {
+    clearTimeout(timer);
+    stopListening();
+  };
+}
+
 /** Wakes only when the shown second changes. For leaf components, so that a tick renders nothing else. */
 export function useClockText({ progress, fromMs, countdownMs }: ClockSpec): string {
-  const elapsedMs = useCallback(
-    () => (fromMs === undefined ? 0 : clockAt(progress, liveNow()) - fromMs),
-    [progress, fromMs],
-  );
-  const isStill = progress.pause !== undefined || fromMs === undefined;
+  const elapsedMs = () => (fromMs === undefined ? 0 : clockAt(progress, liveNow()) - fromMs);
 
-  const subscribe = useCallback(
-    (repaint: () => void) => {
-      if (isStill) return () => {};
-      let timer: ReturnType<typeof setTimeout>;
-      const tick = () => {
-        clearTimeout(timer);
-        timer = setTimeout(tick, 1000 - (elapsedMs() % 1000));
-        repaint();
-      };
-      tick();
-      const stopListening = onForegroundChange(tick);
-      return () => {
-        clearTimeout(timer);
-        stopListening();
-      };
-    },
-    [isStill, elapsedMs],
-  );
+  const subscribe = (repaint: () => void) =>
+    progress.pause || fromMs === undefined ? () => {} : everySecond(elapsedMs, repaint);
 
   const seconds = useSyncExternalStore(subscribe, () => wholeSeconds(elapsedMs()));
   return formatSeconds(

@@ -1,6 +1,6 @@
 import type { Workout } from '@tracker/core';
 import { useEffect, useState } from 'react';
-import { loadHeart, type HeartResult } from '@/stores/heart';
+import { loadHeart, type HeartResult } from '@/services/heart';
 import { usePreferences } from '@/stores/preferences';
 
 /** Undefined while loading, and for good when heart rate is off, denied or unavailable. */

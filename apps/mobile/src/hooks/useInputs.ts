@@ -5,17 +5,15 @@ export type Inputs = ReturnType<typeof useInputs>;
 
 /** Lets a form focus a field by name, also one that the same update brings on screen. */
 export function useInputs() {
-  const [request, setRequest] = useState<{ field: string }>();
+  const [request, setRequest] = useState<{ field?: string }>({});
   const [inputs] = useState(() => {
-    const mounted = new Map<string, TextInput | null>();
+    const mounted = new Map<string | undefined, TextInput | null>();
     return {
       mounted,
       register: (field: string) => (input: TextInput | null) => void mounted.set(field, input),
-      focus: (field: string | undefined) => setRequest(field ? { field } : undefined),
+      focus: (field: string | undefined) => setRequest({ field }),
     };
   });
-  useEffect(() => {
-    if (request) inputs.mounted.get(request.field)?.focus();
-  }, [request, inputs]);
+  useEffect(() => inputs.mounted.get(request.field)?.focus(), [request, inputs]);
   return inputs;
 }

@@ -5,7 +5,7 @@ import { askFirst } from '@/stores/question';
 import { useAppNavigation } from '@/navigation/routes';
 
 /** Asks before edits are lost. Returns a way to leave without the question, once they are used. */
-export function useLeaveGuard(hasEdits: boolean) {
+export function useLeaveGuard(hasEdits: boolean, whatIsLost: string) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isReleased = useRef(false);
@@ -15,7 +15,7 @@ export function useLeaveGuard(hasEdits: boolean) {
     if (isReleased.current) return leave();
     askFirst({
       title: t('builder.leave'),
-      body: t('builder.leaveBody'),
+      body: whatIsLost,
       confirmLabel: t('builder.discard'),
       cancelLabel: t('builder.keepEditing'),
       onConfirm: leave,

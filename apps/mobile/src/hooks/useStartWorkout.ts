@@ -2,7 +2,7 @@ import type { Plan } from '@tracker/core';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAppNavigation } from '@/navigation/routes';
-import { startWorkout } from '@/stores/live';
+import { startWorkout } from '@/services/liveRunner';
 import { askFirst } from '@/stores/question';
 
 /** Starts a plan and calls `onStarted`, or offers the way back to the workout that is already live. */
@@ -10,8 +10,6 @@ export function useStartWorkout() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (plan: Plan, onStarted: () => void) => {
-    // The second tap of a double tap can arrive while the screen slides away.
-    if (!navigation.isFocused()) return;
     Keyboard.dismiss();
     if (startWorkout(plan)) return onStarted();
     askFirst({

@@ -17,6 +17,11 @@ export const isLanguage = (code: string): code is Language => Object.hasOwn(LANG
 /** What the phone's owner is called, in every language. */
 export const OWNER_NAMES = Object.values(LANGUAGES).map(({ translation }) => translation.common.me);
 
+/** Words that make an exercise a run, in every language. */
+export const RUN_WORDS = Object.values(LANGUAGES).flatMap(({ translation }) =>
+  translation.language.runWords.split(' '),
+);
+
 declare module 'i18next' {
   // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- only an interface merges
   interface CustomTypeOptions {

@@ -1,8 +1,16 @@
 import {
+  endedEarly,
+  formatSeconds,
   isLoadPerHand,
+  localMsOf,
+  rulesOf,
   type Exercise,
+  type Extent,
+  type LocalStart,
+  type Person,
   type Problem,
   type Routine,
+  type Scaling,
   type Step,
   type Target,
 } from '@tracker/core';
@@ -18,24 +26,31 @@ export function dotted(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** As a clock showed it where the workout was done, wherever the phone is now. */
+const localText = (start: LocalStart) => new Date(localMsOf(start)).toISOString();
+
+const timeOfDay = (start: LocalStart) => localText(start).slice(11, 16);
+
 function createWords(t: TFunction, language: Language) {
-  const locale = LANGUAGES[language].dates;
   const number = (value: number) => String(value).replace('.', t('language.decimal'));
   const target = ({ value, unit }: Target) => `${number(value)} ${t(`workout.${unit}`)}`;
   const exerciseName = ({ name, slot }: Pick<Exercise, 'name' | 'slot'>) =>
     slot ? t(`exercises.${slot}`) : name;
+  const person = ({ name, isOwner }: Person) => (isOwner ? t('common.me') : name);
+
+  /** At noon, which no change to summer time skips. */
+  const localDate = (pattern: 'day' | 'weekday' | 'month' | 'typedDate') => (start: LocalStart) =>
+    format(new Date(`${localText(start).slice(0, 10)}T12:00:00`), t(`language.${pattern}`), {
+      locale: LANGUAGES[language].dates,
+    });
 
   function load(exercise: Pick<Exercise, 'slot' | 'loadKg'>): string | undefined {
     if (!exercise.loadKg) return undefined;
     return (isLoadPerHand(exercise) ? '2 × ' : '') + target({ value: exercise.loadKg, unit: 'kg' });
   }
 
-  function stepName({ kind, exercise, occurrence }: Step): string {
-    if (kind === 'rest') return t('workout.rest');
-    return exercise.slot === 'run'
-      ? `${exerciseName(exercise)} ${occurrence}`
-      : exerciseName(exercise);
-  }
+  const stepName = ({ kind, exercise }: Step) =>
+    kind === 'rest' ? t('workout.rest') : exerciseName(exercise);
 
   function stepTarget(step: Step): string | undefined {
     if (step.durationMs !== undefined)
@@ -53,20 +68,33 @@ function createWords(t: TFunction, language: Language) {
     stepTarget,
     /** Target and load. */
     stepDemand: (step: Step) => dotted(stepTarget(step), load(step.exercise)),
-    /** Tells the rounds of an exercise apart. */
+    /** Tells the rounds and repeats of an exercise apart. */
     stepLabel: (step: Step, { rounds }: Pick<Routine, 'rounds'>) =>
-      dotted(rounds > 1 && t('workout.roundShort', { round: step.round }), stepName(step)),
-    scaling: ({ stationPct, runPct }: Pick<Routine, 'stationPct' | 'runPct'>) =>
-      t('workout.scaling', { stationPct, runPct }),
+      dotted(
+        rounds > 1 && t('workout.roundShort', { round: step.round }),
+        step.repeat && step.kind !== 'rest' ? `${stepName(step)} ${step.repeat}` : stepName(step),
+      ),
+    /** What the time between phases is called in a mode: one stretch of it, or all. */
+    between: (routine: Routine, form: 'transition' | 'transitions') =>
+      t(rulesOf(routine).hasSheets ? 'workout.valueEntry' : `workout.${form}`),
+    scaling: ({ stationPct, runPct }: Scaling) => t('workout.scaling', { stationPct, runPct }),
+    /** Nothing for a workout that was done in full. */
+    earlyEnd: ({ reached, planned }: Extent) =>
+      endedEarly({ reached, planned }) ? t('workout.endedEarly', { reached, planned }) : undefined,
+    person,
+    people: (people: readonly Person[]) => people.map(person).join(', '),
     problem: (problem: Problem | undefined) =>
       problem &&
       t(`problems.${problem.code}`, {
         ...problem,
         min: 'min' in problem ? number(problem.min) : undefined,
+        time: 'seconds' in problem ? formatSeconds(problem.seconds) : undefined,
       }),
-    day: (instant: string | number) => format(instant, t('language.day'), { locale }),
-    moment: (instant: string) => format(instant, t('language.moment'), { locale }),
-    month: (instant: string) => format(instant, t('language.month'), { locale }),
+    day: localDate('day'),
+    moment: (start: LocalStart) => `${localDate('weekday')(start)}, ${timeOfDay(start)}`,
+    month: localDate('month'),
+    typedDate: localDate('typedDate'),
+    timeOfDay,
   };
 }
 

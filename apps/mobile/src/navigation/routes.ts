@@ -19,6 +19,8 @@ export type Routes = {
   Live: undefined;
   /** `isFresh` right after completion; otherwise it is the workout's detail. */
   Summary: { workoutId: string; isFresh?: boolean };
+  /** `stepId` is the phase to start at. */
+  Correction: { workoutId: string; stepId?: string };
   Story: { workoutId: string };
   Comparison: { workoutIds: string[] };
   Trash: undefined;

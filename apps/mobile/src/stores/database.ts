@@ -1,6 +1,7 @@
 import { create } from 'zustand';
-import { openDatabase } from '@/data/database';
+import { createDatabase } from '@/data/database';
 import { mmkv } from '@/data/mmkv';
+import { dataLock } from '@/device/dataLock';
 import { heartFiles } from '@/device/heart/files';
 import { newId } from '@/device/ids';
 
@@ -14,8 +15,13 @@ function noteUnreadable(key: string) {
   if (!unreadable.includes(key)) useStorageHealth.setState({ unreadable: [...unreadable, key] });
 }
 
-export const database = openDatabase({
-  disk: mmkv,
+export const database = createDatabase({
+  // A tab that has just lost the data to another must not write on its way out.
+  disk: {
+    ...mmkv,
+    set: (...write) => dataLock.isHeld() && mmkv.set(...write),
+    remove: (...write) => dataLock.isHeld() && mmkv.remove(...write),
+  },
   newId,
   onBlockedChange: isBlocked => useStorageHealth.setState({ isBlocked }),
   // Records are read while screens render, when no store may change.

@@ -1,72 +1,60 @@
-import type { Workout } from '@tracker/core';
-import { useEffect } from 'react';
+import type { Deletion, Digest, Workout } from '@tracker/core';
 import { create } from 'zustand';
-import { RECENT_COUNT } from '@/data/workouts';
 import { database } from './database';
 
-export type { TrashedWorkout } from '@/data/workouts';
+export type TrashedWorkout = { digest: Digest; deletion: Deletion };
 
-const { workouts } = database;
+type History = {
+  /** Newest first, without the trash. */
+  digests: readonly Digest[];
+  /** Latest deletion first. */
+  trash: readonly TrashedWorkout[];
+};
 
-const CACHED_WORKOUTS = 12;
+export const useHistory = create<History>(() => ({ digests: [], trash: [] }));
 
-function snapshot() {
-  const digests = workouts.list();
-  return {
-    digests,
-    recent: digests.slice(0, RECENT_COUNT),
-    trash: workouts.listTrash(),
-    isComplete: workouts.isComplete(),
-  };
+export function refreshHistory() {
+  const digests: Digest[] = [];
+  const trash: TrashedWorkout[] = [];
+  for (const digest of database.workouts.list()) {
+    const deletion = database.trash.deletionOf(digest.id);
+    if (deletion) trash.push({ digest, deletion });
+    else digests.push(digest);
+  }
+  trash.sort((a, b) => Date.parse(b.deletion.deletedAt) - Date.parse(a.deletion.deletedAt));
+  useHistory.setState({ digests, trash });
 }
 
-const useHistoryStore = create(snapshot);
+export const useDigests = () => useHistory(history => history.digests);
 
-export const refreshHistory = () => useHistoryStore.setState(snapshot());
-
-function loadHistory() {
-  if (useHistoryStore.getState().isComplete) return;
-  workouts.loadAll();
-  refreshHistory();
-}
-
-export const useRecentWorkouts = () => useHistoryStore(state => state.recent);
-
-/** The whole history. A screen that opens before the warm-up is done paints first, then gets the rest. */
-export function useHistory() {
-  useEffect(loadHistory, []);
-  return useHistoryStore();
-}
-
-const cache = new Map<string, Workout>();
-
-/** The same object each time, so that figures derived from it are computed once. */
-export function rememberWorkout(workout: Workout): Workout {
-  const [oldest] = cache.keys();
-  if (oldest && cache.size >= CACHED_WORKOUTS) cache.delete(oldest);
-  cache.set(workout.id, workout);
+export function openWorkout(digest: Digest | undefined): Workout | undefined {
+  const workout = digest && database.workouts.open(digest);
+  // It was damaged and has left the list. This runs while screens render, when no store may change.
+  if (digest && !workout) queueMicrotask(refreshHistory);
   return workout;
 }
 
-export function readWorkout(id: string): Workout | undefined {
-  const cached = cache.get(id);
-  if (cached) return cached;
-  const workout = workouts.read(id);
-  return workout && rememberWorkout(workout);
+export const findDigest = (id: string) => database.workouts.list().find(digest => digest.id === id);
+
+/** Follows corrections. */
+export const useWorkout = (id: string) => openWorkout(useHistory(() => findDigest(id)));
+
+export function saveWorkout(workout: Workout) {
+  database.workouts.save(workout);
+  refreshHistory();
 }
 
 export function moveToTrash(id: string) {
-  workouts.moveToTrash(id, new Date().toISOString());
+  database.trash.add(id, Date.now());
   refreshHistory();
 }
 
 export function restoreWorkout(id: string) {
-  workouts.restore(id);
+  database.trash.restore(id);
   refreshHistory();
 }
 
 export function purgeWorkouts(ids: readonly string[]) {
-  ids.forEach(id => cache.delete(id));
-  workouts.purge(ids);
+  database.purge(ids);
   refreshHistory();
 }

@@ -1,11 +1,11 @@
-import { exerciseKey, groupBy, type Routine } from '@tracker/core';
+import { rememberExercises, rulesOf, type Preferences, type Routine } from '@tracker/core';
 import { create } from 'zustand';
-import type { Preferences } from '@/data/preferences';
 import { database } from './database';
 
-const REMEMBERED_EXERCISES = 40;
+export const usePreferences = create<Preferences>(database.preferences.read);
 
-export const usePreferences = create<Preferences>(() => database.preferences.read());
+/** A tab that waited for the data has older ones. */
+export const reloadPreferences = () => usePreferences.setState(database.preferences.read(), true);
 
 export function setPreferences(changes: Partial<Preferences>) {
   usePreferences.setState(changes);
@@ -13,15 +13,11 @@ export function setPreferences(changes: Partial<Preferences>) {
 }
 
 /** Feeds the next builder: its suggestions, or a race's bases and loads. */
-export function rememberRoutine({ mode, exercises }: Routine) {
-  if (mode === 'race')
-    return setPreferences({ raceStations: exercises.filter(({ kind }) => kind === 'station') });
-  const byName = groupBy([...exercises, ...usePreferences.getState().usedExercises], ({ name }) =>
-    exerciseKey(name),
+export function rememberRoutine(routine: Routine) {
+  const { exercises, division } = routine;
+  setPreferences(
+    rulesOf(routine).isCourse
+      ? { raceStations: exercises.filter(({ kind }) => kind === 'station'), raceDivision: division }
+      : { usedExercises: rememberExercises(exercises, usePreferences.getState().usedExercises) },
   );
-  setPreferences({
-    usedExercises: [...byName.values()]
-      .flatMap(group => group.slice(0, 1))
-      .slice(0, REMEMBERED_EXERCISES),
-  });
 }

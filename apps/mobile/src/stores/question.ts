@@ -4,6 +4,7 @@ import { create } from 'zustand';
 type Question = Omit<DialogContent, 'cancelLabel'> & {
   cancelLabel?: string;
   onConfirm: () => void;
+  onOther?: () => void;
 };
 
 export const useQuestion = create<{ question?: Question }>(() => ({}));

@@ -1,7 +1,7 @@
-import type { Template } from '@tracker/core';
-import { useMemo } from 'react';
+import type { Routine } from '@tracker/core';
 import { create } from 'zustand';
 import { database } from './database';
+import { useLive } from './live';
 
 const { templates } = database;
 
@@ -18,13 +18,12 @@ function refreshing<Args extends unknown[], Result>(action: (...args: Args) => R
   };
 }
 
-export function useTemplates(): Template[] {
-  const revision = useRevision();
-  return useMemo(() => revision && templates.list(), [revision]);
-}
+export const useTemplates = () => useRevision(templates.list);
 
 export const readTemplate = templates.read;
 export const addTemplate = refreshing(templates.create);
 export const addTemplateCopy = refreshing(templates.createCopy);
-export const updateTemplate = refreshing(templates.update);
+export const updateTemplate = refreshing((id: string, routine: Routine) =>
+  templates.update(id, routine, useLive.getState().live?.session),
+);
 export const deleteTemplate = refreshing(templates.remove);

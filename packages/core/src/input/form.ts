@@ -3,8 +3,10 @@ import type { Problem, Reading } from './text';
 /** Problems by field, in the order of the form. */
 export type Problems = Readonly<Record<string, Problem>>;
 
-export type FormReading<Value> =
-  { value: Value; problems?: undefined } | { value?: undefined; problems: Problems };
+/** `preview` is there in spite of problems, with what could be read. */
+export type FormReading<Value> = { preview: Value } & (
+  { value: Value; problems?: undefined } | { value?: undefined; problems: Problems }
+);
 
 export type Form = ReturnType<typeof createForm>;
 
@@ -20,7 +22,9 @@ export function createForm() {
       problems[field] = problem;
     },
     close<Value>(value: Value): FormReading<Value> {
-      return Object.keys(problems).length > 0 ? { problems } : { value };
+      return Object.keys(problems).length > 0
+        ? { preview: value, problems }
+        : { preview: value, value };
     },
   };
 }

@@ -1,4 +1,4 @@
-import { LIMITS } from '../model';
+import { LIMITS } from '../limits';
 
 export type Problem =
   | {
@@ -11,10 +11,17 @@ export type Problem =
         | 'tooPrecise'
         | 'duplicateName'
         | 'noExercise'
-        | 'nothingToDo';
+        | 'nothingToDo'
+        | 'notTime'
+        | 'ambiguousTime'
+        | 'notDate'
+        | 'ambiguousDate'
+        | 'notTimeOfDay'
+        | 'future';
     }
   | { code: 'tooLong' | 'tooMany'; max: number }
-  | { code: 'outOfRange'; min: number; max: number };
+  | { code: 'outOfRange'; min: number; max: number }
+  | { code: 'overLongest' | 'overPhase' | 'overBoth'; seconds: number };
 
 export type Reading<Value> =
   { value: Value; problem?: undefined } | { value?: undefined; problem: Problem };
@@ -23,15 +30,21 @@ export type NumberRule = { min: number; max: number; whole?: boolean };
 
 export const VALUE_RULE: NumberRule = { min: 0, max: LIMITS.amount };
 
-const LONGEST_NUMBER = 32;
+export const LONGEST_NUMBER = 32;
 const SPACED_THOUSANDS = /^\d{1,3}([ '’]\d{3})+([.,]\d*)?$/;
 const PUNCTUATED_THOUSANDS = /^[1-9]\d{0,2}([.,]\d{3})+([.,]\d+)?$/;
 const DECIMAL = /^\+?(\d+[.,]?\d*|[.,]\d+)$/;
 
+/** Only full-width forms and spaces: normalising everything would read 10² as 102. */
+export function plainForm(typed: string): string {
+  return typed.replace(/[\uff01-\uff5e\s]/g, character => character.normalize('NFKC'));
+}
+
+export const isNegative = (text: string) => /^[-−–]\s*[\d.,]/.test(text);
+
 function parseDecimal(typed: string): Reading<number> {
-  // Only full-width forms and spaces: normalising everything would read 10² as 102.
-  const text = typed.replace(/[\uff01-\uff5e\s]/g, character => character.normalize('NFKC'));
-  if (/^[-−–]\s*[\d.,]/.test(text)) return { problem: { code: 'negative' } };
+  const text = plainForm(typed);
+  if (isNegative(text)) return { problem: { code: 'negative' } };
   if (PUNCTUATED_THOUSANDS.test(text)) return { problem: { code: 'ambiguous' } };
   const digits = SPACED_THOUSANDS.test(text) ? text.replace(/[ '’]/g, '') : text;
   if (!DECIMAL.test(digits)) return { problem: { code: 'notNumber' } };

@@ -1,17 +1,22 @@
-import type { Routine, Session, SessionEvent, TimeRange } from '../model';
-import { hasTransitions, plannedCount, stepAfter, type Step } from '../plan/steps';
+import type { Routine, Session, SessionEvent } from '../formats/schemas';
+import { rulesOf } from '../plan/modes';
+import { isFinalStep, stepAfter, type Step } from '../plan/steps';
+import type { TimeRange } from '../seconds';
 
-const LEAD_IN_MS = 5000;
+const PRE_START_MS = 5000;
 
 /** `at` counts from Start; `clock` is `at` less the manual pauses before it. */
 export type Moment = { at: number; clock: number };
 
-/** A transition or sheet carries the step that it follows; a lead-in, the first step. */
+/** A transition or sheet carries the step that it follows; a pre-start, the first step. */
 export type Span = {
-  kind: 'leadIn' | 'phase' | 'transition' | 'sheet';
+  kind: 'preStart' | 'phase' | 'transition' | 'sheet';
   step: Step;
   start: Moment;
-  marks: Record<string, Moment>;
+  /** The split of each person who is marked. */
+  marks: Record<string, number>;
+  /** Finish opened this sheet, so nothing follows it. */
+  isLastSheet?: true;
 };
 
 export type ClosedSpan = Span & { end: Moment; cut?: true };
@@ -20,13 +25,18 @@ export type Progress = {
   closed: ClosedSpan[];
   /** Absent once the workout is complete. */
   open?: Span;
-  /** Where total time starts. Absent during the lead-in. */
+  /** Where total time starts. Absent during the pre-start. */
   origin?: Moment;
   pauses: TimeRange[];
   pausedMs: number;
   pause?: { at: number; recovered: boolean };
-  lastAdvanceAt: number;
+  /** Of the latest advance, by a tap or by itself. */
+  advancedAt: number;
+  /** There is a tap to take back, and no automatic switch since. */
+  canUndo: boolean;
 };
+
+type Marking = Extract<SessionEvent, { participantId: string }>;
 
 export function clockAt({ pause, pausedMs }: Progress, at: number): number {
   return (pause?.at ?? at) - pausedMs;
@@ -37,7 +47,7 @@ export function isExercise({ kind, step }: Span): boolean {
 }
 
 export function durationOf(span: Span): number | undefined {
-  return span.kind === 'leadIn' ? LEAD_IN_MS : span.step.durationMs;
+  return span.kind === 'preStart' ? PRE_START_MS : span.step.durationMs;
 }
 
 /** When the open span will end by itself, if it will. */
@@ -48,11 +58,13 @@ export function deadlineOf({ open, pause, pausedMs }: Progress): number | undefi
 }
 
 export function upcomingStep(routine: Routine, span: Span): Step | undefined {
-  return span.kind === 'leadIn' ? span.step : stepAfter(routine, span.step);
+  if (span.isLastSheet) return undefined;
+  return span.kind === 'preStart' ? span.step : stepAfter(routine, span.step);
 }
 
-export function isFinalExercise(routine: Routine, step: Step): boolean {
-  return step.position === plannedCount(routine);
+/** Whether ending the workout now would leave an exercise unfinished. A countdown is finished only at 0. */
+export function wouldCut(routine: Routine, span: Span): boolean {
+  return isExercise(span) && (!isFinalStep(routine, span.step) || durationOf(span) !== undefined);
 }
 
 function spanAfter(
@@ -60,58 +72,80 @@ function spanAfter(
   span: Span,
   viaTransition: boolean,
 ): Pick<Span, 'kind' | 'step'> | undefined {
+  const { hasSheets, hasTransitions } = rulesOf(routine);
   const next = upcomingStep(routine, span);
   if (span.kind === 'phase') {
-    if (routine.mode === 'circuit' && next?.round !== span.step.round)
-      return { kind: 'sheet', step: span.step };
-    if (viaTransition && next && hasTransitions(routine))
-      return { kind: 'transition', step: span.step };
+    if (hasSheets && next?.round !== span.step.round) return { kind: 'sheet', step: span.step };
+    if (hasTransitions && viaTransition && next) return { kind: 'transition', step: span.step };
   }
   return next && { kind: 'phase', step: next };
 }
 
-function advance(progress: Progress, routine: Routine, at: number, viaTransition: boolean) {
+function advance(progress: Progress, routine: Routine, at: number, viaTransition = false) {
   const { open } = progress;
   if (!open) return;
   const moment = { at, clock: clockAt(progress, at) };
-  if (open.kind === 'leadIn') progress.origin = moment;
+  if (open.kind === 'preStart') progress.origin = moment;
   else progress.closed.push({ ...open, end: moment });
   const next = spanAfter(routine, open, viaTransition);
   progress.open = next && { ...next, start: moment, marks: {} };
+  progress.advancedAt = at;
 }
 
 /** Each boundary comes from the plan, so a late or missing tick cannot move it. */
 function passDeadlines(progress: Progress, routine: Routine, at: number) {
   for (let due = deadlineOf(progress); due !== undefined && due <= at; due = deadlineOf(progress)) {
-    advance(progress, routine, due, false);
+    advance(progress, routine, due);
+    progress.canUndo = false;
   }
 }
 
-function finish(progress: Progress, open: Span, routine: Routine, at: number) {
+/** In a manual pause, the span ends where the pause began. */
+function stop(progress: Progress, open: Span, routine: Routine, at: number): Moment {
   const end = { at: progress.pause?.at ?? at, clock: clockAt(progress, at) };
-  const isCut = open.kind === 'phase' && !isFinalExercise(routine, open.step);
-  progress.closed.push(isCut ? { ...open, end, cut: true } : { ...open, end });
-  progress.open = undefined;
-  progress.pause = undefined;
+  progress.closed.push(wouldCut(routine, open) ? { ...open, end, cut: true } : { ...open, end });
+  return end;
 }
 
-function applyEvent(progress: Progress, { routine, participants }: Session, event: SessionEvent) {
+function openLastSheet(progress: Progress, open: Span, routine: Routine, at: number) {
+  const start = open.kind === 'sheet' ? open.start : stop(progress, open, routine, at);
+  progress.open = { kind: 'sheet', step: open.step, start, marks: {}, isLastSheet: true };
+}
+
+function mark(
+  progress: Progress,
+  open: Span,
+  session: Session,
+  { participantId, at, late }: Marking,
+) {
+  const { routine, participants } = session;
+  const ended = progress.closed.at(-1);
+  if (late && ended) {
+    ended.marks[participantId] = ended.end.clock - ended.start.clock;
+    return;
+  }
+  open.marks[participantId] = clockAt(progress, at) - open.start.clock;
+  if (durationOf(open) === undefined && participants.every(({ id }) => id in open.marks))
+    advance(progress, routine, at, true);
+}
+
+const isUndoable = ({ type }: SessionEvent) => type !== 'pause' && type !== 'resume';
+
+function applyEvent(progress: Progress, session: Session, event: SessionEvent) {
   const { open } = progress;
+  const { routine } = session;
   const { at } = event;
   if (!open) return;
-  const advanceByTap = (viaTransition: boolean) => {
-    progress.lastAdvanceAt = at;
-    advance(progress, routine, at, viaTransition);
-  };
+  progress.canUndo ||= isUndoable(event);
   switch (event.type) {
     case 'next':
     case 'endPhase':
-      return advanceByTap(event.type === 'endPhase');
-    case 'mark': {
-      open.marks[event.participantId] = { at, clock: clockAt(progress, at) };
-      const isEveryoneDone = participants.every(({ id }) => id in open.marks);
-      return isEveryoneDone && routine.mode !== 'interval' ? advanceByTap(true) : undefined;
-    }
+      return advance(progress, routine, at, event.type === 'endPhase');
+    case 'mark':
+      return mark(progress, open, session, event);
+    case 'unmark':
+      delete open.marks[event.participantId];
+      return;
     case 'pause':
       progress.pause = { at, recovered: event.recovered === true };
       return;
@@ -122,9 +156,29 @@ function applyEvent(progress: Progress, { routine, participants }: Session, even
       progress.pause = undefined;
       return;
     }
+    case 'lastSheet':
+      return openLastSheet(progress, open, routine, at);
     case 'finish':
-      return finish(progress, open, routine, at);
+      stop(progress, open, routine, at);
+      progress.open = undefined;
+      return;
+    case 'undo':
+    case 'keptGoing':
+      return;
   }
+}
+
+/** Undo takes out the tap before it, and "I kept going" the pause. */
+function standingEvents(events: readonly SessionEvent[]): SessionEvent[] {
+  const standing: SessionEvent[] = [];
+  const takeOutLast = (matches: (event: SessionEvent) => boolean) =>
+    standing.splice(standing.findLastIndex(matches), 1);
+  for (const event of events) {
+    if (event.type === 'undo') takeOutLast(isUndoable);
+    else if (event.type === 'keptGoing') takeOutLast(({ type }) => type === 'pause');
+    else standing.push(event);
+  }
+  return standing;
 }
 
 /** Where a session stands `at` milliseconds after Start. */
@@ -132,16 +186,17 @@ export function progressOf(session: Session, at: number): Progress {
   const { routine } = session;
   const start = { at: 0, clock: 0 };
   const step = stepAfter(routine);
-  const hasLeadIn = routine.mode === 'interval';
+  const { isCountdown } = rulesOf(routine);
   const progress: Progress = {
     closed: [],
-    open: step && { kind: hasLeadIn ? 'leadIn' : 'phase', step, start, marks: {} },
-    origin: hasLeadIn ? undefined : start,
+    open: step && { kind: isCountdown ? 'preStart' : 'phase', step, start, marks: {} },
+    origin: isCountdown ? undefined : start,
     pauses: [],
     pausedMs: 0,
-    lastAdvanceAt: 0,
+    advancedAt: 0,
+    canUndo: false,
   };
-  for (const event of session.events) {
+  for (const event of standingEvents(session.events)) {
     passDeadlines(progress, routine, event.at);
     applyEvent(progress, session, event);
   }

@@ -1,67 +1,85 @@
-import type { Session, SessionEvent } from '../model';
-import { hasTransitions } from '../plan/steps';
-import { isExercise, isFinalExercise, progressOf, type Progress, type Span } from './progress';
+import type { Plan, SavedSession, Session, SessionEvent } from '../formats/schemas';
+import { rulesOf } from '../plan/modes';
+import { isFinalStep } from '../plan/steps';
+import { MINUTE_MS } from '../seconds';
+import { isExercise, progressOf, wouldCut, type Progress, type Span } from './progress';
 
-export const DOUBLE_TAP_MS = 500;
+/** A tap this soon after an advance was meant for the phase before. */
+const LATE_TAP_MS = 500;
+const REOPENING_MS = 10 * MINUTE_MS;
 
 export type Command =
   | { type: 'next' | 'endPhase' | 'undo' | 'pause' | 'resume' | 'keptGoing' | 'finish' }
   | { type: 'mark'; participantId: string };
 
-export type Plan = Pick<Session, 'templateId' | 'routine' | 'participants'>;
-
-export function startSession(plan: Plan, id: string, wallMs: number): Session {
-  const startedAt = new Date(wallMs).toISOString();
-  return { ...plan, id, startedAt, events: [], typed: {}, checkpoint: { at: 0, wallMs } };
+export function startSession(plan: Plan, id: string, now: Date): Session {
+  const start = { startedAt: now.toISOString(), utcOffsetMin: 0 - now.getTimezoneOffset() };
+  return { ...plan, id, ...start, events: [], typed: {} };
 }
 
-const isUndoable = ({ type }: SessionEvent) =>
-  type === 'next' || type === 'endPhase' || type === 'mark';
-
-/** Whether a command makes sense in this state. The double-tap guard comes on top. */
-export function allows(
-  session: Session,
-  { open, pause }: Progress,
-  type: Command['type'],
-): boolean {
+/** Whether a control makes sense in this state. */
+export function allows(session: Session, progress: Progress, type: Command['type']): boolean {
+  const { open, pause, canUndo } = progress;
   if (!open) return false;
+  if (open.isLastSheet) return type === 'finish' || type === 'undo';
   const isExercising = !pause && isExercise(open);
   const rules: Record<Command['type'], boolean> = {
     next: !pause,
-    endPhase: isExercising && hasTransitions(session.routine),
+    endPhase: isExercising && rulesOf(session.routine).hasTransitions,
     mark: isExercising && session.participants.length > 1,
-    undo: session.events.some(isUndoable),
+    undo: canUndo,
     pause: !pause,
     resume: pause !== undefined,
     keptGoing: pause?.recovered === true,
-    finish: open.kind !== 'leadIn',
+    finish: open.kind !== 'preStart',
   };
   return rules[type];
 }
 
-/** Finish on a circuit's last exercise still asks for that round's values. */
-function finishOpensSheet({ routine }: Session, open: Span, isPaused: boolean): boolean {
-  return (
-    routine.mode === 'circuit' &&
-    open.kind === 'phase' &&
-    !isPaused &&
-    isFinalExercise(routine, open.step)
-  );
+/** A pause hides a round's sheet, but not the one that Finish opened. */
+export function showsSheet({ open, pause }: Progress): boolean {
+  return open?.kind === 'sheet' && (!pause || open.isLastSheet === true);
 }
 
-/** Whether Finish would leave out exercises, or the values of a circuit round. */
+/** What Finish would give up without being asked: exercises, or some people's finish times. */
 export function finishLeavesOut(
-  session: Session,
-  { open, pause }: Progress,
-): 'exercises' | 'values' | undefined {
-  if (!open) return undefined;
-  if (!isFinalExercise(session.routine, open.step)) return 'exercises';
-  return session.routine.mode === 'circuit' && pause ? 'values' : undefined;
+  { routine, participants }: Session,
+  open: Span,
+): 'exercises' | 'people' | undefined {
+  if (open.isLastSheet) return undefined;
+  if (!isFinalStep(routine, open.step) || wouldCut(routine, open)) return 'exercises';
+  const marked = Object.keys(open.marks).length;
+  return marked > 0 && marked < participants.length ? 'people' : undefined;
 }
 
-function withoutLast(session: Session, matches: (event: SessionEvent) => boolean): Session {
-  const index = session.events.findLastIndex(matches);
-  return { ...session, events: session.events.filter((_, other) => other !== index) };
+const isLate = ({ advancedAt }: Progress, at: number) => at - advancedAt < LATE_TAP_MS;
+
+function markFor(
+  session: Session,
+  progress: Progress,
+  participantId: string,
+  at: number,
+): SessionEvent | undefined {
+  const { open, closed, pause } = progress;
+  const ended = closed.at(-1);
+  if (isLate(progress, at) && !pause)
+    return ended && isExercise(ended) && !(participantId in ended.marks)
+      ? { type: 'mark', participantId, at, late: true }
+      : undefined;
+  if (!open || !allows(session, progress, 'mark')) return undefined;
+  return { type: participantId in open.marks ? 'unmark' : 'mark', participantId, at };
+}
+
+function eventFor(session: Session, command: Command, at: number): SessionEvent | undefined {
+  const progress = progressOf(session, at);
+  if (command.type === 'mark')
+    return progress.open && markFor(session, progress, command.participantId, at);
+  const { type } = command;
+  if (!allows(session, progress, type)) return undefined;
+  if ((type === 'next' || type === 'endPhase') && isLate(progress, at)) return undefined;
+  const asksForValues =
+    type === 'finish' && rulesOf(session.routine).hasSheets && !showsSheet(progress);
+  return { type: asksForValues ? 'lastSheet' : type, at };
 }
 
 function withEvent(session: Session, event: SessionEvent): Session {
@@ -70,46 +88,24 @@ function withEvent(session: Session, event: SessionEvent): Session {
 
 /** The session after a command, or the very same object if the command is ignored. */
 export function applyCommand(session: Session, command: Command, at: number): Session {
-  const progress = progressOf(session, at);
-  const { open } = progress;
-  if (!open || !allows(session, progress, command.type)) return session;
-  const guarded = (event: SessionEvent) =>
-    at - progress.lastAdvanceAt < DOUBLE_TAP_MS ? session : withEvent(session, event);
-
-  switch (command.type) {
-    case 'next':
-    case 'endPhase':
-      return guarded({ type: command.type, at });
-    case 'mark':
-      return command.participantId in open.marks
-        ? withoutLast(
-            session,
-            event => event.type === 'mark' && event.participantId === command.participantId,
-          )
-        : guarded({ ...command, at });
-    case 'undo':
-      return withoutLast(session, isUndoable);
-    case 'keptGoing':
-      return withoutLast(session, event => event.type === 'pause');
-    case 'pause':
-    case 'resume':
-      return withEvent(session, { type: command.type, at });
-    case 'finish': {
-      const opensSheet = finishOpensSheet(session, open, progress.pause !== undefined);
-      return withEvent(session, { type: opensSheet ? 'next' : 'finish', at });
-    }
-  }
+  const event = eventFor(session, command, at);
+  return event ? withEvent(session, event) : session;
 }
 
-/** A stored session after a kill: paused at its checkpoint, and how far its time has got since. */
-export function recoverSession(stored: Session, wallMs: number): { session: Session; at: number } {
-  const { checkpoint } = stored;
-  const { open, pause } = progressOf(stored, checkpoint.at);
-  return {
-    session:
-      open && !pause
-        ? withEvent(stored, { type: 'pause', at: checkpoint.at, recovered: true })
-        : stored,
-    at: checkpoint.at + Math.max(0, wallMs - checkpoint.wallMs),
-  };
+/** The session without the tap that completed it, and until when it can go on so. None if it ended by itself. */
+export function reopeningOf(
+  completed: Session,
+  at: number,
+): { session: Session; untilAt: number } | undefined {
+  if (!progressOf(completed, at).canUndo) return undefined;
+  const session = withEvent(completed, { type: 'undo', at });
+  // A countdown would have run on meanwhile, and may end sooner.
+  const { open, advancedAt } = progressOf(session, at + REOPENING_MS);
+  return { session, untilAt: open ? at + REOPENING_MS : advancedAt };
+}
+
+/** A stored session after a kill: paused at its checkpoint. */
+export function recoverSession({ checkpoint: { at }, ...session }: SavedSession): Session {
+  const { open, pause } = progressOf(session, at);
+  return open && !pause ? withEvent(session, { type: 'pause', at, recovered: true }) : session;
 }

@@ -1,28 +1,69 @@
+import type { Checkpoint } from '../formats/schemas';
+import { MINUTE_MS } from '../seconds';
+
 type Sources = { monotonicMs: () => number; wallMs: () => number };
+
+type Stamp = Omit<Checkpoint, 'at'>;
+
+/** Less than this is the network's fine tuning, which nobody sets right again. */
+const LEAST_SETBACK_MS = 5 * MINUTE_MS;
+
+/** Whether a jump forward undoes a date that was set back. A date is set by hand to the minute. */
+function undoesSetback(jumpMs: number, setbackMs: number): boolean {
+  return (
+    setbackMs >= LEAST_SETBACK_MS && jumpMs > setbackMs - MINUTE_MS && jumpMs < setbackMs * 1.25
+  );
+}
 
 /**
  * Whole milliseconds that never run backwards. The monotonic source ignores a
- * changed date but stands still while a phone sleeps, so between `leave` and
- * `return` the wall clock makes up what it missed.
+ * changed date but stands still while a phone sleeps, so on `return` the wall
+ * clock makes up what it missed since `leave`.
  */
 export function createSteadyClock({ monotonicMs, wallMs }: Sources) {
+  const monotonic = () => Math.round(monotonicMs());
+  /** It changes only with sleep and with the date. */
+  const wallOffset = () => wallMs() - monotonic();
+  let settledOffset = wallOffset();
   let sleptMs = 0;
-  let left: { steadyMs: number; wallMs: number } | undefined;
+  /** How far the date is known to have been moved. */
+  let driftMs = 0;
+  let isAway = false;
 
-  function now(): number {
-    const monotonic = Math.round(monotonicMs());
-    if (left) sleptMs = Math.max(sleptMs, left.steadyMs + (wallMs() - left.wallMs) - monotonic);
-    return monotonic + sleptMs;
+  /** How much of a jump of the wall clock, unseen by the app, was time passing. */
+  function timePassedIn(jumpMs: number): number {
+    const passedMs = Math.max(0, undoesSetback(jumpMs, -driftMs) ? jumpMs + driftMs : jumpMs);
+    driftMs += jumpMs - passedMs;
+    return passedMs;
+  }
+
+  function settle() {
+    const jumpMs = wallOffset() - settledOffset;
+    settledOffset += jumpMs;
+    if (isAway) sleptMs += timePassedIn(jumpMs);
+    else driftMs += jumpMs;
   }
 
   return {
-    now,
+    now: () => monotonic() + sleptMs,
     leave() {
-      left ??= { steadyMs: now(), wallMs: wallMs() };
+      if (!isAway) settle();
+      isAway = true;
     },
     return() {
-      now();
-      left = undefined;
+      settle();
+      isAway = false;
+    },
+    /** The wall time of `now`, to be stored. */
+    stamp(): Stamp {
+      if (!isAway) settle();
+      return { wallMs: monotonic() + settledOffset, driftMs };
+    },
+    /** The time since an earlier launch took this stamp. */
+    since(stamp: Stamp): number {
+      driftMs = stamp.driftMs;
+      settledOffset = wallOffset();
+      return timePassedIn(wallMs() - stamp.wallMs);
     },
   };
 }

@@ -1,14 +1,5 @@
-import {
-  breakdownOf,
-  draftFrom,
-  paceOf,
-  raceExercises,
-  readDraft,
-  scaleTarget,
-  slowdownOf,
-  stepsOf,
-} from '..';
-import { idSource, play, raceOf, splitsScript, workoutOf } from '../testing';
+import { breakdownOf, draftFrom, paceOf, raceExercises, readDraft, slowdownOf, stepsOf } from '..';
+import { idSource, play, raceOf, routineOf, splitsScript, workoutOf } from '../testing';
 import { hasRecordings, recordedRaces } from '../testing/recordings';
 
 const PERCENTS = Array.from({ length: 41 }, (_, step) => step * 5);
@@ -34,8 +25,10 @@ test('all 41 × 41 combinations follow the formula, and only 0 and 0 is refused'
 });
 
 test('halves round up', () => {
-  expect(scaleTarget(50, 'station', { stationPct: 5 })).toBe(3);
-  expect(scaleTarget(4, 'station', { stationPct: 10 })).toBe(0);
+  const scaled = (value, stationPct) =>
+    stepsOf(routineOf('race', [{ name: 'A', target: { value, unit: 'reps' } }], { stationPct }))[0]
+      .target.value;
+  expect([scaled(50, 5), scaled(4, 10)]).toEqual([3, 0]);
 });
 
 test.each([
@@ -49,8 +42,8 @@ test.each([
     'next',
     ...splitsScript(Array(7).fill(10)),
   ]);
-  const skipped = workout.phases.filter(({ scaledTarget }) => scaledTarget === 0);
-  expect(skipped.map(({ startMs, endMs }) => endMs - startMs)).toEqual(Array(8).fill(0));
+  const skipped = breakdownOf(workout).splits.filter(({ status }) => status === 'skipped');
+  expect(skipped.map(({ ms }) => ms)).toEqual(Array(8).fill(0));
   expect(breakdownOf(workout)).toMatchObject({
     reached: 8,
     planned: 8,

@@ -1,14 +1,11 @@
 import {
   RACE_STATIONS,
+  type Division,
   type Exercise,
-  type NewId,
   type RaceStation,
   type Scaling,
   type Target,
-} from '../model';
-
-export const DIVISIONS = ['openWomen', 'openMen', 'proWomen', 'proMen'] as const;
-export type Division = (typeof DIVISIONS)[number];
+} from '../formats/schemas';
 
 type StationStandard = { name: string; target: Target; loads?: Record<Division, number> };
 
@@ -42,7 +39,10 @@ export function isLoadPerHand({ slot }: Pick<Exercise, 'slot'>): boolean {
 }
 
 /** The 16 exercises of a race, with the bases and loads of `remembered` where it has them. */
-export function raceExercises(newId: NewId, remembered: readonly Exercise[] = []): Exercise[] {
+export function raceExercises(
+  newId: () => string,
+  remembered: readonly Exercise[] = [],
+): Exercise[] {
   return RACE_STATIONS.flatMap((slot): Exercise[] => {
     const { name, target } = RACE_STANDARD[slot];
     const station = remembered.find(exercise => exercise.slot === slot) ?? {
@@ -56,10 +56,6 @@ export function raceExercises(newId: NewId, remembered: readonly Exercise[] = []
       { ...station, id: newId() },
     ];
   });
-}
-
-export function scaleTarget(base: number, kind: Exercise['kind'], scaling: Scaling): number {
-  return Math.round((base * (kind === 'run' ? scaling.runPct : scaling.stationPct)) / 100);
 }
 
 export function scalingKey({ stationPct, runPct }: Scaling): string {

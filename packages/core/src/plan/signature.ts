@@ -1,20 +1,22 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { derivedFrom } from '../collections';
+import type { Routine } from '../formats/schemas';
 import { exerciseKey } from '../input/text';
-import type { Routine } from '../model';
+import { stepsOf } from './steps';
 
-/** Equal for routines that ask for the same work, whatever they are called. */
+/** Equal for routines that ask for the same work, whatever they are called and whatever they skip. */
 export const signatureOf = derivedFrom((routine: Routine): string => {
-  const work = routine.exercises.map(({ name, kind, target, loadKg, workSec, restSec }) => [
-    exerciseKey(name),
-    kind,
-    target?.value,
-    target?.unit,
-    loadKg,
-    workSec,
-    restSec,
-  ]);
+  const work = stepsOf(routine)
+    .filter(({ round, skipped }) => round === 1 && !skipped)
+    .map(({ exercise: { name, target, loadKg }, kind, durationMs }) => [
+      exerciseKey(name),
+      kind,
+      target?.value,
+      target?.unit,
+      loadKg,
+      durationMs,
+    ]);
   const text = JSON.stringify([
     routine.mode,
     routine.rounds,

@@ -1,66 +1,69 @@
-import { derivedFrom } from '../collections';
+import { derivedFrom, groupBy } from '../collections';
+import type { Exercise, Routine, Target } from '../formats/schemas';
 import { exerciseKey } from '../input/text';
-import type { Exercise, Phase, Routine, Target } from '../model';
-import { scaleTarget } from './race';
+import { rulesOf } from './modes';
 
 /** One planned phase. */
 export type Step = {
+  /** Stored in phases, so it never changes for a routine. */
+  id: string;
   index: number;
-  kind: Exclude<Phase['kind'], 'transition'>;
+  kind: Exercise['kind'] | 'work' | 'rest';
   exercise: Exercise;
   round: number;
-  /** 1 the first time that an exercise of this name comes up, 2 the second time. */
-  occurrence: number;
+  /** Which one this is, where a round has several exercises of this name. */
+  repeat?: number;
   /** How many exercise phases there are to do up to and including this one. */
   position: number;
   target?: Target;
-  /** Only interval steps end by themselves. */
+  /** Only countdown steps end by themselves. */
   durationMs?: number;
   skipped: boolean;
 };
 
 type StepShape = Pick<Step, 'kind' | 'target' | 'durationMs'>;
 
-function shapesOf(exercise: Exercise, routine: Routine): StepShape[] {
-  const { kind, target, workSec = 0, restSec = 0 } = exercise;
-  if (routine.mode === 'interval') {
+function shapesOf(
+  { kind, target, workSec = 0, restSec = 0 }: Exercise,
+  routine: Routine,
+): StepShape[] {
+  const { isCountdown, isCourse } = rulesOf(routine);
+  if (isCountdown) {
     const work: StepShape = { kind: 'work', durationMs: workSec * 1000 };
     return restSec > 0 ? [work, { kind: 'rest', durationMs: restSec * 1000 }] : [work];
   }
-  if (routine.mode === 'race' && target) {
-    return [{ kind, target: { ...target, value: scaleTarget(target.value, kind, routine) } }];
-  }
-  return [{ kind, target }];
+  if (!isCourse || !target) return [{ kind, target }];
+  const percent = kind === 'run' ? routine.runPct : routine.stationPct;
+  return [{ kind, target: { ...target, value: Math.round((target.value * percent) / 100) } }];
 }
 
 export const stepsOf = derivedFrom((routine: Routine): readonly Step[] => {
-  const round = routine.exercises.map(exercise => ({
-    exercise,
-    key: exerciseKey(exercise.name),
-    shapes: shapesOf(exercise, routine),
-  }));
+  const repeats = new Map(
+    [...groupBy(routine.exercises, ({ name }) => exerciseKey(name)).values()]
+      .filter(namesakes => namesakes.length > 1)
+      .flatMap(namesakes => namesakes.map((exercise, index) => [exercise, index + 1] as const)),
+  );
+  const shapes = routine.exercises.flatMap(exercise =>
+    shapesOf(exercise, routine).map(shape => ({ ...shape, exercise })),
+  );
   const steps: Step[] = [];
-  const occurrences = new Map<string, number>();
   let position = 0;
-  for (let number = 1; number <= routine.rounds; number++) {
-    for (const { exercise, key, shapes } of round) {
-      const occurrence = (occurrences.get(key) ?? 0) + 1;
-      occurrences.set(key, occurrence);
-      for (const { kind, target, durationMs } of shapes) {
-        const skipped = target?.value === 0;
-        if (!skipped && kind !== 'rest') position++;
-        steps.push({
-          index: steps.length,
-          kind,
-          exercise,
-          round: number,
-          occurrence,
-          position,
-          target,
-          durationMs,
-          skipped,
-        });
-      }
+  for (let round = 1; round <= routine.rounds; round++) {
+    for (const { exercise, kind, target, durationMs } of shapes) {
+      const skipped = target?.value === 0;
+      if (!skipped && kind !== 'rest') position++;
+      steps.push({
+        id: `${round}/${exercise.id}${kind === 'rest' ? '/rest' : ''}`,
+        index: steps.length,
+        kind,
+        exercise,
+        round,
+        repeat: repeats.get(exercise),
+        position,
+        target,
+        durationMs,
+        skipped,
+      });
     }
   }
   return steps;
@@ -79,6 +82,17 @@ export function plannedCount(routine: Routine): number {
   return stepsOf(routine).at(-1)?.position ?? 0;
 }
 
-export function hasTransitions({ mode }: Routine): boolean {
-  return mode === 'station' || mode === 'race';
+/** The last exercise to do, or the rest after it. */
+export function isFinalStep(routine: Routine, step: Step): boolean {
+  return step.position === plannedCount(routine);
+}
+
+/** Whether two steps ask for as much, so that their times can be set against each other. */
+export function asksTheSame(a: Step, b: Step): boolean {
+  return (
+    a.target?.value === b.target?.value &&
+    a.target?.unit === b.target?.unit &&
+    a.durationMs === b.durationMs &&
+    a.exercise.loadKg === b.exercise.loadKg
+  );
 }

@@ -1,5 +1,6 @@
+import type { Plan, Routine, Template } from '../formats/schemas';
 import { nameKey } from '../input/text';
-import { LIMITS, type NewId, type Routine, type Session, type Template } from '../model';
+import { LIMITS } from '../limits';
 import { signatureOf } from './signature';
 
 export type EditRefusal = 'frozen' | 'live' | 'deleted';
@@ -10,7 +11,7 @@ export function createTemplate(routine: Routine, id: string, now: string): Templ
 
 export function editRefusal(
   template: Template | undefined,
-  live: Pick<Session, 'templateId'> | undefined,
+  live: Pick<Plan, 'templateId'> | undefined,
 ): EditRefusal | undefined {
   if (!template) return 'deleted';
   if (template.frozen) return 'frozen';
@@ -42,7 +43,7 @@ function distinctName(name: string, taken: readonly string[]): string {
 export function copyRoutine(
   routine: Routine,
   takenNames: readonly string[],
-  newId: NewId,
+  newId: () => string,
 ): Routine {
   return {
     ...routine,

@@ -1,54 +1,99 @@
-import { minBy } from '../collections';
+import { derivedFrom } from '../collections';
+import type { Plan, Workout } from '../formats/schemas';
 import type { ClosedSpan } from '../live/progress';
-import type { Routine, Workout } from '../model';
+import { rulesOf } from '../plan/modes';
+import { peopleKey } from '../plan/people';
 import { signatureOf } from '../plan/signature';
-import { breakdownOf, endedEarly, netMsOf, type Split } from './breakdown';
+import { breakdownOf, endedEarly, type Split } from '../record/breakdown';
+import { wholeSeconds } from '../seconds';
 import type { Digest } from './digest';
-import { wholeSeconds } from './seconds';
+import { isOutOfLine } from './doubts';
 
-/** An interval's length is set by its plan, so a shorter one is no better. */
+/** What one person had achieved at one piece of work, up to some day. */
+type Bests = { best: Digest; bestSplitsMs: readonly number[] };
+
+/** How a workout stood against those before it. */
+export type Standing = Partial<Bests> & { isDoubtful: boolean };
+
+const contestOf = (entry: Pick<Digest, 'signature' | 'peopleKey'>) =>
+  entry.signature + entry.peopleKey;
+
+/** A group takes as long as its slowest member, and a countdown as long as its plan. */
 function canBeBest(digest: Digest): boolean {
-  return digest.mode !== 'interval' && !endedEarly(digest);
+  return digest.people.length === 1 && !rulesOf(digest).isCountdown && !endedEarly(digest);
 }
 
-export function fastest(digests: readonly Digest[]): Digest | undefined {
-  return minBy(digests.filter(canBeBest), digest => digest.netMs);
-}
-
-/** The workouts in `history` that were the same work, done in full. */
-export function comparableTo(routine: Routine, history: readonly Digest[]): Digest[] {
-  const signature = signatureOf(routine);
-  return history.filter(digest => digest.signature === signature && canBeBest(digest));
-}
-
-export function comparableBefore(workout: Workout, history: readonly Digest[]): Digest[] {
-  return comparableTo(workout.routine, history).filter(
-    digest => digest.startedAt < workout.startedAt,
+function isDoubtful({ isImplausible, isConfirmed, splitsMs }: Digest, best: Digest | undefined) {
+  return (
+    isImplausible ||
+    (!isConfirmed && splitsMs.some((ms, step) => isOutOfLine(ms, best?.splitsMs[step])))
   );
+}
+
+function improved(bests: Bests | undefined, digest: Digest): Bests {
+  return {
+    best: bests && bests.best.netMs <= digest.netMs ? bests.best : digest,
+    bestSplitsMs: digest.splitsMs.map((ms, step) => Math.min(ms, bests?.bestSplitsMs[step] ?? ms)),
+  };
+}
+
+/** Goes from the oldest workout on, since what is doubtful depends on the best before it. */
+const rank = derivedFrom((history: readonly Digest[]) => {
+  const contests = new Map<string, Bests>();
+  const standings = new Map<string, Standing>();
+  for (const digest of [...history].reverse()) {
+    const contest = contestOf(digest);
+    const bests = contests.get(contest);
+    const standing = { ...bests, isDoubtful: isDoubtful(digest, bests?.best) };
+    standings.set(digest.id, standing);
+    if (!standing.isDoubtful && canBeBest(digest)) contests.set(contest, improved(bests, digest));
+  }
+  return { contests, standings };
+});
+
+/** `history` is newest first. */
+export function standingOf(workoutId: string, history: readonly Digest[]): Standing {
+  return rank(history).standings.get(workoutId) ?? { isDoubtful: false };
+}
+
+/** The time to beat for whoever does this plan. */
+export function bestFor(
+  { routine, participants }: Plan,
+  history: readonly Digest[],
+): Digest | undefined {
+  const contest = contestOf({
+    signature: signatureOf(routine),
+    peopleKey: peopleKey(participants),
+  });
+  return rank(history).contests.get(contest)?.best;
 }
 
 /** Seconds behind (+) or ahead of (−) `best` on the total clock at the end of a phase. */
 export function gapAtSplit(span: ClosedSpan, best: Workout): number | undefined {
-  const phase = breakdownOf(best).splits[span.step.index]?.phase;
-  return (
-    phase &&
-    wholeSeconds(span.end.clock) - wholeSeconds(netMsOf(best, { startMs: 0, endMs: phase.endMs }))
-  );
+  const part = breakdownOf(best).splits[span.step.index]?.part;
+  return part && wholeSeconds(span.end.clock) - wholeSeconds(part.clockMs + part.ms);
 }
 
-export function splitDifference(split: Split, best: Workout): number | undefined {
+/** Shown seconds against `best`. Those of a whole workout add up to the difference of the totals. */
+export function differencesOf(
+  split: Split,
+  best: Workout,
+): { phase?: number; transition?: number } {
   const other = breakdownOf(best).splits[split.step.index];
-  return split.status === 'done' && other?.status === 'done'
-    ? split.seconds - other.seconds
-    : undefined;
+  if (split.status !== 'done' || other?.status !== 'done') return {};
+  return {
+    phase: split.seconds - other.seconds,
+    transition:
+      (split.transition ?? other.transition) &&
+      (split.transition?.seconds ?? 0) - (other.transition?.seconds ?? 0),
+  };
 }
 
 /** The splits of a race that beat the same split of every earlier comparable race. */
-export function newBestSplits(workout: Workout, earlier: readonly Digest[]): Split[] {
+export function newBestSplits(workout: Workout, { bestSplitsMs, isDoubtful }: Standing): Split[] {
   const breakdown = breakdownOf(workout);
-  if (earlier.length === 0 || endedEarly(breakdown)) return [];
+  if (!rulesOf(workout.routine).isCourse || isDoubtful || endedEarly(breakdown)) return [];
   return breakdown.splits.filter(
-    ({ status, seconds, step }) =>
-      status === 'done' && earlier.every(({ splits }) => seconds < (splits?.[step.index] ?? 0)),
+    ({ status, ms, step }) => status === 'done' && ms < (bestSplitsMs?.[step.index] ?? 0),
   );
 }

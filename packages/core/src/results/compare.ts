@@ -1,10 +1,12 @@
-import { groupBy, minBy, sum } from '../collections';
+import { groupBy, minBy } from '../collections';
 import { exerciseKey } from '../input/text';
-import type { Exercise, Routine, Scaling, Workout } from '../model';
+import type { Routine, Scaling, Workout } from '../formats/schemas';
+import { rulesOf } from '../plan/modes';
 import { scalingKey } from '../plan/race';
 import { signatureOf } from '../plan/signature';
-import type { Step } from '../plan/steps';
-import { breakdownOf, endedEarly, type Split } from './breakdown';
+import { asksTheSame, stepsOf, type Step } from '../plan/steps';
+import { breakdownOf, endedEarly, type Split } from '../record/breakdown';
+import { resultOf } from '../record/revision';
 import { newestFirst, type Digest } from './digest';
 
 export const COMPARE_COUNT = { min: 2, max: 5 } as const;
@@ -15,24 +17,29 @@ export type CompareRefusal = 'count' | 'modes' | 'scalings';
 export type ComparedExercise = {
   key: string;
   step: Step;
+  /** Whether the workouts set it different targets or loads. */
+  varies: boolean;
   splits: (Split | undefined)[];
-  /** Seconds against the oldest workout, where both finished the exercise. */
+  /** Seconds against the oldest workout, where both finished the exercise and it asked for as much. */
   differences: (number | undefined)[];
 };
 
-/** Time won or lost by the newest workout against the oldest; without a step, in transitions. */
+/** The newest workout's difference in one row of the table; without a step, that of the transitions. */
 export type Swing = { step?: Step; seconds: number };
 
-/** A workout that ended early has no difference: it did less. */
+/** A workout that ended early has no difference: it did less. Nor has the total of one that did other work. */
 export type ComparedTotal = { seconds: number; difference?: number }[];
 
 export type Comparison = {
   /** Oldest first. */
   workouts: Workout[];
+  /** The most that any of them has. */
+  rounds: number;
   exercises: ComparedExercise[];
   /** Whether each workout asked for other work than the oldest. */
   differs: boolean[];
-  transitions: ComparedTotal;
+  /** Value sheets count here too. None for a mode that has neither. */
+  transitions?: ComparedTotal;
   /** Total less manual pauses. */
   net: ComparedTotal;
   won?: Swing;
@@ -48,13 +55,15 @@ export function compareRefusal(chosen: readonly Comparable[]): CompareRefusal | 
 }
 
 function matchExercises(workouts: readonly Workout[]): ComparedExercise[] {
-  const rows = new Map<string, Omit<ComparedExercise, 'differences'>>();
+  const rows = new Map<string, Pick<ComparedExercise, 'key' | 'step' | 'splits'>>();
   workouts.forEach((workout, column) => {
     for (const split of breakdownOf(workout).splits) {
       const { step } = split;
       if (step.kind === 'rest') continue;
-      const key = `${exerciseKey(step.exercise.name)}#${step.occurrence}`;
+      const key = `${step.round}/${step.repeat ?? 1}/${exerciseKey(step.exercise.name)}`;
       const row = rows.get(key) ?? { key, step, splits: workouts.map(() => undefined) };
+      // The row is numbered if any of the workouts repeats the exercise.
+      if (step.repeat) row.step = step;
       row.splits[column] = split;
       rows.set(key, row);
     }
@@ -62,31 +71,29 @@ function matchExercises(workouts: readonly Workout[]): ComparedExercise[] {
   return [...rows.values()].map(row => {
     const [oldest] = row.splits;
     const differences = row.splits.map((split, column) =>
-      column > 0 && split?.status === 'done' && oldest?.status === 'done'
+      column > 0 &&
+      split?.status === 'done' &&
+      oldest?.status === 'done' &&
+      asksTheSame(split.step, oldest.step)
         ? split.seconds - oldest.seconds
         : undefined,
     );
-    return { ...row, differences };
+    const varies = row.splits.some(split => split && !asksTheSame(split.step, row.step));
+    return { ...row, varies, differences };
   });
 }
 
-/** Only the transitions after exercises that both got past, so an early finish wins nothing. */
-function transitionSwing(exercises: readonly ComparedExercise[]): Swing {
-  const differences = exercises
-    .filter(row => row.differences.at(-1) !== undefined)
-    .map(
-      ({ splits }) =>
-        (splits.at(-1)?.transition?.seconds ?? 0) - (splits[0]?.transition?.seconds ?? 0),
-    );
-  return { seconds: sum(differences) };
-}
-
-function compareTotal(workouts: readonly Workout[], total: 'net' | 'transition'): ComparedTotal {
+function compareTotal(
+  workouts: readonly Workout[],
+  total: 'net' | 'transition',
+  differs: readonly boolean[] = [],
+): ComparedTotal {
   const breakdowns = workouts.map(breakdownOf);
   const [oldest] = breakdowns;
   return breakdowns.map((breakdown, column) => {
     const seconds = breakdown.seconds[total];
-    if (!oldest || column === 0 || endedEarly(oldest) || endedEarly(breakdown)) return { seconds };
+    if (!oldest || column === 0 || differs[column] || endedEarly(oldest) || endedEarly(breakdown))
+      return { seconds };
     return { seconds, difference: seconds - oldest.seconds[total] };
   });
 }
@@ -98,20 +105,26 @@ export function compareWorkouts(
   | { comparison?: undefined; refusal: CompareRefusal } {
   const refusal = compareRefusal(chosen.map(workout => workout.routine));
   if (refusal) return { refusal };
-  const workouts = [...chosen].sort((a, b) => newestFirst(b, a));
+  const dated = (workout: Workout) => ({ id: workout.id, startedAt: resultOf(workout).startedAt });
+  const workouts = [...chosen].sort((a, b) => newestFirst(dated(b), dated(a)));
   const exercises = matchExercises(workouts);
   const signatures = workouts.map(workout => signatureOf(workout.routine));
+  const differs = signatures.map(signature => signature !== signatures[0]);
+  const transitions = workouts.some(({ routine }) => rulesOf(routine).isCountdown)
+    ? undefined
+    : compareTotal(workouts, 'transition');
   const swings: Swing[] = [
     ...exercises.map(({ step, differences }) => ({ step, seconds: differences.at(-1) ?? 0 })),
-    transitionSwing(exercises),
+    { seconds: transitions?.at(-1)?.difference ?? 0 },
   ];
   return {
     comparison: {
       workouts,
+      rounds: Math.max(...workouts.map(({ routine }) => routine.rounds)),
       exercises,
-      differs: signatures.map(signature => signature !== signatures[0]),
-      transitions: compareTotal(workouts, 'transition'),
-      net: compareTotal(workouts, 'net'),
+      differs,
+      transitions,
+      net: compareTotal(workouts, 'net', differs),
       won: minBy(
         swings.filter(swing => swing.seconds < 0),
         swing => swing.seconds,
@@ -124,18 +137,19 @@ export function compareWorkouts(
   };
 }
 
-/** The stations of a race whose base or load is not that of `other`. */
-export function stationsUnlike({ exercises }: Routine, other: Routine): Exercise[] {
-  return exercises.filter(
-    ({ target, loadKg }, index) =>
-      target?.value !== other.exercises[index]?.target?.value ||
-      loadKg !== other.exercises[index]?.loadKg,
-  );
+/** The stations of a race that ask for another amount or load than those of `other`. */
+export function stationsUnlike(routine: Routine, other: Routine): Step[] {
+  return stepsOf(routine).filter(step => {
+    const counterpart = stepsOf(other)[step.index];
+    return (
+      !counterpart || !((step.skipped && counterpart.skipped) || asksTheSame(step, counterpart))
+    );
+  });
 }
 
 /** The percentage combinations that have a race, largest first. */
 export function raceCombinations(history: readonly Digest[]): (Scaling & { count: number })[] {
-  const races = history.filter(digest => digest.mode === 'race');
+  const races = history.filter(digest => rulesOf(digest).isCourse);
   return [...groupBy(races, scalingKey).values()]
     .flatMap(group =>
       group

@@ -1,32 +1,40 @@
-import * as z from 'zod/mini';
-import { instantSchema, MODES, type Workout } from '../model';
+import type { LocalStart, Mode, Scaling, Workout } from '../formats/schemas';
+import { rulesOf } from '../plan/modes';
+import { peopleKey, type Person } from '../plan/people';
 import { signatureOf } from '../plan/signature';
-import { breakdownOf } from './breakdown';
+import { breakdownOf, type Extent } from '../record/breakdown';
+import { resultOf } from '../record/revision';
+import { doubtsOf } from './doubts';
 
-/** What lists and bests need of a workout, so that they read no whole record. */
-export const digestSchema = z.object({
-  id: z.string(),
-  templateId: z.optional(z.string()),
-  name: z.string(),
-  mode: z.enum(MODES),
-  stationPct: z.number(),
-  runPct: z.number(),
-  startedAt: instantSchema,
-  signature: z.string(),
-  totalMs: z.number(),
-  netMs: z.number(),
-  activeSeconds: z.number(),
-  reached: z.number(),
-  planned: z.number(),
-  /** Races only: the seconds of each phase. */
-  splits: z.optional(z.array(z.number())),
-});
+/** Raise it when a digest's fields or their meaning change; stored ones are then made anew. */
+export const DIGEST_VERSION = 2;
 
-export type Digest = z.infer<typeof digestSchema>;
+/** What lists and bests need of a workout, so that they decode no whole record. */
+export type Digest = LocalStart &
+  Scaling &
+  Extent & {
+    id: string;
+    templateId?: string;
+    name: string;
+    mode: Mode;
+    people: Person[];
+    peopleKey: string;
+    signature: string;
+    totalMs: number;
+    netMs: number;
+    activeSeconds: number;
+    /** By step; 0 where it was not finished. None for a countdown. */
+    splitsMs: number[];
+    isCorrected: boolean;
+    isConfirmed: boolean;
+    /** Doubtful whatever the history holds. */
+    isImplausible: boolean;
+  };
 
 export function digestOf(workout: Workout): Digest {
-  const { id, templateId, startedAt, routine } = workout;
-  const { name, mode, stationPct, runPct } = routine;
+  const { id, templateId, routine, participants } = workout;
+  const { name, startedAt, utcOffsetMin } = resultOf(workout);
+  const { mode, stationPct, runPct } = routine;
   const { ms, seconds, splits, reached, planned } = breakdownOf(workout);
   return {
     id,
@@ -36,16 +44,27 @@ export function digestOf(workout: Workout): Digest {
     stationPct,
     runPct,
     startedAt,
+    utcOffsetMin,
+    people: participants.map(({ id: _, ...person }) => person),
+    peopleKey: peopleKey(participants),
     signature: signatureOf(routine),
     totalMs: ms.total,
     netMs: ms.net,
     activeSeconds: seconds.active,
     reached,
     planned,
-    ...(mode === 'race' && { splits: splits.map(split => split.seconds) }),
+    splitsMs: rulesOf(routine).isCountdown
+      ? []
+      : splits.map(split => (split.status === 'done' ? split.ms : 0)),
+    isCorrected: workout.correction !== undefined,
+    isConfirmed: workout.isConfirmed === true,
+    isImplausible: doubtsOf(workout).length > 0,
   };
 }
 
-export function newestFirst(a: Pick<Digest, 'startedAt'>, b: Pick<Digest, 'startedAt'>): number {
-  return a.startedAt === b.startedAt ? 0 : a.startedAt < b.startedAt ? 1 : -1;
+type Dated = Pick<Digest, 'startedAt' | 'id'>;
+
+export function newestFirst(a: Dated, b: Dated): number {
+  if (a.startedAt !== b.startedAt) return a.startedAt < b.startedAt ? 1 : -1;
+  return a.id === b.id ? 0 : a.id < b.id ? 1 : -1;
 }

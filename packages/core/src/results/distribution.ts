@@ -1,7 +1,7 @@
 import { groupBy, sum } from '../collections';
 import { exerciseKey } from '../input/text';
-import type { Exercise, Workout } from '../model';
-import { breakdownOf } from './breakdown';
+import type { Exercise, Workout } from '../formats/schemas';
+import { breakdownOf } from '../record/breakdown';
 
 export type Share = { of: Exercise | 'other' | 'rest' | 'transition' | 'manual'; seconds: number };
 

@@ -1,5 +1,5 @@
 import { heartReport } from '..';
-import { routineOf, splitsScript, START_MS, workoutOf } from '../testing';
+import { corrected, routineOf, splitsScript, START_MS, workoutOf } from '../testing';
 import { hasRecordings, readRecording } from '../testing/recordings';
 
 const samples = rows => rows.map(([seconds, bpm]) => ({ timeMs: START_MS + seconds * 1000, bpm }));
@@ -19,7 +19,7 @@ test('a sample belongs to the one pause or phase that holds it, pauses first', (
       [25, 201],
     ]),
   );
-  expect(report.splits).toMatchObject([
+  expect(report.splits.map(row => row.figures)).toEqual([
     { avgBpm: 105, maxBpm: 110, sampleCount: 2 },
     { avgBpm: 145, maxBpm: 150, sampleCount: 2 },
   ]);
@@ -48,6 +48,47 @@ test('the curve has 200 steps and keeps a one-second peak', () => {
   expect([curve.length, curve.indexOf(191)]).toEqual([200, 61]);
 });
 
+test('every sample is in a row, and a phase without any keeps its row', () => {
+  const workout = workoutOf(two, [10, 'endPhase', 5, 'next', 10, 'next']);
+  const report = heartReport(
+    workout,
+    samples([
+      [5, 120],
+      [12, 150],
+    ]),
+  );
+  expect(report.splits.map(row => row.figures?.maxBpm)).toEqual([120, undefined]);
+  expect(report.transitions).toMatchObject({ maxBpm: 150, sampleCount: 1 });
+});
+
+test('the curve joins sparse samples but not the ends of a gap', () => {
+  const beats = [
+    [0, 100],
+    [60, 160],
+    [660, 160],
+    [700, 120],
+  ];
+  const { curve } = heartReport(workoutOf(two, splitsScript([500, 500])), samples(beats));
+  expect([curve[6], curve[13], curve[131], curve[136]]).toEqual([130, undefined, undefined, 140]);
+});
+
+test('the figures follow corrected times, and stay with the beats when the date is corrected', () => {
+  const workout = corrected(workoutOf(two, splitsScript([100, 10])), {
+    '1/e0 phase': '50',
+    '1/e1 phase': '40',
+    date: '2027-02-01',
+  });
+  const report = heartReport(
+    workout,
+    samples([
+      [10, 120],
+      [70, 180],
+      [100, 199],
+    ]),
+  );
+  expect(report.splits.map(row => row.figures.maxBpm)).toEqual([120, 180]);
+});
+
 test('no sample within the workout is no report', () => {
   expect(heartReport(workoutOf(two, splitsScript([5, 5])), samples([[11, 100]]))).toBeUndefined();
 });
@@ -62,7 +103,7 @@ test('no sample within the workout is no report', () => {
       const lap = workoutOf(routineOf('station', ['Lap']), [end - start, 'next'], {
         wallMs: START_MS + start * 1000,
       });
-      const [{ avgBpm, maxBpm }] = heartReport(lap, recorded).splits;
+      const { avgBpm, maxBpm } = heartReport(lap, recorded).splits[0].figures;
       expect(maxBpm).toBe(maximum);
       expect(Math.abs(avgBpm - average)).toBeLessThanOrEqual(1);
     }

@@ -1,22 +1,28 @@
 import { groupBy, minBy, sum } from '../collections';
-import type { TimeRange, Workout } from '../model';
-import { breakdownOf, type Split } from './breakdown';
+import type { Workout } from '../formats/schemas';
+import { breakdownOf, type Part, type Split } from '../record/breakdown';
+import { MINUTE_MS, type TimeRange } from '../seconds';
 
 export type HeartSample = { timeMs: number; bpm: number };
 export type HeartFigures = { avgBpm: number; maxBpm: number; sampleCount: number };
-export type SplitHeart = HeartFigures & { split: Split };
+/** A phase without samples has no figures. */
+export type SplitHeart = { split: Split; figures?: HeartFigures };
 
 export type HeartReport = {
   overall: HeartFigures;
   pauses?: HeartFigures;
+  /** Those too short to be a pause. */
+  transitions?: HeartFigures;
   splits: SplitHeart[];
   hottest?: SplitHeart;
-  /** Even steps over the workout, each the peak of its stretch; undefined where there is no sample. */
+  /** Even steps over the workout, each the peak of its stretch; undefined in a gap of the recording. */
   curve: (number | undefined)[];
 };
 
 const CURVE_POINTS = 200;
 const COVERAGE_BUCKET_MS = 30_000;
+/** Watches sample unevenly; a longer silence than this is a gap. */
+const LONGEST_STEP_MS = 2 * MINUTE_MS;
 
 const holds = ({ startMs, endMs }: TimeRange, ms: number) => startMs <= ms && ms < endMs;
 const meanBpm = (samples: readonly HeartSample[]) =>
@@ -41,42 +47,68 @@ export function bestCovered(recordings: readonly HeartSample[][]): HeartSample[]
 }
 
 function curveOf(samples: readonly HeartSample[], totalMs: number): HeartReport['curve'] {
-  const buckets = groupBy(samples, ({ timeMs }) => Math.floor((timeMs / totalMs) * CURVE_POINTS));
-  return Array.from({ length: CURVE_POINTS }, (_, index) => {
-    const bucket = buckets.get(index);
-    return bucket && peakBpm(bucket);
+  const pointOf = ({ timeMs }: HeartSample) => Math.floor((timeMs / totalMs) * CURVE_POINTS);
+  const curve: HeartReport['curve'] = Array.from({ length: CURVE_POINTS });
+  samples.forEach((sample, index) => {
+    const before = samples[index - 1] ?? sample;
+    const [from, to] = [pointOf(before), pointOf(sample)];
+    curve[to] = Math.max(curve[to] ?? 0, sample.bpm);
+    if (sample.timeMs - before.timeMs > LONGEST_STEP_MS) return;
+    for (let point = from + 1; point < to; point++)
+      curve[point] = before.bpm + ((sample.bpm - before.bpm) * (point - from)) / (to - from);
   });
+  return curve;
 }
 
-/** Undefined when no sample falls within the workout. */
+/** When the heart did this workout's work. A corrected date does not move the beats. */
+export function heartRangeOf(workout: Workout): TimeRange {
+  const startMs = Date.parse(workout.recorded.startedAt);
+  return { startMs, endMs: startMs + breakdownOf(workout).ms.total };
+}
+
+export function samplesIn(range: TimeRange, samples: readonly HeartSample[]): HeartSample[] {
+  return samples.filter(({ timeMs }) => holds(range, timeMs));
+}
+
+function ownerOf(parts: readonly Part[], ms: number): Part | 'pause' | 'transition' | undefined {
+  const part = parts.find(candidate => holds(candidate, ms));
+  if (part?.isDetectedPause || part?.manualPauses.some(pause => holds(pause, ms))) return 'pause';
+  return part?.kind === 'transition' ? 'transition' : part;
+}
+
+/** `recorded` is oldest first. Undefined when no sample falls within the workout. */
 export function heartReport(
   workout: Workout,
   recorded: readonly HeartSample[],
 ): HeartReport | undefined {
   const { splits, ms } = breakdownOf(workout);
-  const startedMs = Date.parse(workout.startedAt);
-  const samples = recorded
-    .map(({ timeMs, bpm }) => ({ timeMs: timeMs - startedMs, bpm }))
-    .filter(({ timeMs }) => holds({ startMs: 0, endMs: ms.total }, timeMs));
+  const range = heartRangeOf(workout);
+  const samples = samplesIn(range, recorded).map(({ timeMs, bpm }) => ({
+    timeMs: timeMs - range.startMs,
+    bpm,
+  }));
   if (samples.length === 0) return undefined;
 
-  const owners = groupBy(samples, ({ timeMs }) =>
-    workout.pauses.some(pause => holds(pause, timeMs))
-      ? 'pause'
-      : workout.phases.find(phase => holds(phase, timeMs)),
+  const parts = splits.flatMap(({ part, transition }) => [part ?? [], transition ?? []].flat());
+  const owned = groupBy(samples, ({ timeMs }) => ownerOf(parts, timeMs));
+  const figuresFor = (owner: ReturnType<typeof ownerOf>) => {
+    const own = owned.get(owner);
+    return own && figuresOf(own);
+  };
+  const rows = splits.flatMap(split =>
+    split.part ? { split, figures: figuresFor(split.part) } : [],
   );
-  const measured = splits.flatMap(split => {
-    const own = split.phase && owners.get(split.phase);
-    return own ? [{ split, ...figuresOf(own), mean: meanBpm(own) }] : [];
-  });
-  const paused = owners.get('pause');
+  const meanOf = ({ split }: SplitHeart) => meanBpm(owned.get(split.part) ?? []);
   return {
     overall: figuresOf(samples),
-    pauses: paused && figuresOf(paused),
-    splits: measured,
-    hottest: measured
-      .filter(({ split }) => split.step.kind !== 'rest')
-      .sort((a, b) => b.maxBpm - a.maxBpm || b.mean - a.mean)[0],
+    pauses: figuresFor('pause'),
+    transitions: figuresFor('transition'),
+    splits: rows,
+    hottest: rows
+      .filter(({ split, figures }) => figures && split.step.kind !== 'rest')
+      .sort(
+        (a, b) => (b.figures?.maxBpm ?? 0) - (a.figures?.maxBpm ?? 0) || meanOf(b) - meanOf(a),
+      )[0],
     curve: curveOf(samples, ms.total),
   };
 }

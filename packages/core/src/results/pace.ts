@@ -1,4 +1,4 @@
-import type { Split } from './breakdown';
+import type { Split } from '../record/breakdown';
 
 /** Seconds per kilometre, for a finished run with a distance. */
 export function paceOf({ step, status, ms, seconds }: Split): number | undefined {

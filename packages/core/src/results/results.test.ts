@@ -1,25 +1,17 @@
 import {
-  comparableBefore,
   compareWorkouts,
+  DAY_MS,
   daysLeft,
+  deletionAt,
   digestOf,
   distributionOf,
-  fastest,
   formatDifference,
   formatSeconds,
-  gapAtSplit,
   isExpired,
-  newBestSplits,
   raceCombinations,
 } from '..';
-import { play, raceOf, routineOf, splitsScript, START_MS, workoutOf } from '../testing';
-
-const DAY_MS = 86_400_000;
-const onDay = (day, routine, script) =>
-  workoutOf(routine, script, { id: `day-${day}`, wallMs: START_MS + day * DAY_MS });
-const two = routineOf('station', ['Row', 'Wall balls']);
-const raceOn = (day, stationPct, runPct) =>
-  onDay(day, raceOf(stationPct, runPct), splitsScript(Array(16).fill(60)));
+import { routineOf, splitsScript, START_MS } from '../testing';
+import { onDay, raceOn, two } from '../testing/days';
 
 test('times read m:ss, and h:mm:ss from one hour', () => {
   expect([0, 59, 600, 3599, 3600, 36_061].map(formatSeconds)).toEqual([
@@ -31,48 +23,6 @@ test('times read m:ss, and h:mm:ss from one hour', () => {
     '10:01:01',
   ]);
   expect([-61, 0, 5].map(formatDifference)).toEqual(['−1:01', '±0:00', '+0:05']);
-});
-
-describe('bests', () => {
-  test('count transitions but not manual pauses, and only the same work done earlier in full', () => {
-    const history = [
-      onDay(1, two, [50, 'endPhase', 40, 'next', 50, 'next']),
-      onDay(2, routineOf('station', ['row', 'wallballs'], { name: 'Other' }), [
-        60,
-        'pause',
-        500,
-        'resume',
-        'next',
-        60,
-        'next',
-      ]),
-      onDay(3, two, [5, 'finish']),
-      onDay(
-        4,
-        routineOf('station', ['Row', { name: 'Wall balls', target: { value: 5, unit: 'reps' } }]),
-        splitsScript([1, 1]),
-      ),
-      onDay(9, two, splitsScript([1, 1])),
-    ].map(digestOf);
-    expect(fastest(comparableBefore(onDay(5, two, splitsScript([70, 70])), history)).id).toBe(
-      'day-2',
-    );
-  });
-
-  test('the live gap is on the total clock at each split', () => {
-    const best = onDay(1, two, [10, 'pause', 99, 'resume', 50, 'endPhase', 20, 'next', 60, 'next']);
-    expect(
-      play(two, splitsScript([65, 70])).progress.closed.map(span => gapAtSplit(span, best)),
-    ).toEqual([5, -5]);
-  });
-
-  test('a best split beats every earlier race, and is never a skipped phase', () => {
-    const race = (day, first, second) =>
-      onDay(day, raceOf(0, 100), splitsScript([first, second, ...Array(6).fill(60)]));
-    const earlier = [race(1, 60, 50), race(2, 55, 70)].map(digestOf);
-    expect(newBestSplits(race(3, 54, 51), earlier).map(({ step }) => step.index)).toEqual([0]);
-    expect(newBestSplits(race(3, 54, 51), [])).toEqual([]);
-  });
 });
 
 describe('a comparison', () => {
@@ -139,6 +89,46 @@ describe('a comparison', () => {
     expect(lost).toEqual({ seconds: 30 });
   });
 
+  test('a headline is a row of the table', () => {
+    const { won, lost, transitions } = compareWorkouts([
+      onDay(1, routineOf('station', ['Run', 'Wall balls']), [
+        240,
+        'endPhase',
+        30,
+        'next',
+        60,
+        'next',
+      ]),
+      onDay(2, routineOf('station', ['Run', 'Ski', 'Wall balls']), [
+        240,
+        'endPhase',
+        5,
+        'next',
+        60,
+        'endPhase',
+        60,
+        'next',
+        60,
+        'next',
+      ]),
+    ]).comparison;
+    expect([won, lost, transitions[1].difference]).toEqual([undefined, { seconds: 35 }, 35]);
+  });
+
+  test('claims no gain where the targets differ', () => {
+    const run = value => routineOf('station', [{ name: 'Run', target: { value, unit: 'meters' } }]);
+    const { won, exercises, net } = compareWorkouts([
+      onDay(1, run(1000), [250, 'next']),
+      onDay(2, run(400), [100, 'next']),
+    ]).comparison;
+    expect([won, exercises[0].varies, exercises[0].differences[1], net[1]]).toEqual([
+      undefined,
+      true,
+      undefined,
+      { seconds: 100 },
+    ]);
+  });
+
   test('only combinations with a race are listed', () => {
     const history = [
       raceOn(1, 100, 100),
@@ -174,6 +164,6 @@ test.each([
   [30, 0, false],
   [30.001, 0, true],
 ])('%d days after deletion, %i days are left and expiry is %s', (days, left, expired) => {
-  const args = [new Date(START_MS).toISOString(), START_MS + days * DAY_MS];
+  const args = [deletionAt(START_MS), START_MS + days * DAY_MS];
   expect([daysLeft(...args), isExpired(...args)]).toEqual([left, expired]);
 });

@@ -1,4 +1,14 @@
-import { applyCommand, completeSession, progressOf, raceExercises, startSession } from '..';
+import {
+  applyCommand,
+  completeSession,
+  correctWorkout,
+  progressOf,
+  raceExercises,
+  readCorrection,
+  resultOf,
+  startCorrection,
+  startSession,
+} from '..';
 
 export const START_MS = Date.parse('2027-03-01T09:00:00Z');
 
@@ -7,7 +17,8 @@ export function idSource(prefix = 'id') {
   return () => `${prefix}-${++count}`;
 }
 
-export const people = (...names) => names.map(name => ({ id: name, name }));
+export const people = (...names) =>
+  names.map(name => ({ id: name, name, ...(name === 'Me' && { isOwner: true }) }));
 
 /** An exercise is a name, or an object with what should differ from a plain station. */
 export function routineOf(mode, exercises, changes = {}) {
@@ -33,10 +44,22 @@ export const raceOf = (stationPct = 100, runPct = 100) =>
 export function play(
   routine,
   script,
-  { id = 'w', wallMs = START_MS, participants = people('Me'), templateId, typed = {} } = {},
+  {
+    id = 'w',
+    wallMs = START_MS,
+    participants = people('Me'),
+    templateId,
+    typed = {},
+    utcOffsetMin = 60,
+  } = {},
 ) {
   let session = {
-    ...startSession({ routine, participants, ...(templateId && { templateId }) }, id, wallMs),
+    ...startSession(
+      { routine, participants, ...(templateId && { templateId }) },
+      id,
+      new Date(wallMs),
+    ),
+    utcOffsetMin,
     typed,
   };
   let at = 0;
@@ -49,7 +72,7 @@ export function play(
         at,
       );
   }
-  session = { ...session, checkpoint: { at, wallMs: wallMs + at } };
+  session = { ...session, checkpoint: { at, wallMs: wallMs + at, driftMs: 0 } };
   return { session, at, progress: progressOf(session, at) };
 }
 
@@ -57,6 +80,17 @@ export function workoutOf(routine, script, options) {
   const { session, progress } = play(routine, script, options);
   if (progress.open) throw new Error('The script does not complete the workout');
   return completeSession(session, progress);
+}
+
+/** The workout after typing these fields on the correction screen and saving. */
+export function corrected(workout, typed, changes = {}) {
+  const { value, problems } = readCorrection({
+    ...startCorrection(workout, Infinity),
+    typed,
+    ...changes,
+  });
+  if (problems) throw new Error(JSON.stringify(problems));
+  return correctWorkout(workout, resultOf(value), START_MS);
 }
 
 /** A script that spends these seconds on each phase. */

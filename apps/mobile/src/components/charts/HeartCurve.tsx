@@ -20,7 +20,7 @@ export function HeartCurve({ workout, report }: { workout: Workout; report: Hear
   const sections = Math.ceil((report.overall.maxBpm - floor) / BPM_STEP);
   const x = (atMs: number) => (atMs / ms.total) * width;
   const bands = splits.flatMap(split =>
-    split.phase && split.step.kind !== 'rest' ? [{ split, ...split.phase }] : [],
+    split.part && split.step.kind !== 'rest' ? [{ split, ...split.part }] : [],
   );
 
   return (
@@ -51,7 +51,7 @@ export function HeartCurve({ workout, report }: { workout: Workout; report: Hear
         maxValue={sections * BPM_STEP}
         formatYLabel={label => String(Number(label) + floor)}
         xAxisLabelsHeight={0}
-        extrapolateMissingValues={false}
+        interpolateMissingValues={false}
         hideDataPoints
         thickness={2}
         color={palette['flame-fill']}

@@ -6,8 +6,13 @@ import { DASH, dotted } from '@/i18n/words';
 import { AXIS_PROPS, useChartWidth } from './layout';
 import { Swatch } from './Swatch';
 
-/** Without `seconds` the bar is a gap. `stacked` sits on top of it. */
-export type TimeBar = { label: string; seconds: number | undefined; stacked?: number };
+/** Without `seconds` the bar is a gap, and `figure` stands for its time. `stacked` sits on top of it. */
+export type TimeBar = {
+  label: string;
+  seconds: number | undefined;
+  stacked?: number;
+  figure?: string;
+};
 
 const AXIS_WIDTH = 48;
 const MOST_SECTIONS = 4;
@@ -54,8 +59,8 @@ function seriesOf(bars: readonly TimeBar[], leadWidth: number) {
   return { stackData: [{ ...lead, stacks: [{ value: 0, barWidth: leadWidth }] }, ...stacks] };
 }
 
-function figuresOf({ seconds, stacked }: Omit<TimeBar, 'label'>): string[] {
-  if (seconds === undefined) return [DASH];
+function figuresOf({ seconds, stacked, figure = DASH }: Omit<TimeBar, 'label'>): string[] {
+  if (seconds === undefined) return [figure];
   return (stacked === undefined ? [seconds] : [seconds, stacked]).map(formatSeconds);
 }
 

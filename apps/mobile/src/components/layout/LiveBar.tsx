@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Progress } from '@tracker/core';
-import { Icon, Text } from '@tracker/ui';
+import { Icon, Text, Touchable } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppNavigation } from '@/navigation/routes';
 import { useLive } from '@/stores/live';
 import { useTotalText } from '@/hooks/useClockText';
@@ -25,7 +25,7 @@ export function LiveBar({ className }: { className: string }) {
   const { session, progress } = live;
   return (
     <View className={`${className} px-3 py-2`}>
-      <Pressable
+      <Touchable
         role="button"
         testID="live-bar"
         onPress={() => navigation.navigate('Live')}
@@ -41,7 +41,7 @@ export function LiveBar({ className }: { className: string }) {
           </Text>
         </View>
         <TotalClock progress={progress} />
-      </Pressable>
+      </Touchable>
     </View>
   );
 }

@@ -90,6 +90,7 @@ export function PushedScreen({ title, action, ...props }: ScreenProps) {
           size="icon"
           look="plain"
           icon="back"
+          repeats
           label={t('common.back')}
           onPress={() => navigation.goBack()}
         />

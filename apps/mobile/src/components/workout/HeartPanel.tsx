@@ -2,16 +2,17 @@ import type { HeartFigures, HeartReport, Workout } from '@tracker/core';
 import { Card, Divider, Figure, Note, Text, ValueRow } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useWords } from '@/i18n/words';
+import { DASH, useWords } from '@/i18n/words';
 import { HeartCurve } from '../charts/HeartCurve';
 import { useGrowingList } from '@/hooks/useGrowingList';
 import { useHeart } from '@/hooks/useHeart';
 
-const pair = ({ avgBpm, maxBpm }: HeartFigures) => `${avgBpm} / ${maxBpm}`;
+const pair = (figures: HeartFigures | undefined) =>
+  figures ? `${figures.avgBpm} / ${figures.maxBpm}` : DASH;
 
 function HeartDetails({ workout, report }: { workout: Workout; report: HeartReport }) {
   const { t, stepLabel } = useWords();
-  const { overall, hottest, pauses } = report;
+  const { overall, hottest, pauses, transitions } = report;
   const { shown, more } = useGrowingList(report.splits);
   return (
     <>
@@ -33,16 +34,23 @@ function HeartDetails({ workout, report }: { workout: Workout; report: HeartRepo
         {t('heart.columns')}
       </Text>
       <Divider />
-      {shown.map(figures => (
+      {shown.map(row => (
         <ValueRow
-          key={figures.split.step.index}
-          label={stepLabel(figures.split.step, workout.routine)}
-          value={pair(figures)}
-          isAccent={figures === hottest}
+          key={row.split.step.index}
+          label={stepLabel(row.split.step, workout.routine)}
+          value={pair(row.figures)}
+          isAccent={row === hottest}
           testID="heart-phase"
         />
       ))}
       {more}
+      {transitions && (
+        <ValueRow
+          label={t('heart.transitions')}
+          value={pair(transitions)}
+          testID="heart-transitions"
+        />
+      )}
       {pauses && <ValueRow label={t('heart.pauses')} value={pair(pauses)} />}
     </>
   );
@@ -61,7 +69,7 @@ export function HeartPanel({ workout }: { workout: Workout }) {
       {heart.report ? (
         <HeartDetails workout={workout} report={heart.report} />
       ) : (
-        <Text tone="ink-soft">{t('heart.noData')}</Text>
+        <Text tone="ink-soft">{t(heart.hasFailed ? 'heart.failed' : 'heart.noData')}</Text>
       )}
     </Card>
   );

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { newId } from '@/device/ids';
+import { OWNER_NAMES } from '@/i18n/languages';
 import { useWords } from '@/i18n/words';
 import { useInputs } from '@/hooks/useInputs';
 
@@ -15,9 +16,11 @@ export function useParticipants() {
   const [showsProblems, setShowsProblems] = useState(false);
   const inputs = useInputs();
   const rows = edited ?? [{ id: myId, name: t('common.me') }];
-  const { value, problems } = readParticipants(rows);
+  const { value, preview, problems } = readParticipants(rows, OWNER_NAMES);
   return {
     rows,
+    /** Those in the list so far, whatever is wrong with it. */
+    participants: preview,
     setRows,
     inputs,
     isEdited: edited !== undefined,
@@ -94,6 +97,7 @@ export function ParticipantsEditor({ state }: { state: ParticipantsState }) {
           size="small"
           look="soft"
           icon="add"
+          repeats
           label={t('common.addPerson')}
           testID="add-participant"
           onPress={add}

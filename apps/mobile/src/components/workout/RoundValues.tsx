@@ -1,26 +1,26 @@
-import {
-  cellKey,
-  percentOfTarget,
-  type Participant,
-  type RoundValue,
-  type Routine,
-} from '@tracker/core';
+import { percentOfTarget, rowKey, type Result, type Routine } from '@tracker/core';
 import { Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { DASH, dotted, useWords } from '@/i18n/words';
 
 type RoundValuesProps = {
   routine: Routine;
-  participant: Participant;
-  values: readonly RoundValue[];
-  rounds: number;
+  participantId: string;
+  values: Result['values'];
+  firstRound?: number;
+  lastRound: number;
 };
 
 /** One person's value against the target, for each exercise across the rounds. */
-export function RoundValues({ routine, participant, values, rounds }: RoundValuesProps) {
+export function RoundValues({
+  routine,
+  participantId,
+  values,
+  firstRound = 1,
+  lastRound,
+}: RoundValuesProps) {
   const { t, number, target } = useWords();
-  const byCell = new Map(values.map(entry => [cellKey(entry), entry.value]));
-  return routine.exercises.map(exercise => (
+  return routine.exercises.map((exercise, column) => (
     <View key={exercise.id} className="gap-1">
       <Text variant="label">
         {dotted(
@@ -29,11 +29,9 @@ export function RoundValues({ routine, participant, values, rounds }: RoundValue
         )}
       </Text>
       <View className="flex-row flex-wrap gap-1">
-        {Array.from({ length: rounds }, (_, index) => {
-          const round = index + 1;
-          const value = byCell.get(
-            cellKey({ round, participantId: participant.id, exerciseId: exercise.id }),
-          );
+        {Array.from({ length: lastRound - firstRound + 1 }, (_, index) => {
+          const round = firstRound + index;
+          const value = values[rowKey({ round, participantId })]?.[column] ?? undefined;
           const percent = value === undefined ? undefined : percentOfTarget(value, exercise);
           return (
             <View key={round} className="min-w-18 items-center rounded-tile bg-shade px-2 py-1">

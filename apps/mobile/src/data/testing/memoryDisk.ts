@@ -1,5 +1,6 @@
+import { progressOf } from '@tracker/core';
 import { idSource } from '@tracker/core/src/testing';
-import { openDatabase } from '../database';
+import { createDatabase } from '../database';
 
 /** Storage in memory. Once `writesLeft` runs out, every write throws, as on a full disk. */
 export function memoryDisk(content = {}) {
@@ -38,7 +39,7 @@ const newId = idSource();
 /** A launch, with a note of all that it reports. */
 export function launchOn(disk, options = {}) {
   const heard = { blocked: [], unreadable: [], erased: [] };
-  const database = openDatabase({
+  const database = createDatabase({
     disk,
     newId,
     onBlockedChange: isBlocked => heard.blocked.push(isBlocked),
@@ -46,11 +47,35 @@ export function launchOn(disk, options = {}) {
     eraseAttachments: id => heard.erased.push(id),
     ...options,
   });
-  function listAll() {
-    database.workouts.loadAll();
-    return database.workouts.list();
+  let live = database.launch();
+  const { sessions, workouts, trash } = database;
+
+  function read(id) {
+    const digest = workouts.list().find(other => other.id === id);
+    return digest && workouts.open(digest);
   }
-  return { ...database, heard, listAll };
+
+  return {
+    ...database,
+    heard,
+    read,
+    live: () => live,
+    listed: () => workouts.list().filter(({ id }) => !trash.deletionOf(id)),
+    /** Saves as the live runner does, and gives the workout if the session is over. */
+    run(session) {
+      if (live?.id === session.id) sessions.update(live, session, session.checkpoint);
+      else sessions.begin(session);
+      const progress = progressOf(session, session.checkpoint.at);
+      live = progress.open && session;
+      if (live) return undefined;
+      database.complete(session, progress);
+      return read(session.id);
+    },
+    abort() {
+      if (live) database.abort(live.id);
+      live = undefined;
+    },
+  };
 }
 
 /** A kill and a launch: only what reached the disk is left. */

@@ -86,9 +86,11 @@ export const heartSource: HeartSource = {
         ),
       };
     } catch {
-      // Either the grant was revoked during the read, or the store is busy and has nothing for now.
+      // Either the grant was revoked during the read, or the store is busy.
       const statusNow = await access();
-      return statusNow === 'granted' ? { status: statusNow, samples: [] } : { status: statusNow };
+      return statusNow === 'granted'
+        ? { status: statusNow, samples: [], hasFailed: true }
+        : { status: statusNow };
     }
   },
   openSettings: openHealthConnectSettings,

@@ -3,7 +3,8 @@ import type { HeartSample } from '@tracker/core';
 export type HeartAccess = 'granted' | 'denied' | 'unavailable';
 
 export type HeartReading =
-  { status: 'granted'; samples: HeartSample[] } | { status: 'denied' | 'unavailable' };
+  | { status: 'granted'; samples: HeartSample[]; hasFailed?: true }
+  | { status: 'denied' | 'unavailable' };
 
 /** The device's health store, read-only. No method rejects. */
 export type HeartSource = {

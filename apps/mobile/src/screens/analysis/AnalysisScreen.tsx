@@ -3,6 +3,7 @@ import {
   COMPARE_COUNT,
   compareRefusal,
   raceCombinations,
+  rulesOf,
   scalingKey,
   type Digest,
   type Mode,
@@ -16,7 +17,7 @@ import { LONG_LIST_PROPS, TabScreen } from '@/components/layout/Screen';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
-import { useHistory } from '@/stores/history';
+import { useDigests } from '@/stores/history';
 
 /** Without a mode, that of the latest workout is shown. */
 type Selection = { mode?: Mode; combination?: string; ids: string[] };
@@ -97,14 +98,16 @@ function useSelection(digests: readonly Digest[], params: TabRoutes['Analysis'])
 export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysis'> }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { digests } = useHistory();
+  const digests = useDigests();
   const [selection, setSelection] = useSelection(digests, route.params);
   const { combination, ids } = selection;
   const mode = selection.mode ?? digests[0]?.mode ?? 'station';
 
+  const { isCourse } = rulesOf({ mode });
   const ofMode = digests.filter(digest => digest.mode === mode);
-  const candidates =
-    mode === 'race' ? ofMode.filter(digest => scalingKey(digest) === combination) : ofMode;
+  const candidates = isCourse
+    ? ofMode.filter(digest => scalingKey(digest) === combination)
+    : ofMode;
   const chosen = candidates.filter(({ id }) => ids.includes(id));
   const awaitsCombination = candidates.length === 0 && ofMode.length >= COMPARE_COUNT.min;
   const hasEnough = candidates.length >= COMPARE_COUNT.min;
@@ -124,7 +127,7 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
         onChange={next => setSelection({ mode: next, ids: [] })}
         testID="analysis-mode"
       />
-      {mode === 'race' && (
+      {isCourse && (
         <Combinations
           digests={ofMode}
           value={combination}

@@ -1,15 +1,18 @@
 import {
   breakdownOf,
   compareWorkouts,
-  endedEarly,
   formatDifference,
+  isOwnerAlone,
+  resultOf,
+  rulesOf,
+  standingOf,
   stationsUnlike,
   type Comparison,
   type Swing,
   type Workout,
 } from '@tracker/core';
 import { Card, Choice, EmptyBox, HeroCard, Text } from '@tracker/ui';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TimeBars } from '@/components/charts/TimeBars';
@@ -17,19 +20,21 @@ import { HeartPanel } from '@/components/workout/HeartPanel';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { dotted, useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
-import { readWorkout } from '@/stores/history';
+import { openWorkout, useDigests } from '@/stores/history';
 import { DistributionPie } from './DistributionPie';
 import { letterOf } from './letters';
 import { SplitTable } from './SplitTable';
 
 function Entrants({ comparison: { workouts, differs } }: { comparison: Comparison }) {
-  const { t, moment, exerciseName, target, load } = useWords();
+  const { t, moment, stepName, stepDemand, people, earlyEnd } = useWords();
+  const digests = useDigests();
   const [oldest] = workouts;
+  const namesPeople = workouts.some(({ participants }) => !isOwnerAlone(participants));
 
   function describeDifference({ routine }: Workout): string {
-    if (routine.mode !== 'race' || !oldest) return t('analysis.differs');
-    const stations = stationsUnlike(routine, oldest.routine).map(station =>
-      dotted(exerciseName(station), station.target && target(station.target), load(station)),
+    if (!rulesOf(routine).isCourse || !oldest) return t('analysis.differs');
+    const stations = stationsUnlike(routine, oldest.routine).map(step =>
+      dotted(stepName(step), stepDemand(step)),
     );
     return `${t('analysis.differsRace')}: ${stations.join(', ')}`;
   }
@@ -37,9 +42,10 @@ function Entrants({ comparison: { workouts, differs } }: { comparison: Compariso
   return (
     <Card>
       {workouts.map((workout, column) => {
-        const { reached, planned } = breakdownOf(workout);
+        const result = resultOf(workout);
         const caveat = dotted(
-          endedEarly({ reached, planned }) && t('workout.endedEarly', { reached, planned }),
+          earlyEnd(breakdownOf(workout)),
+          standingOf(workout.id, digests).isDoubtful && t('workout.doubtful'),
           differs[column] && describeDifference(workout),
         );
         return (
@@ -48,9 +54,13 @@ function Entrants({ comparison: { workouts, differs } }: { comparison: Compariso
               {letterOf(column)}
             </Text>
             <View className="flex-1">
-              <Text>{workout.routine.name}</Text>
+              <Text>{result.name}</Text>
               <Text variant="caption" tone="ink-faint">
-                {moment(workout.startedAt)}
+                {dotted(
+                  namesPeople && people(workout.participants),
+                  moment(result),
+                  workout.correction && t('workout.corrected'),
+                )}
               </Text>
               {caveat !== '' && (
                 <Text variant="caption" tone="flame-text">
@@ -66,18 +76,18 @@ function Entrants({ comparison: { workouts, differs } }: { comparison: Compariso
 }
 
 function Swings({ comparison, newest }: { comparison: Comparison; newest: Workout }) {
-  const { t, stepLabel, scaling } = useWords();
+  const { t, stepLabel, scaling, between } = useWords();
   const { routine } = newest;
   const describe = (swing: Swing | undefined) =>
     swing
-      ? `${swing.step ? stepLabel(swing.step, routine) : t('workout.transitions')} ${formatDifference(swing.seconds)}`
+      ? `${swing.step ? stepLabel(swing.step, comparison) : between(routine, 'transitions')} ${formatDifference(swing.seconds)}`
       : t('analysis.nowhere');
   return (
     <HeroCard>
       <Text variant="label" tone="flame-bright">
         {dotted(
           t('analysis.against', { letter: letterOf(comparison.workouts.length - 1) }),
-          routine.mode === 'race' && scaling(routine),
+          rulesOf(routine).isCourse && scaling(routine),
         )}
       </Text>
       {(['won', 'lost'] as const).map(side => (
@@ -149,9 +159,9 @@ function Charts({ comparison }: { comparison: Comparison }) {
 export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
   const { t } = useTranslation();
   const { workoutIds } = route.params;
-  const { comparison, refusal } = useMemo(
-    () => compareWorkouts(workoutIds.flatMap(id => readWorkout(id) ?? [])),
-    [workoutIds],
+  const chosen = useDigests().filter(({ id }) => workoutIds.includes(id));
+  const { comparison, refusal } = compareWorkouts(
+    chosen.flatMap(digest => openWorkout(digest) ?? []),
   );
   return (
     <PushedScreen title={t('analysis.title')}>

@@ -6,17 +6,16 @@ import { useWords } from '@/i18n/words';
 const KEYS = {
   other: 'analysis.other',
   rest: 'workout.rest',
-  transition: 'workout.transitions',
   manual: 'workout.manual',
 } as const;
 
 export function DistributionPie({ workout }: { workout: Workout }) {
-  const { t, exerciseName } = useWords();
+  const { t, exerciseName, between } = useWords();
   const shares = distributionOf(workout);
   if (shares.length === 0) return <Text tone="ink-soft">{t('analysis.noTime')}</Text>;
 
   function nameOf(of: Share['of']): string {
-    if (of === 'transition' && workout.routine.mode === 'circuit') return t('workout.valueEntry');
+    if (of === 'transition') return between(workout.routine, 'transitions');
     return typeof of === 'string' ? t(KEYS[of]) : exerciseName(of);
   }
 

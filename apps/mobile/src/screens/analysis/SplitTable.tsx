@@ -1,16 +1,14 @@
 import {
   formatDifference,
   formatSeconds,
-  hasTransitions,
   type ComparedExercise,
   type ComparedTotal,
   type Comparison,
   type Split,
 } from '@tracker/core';
-import { Card, Icon, Text } from '@tracker/ui';
+import { Card, Icon, Text, Touchable } from '@tracker/ui';
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { TimeBars } from '@/components/charts/TimeBars';
 import { useGrowingList } from '@/hooks/useGrowingList';
 import { DASH, dotted, useWords } from '@/i18n/words';
@@ -18,20 +16,29 @@ import { letterOf } from './letters';
 
 const ROWS_PER_HEADER = 8;
 
-const timeOf = (split: Split | undefined) => (split?.phase ? split.seconds : undefined);
+/** The time of a phase that was cut short is no result, and stands in brackets. */
+function figureOf(split: Split | undefined): string {
+  if (!split?.part) return DASH;
+  const time = formatSeconds(split.seconds);
+  return split.status === 'cut' ? `(${time})` : time;
+}
 
-type CellProps = { seconds: number | undefined; difference?: number; isCut?: boolean };
+type CellProps = { figure: string; difference?: number; demand?: string };
 
-function Cell({ seconds, difference, isCut }: CellProps) {
-  const time = seconds === undefined ? DASH : formatSeconds(seconds);
+function Cell({ figure, difference, demand }: CellProps) {
   return (
     <View className="flex-1" testID="split-cell">
       <Text variant="caption" tabular maxFontSizeMultiplier={1.1}>
-        {isCut ? `(${time})` : time}
+        {figure}
       </Text>
       {difference !== undefined && (
         <Text variant="small" tone={difference < 0 ? 'flame-text' : 'ink-faint'} tabular>
           {formatDifference(difference)}
+        </Text>
+      )}
+      {demand !== undefined && (
+        <Text variant="small" tone="ink-soft">
+          {demand}
         </Text>
       )}
     </View>
@@ -39,44 +46,50 @@ function Cell({ seconds, difference, isCut }: CellProps) {
 }
 
 function ExerciseLine({ exercise, rounds }: { exercise: ComparedExercise; rounds: number }) {
-  const { t, stepLabel } = useWords();
+  const { t, stepLabel, stepDemand } = useWords();
   const [isOpen, setIsOpen] = useState(false);
-  const { step, splits, differences } = exercise;
+  const { step, splits, differences, varies } = exercise;
   const isSkipped = splits.every(split => split?.status === 'skipped');
+  const hasResult = splits.some(split => split?.status === 'done');
   return (
     <View className="border-t border-line">
-      <Pressable
+      <Touchable
         role="button"
         aria-expanded={isOpen}
+        disabled={!hasResult}
         testID="compared-exercise"
         onPress={() => setIsOpen(!isOpen)}
         className="min-h-11 justify-center gap-0.5 py-2 active:opacity-60"
       >
         <View className="flex-row items-center gap-2">
           <Text variant="label" className="flex-1">
-            {dotted(stepLabel(step, { rounds }), isSkipped && t('workout.skipped'))}
+            {dotted(
+              stepLabel(step, { rounds }),
+              isSkipped ? t('workout.skipped') : !varies && stepDemand(step),
+            )}
           </Text>
-          <Icon name={isOpen ? 'collapse' : 'expand'} colour="ink-faint" size={16} />
+          {hasResult && <Icon name={isOpen ? 'collapse' : 'expand'} colour="ink-faint" size={16} />}
         </View>
         {!isSkipped && (
           <View className="flex-row">
             {splits.map((split, column) => (
               <Cell
                 key={column}
-                seconds={timeOf(split)}
+                figure={figureOf(split)}
                 difference={differences[column]}
-                isCut={split?.status === 'cut'}
+                demand={varies && split ? stepDemand(split.step) : undefined}
               />
             ))}
           </View>
         )}
-      </Pressable>
+      </Touchable>
       {isOpen && (
         <View className="pb-3" testID="chart-exercise">
           <TimeBars
             bars={splits.map((split, column) => ({
               label: letterOf(column),
-              seconds: timeOf(split),
+              seconds: split?.status === 'done' ? split.seconds : undefined,
+              figure: figureOf(split),
             }))}
           />
         </View>
@@ -90,8 +103,8 @@ function TotalLine({ label, total }: { label: string; total: ComparedTotal }) {
     <View className="gap-0.5 border-t border-line py-2" testID="compared-total">
       <Text variant="label">{label}</Text>
       <View className="flex-row">
-        {total.map((cell, column) => (
-          <Cell key={column} {...cell} />
+        {total.map(({ seconds, difference }, column) => (
+          <Cell key={column} figure={formatSeconds(seconds)} difference={difference} />
         ))}
       </View>
     </View>
@@ -99,13 +112,13 @@ function TotalLine({ label, total }: { label: string; total: ComparedTotal }) {
 }
 
 export function SplitTable({
-  comparison: { workouts, exercises, transitions, net },
+  comparison: { workouts, rounds, exercises, transitions, net },
 }: {
   comparison: Comparison;
 }) {
-  const { t } = useTranslation();
+  const { t, between } = useWords();
   const { shown, more } = useGrowingList(exercises);
-  const rounds = Math.max(...workouts.map(({ routine }) => routine.rounds));
+  const [oldest] = workouts;
   const letters = (
     <View className="flex-row rounded-tile bg-shade py-1">
       {workouts.map(({ id }, column) => (
@@ -125,8 +138,8 @@ export function SplitTable({
           </Fragment>
         ))}
         {more}
-        {workouts.some(({ routine }) => hasTransitions(routine)) && (
-          <TotalLine label={t('workout.transitions')} total={transitions} />
+        {transitions && oldest && (
+          <TotalLine label={between(oldest.routine, 'transitions')} total={transitions} />
         )}
         <TotalLine label={`${t('workout.total')} ${t('summary.withoutManual')}`} total={net} />
       </View>

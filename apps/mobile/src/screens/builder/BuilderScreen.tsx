@@ -1,4 +1,4 @@
-import { followsTemplate, hasRounds, type Routine } from '@tracker/core';
+import { followsTemplate, readDraft, rulesOf, type Routine } from '@tracker/core';
 import { Button, Card, Field, FieldError, Note, type FieldProps } from '@tracker/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,13 +14,7 @@ import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { rememberRoutine } from '@/stores/preferences';
 import { addTemplate, addTemplateCopy, readTemplate, updateTemplate } from '@/stores/templates';
-import {
-  createDraftStore,
-  problemsOf,
-  readingOf,
-  useFieldError,
-  type DraftStore,
-} from './draftStore';
+import { createDraftStore, problemsOf, useFieldError, type DraftStore } from './draftStore';
 import { ExerciseList } from './ExerciseList';
 import { RaceSetup } from './race/RaceSetup';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -54,7 +48,7 @@ function FormProblem({ store }: { store: DraftStore }) {
     // An empty race is plain from the sliders, so it is said before any attempt.
     const { stationPct, runPct } = state.draft;
     const problems =
-      stationPct + runPct === 0 ? readingOf(state.draft).problems : problemsOf(state);
+      stationPct + runPct === 0 ? readDraft(state.draft).problems : problemsOf(state);
     return problem(problems?.rows) ?? (problemsOf(state) && t('builder.checkFields'));
   });
   return <FieldError>{message}</FieldError>;
@@ -78,7 +72,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
   const mode = useStore(store, ({ draft }) => draft.mode);
   const isEdited = useStore(store, state => state.isEdited);
   const people = useParticipants();
-  const leave = useLeaveGuard(isEdited || people.isEdited);
+  const leave = useLeaveGuard(isEdited || people.isEdited, t('builder.leaveBody'));
   const startWorkout = useStartWorkout();
 
   function start() {
@@ -86,14 +80,13 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
     const participants = routine && people.read();
     if (!routine || !participants) return;
     const isAttempt = template && followsTemplate(routine, template);
-    startWorkout({ routine, participants, templateId: isAttempt ? template.id : undefined }, () => {
-      rememberRoutine(routine);
-      leave(() => navigation.replace('Live'));
-    });
+    startWorkout({ routine, participants, templateId: isAttempt ? template.id : undefined }, () =>
+      leave(() => navigation.replace('Live')),
+    );
   }
 
   function save() {
-    const routine = navigation.isFocused() && store.read();
+    const routine = store.read();
     if (!routine) return;
     const saveBy = (write?: (routine: Routine) => unknown) => {
       write?.(routine);
@@ -141,7 +134,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
     <>
       <Card>
         <DraftInput store={store} field="name" testID="builder-name" />
-        {hasRounds(mode) && (
+        {rulesOf({ mode }).mostRounds > 1 && (
           <DraftInput store={store} field="rounds" testID="rounds" inputMode="numeric" />
         )}
       </Card>
@@ -150,7 +143,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
   );
   return (
     <PushedScreen title={t(template ? 'builder.editTitle' : 'builder.title')} footer={footer}>
-      {mode === 'race' ? (
+      {rulesOf({ mode }).isCourse ? (
         <RaceSetup store={store} header={lead} footer={details} />
       ) : (
         <ExerciseList

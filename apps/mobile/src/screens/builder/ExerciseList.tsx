@@ -1,4 +1,4 @@
-import { LIMITS, type Exercise } from '@tracker/core';
+import { LIMITS, moveRow, type Exercise } from '@tracker/core';
 import { Button, Note, Overline } from '@tracker/ui';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
-import { moveRow } from './draftEdits';
 import type { DraftStore } from './draftStore';
 import { ExerciseRow } from './ExerciseRow';
 import { addRow, applySuggestion } from './rowActions';
@@ -67,6 +66,7 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
               <Button
                 look="dark"
                 icon="add"
+                repeats
                 label={t('builder.add')}
                 testID="add-exercise"
                 onPress={add}

@@ -1,13 +1,20 @@
-import { fieldOf, UNITS } from '@tracker/core';
-import { Button, FieldError, Icon, Text } from '@tracker/ui';
+import {
+  duplicateRow,
+  fieldOf,
+  isFull,
+  moveRow,
+  rulesOf,
+  withKind,
+  withNextUnit,
+} from '@tracker/core';
+import { Button, FieldError, Icon, Text, Touchable } from '@tracker/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { newId } from '@/device/ids';
-import { duplicateRow, isFull, moveRow, withKind } from './draftEdits';
 import { useFieldError, type DraftStore } from './draftStore';
 import { editRow, submitName } from './rowActions';
 import { RowInput } from './RowInput';
@@ -74,12 +81,11 @@ function Demand({ store, rowId, index }: RowProps) {
           size="small"
           look="soft"
           icon="cycle"
+          repeats
           label={unitName}
           aria-label={t('builder.unitOf', { unit: unitName, number })}
           testID="exercise-unit"
-          onPress={() =>
-            editRow(store, rowId, () => ({ unit: UNITS[(UNITS.indexOf(unit) + 1) % UNITS.length] }))
-          }
+          onPress={() => editRow(store, rowId, withNextUnit)}
         />
       </View>
       <FieldError>{error}</FieldError>
@@ -130,7 +136,7 @@ function Grip({ number }: { number: number }) {
   const startDrag = useReorderableDrag();
   // Hidden from keyboards and screen readers, for which the row's tools do the same.
   return (
-    <Pressable
+    <Touchable
       aria-hidden
       tabIndex={-1}
       testID="exercise-grip"
@@ -141,7 +147,7 @@ function Grip({ number }: { number: number }) {
       <Text variant="label" tone="ink-soft" tabular maxFontSizeMultiplier={1}>
         {number}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -150,7 +156,7 @@ export function ExerciseRow(props: RowProps) {
   const { store, rowId, index } = props;
   const number = index + 1;
   const name = t('builder.exercise', { number });
-  const isTimed = useStore(store, ({ draft }) => draft.mode === 'interval');
+  const isTimed = useStore(store, ({ draft }) => rulesOf(draft).isCountdown);
   const [showsTools, setShowsTools] = useState(false);
   return (
     <View className={`${PAGE_CLASS} px-5 pb-3`}>

@@ -1,13 +1,5 @@
-import {
-  exerciseKey,
-  groupBy,
-  RACE_STANDARD,
-  RACE_STATIONS,
-  type Exercise,
-  type Target,
-} from '@tracker/core';
+import { catalogueOf, completionsOf, type Exercise } from '@tracker/core';
 import { Button } from '@tracker/ui';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -18,20 +10,6 @@ import type { DraftStore } from './draftStore';
 
 const MOST_SHOWN = 16;
 
-const reps = (value: number): Target => ({ value, unit: 'reps' });
-
-const COMMON = [
-  ['run', { value: 1000, unit: 'meters' }],
-  ...RACE_STATIONS.map(slot => [slot, RACE_STANDARD[slot].target] as const),
-  ['squats', reps(20)],
-  ['pushUps', reps(15)],
-  ['pullUps', reps(10)],
-  ['swings', reps(20)],
-  ['boxJumps', reps(15)],
-  ['sitUps', reps(20)],
-  ['plank', { value: 60, unit: 'seconds' }],
-] as const;
-
 type SuggestionsProps = {
   store: DraftStore;
   onPick: (exercise: Exercise, completesTyping: boolean) => void;
@@ -41,24 +19,12 @@ type SuggestionsProps = {
 export function Suggestions({ store, onPick }: SuggestionsProps) {
   const { t } = useTranslation();
   const used = usePreferences(preferences => preferences.usedExercises);
-  const known = useMemo(() => {
-    const common = COMMON.map(([id, target]): Exercise => ({
-      id,
-      name: t(`exercises.${id}`),
-      kind: id === 'run' ? 'run' : 'station',
-      target,
-    }));
-    return [...groupBy([...used, ...common], ({ name }) => exerciseKey(name))].flatMap(
-      ([key, [exercise]]) => (exercise ? [{ key, exercise }] : []),
-    );
-  }, [used, t]);
-
+  const known = catalogueOf(used, id => t(`exercises.${id}`));
   const matches = useStore(
     store,
-    useShallow(({ draft, typingId }) => {
-      const typedKey = exerciseKey(draft.rows.find(row => row.id === typingId)?.name ?? '');
-      return typedKey === '' ? [] : known.filter(({ key }) => key.includes(typedKey));
-    }),
+    useShallow(({ draft, typingId }) =>
+      completionsOf(draft.rows.find(row => row.id === typingId)?.name ?? '', known),
+    ),
   );
   const isCompleting = matches.length > 0;
   return (
@@ -69,9 +35,9 @@ export function Suggestions({ store, onPick }: SuggestionsProps) {
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-5 py-2"
       >
-        {(isCompleting ? matches : known).slice(0, MOST_SHOWN).map(({ key, exercise }) => (
+        {(isCompleting ? matches : known).slice(0, MOST_SHOWN).map(exercise => (
           <Button
-            key={key}
+            key={exercise.name}
             size="small"
             look="light"
             icon={isCompleting ? 'check' : 'add'}

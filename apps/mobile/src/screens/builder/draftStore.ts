@@ -1,7 +1,8 @@
 import {
-  derivedFrom,
   draftFrom,
+  newDraft,
   readDraft,
+  rulesOf,
   type Draft,
   type DraftRow,
   type Mode,
@@ -12,7 +13,6 @@ import type { Inputs } from '@/hooks/useInputs';
 import { newId } from '@/device/ids';
 import { useWords } from '@/i18n/words';
 import { usePreferences } from '@/stores/preferences';
-import { newDraft } from './draftEdits';
 
 export type DraftState = {
   draft: Draft;
@@ -26,10 +26,8 @@ export type DraftState = {
 
 export type DraftStore = ReturnType<typeof createDraftStore>;
 
-export const readingOf = derivedFrom(readDraft);
-
 export const problemsOf = ({ draft, showsProblems }: DraftState) =>
-  showsProblems ? readingOf(draft).problems : undefined;
+  showsProblems ? readDraft(draft).problems : undefined;
 
 type Origin = {
   mode: Mode;
@@ -40,8 +38,10 @@ type Origin = {
 
 /** A store rather than screen state, so that a keystroke renders its own row and no other. */
 export function createDraftStore({ mode: firstMode, template, defaultName, inputs }: Origin) {
-  const fresh = (mode: Mode) =>
-    newDraft(mode, defaultName(mode), usePreferences.getState().raceStations, newId);
+  function fresh(mode: Mode) {
+    const { raceStations: exercises, raceDivision: division } = usePreferences.getState();
+    return newDraft(mode, defaultName(mode), { exercises, division }, newId);
+  }
   const store = createStore<DraftState>(() => ({
     draft: template ? draftFrom(template.routine) : fresh(firstMode),
     isEdited: false,
@@ -61,7 +61,7 @@ export function createDraftStore({ mode: firstMode, template, defaultName, input
       edit({ rows: change(rows()) }, typingId),
     switchMode(mode: Mode) {
       const { draft, setAside } = store.getState();
-      const swapsRows = (mode === 'race') !== (draft.mode === 'race');
+      const swapsRows = rulesOf({ mode }).isCourse !== rulesOf(draft).isCourse;
       const name = draft.name === defaultName(draft.mode) ? defaultName(mode) : draft.name;
       store.setState({
         draft: { ...(swapsRows ? (setAside ?? fresh(mode)) : draft), mode, name },
@@ -71,7 +71,7 @@ export function createDraftStore({ mode: firstMode, template, defaultName, input
     },
     /** The routine; or undefined, with the reasons shown at their fields. */
     read() {
-      const { value, problems } = readingOf(store.getState().draft);
+      const { value, problems } = readDraft(store.getState().draft);
       store.setState({ showsProblems: problems !== undefined });
       if (problems) inputs.focus(Object.keys(problems)[0]);
       return value;

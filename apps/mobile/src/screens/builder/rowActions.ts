@@ -1,6 +1,17 @@
-import { fieldOf, isBlank, type DraftRow, type Exercise, type RowField } from '@tracker/core';
+import {
+  blankRow,
+  changeRow,
+  fieldOf,
+  isBlank,
+  isFull,
+  takeSuggestion,
+  withName,
+  type DraftRow,
+  type Exercise,
+  type RowField,
+} from '@tracker/core';
 import { newId } from '@/device/ids';
-import { blankRow, changeRow, isFull, takeSuggestion, withName } from './draftEdits';
+import { RUN_WORDS } from '@/i18n/languages';
 import type { DraftStore } from './draftStore';
 
 export function editRow(
@@ -13,7 +24,7 @@ export function editRow(
 
 export function typeInRow(store: DraftStore, id: string, field: RowField, typed: string) {
   if (field === 'name')
-    store.editRows(rows => changeRow(rows, id, row => withName(row, typed)), id);
+    store.editRows(rows => changeRow(rows, id, row => withName(row, typed, RUN_WORDS)), id);
   else editRow(store, id, () => ({ [field]: typed }));
 }
 

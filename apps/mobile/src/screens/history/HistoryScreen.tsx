@@ -6,23 +6,23 @@ import { ModeChoice } from '@/components/workout/ModeChoice';
 import { LONG_LIST_PROPS, TabScreen } from '@/components/layout/Screen';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
-import { useHistory } from '@/stores/history';
+import { useDigests } from '@/stores/history';
 import { HistoryRow } from './HistoryRow';
 
 export function HistoryScreen() {
   const { t, month } = useWords();
   const navigation = useAppNavigation();
-  const { digests } = useHistory();
+  const digests = useDigests();
   const [filter, setFilter] = useState<Mode | 'all'>('all');
   const shown = filter === 'all' ? digests : digests.filter(({ mode }) => mode === filter);
 
   // Months are found row by row, so that opening the list costs the same after years.
   function renderRow({ item, index }: { item: Digest; index: number }) {
     const above = shown[index - 1];
-    const heading = month(item.startedAt);
+    const heading = month(item);
     return (
       <View className="gap-3">
-        {(!above || month(above.startedAt) !== heading) && <Overline>{heading}</Overline>}
+        {(!above || month(above) !== heading) && <Overline>{heading}</Overline>}
         <HistoryRow digest={item} />
       </View>
     );

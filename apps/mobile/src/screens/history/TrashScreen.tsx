@@ -25,7 +25,7 @@ export function TrashScreen() {
     <Card testID="trash-row">
       <WorkoutLine digest={item.digest} />
       <Text variant="label" tone="flame-text">
-        {t('history.daysLeft', { days: daysLeft(item.deletedAt, openedMs) })}
+        {t('history.daysLeft', { days: daysLeft(item.deletion, openedMs) })}
       </Text>
       <View className="flex-row flex-wrap gap-2">
         <Button

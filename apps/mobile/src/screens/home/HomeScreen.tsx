@@ -10,15 +10,18 @@ import {
   Overline,
   PressableCard,
   Text,
+  Touchable,
 } from '@tracker/ui';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { ScrollBody, TabScreen } from '@/components/layout/Screen';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useAppNavigation } from '@/navigation/routes';
-import { useRecentWorkouts } from '@/stores/history';
+import { useDigests } from '@/stores/history';
 import { useLive } from '@/stores/live';
+
+const RECENT_COUNT = 3;
 
 function Hero() {
   const { t } = useTranslation();
@@ -69,7 +72,7 @@ function ModeCard({ mode }: { mode: Mode }) {
 function RecentWorkouts() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const recent = useRecentWorkouts();
+  const recent = useDigests().slice(0, RECENT_COUNT);
   if (recent.length === 0)
     return <EmptyBox icon="interval" title={t('home.empty')} hint={t('home.emptyHint')} />;
   return recent.map(digest => (
@@ -99,7 +102,7 @@ function Links() {
         {links.map(([name, open], index) => (
           <Fragment key={name}>
             {index > 0 && <Divider />}
-            <Pressable
+            <Touchable
               role="button"
               testID={`link-${name}`}
               onPress={open}
@@ -108,7 +111,7 @@ function Links() {
               <Icon name={name} colour="flame-fill" />
               <Text className="flex-1">{t(`common.${name}`)}</Text>
               <Icon name="forward" colour="ink-faint" size={16} />
-            </Pressable>
+            </Touchable>
           </Fragment>
         ))}
       </View>

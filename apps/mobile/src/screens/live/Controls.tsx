@@ -1,31 +1,22 @@
-import { allows, hasTransitions, upcomingStep, type Command, type Routine } from '@tracker/core';
+import { allows, rulesOf, upcomingStep, type Command, type Routine } from '@tracker/core';
 import { Button, type ButtonProps } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
-import { Platform, View, type GestureResponderEvent } from 'react-native';
-import { send } from '@/stores/live';
+import { View } from 'react-native';
+import { send } from '@/services/liveRunner';
 import { useShown } from './useShown';
 
 type CommandType = Exclude<Command['type'], 'mark'>;
 
-// A wet thumb slides: the press still counts well outside the button.
-const SLIDE_ALLOWANCE = 60;
-
 function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
   const isAllowed = useShown(({ session, progress }) => allows(session, progress, type));
-  // A browser sends no click after a touch that slid, so there the touch itself is the press.
-  function pressByTouch(event: GestureResponderEvent) {
-    if (event.cancelable) event.preventDefault();
-    send({ type });
-  }
   return (
     <Button
       disabled={!isAllowed}
       size="stacked"
       look="onDark"
       className="flex-1"
-      pressRetentionOffset={SLIDE_ALLOWANCE}
+      allowsSliding
       onPress={() => send({ type })}
-      onTouchEnd={Platform.OS === 'web' ? pressByTouch : undefined}
       {...props}
     />
   );
@@ -43,7 +34,7 @@ function PauseOrResume() {
 function Next({ routine }: { routine: Routine }) {
   const { t } = useTranslation();
   const completes = useShown(
-    ({ open }) => routine.mode !== 'circuit' && !upcomingStep(routine, open),
+    ({ open }) => !rulesOf(routine).hasSheets && !upcomingStep(routine, open),
   );
   return (
     <Control
@@ -65,7 +56,7 @@ export function Controls({ routine }: { routine: Routine }) {
       <View className="flex-row gap-2">
         <Control type="undo" icon="undo" label={t('common.undo')} testID="live-undo" />
         <PauseOrResume />
-        {hasTransitions(routine) && (
+        {rulesOf(routine).hasTransitions && (
           <Control
             type="endPhase"
             icon="endPhase"

@@ -20,7 +20,8 @@ function fontSizeFor(length: number, width: number, height: number): number {
 }
 
 export function PhaseClock() {
-  const { progress, open } = useShown(live => live);
+  const progress = useShown(live => live.progress);
+  const open = useShown(live => live.open);
   const text = useClockText({ progress, fromMs: open.start.clock, countdownMs: durationOf(open) });
   const { width, height } = useWindowDimensions();
   const fontSize = fontSizeFor(text.length, width, height);

@@ -1,38 +1,54 @@
-import { roundsEntered, roundValuesOf, type Session } from '@tracker/core';
-import { Disclosure } from '@tracker/ui';
+import { roundsEntered, roundValuesOf, showsSheet } from '@tracker/core';
+import { Button, Disclosure } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
 import { RoundValues } from '@/components/workout/RoundValues';
+import { useWords } from '@/i18n/words';
 import { useShown } from './useShown';
 
-/** More start folded, so that closing the sheet stays quick. */
-const MOST_UNFOLDED_PEOPLE = 4;
+/** The sheet and the Summary have the earlier ones. */
+const LATEST_ROUNDS = 4;
+/** With more in a round, people start folded. */
+const MOST_UNFOLDED_VALUES = 24;
 
-type PeopleProps = Pick<Session, 'routine' | 'participants' | 'typed'> & { rounds: number };
-
-function People({ rounds, ...session }: PeopleProps) {
-  const { routine, participants } = session;
-  const values = roundValuesOf(session, rounds);
+function People({ rounds }: { rounds: number }) {
+  const { person } = useWords();
+  const routine = useShown(({ session }) => session.routine);
+  const participants = useShown(({ session }) => session.participants);
+  const typed = useShown(({ session }) => session.typed);
+  const values = roundValuesOf({ routine, participants, typed }, rounds);
   return participants.map(participant => (
     <Disclosure
       key={participant.id}
-      title={participant.name}
-      startsOpen={participants.length <= MOST_UNFOLDED_PEOPLE}
+      title={person(participant)}
+      startsOpen={participants.length * routine.exercises.length <= MOST_UNFOLDED_VALUES}
     >
-      <RoundValues routine={routine} participant={participant} values={values} rounds={rounds} />
+      <RoundValues
+        routine={routine}
+        participantId={participant.id}
+        values={values}
+        firstRound={Math.max(1, rounds - LATEST_ROUNDS + 1)}
+        lastRound={rounds}
+      />
     </Disclosure>
   ));
 }
 
-export function RoundsSoFar() {
-  const { session, progress } = useShown(live => live);
-  const rounds = roundsEntered(progress);
+export function RoundsSoFar({ onChangeValues }: { onChangeValues: () => void }) {
+  const { t } = useTranslation();
+  // Beneath the sheet it would render for every key.
+  const rounds = useShown(({ progress }) => (showsSheet(progress) ? 0 : roundsEntered(progress)));
+  if (rounds === 0) return null;
   return (
-    rounds > 0 && (
-      <People
-        routine={session.routine}
-        participants={session.participants}
-        typed={session.typed}
-        rounds={rounds}
+    <>
+      <People rounds={rounds} />
+      <Button
+        size="small"
+        look="onDark"
+        icon="edit"
+        label={t('live.changeValues')}
+        testID="live-values"
+        onPress={onChangeValues}
       />
-    )
+    </>
   );
 }

@@ -34,7 +34,6 @@ function SplitLine({ name, ms, gap }: { name: string; ms: number; gap: number | 
 
 type SplitsSoFarProps = {
   routine: Routine;
-
   best: Workout | undefined;
 };
 

@@ -6,10 +6,11 @@ import { useShown } from './useShown';
 const MOST_TICKS = 24;
 
 export function Ticks({ routine }: { routine: Routine }) {
-  const open = useShown(live => live.open);
   const count = plannedCount(routine);
-  const isWorking = isExercise(open);
-  const done = open.step.position - (isWorking || open.kind === 'leadIn' ? 1 : 0);
+  const isWorking = useShown(({ open }) => isExercise(open));
+  const done = useShown(
+    ({ open }) => open.step.position - (isExercise(open) || open.kind === 'preStart' ? 1 : 0),
+  );
   if (count > MOST_TICKS) {
     return (
       <View className="h-1.5 rounded-full bg-charcoal-raised">

@@ -1,40 +1,24 @@
-import { allows, finishLeavesOut } from '@tracker/core';
+import { allows } from '@tracker/core';
 import { Button } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { askFirst } from '@/stores/question';
 import { useAppNavigation } from '@/navigation/routes';
-import { abortWorkout, liveNow, send, useLive } from '@/stores/live';
+import { abortWorkout } from '@/services/liveRunner';
+import { finishWorkout } from './finish';
 import { useShown } from './useShown';
 
 export function TopBar({ onLock }: { onLock: () => void }) {
   const canFinish = useShown(({ session, progress }) => allows(session, progress, 'finish'));
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const cancelLabel = t('live.keepGoing');
-
-  function finish() {
-    const { live } = useLive.getState();
-    const tappedAt = liveNow();
-    const onConfirm = () => send({ type: 'finish' }, tappedAt);
-    const leftOut = live && finishLeavesOut(live.session, live.progress);
-    if (!leftOut) return onConfirm();
-    const question = leftOut === 'values' ? 'finishPaused' : 'finishEarly';
-    askFirst({
-      title: t(`live.${question}`),
-      body: t(`live.${question}Body`),
-      confirmLabel: t('live.finish'),
-      cancelLabel,
-      onConfirm,
-    });
-  }
 
   const abort = () =>
     askFirst({
       title: t('live.abortTitle'),
       body: t('live.abortBody'),
       confirmLabel: t('live.abort'),
-      cancelLabel,
+      cancelLabel: t('live.keepGoing'),
       onConfirm: abortWorkout,
     });
 
@@ -69,11 +53,10 @@ export function TopBar({ onLock }: { onLock: () => void }) {
         size="small"
         look="onDark"
         className="shrink"
-
         label={t('live.finish')}
         testID="live-finish"
         disabled={!canFinish}
-        onPress={finish}
+        onPress={() => finishWorkout(t)}
       />
     </View>
   );

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { buzz } from '@/device/haptics';
 
 const HOLD_MS = 800;
-const RELEASE_MS = 250;
 const SCREEN_READER_ACTIONS = [{ name: 'activate' }];
 
 /** Takes every touch, and Android's Back, while the clocks stay in view. */
@@ -25,9 +24,6 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
     setIsHeld(true);
   }
 
-  // The lock outlasts the finger, or lifting it would press the Next that lies beneath.
-  const release = () => isHeld && setTimeout(onUnlock, RELEASE_MS);
-
   return (
     <View className="absolute inset-0 justify-end" onStartShouldSetResponder={() => true}>
       <View className="bg-charcoal" style={{ paddingBottom: bottom }}>
@@ -40,7 +36,8 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
             testID="live-unlock"
             delayLongPress={HOLD_MS}
             onLongPress={hold}
-            onPressOut={release}
+            allowsSliding
+            onPressOut={() => isHeld && onUnlock()}
             accessibilityActions={SCREEN_READER_ACTIONS}
             onAccessibilityAction={onUnlock}
           />

@@ -1,6 +1,7 @@
 import {
   plannedCount,
   RACE_STATIONS,
+  rulesOf,
   upcomingStep,
   type Routine,
   type Span,
@@ -8,16 +9,15 @@ import {
 } from '@tracker/core';
 import { dotted, type Words } from '@/i18n/words';
 
-const raceCount = ({ occurrence, index, kind }: Step) => ({
-  position: kind === 'run' ? occurrence : (index + 1) / 2,
+const raceCount = ({ index }: Step) => ({
+  position: Math.floor(index / 2) + 1,
   count: RACE_STATIONS.length,
 });
 
 function positionOf({ t }: Words, routine: Routine, step: Step): string {
   const { rounds, exercises } = routine;
-  if (routine.mode === 'race' && step.kind === 'station')
-    return t('live.stationOf', raceCount(step));
-  if (routine.mode === 'race') return '';
+  if (rulesOf(routine).isCourse)
+    return step.kind === 'station' ? t('live.stationOf', raceCount(step)) : '';
   const inRound = t('live.position', {
     position: ((step.position - 1) % exercises.length) + 1,
     count: plannedCount(routine) / rounds,
@@ -38,19 +38,11 @@ export function describeSpan(words: Words, routine: Routine, span: Span) {
   const next = upcoming && dotted(nameOf(upcoming), stepDemand(upcoming));
 
   if (span.kind !== 'phase') {
-    const name = t(
-      (
-        {
-          leadIn: 'live.getReady',
-          transition: 'workout.transition',
-          sheet: 'workout.valueEntry',
-        } as const
-      )[span.kind],
-    );
-    const status = span.kind === 'leadIn' ? t('live.preStart') : t('live.between');
-    return { status, name, next };
+    return span.kind === 'preStart'
+      ? { status: t('live.preStart'), name: t('live.getReady'), next }
+      : { status: t('live.between'), name: words.between(routine, 'transition'), next };
   }
-  const status = t(routine.mode === 'interval' ? `workout.${step.kind}` : 'live.running');
+  const status = t(rulesOf(routine).isCountdown ? `workout.${step.kind}` : 'live.running');
   return {
     status,
     position: positionOf(words, routine, step),

@@ -2,7 +2,7 @@ import { Button, Divider, Text, Toggle } from '@tracker/ui';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { onForegroundChange } from '@/device/clock';
-import { checkHeartAccess, enableHeartRate, openHealthSettings } from '@/stores/heart';
+import { checkHeartAccess, enableHeartRate, openHealthSettings } from '@/services/heart';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
 export function HeartSetting() {

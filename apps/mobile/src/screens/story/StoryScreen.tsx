@@ -10,7 +10,7 @@ import { photos } from '@/device/photos';
 import { pickPhoto } from '@/device/photos/pickPhoto';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
-import { readWorkout } from '@/stores/history';
+import { useWorkout } from '@/stores/history';
 import { CANVAS, StoryCanvas } from './StoryCanvas';
 import { storyContent } from './storyContent';
 import { usePlacement } from './usePlacement';
@@ -145,6 +145,7 @@ function StoryEditor({ workout }: { workout: Workout }) {
           {NUDGES.map(([name, change]) => (
             <Button
               key={name}
+              repeats
               size="icon"
               look="light"
               icon={name}
@@ -159,6 +160,6 @@ function StoryEditor({ workout }: { workout: Workout }) {
 }
 
 export function StoryScreen({ route }: ScreenProps<'Story'>) {
-  const [workout] = useState(() => readWorkout(route.params.workoutId));
+  const workout = useWorkout(route.params.workoutId);
   return workout ? <StoryEditor workout={workout} /> : null;
 }

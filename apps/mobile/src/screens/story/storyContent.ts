@@ -1,8 +1,9 @@
 import {
   breakdownOf,
-  endedEarly,
   formatSeconds,
   minBy,
+  resultOf,
+  rulesOf,
   type Split,
   type Workout,
 } from '@tracker/core';
@@ -28,16 +29,18 @@ function keySplits(splits: readonly Split[]): Split[] {
 }
 
 export function storyContent(
-  { t, day, scaling, stepLabel }: Words,
+  { t, day, scaling, stepLabel, earlyEnd }: Words,
   workout: Workout,
   maxBpm: number | undefined,
 ): StoryContent {
   const { routine } = workout;
-  const { splits, seconds, reached, planned } = breakdownOf(workout);
-  const done = splits.filter(({ phase, step }) => phase && step.kind !== 'rest');
-  const isRace = routine.mode === 'race';
+  const result = resultOf(workout);
+  const breakdown = breakdownOf(workout);
+  const { splits, seconds } = breakdown;
+  const done = splits.filter(({ status, step }) => status === 'done' && step.kind !== 'rest');
+  const isRace = rulesOf(routine).isCourse;
   const fastestRun = minBy(
-    done.filter(({ step, status }) => step.kind === 'run' && status === 'done'),
+    done.filter(({ step }) => step.kind === 'run'),
     ({ ms }) => ms,
   );
 
@@ -55,15 +58,9 @@ export function storyContent(
 
   return {
     mode: t(`workout.${routine.mode}`),
-    date: day(workout.startedAt),
-    name: routine.name,
-    note:
-      [
-        isRace && scaling(routine),
-        endedEarly({ reached, planned }) && t('workout.endedEarly', { reached, planned }),
-      ]
-        .filter(Boolean)
-        .join('\n') || undefined,
+    date: day(result),
+    name: result.name,
+    note: [isRace && scaling(routine), earlyEnd(breakdown)].filter(Boolean).join('\n') || undefined,
     total: formatSeconds(seconds.total),
     lines,
   };

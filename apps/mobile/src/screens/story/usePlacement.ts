@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -20,25 +19,21 @@ function moved({ x, y, scale }: Placement, change: Partial<Placement>): Placemen
 
 export function usePlacement(previewWidth: number, isEnabled: boolean) {
   const placement = useSharedValue(CENTRED);
-  const gesture = useMemo(
-    () =>
-      Gesture.Simultaneous(
-        Gesture.Pan()
-          .enabled(isEnabled)
-          .minDistance(0)
-          .averageTouches(true)
-          .onChange(({ changeX, changeY }) => {
-            placement.set(
-              moved(placement.get(), { x: changeX / previewWidth, y: changeY / previewWidth }),
-            );
-          }),
-        Gesture.Pinch()
-          .enabled(isEnabled)
-          .onChange(({ scaleChange }) => {
-            placement.set(moved(placement.get(), { scale: scaleChange }));
-          }),
-      ),
-    [placement, previewWidth, isEnabled],
+  const gesture = Gesture.Simultaneous(
+    Gesture.Pan()
+      .enabled(isEnabled)
+      .minDistance(0)
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) => {
+        placement.set(
+          moved(placement.get(), { x: changeX / previewWidth, y: changeY / previewWidth }),
+        );
+      }),
+    Gesture.Pinch()
+      .enabled(isEnabled)
+      .onChange(({ scaleChange }) => {
+        placement.set(moved(placement.get(), { scale: scaleChange }));
+      }),
   );
   return {
     placement,

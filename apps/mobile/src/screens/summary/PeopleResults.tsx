@@ -2,12 +2,12 @@ import {
   breakdownOf,
   formatMs,
   personResults,
+  resultOf,
+  rulesOf,
   type PersonResult,
   type Workout,
 } from '@tracker/core';
 import { Disclosure, Text, ValueRow } from '@tracker/ui';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RoundValues } from '@/components/workout/RoundValues';
 import { useGrowingList } from '@/hooks/useGrowingList';
 import { DASH, useWords } from '@/i18n/words';
@@ -39,29 +39,25 @@ function PersonSplits({ workout, splits }: { workout: Workout; splits: PersonRes
 }
 
 export function PeopleResults({ workout }: { workout: Workout }) {
-  const { t } = useTranslation();
-  const { routine, participants, roundValues } = workout;
+  const { t, person } = useWords();
+  const { routine, participants } = workout;
   const isGroup = participants.length > 1;
-  const isCircuit = routine.mode === 'circuit';
-  const results = useMemo(
-    () => (isGroup || isCircuit ? personResults(workout) : []),
-    [workout, isGroup, isCircuit],
-  );
-  const rounds = breakdownOf(workout).splits.findLast(split => split.phase)?.step.round ?? 0;
+  const { hasSheets } = rulesOf(routine);
+  const results = isGroup || hasSheets ? personResults(workout) : [];
   return results.map(({ participant, splits, finishMs }) => (
     <Disclosure
       key={participant.id}
-      title={participant.name}
+      title={person(participant)}
       caption={isGroup ? `${t('summary.finishTime')} ${timeOrDash(finishMs)}` : undefined}
       startsOpen={participants.length * splits.length <= MOST_UNFOLDED_FIGURES}
       testID="person-result"
     >
-      {isCircuit && (
+      {hasSheets && (
         <RoundValues
           routine={routine}
-          participant={participant}
-          values={roundValues}
-          rounds={rounds}
+          participantId={participant.id}
+          values={resultOf(workout).values}
+          lastRound={breakdownOf(workout).rounds}
         />
       )}
       {isGroup && <PersonSplits workout={workout} splits={splits} />}

@@ -1,9 +1,9 @@
 import {
   breakdownOf,
+  differencesOf,
   formatDifference,
   formatSeconds,
   paceOf,
-  splitDifference,
   type Routine,
   type Split,
   type Workout,
@@ -18,28 +18,73 @@ type PhaseRowProps = {
   split: Split;
   routine: Routine;
   longestMs: number;
-  difference: number | undefined;
+  best: Workout | undefined;
   isBestSplit: boolean;
 };
 
-function FollowUp({ label, seconds, testID }: { label: string; seconds: number; testID: string }) {
+function Difference({ seconds, testID }: { seconds: number | undefined; testID: string }) {
+  if (seconds === undefined) return null;
   return (
-    <View className="flex-row gap-3 pl-3">
+    <Text variant="label" tone={seconds < 0 ? 'flame-text' : 'ink-faint'} tabular testID={testID}>
+      {formatDifference(seconds)}
+    </Text>
+  );
+}
+
+type FollowUpProps = {
+  kind: 'rest' | 'transition';
+  label: string;
+  seconds: number;
+  difference?: number;
+};
+
+function FollowUp({ kind, label, seconds, difference }: FollowUpProps) {
+  return (
+    <View className="flex-row items-baseline gap-3 pl-3">
       <Text variant="caption" tone="ink-faint" className="flex-1">
         {label}
       </Text>
-      <Text variant="caption" tone="ink-faint" tabular testID={testID}>
+      <Difference seconds={difference} testID={`${kind}-difference`} />
+      <Text
+        variant="caption"
+        tone="ink-faint"
+        tabular
+        testID={`${kind}-time`}
+        className="min-w-9 text-right"
+      >
         {formatSeconds(seconds)}
       </Text>
     </View>
   );
 }
 
-function PhaseRow({ split, routine, longestMs, difference, isBestSplit }: PhaseRowProps) {
+/** Also where only the best had one, so that the differences add up. */
+function TransitionRow({
+  split: { transition },
+  routine,
+  difference,
+}: Pick<PhaseRowProps, 'split' | 'routine'> & { difference?: number }) {
+  const { t, between } = useWords();
+  if (!transition && difference === undefined) return null;
+  return (
+    <FollowUp
+      kind="transition"
+      label={dotted(
+        between(routine, 'transition'),
+        transition?.isDetectedPause && t('workout.detected'),
+      )}
+      seconds={transition?.seconds ?? 0}
+      difference={difference}
+    />
+  );
+}
+
+function PhaseRow({ split, routine, longestMs, best, isBestSplit }: PhaseRowProps) {
   const { t, stepLabel, stepDemand } = useWords();
-  const { step, status, seconds, transition } = split;
+  const { step, status, seconds } = split;
   if (step.kind === 'rest')
-    return <FollowUp label={t('workout.rest')} seconds={seconds} testID="rest-time" />;
+    return <FollowUp kind="rest" label={t('workout.rest')} seconds={seconds} />;
+  const differences = best ? differencesOf(split, best) : {};
   const pace = paceOf(split);
   const detail = dotted(
     status !== 'done' && t(`workout.${status}`),
@@ -47,7 +92,7 @@ function PhaseRow({ split, routine, longestMs, difference, isBestSplit }: PhaseR
     pace !== undefined && t('summary.pace', { pace: formatSeconds(pace) }),
     isBestSplit && t('summary.bestSplit'),
   );
-  const tone = split.phase ? 'ink' : 'ink-faint';
+  const tone = split.part ? 'ink' : 'ink-faint';
   return (
     <View className="gap-1.5" testID="phase-row">
       <View className="flex-row items-baseline gap-3">
@@ -59,31 +104,13 @@ function PhaseRow({ split, routine, longestMs, difference, isBestSplit }: PhaseR
             </Text>
           )}
         </View>
-        {difference !== undefined && (
-          <Text
-            variant="label"
-            tone={difference < 0 ? 'flame-text' : 'ink-faint'}
-            tabular
-            testID="phase-difference"
-          >
-            {formatDifference(difference)}
-          </Text>
-        )}
+        <Difference seconds={differences.phase} testID="phase-difference" />
         <Text variant="heading" tone={tone} tabular testID="phase-time">
           {status === 'notReached' ? DASH : formatSeconds(seconds)}
         </Text>
       </View>
-      {split.phase && <Meter share={split.ms / longestMs} isAccent={step.kind !== 'run'} />}
-      {transition && (
-        <FollowUp
-          label={dotted(
-            t(routine.mode === 'circuit' ? 'workout.valueEntry' : 'workout.transition'),
-            transition.isDetectedPause && t('workout.detected'),
-          )}
-          seconds={transition.seconds}
-          testID="transition-time"
-        />
-      )}
+      {split.part && <Meter share={split.ms / longestMs} isAccent={step.kind !== 'run'} />}
+      <TransitionRow split={split} routine={routine} difference={differences.transition} />
     </View>
   );
 }
@@ -100,7 +127,7 @@ export function PhaseTable({
   const { t } = useTranslation();
   const { splits, seconds } = breakdownOf(workout);
   const { shown, more } = useGrowingList(
-    splits.filter(split => split.phase ?? split.step.kind !== 'rest'),
+    splits.filter(split => split.part ?? split.step.kind !== 'rest'),
   );
   const longestMs = splits.reduce((longest, { ms }) => Math.max(longest, ms), 0);
   return (
@@ -112,7 +139,7 @@ export function PhaseTable({
           routine={workout.routine}
           longestMs={longestMs}
           isBestSplit={bestSplits.includes(split)}
-          difference={best && splitDifference(split, best)}
+          best={best}
         />
       ))}
       {more}

@@ -20,13 +20,13 @@ export function RaceFigures({
   workout: Workout;
   bestSplits: readonly Split[];
 }) {
-  const { t, stepName } = useWords();
+  const { t, stepLabel } = useWords();
   const { seconds, splits } = breakdownOf(workout);
   const slowdown = slowdownOf(splits);
   const bestNames =
     bestSplits.length > MOST_NAMED
       ? bestSplits.length
-      : bestSplits.map(({ step }) => stepName(step)).join(', ');
+      : bestSplits.map(({ step }) => stepLabel(step, workout.routine)).join(', ');
   return (
     <Card>
       <View className="flex-row flex-wrap gap-3">

@@ -1,39 +1,34 @@
 import {
-  comparableBefore,
-  DOUBLE_TAP_MS,
-  fastest,
+  doubtsOf,
   newBestSplits,
+  resultOf,
+  rulesOf,
+  standingOf,
   type Workout,
 } from '@tracker/core';
-import { Button, EmptyBox, Note } from '@tracker/ui';
-import { useMemo, useState } from 'react';
+import { Button, Card, EmptyBox, Note, Text } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HeartPanel } from '@/components/workout/HeartPanel';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useTrashWithUndo } from '@/hooks/useTrashWithUndo';
-import { steadyNow } from '@/device/clock';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
-import { readWorkout, useHistory } from '@/stores/history';
+import { openWorkout, useDigests, useWorkout } from '@/stores/history';
 import { useLive } from '@/stores/live';
+import { Amendments } from './Amendments';
 import { PeopleResults } from './PeopleResults';
 import { PhaseTable } from './PhaseTable';
 import { RaceFigures } from './RaceFigures';
 import { TemplateTrend } from './TemplateTrend';
 import { Totals } from './Totals';
 
-function Actions({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
+function Actions({ workout }: { workout: Workout }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const startWorkout = useStartWorkout();
-  const [openedMs] = useState(steadyNow);
   const { id: workoutId, routine, participants, templateId } = workout;
 
-  // These buttons may be right where the last Next was tapped twice.
-  const deliberate = (action: () => void) => () => {
-    if (!isFresh || steadyNow() - openedMs >= DOUBLE_TAP_MS) action();
-  };
   const again = () =>
     startWorkout({ routine, participants, templateId }, () => navigation.replace('Live'));
 
@@ -45,7 +40,7 @@ function Actions({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
         icon="image"
         label={t('summary.story')}
         testID="summary-story"
-        onPress={deliberate(() => navigation.navigate('Story', { workoutId }))}
+        onPress={() => navigation.navigate('Story', { workoutId })}
       />
       <Button
         look="light"
@@ -53,9 +48,7 @@ function Actions({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
         icon="analysis"
         label={t('summary.compare')}
         testID="summary-compare"
-        onPress={deliberate(() =>
-          navigation.popTo('Tabs', { screen: 'Analysis', params: { workoutId } }),
-        )}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Analysis', params: { workoutId } })}
       />
       <Button
         look="dark"
@@ -63,38 +56,47 @@ function Actions({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
         icon="again"
         label={t('summary.again')}
         testID="summary-again"
-        onPress={deliberate(again)}
+        onPress={again}
       />
     </View>
   );
 }
 
-function Report({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
+function Report({ workout }: { workout: Workout }) {
   const { t } = useTranslation();
-  const { digests } = useHistory();
+  const digests = useDigests();
   const frozeTemplate = useLive(
-    ({ completion }) => completion?.workout.id === workout.id && completion.frozeTemplate,
+    ({ completion }) => completion?.workoutId === workout.id && completion.frozeTemplate,
   );
-  const earlier = useMemo(() => comparableBefore(workout, digests), [workout, digests]);
-  const best = useMemo(() => {
-    const digest = fastest(earlier);
-    return digest && readWorkout(digest.id);
-  }, [earlier]);
-  const bestSplits = newBestSplits(workout, earlier);
+  const standing = standingOf(workout.id, digests);
+  // A doubtful time is not worth setting against the best.
+  const best = openWorkout(standing.isDoubtful ? undefined : standing.best);
+  const bestSplits = newBestSplits(workout, standing);
+  const { note } = resultOf(workout);
   return (
     <>
       <Totals workout={workout} best={best} />
+      <Amendments workout={workout} doubts={doubtsOf(workout, standing.best?.splitsMs)} />
+      {note !== undefined && (
+        <Card title={t('correction.note')}>
+          <Text tone="ink-soft" testID="summary-note">
+            {note}
+          </Text>
+        </Card>
+      )}
       {frozeTemplate && (
         <Note icon="lock" look="accent" testID="summary-locked">
           {t('summary.locked')}
         </Note>
       )}
-      {workout.routine.mode === 'race' && <RaceFigures workout={workout} bestSplits={bestSplits} />}
+      {rulesOf(workout.routine).isCourse && (
+        <RaceFigures workout={workout} bestSplits={bestSplits} />
+      )}
       <PhaseTable workout={workout} best={best} bestSplits={bestSplits} />
       <PeopleResults workout={workout} />
       <HeartPanel workout={workout} />
       <TemplateTrend workout={workout} history={digests} />
-      <Actions workout={workout} isFresh={isFresh} />
+      <Actions workout={workout} />
     </>
   );
 }
@@ -102,11 +104,10 @@ function Report({ workout, isFresh }: { workout: Workout; isFresh: boolean }) {
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   const { t } = useTranslation();
   const { workoutId, isFresh = false } = route.params;
-  const workout = useMemo(() => readWorkout(workoutId), [workoutId]);
+  const workout = useWorkout(workoutId);
   const trashWithUndo = useTrashWithUndo();
 
   function trash() {
-    if (!navigation.isFocused()) return;
     navigation.goBack();
     trashWithUndo(workoutId);
   }
@@ -137,7 +138,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
     <PushedScreen title={t(isFresh ? 'summary.title' : 'summary.detailTitle')} action={action}>
       <ScrollBody>
         {workout ? (
-          <Report workout={workout} isFresh={isFresh} />
+          <Report workout={workout} />
         ) : (
           <EmptyBox
             icon="alert"

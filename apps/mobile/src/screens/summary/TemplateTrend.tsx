@@ -1,11 +1,11 @@
-import { endedEarly, fastest, formatMs, type Digest, type Workout } from '@tracker/core';
+import { bestFor, formatMs, peopleKey, standingOf, type Digest, type Workout } from '@tracker/core';
 import { Card, Meter, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { dotted, useWords } from '@/i18n/words';
 
 const MOST_ATTEMPTS = 8;
 
-/** The attempts up to this one, by the time that the Live clock showed. */
+/** The same people's attempts up to this one, by the time that the Live clock showed. */
 export function TemplateTrend({
   workout,
   history,
@@ -13,18 +13,20 @@ export function TemplateTrend({
   workout: Workout;
   history: readonly Digest[];
 }) {
-  const { t, day } = useWords();
-  const { templateId, startedAt } = workout;
-  const attempts = templateId
-    ? history.filter(digest => digest.templateId === templateId && digest.startedAt <= startedAt)
-    : [];
+  const { t, day, earlyEnd } = useWords();
+  const { templateId } = workout;
+  const people = peopleKey(workout.participants);
+  const all = history.filter(
+    digest => templateId && digest.templateId === templateId && digest.peopleKey === people,
+  );
+  const attempts = all.slice(all.findIndex(({ id }) => id === workout.id));
   if (attempts.length < 2) return null;
   const shown = attempts
     .slice(0, MOST_ATTEMPTS)
     .map((digest, age) => ({ digest, number: attempts.length - age }))
     .reverse();
   const longestMs = Math.max(...shown.map(({ digest }) => digest.netMs));
-  const best = fastest(attempts);
+  const best = bestFor(workout, history);
   return (
     <Card title={t('summary.trend')} testID="summary-trend">
       {shown.map(({ digest, number }) => (
@@ -32,10 +34,10 @@ export function TemplateTrend({
           <ValueRow
             label={dotted(
               t('summary.attempt', { number }),
-              day(digest.startedAt),
+              day(digest),
               digest === best && t('live.best'),
-              endedEarly(digest) &&
-                t('workout.endedEarly', { reached: digest.reached, planned: digest.planned }),
+              earlyEnd(digest),
+              standingOf(digest.id, history).isDoubtful && t('workout.doubtful'),
             )}
             value={formatMs(digest.netMs)}
             testID="attempt-time"

@@ -1,8 +1,10 @@
 import {
   breakdownOf,
-  endedEarly,
   formatDifference,
   formatSeconds,
+  isOwnerAlone,
+  resultOf,
+  rulesOf,
   type Workout,
 } from '@tracker/core';
 import { Figure, HeroCard, Note, Text } from '@tracker/ui';
@@ -12,38 +14,48 @@ import { dotted, useWords } from '@/i18n/words';
 
 function AgainstBest({ workout, best }: { workout: Workout; best: Workout }) {
   const { t } = useTranslation();
-  const [own, other] = [breakdownOf(workout).seconds, breakdownOf(best).seconds];
-  const difference = own.net - other.net;
-  const text = t(difference < 0 ? 'summary.newBest' : 'summary.againstBest', {
+  const [own, other] = [breakdownOf(workout), breakdownOf(best)];
+  const isNewBest = own.ms.net < other.ms.net;
+  const difference = own.seconds.net - other.seconds.net;
+  const winning = difference < 0 ? 'newBest' : 'narrowBest';
+  const trailing = isOwnerAlone(workout.participants) ? 'againstBest' : 'againstTheirBest';
+  const text = t(`summary.${isNewBest ? winning : trailing}`, {
     difference: formatDifference(difference),
-    best: formatSeconds(other.net),
+    best: formatSeconds(other.seconds.net),
   });
   return (
     <Note
-      icon={difference < 0 ? 'best' : 'interval'}
-      look={difference < 0 ? 'accent' : 'onDark'}
+      icon={isNewBest ? 'best' : 'interval'}
+      look={isNewBest ? 'accent' : 'onDark'}
       testID="summary-best"
     >
-      {dotted(text, own.manual + other.manual > 0 && t('summary.withoutManual'))}
+      {dotted(text, own.seconds.manual + other.seconds.manual > 0 && t('summary.withoutManual'))}
     </Note>
   );
 }
 
 export function Totals({ workout, best }: { workout: Workout; best: Workout | undefined }) {
-  const { t, moment, scaling } = useWords();
-  const { routine } = workout;
+  const { t, moment, scaling, people, earlyEnd } = useWords();
+  const { routine, participants } = workout;
+  const result = resultOf(workout);
   const breakdown = breakdownOf(workout);
-  const { seconds, reached, planned } = breakdown;
+  const { seconds } = breakdown;
+  const early = earlyEnd(breakdown);
   return (
     <HeroCard>
       <View className="gap-0.5">
         <Text variant="heading" tone="chalk" role="heading">
-          {routine.name}
+          {result.name}
         </Text>
         <Text variant="caption" tone="chalk-soft">
-          {dotted(t(`workout.${routine.mode}`), moment(workout.startedAt))}
+          {dotted(t(`workout.${routine.mode}`), moment(result))}
         </Text>
-        {routine.mode === 'race' && (
+        {!isOwnerAlone(participants) && (
+          <Text variant="caption" tone="chalk" numberOfLines={2}>
+            {people(participants)}
+          </Text>
+        )}
+        {rulesOf(routine).isCourse && (
           <Text variant="label" tone="flame-bright">
             {scaling(routine)}
           </Text>
@@ -51,7 +63,7 @@ export function Totals({ workout, best }: { workout: Workout; best: Workout | un
       </View>
       <View>
         <Text variant="overline" tone="chalk-soft">
-          {t('workout.total')}
+          {dotted(t('workout.total'), workout.correction && t('workout.corrected'))}
         </Text>
         <Text variant="display" tone="chalk" testID="summary-total">
           {formatSeconds(seconds.total)}
@@ -83,9 +95,9 @@ export function Totals({ workout, best }: { workout: Workout; best: Workout | un
           ))}
         </View>
       </View>
-      {endedEarly(breakdown) ? (
+      {early !== undefined ? (
         <Note icon="race" look="onDark">
-          {t('workout.endedEarly', { reached, planned })}
+          {early}
         </Note>
       ) : (
         best && <AgainstBest workout={workout} best={best} />

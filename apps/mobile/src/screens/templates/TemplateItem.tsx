@@ -1,33 +1,36 @@
 import {
+  bestFor,
   editRefusal,
-  fastest,
   formatMs,
-  type Digest,
+  peopleKey,
+  rulesOf,
+  standingOf,
+  type Participant,
   type Routine,
   type Template,
 } from '@tracker/core';
 import { Badge, Button, Icon, IconTile, Note, PressableCard, Text } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { askFirst } from '@/stores/question';
 import { dotted, useWords, type Words } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
+import { useDigests } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { addTemplateCopy, deleteTemplate } from '@/stores/templates';
 
 function describeRoutine({ t, scaling, target, load, exerciseName }: Words, routine: Routine) {
-  const { mode, rounds, exercises } = routine;
-  if (mode === 'race') {
+  const { rounds, exercises } = routine;
+  const { isCourse, isCountdown } = rulesOf(routine);
+  if (isCourse) {
     const loads = exercises.flatMap(exercise =>
       exercise.loadKg ? `${exerciseName(exercise)} ${load(exercise)}` : [],
     );
     return { size: scaling(routine), content: loads.join(', ') || t('race.noLoads') };
   }
   const lines = exercises.map(exercise => {
-    const demand =
-      mode === 'interval'
-        ? `${exercise.workSec}/${exercise.restSec} s`
-        : exercise.target && target(exercise.target);
+    const demand = isCountdown
+      ? `${exercise.workSec}/${exercise.restSec} s`
+      : exercise.target && target(exercise.target);
     return demand ? `${exercise.name} ${demand}` : exercise.name;
   });
   return {
@@ -39,30 +42,35 @@ function describeRoutine({ t, scaling, target, load, exerciseName }: Words, rout
   };
 }
 
-/** `attempts` are newest first. */
-type TemplateItemProps = { template: Template; attempts: readonly Digest[]; onStart: () => void };
+type TemplateItemProps = { template: Template; participants: Participant[]; onStart: () => void };
 
-function TrackRecord({ attempts }: Pick<TemplateItemProps, 'attempts'>) {
-  const { t } = useTranslation();
-  const [last] = attempts;
-  const best = fastest(attempts);
-  if (!last) return <Badge>{t('templates.neverDone')}</Badge>;
-  const { reached, planned } = last;
+/** The best and the last are those of whoever is about to train. */
+function TrackRecord({ template, participants }: Omit<TemplateItemProps, 'onStart'>) {
+  const { t, earlyEnd } = useWords();
+  const digests = useDigests();
+  const attempts = digests.filter(digest => digest.templateId === template.id);
+  const people = peopleKey(participants);
+  const last = attempts.find(digest => digest.peopleKey === people);
+  const best = bestFor({ routine: template.routine, participants }, digests);
+  if (attempts.length === 0) return <Badge>{t('templates.neverDone')}</Badge>;
   return (
     <>
       <Badge>{t('templates.done', { count: attempts.length })}</Badge>
       {best && <Badge>{t('templates.best', { time: formatMs(best.netMs) })}</Badge>}
-      <Badge>
-        {dotted(
-          t('templates.last', { time: formatMs(last.netMs) }),
-          reached < planned && t('workout.endedEarly', { reached, planned }),
-        )}
-      </Badge>
+      {last && (
+        <Badge>
+          {dotted(
+            t('templates.last', { time: formatMs(last.netMs) }),
+            earlyEnd(last),
+            standingOf(last.id, digests).isDoubtful && t('workout.doubtful'),
+          )}
+        </Badge>
+      )}
     </>
   );
 }
 
-export function TemplateItem({ template, attempts, onStart }: TemplateItemProps) {
+export function TemplateItem({ template, participants, onStart }: TemplateItemProps) {
   const words = useWords();
   const { t } = words;
   const navigation = useAppNavigation();
@@ -115,7 +123,7 @@ export function TemplateItem({ template, attempts, onStart }: TemplateItemProps)
         </Text>
         <View className="flex-row flex-wrap gap-2">
           <Badge isAccent>{t(`workout.${routine.mode}`)}</Badge>
-          <TrackRecord attempts={attempts} />
+          <TrackRecord template={template} participants={participants} />
         </View>
         <Note icon={frozen ? 'lock' : 'edit'}>{t(`templates.${refusal ?? 'willLock'}`)}</Note>
       </PressableCard>

@@ -1,4 +1,4 @@
-import { groupBy, type Template } from '@tracker/core';
+import type { Template } from '@tracker/core';
 import { Button, EmptyBox } from '@tracker/ui';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,6 @@ import { SCROLL_PROPS, TabScreen } from '@/components/layout/Screen';
 import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useAppNavigation } from '@/navigation/routes';
-import { useHistory } from '@/stores/history';
 import { useTemplates } from '@/stores/templates';
 import { TemplateItem } from './TemplateItem';
 
@@ -16,8 +15,6 @@ export function TemplatesScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const templates = useTemplates();
-  const { digests } = useHistory();
-  const attempts = groupBy(digests, digest => digest.templateId);
   const people = useParticipants();
   const startWorkout = useStartWorkout();
   const list = useRef<FlatList<Template>>(null);
@@ -38,7 +35,7 @@ export function TemplatesScreen() {
         renderItem={({ item }) => (
           <TemplateItem
             template={item}
-            attempts={attempts.get(item.id) ?? []}
+            participants={people.participants}
             onStart={() => start(item)}
           />
         )}

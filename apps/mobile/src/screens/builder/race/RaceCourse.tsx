@@ -1,54 +1,49 @@
-import {
-  derivedFrom,
-  RACE_BASE_RULE,
-  readNumber,
-  scaleTarget,
-  sum,
-  VALUE_RULE,
-  type Draft,
-  type DraftRow,
-} from '@tracker/core';
+import { readDraft, stepsOf, sum, type Step } from '@tracker/core';
 import { Card, Text } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { DASH, dotted, useWords } from '@/i18n/words';
-import type { DraftStore } from '../draftStore';
+import type { DraftState, DraftStore } from '../draftStore';
 
-const baseOf = derivedFrom((row: DraftRow) => readNumber(row.target, RACE_BASE_RULE));
+/** A step has no target while its base cannot be read. */
+const courseOf = ({ draft }: DraftState) => stepsOf(readDraft(draft).preview);
 
-/** Undefined while the base cannot be read. */
-function scaledValue(row: DraftRow, draft: Draft): number | undefined {
-  const base = baseOf(row).value;
-  return base && scaleTarget(base, row.kind, draft);
+type PhaseProps = { store: DraftStore; index: number };
+
+function useStep<Part>({ store, index }: PhaseProps, select: (step: Step) => Part) {
+  return useStore(store, state => {
+    const step = courseOf(state)[index];
+    return step && select(step);
+  });
 }
 
-type PhaseProps = { store: DraftStore; row: DraftRow };
-
 /** A leaf, so that a slider step renders only the figures that it changes. */
-function ScaledTarget({ store, row }: PhaseProps) {
+function ScaledTarget(props: PhaseProps) {
   const { t, target } = useWords();
-  const value = useStore(store, ({ draft }) => scaledValue(row, draft));
+  const kind = useStep(props, step => step.kind);
+  const unit = useStep(props, step => step.target?.unit);
+  const value = useStep(props, step => step.target?.value);
   return (
     <Text
       variant="label"
       tone={value === 0 ? 'ink-faint' : 'ink'}
       tabular
-      testID={`race-${row.kind}-target`}
+      testID={`race-${kind}-target`}
     >
-      {value === undefined
+      {value === undefined || !unit
         ? DASH
         : value === 0
           ? t('workout.skipped')
-          : target({ value, unit: row.unit })}
+          : target({ value, unit })}
     </Text>
   );
 }
 
 function RunningDistance({ store }: { store: DraftStore }) {
   const { t, number } = useWords();
-  const meters = useStore(store, ({ draft }) =>
-    sum(draft.rows.map(row => (row.kind === 'run' && scaledValue(row, draft)) || 0)),
+  const meters = useStore(store, state =>
+    sum(courseOf(state).map(({ kind, target }) => (kind === 'run' && target?.value) || 0)),
   );
   return (
     <Text variant="label" tone="flame-text">
@@ -57,18 +52,20 @@ function RunningDistance({ store }: { store: DraftStore }) {
   );
 }
 
-function CoursePhase({ store, row, number }: PhaseProps & { number: number }) {
+function CoursePhase(props: PhaseProps) {
   const { load, exerciseName } = useWords();
-  const isRun = row.kind === 'run';
-  const loadText = load({ slot: row.slot, loadKg: readNumber(row.load, VALUE_RULE).value });
+  const slot = useStep(props, step => step.exercise.slot);
+  const loadKg = useStep(props, step => step.exercise.loadKg);
+  const name = exerciseName({ name: '', slot });
+  const number = Math.floor(props.index / 2) + 1;
   return (
     <View
-      className={`justify-center px-2 py-1 ${isRun ? 'w-[35%]' : 'w-[64%] grow'} ${number % 2 === 1 ? 'bg-shade' : ''}`}
+      className={`justify-center px-2 py-1 ${slot === 'run' ? 'w-[35%]' : 'w-[64%] grow'} ${number % 2 === 1 ? 'bg-shade' : ''}`}
     >
       <Text variant="caption" tone="ink-soft">
-        {isRun ? `${exerciseName(row)} ${number}` : dotted(exerciseName(row), loadText)}
+        {slot === 'run' ? `${name} ${number}` : dotted(name, load({ slot, loadKg }))}
       </Text>
-      <ScaledTarget store={store} row={row} />
+      <ScaledTarget {...props} />
     </View>
   );
 }
@@ -76,7 +73,7 @@ function CoursePhase({ store, row, number }: PhaseProps & { number: number }) {
 /** All 16 phases as they are scaled now: each run beside the station that follows it. */
 export function RaceCourse({ store }: { store: DraftStore }) {
   const { t } = useTranslation();
-  const rows = useStore(store, ({ draft }) => draft.rows);
+  const count = useStore(store, state => courseOf(state).length);
   return (
     <Card>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -86,8 +83,8 @@ export function RaceCourse({ store }: { store: DraftStore }) {
         <RunningDistance store={store} />
       </View>
       <View className="flex-row flex-wrap overflow-hidden rounded-tile">
-        {rows.map((row, index) => (
-          <CoursePhase key={row.id} store={store} row={row} number={Math.floor(index / 2) + 1} />
+        {Array.from({ length: count }, (_, index) => (
+          <CoursePhase key={index} store={store} index={index} />
         ))}
       </View>
     </Card>

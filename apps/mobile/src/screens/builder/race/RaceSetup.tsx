@@ -1,4 +1,4 @@
-import { LIMITS, scalingKey } from '@tracker/core';
+import { LIMITS, SCALING_PRESETS, scalingKey } from '@tracker/core';
 import { Card, Choice, StepSlider } from '@tracker/ui';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,15 +9,6 @@ import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
 import type { DraftStore } from '../draftStore';
 import { RaceCourse } from './RaceCourse';
 import { StationSettings } from './StationSettings';
-
-const SHORTCUTS = [
-  { name: 'full', stationPct: 100, runPct: 100 },
-  { name: 'threeQuarters', stationPct: 75, runPct: 75 },
-  { name: 'half', stationPct: 50, runPct: 50 },
-  { name: 'halfRuns', stationPct: 100, runPct: 50 },
-  { name: 'runsOnly', stationPct: 0, runPct: 100 },
-  { name: 'stationsOnly', stationPct: 100, runPct: 0 },
-] as const;
 
 function PercentSlider({ store, kind }: { store: DraftStore; kind: 'station' | 'run' }) {
   const { t } = useTranslation();
@@ -44,16 +35,17 @@ function Shortcuts({ store }: { store: DraftStore }) {
   const { t } = useTranslation();
   const chosen = useStore(
     store,
-    ({ draft }) => SHORTCUTS.find(shortcut => scalingKey(shortcut) === scalingKey(draft))?.name,
+    ({ draft }) =>
+      SCALING_PRESETS.find(shortcut => scalingKey(shortcut) === scalingKey(draft))?.name,
   );
   function choose(name: string) {
-    const shortcut = SHORTCUTS.find(other => other.name === name);
+    const shortcut = SCALING_PRESETS.find(other => other.name === name);
     if (shortcut) store.edit({ stationPct: shortcut.stationPct, runPct: shortcut.runPct });
   }
   return (
     <Choice
       label={t('race.shortcuts')}
-      options={SHORTCUTS.map(({ name }) => ({ value: name, label: t(`race.${name}`) }))}
+      options={SCALING_PRESETS.map(({ name }) => ({ value: name, label: t(`race.${name}`) }))}
       value={chosen}
       onChange={choose}
     />

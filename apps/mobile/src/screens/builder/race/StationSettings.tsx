@@ -1,25 +1,21 @@
 import {
-  DIVISIONS,
   fieldOf,
+  hasOwnBases,
   isLoadPerHand,
+  LOAD_PRESETS,
+  loadPresetOf,
   standardOf,
-  type Division,
+  withLoadPreset,
+  withStandardBases,
   type DraftRow,
 } from '@tracker/core';
 import { Button, Choice, Disclosure, Text } from '@tracker/ui';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { dotted, useWords } from '@/i18n/words';
 import { problemsOf, type DraftStore } from '../draftStore';
 import { RowInput } from '../RowInput';
-
-const PRESETS = ['noLoads', ...DIVISIONS] as const;
-
-const presetLoad = (row: DraftRow, preset: Division | 'noLoads') =>
-  preset === 'noLoads' ? '' : String(standardOf(row)?.loads?.[preset] ?? '');
-const standardBase = (row: DraftRow) => String(standardOf(row)?.target.value ?? row.target);
 
 function StationFields({ store, row }: { store: DraftStore; row: DraftRow }) {
   const { t, exerciseName } = useWords();
@@ -50,21 +46,15 @@ function StationFields({ store, row }: { store: DraftStore; row: DraftRow }) {
 
 export function StationSettings({ store }: { store: DraftStore }) {
   const { t } = useTranslation();
-  const { editRows } = store;
   const rows = useStore(store, ({ draft }) => draft.rows);
   const problems = useStore(store, problemsOf);
   const stations = rows.filter(row => row.kind === 'station');
-  // Two divisions share their loads, so the one that was tapped is remembered to tell them apart.
-  const [tapped, setTapped] = useState<(typeof PRESETS)[number]>('noLoads');
-  const preset = [tapped, ...PRESETS].find(name =>
-    stations.every(row => row.load.trim() === presetLoad(row, name)),
-  );
-  const hasOwnBases = stations.some(row => row.target.trim() !== standardBase(row));
+  const preset = useStore(store, ({ draft }) => loadPresetOf(draft));
   return (
     <Disclosure
       icon="station"
       title={t('race.setup')}
-      caption={dotted(t(`race.${preset ?? 'ownLoads'}`), hasOwnBases && t('race.ownBases'))}
+      caption={dotted(t(`race.${preset ?? 'ownLoads'}`), hasOwnBases(rows) && t('race.ownBases'))}
       mustOpen={stations.some(
         row => problems?.[fieldOf(row, 'target')] ?? problems?.[fieldOf(row, 'load')],
       )}
@@ -72,12 +62,9 @@ export function StationSettings({ store }: { store: DraftStore }) {
     >
       <Choice
         label={t('race.division')}
-        options={PRESETS.map(value => ({ value, label: t(`race.${value}`) }))}
+        options={LOAD_PRESETS.map(value => ({ value, label: t(`race.${value}`) }))}
         value={preset}
-        onChange={name => {
-          setTapped(name);
-          editRows(current => current.map(row => ({ ...row, load: presetLoad(row, name) })));
-        }}
+        onChange={name => store.edit(withLoadPreset(rows, name))}
       />
       <Text variant="caption" tone="ink-faint">
         {t('race.loadsNeverScale')}
@@ -90,10 +77,8 @@ export function StationSettings({ store }: { store: DraftStore }) {
         look="soft"
         icon="again"
         label={t('race.reset')}
-        disabled={!hasOwnBases}
-        onPress={() =>
-          editRows(current => current.map(row => ({ ...row, target: standardBase(row) })))
-        }
+        disabled={!hasOwnBases(rows)}
+        onPress={() => store.editRows(withStandardBases)}
       />
     </Disclosure>
   );

@@ -1,11 +1,10 @@
-import { routineOf, splitsScript, play, START_MS } from '@tracker/core/src/testing';
+import { corrected, routineOf, splitsScript, START_MS, workoutOf } from '@tracker/core/src/testing';
 import { mmkv } from '@/data/mmkv';
 import { seriesOf } from '@/device/testing/healthConnect';
 import { phone } from '@/device/testing/secureDevice';
-import { database } from './database';
 import { checkHeartAccess, enableHeartRate, loadHeart } from './heart';
-import { moveToTrash, purgeWorkouts } from './history';
-import { setPreferences, usePreferences } from './preferences';
+import { moveToTrash, purgeWorkouts, saveWorkout } from '@/stores/history';
+import { setPreferences, usePreferences } from '@/stores/preferences';
 
 jest.mock('react-native-health-connect', () =>
   jest.requireActual('@/device/testing/healthConnect'),
@@ -35,9 +34,8 @@ beforeEach(async () => {
     willGrant: true,
     records: [seriesOf(START_MS, beats(60, 173))],
   };
-  workout = database.saveSession(
-    play(routineOf('station', ['A', 'B']), splitsScript([1500, 1500])).session,
-  ).workout;
+  workout = workoutOf(routineOf('station', ['A', 'B']), splitsScript([1500, 1500]));
+  saveWorkout(workout);
   await enableHeartRate();
 });
 
@@ -110,6 +108,20 @@ describe('reading', () => {
       seriesOf(START_MS, beats(300, 150, 10), 'watch'),
     ];
     expect(await overall()).toEqual({ avgBpm: 150, maxBpm: 150, sampleCount: 300 });
+  });
+
+  test('a read that fails is not the same as no data', async () => {
+    health.onRead = () => JSON.parse('busy');
+    expect(await loadHeart(workout)).toEqual({ report: undefined, hasFailed: true });
+  });
+
+  test('a correction that shortens the workout loses no sample for good', async () => {
+    health.records = [seriesOf(START_MS, beats(300, 150, 10))];
+    await loadHeart(workout);
+    health.records = [seriesOf(START_MS, beats(1600, 160))];
+    const short = await loadHeart(corrected(workout, { '1/e1 phase': '1:40' }));
+    health.records = [];
+    expect([short.report.overall.sampleCount, (await overall()).sampleCount]).toEqual([1600, 1740]);
   });
 
   test('takes in a late sync, and never replaces samples with nothing', async () => {

@@ -6,6 +6,13 @@ import {
   readNumber,
   readParticipants,
   VALUE_RULE,
+  blankRow,
+  loadPresetOf,
+  newDraft,
+  withKind,
+  withLoadPreset,
+  withName,
+  withNextUnit,
 } from '..';
 import { idSource, people, routineOf } from '../testing';
 
@@ -46,15 +53,25 @@ test('a name is counted in characters and kept as typed', () => {
   expect(readName('x'.repeat(31), 30)).toEqual({ problem: { code: 'tooLong', max: 30 } });
 });
 
+const read = rows => readParticipants(rows, ['Me', 'Ich']);
+
+test('the owner is one person in every language', () => {
+  expect(read(people(' ICH ', 'Ann')).value.map(({ isOwner }) => isOwner)).toEqual([
+    true,
+    undefined,
+  ]);
+  expect(read(people('Me', 'ich')).problems).toEqual({ ich: { code: 'duplicateName' } });
+});
+
 test('participants are one to twelve, with names that differ in more than case or spaces', () => {
-  expect(readParticipants(people('Ann', ' aNN ')).problems).toEqual({
+  expect(read(people('Ann', ' aNN ')).problems).toEqual({
     ' aNN ': { code: 'duplicateName' },
   });
-  expect(readParticipants(people(' ')).problems).toEqual({ ' ': { code: 'required' } });
-  expect(readParticipants(people(...'ABCDEFGHIJKLM')).problems).toEqual({
+  expect(read(people(' ')).problems).toEqual({ ' ': { code: 'required' } });
+  expect(read(people(...'ABCDEFGHIJKLM')).problems).toEqual({
     M: { code: 'tooMany', max: 12 },
   });
-  expect(readParticipants(people('Ann', '')).value).toEqual(people('Ann'));
+  expect(read(people('Ann', '')).value).toEqual(people('Ann'));
 });
 
 describe('a draft', () => {
@@ -64,7 +81,7 @@ describe('a draft', () => {
       ['A', { name: 'B', kind: 'run', target: { value: 1000.25, unit: 'meters' } }],
       { rounds: 20 },
     );
-    expect(readDraft(draftFrom(routine))).toEqual({ value: routine });
+    expect(readDraft(draftFrom(routine)).value).toEqual(routine);
   });
 
   test('names every field that is wrong', () => {
@@ -89,6 +106,34 @@ describe('a draft', () => {
     });
     expect(problemsOf(Array(101).fill('A'))).toEqual({ rows: { code: 'tooMany', max: 100 } });
   });
+});
+
+describe('the unit of a row', () => {
+  const named = name => row => withName(row, name, ['run']);
+  const kind = value => row => withKind(row, value);
+  test.each([
+    ['the name Run', [named('Run')], 'meters'],
+    ['renaming a run', [named('Run'), named('Hill sprint')], 'meters'],
+    ['a switch to Run', [kind('run')], 'meters'],
+    ['a name that only began with Run', [named('Run'), named('Runner lunges')], 'reps'],
+    [
+      'choosing kg and switching twice',
+      [withNextUnit, withNextUnit, kind('run'), kind('station')],
+      'kg',
+    ],
+    ['choosing reps and switching to Run', [...Array(4).fill(withNextUnit), kind('run')], 'meters'],
+  ])('after typing 400 and %s', (_, edits, unit) => {
+    const typed = { ...blankRow('row'), target: '400' };
+    expect(edits.reduce((row, edit) => ({ ...row, ...edit(row) }), typed).unit).toBe(unit);
+  });
+});
+
+test('a division that shares its loads with another comes back as itself', () => {
+  const fresh = newDraft('race', 'Race', { exercises: [] }, idSource());
+  const routine = readDraft({ ...fresh, ...withLoadPreset(fresh.rows, 'proWomen') }).value;
+  expect(
+    [fresh, draftFrom(routine), newDraft('race', '', routine, idSource())].map(loadPresetOf),
+  ).toEqual(['noLoads', 'proWomen', 'proWomen']);
 });
 
 test('a copy has new ids and a distinct name within 60 characters', () => {

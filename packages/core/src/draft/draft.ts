@@ -1,6 +1,6 @@
-import { LIMITS, type Exercise, type Mode, type Routine, type Unit } from '../model';
-import { stepsOf } from '../plan/steps';
-import { createForm, type Form, type FormReading } from './form';
+import { derivedFrom } from '../collections';
+import type { Exercise, Routine, Unit } from '../formats/schemas';
+import { createForm, type Form, type FormReading } from '../input/form';
 import {
   isBlank,
   readName,
@@ -8,16 +8,21 @@ import {
   readOptionalNumber,
   VALUE_RULE,
   type NumberRule,
-} from './text';
+} from '../input/text';
+import { LIMITS } from '../limits';
+import { rulesOf } from '../plan/modes';
+import { stepsOf } from '../plan/steps';
 
 /** A builder's content, with every field as typed. */
-export type Draft = Pick<Routine, 'name' | 'mode' | 'stationPct' | 'runPct'> & {
+export type Draft = Pick<Routine, 'name' | 'mode' | 'stationPct' | 'runPct' | 'division'> & {
   rounds: string;
   rows: DraftRow[];
 };
 
 export type DraftRow = Pick<Exercise, 'id' | 'name' | 'kind' | 'slot'> & {
   unit: Unit;
+  /** The unit was chosen, rather than following the kind. */
+  hasOwnUnit: boolean;
   target: string;
   load: string;
   work: string;
@@ -27,14 +32,14 @@ export type DraftRow = Pick<Exercise, 'id' | 'name' | 'kind' | 'slot'> & {
 export type RowField = 'name' | 'target' | 'load' | 'work' | 'rest';
 
 const POSITIVE_RULE: NumberRule = { min: 0.01, max: LIMITS.amount };
-export const RACE_BASE_RULE: NumberRule = { ...VALUE_RULE, whole: true };
+const RACE_BASE_RULE: NumberRule = { ...VALUE_RULE, whole: true };
 
 export function fieldOf(row: Pick<DraftRow, 'id'>, field: RowField): string {
   return `${row.id}.${field}`;
 }
 
-export function hasRounds(mode: Mode): mode is keyof typeof LIMITS.rounds {
-  return mode in LIMITS.rounds;
+export function usualUnit(kind: Exercise['kind']): Unit {
+  return kind === 'run' ? 'meters' : 'reps';
 }
 
 export function isBlankRow(row: DraftRow): boolean {
@@ -48,7 +53,8 @@ export function rowFrom(exercise: Exercise): DraftRow {
     name,
     kind,
     slot,
-    unit: target?.unit ?? (kind === 'run' ? 'meters' : 'reps'),
+    unit: target?.unit ?? usualUnit(kind),
+    hasOwnUnit: target !== undefined && target.unit !== usualUnit(kind),
     target: String(target?.value ?? ''),
     load: String(exercise.loadKg ?? ''),
     work: String(exercise.workSec ?? 40),
@@ -60,23 +66,23 @@ export function draftFrom({ exercises, rounds, ...rest }: Routine): Draft {
   return { ...rest, rounds: String(rounds), rows: exercises.map(rowFrom) };
 }
 
-function readRow(form: Form, row: DraftRow, mode: Mode): Exercise {
+function readRow(form: Form, row: DraftRow, draft: Draft): Exercise {
+  const { isCountdown, isCourse } = rulesOf(draft);
   const name = form.take(fieldOf(row, 'name'), readName(row.name, LIMITS.exerciseName)) ?? '';
   const exercise: Exercise = { id: row.id, name, kind: row.kind };
   const take = (field: RowField, rule: NumberRule, read: typeof readOptionalNumber = readNumber) =>
     form.take(fieldOf(row, field), read(row[field], rule));
 
-  if (mode === 'interval') {
+  if (isCountdown) {
     exercise.workSec = take('work', { ...LIMITS.workSec, whole: true });
     exercise.restSec = take('rest', { ...LIMITS.restSec, whole: true });
     return exercise;
   }
-  const value =
-    mode === 'race'
-      ? take('target', RACE_BASE_RULE)
-      : take('target', POSITIVE_RULE, readOptionalNumber);
+  const value = isCourse
+    ? take('target', RACE_BASE_RULE)
+    : take('target', POSITIVE_RULE, readOptionalNumber);
   if (value !== undefined) exercise.target = { value, unit: row.unit };
-  if (mode === 'race') {
+  if (isCourse) {
     const loadKg = take('load', VALUE_RULE, readOptionalNumber);
     if (loadKg) exercise.loadKg = loadKg;
     exercise.slot = row.slot;
@@ -85,16 +91,15 @@ function readRow(form: Form, row: DraftRow, mode: Mode): Exercise {
 }
 
 /** Problems are keyed `name`, `rounds`, `rows` or by `fieldOf`. Rows left blank are passed over. */
-export function readDraft(draft: Draft): FormReading<Routine> {
-  const { mode, stationPct, runPct } = draft;
+export const readDraft = derivedFrom((draft: Draft): FormReading<Routine> => {
+  const { mode, stationPct, runPct, division } = draft;
+  const { mostRounds } = rulesOf(draft);
   const form = createForm();
   const name = form.take('name', readName(draft.name, LIMITS.routineName)) ?? '';
-  const rounds = hasRounds(mode)
-    ? form.take(
-        'rounds',
-        readNumber(draft.rounds, { min: 1, max: LIMITS.rounds[mode], whole: true }),
-      )
-    : 1;
+  const rounds =
+    mostRounds > 1
+      ? form.take('rounds', readNumber(draft.rounds, { min: 1, max: mostRounds, whole: true }))
+      : 1;
 
   const rows = draft.rows.filter(row => !isBlankRow(row));
   const [firstRow] = draft.rows;
@@ -103,10 +108,10 @@ export function readDraft(draft: Draft): FormReading<Routine> {
   if (rows.length > LIMITS.exercises)
     form.refuse('rows', { code: 'tooMany', max: LIMITS.exercises });
 
-  const exercises = rows.map(row => readRow(form, row, mode));
-  const routine = { name, mode, exercises, rounds: rounds ?? 1, stationPct, runPct };
-  if (mode === 'race' && stepsOf(routine).every(step => step.skipped)) {
+  const exercises = rows.map(row => readRow(form, row, draft));
+  const routine = { name, mode, exercises, rounds: rounds ?? 1, stationPct, runPct, division };
+  if (rows.length > 0 && stepsOf(routine).every(step => step.skipped)) {
     form.refuse('rows', { code: 'nothingToDo' });
   }
   return form.close(routine);
-}
+});

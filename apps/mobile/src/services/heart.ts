@@ -1,12 +1,19 @@
-import { bestCovered, heartReport, type HeartReport, type Workout } from '@tracker/core';
+import {
+  bestCovered,
+  heartRangeOf,
+  heartReport,
+  samplesIn,
+  type HeartReport,
+  type Workout,
+} from '@tracker/core';
 import { heartSource } from '@/device/heart/source';
 import type { HeartAccess } from '@/device/heart/types';
 import { loadSamples, storeSamples } from '@/device/heart/vault';
-import { readWorkout } from './history';
-import { setPreferences, usePreferences } from './preferences';
+import { findDigest } from '@/stores/history';
+import { setPreferences, usePreferences } from '@/stores/preferences';
 
-/** `report` is missing when there are no samples. */
-export type HeartResult = { report?: HeartReport };
+/** `report` is missing when there are no samples; `hasFailed` says that there may be some all the same. */
+export type HeartResult = { report?: HeartReport; hasFailed?: boolean };
 
 function noteAccess(access: HeartAccess) {
   if (access === 'unavailable' || access === usePreferences.getState().healthPermission) return;
@@ -36,14 +43,22 @@ export const openHealthSettings = () => heartSource.openSettings();
  */
 export async function loadHeart(workout: Workout): Promise<HeartResult | undefined> {
   if (!usePreferences.getState().heartRateEnabled) return undefined;
+  const range = heartRangeOf(workout);
   const [stored, reading] = await Promise.all([
     loadSamples(workout.id),
-    heartSource.read(workout.startedAt, workout.endedAt),
+    heartSource.read(new Date(range.startMs).toISOString(), new Date(range.endMs).toISOString()),
   ]);
   noteAccess(reading.status);
   if (reading.status !== 'granted') return undefined;
-  const samples = bestCovered([stored, reading.samples]);
-  if (samples !== stored)
-    await storeSamples(workout.id, samples, () => readWorkout(workout.id) !== undefined);
-  return { report: heartReport(workout, samples) };
+  const known = samplesIn(range, stored);
+  const samples = bestCovered([known, samplesIn(range, reading.samples)]);
+  // What a correction has cut off is kept, since the correction can be taken back.
+  const later = stored.filter(({ timeMs }) => timeMs >= range.endMs);
+  if (samples !== known)
+    await storeSamples(
+      workout.id,
+      [...samples, ...later],
+      () => findDigest(workout.id) !== undefined,
+    );
+  return { report: heartReport(workout, samples), hasFailed: reading.hasFailed };
 }

@@ -1,4 +1,10 @@
-import { sum } from '../collections';
+import { sum } from './collections';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export type TimeRange = { startMs: number; endMs: number };
 
 /** Clocks round down, as a stopwatch does. */
 export function wholeSeconds(ms: number): number {

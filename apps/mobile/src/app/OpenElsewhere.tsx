@@ -1,0 +1,15 @@
+import { Button, EmptyBox } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { dataLock } from '@/device/dataLock';
+
+export function OpenElsewhere() {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-1 items-center justify-center bg-ground p-5">
+      <EmptyBox icon="copy" title={t('common.elsewhere')} hint={t('common.elsewhereBody')}>
+        <Button label={t('common.useHere')} testID="take-over" onPress={dataLock.takeOver} />
+      </EmptyBox>
+    </View>
+  );
+}

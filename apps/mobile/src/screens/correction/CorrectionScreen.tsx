@@ -1,0 +1,127 @@
+import {
+  breakdownOf,
+  correctWorkout,
+  formatSeconds,
+  inPages,
+  isFieldOf,
+  readCorrection,
+  resultOf,
+  stepsOf,
+  type Step,
+  type Workout,
+} from '@tracker/core';
+import { Button, Figure, FieldError, Note, Pager } from '@tracker/ui';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+import { PAGE_CLASS, PushedScreen, ScrollBody } from '@/components/layout/Screen';
+import { useInputs } from '@/hooks/useInputs';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useWords } from '@/i18n/words';
+import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
+import { saveWorkout, useWorkout } from '@/stores/history';
+import { createCorrectionStore, usePreview, type CorrectionStore } from './correctionStore';
+import { Details } from './Details';
+import { PhaseCard } from './PhaseCard';
+
+/** A race for one fits on a page; a class has a row for each person in each phase. */
+const ROWS_PER_PAGE = 40;
+
+/** A time that is too short mostly belongs with the phase before it, which therefore stays in view. */
+const LEAD = 240;
+
+function Footer({ store, onSave }: { store: CorrectionStore; onSave: () => void }) {
+  const { t, problem } = useWords();
+  const total = usePreview(store, workout => breakdownOf(workout).seconds.total);
+  // Said here too, since the field's own message may be under the keyboard.
+  const message = useStore(store, ({ draft, wasRefused }) =>
+    wasRefused ? problem(Object.values(readCorrection(draft).problems ?? {})[0]) : undefined,
+  );
+  return (
+    <>
+      <FieldError>{message}</FieldError>
+      <View className="flex-row items-center gap-2">
+        <Figure label={t('workout.total')} value={formatSeconds(total)} testID="edit-total" />
+        <Button
+          className="grow"
+          icon="check"
+          label={t('correction.save')}
+          testID="edit-save"
+          onPress={onSave}
+        />
+      </View>
+    </>
+  );
+}
+
+function Correction({ workout, stepId }: { workout: Workout; stepId: string | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const steps = stepsOf(workout.routine).filter(step => !step.skipped);
+  const pages = inPages(steps, ROWS_PER_PAGE / workout.participants.length);
+  const pageWith = (matches: (step: Step) => boolean) =>
+    Math.max(
+      0,
+      pages.findIndex(members => members.some(matches)),
+    );
+  const inputs = useInputs();
+  const scroll = useRef<ScrollView>(null);
+  const [store] = useState(() => createCorrectionStore(workout, inputs));
+  const [page, setPage] = useState(() => pageWith(step => step.id === stepId));
+  const leave = useLeaveGuard(
+    useStore(store, state => state.isEdited),
+    t('correction.leaveBody'),
+  );
+
+  const reveal = (y: number) => scroll.current?.scrollTo({ y: y - LEAD, animated: false });
+
+  function save() {
+    const { value, problems = {} } = readCorrection(store.getState().draft);
+    if (value) {
+      saveWorkout(correctWorkout(workout, resultOf(value), Date.now()));
+      return leave(() => navigation.goBack());
+    }
+    const [field = ''] = Object.keys(problems);
+    store.setState({ wasRefused: true });
+    setPage(pageWith(step => isFieldOf(step, field)));
+    inputs.focus(field);
+  }
+
+  return (
+    <PushedScreen title={t('correction.title')} footer={<Footer store={store} onSave={save} />}>
+      {pages.length > 1 && (
+        <View className={`${PAGE_CLASS} px-5 py-1`}>
+          <Pager
+            labels={{
+              current: t('correction.page', { page: page + 1, count: pages.length }),
+              previous: t('common.previous'),
+              next: t('common.next'),
+            }}
+            page={page}
+            count={pages.length}
+            onChange={setPage}
+            testID="edit-page"
+          />
+        </View>
+      )}
+      <ScrollBody key={page} ref={scroll}>
+        {page === 0 && <Details store={store} />}
+        <Note icon="interval">{t('correction.timeHint')}</Note>
+        {pages[page]?.map(step => (
+          <PhaseCard
+            key={step.id}
+            store={store}
+            step={step}
+            onFound={step.id === stepId ? reveal : undefined}
+          />
+        ))}
+      </ScrollBody>
+    </PushedScreen>
+  );
+}
+
+export function CorrectionScreen({ route }: ScreenProps<'Correction'>) {
+  const workout = useWorkout(route.params.workoutId);
+  return workout ? <Correction workout={workout} stepId={route.params.stepId} /> : null;
+}

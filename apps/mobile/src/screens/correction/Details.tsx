@@ -1,0 +1,53 @@
+import { resultOf } from '@tracker/core';
+import { Card } from '@tracker/ui';
+import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
+import { TextField } from './CorrectionField';
+import type { CorrectionStore } from './correctionStore';
+
+export function Details({ store }: { store: CorrectionStore }) {
+  const words = useWords();
+  const { t } = words;
+  return (
+    <Card>
+      <TextField
+        store={store}
+        field="name"
+        textOf={workout => resultOf(workout).name}
+        label={t('builder.name')}
+        testID="edit-name"
+      />
+      <View className="flex-row gap-2">
+        <TextField
+          store={store}
+          field="date"
+          textOf={workout => words.typedDate(resultOf(workout))}
+          label={t('correction.date')}
+          className="flex-3"
+          keyboardType="numbers-and-punctuation"
+          testID="edit-date"
+        />
+        <TextField
+          store={store}
+          field="timeOfDay"
+          textOf={workout => words.timeOfDay(resultOf(workout))}
+          label={t('correction.timeOfDay')}
+          className="flex-2"
+          inputMode="numeric"
+          selectTextOnFocus
+          testID="edit-time-of-day"
+        />
+      </View>
+      <TextField
+        store={store}
+        field="note"
+        textOf={workout => resultOf(workout).note ?? ''}
+        label={t('correction.note')}
+        multiline
+        numberOfLines={4}
+        autoCorrect
+        testID="edit-note"
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,120 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { inPages, withTargetsFilledIn } from '@tracker/core';
+import { Button, Pager } from '@tracker/ui';
+import { useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PAGE_CLASS } from '@/components/layout/Screen';
+import { UnsavedNotice } from '@/components/layout/UnsavedNotice';
+import { useInputs } from '@/hooks/useInputs';
+import { useWords } from '@/i18n/words';
+import { typeRoundValues } from '@/services/liveRunner';
+import { useShown } from '../useShown';
+import { inputName, PersonValues } from './PersonValues';
+import { checkValues, refusedCell } from './refusedValue';
+
+const MOST_FIELDS = 100;
+
+type SheetAction = { label: string; onPress: () => void };
+
+export type SheetContentProps = {
+  /** The round that it opens at. Earlier ones can be turned back to. */
+  lastRound: number;
+  /** Waits until every value can be read. */
+  done: SheetAction;
+  back?: SheetAction;
+};
+
+export function SheetContent({ lastRound, done, back }: SheetContentProps) {
+  const { t, people } = useWords();
+  const { bottom } = useSafeAreaInsets();
+  const inputs = useInputs();
+  const exercises = useShown(({ session }) => session.routine.exercises);
+  const participants = useShown(({ session }) => session.participants);
+  const pages = inPages(participants, MOST_FIELDS / exercises.length);
+  const [round, setRound] = useState(lastRound);
+  const [page, setPage] = useState(0);
+  // The fields hold their own text, so after "Fill in targets" they start afresh under a new key.
+  const [fills, setFills] = useState(0);
+  const shown = pages[page] ?? [];
+
+  useEffect(
+    () =>
+      refusedCell.subscribe(cell => {
+        if (!cell) return;
+        setRound(cell.round);
+        setPage(pages.findIndex(members => members.some(({ id }) => id === cell.participantId)));
+        inputs.focus(inputName(cell));
+      }),
+    [pages, inputs],
+  );
+
+  function fillTargets() {
+    typeRoundValues(session => withTargetsFilledIn(session, round));
+    setFills(fills + 1);
+  }
+
+  function close() {
+    if (!checkValues()) return;
+    Keyboard.dismiss();
+    done.onPress();
+  }
+
+  return (
+    <>
+      <View className={`${PAGE_CLASS} gap-2 px-5 pb-2 pt-3`}>
+        <Pager
+          labels={{
+            current: t('live.sheetTitle', { round }),
+            previous: t('live.earlierRound'),
+            next: t('live.laterRound'),
+          }}
+          page={round - 1}
+          count={lastRound}
+          onChange={index => setRound(index + 1)}
+          testID="sheet-round"
+        />
+        <View className="flex-row gap-2">
+          <Button
+            look="soft"
+            className="flex-1"
+            label={t('live.fillTargets')}
+            testID="sheet-fill"
+            disabled={!exercises.some(({ target }) => target)}
+            onPress={fillTargets}
+          />
+          <Button className="flex-1" testID="sheet-done" {...done} onPress={close} />
+        </View>
+        <UnsavedNotice />
+      </View>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View className={`${PAGE_CLASS} gap-5 px-5 pt-2`} style={{ paddingBottom: bottom + 24 }}>
+          {pages.length > 1 && (
+            <Pager
+              labels={{
+                current: people(shown),
+                previous: t('common.previous'),
+                next: t('common.next'),
+              }}
+              page={page}
+              count={pages.length}
+              onChange={setPage}
+              testID="sheet-people"
+            />
+          )}
+          {shown.map((participant, index) => (
+            <PersonValues
+              key={`${round}/${participant.id}/${fills}`}
+              round={round}
+              participant={participant}
+              next={shown[index + 1]}
+              exercises={exercises}
+              inputs={inputs}
+            />
+          ))}
+          {back && <Button size="small" look="plain" icon="undo" testID="sheet-undo" {...back} />}
+        </View>
+      </BottomSheetScrollView>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { roundsEntered, showsSheet, upcomingStep } from '@tracker/core';
+import { palette } from '@tracker/ui';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '@/i18n/words';
+import { send } from '@/services/liveRunner';
+import { useShown } from '../useShown';
+import { SheetContent, type SheetContentProps } from './SheetContent';
+
+// At 100% the library takes position 0 for none, and the sheet stays off screen.
+const FULL_HEIGHT = ['99%'];
+const BACKGROUND = { backgroundColor: palette.card, borderRadius: 28 };
+/** Leaves the top bar, with Finish and Abort, in reach. */
+const TOP_BAR_HEIGHT = 56;
+
+/** The library's own announces itself as a slider. */
+const Backdrop = ({ style }: BottomSheetBackgroundProps) => <View style={style} />;
+
+/** Only its buttons close it, so no swipe can skip a round's values. */
+function Sheet(props: SheetContentProps) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <BottomSheet
+      snapPoints={FULL_HEIGHT}
+      topInset={top + TOP_BAR_HEIGHT}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      enableContentPanningGesture={false}
+      keyboardBehavior="extend"
+      handleComponent={null}
+      backgroundStyle={BACKGROUND}
+      backgroundComponent={Backdrop}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+    >
+      <SheetContent {...props} />
+    </BottomSheet>
+  );
+}
+
+type ValueSheetProps = {
+  /** Opens it during a round, to change earlier values while the clock runs. */
+  isChanging: boolean;
+  onChanged: () => void;
+};
+
+export function ValueSheet({ isChanging, onChanged }: ValueSheetProps) {
+  const { t, stepName } = useWords();
+  const step = useShown(({ open, progress }) => (showsSheet(progress) ? open.step : undefined));
+  const goesOn = useShown(({ session, open }) => upcomingStep(session.routine, open) !== undefined);
+  const entered = useShown(({ progress }) => roundsEntered(progress));
+  if (!step)
+    return (
+      isChanging && (
+        <Sheet lastRound={entered} done={{ label: t('common.done'), onPress: onChanged }} />
+      )
+    );
+  return (
+    <Sheet
+      key={step.round}
+      lastRound={step.round}
+      done={{
+        label: t(goesOn ? 'live.nextRound' : 'live.complete'),
+        onPress: () => send({ type: goesOn ? 'next' : 'finish' }),
+      }}
+      back={{
+        label: t('live.backToExercise', { name: stepName(step) }),
+        onPress: () => send({ type: 'undo' }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import {
+  confirmWorkout,
+  correctWorkout,
+  formatMs,
+  formatSeconds,
+  type Doubt,
+  type Workout,
+} from '@tracker/core';
+import { Button, Card, Note } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
+import { useAppNavigation } from '@/navigation/routes';
+import { reopenWorkout } from '@/services/liveRunner';
+import { saveWorkout } from '@/stores/history';
+import { useLive } from '@/stores/live';
+import { askFirst } from '@/stores/question';
+
+const MOST_NAMED = 3;
+
+const confirm = (workout: Workout) => saveWorkout(confirmWorkout(workout, Date.now()));
+const revert = (workout: Workout) =>
+  saveWorkout(correctWorkout(workout, workout.recorded, Date.now()));
+
+function Doubts({ workout, doubts }: { workout: Workout; doubts: readonly Doubt[] }) {
+  const { t, stepLabel } = useWords();
+  const lines = doubts.slice(0, MOST_NAMED).map(({ split, bestMs }) =>
+    t(bestMs === undefined ? 'summary.doubt' : 'summary.doubtAgainstBest', {
+      name: stepLabel(split.step, workout.routine),
+      time: formatSeconds(split.seconds),
+      best: formatMs(bestMs ?? 0),
+    }),
+  );
+  if (doubts.length > MOST_NAMED)
+    lines.push(t('summary.moreDoubts', { count: doubts.length - MOST_NAMED }));
+  return (
+    <Note icon="alert" look="accent" testID="summary-doubt">
+      {lines.join('\n')}
+    </Note>
+  );
+}
+
+function WayBack({ workout }: { workout: Workout }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canReopen = useLive(
+    ({ completion }) => completion?.workoutId === workout.id && completion.reopening !== undefined,
+  );
+  if (workout.correction)
+    return (
+      <Button
+        size="small"
+        look="soft"
+        className="grow"
+        icon="undo"
+        label={t('summary.revert')}
+        testID="summary-revert"
+        onPress={() =>
+          askFirst({
+            title: t('summary.revertTitle'),
+            body: t('summary.revertBody'),
+            confirmLabel: t('summary.revert'),
+            onConfirm: () => revert(workout),
+          })
+        }
+      />
+    );
+  return (
+    canReopen && (
+      <Button
+        size="small"
+        look="soft"
+        className="grow"
+        icon="undo"
+        label={t('common.backToWorkout')}
+        testID="summary-reopen"
+        onPress={() => reopenWorkout() && navigation.replace('Live')}
+      />
+    )
+  );
+}
+
+/** The ways to put a result right, under whatever looks wrong in it. */
+export function Amendments({ workout, doubts }: { workout: Workout; doubts: readonly Doubt[] }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [first] = doubts;
+  return (
+    <Card title={first && t('summary.doubtTitle')} caption={t('summary.doubtBody')}>
+      {first && <Doubts workout={workout} doubts={doubts} />}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          size="small"
+          look={first ? 'dark' : 'soft'}
+          className="grow"
+          icon="edit"
+          label={t('correction.open')}
+          testID="summary-edit"
+          onPress={() =>
+            navigation.navigate('Correction', {
+              workoutId: workout.id,
+              stepId: first?.split.step.id,
+            })
+          }
+        />
+        {first && (
+          <Button
+            size="small"
+            look="soft"
+            className="grow"
+            icon="check"
+            label={t('summary.itsRight')}
+            testID="summary-confirm"
+            onPress={() => confirm(workout)}
+          />
+        )}
+        <WayBack workout={workout} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,136 @@
+import {
+  applyCommand,
+  deadlineOf,
+  progressOf,
+  recoverSession,
+  reopeningOf,
+  startSession,
+  type Command,
+  type Plan,
+  type Progress,
+  type SavedSession,
+  type Session,
+} from '@tracker/core';
+import { onForegroundChange } from '@/device/clock';
+import { newId } from '@/device/ids';
+import { database } from '@/stores/database';
+import { refreshHistory } from '@/stores/history';
+import { useLive, type Completion, type Live } from '@/stores/live';
+import { rememberRoutine } from '@/stores/preferences';
+import { refreshTemplates } from '@/stores/templates';
+import { checkpointNow, liveNow, startLiveClock } from './liveClock';
+import { matchDeviceToWorkout, signalCommand, signalSwitch } from './signals';
+
+const CHECKPOINT_MS = 3000;
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function scheduleTick() {
+  clearTimeout(timer);
+  const { live, completion } = useLive.getState();
+  const dueAt =
+    live && !live.progress.pause
+      ? Math.min(liveNow() + CHECKPOINT_MS, deadlineOf(live.progress) ?? Infinity)
+      : completion?.reopening?.untilAt;
+  if (dueAt !== undefined) timer = setTimeout(tick, dueAt - liveNow());
+}
+
+function publish(live: Live | undefined, completion?: Completion) {
+  const before = useLive.getState().live;
+  useLive.setState({ live, completion, ended: live ? undefined : before });
+  scheduleTick();
+  if (!live !== !before) matchDeviceToWorkout();
+}
+
+/** Shows a session that has been saved as it stands at `at`, and completes it if it is over. */
+function show(session: Session, at: number): Progress {
+  const progress = progressOf(session, at);
+  const { open } = progress;
+  if (open) {
+    publish({ session, progress, open });
+    return progress;
+  }
+  const frozeTemplate = database.complete(session, progress);
+  refreshHistory();
+  if (frozeTemplate) refreshTemplates();
+  publish(undefined, { workoutId: session.id, frozeTemplate, reopening: reopeningOf(session, at) });
+  return progress;
+}
+
+/** Gives the time that was saved. */
+function save(before: Session, session: Session): number {
+  const checkpoint = checkpointNow();
+  database.sessions.update(before, session, checkpoint);
+  return checkpoint.at;
+}
+
+/** Saves a checkpoint and passes what is due. It adds no time of its own. */
+function tick() {
+  const { live, completion } = useLive.getState();
+  if (live) {
+    const at = save(live.session, live.session);
+    if (at >= (deadlineOf(live.progress) ?? Infinity)) signalSwitch(show(live.session, at));
+  } else if (completion?.reopening && liveNow() >= completion.reopening.untilAt) {
+    useLive.setState({ completion: { ...completion, reopening: undefined } });
+  }
+  scheduleTick();
+}
+
+/** False if another workout is live. */
+export function startWorkout(plan: Plan): boolean {
+  if (useLive.getState().live) return false;
+  startLiveClock();
+  const session = startSession(plan, newId(), new Date());
+  database.sessions.begin({ ...session, checkpoint: checkpointNow() });
+  rememberRoutine(plan.routine);
+  show(session, 0);
+  return true;
+}
+
+/** `at` may be earlier than now, for a tap that was then confirmed. */
+export function send(command: Command, at = liveNow()) {
+  const before = useLive.getState().live?.session;
+  const session = before && applyCommand(before, command, at);
+  if (!before || !session || session === before) return;
+  signalCommand(command, session.routine, show(session, save(before, session)), at);
+}
+
+export function typeRoundValues(change: (session: Session) => Session) {
+  const { live } = useLive.getState();
+  if (!live) return;
+  const session = change(live.session);
+  save(live.session, session);
+  useLive.setState({ live: { ...live, session } });
+}
+
+export function abortWorkout() {
+  const { live } = useLive.getState();
+  if (!live) return;
+  database.abort(live.session.id);
+  publish(undefined);
+}
+
+/** Takes back the tap that completed the last workout. False once that is too late. */
+export function reopenWorkout(): boolean {
+  tick();
+  const session = useLive.getState().completion?.reopening?.session;
+  if (!session) return false;
+  const checkpoint = checkpointNow();
+  database.reopen({ ...session, checkpoint });
+  show(session, checkpoint.at);
+  refreshHistory();
+  return true;
+}
+
+/** Once, at launch, with the workout that a kill interrupted. */
+export function startRunner(saved: SavedSession | undefined) {
+  onForegroundChange(isForeground => {
+    tick();
+    // A browser drops the wake lock whenever the page is hidden.
+    if (isForeground && useLive.getState().live) matchDeviceToWorkout();
+  });
+  if (!saved) return;
+  startLiveClock(saved.checkpoint);
+  const session = recoverSession(saved);
+  show(session, save(saved, session));
+}

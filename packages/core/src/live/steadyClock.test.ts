@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+import { createSteadyClock, DAY_MS, HOUR_MS } from '..';
+
+const YEAR_MS = 365 * DAY_MS;
+
+function phone(wall = 1e12) {
+  let monotonic = 0;
+  const clock = createSteadyClock({ monotonicMs: () => monotonic, wallMs: () => wall });
+  return {
+    clock,
+    wall: () => wall,
+    pass: ms => ([monotonic, wall] = [monotonic + ms, wall + ms]),
+    /** Sleep and a change of the date look the same. */
+    shift: ms => (wall += ms),
+    away(...shifts) {
+      clock.leave();
+      for (const ms of shifts) {
+        wall += ms;
+        // A timer may fire in the background.
+        clock.stamp();
+        clock.now();
+      }
+      clock.return();
+    },
+  };
+}
+
+test('it measures true time through sleep and changes of the date in the foreground', () => {
+  const spell = fc.record({
+    awake: fc.nat(1e5),
+    days: fc.integer({ min: -999, max: 999 }),
+    behind: fc.nat(1e4),
+    asleep: fc.nat(1e7),
+  });
+  fc.assert(
+    fc.property(fc.array(spell), spells => {
+      const { clock, pass, shift } = phone();
+      let elapsed = 0;
+      for (const { awake, days, behind, asleep } of spells) {
+        pass(awake);
+        shift(days * DAY_MS);
+        clock.leave();
+        pass(behind);
+        shift(asleep);
+        clock.return();
+        elapsed += awake + behind + asleep;
+        expect(clock.now()).toBe(elapsed);
+      }
+    }),
+  );
+});
+
+test.each([
+  ['set back', [[-HOUR_MS]], 0],
+  ['set ahead and back again', [[HOUR_MS, -HOUR_MS]], 0],
+  ['a year back, and put right in a later spell', [[-YEAR_MS], [YEAR_MS + 7000]], 7000],
+  ['a year back, with sleep before it is put right', [[-YEAR_MS], [HOUR_MS], [YEAR_MS]], HOUR_MS],
+  ['an hour back, and put right to the minute', [[-HOUR_MS], [HOUR_MS - 40_000]], 0],
+  ['tuned by two seconds before a sleep of two', [[-2000], [2000]], 2000],
+])('a date %s in the background', (_, spells, addedMs) => {
+  const { clock, pass, away } = phone();
+  pass(74_000);
+  spells.forEach(shifts => away(...shifts));
+  expect(clock.now()).toBe(74_000 + addedMs);
+});
+
+test('a date set back and put right across launches adds only the time between them', () => {
+  const first = phone();
+  const second = phone(first.wall() - YEAR_MS);
+  expect(second.clock.since(first.clock.stamp())).toBe(0);
+  const third = phone(first.wall() + 9000);
+  expect(third.clock.since(second.clock.stamp())).toBe(9000);
+});
+
+test('a stamp taken in the background loses no sleep to a kill', () => {
+  const { clock, shift, wall } = phone();
+  clock.leave();
+  shift(60_000);
+  expect(clock.now() + phone(wall()).clock.since(clock.stamp())).toBe(60_000);
+});

@@ -1,0 +1,32 @@
+import type { Mode, Routine } from '../formats/schemas';
+import { LIMITS } from '../limits';
+
+type ModeRules = {
+  /** Work and rest end by themselves, after a pre-start. The plan sets the length, so there is no best. */
+  isCountdown: boolean;
+  /** The exercises are the race's, scaled by two percentages. */
+  isCourse: boolean;
+  /** End phase opens a transition. */
+  hasTransitions: boolean;
+  /** A sheet takes values after each round. */
+  hasSheets: boolean;
+  mostRounds: number;
+};
+
+const PLAIN: ModeRules = {
+  isCountdown: false,
+  isCourse: false,
+  hasTransitions: false,
+  hasSheets: false,
+  mostRounds: 1,
+};
+
+const RULES: Record<Mode, ModeRules> = {
+  station: { ...PLAIN, hasTransitions: true },
+  circuit: { ...PLAIN, hasSheets: true, mostRounds: LIMITS.rounds.circuit },
+  race: { ...PLAIN, hasTransitions: true, isCourse: true },
+  interval: { ...PLAIN, isCountdown: true, mostRounds: LIMITS.rounds.interval },
+};
+
+/** What a mode does. Nothing else decides by a mode's name. */
+export const rulesOf = ({ mode }: Pick<Routine, 'mode'>): ModeRules => RULES[mode];

@@ -1,0 +1,147 @@
+import { derivedFrom, groupBy, sum } from '../collections';
+import type { Phase, Routine, Stretch, Timeline, Workout } from '../formats/schemas';
+import { rulesOf } from '../plan/modes';
+import { plannedCount, stepsOf, type Step } from '../plan/steps';
+import { apportion, wholeSeconds, type TimeRange } from '../seconds';
+import { resultOf } from './revision';
+
+const LONGEST_ACTIVE_TRANSITION_MS = 10_000;
+
+/** A phase or transition in its place. `ms` leaves out manual pauses; `seconds` is what screens show. */
+export type Part = TimeRange & {
+  kind: Step['kind'] | 'transition';
+  ms: number;
+  seconds: number;
+  /** What the Live clock showed at its start. */
+  clockMs: number;
+  manualPauses: TimeRange[];
+  isDetectedPause: boolean;
+};
+
+/** A step and what became of it. */
+export type Split = {
+  step: Step;
+  status: 'done' | 'cut' | 'skipped' | 'notReached';
+  ms: number;
+  seconds: number;
+  marks?: Phase['marks'];
+  part?: Part;
+  /** The transition or value sheet that followed. */
+  transition?: Part;
+};
+
+type Totals = Record<'total' | 'net' | 'active' | 'manual' | 'detected', number>;
+
+/** It ended early if fewer exercise phases were reached than planned. */
+export type Extent = { reached: number; planned: number };
+
+export type Breakdown = Extent & {
+  /** `net` is total less manual pauses: what the Live clock showed. */
+  ms: Totals;
+  seconds: Totals & Record<Part['kind'], number>;
+  splits: Split[];
+  /** The last round that was begun. */
+  rounds: number;
+};
+
+const msOf = (parts: readonly Part[]) => sum(parts.map(part => part.ms));
+const secondsOf = (parts: readonly Part[]) => sum(parts.map(part => part.seconds));
+
+type Grouping = (part: Part) => unknown;
+const GROUPINGS: Grouping[] = [part => part.isDetectedPause, part => part.kind, part => part];
+
+/** Rounds from the top down, so that every subtotal is the sum of its rows as well. */
+function shareSeconds(seconds: number, parts: Part[], [grouping, ...finer]: Grouping[]) {
+  if (!grouping) return parts.forEach(part => (part.seconds = seconds));
+  const groups = [...groupBy(parts, grouping).values()];
+  const shares = apportion(seconds, groups.map(msOf));
+  groups.forEach((group, index) => shareSeconds(shares[index] ?? 0, group, finer));
+}
+
+/** Lays the phases end to end, in the order of their steps. */
+function layOut(routine: Routine, { phases }: Timeline) {
+  const byStep = new Map(phases.map(phase => [phase.stepId, phase]));
+  const { hasSheets } = rulesOf(routine);
+  const parts: Part[] = [];
+  let [endMs, clockMs] = [0, 0];
+
+  function place({ ms, pauses = [] }: Stretch, kind: Part['kind']): Part {
+    const startMs = endMs;
+    const manualPauses = pauses.map(pause => {
+      const pausedFrom = endMs + pause.afterMs;
+      endMs += pause.ms;
+      return { startMs: pausedFrom, endMs: pausedFrom + pause.ms };
+    });
+    endMs += ms;
+    const isDetectedPause =
+      kind === 'transition' && (hasSheets || ms > LONGEST_ACTIVE_TRANSITION_MS);
+    const part = { kind, startMs, endMs, clockMs, ms, seconds: 0, manualPauses, isDetectedPause };
+    clockMs += ms;
+    parts.push(part);
+    return part;
+  }
+
+  const splits = stepsOf(routine).map((step): Split => {
+    const phase = byStep.get(step.id);
+    if (!phase) return { step, status: step.skipped ? 'skipped' : 'notReached', ms: 0, seconds: 0 };
+    return {
+      step,
+      status: phase.cut ? 'cut' : 'done',
+      ms: phase.ms,
+      seconds: 0,
+      marks: phase.marks,
+      part: place(phase, step.kind),
+      transition: phase.transition && place(phase.transition, 'transition'),
+    };
+  });
+  return { parts, splits, totalMs: endMs };
+}
+
+/** The exercise phases begun; or, if all were, those finished. */
+function reachedOf(splits: readonly Split[], planned: number): number {
+  const begun = splits.filter(({ part }) => part && part.kind !== 'rest');
+  return begun.length < planned
+    ? begun.length
+    : begun.filter(({ status }) => status === 'done').length;
+}
+
+export function breakDown(routine: Routine, timeline: Timeline): Breakdown {
+  const { parts, splits, totalMs } = layOut(routine, timeline);
+  const netMs = msOf(parts);
+  shareSeconds(wholeSeconds(netMs), parts, GROUPINGS);
+  splits.forEach(split => (split.seconds = split.part?.seconds ?? 0));
+
+  const detectedParts = parts.filter(part => part.isDetectedPause);
+  const totals = (total: number, net: number, detected: number): Totals => ({
+    total,
+    net,
+    detected,
+    manual: total - net,
+    active: net - detected,
+  });
+  const ofKind = (kind: Part['kind']) => secondsOf(parts.filter(part => part.kind === kind));
+  const planned = plannedCount(routine);
+  return {
+    ms: totals(totalMs, netMs, msOf(detectedParts)),
+    seconds: {
+      ...totals(wholeSeconds(totalMs), wholeSeconds(netMs), secondsOf(detectedParts)),
+      run: ofKind('run'),
+      station: ofKind('station'),
+      work: ofKind('work'),
+      rest: ofKind('rest'),
+      transition: ofKind('transition'),
+    },
+    splits,
+    rounds: splits.findLast(split => split.part)?.step.round ?? 0,
+    reached: reachedOf(splits, planned),
+    planned,
+  };
+}
+
+export const breakdownOf = derivedFrom((workout: Workout) =>
+  breakDown(workout.routine, resultOf(workout).timelines[0]),
+);
+
+export function endedEarly({ reached, planned }: Extent): boolean {
+  return reached < planned;
+}

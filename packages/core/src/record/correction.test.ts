@@ -1,0 +1,270 @@
+import fc from 'fast-check';
+import {
+  breakdownOf,
+  completeSession,
+  correctWorkout,
+  FIELDS,
+  formatSeconds,
+  localMsOf,
+  personResults,
+  readCorrection,
+  resultOf,
+  shownSeconds,
+  startCorrection,
+  stepsOf,
+  withMissedTap,
+  withTypedField,
+} from '..';
+import { corrected, people, routineOf, splitsScript, START_MS, workoutOf } from '../testing';
+import { expectSoundTimes, played, routines, scripts } from '../testing/arbitraries';
+
+const three = routineOf('station', ['A', 'B', 'C']);
+const [a] = stepsOf(three);
+const times = workout => breakdownOf(workout).splits.map(({ ms }) => ms / 1000);
+const problemsOf = (workout, typed, changes) =>
+  readCorrection({ ...startCorrection(workout, START_MS + 3_600_000), typed, ...changes }).problems;
+
+describe('any sequence of corrections', () => {
+  const workouts = fc.tuple(routines, scripts).map(([routine, script]) => {
+    const { session, progress } = played(routine, script);
+    return completeSession(session, progress);
+  });
+  const edits = fc.record({
+    kind: fc.constantFrom('time', 'time', 'pause', 'split', 'value', 'cut', 'missedTap', 'save'),
+    choice: fc.nat(20),
+    of: fc.constantFrom('phase', 'phase', 'transition'),
+    text: fc.oneof(
+      fc.nat(40).map(formatSeconds),
+      fc.constantFrom('', '0', '10', '11', '2:00:00', 'x'),
+    ),
+  });
+  const placeIn = ({ routine }, { choice, of }) => {
+    const steps = stepsOf(routine).filter(step => !step.skipped);
+    return { step: steps[choice % steps.length], of };
+  };
+
+  function applyEdit(draft, edit) {
+    const { kind, text } = edit;
+    const place = placeIn(draft.workout, edit);
+    if (kind === 'missedTap') return withMissedTap(draft, place);
+    if (kind === 'cut') return { ...draft, cuts: { ...draft.cuts, [place.step.id]: text !== '' } };
+    const isOfPerson = kind === 'split' || kind === 'value';
+    return withTypedField(
+      draft,
+      isOfPerson ? FIELDS[kind](place.step, 'Ann') : FIELDS[kind](place),
+      text,
+    );
+  }
+
+  test('keeps the rules of time and the plan, and going back gives the recorded workout', () => {
+    let changed = 0;
+    fc.assert(
+      fc.property(
+        workouts,
+        fc.array(edits, { maxLength: 20, size: 'max' }),
+        (recorded, sequence) => {
+          let workout = recorded;
+          let draft = startCorrection(workout, Infinity);
+          for (const edit of [...sequence, { kind: 'save' }]) {
+            if (edit.kind === 'save') {
+              const next = correctWorkout(workout, resultOf(readCorrection(draft).preview), 0);
+              expect(next.revisedAt > workout.revisedAt).toBe(true);
+              workout = next;
+              expectSoundTimes(workout);
+            }
+            draft =
+              edit.kind === 'save' ? startCorrection(workout, Infinity) : applyEdit(draft, edit);
+          }
+          if (workout.correction) changed++;
+          const back = correctWorkout(workout, workout.recorded, 0);
+          expect(back).toEqual({ ...recorded, revisedAt: back.revisedAt });
+        },
+      ),
+    );
+    expect(changed).toBeGreaterThan(200);
+  });
+
+  test('a missed tap keeps the total to the millisecond, and a typed time shows as typed', () => {
+    fc.assert(
+      fc.property(workouts, edits, fc.nat(30), (workout, edit, seconds) => {
+        const place = placeIn(workout, edit);
+        fc.pre(
+          shownSeconds(workout, place) !== undefined &&
+            place.step.index < stepsOf(workout.routine).length - 2,
+        );
+        const linked = withMissedTap(startCorrection(workout, Infinity), place);
+        const { value } = readCorrection(
+          withTypedField(linked, FIELDS.time(place), formatSeconds(seconds)),
+        );
+        fc.pre(value !== undefined);
+        const { total, manual } = breakdownOf(workout).ms;
+        expect(breakdownOf(value).ms).toMatchObject({ total, manual });
+        expect(shownSeconds(value, place) ?? 0).toBe(seconds);
+      }),
+    );
+  });
+
+  test('saving what is shown corrects nothing', () => {
+    fc.assert(
+      fc.property(workouts, workout => {
+        const shown = breakdownOf(workout).splits.flatMap(({ step, part }) =>
+          part ? [[FIELDS.time({ step, of: 'phase' }), formatSeconds(part.seconds)]] : [],
+        );
+        expect(corrected(workout, Object.fromEntries(shown)).correction).toBeUndefined();
+      }),
+    );
+  });
+});
+
+test('a forgotten Finish is mended with one time, and the other phases keep their milliseconds', () => {
+  const workout = corrected(workoutOf(three, splitsScript([60.25, 70.5, 126_000])), {
+    '1/e2 phase': '210',
+  });
+  expect([times(workout), times({ ...workout, correction: undefined })]).toEqual([
+    [60.25, 70.5, 130],
+    [60.25, 70.5, 126_000],
+  ]);
+});
+
+test('a transition becomes a detected pause, or stops being one, by its corrected length', () => {
+  const workout = workoutOf(three, [20, 'endPhase', 15, 'next', ...splitsScript([20, 20])]);
+  const detected = typed => breakdownOf(corrected(workout, typed)).ms.detected;
+  expect(
+    [{ '1/e0 transition': '10' }, { '1/e0 transition': '' }, { '1/e1 transition': '11' }].map(
+      detected,
+    ),
+  ).toEqual([0, 0, 26_000]);
+});
+
+test('a pause that was left running can be shortened', () => {
+  const workout = workoutOf(three, [20, 'pause', 99_000, 'resume', ...splitsScript([5, 20, 20])]);
+  expect(breakdownOf(corrected(workout, { '1/e0 phase pause': '30' })).ms).toMatchObject({
+    total: 95_000,
+    manual: 30_000,
+  });
+});
+
+describe('a missed tap', () => {
+  const missedTap = { step: a, of: 'phase' };
+  const group = { participants: people('Ann', 'Ben') };
+  const script = [
+    200,
+    'pause',
+    30,
+    'resume',
+    100,
+    'next',
+    0.6,
+    { mark: 'Ann' },
+    0.4,
+    'next',
+    50,
+    'next',
+  ];
+  const workout = workoutOf(three, script, group);
+
+  test.each([{ '1/e0 phase': '3:00' }, { '1/e1 phase': '2:01' }])(
+    '%j moves the boundary, and leaves pauses and marks when they were',
+    typed => {
+      const moved = corrected(workout, typed, { missedTap });
+      const [, second] = breakdownOf(moved).splits;
+      expect(times(moved)).toEqual([180, 121, 50]);
+      expect([second.part.manualPauses, second.marks]).toEqual([
+        [{ startMs: 200_000, endMs: 230_000 }],
+        { Ann: 120_600 },
+      ]);
+    },
+  );
+
+  test('cannot give one phase more than both had', () => {
+    expect(problemsOf(workout, { '1/e0 phase': '5:02' }, { missedTap })).toEqual({
+      '1/e0 phase': { code: 'overBoth', seconds: 301 },
+    });
+  });
+
+  test('reaches a phase that was never begun', () => {
+    const early = workoutOf(routineOf('station', ['A', 'B']), [100, 'finish']);
+    const mended = corrected(early, { '1/e0 phase': '40' }, { missedTap, cuts: { '1/e0': false } });
+    expect([times(mended), breakdownOf(mended).reached]).toEqual([[40, 60], 2]);
+  });
+});
+
+test('splits and values are corrected for one person, and a split fits its phase', () => {
+  const options = {
+    participants: people('Ann', 'Ben'),
+    typed: { '1/Ann': ['255'], '1/Ben': ['20'] },
+  };
+  const workout = workoutOf(
+    routineOf('circuit', ['A']),
+    [30, { mark: 'Ann' }, 10, 'next', 5, 'next'],
+    options,
+  );
+  const mended = corrected(workout, { '1/e0 value Ann': '25,5', '1/e0 split Ben': '35' });
+  expect(resultOf(mended).values).toEqual({ '1/Ann': [25.5], '1/Ben': [20] });
+  expect(personResults(mended).map(({ finishMs }) => finishMs)).toEqual([30_000, 35_000]);
+  expect(
+    problemsOf(workout, {
+      '1/e0 split Ben': '41',
+      '1/e0 value Ann': '1.000',
+      '1/e0 phase': '',
+      name: ' ',
+    }),
+  ).toEqual({
+    name: { code: 'required' },
+    '1/e0 phase': { code: 'required' },
+    '1/e0 split Ben': { code: 'overPhase', seconds: 40 },
+    '1/e0 value Ann': { code: 'ambiguous' },
+  });
+});
+
+test('an unfinished phase makes the workout incomplete', () => {
+  const workout = corrected(
+    workoutOf(three, splitsScript([9, 9, 9])),
+    {},
+    { cuts: { '1/e1': true } },
+  );
+  expect(breakdownOf(workout)).toMatchObject({ reached: 2, planned: 3 });
+});
+
+test('the date and time are those on the spot, and not in the future', () => {
+  const workout = workoutOf(three, splitsScript([9, 9, 9]), { utcOffsetMin: -480 });
+  const result = resultOf(corrected(workout, { date: '28.2.2027', timeOfDay: '2355' }));
+  expect([result.startedAt, localMsOf(result)]).toEqual([
+    '2027-03-01T07:55:00.000Z',
+    Date.parse('2027-02-28T23:55Z'),
+  ]);
+  expect(problemsOf(workout, { date: '2072-03-01' })).toEqual({ date: { code: 'future' } });
+});
+
+describe('a record', () => {
+  const workout = workoutOf(three, splitsScript([10, 20, 30]), {
+    participants: people('Ann', 'Ben'),
+  });
+  const [first, second, third] = workout.recorded.timelines[0].phases;
+  const withTimelines = (...timelines) => ({
+    ...workout,
+    recorded: { ...workout.recorded, timelines },
+  });
+
+  test('gives a missing phase no time, and its neighbours their own', () => {
+    const { splits } = breakdownOf(withTimelines({ participantIds: [], phases: [third, first] }));
+    expect(splits.map(({ status, ms }) => [status, ms])).toEqual([
+      ['done', 10_000],
+      ['notReached', 0],
+      ['done', 30_000],
+    ]);
+  });
+
+  test('can hold a timeline for each person', () => {
+    const results = personResults(
+      withTimelines(
+        { participantIds: ['Ann'], phases: [first, second, third] },
+        { participantIds: ['Ben'], phases: [{ ...first, ms: 15_000 }, second] },
+      ),
+    );
+    expect(results.map(({ splits, finishMs }) => [splits[0].ms, finishMs])).toEqual([
+      [10_000, 60_000],
+      [15_000, undefined],
+    ]);
+  });
+});

@@ -1,0 +1,241 @@
+import { derivedFrom } from '../collections';
+import type { Phase, Result, Stretch, Workout } from '../formats/schemas';
+import { createForm, type Form, type FormReading } from '../input/form';
+import { isBlank, readName, type Reading } from '../input/text';
+import { readDate, readTime, readTimeOfDay } from '../input/time';
+import { LIMITS } from '../limits';
+import { readRoundValue, rowKey } from '../live/roundValues';
+import { stepAfter, stepsOf, type Step } from '../plan/steps';
+import { DAY_MS, MINUTE_MS, wholeSeconds } from '../seconds';
+import { breakdownOf } from './breakdown';
+import { localMsOf, resultOf } from './revision';
+import { pausedMsOf, withBoundaryAt, withLength, withPausedMs } from './stretches';
+
+/** A step's phase, or the transition after it. */
+export type Place = { step: Step; of: 'phase' | 'transition' };
+
+/** The correction screen's content. A field that was not typed in keeps its milliseconds. */
+export type CorrectionDraft = {
+  workout: Workout;
+  /** By field: `name`, `note`, `date`, `timeOfDay`, or one of `FIELDS`. */
+  typed: Readonly<Record<string, string>>;
+  /** By step id, whether the phase was left unfinished. */
+  cuts: Readonly<Record<string, boolean>>;
+  /** A missed tap: this place and the next phase keep their time together, whichever is typed. */
+  missedTap?: Place;
+  /** No start may be moved past this. */
+  wallMs: number;
+};
+
+export const FIELDS = {
+  time: ({ step, of }: Place) => `${step.id} ${of}`,
+  pause: ({ step, of }: Place) => `${step.id} ${of} pause`,
+  split: (step: Step, participantId: string) => `${step.id} split ${participantId}`,
+  value: (step: Step, participantId: string) => `${step.id} value ${participantId}`,
+};
+
+export const isFieldOf = (step: Step, field: string) => field.startsWith(`${step.id} `);
+
+/** Phases by step id. */
+type Phases = Map<string, Phase>;
+
+const phasesIn = ({ timelines }: Result): Phases =>
+  new Map(timelines[0].phases.map(phase => [phase.stepId, phase]));
+
+export function startCorrection(workout: Workout, wallMs: number): CorrectionDraft {
+  return { workout, typed: {}, cuts: {}, wallMs };
+}
+
+function partAt(workout: Workout, { step, of }: Place) {
+  return breakdownOf(workout).splits[step.index]?.[of === 'phase' ? 'part' : 'transition'];
+}
+
+export const shownSeconds = (workout: Workout, place: Place) => partAt(workout, place)?.seconds;
+
+export function pausedMsIn(workout: Workout, place: Place): number {
+  const part = partAt(workout, place);
+  return part ? part.endMs - part.startMs - part.ms : 0;
+}
+
+/** The two places whose boundary a missed tap moves. */
+export function linkedPlaces({ workout, missedTap }: CorrectionDraft): [Place, Place] | [] {
+  const next = missedTap && stepAfter(workout.routine, missedTap.step);
+  return next ? [missedTap, { step: next, of: 'phase' }] : [];
+}
+
+const readTimeOrZero = (typed: string): Reading<number> =>
+  isBlank(typed) ? { value: 0 } : readTime(typed);
+
+function moveBoundary(form: Form, draft: CorrectionDraft, phases: Phases) {
+  const [from, to] = linkedPlaces(draft);
+  const phase = from && phases.get(from.step.id);
+  const edited = [from, to].find(place => place && FIELDS.time(place) in draft.typed);
+  if (!from || !to || !phase || !edited) return;
+  const field = FIELDS.time(edited);
+  const seconds = form.take(field, readTime(draft.typed[field] ?? ''));
+  if (seconds === undefined || seconds === shownSeconds(draft.workout, edited)) return;
+
+  const first: Stretch = from.of === 'phase' ? phase : (phase.transition ?? { ms: 0 });
+  const second = phases.get(to.step.id) ?? { stepId: to.step.id, ms: 0 };
+  const bothMs = first.ms + second.ms;
+  if (seconds * 1000 > bothMs)
+    return form.refuse(field, { code: 'overBoth', seconds: wholeSeconds(bothMs) });
+  const firstMs = edited === from ? seconds * 1000 : bothMs - seconds * 1000;
+  const [moved, next] = withBoundaryAt(first, second, firstMs);
+  phases.set(from.step.id, { ...phase, ...(from.of === 'phase' ? moved : { transition: moved }) });
+  phases.set(to.step.id, next);
+}
+
+function readStretch<Kind extends Stretch>(
+  form: Form,
+  draft: CorrectionDraft,
+  place: Place,
+  stretch: Kind,
+): Kind {
+  const take = (field: string, read: typeof readTime) => {
+    const text = draft.typed[field];
+    return text === undefined ? undefined : form.take(field, read(text));
+  };
+  const field = FIELDS.time(place);
+  const isLinked = linkedPlaces(draft).map(FIELDS.time).includes(field);
+  const seconds = isLinked
+    ? undefined
+    : take(field, place.of === 'phase' ? readTime : readTimeOrZero);
+  const paused = take(FIELDS.pause(place), readTimeOrZero);
+  const timed =
+    seconds === undefined || seconds === shownSeconds(draft.workout, place)
+      ? stretch
+      : withLength(stretch, seconds * 1000);
+  return paused === undefined || paused === wholeSeconds(pausedMsOf(timed))
+    ? timed
+    : withPausedMs(timed, paused * 1000);
+}
+
+function readMarks(form: Form, { workout, typed }: CorrectionDraft, step: Step, phase: Phase) {
+  const marks = { ...phase.marks };
+  for (const { id } of workout.participants) {
+    const field = FIELDS.split(step, id);
+    const text = typed[field];
+    if (text === undefined) continue;
+    if (isBlank(text)) delete marks[id];
+    const seconds = isBlank(text) ? undefined : form.take(field, readTime(text));
+    if (seconds === undefined || seconds === wholeSeconds(marks[id] ?? -1)) continue;
+    // The phase's own time may be shown rounded up.
+    if (seconds > Math.ceil(phase.ms / 1000))
+      form.refuse(field, { code: 'overPhase', seconds: wholeSeconds(phase.ms) });
+    else marks[id] = Math.min(seconds * 1000, phase.ms);
+  }
+  return Object.keys(marks).length > 0 ? marks : undefined;
+}
+
+function readPhase(form: Form, draft: CorrectionDraft, step: Step, before: Phase): Phase {
+  const phase = readStretch(form, draft, { step, of: 'phase' }, before);
+  const transition = readStretch(
+    form,
+    draft,
+    { step, of: 'transition' },
+    phase.transition ?? { ms: 0 },
+  );
+  return {
+    ...phase,
+    marks: readMarks(form, draft, step, phase),
+    cut: (draft.cuts[step.id] ?? phase.cut) || undefined,
+    transition: transition.ms + pausedMsOf(transition) > 0 ? transition : undefined,
+  };
+}
+
+/** A phase that was never reached may be given a time, and lose it again. */
+function readPhases(form: Form, draft: CorrectionDraft): Phase[] {
+  const { workout, typed } = draft;
+  const [recorded, phases] = [phasesIn(workout.recorded), phasesIn(resultOf(workout))];
+  moveBoundary(form, draft, phases);
+  return stepsOf(workout.routine).flatMap(step => {
+    const text = typed[FIELDS.time({ step, of: 'phase' })];
+    const isTimed =
+      recorded.has(step.id) || (text === undefined ? phases.has(step.id) : !isBlank(text));
+    if (step.skipped || !isTimed) return [];
+    return [readPhase(form, draft, step, phases.get(step.id) ?? { stepId: step.id, ms: 0 })];
+  });
+}
+
+function readValues(form: Form, { workout, typed }: CorrectionDraft): Result['values'] {
+  const { routine, participants } = workout;
+  const values = { ...resultOf(workout).values };
+  for (const step of stepsOf(routine)) {
+    for (const { id: participantId } of participants) {
+      const field = FIELDS.value(step, participantId);
+      if (!(field in typed)) continue;
+      const value = form.take(field, readRoundValue(typed[field])) ?? null;
+      const key = rowKey({ round: step.round, participantId });
+      const row = routine.exercises.map((exercise, column) =>
+        exercise === step.exercise ? value : (values[key]?.[column] ?? null),
+      );
+      if (row.some(cell => cell !== null)) values[key] = row;
+      else delete values[key];
+    }
+  }
+  return values;
+}
+
+/** The date and time are those on the spot, so the offset from UTC stays. */
+function readStart(form: Form, { workout, typed, wallMs }: CorrectionDraft): string {
+  const result = resultOf(workout);
+  const localMs = localMsOf(result);
+  const [midnightMs, minutes] = [
+    localMs - (localMs % DAY_MS),
+    Math.floor((localMs % DAY_MS) / MINUTE_MS),
+  ];
+  const newMidnightMs =
+    typed.date === undefined ? undefined : form.take('date', readDate(typed.date));
+  const newMinutes =
+    typed.timeOfDay === undefined
+      ? undefined
+      : form.take('timeOfDay', readTimeOfDay(typed.timeOfDay));
+  const shiftMs =
+    (newMidnightMs ?? midnightMs) - midnightMs + ((newMinutes ?? minutes) - minutes) * MINUTE_MS;
+  const startedMs = Date.parse(result.startedAt) + shiftMs;
+  if (shiftMs > 0 && startedMs > wallMs)
+    form.refuse(newMidnightMs === undefined ? 'timeOfDay' : 'date', { code: 'future' });
+  return new Date(startedMs).toISOString();
+}
+
+/** The workout as it would be after the correction. Problems are keyed by field. */
+export const readCorrection = derivedFrom((draft: CorrectionDraft): FormReading<Workout> => {
+  const { workout, typed } = draft;
+  const before = resultOf(workout);
+  const [timeline, ...otherTimelines] = before.timelines;
+  const form = createForm();
+  const name = form.take('name', readName(typed.name ?? before.name, LIMITS.routineName));
+  const startedAt = readStart(form, draft);
+  const noteText = typed.note ?? before.note ?? '';
+  const correction: Result = {
+    ...before,
+    name: name ?? before.name,
+    startedAt,
+    note: isBlank(noteText) ? undefined : form.take('note', readName(noteText, LIMITS.note)),
+    timelines: [{ ...timeline, phases: readPhases(form, draft) }, ...otherTimelines],
+    values: readValues(form, draft),
+  };
+  return form.close({ ...workout, correction });
+});
+
+export function withTypedField(
+  draft: CorrectionDraft,
+  field: string,
+  text: string,
+): CorrectionDraft {
+  const typed = { ...draft.typed };
+  const linked = linkedPlaces(draft).map(FIELDS.time);
+  if (linked.includes(field)) linked.forEach(other => delete typed[other]);
+  return { ...draft, typed: { ...typed, [field]: text } };
+}
+
+/** Takes in what has been typed so far, since that is the time which the two places then share. */
+export function withMissedTap(
+  draft: CorrectionDraft,
+  missedTap: Place | undefined,
+): CorrectionDraft {
+  const { preview, problems = {} } = readCorrection(draft);
+  const refused = Object.entries(draft.typed).filter(([field]) => field in problems);
+  return { ...draft, workout: preview, typed: Object.fromEntries(refused), missedTap };
+}

@@ -1,0 +1,156 @@
+import {
+  bestFor,
+  breakdownOf,
+  compareWorkouts,
+  confirmWorkout,
+  differencesOf,
+  doubtsOf,
+  gapAtSplit,
+  newBestSplits,
+  standingOf,
+  stationsUnlike,
+  sum,
+} from '..';
+import { corrected, people, play, raceOf, routineOf, splitsScript, START_MS } from '../testing';
+import { historyOf, onDay, raceOn, two } from '../testing/days';
+
+describe('bests', () => {
+  test('count transitions but not manual pauses, and only the same work done earlier in full', () => {
+    const history = [
+      onDay(1, two, [50, 'endPhase', 40, 'next', 50, 'next']),
+      onDay(2, routineOf('station', ['row', 'wallballs'], { name: 'Other' }), [
+        60,
+        'pause',
+        500,
+        'resume',
+        'next',
+        60,
+        'next',
+      ]),
+      onDay(3, two, [5, 'finish']),
+      onDay(
+        4,
+        routineOf('station', ['Row', { name: 'Wall balls', target: { value: 5, unit: 'reps' } }]),
+        splitsScript([1, 1]),
+      ),
+      onDay(5, two, splitsScript([70, 70])),
+      onDay(9, two, splitsScript([50, 50])),
+    ];
+    expect(standingOf('day-5', historyOf(history)).best.id).toBe('day-2');
+    expect(bestFor(history[0], historyOf(history)).id).toBe('day-9');
+  });
+
+  test('belong to one person, in any case or language, and never to a group', () => {
+    const by = (day, seconds, participants) =>
+      onDay(day, two, splitsScript([seconds, seconds]), { participants });
+    const history = historyOf([
+      by(1, 60, people('Me')),
+      by(2, 40, people('Ann', 'Ben')),
+      by(3, 50, people('Ann')),
+    ]);
+    const bestOf = participants => bestFor({ routine: two, participants }, history)?.id;
+    expect(
+      [[{ name: 'Ich', isOwner: true }], people('ANN'), people('Ann', 'Ben'), people('Ben')].map(
+        bestOf,
+      ),
+    ).toEqual(['day-1', 'day-3', undefined, undefined]);
+  });
+
+  test('take no notice of the loads of skipped stations', () => {
+    const loaded = raceOf(0, 100);
+    loaded.exercises[3].loadKg = 152;
+    const [plain, other] = [raceOn(1, 0, 100), onDay(2, loaded, splitsScript(Array(8).fill(60)))];
+    expect(bestFor(other, historyOf([plain])).id).toBe('day-1');
+    expect(compareWorkouts([plain, other]).comparison.differs).toEqual([false, false]);
+    expect(stationsUnlike(loaded, plain.routine)).toEqual([]);
+  });
+
+  test('have differences that add up, transitions included', () => {
+    const best = onDay(1, two, [60, 'endPhase', 5, 'next', 60, 'next']);
+    const rows = breakdownOf(onDay(2, two, splitsScript([61, 61]))).splits.map(split =>
+      differencesOf(split, best),
+    );
+    expect(rows).toEqual([{ phase: 1, transition: -5 }, { phase: 1 }]);
+    expect(sum(rows.flatMap(row => [row.phase, row.transition ?? 0]))).toBe(122 - 125);
+  });
+
+  test('the live gap is on the total clock at each split', () => {
+    const best = onDay(1, two, [10, 'pause', 99, 'resume', 50, 'endPhase', 20, 'next', 60, 'next']);
+    expect(
+      play(two, splitsScript([65, 70])).progress.closed.map(span => gapAtSplit(span, best)),
+    ).toEqual([5, -5]);
+  });
+
+  test('a best split beats every earlier race, and is never a skipped phase', () => {
+    const race = (day, first, second) =>
+      onDay(day, raceOf(0, 100), splitsScript([first, second, ...Array(6).fill(60)]));
+    const bestSplits = (...races) =>
+      newBestSplits(races.at(-1), standingOf(races.at(-1).id, historyOf(races))).map(
+        ({ step }) => step.index,
+      );
+    expect(bestSplits(race(1, 60, 50), race(2, 55, 70), race(3, 54, 51))).toEqual([0]);
+    expect(bestSplits(race(3, 54, 51))).toEqual([]);
+    expect(bestSplits(race(1, 60.4, 60.6), race(2, 60.5, 60.7))).toEqual([]);
+    expect(bestSplits(race(1, 60.4, 60), race(2, 60.3, 60))).toEqual([0]);
+  });
+});
+
+describe('a doubtful result', () => {
+  const runAndRow = routineOf('station', [{ name: 'Run', kind: 'run' }, 'Row']);
+
+  test.each([
+    [[1.999, 2], ['Run']],
+    [[10_800, 3600], []],
+    [
+      [10_800.001, 3600.001],
+      ['Run', 'Row'],
+    ],
+  ])('of %j s names %j', (seconds, names) => {
+    const doubts = doubtsOf(onDay(1, runAndRow, splitsScript(seconds)));
+    expect(doubts.map(({ split }) => split.step.exercise.name)).toEqual(names);
+  });
+
+  test.each([
+    [19.999, true],
+    [20, false],
+    [180, false],
+    [180.001, true],
+  ])('of %d s after a best of 60 s: %s', (seconds, isDoubtful) => {
+    const [best, next] = [
+      onDay(1, two, splitsScript([60, 60])),
+      onDay(2, two, splitsScript([seconds, 60])),
+    ];
+    const standing = standingOf('day-2', historyOf([best, next]));
+    expect([standing.isDoubtful, doubtsOf(next, standing.best.splitsMs).length > 0]).toEqual([
+      isDoubtful,
+      isDoubtful,
+    ]);
+  });
+
+  test('is not a countdown, nor a phase that Finish cut short', () => {
+    const interval = routineOf('interval', [{ name: 'A', workSec: 20, restSec: 0 }]);
+    expect([
+      doubtsOf(onDay(1, interval, [6, 'next'])),
+      doubtsOf(onDay(1, two, [1, 'finish'])),
+    ]).toEqual([[], []]);
+  });
+
+  test('is no best and no reference until it is corrected or confirmed', () => {
+    const [first, slip] = [
+      onDay(1, two, splitsScript([60, 60])),
+      onDay(2, two, splitsScript([60, 1])),
+    ];
+    const bestWith = workout => bestFor(first, historyOf([first, workout])).id;
+    const confirmed = confirmWorkout(slip, START_MS);
+    expect(
+      [
+        slip,
+        corrected(slip, { note: 'Windy' }),
+        corrected(slip, { '1/e1 phase': '55' }),
+        confirmed,
+        corrected(confirmed, { note: 'Windy' }),
+        corrected(confirmed, { '1/e0 phase': '1' }),
+      ].map(bestWith),
+    ).toEqual(['day-1', 'day-1', 'day-2', 'day-2', 'day-2', 'day-1']);
+  });
+});

@@ -1,0 +1,32 @@
+import type { Workout } from '../formats/schemas';
+import { rulesOf } from '../plan/modes';
+import { breakdownOf, type Split } from '../record/breakdown';
+import { HOUR_MS } from '../seconds';
+
+const SHORTEST_MS = 2000;
+const LONGEST_MS = { run: 3 * HOUR_MS, other: HOUR_MS };
+const MOST_TIMES_OFF = 3;
+
+/** `bestMs` is given where only the comparison with the best raises the doubt. */
+export type Doubt = { split: Split; bestMs?: number };
+
+/** A time of 0 stands for none. */
+export function isOutOfLine(ms: number, bestMs = 0): boolean {
+  return ms > 0 && bestMs > 0 && (ms * MOST_TIMES_OFF < bestMs || ms > bestMs * MOST_TIMES_OFF);
+}
+
+/** A phase that was cut short may be as short as it likes. */
+function isImplausible({ step, status, ms }: Split): boolean {
+  const longestMs = step.kind === 'run' ? LONGEST_MS.run : LONGEST_MS.other;
+  return ms > longestMs || (status === 'done' && ms < SHORTEST_MS);
+}
+
+/** The phases whose time looks like a missed or stray tap, by itself or beside the splits of the best. */
+export function doubtsOf(workout: Workout, bestSplitsMs: readonly number[] = []): Doubt[] {
+  if (workout.isConfirmed || rulesOf(workout.routine).isCountdown) return [];
+  return breakdownOf(workout).splits.flatMap(split => {
+    if (isImplausible(split)) return { split };
+    const bestMs = bestSplitsMs[split.step.index];
+    return split.status === 'done' && isOutOfLine(split.ms, bestMs) ? { split, bestMs } : [];
+  });
+}
