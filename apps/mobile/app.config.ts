@@ -39,7 +39,11 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true, baseUrl: process.env.TRACKER_WEB_EXPORT ? '.' : undefined },
   plugins: [
     './plugins/withAndroidPrivacy.ts',
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // Built with the iOS 27 SDK, an app without scenes crashes at launch.
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: palette.charcoal },

@@ -82,6 +82,14 @@ test('iOS asks only for photos and runs nothing in the background', () => {
   expect(info.UIBackgroundModes).toBeUndefined();
 });
 
+test('iOS starts the app from a scene', () => {
+  const { UIApplicationSceneManifest } = plist.parse(read('ios/IntervalWorkoutTracker/Info.plist'));
+  expect(UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
+  expect(read('ios/IntervalWorkoutTracker/AppDelegate.swift')).not.toContain('startReactNative');
+});
+
 test('both systems get the four weights of the font', () => {
   expect(plist.parse(read('ios/IntervalWorkoutTracker/Info.plist')).UIAppFonts).toHaveLength(4);
   expect(
