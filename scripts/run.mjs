@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const APP = path.join(ROOT, 'apps/mobile');
+export const PHONE_BUNDLES = '.cache/phone';
 
 const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
@@ -39,8 +40,11 @@ export function buildWeb(folder = 'dist', env = {}) {
 }
 
 export function buildPhoneBundles() {
-  // Hermes' compiler is not built for every machine, and the bundles prove the imports without it.
-  run('npx expo export --platform android --platform ios --no-bytecode --output-dir .cache/phone', {
-    cwd: APP,
-  });
+  // As JavaScript, which every machine can build and the benchmark weighs.
+  run(
+    `npx expo export --platform android --platform ios --no-bytecode --output-dir ${PHONE_BUNDLES}`,
+    {
+      cwd: APP,
+    },
+  );
 }

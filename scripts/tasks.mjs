@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { compileWithHermes } from './hermes.mjs';
 import { APP, buildPhoneBundles, buildWeb, ensureInstalled, ROOT, run } from './run.mjs';
 
 // Imported late, because it needs the packages that `ensureInstalled` brings.
@@ -12,6 +13,14 @@ const buildWithStandIns = () =>
 const TASKS = {
   start: args => run(`npx expo start --web ${args}`, { cwd: APP }),
   'build:web': () => buildWeb(),
+  'build:phones'() {
+    buildPhoneBundles();
+    compileWithHermes();
+  },
+  check() {
+    run('npx prettier --check .');
+    for (const script of ['lint', 'typecheck', 'test:unit']) run(`npm run ${script}`);
+  },
   async e2e(args) {
     await ensureChromium();
     buildWeb();
@@ -19,11 +28,9 @@ const TASKS = {
     run(`npx playwright test ${args}`);
   },
   async test() {
-    run('npx prettier --check .');
-    run('npx eslint . --max-warnings 0');
-    run('npx tsc --noEmit');
-    run('npx jest');
-    buildPhoneBundles();
+    TASKS.check();
+    run('npm run test:journeys');
+    TASKS['build:phones']();
     await TASKS.e2e('');
   },
   async bench(args) {
