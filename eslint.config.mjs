@@ -4,7 +4,7 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 const SOURCE = ['apps/**/*.{ts,tsx}', 'packages/**/*.{ts,tsx}'];
-const TESTS = ['**/*.test.ts', '**/testing/**', 'e2e/**', 'bench/**'];
+const TESTS = ['**/*.test.ts', '**/testing/**', 'e2e/**', 'journeys/**', 'bench/**'];
 
 const forbid = (files, patterns, message) => ({
   files: [files],

@@ -1,8 +1,33 @@
-module.exports = {
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+const { journeysOn } = require('./journeys/setUp/project');
+
+const DEVICE_TESTING = path.join(__dirname, 'apps/mobile/src/device/testing');
+
+// Each file in this folder stands in for the library of its name.
+const standIns = readdirSync(path.join(DEVICE_TESTING, 'libraries')).map(file => [
+  `^${path.parse(file).name}$`,
+  path.join(DEVICE_TESTING, 'libraries', file),
+]);
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1', ...Object.fromEntries(standIns) },
+  transform: { '\\.wav$': path.join(DEVICE_TESTING, 'soundTransformer.js') },
+};
+
+const unit = {
+  ...shared,
+  displayName: 'unit',
   roots: ['<rootDir>/apps/mobile/src', '<rootDir>/apps/mobile/plugins', '<rootDir>/packages'],
-  transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transform: {
+    ...shared.transform,
+    '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+  },
   transformIgnorePatterns: ['node_modules/(?!@noble|expo)'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
   setupFiles: ['<rootDir>/packages/core/src/testing/seed.ts'],
+};
+
+module.exports = {
+  projects: [unit, journeysOn('ios', shared), journeysOn('android', shared)],
   testTimeout: 120_000,
 };

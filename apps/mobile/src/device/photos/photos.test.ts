@@ -1,24 +1,14 @@
-function phone({ OS, Version, density = 3, isAllowed = true }) {
-  jest.resetModules();
-  const library = {
-    requestPermissionsAsync: jest.fn(async () => ({ granted: isAllowed })),
-    Asset: { create: jest.fn() },
-  };
-  const images = [];
-  jest.doMock('expo-media-library', () => library);
-  jest.doMock('expo-sharing', () => ({}));
-  jest.doMock('react-native', () => ({
-    Platform: { OS, Version },
-    PixelRatio: { get: () => density },
-  }));
-  jest.doMock('react-native-view-shot', () => ({
-    async captureRef(_, { width, height, format }) {
-      const scale = OS === 'ios' ? density : 1;
-      images.push([width * scale, height * scale, format]);
-      return OS === 'ios' ? '/tmp/a.png' : 'file:///tmp/a.png';
-    },
-  }));
-  return { photos: jest.requireActual('.').photos, library, images };
+import { handset } from '../testing/handset';
+import { onPhone } from '../testing/onPhone';
+
+const STORY = { size: [1080, 1920], drawn: [1080, 1920] };
+
+async function saveStory(os, settings) {
+  onPhone(os, settings);
+  const { photos } = jest.requireActual('.');
+  const width = photos.captureWidth;
+  const canvas = { props: { style: { width, height: (width * 16) / 9 } } };
+  return photos.save(await photos.capture(canvas));
 }
 
 test.each([
@@ -26,25 +16,20 @@ test.each([
   ['ios', 3],
   ['android', 1.5],
   ['android', 2.625],
-])('%s at density %d captures 1080 × 1920', async (OS, density) => {
-  const { photos, images } = phone({ OS, density });
-  expect(await photos.capture({})).toBe('file:///tmp/a.png');
-  expect(images).toEqual([[1080, 1920, 'png']]);
-  expect(photos.captureWidth * density).toBeCloseTo(1080);
+])('%s at density %d saves a canvas that fills 1080 × 1920', async (os, density) => {
+  expect(await saveStory(os, { density })).toBe('saved');
+  expect(handset.savedImages).toEqual([STORY]);
 });
 
 test.each([
   ['ios', '18.0'],
   ['android', 29],
-])('%s %s asks only to write, and saves nothing when refused', async (OS, Version) => {
-  const { photos, library } = phone({ OS, Version, isAllowed: false });
-  expect(await photos.save('file:///a.png')).toBe('refused');
-  expect(library.requestPermissionsAsync.mock.calls).toEqual([[true, []]]);
-  expect(library.Asset.create).not.toHaveBeenCalled();
+])('%s %s asks only to write, and saves nothing when refused', async (os, version) => {
+  expect(await saveStory(os, { version, allowsPhotos: false })).toBe('refused');
+  expect(handset).toMatchObject({ permissionRequests: ['add photos'], savedImages: [] });
 });
 
 test('Android 11 saves without asking', async () => {
-  const { photos, library } = phone({ OS: 'android', Version: 30, isAllowed: false });
-  expect(await photos.save('file:///a.png')).toBe('saved');
-  expect(library.Asset.create.mock.calls).toEqual([['file:///a.png']]);
+  expect(await saveStory('android', { version: 30, allowsPhotos: false })).toBe('saved');
+  expect(handset).toMatchObject({ permissionRequests: [], savedImages: [STORY] });
 });

@@ -1,7 +1,11 @@
 import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
 
-/** What the stand-ins below hold. */
-export const phone = { files: new Map(), secrets: new Map(), isKeystoreBusy: false };
+/** What the stand-ins below hold. It is global, so that it outlasts a relaunch. */
+export const phone = (globalThis.secureDevice ??= {
+  files: new Map(),
+  secrets: new Map(),
+  isKeystoreBusy: false,
+});
 
 const IV_BYTES = 12;
 const TAG_BYTES = 16;

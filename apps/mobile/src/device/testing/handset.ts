@@ -1,0 +1,72 @@
+/** The phone behind the stand-ins in `libraries/`. It is global, so that it outlasts a relaunch. */
+export const handset = (globalThis.handset ??= {});
+
+export function resetHandset(settings = {}) {
+  for (const name of Object.keys(handset)) delete handset[name];
+  Object.assign(handset, {
+    os: 'ios',
+    version: 35,
+    density: 3,
+    language: 'en',
+    /** By library: 'refuses', 'throws' or 'hangs'. */
+    faults: {},
+    volume: 0.5,
+    isSwitchOnSilent: false,
+    isOnCall: false,
+    isDiskFull: false,
+    allowsPhotos: true,
+    photoToPick: undefined,
+    disk: new Map(),
+    rewrittenFiles: [],
+    heard: [],
+    felt: [],
+    spoken: [],
+    permissionRequests: [],
+    images: new Map(),
+    savedImages: [],
+    sharedImages: [],
+    ...settings,
+  });
+  endProcess();
+}
+
+/** Forgets what lasts only while the app runs. */
+export function endProcess() {
+  Object.assign(handset, { isScreenKeptOn: false, audioMode: undefined, listeners: new Set() });
+}
+
+export function listen(event, callback) {
+  const listener = { event, callback };
+  const { listeners } = handset;
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+export const listenersOf = event => [...handset.listeners].filter(other => other.event === event);
+
+export function emit(event, value) {
+  for (const { callback } of listenersOf(event)) callback(value);
+}
+
+/** Native calls that fail as `handset.faults` says. A synchronous one refuses by throwing. */
+export function nativeCalls(library) {
+  const failure = () => new Error(`${library} ${handset.faults[library]}`);
+  return {
+    sync:
+      body =>
+      (...args) => {
+        if (['refuses', 'throws'].includes(handset.faults[library])) throw failure();
+        return body(...args);
+      },
+    promised:
+      body =>
+      (...args) => {
+        const fault = handset.faults[library];
+        if (fault === 'throws') throw failure();
+        if (fault === 'refuses') return Promise.reject(failure());
+        return new Promise(resolve => fault !== 'hangs' && resolve(body(...args)));
+      },
+  };
+}
+
+if (!handset.os) resetHandset();

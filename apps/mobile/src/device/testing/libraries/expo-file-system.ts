@@ -1,0 +1,12 @@
+import { nativeCalls } from '../handset';
+import { fileSystem } from '../secureDevice';
+
+const { sync, promised } = nativeCalls('expo-file-system');
+
+export const { Directory, Paths } = fileSystem;
+
+export class File extends fileSystem.File {
+  bytes = promised(() => super.bytes());
+  write = sync(bytes => super.write(bytes));
+  delete = sync(() => super.delete());
+}

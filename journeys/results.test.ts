@@ -1,0 +1,74 @@
+import { seriesOf } from '@/device/testing/healthConnect';
+import { app, handset, testOn } from './support/app';
+import { completeStations, play, startStations } from './support/workouts';
+
+const STORY = { size: [1080, 1920], drawn: [1080, 1920] };
+
+beforeEach(() => app.open());
+
+test('two attempts are compared', async () => {
+  await completeStations(10, 5);
+  await app.tap('summary-again');
+  await play(7, 'next', 5, 'next');
+  await app.tap('summary-compare');
+  await app.tap(app.all('analysis-row').at(-1), 'analysis-compare');
+  app.shows({ 'compared-exercise': [/^Row.*0:03$/, /^Ski.*±0:00$/] });
+  expect(app.all('chart-total')).toHaveLength(1);
+});
+
+test('the story is saved, and shared on a photo once that has loaded', async () => {
+  await completeStations();
+  await app.tap('summary-story', 'story-save');
+  expect([app.says('Saved to your photos'), handset.savedImages]).toEqual([true, [STORY]]);
+  handset.photoToPick = 'file:///tmp/beach.jpg';
+  await app.tap('story-photo');
+  expect(app.one('story-share')).toBeDisabled();
+  await app.loadImages();
+  await app.tap('story-share');
+  expect(handset.sharedImages).toEqual([STORY]);
+});
+
+testOn('ios')('a story that may not be saved says so', async () => {
+  handset.allowsPhotos = false;
+  await completeStations();
+  await app.tap('summary-story', 'story-save');
+  expect([app.says(/may not add to your photos/), handset.savedImages]).toEqual([true, []]);
+});
+
+testOn('android')(
+  'heart rate is shown for each phase, and kept once it has been read',
+  async () => {
+    await app.tap('link-settings', 'setting-heart');
+    app.shows({ 'setting-heart': /Access granted/ });
+    await app.back();
+    await startStations('Row', 'Ski');
+    globalThis.healthStore.records = [
+      seriesOf(Date.now(), [
+        [2, 141],
+        [8, 149],
+        [12, 187],
+        [18, 173],
+      ]),
+    ];
+    await play(10, 'next', 10, 'next');
+    app.shows({ 'heart-phase': ['145 / 149', '180 / 187'] });
+    globalThis.healthStore.records = [];
+    await app.killAndRelaunch();
+    await app.tap('recent-row');
+    app.shows({ 'heart-maximum': '187 bpm' });
+  },
+);
+
+testOn('android')('heart rate that is denied leaves no panel', async () => {
+  globalThis.healthStore.willGrant = false;
+  await app.tap('link-settings', 'setting-heart');
+  app.shows({ 'setting-heart': /Access denied/ });
+  await app.back();
+  await completeStations();
+  app.shows({ 'summary-total': '0:15', 'heart-panel': [] });
+});
+
+testOn('ios')('heart rate is unavailable', async () => {
+  await app.tap('link-settings');
+  app.shows({ 'setting-heart': /Unavailable/ });
+});
