@@ -4,6 +4,7 @@ import {
   notificationAsync,
   NotificationFeedbackType,
 } from 'expo-haptics';
+import { bestEffort } from './bestEffort';
 
 const FEEDBACK = {
   advance: () => impactAsync(ImpactFeedbackStyle.Heavy),
@@ -12,6 +13,5 @@ const FEEDBACK = {
 };
 
 export function buzz(kind: keyof typeof FEEDBACK) {
-  // A phone without a motor must not turn a tap into an error.
-  FEEDBACK[kind]().catch(() => {});
+  void bestEffort(FEEDBACK[kind]);
 }

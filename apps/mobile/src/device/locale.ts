@@ -1,6 +1,10 @@
 import { getLocales } from 'expo-localization';
 
-/** The device's languages, most preferred first. */
+/** The device's languages, most preferred first. None if it will not tell. */
 export function deviceLanguages(): string[] {
-  return getLocales().flatMap(locale => locale.languageCode ?? []);
+  try {
+    return getLocales().flatMap(locale => locale.languageCode ?? []);
+  } catch {
+    return [];
+  }
 }

@@ -1,8 +1,11 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { bestEffort } from './bestEffort';
 
 const TAG = 'workout';
 
+/** Call it again on each return to the foreground: the window may be a new one. */
 export function keepScreenOn(isOn: boolean) {
-  // A refused wake lock lets the screen dim; the timing does not depend on it.
-  (isOn ? activateKeepAwakeAsync(TAG) : deactivateKeepAwake(TAG)).catch(() => {});
+  // Android ignores a tag that is already held, even if a recreated activity has lost its flag.
+  void bestEffort(() => deactivateKeepAwake(TAG));
+  if (isOn) void bestEffort(() => activateKeepAwakeAsync(TAG));
 }

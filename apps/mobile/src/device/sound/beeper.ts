@@ -1,28 +1,28 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import endSound from '../../../assets/sounds/end.wav';
-import restSound from '../../../assets/sounds/rest.wav';
-import workSound from '../../../assets/sounds/work.wav';
+import { bestEffort } from '../bestEffort';
+import { loadEachBeep, type Beeper } from './beeps';
 import { startSilenceDetection } from './silence';
 
-export type Beep = 'work' | 'rest' | 'end';
-
-function loadPlayer(source: number): () => void {
+function loadPlayer(asset: number) {
   // An audio session that stays active starts the next beep without delay.
-  const player = createAudioPlayer(source, { keepAudioSessionActive: true });
+  const player = createAudioPlayer(asset, { keepAudioSessionActive: true });
   const rewind = () => {
     player.pause();
-    return player.seekTo(0).catch(() => {});
+    return player.seekTo(0);
   };
   // A finished sound stays at its end. Rewinding it right away lets the next beep start at once.
-  player.addListener(
-    'playbackStatusUpdate',
-    ({ didJustFinish }) => void (didJustFinish && rewind()),
-  );
-  return () => (player.currentTime > 0 ? void rewind().then(() => player.play()) : player.play());
+  player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
+    if (didJustFinish) void bestEffort(rewind);
+  });
+  return async () => {
+    if (player.currentTime > 0) await rewind();
+    player.play();
+  };
 }
 
-export async function createBeeper(): Promise<(beep: Beep) => void> {
-  await startSilenceDetection();
+export async function createBeeper(): Promise<Beeper> {
+  // On iOS the volume library resets the audio category as it starts, so it goes first.
+  await bestEffort(startSilenceDetection);
   await setAudioModeAsync({
     playsInSilentMode: true,
     interruptionMode: 'mixWithOthers',
@@ -30,10 +30,5 @@ export async function createBeeper(): Promise<(beep: Beep) => void> {
     shouldPlayInBackground: false,
     shouldRouteThroughEarpiece: false,
   });
-  const players = {
-    work: loadPlayer(workSound),
-    rest: loadPlayer(restSound),
-    end: loadPlayer(endSound),
-  };
-  return beep => players[beep]();
+  return loadEachBeep(loadPlayer);
 }

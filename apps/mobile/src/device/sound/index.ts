@@ -1,18 +1,25 @@
-import type { Beep } from './beeper';
+import { bestEffort } from '../bestEffort';
+import { createBeeper } from './beeper';
+import type { Beep, Beeper } from './beeps';
 
-let play: ((beep: Beep) => void) | undefined;
-let loading: Promise<unknown> | undefined;
+/** A beep that has waited longer than this for the sounds to load would mislead. */
+const LONGEST_WAIT_MS = 1000;
 
-/** Loads the sounds ahead of the first beep, and off the launch path. Without them the workout runs silently. */
+let loading: Promise<Beeper | undefined> | undefined;
+
+/** Loads the sounds ahead of the first beep. After a failure, the next beep tries again. */
 export function prepareBeeps() {
-  loading ??= import('./beeper')
-    .then(async ({ createBeeper }) => (play = await createBeeper()))
-    .catch(() => (loading = undefined));
+  loading ??= bestEffort(() => createBeeper()).then(beeper => {
+    if (!beeper) loading = undefined;
+    return beeper;
+  });
   return loading;
 }
 
-/** At once if the sounds are loaded, so that the beep does not wait for the screen to redraw. */
 export function playBeep(beep: Beep) {
-  if (play) play(beep);
-  else void prepareBeeps().then(() => play?.(beep));
+  const askedAt = performance.now();
+  void bestEffort(async () => {
+    const beeper = await prepareBeeps();
+    if (performance.now() - askedAt <= LONGEST_WAIT_MS) await beeper?.[beep]();
+  });
 }

@@ -1,30 +1,50 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { addSilentListener, addVolumeListener, getVolume } from 'react-native-volume-manager';
+import { bestEffort } from '../bestEffort';
 
-/** On iOS the library resets the audio category as it starts, so the audio mode is set after this. */
-export async function startSilenceDetection() {
-  await getVolume();
+/** On iOS the library reads the volume off a system slider, which may say 0 while it is new. */
+const SLIDER_SETTLE_MS = 1000;
+
+/** Outlives each watcher: the library reports the switch once a process, and then only changes. */
+let isSwitchOnSilent = false;
+
+/** The library starts at its first use. Nothing waits for its answer. */
+export function startSilenceDetection() {
+  void bestEffort(() => getVolume());
 }
 
 /** Reports whether the media volume is at zero or an iPhone's switch is on silent. */
 export function watchSilence(onChange: (isSilenced: boolean) => void): () => void {
-  const causes = { volume: false, switch: false };
-  const report = (cause: keyof typeof causes, isSilent: boolean) => {
-    causes[cause] = isSilent;
-    onChange(causes.volume || causes.switch);
-  };
+  let isWatching = true;
+  let isVolumeAtZero = false;
+  const report = () => isWatching && onChange(isVolumeAtZero || isSwitchOnSilent);
+
+  function noteSwitch({ isMuted }: { isMuted: boolean }) {
+    isSwitchOnSilent = isMuted;
+    report();
+  }
+
+  // Android reports every stream, with its type; iOS has only the one.
+  function noteVolume({ type = 'music', volume }: { type?: string; volume: number }) {
+    if (type !== 'music') return;
+    isVolumeAtZero = volume === 0;
+    report();
+  }
+
+  const readVolume = () => void bestEffort(async () => noteVolume(await getVolume()));
+  const firstReading = setTimeout(readVolume, Platform.OS === 'ios' ? SLIDER_SETTLE_MS : 0);
   const subscriptions = [
-    addSilentListener(({ isMuted }) => report('switch', isMuted)),
-    // Android reports every stream, with its type; iOS has only the one.
-    addVolumeListener(
-      ({ type = 'music', volume }) => type === 'music' && report('volume', volume === 0),
-    ),
-  ];
-  // On iOS getVolume reads a slider that is in no window, and may say 0 at any volume.
-  if (Platform.OS === 'android')
-    getVolume().then(
-      ({ volume }) => report('volume', volume === 0),
-      () => {},
-    );
-  return () => subscriptions.forEach(subscription => subscription.remove());
+    () => addSilentListener(noteSwitch),
+    () => addVolumeListener(noteVolume),
+    // Changes in the background are not reported.
+    () => AppState.addEventListener('change', state => state === 'active' && readVolume()),
+  ].map(bestEffort<{ remove(): void }>);
+  report();
+
+  return () => {
+    isWatching = false;
+    clearTimeout(firstReading);
+    for (const subscription of subscriptions)
+      void bestEffort(async () => (await subscription)?.remove());
+  };
 }
