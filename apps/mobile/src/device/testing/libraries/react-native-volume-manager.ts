@@ -8,11 +8,8 @@ const SWITCH_POLL_MS = 2000;
 const SLIDER_EMPTY_MS = 500;
 
 const isIos = handset.os === 'ios';
-const startedAt = Date.now();
+let startedAt;
 let reportedSwitch;
-
-// The native module starts with the import, and sets the ambient category.
-if (isIos) handset.audioMode = undefined;
 
 function pollSwitch() {
   const isMuted = handset.isSwitchOnSilent;
@@ -21,14 +18,29 @@ function pollSwitch() {
   reportedSwitch = isMuted;
 }
 
-if (isIos) setInterval(pollSwitch, SWITCH_POLL_MS);
+/** The native module starts with the import, which Metro puts off until the first use. */
+const starting =
+  call =>
+  (...args) => {
+    if (isIos && startedAt === undefined) {
+      startedAt = Date.now();
+      // It sets the ambient category.
+      handset.audioMode = undefined;
+      setInterval(pollSwitch, SWITCH_POLL_MS);
+    }
+    return call(...args);
+  };
 
-export const addSilentListener = sync(listener => listen('switch', listener));
+export const addSilentListener = starting(sync(listener => listen('switch', listener)));
 
-export const addVolumeListener = sync(listener =>
-  listen('volume', ({ volume, type = 'music' }) => listener(isIos ? { volume } : { volume, type })),
+const asReported = ({ volume, type = 'music' }) => (isIos ? { volume } : { volume, type });
+
+export const addVolumeListener = starting(
+  sync(listener => listen('volume', change => listener(asReported(change)))),
 );
 
-export const getVolume = promised(() => ({
-  volume: isIos && Date.now() - startedAt < SLIDER_EMPTY_MS ? 0 : handset.volume,
-}));
+const isSliderEmpty = () => isIos && Date.now() - startedAt < SLIDER_EMPTY_MS;
+
+export const getVolume = starting(
+  promised(() => ({ volume: isSliderEmpty() ? 0 : handset.volume })),
+);
