@@ -12,8 +12,15 @@ jest.mock('react-native/Libraries/AppState/AppState', () => {
   };
 });
 
-// The test renderer's views have no native tag, of which the bottom sheet would warn.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('react-native/Libraries/Components/AccessibilityInfo/AccessibilityInfo', () => {
+  const { handset } = jest.requireActual('@/device/testing/handset');
+  const { default: info } = jest.requireActual(
+    '@react-native/jest-preset/jest/mocks/AccessibilityInfo',
+  );
+  return {
+    default: { ...info, announceForAccessibilityWithOptions: text => handset.spoken.push(text) },
+  };
+});
 
 jest.mock(
   'react-native-safe-area-context',

@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from 'react';
+import type { Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { noteTyping } from './doubleTap';
 import { FONT_CLASS, Text } from './Text';
@@ -12,8 +12,6 @@ export type FieldProps = TextInputProps & {
   /** For a field too narrow for its message, which the parent then shows. */
   isInvalid?: boolean;
   ref?: Ref<TextInput>;
-  /** The input to draw, where a container needs its own kind. */
-  input?: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 };
 
 export function FieldError({ children }: { children: string | undefined }) {
@@ -30,7 +28,6 @@ export function Field({
   caption,
   error,
   isInvalid: isMarkedInvalid,
-  input: Input = TextInput,
   className = '',
   ...props
 }: FieldProps) {
@@ -42,7 +39,7 @@ export function Field({
           {caption}
         </Text>
       )}
-      <Input
+      <TextInput
         aria-label={label}
         onChange={noteTyping}
         aria-invalid={isInvalid}

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardRoot } from '@/device/keyboard';
 import { ConfirmHost } from './ConfirmHost';
 import { CrashBoundary } from './CrashBoundary';
 import { useLaunchStage } from './launch';
@@ -16,13 +17,15 @@ export function App() {
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
-        <UiProvider>
-          <CrashBoundary>
-            {stage === 'ready' && <Navigator />}
-            {stage === 'elsewhere' && <OpenElsewhere />}
-            <ConfirmHost />
-          </CrashBoundary>
-        </UiProvider>
+        <KeyboardRoot>
+          <UiProvider>
+            <CrashBoundary>
+              {stage === 'ready' && <Navigator />}
+              {stage === 'elsewhere' && <OpenElsewhere />}
+              <ConfirmHost />
+            </CrashBoundary>
+          </UiProvider>
+        </KeyboardRoot>
         <Toasts />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -24,6 +24,8 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.ground } };
 const NO_HEADER = { headerShown: false };
+// From iOS 26 a swipe anywhere would go back, against sliders, dragged rows and the story's overlay.
+const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
 // A wet thumb must not swipe the timer away.
 const LIVE_OPTIONS = { gestureEnabled: false, contentStyle: { backgroundColor: palette.charcoal } };
 
@@ -52,7 +54,7 @@ export function Navigator() {
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Builder" getComponent={() => BuilderScreen} />
         <Stack.Screen name="Live" getComponent={() => LiveScreen} options={LIVE_OPTIONS} />

@@ -1,13 +1,22 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import { Icon, Text, Touchable } from '@tracker/ui';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TabRoutes } from '@/navigation/routes';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
-    <View className="items-center bg-card" style={{ paddingBottom: insets.bottom }}>
+    <View
+      className="items-center bg-card"
+      style={{ paddingBottom: insets.bottom }}
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+    >
       <View role="tablist" className="w-full max-w-page flex-row">
         {state.routes.map((route, index) => {
           const key = route.name.toLowerCase() as Lowercase<keyof TabRoutes>;

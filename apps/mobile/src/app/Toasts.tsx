@@ -82,6 +82,8 @@ export function Toasts() {
   return (
     <Toaster
       offset={top + HEADER_CLEARANCE}
+      // On iOS that overlay is modal, and would hide the app from VoiceOver.
+      fullWindowOverlay={false}
       theme="light"
       duration={6000}
       toastOptions={LOOK}

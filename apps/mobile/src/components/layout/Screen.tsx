@@ -1,8 +1,10 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { Button, Text } from '@tracker/ui';
-import type { ReactNode, Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardArea, KeyboardBar, KeyboardScrollView } from '@/device/keyboard';
 import { useAppNavigation } from '@/navigation/routes';
 import { LiveBar } from './LiveBar';
 import { UnsavedNotice } from './UnsavedNotice';
@@ -17,6 +19,9 @@ export const SCROLL_PROPS = {
 
 export const LONG_LIST_PROPS = { ...SCROLL_PROPS, initialNumToRender: 6, windowSize: 3 } as const;
 
+/** For a virtual list that holds fields. */
+export const renderFormScroller = (props: ScrollViewProps) => <KeyboardScrollView {...props} />;
+
 type FrameProps = {
   header: ReactNode;
   footer?: ReactNode;
@@ -26,6 +31,7 @@ type FrameProps = {
 
 function Frame({ header, footer, bottomInset = 0, children }: FrameProps) {
   const { top, left, right } = useSafeAreaInsets();
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   return (
     <View
       className="flex-1 bg-ground"
@@ -36,18 +42,19 @@ function Frame({ header, footer, bottomInset = 0, children }: FrameProps) {
         paddingBottom: bottomInset,
       }}
     >
-      {/* Android draws edge to edge and no longer resizes for the keyboard, so both systems need the padding. */}
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardArea bottomGap={bottomInset + tabBarHeight}>
         {header}
         <UnsavedNotice className={`${PAGE_CLASS} px-5 pt-2`} />
         <View className="flex-1">{children}</View>
-        <LiveBar className={PAGE_CLASS} />
-        {footer && (
-          <View className="border-t border-line">
-            <View className={`${PAGE_CLASS} gap-2 px-5 py-2`}>{footer}</View>
-          </View>
-        )}
-      </KeyboardAvoidingView>
+        <KeyboardBar className="bg-ground">
+          <LiveBar className={PAGE_CLASS} />
+          {footer && (
+            <View className="border-t border-line">
+              <View className={`${PAGE_CLASS} gap-2 px-5 py-2`}>{footer}</View>
+            </View>
+          )}
+        </KeyboardBar>
+      </KeyboardArea>
     </View>
   );
 }
@@ -106,8 +113,8 @@ export function PushedScreen({ title, action, ...props }: ScreenProps) {
 
 export function ScrollBody({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
-    <ScrollView ref={ref} {...SCROLL_PROPS}>
+    <KeyboardScrollView ref={ref} {...SCROLL_PROPS}>
       {children}
-    </ScrollView>
+    </KeyboardScrollView>
   );
 }

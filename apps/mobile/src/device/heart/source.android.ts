@@ -9,6 +9,7 @@ import {
   SdkAvailabilityStatus,
   type RecordResult,
 } from 'react-native-health-connect';
+import { bestEffort } from '../bestEffort';
 import type { HeartAccess, HeartSource } from './types';
 
 const PERMISSION = { accessType: 'read', recordType: 'HeartRate' } as const;
@@ -93,5 +94,5 @@ export const heartSource: HeartSource = {
         : { status: statusNow };
     }
   },
-  openSettings: openHealthConnectSettings,
+  openSettings: () => void bestEffort(openHealthConnectSettings),
 };

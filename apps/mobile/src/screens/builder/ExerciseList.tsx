@@ -7,8 +7,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import { PAGE_CLASS } from '@/components/layout/Screen';
-import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
+import { PAGE_CLASS, renderFormScroller } from '@/components/layout/Screen';
 import type { DraftStore } from './draftStore';
 import { ExerciseRow } from './ExerciseRow';
 import { addRow, applySuggestion } from './rowActions';
@@ -24,7 +23,6 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
   // Vertical only, so that the system's swipe back still works over the list.
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-5, 5]));
   const followsEnd = useRef(false);
-  useRevealFocusedInput(() => list.current?.getScrollResponder());
 
   function add() {
     followsEnd.current = true;
@@ -40,6 +38,7 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
     <>
       <ReorderableList
         ref={list}
+        renderScrollComponent={renderFormScroller}
         panGesture={panGesture}
         data={ids}
         keyExtractor={id => id}

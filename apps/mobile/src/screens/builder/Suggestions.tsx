@@ -1,10 +1,11 @@
 import { catalogueOf, completionsOf, type Exercise } from '@tracker/core';
 import { Button } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { PAGE_CLASS } from '@/components/layout/Screen';
+import { KeyboardBar } from '@/device/keyboard';
 import { usePreferences } from '@/stores/preferences';
 import type { DraftStore } from './draftStore';
 
@@ -28,7 +29,7 @@ export function Suggestions({ store, onPick }: SuggestionsProps) {
   );
   const isCompleting = matches.length > 0;
   return (
-    <View className={PAGE_CLASS}>
+    <KeyboardBar className={`${PAGE_CLASS} bg-ground`}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"
@@ -47,6 +48,6 @@ export function Suggestions({ store, onPick }: SuggestionsProps) {
           />
         ))}
       </ScrollView>
-    </View>
+    </KeyboardBar>
   );
 }

@@ -1,6 +1,8 @@
 import { Text } from '@tracker/ui';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { announce } from '@/device/screenReader';
 import { dotted, useWords } from '@/i18n/words';
 import { describeSpan } from './phaseWords';
 import { useShown } from './useShown';
@@ -64,11 +66,26 @@ function Demand({ part, isRoomy }: { part: 'target' | 'load'; isRoomy: boolean }
   );
 }
 
+/** Says what `aria-live` says elsewhere. */
+function Announcement() {
+  const { t } = useTranslation();
+  const isPaused = useShown(({ progress }) => progress.pause !== undefined);
+  const phase = dotted(
+    useDescription('name'),
+    useDescription('target'),
+    useDescription('position'),
+  );
+  const text = isPaused ? t('live.paused') : phase;
+  useEffect(() => announce(text), [text]);
+  return null;
+}
+
 /** A group's chips get the room that large type would take. */
 export function PhaseHeading({ isCompact }: { isCompact: boolean }) {
   const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT && !isCompact;
   return (
     <View className="items-center" aria-live="polite">
+      <Announcement />
       <Status />
       <Name isRoomy={isRoomy} />
       <View

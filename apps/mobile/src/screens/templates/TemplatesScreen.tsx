@@ -1,11 +1,9 @@
 import type { Template } from '@tracker/core';
 import { Button, EmptyBox } from '@tracker/ui';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ParticipantsEditor, useParticipants } from '@/components/workout/Participants';
-import { SCROLL_PROPS, TabScreen } from '@/components/layout/Screen';
-import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
+import { renderFormScroller, SCROLL_PROPS, TabScreen } from '@/components/layout/Screen';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useAppNavigation } from '@/navigation/routes';
 import { useTemplates } from '@/stores/templates';
@@ -17,8 +15,6 @@ export function TemplatesScreen() {
   const templates = useTemplates();
   const people = useParticipants();
   const startWorkout = useStartWorkout();
-  const list = useRef<FlatList<Template>>(null);
-  useRevealFocusedInput(() => list.current?.getScrollResponder());
 
   function start({ id: templateId, routine }: Template) {
     const participants = people.read();
@@ -29,7 +25,7 @@ export function TemplatesScreen() {
   return (
     <TabScreen title={t('common.templates')} caption={t('templates.caption')}>
       <FlatList
-        ref={list}
+        renderScrollComponent={renderFormScroller}
         {...SCROLL_PROPS}
         data={templates}
         renderItem={({ item }) => (

@@ -1,11 +1,9 @@
 import { LIMITS, SCALING_PRESETS, scalingKey } from '@tracker/core';
 import { Card, Choice, StepSlider } from '@tracker/ui';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { ScrollBody } from '@/components/layout/Screen';
-import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
 import type { DraftStore } from '../draftStore';
 import { RaceCourse } from './RaceCourse';
 import { StationSettings } from './StationSettings';
@@ -55,10 +53,8 @@ function Shortcuts({ store }: { store: DraftStore }) {
 type RaceSetupProps = { store: DraftStore; header: ReactElement; footer: ReactElement };
 
 export function RaceSetup({ store, header, footer }: RaceSetupProps) {
-  const scroll = useRef<ScrollView>(null);
-  useRevealFocusedInput(() => scroll.current);
   return (
-    <ScrollBody ref={scroll}>
+    <ScrollBody>
       {header}
       <Card>
         <PercentSlider store={store} kind="station" />

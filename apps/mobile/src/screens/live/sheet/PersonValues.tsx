@@ -14,7 +14,6 @@ import type { Inputs } from '@/hooks/useInputs';
 import { DASH, dotted, useWords } from '@/i18n/words';
 import { typeRoundValues } from '@/services/liveRunner';
 import { useLive } from '@/stores/live';
-import { SheetInput } from './SheetInput';
 
 export const inputName = (cell: ValueCell) => `${rowKey(cell)}/${cell.column}`;
 
@@ -39,7 +38,6 @@ function ValueField({ cell, nextCell, person, exercise, inputs }: ValueFieldProp
   return (
     <Field
       ref={inputs.register(inputName(cell))}
-      input={SheetInput}
       className="grow basis-2/5 justify-end"
       label={dotted(person, caption)}
       caption={caption}

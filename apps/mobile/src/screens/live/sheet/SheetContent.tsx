@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { inPages, withTargetsFilledIn } from '@tracker/core';
 import { Button, Pager } from '@tracker/ui';
 import { useEffect, useState } from 'react';
@@ -6,6 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { UnsavedNotice } from '@/components/layout/UnsavedNotice';
+import { KeyboardScrollView } from '@/device/keyboard';
 import { useInputs } from '@/hooks/useInputs';
 import { useWords } from '@/i18n/words';
 import { typeRoundValues } from '@/services/liveRunner';
@@ -87,7 +87,7 @@ export function SheetContent({ lastRound, done, back }: SheetContentProps) {
         </View>
         <UnsavedNotice />
       </View>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <KeyboardScrollView keyboardShouldPersistTaps="handled">
         <View className={`${PAGE_CLASS} gap-5 px-5 pt-2`} style={{ paddingBottom: bottom + 24 }}>
           {pages.length > 1 && (
             <Pager
@@ -114,7 +114,7 @@ export function SheetContent({ lastRound, done, back }: SheetContentProps) {
           ))}
           {back && <Button size="small" look="plain" icon="undo" testID="sheet-undo" {...back} />}
         </View>
-      </BottomSheetScrollView>
+      </KeyboardScrollView>
     </>
   );
 }

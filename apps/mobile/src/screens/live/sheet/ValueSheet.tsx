@@ -27,7 +27,6 @@ function Sheet(props: SheetContentProps) {
       animateOnMount={false}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
-      keyboardBehavior="extend"
       handleComponent={null}
       backgroundStyle={BACKGROUND}
       backgroundComponent={Backdrop}
