@@ -26,13 +26,13 @@ test('controls stay where they are in every state', async ({ app }) => {
   }
 });
 
-test('the lock swallows touches until it is held', async ({ app }) => {
+test('the lock swallows touches until it is slid open', async ({ app }) => {
   await app.startStations('A', 'B');
   await app.play(5, 'lock');
   for (const control of ['live-next', 'live-pause', 'live-finish'])
     await app.id(control).click({ force: true });
   await app.shows({ 'live-phase-name': 'A', 'live-status': /Under way/, 'dialog-confirm': [] });
-  await app.drag(app.id('live-unlock'), 0, 0);
+  await app.drag(app.id('live-unlock'), 150, 0);
   await app.shows({ 'live-unlock': [], 'live-phase-name': 'A' });
   await app.play('next');
   await app.shows({ 'live-phase-name': 'B' });
@@ -162,7 +162,7 @@ test.describe('an interval', () => {
     });
     await app.sleep(3600);
     await app.shows({ 'summary-total': '4:00' });
-    await expect.poll(app.beeps).toEqual(['work']);
+    await expect.poll(app.beeps).toEqual(['count', 'count', 'count', 'work']);
   });
 
   test('is silent with sound off, and says so when it ends behind another screen', async ({

@@ -239,6 +239,12 @@ test('a second tab says that the data is elsewhere, and can take it over', async
   await second.goto(app.url);
   await expect(second.getByText('Open in another tab')).toBeVisible();
   await app.shows({ 'live-status': /Under way/ });
+  await app.setDiskFull(true);
+  await app.wait(3);
+  await second.getByTestId('take-over').click();
+  await expect(second.getByText('not saved yet')).toBeVisible();
+  await app.setDiskFull(false);
+  await app.wait(3);
   await second.getByTestId('take-over').click();
   await expect(second.getByTestId('live-phase-name')).toHaveText('B');
   await expect(app.text('Open in another tab')).toBeVisible();
@@ -246,5 +252,5 @@ test('a second tab says that the data is elsewhere, and can take it over', async
   await second.getByTestId('dialog-confirm').click();
   await expect(second.getByTestId('summary-total')).toBeVisible();
   await second.close();
-  await app.shows({ 'recent-row': [/Total 0:10/], 'live-bar': [] });
+  await app.shows({ 'recent-row': [/Total 0:16/], 'live-bar': [] });
 });

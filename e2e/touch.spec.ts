@@ -30,13 +30,20 @@ test('Next counts once, also when the thumb slides', async ({ app }) => {
   await app.shows({ 'live-status': /Paused/ });
 });
 
-test('lifting the finger that unlocked does not press Next', async ({ app }) => {
-  await app.startStations('A', 'B');
+test('in a belt a long hold is Next and the lock stays; lifting the finger that unlocked presses nothing', async ({
+  app,
+}) => {
+  await app.startStations('A', 'B', 'C');
   await app.id('live-lock').tap();
-  await finger(app, app.id('live-unlock'), { seconds: 1.2 });
+  await finger(app, app.id('live-hold'), { seconds: 0.5 });
+  await finger(app, app.id('live-unlock'), { seconds: 2 });
+  await app.shows({ 'live-phase-name': 'A' });
+  await finger(app, app.id('live-hold'), { seconds: 3, dx: 6 });
+  await app.shows({ 'live-phase-name': 'B', 'live-unlock': 'Slide to unlock' });
+  await finger(app, app.id('live-unlock'), { dx: 150 });
   await app.untilInView('live-next');
   await app.wait(1);
-  await app.shows({ 'live-unlock': [], 'live-phase-name': 'A' });
+  await app.shows({ 'live-unlock': [], 'live-phase-name': 'B' });
 });
 
 test('the builder scrolls by its rows and reorders by their grips', async ({ app }) => {

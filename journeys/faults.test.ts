@@ -8,6 +8,7 @@ const WORKOUT_LIBRARIES = [
   'expo-haptics',
   'expo-keep-awake',
   'expo-localization',
+  'expo-speech',
   'react-native-volume-manager',
 ];
 

@@ -20,13 +20,16 @@ test('Back leaves Live only on Android, and the workout runs on', async () => {
   app.shows(OS === 'android' ? { 'live-bar': /0:05/ } : { 'live-total-time': '0:05' });
 });
 
-test('the lock holds against Back and a tap, and yields to a hold or a screen reader', async () => {
-  await startStations('Row');
-  await play(5, 'lock', 'unlock', 1);
+test('the lock holds against Back and a tap, takes a hold as Next, and yields to a slide or a screen reader', async () => {
+  await startStations('Row', 'Ski');
+  await play(5, 'lock', 'hold', 1);
+  await app.slide('live-unlock', 60);
   await app.back();
-  app.shows({ 'live-phase-name': 'Row', 'live-unlock': 'Hold to unlock' });
-  await app.hold('live-unlock', 1);
-  await play(1);
+  app.shows({ 'live-phase-name': 'Row', 'live-unlock': 'Slide to unlock' });
+  await app.hold('live-hold', 3);
+  app.shows({ 'live-phase-name': 'Ski', 'live-unlock': 'Slide to unlock' });
+  expect(handset.felt).toEqual(['heavy']);
+  await app.slide('live-unlock', 200);
   app.shows({ 'live-unlock': [] });
   await play('lock');
   await app.send('live-unlock', 'onAccessibilityAction', { actionName: 'activate' });

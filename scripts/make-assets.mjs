@@ -1,4 +1,4 @@
-// Redraws the icon from mark.svg and synthesises the three beeps.
+// Redraws the icon from mark.svg and synthesises the sounds.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { findChromium } from './chromium.mjs';
@@ -17,6 +17,16 @@ const BEEPS = {
     [0, 0.07],
     [660, 0.16],
   ],
+  count: [[880, 0.1]],
+  halfway: [
+    [990, 0.08],
+    [0, 0.05],
+    [990, 0.08],
+    [0, 0.05],
+    [990, 0.08],
+  ],
+  next: [[1760, 0.07]],
+  silence: [[0, 1]],
   end: [
     [880, 0.18],
     [1100, 0.18],

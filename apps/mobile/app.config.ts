@@ -15,7 +15,8 @@ const config: ExpoConfig = {
   name: 'Interval Workout Tracker',
   slug: 'interval-workout-tracker',
   version: '1.0.0',
-  orientation: 'portrait',
+  // The navigator keeps a phone upright everywhere but on Live.
+  orientation: 'default',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: { de: './assets/locales/de.json' },
@@ -58,7 +59,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     [
       'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

@@ -19,8 +19,13 @@ function installDevice() {
   });
   window.beeps = [];
   HTMLMediaElement.prototype.play = async function () {
-    window.beeps.push(this.src.match(/(work|rest|end)\./)[1]);
+    window.beeps.push(this.src.match(/sounds\/(\w+)\./)[1]);
   };
+  window.said = [];
+  speechSynthesis.getVoices = () => window.voices ?? [];
+  speechSynthesis.speak = ({ text, voice }) =>
+    window.said.push(voice.localService ? text : 'To the network');
+  window.SpeechSynthesisUtterance = class {};
 }
 
 function drive(page, url) {
@@ -79,6 +84,7 @@ function drive(page, url) {
     },
     stored: () => page.evaluate(() => ({ ...localStorage })),
     beeps: () => page.evaluate(() => window.beeps),
+    said: () => page.evaluate(() => window.said),
     async build(mode, names = [], people = []) {
       await app.tap(`mode-${mode}`);
       for (const [index, name] of names.entries()) {

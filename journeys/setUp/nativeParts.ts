@@ -2,10 +2,12 @@
 jest.mock('expo/src/launch/registerRootComponent', () => jest.fn());
 
 jest.mock('react-native/Libraries/AppState/AppState', () => {
-  const { listen } = jest.requireActual('@/device/testing/handset');
+  const { handset, listen } = jest.requireActual('@/device/testing/handset');
   return {
     default: {
-      currentState: 'active',
+      get currentState() {
+        return handset.appState;
+      },
       addEventListener: (event, listener) =>
         listen(event === 'change' ? 'appState' : event, listener),
     },

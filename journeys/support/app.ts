@@ -82,6 +82,45 @@ export const app = {
     jest.setSystemTime(Date.now() + seconds * 1000);
     await settle(() => emit('appState', 'active'));
   },
+  /**
+   * A locked phone that runs only while sound plays. Android stops all timers, and
+   * the sound too without its service; a playing player goes on reporting.
+   */
+  async lockFor(seconds) {
+    await settle(() => emit('appState', 'background'));
+    const untilMs = Date.now() + seconds * 1000;
+    const runsTimers = OS === 'ios';
+    const monotonic = jest.spyOn(performance, 'now');
+    let nowMs = performance.now();
+    while (
+      handset.looping.size > 0 &&
+      (runsTimers || handset.serviceTitle) &&
+      Date.now() < untilMs
+    ) {
+      const stepMs = Math.min(500, ...[...handset.looping].map(player => player.updateInterval));
+      await rendering.act(async () => {
+        if (runsTimers) return jest.advanceTimersByTimeAsync(stepMs);
+        jest.setSystemTime(Date.now() + stepMs);
+        monotonic.mockReturnValue((nowMs += stepMs));
+        for (const player of handset.looping) player.report({ playing: true });
+      });
+    }
+    monotonic.mockRestore();
+    // The stopped timers fire late, on return.
+    const wallMs = Math.max(untilMs, Date.now());
+    if (!runsTimers)
+      await rendering.act(async () => jest.advanceTimersByTime(nowMs - performance.now()));
+    jest.setSystemTime(wallMs);
+    await settle(() => emit('appState', 'active'));
+  },
+  async slide(target, distance) {
+    for (const [handler, pageX] of [
+      ['Grant', 40],
+      ['Move', 40 + distance],
+      ['Release', 40 + distance],
+    ])
+      await app.send(target, `onResponder${handler}`, { pageX });
+  },
   async killAndRelaunch(secondsLater = 0) {
     killProcess();
     await app.open(Date.now() + secondsLater * 1000);

@@ -49,6 +49,8 @@ afterAll(() => rmSync(COPY, { recursive: true, force: true }));
 
 test('the Android release has no INTERNET and only what features need', () => {
   expect(permissionsOf(read('android/app/src/release/AndroidManifest.xml'))).toEqual([
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'MODIFY_AUDIO_SETTINGS',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
@@ -62,7 +64,9 @@ test('Android backs nothing up to the cloud and transfers only the workout store
   const manifest = read('android/app/src/main/AndroidManifest.xml');
   expect(manifest).toContain('android:allowBackup="false"');
   expect(manifest).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
-  expect(manifest).not.toContain('<service');
+  expect(manifest.match(/foregroundServiceType="\w+"/g)).toEqual([
+    'foregroundServiceType="mediaPlayback"',
+  ]);
   const [cloud, transfer] = read('android/app/src/main/res/xml/data_extraction_rules.xml').split(
     '</cloud-backup>',
   );
@@ -72,14 +76,14 @@ test('Android backs nothing up to the cloud and transfers only the workout store
   expect(transfer.match(/<include[^>]*>/g)).toEqual(['<include domain="file" path="mmkv" />']);
 });
 
-test('iOS asks only for photos and runs nothing in the background', () => {
+test('iOS asks only for photos and runs only sound in the background', () => {
   const info = plist.parse(read('ios/IntervalWorkoutTracker/Info.plist'));
   expect(
     Object.keys(info)
       .filter(key => key.endsWith('UsageDescription'))
       .sort(),
   ).toEqual(['NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription']);
-  expect(info.UIBackgroundModes).toBeUndefined();
+  expect(info.UIBackgroundModes).toEqual(['audio']);
 });
 
 test('iOS starts the app from a scene', () => {

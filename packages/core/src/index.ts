@@ -12,6 +12,7 @@ export * from './draft/presets';
 export * from './input/form';
 export * from './input/text';
 export * from './input/time';
+export * from './live/cues';
 export * from './live/progress';
 export * from './live/roundValues';
 export * from './live/session';

@@ -27,6 +27,7 @@ export function Dialog({
   return (
     <Modal
       transparent
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

@@ -38,6 +38,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
 import { palette, type Colour } from './theme/palette';
@@ -80,6 +81,7 @@ const GLYPHS = {
   settings: Settings,
   share: Share2,
   silent: VolumeX,
+  sound: Volume2,
   station: Dumbbell,
   subtract: Minus,
   templates: Layers,

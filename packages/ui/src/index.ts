@@ -9,6 +9,7 @@ export * from './Figures';
 export * from './Icon';
 export * from './Notices';
 export * from './Pager';
+export * from './SlideToAct';
 export { StepSlider } from './StepSlider';
 export * from './Text';
 export { Toggle } from './Toggle';

@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, type InitialState } from '@react-nav
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { palette } from '@tracker/ui';
 import { useState } from 'react';
+import { Dimensions } from 'react-native';
 import { navigationRef, type Routes, type TabRoutes } from '@/navigation/routes';
 import { AnalysisScreen } from '@/screens/analysis/AnalysisScreen';
 import { ComparisonScreen } from '@/screens/analysis/ComparisonScreen';
@@ -24,10 +25,19 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.ground } };
 const NO_HEADER = { headerShown: false };
+const IS_TABLET = Math.min(Dimensions.get('screen').width, Dimensions.get('screen').height) >= 600;
 // From iOS 26 a swipe anywhere would go back, against sliders, dragged rows and the story's overlay.
-const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
+const STACK_OPTIONS = {
+  ...NO_HEADER,
+  fullScreenGestureEnabled: false,
+  orientation: IS_TABLET ? 'all' : 'portrait_up',
+} as const;
 // A wet thumb must not swipe the timer away.
-const LIVE_OPTIONS = { gestureEnabled: false, contentStyle: { backgroundColor: palette.charcoal } };
+const LIVE_OPTIONS = {
+  gestureEnabled: false,
+  orientation: 'default',
+  contentStyle: { backgroundColor: palette.charcoal },
+} as const;
 
 // `getComponent` leaves a screen's code unrun until the screen is opened.
 function Tabs() {

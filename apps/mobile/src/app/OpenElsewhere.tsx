@@ -1,14 +1,21 @@
 import { Button, EmptyBox } from '@tracker/ui';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dataLock } from '@/device/dataLock';
 
 export function OpenElsewhere() {
   const { t } = useTranslation();
+  const [isRefused, setIsRefused] = useState(false);
+  const takeOver = () => void dataLock.takeOver().then(isTaken => setIsRefused(!isTaken));
   return (
     <View className="flex-1 items-center justify-center bg-ground p-5">
-      <EmptyBox icon="copy" title={t('common.elsewhere')} hint={t('common.elsewhereBody')}>
-        <Button label={t('common.useHere')} testID="take-over" onPress={dataLock.takeOver} />
+      <EmptyBox
+        icon="copy"
+        title={t('common.elsewhere')}
+        hint={t(isRefused ? 'common.unsavedElsewhere' : 'common.elsewhereBody')}
+      >
+        <Button label={t('common.useHere')} testID="take-over" onPress={takeOver} />
       </EmptyBox>
     </View>
   );

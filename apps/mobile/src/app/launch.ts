@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { dataLock } from '@/device/dataLock';
 import { loadFonts } from '@/device/fonts';
 import { applyLanguage } from '@/i18n/setUp';
+import { startCueScheduler } from '@/services/cueScheduler';
 import { startRunner } from '@/services/liveRunner';
 import { database } from '@/stores/database';
 import { refreshHistory } from '@/stores/history';
@@ -21,6 +22,7 @@ export function launch() {
       const saved = database.launch();
       refreshHistory();
       startRunner(saved);
+      startCueScheduler();
       useLaunchStage.setState('ready');
     },
   });

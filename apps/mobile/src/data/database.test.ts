@@ -2,7 +2,7 @@ import {
   applyCommand,
   DAY_MS,
   progressOf,
-  reopeningOf,
+  reopenSession,
   withTargetsFilledIn,
   withTyped,
 } from '@tracker/core';
@@ -110,7 +110,7 @@ test('a reopening killed at any write leaves the workout completed or live, with
       database.run(session);
       return session;
     },
-    (database, session) => database.reopen(reopeningOf(session, 30_000).session),
+    (database, session) => database.reopen(reopenSession(session, 30_000)),
   ).map(({ disk }) => {
     const next = relaunch(disk);
     const step = next.live() && progressOf(next.live(), 30_000).open.step.index;
@@ -279,6 +279,8 @@ test('preferences that lack a choice, or hold a damaged one, keep the others', (
   const stored = '{"version":1,"data":{"soundOn":false,"language":"de","usedExercises":7}}';
   expect(launchOn(memoryDisk({ app: { 'preferences/all': stored } })).preferences.read()).toEqual({
     soundOn: false,
+    voiceOn: true,
+    longPreStart: false,
     language: 'de',
     heartRateEnabled: false,
     healthPermission: 'notAsked',

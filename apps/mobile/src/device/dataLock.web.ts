@@ -1,9 +1,12 @@
 import type * as phone from './dataLock';
 
 const NAME = 'workout-data';
+/** Held as a sign to other tabs, since full storage could not carry one. */
+const UNSAVED = 'workout-data-unsaved';
 
 let isHeld = false;
 let listener: phone.LockListener | undefined;
+let releaseUnsaved: (() => void) | undefined;
 const waiting = new AbortController();
 
 /** The lock lasts until this tab closes, or another takes it over. */
@@ -34,9 +37,17 @@ export const dataLock: typeof phone.dataLock = {
       ask({ signal: waiting.signal });
     });
   },
-  takeOver() {
+  async takeOver() {
+    if ((await navigator.locks.query()).held?.some(({ name }) => name === UNSAVED)) return false;
     waiting.abort();
     ask({ steal: true });
+    return true;
+  },
+  noteUnsaved(hasUnsaved) {
+    releaseUnsaved?.();
+    if (!hasUnsaved) return;
+    const saved = new Promise<void>(resolve => (releaseUnsaved = resolve));
+    void navigator.locks.request(UNSAVED, () => saved);
   },
   isHeld: () => isHeld,
 };

@@ -1,10 +1,14 @@
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 
-/** The device's languages, most preferred first. None if it will not tell. */
-export function deviceLanguages(): string[] {
+/** Most preferred first. None if the device will not tell. */
+function locales(): Locale[] {
   try {
-    return getLocales().flatMap(locale => locale.languageCode ?? []);
+    return getLocales();
   } catch {
     return [];
   }
 }
+
+export const deviceLanguages = () => locales().flatMap(locale => locale.languageCode ?? []);
+
+export const deviceRegion = () => locales()[0]?.regionCode;

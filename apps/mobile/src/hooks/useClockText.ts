@@ -1,4 +1,10 @@
-import { clockAt, formatSeconds, wholeSeconds, type Progress } from '@tracker/core';
+import {
+  clockAt,
+  formatDifference,
+  formatSeconds,
+  wholeSeconds,
+  type Progress,
+} from '@tracker/core';
 import { useSyncExternalStore } from 'react';
 import { onForegroundChange } from '@/device/clock';
 import { liveNow } from '@/services/liveClock';
@@ -9,6 +15,8 @@ type ClockSpec = {
   fromMs: number | undefined;
   /** Counts down from this. */
   countdownMs?: number;
+  /** Past 0 it goes on as `+0:05`. */
+  showsOvertime?: boolean;
 };
 
 function everySecond(elapsedMs: () => number, repaint: () => void): () => void {
@@ -27,16 +35,16 @@ function everySecond(elapsedMs: () => number, repaint: () => void): () => void {
 }
 
 /** Wakes only when the shown second changes. For leaf components, so that a tick renders nothing else. */
-export function useClockText({ progress, fromMs, countdownMs }: ClockSpec): string {
+export function useClockText({ progress, fromMs, countdownMs, showsOvertime }: ClockSpec): string {
   const elapsedMs = () => (fromMs === undefined ? 0 : clockAt(progress, liveNow()) - fromMs);
 
   const subscribe = (repaint: () => void) =>
     progress.pause || fromMs === undefined ? () => {} : everySecond(elapsedMs, repaint);
 
   const seconds = useSyncExternalStore(subscribe, () => wholeSeconds(elapsedMs()));
-  return formatSeconds(
-    countdownMs === undefined ? seconds : Math.max(0, countdownMs / 1000 - seconds),
-  );
+  if (countdownMs === undefined) return formatSeconds(seconds);
+  const left = countdownMs / 1000 - seconds;
+  return left < 0 && showsOvertime ? formatDifference(-left) : formatSeconds(Math.max(0, left));
 }
 
 export const useTotalText = (progress: Progress) =>

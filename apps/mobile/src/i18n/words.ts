@@ -31,7 +31,7 @@ const localText = (start: LocalStart) => new Date(localMsOf(start)).toISOString(
 
 const timeOfDay = (start: LocalStart) => localText(start).slice(11, 16);
 
-function createWords(t: TFunction, language: Language) {
+export function createWords(t: TFunction, language: Language) {
   const number = (value: number) => String(value).replace('.', t('language.decimal'));
   const target = ({ value, unit }: Target) => `${number(value)} ${t(`workout.${unit}`)}`;
   const exerciseName = ({ name, slot }: Pick<Exercise, 'name' | 'slot'>) =>

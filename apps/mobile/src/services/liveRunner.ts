@@ -1,9 +1,11 @@
 import {
   applyCommand,
+  cueForTap,
   deadlineOf,
   progressOf,
   recoverSession,
-  reopeningOf,
+  REOPENING_MS,
+  reopenSession,
   startSession,
   type Command,
   type Plan,
@@ -11,28 +13,31 @@ import {
   type SavedSession,
   type Session,
 } from '@tracker/core';
+import { setAlarm } from '@/device/alarm';
 import { onForegroundChange } from '@/device/clock';
 import { newId } from '@/device/ids';
 import { database } from '@/stores/database';
 import { refreshHistory } from '@/stores/history';
 import { useLive, type Completion, type Live } from '@/stores/live';
-import { rememberRoutine } from '@/stores/preferences';
+import { useIsMuted } from '@/stores/mute';
+import { rememberRoutine, usePreferences } from '@/stores/preferences';
 import { refreshTemplates } from '@/stores/templates';
+import { followSession, stopCues } from './cueScheduler';
 import { checkpointNow, liveNow, startLiveClock } from './liveClock';
-import { matchDeviceToWorkout, signalCommand, signalSwitch } from './signals';
+import { matchDeviceToWorkout, signalTap } from './signals';
 
 const CHECKPOINT_MS = 3000;
 
-let timer: ReturnType<typeof setTimeout> | undefined;
+let cancelTick: (() => void) | undefined;
 
 function scheduleTick() {
-  clearTimeout(timer);
+  cancelTick?.();
   const { live, completion } = useLive.getState();
   const dueAt =
     live && !live.progress.pause
       ? Math.min(liveNow() + CHECKPOINT_MS, deadlineOf(live.progress) ?? Infinity)
       : completion?.reopening?.untilAt;
-  if (dueAt !== undefined) timer = setTimeout(tick, dueAt - liveNow());
+  cancelTick = dueAt === undefined ? undefined : setAlarm(tick, dueAt - liveNow());
 }
 
 function publish(live: Live | undefined, completion?: Completion) {
@@ -53,8 +58,14 @@ function show(session: Session, at: number): Progress {
   const frozeTemplate = database.complete(session, progress);
   refreshHistory();
   if (frozeTemplate) refreshTemplates();
-  publish(undefined, { workoutId: session.id, frozeTemplate, reopening: reopeningOf(session, at) });
+  const reopening = progress.canUndo ? { session, untilAt: at + REOPENING_MS } : undefined;
+  publish(undefined, { workoutId: session.id, frozeTemplate, reopening });
   return progress;
+}
+
+/** Shows a session that was not live until now, and says what to do. */
+function begin(session: Session, at: number) {
+  followSession(session, at, cueForTap(session, undefined, show(session, at), at));
 }
 
 /** Gives the time that was saved. */
@@ -69,7 +80,7 @@ function tick() {
   const { live, completion } = useLive.getState();
   if (live) {
     const at = save(live.session, live.session);
-    if (at >= (deadlineOf(live.progress) ?? Infinity)) signalSwitch(show(live.session, at));
+    if (at >= (deadlineOf(live.progress) ?? Infinity)) show(live.session, at);
   } else if (completion?.reopening && liveNow() >= completion.reopening.untilAt) {
     useLive.setState({ completion: { ...completion, reopening: undefined } });
   }
@@ -80,19 +91,25 @@ function tick() {
 export function startWorkout(plan: Plan): boolean {
   if (useLive.getState().live) return false;
   startLiveClock();
-  const session = startSession(plan, newId(), new Date());
+  const hasLongPreStart = usePreferences.getState().longPreStart || undefined;
+  const session = startSession({ ...plan, hasLongPreStart }, newId(), new Date());
   database.sessions.begin({ ...session, checkpoint: checkpointNow() });
   rememberRoutine(plan.routine);
-  show(session, 0);
+  useIsMuted.setState(false);
+  begin(session, 0);
   return true;
 }
 
 /** `at` may be earlier than now, for a tap that was then confirmed. */
 export function send(command: Command, at = liveNow()) {
-  const before = useLive.getState().live?.session;
-  const session = before && applyCommand(before, command, at);
-  if (!before || !session || session === before) return;
-  signalCommand(command, session.routine, show(session, save(before, session)), at);
+  const before = useLive.getState().live;
+  const session = before && applyCommand(before.session, command, at);
+  if (!before || !session || session === before.session) return;
+  const savedAt = save(before.session, session);
+  const cue = cueForTap(session, before.progress, show(session, savedAt), savedAt);
+  // A mark that ends no phase must not cost a cue that is just due.
+  followSession(session, cue || command.type !== 'mark' ? savedAt : undefined, cue);
+  if (!cue || cue.kind === 'begin') signalTap(command.type === 'pause' ? 'advance' : 'toggle');
 }
 
 export function typeRoundValues(change: (session: Session) => Session) {
@@ -108,16 +125,18 @@ export function abortWorkout() {
   if (!live) return;
   database.abort(live.session.id);
   publish(undefined);
+  stopCues();
 }
 
 /** Takes back the tap that completed the last workout. False once that is too late. */
 export function reopenWorkout(): boolean {
   tick();
-  const session = useLive.getState().completion?.reopening?.session;
-  if (!session) return false;
+  const completed = useLive.getState().completion?.reopening?.session;
+  if (!completed) return false;
   const checkpoint = checkpointNow();
+  const session = reopenSession(completed, checkpoint.at);
   database.reopen({ ...session, checkpoint });
-  show(session, checkpoint.at);
+  begin(session, checkpoint.at);
   refreshHistory();
   return true;
 }

@@ -1,39 +1,61 @@
-import { isExercise, rulesOf, type Command, type Progress, type Routine } from '@tracker/core';
+import { bestFor, standingOf, type Cue, type CueKind, type Session } from '@tracker/core';
+import i18next from 'i18next';
 import { afterShowing } from '@/device/afterShowing';
 import { buzz } from '@/device/haptics';
 import { playBeep, prepareBeeps } from '@/device/sound';
+import type { Beep } from '@/device/sound/beeps';
+import { hasOwnVoice, say } from '@/device/speech';
 import { keepScreenOn } from '@/device/wake';
+import type { Language } from '@/i18n/languages';
+import { spokenCue } from '@/i18n/spoken';
+import { createWords } from '@/i18n/words';
+import { openWorkout, useHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
+import { useIsMuted } from '@/stores/mute';
 import { usePreferences } from '@/stores/preferences';
-import { liveNow } from './liveClock';
 
-/** A beep later than this, as after a spell in the background, would mislead. */
-const STALE_BEEP_MS = 1000;
+type Feel = Parameters<typeof buzz>[0];
 
-const isSoundOn = () => usePreferences.getState().soundOn;
+const SIGNALS: Record<CueKind, { beep?: Beep; feel?: Feel }> = {
+  count: { beep: 'count' },
+  halfway: { beep: 'halfway' },
+  zero: { beep: 'rest', feel: 'advance' },
+  work: { beep: 'work', feel: 'advance' },
+  rest: { beep: 'rest', feel: 'advance' },
+  end: { beep: 'end', feel: 'complete' },
+  next: { beep: 'next', feel: 'advance' },
+  begin: {},
+};
 
-/** Keeps the screen on and the sounds ready for as long as a workout is live. */
+export const isAudible = () => usePreferences.getState().soundOn && !useIsMuted.getState();
+
+const hasVoiceOn = () => isAudible() && usePreferences.getState().voiceOn;
+
+/** Keeps the screen on, and sounds and voice ready, for as long as a workout is live. */
 export function matchDeviceToWorkout() {
   afterShowing(() => {
-    const { live } = useLive.getState();
-    keepScreenOn(live !== undefined);
-    if (live && rulesOf(live.session.routine).isCountdown && isSoundOn()) void prepareBeeps();
+    const isLive = useLive.getState().live !== undefined;
+    keepScreenOn(isLive);
+    if (isLive && isAudible()) void prepareBeeps();
+    if (isLive && hasVoiceOn()) void hasOwnVoice(i18next.language);
   });
 }
 
-/** Announces the latest switch of a countdown, if it has only just happened. */
-export function signalSwitch({ open, closed }: Progress) {
-  afterShowing(() => {
-    const switchedAt = open?.start.at ?? closed.at(-1)?.end.at ?? 0;
-    if (liveNow() - switchedAt > STALE_BEEP_MS) return;
-    if (isSoundOn()) playBeep(!open ? 'end' : isExercise(open) ? 'work' : 'rest');
-    buzz(open ? 'advance' : 'complete');
-  });
+export const signalTap = (feel: Feel) => afterShowing(() => buzz(feel));
+
+function speakCue(session: Session, cue: Cue) {
+  const { digests } = useHistory.getState();
+  // A completed workout is in the history by now, and may itself be the best.
+  const best = cue.progress.open ? bestFor(session, digests) : standingOf(session.id, digests).best;
+  const words = createWords(i18next.t, i18next.language as Language);
+  const text = spokenCue(words, session.routine, cue, openWorkout(best));
+  if (text) say(text, i18next.language);
 }
 
-export function signalCommand({ type }: Command, routine: Routine, progress: Progress, at: number) {
-  const { open } = progress;
-  if (rulesOf(routine).isCountdown && (type === 'next' || !open)) return signalSwitch(progress);
-  const isAdvance = open?.start.at === at || type === 'pause';
-  afterShowing(() => buzz(!open ? 'complete' : isAdvance ? 'advance' : 'toggle'));
+/** Its tone, its words and its haptic. */
+export function signalCue(session: Session, cue: Cue) {
+  const { beep, feel } = SIGNALS[cue.kind];
+  if (beep && isAudible()) playBeep(beep);
+  if (feel) buzz(feel);
+  if (hasVoiceOn()) speakCue(session, cue);
 }

@@ -23,7 +23,10 @@ export const database = createDatabase({
     remove: (...write) => dataLock.isHeld() && mmkv.remove(...write),
   },
   newId,
-  onBlockedChange: isBlocked => useStorageHealth.setState({ isBlocked }),
+  onBlockedChange(isBlocked) {
+    useStorageHealth.setState({ isBlocked });
+    dataLock.noteUnsaved(isBlocked);
+  },
   // Records are read while screens render, when no store may change.
   onUnreadable: key => queueMicrotask(() => noteUnreadable(key)),
   eraseAttachments: id => heartFiles.erase(id),

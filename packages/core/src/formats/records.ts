@@ -16,6 +16,8 @@ import {
 /** Each choice falls back by itself, so that one that is missing or damaged costs no other. */
 const preferencesSchema = z.object({
   soundOn: z.catch(z.boolean(), true),
+  voiceOn: z.catch(z.boolean(), true),
+  longPreStart: z.catch(z.boolean(), false),
   /** A language's code, or `system`. */
   language: z.catch(z.string(), 'system'),
   heartRateEnabled: z.catch(z.boolean(), false),

@@ -88,6 +88,8 @@ export const checkpointSchema = z.object({ at: count, wallMs: z.number(), driftM
 export const savedSessionSchema = z.object({
   ...planShape,
   ...startShape,
+  /** It begins with time to stow the phone. A countdown mode has its own pre-start instead. */
+  hasLongPreStart: flag,
   /** Only ever added to. */
   events: z.array(eventSchema),
   /** Round values as typed, so that a kill keeps half-typed text. Keyed by `rowKey`. */

@@ -21,7 +21,7 @@ export type Problem =
     }
   | { code: 'tooLong' | 'tooMany'; max: number }
   | { code: 'outOfRange'; min: number; max: number }
-  | { code: 'overLongest' | 'overPhase' | 'overBoth'; seconds: number };
+  | { code: 'overLongest' | 'overPhase' | 'splitCutOff' | 'overBoth'; seconds: number };
 
 export type Reading<Value> =
   { value: Value; problem?: undefined } | { value?: undefined; problem: Problem };

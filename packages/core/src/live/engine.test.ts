@@ -2,7 +2,7 @@ import {
   allows,
   breakdownOf,
   percentOfTarget,
-  reopeningOf,
+  reopenSession,
   showsSheet,
   withTyped,
   firstRefusedCell,
@@ -72,16 +72,11 @@ describe('stations', () => {
     expect(totals(workout).manual).toBe(30_000);
   });
 
-  test.each(['next', 'endPhase', 'finish'])(
-    'a completing %s can be taken back for ten minutes',
-    tap => {
-      const { session, at } = play(three, [...splitsScript([10, 10]), 10, tap]);
-      const reopening = reopeningOf(session, at);
-      expect(reopening.untilAt).toBe(630_000);
-      const done = applyCommand(reopening.session, { type: 'next' }, 95_000);
-      expect(times(completeSession(done, progressOf(done, 95_000)))).toEqual([10, 10, 75]);
-    },
-  );
+  test.each(['next', 'endPhase', 'finish'])('a completing %s can be taken back', tap => {
+    const { session, at } = play(three, [...splitsScript([10, 10]), 10, tap]);
+    const done = applyCommand(reopenSession(session, at), { type: 'next' }, 95_000);
+    expect(times(completeSession(done, progressOf(done, 95_000)))).toEqual([10, 10, 75]);
+  });
 
   test('Finish while paused ends where the pause began, and the rest is not reached', () => {
     const workout = workoutOf(three, [10, 'next', 5, 'pause', 60, 'finish']);
@@ -185,15 +180,11 @@ describe('intervals', () => {
     });
   });
 
-  test('one that was finished can be reopened until it would have ended; one that ran out cannot', () => {
-    const reopening = script => {
-      const { session, at } = play(interval(20, 10, 8), script);
-      return reopeningOf(session, at)?.untilAt;
-    };
-    expect([reopening([100, 'finish']), reopening([10, 'next', 999])]).toEqual([
-      245_000,
-      undefined,
-    ]);
+  test('one that is reopened goes on, or is paused where it was finished if it would have switched since', () => {
+    const { session } = play(interval(20, 10, 8), [40, 'finish']);
+    const [soon, late] = [50_000, 160_000].map(at => progressOf(reopenSession(session, at), at));
+    expect([soon.pause, late.pause.at, late.open.step.round]).toEqual([undefined, 40_000, 2]);
+    expect(play(interval(20, 10, 8), [10, 'next', 999]).progress.canUndo).toBe(false);
   });
 
   test('Next skips ahead', () => {

@@ -1,9 +1,10 @@
+import { sum } from '../collections';
 import type { Routine, Session, SessionEvent } from '../formats/schemas';
 import { rulesOf } from '../plan/modes';
-import { isFinalStep, stepAfter, type Step } from '../plan/steps';
+import { isFinalStep, stepAfter, stepsOf, type Step } from '../plan/steps';
 import type { TimeRange } from '../seconds';
 
-const PRE_START_MS = 5000;
+export const PRE_START_MS = { countdown: 5000, long: 10_000 };
 
 /** `at` counts from Start; `clock` is `at` less the manual pauses before it. */
 export type Moment = { at: number; clock: number };
@@ -13,6 +14,8 @@ export type Span = {
   kind: 'preStart' | 'phase' | 'transition' | 'sheet';
   step: Step;
   start: Moment;
+  /** Of a pre-start. */
+  lengthMs?: number;
   /** The split of each person who is marked. */
   marks: Record<string, number>;
   /** Finish opened this sheet, so nothing follows it. */
@@ -46,8 +49,25 @@ export function isExercise({ kind, step }: Span): boolean {
   return kind === 'phase' && step.kind !== 'rest';
 }
 
+/** The time after which a span ends by itself. */
 export function durationOf(span: Span): number | undefined {
-  return span.kind === 'preStart' ? PRE_START_MS : span.step.durationMs;
+  return span.lengthMs ?? span.step.durationMs;
+}
+
+/** What its clock counts down from: its duration, or a target in seconds, which ends nothing. */
+export function countdownOf(span: Span): number | undefined {
+  const { target } = span.step;
+  const isTimed = span.kind === 'phase' && target?.unit === 'seconds';
+  return durationOf(span) ?? (isTimed ? Math.ceil(target.value) * 1000 : undefined);
+}
+
+/** The planned time from the start of a span to the end of a countdown workout; a pre-start is no part of it. */
+export function plannedMsFrom(routine: Routine, { step }: Span): number {
+  return sum(
+    stepsOf(routine)
+      .slice(step.index)
+      .map(({ durationMs = 0 }) => durationMs),
+  );
 }
 
 /** When the open span will end by itself, if it will. */
@@ -186,11 +206,13 @@ export function progressOf(session: Session, at: number): Progress {
   const { routine } = session;
   const start = { at: 0, clock: 0 };
   const step = stepAfter(routine);
-  const { isCountdown } = rulesOf(routine);
+  const lengthMs = rulesOf(routine).isCountdown
+    ? PRE_START_MS.countdown
+    : session.hasLongPreStart && PRE_START_MS.long;
   const progress: Progress = {
     closed: [],
-    open: step && { kind: isCountdown ? 'preStart' : 'phase', step, start, marks: {} },
-    origin: isCountdown ? undefined : start,
+    open: step && { kind: lengthMs ? 'preStart' : 'phase', step, start, lengthMs, marks: {} },
+    origin: lengthMs ? undefined : start,
     pauses: [],
     pausedMs: 0,
     advancedAt: 0,

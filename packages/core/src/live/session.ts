@@ -2,17 +2,21 @@ import type { Plan, SavedSession, Session, SessionEvent } from '../formats/schem
 import { rulesOf } from '../plan/modes';
 import { isFinalStep } from '../plan/steps';
 import { MINUTE_MS } from '../seconds';
-import { isExercise, progressOf, wouldCut, type Progress, type Span } from './progress';
+import { deadlineOf, isExercise, progressOf, wouldCut, type Progress, type Span } from './progress';
 
 /** A tap this soon after an advance was meant for the phase before. */
 const LATE_TAP_MS = 500;
-const REOPENING_MS = 10 * MINUTE_MS;
+export const REOPENING_MS = 10 * MINUTE_MS;
 
 export type Command =
   | { type: 'next' | 'endPhase' | 'undo' | 'pause' | 'resume' | 'keptGoing' | 'finish' }
   | { type: 'mark'; participantId: string };
 
-export function startSession(plan: Plan, id: string, now: Date): Session {
+export function startSession(
+  plan: Plan & Pick<Session, 'hasLongPreStart'>,
+  id: string,
+  now: Date,
+): Session {
   const start = { startedAt: now.toISOString(), utcOffsetMin: 0 - now.getTimezoneOffset() };
   return { ...plan, id, ...start, events: [], typed: {} };
 }
@@ -92,16 +96,15 @@ export function applyCommand(session: Session, command: Command, at: number): Se
   return event ? withEvent(session, event) : session;
 }
 
-/** The session without the tap that completed it, and until when it can go on so. None if it ended by itself. */
-export function reopeningOf(
-  completed: Session,
-  at: number,
-): { session: Session; untilAt: number } | undefined {
-  if (!progressOf(completed, at).canUndo) return undefined;
+/**
+ * A completed session without the tap that completed it, going on at `at`. A countdown
+ * that would have switched since is paused at that tap instead: nobody did those rounds.
+ */
+export function reopenSession(completed: Session, at: number): Session {
   const session = withEvent(completed, { type: 'undo', at });
-  // A countdown would have run on meanwhile, and may end sooner.
-  const { open, advancedAt } = progressOf(session, at + REOPENING_MS);
-  return { session, untilAt: open ? at + REOPENING_MS : advancedAt };
+  const endedAt = progressOf(completed, at).closed.at(-1)?.end.at ?? at;
+  const deadline = deadlineOf(progressOf(session, endedAt)) ?? Infinity;
+  return deadline <= at ? withEvent(session, { type: 'pause', at: endedAt }) : session;
 }
 
 /** A stored session after a kill: paused at its checkpoint. */

@@ -104,16 +104,43 @@ describe('any sequence of corrections', () => {
     );
   });
 
-  test('saving what is shown corrects nothing', () => {
+  test('saving with nothing typed corrects nothing', () => {
     fc.assert(
-      fc.property(workouts, workout => {
-        const shown = breakdownOf(workout).splits.flatMap(({ step, part }) =>
-          part ? [[FIELDS.time({ step, of: 'phase' }), formatSeconds(part.seconds)]] : [],
-        );
-        expect(corrected(workout, Object.fromEntries(shown)).correction).toBeUndefined();
-      }),
+      fc.property(
+        workouts,
+        workout => void expect(corrected(workout, {}).correction).toBeUndefined(),
+      ),
     );
   });
+});
+
+test('a typed time is saved as typed, also where rounding had shown just that', () => {
+  const workout = corrected(workoutOf(three, splitsScript([60.6, 60.6, 60.6])), {
+    '1/e0 phase': '50',
+    '1/e1 phase': '1:00',
+  });
+  expect(breakdownOf(workout).splits.map(({ seconds }) => seconds)).toEqual([50, 60, 60]);
+});
+
+test('shortening a phase moves the mark that ended it, and asks about any other that it cuts off', () => {
+  const script = [40, { mark: 'Ann' }, 10, { mark: 'Ben' }];
+  const workout = workoutOf(routineOf('station', ['A']), script, {
+    participants: people('Ann', 'Ben'),
+  });
+  const finishes = changed => personResults(changed).map(({ finishMs }) => finishMs);
+  expect(finishes(corrected(workout, { '1/e0 phase': '45' }))).toEqual([40_000, 45_000]);
+  expect(finishes(corrected(workout, {}, { cuts: { '1/e0': true } }))).toEqual([
+    undefined,
+    undefined,
+  ]);
+  expect(problemsOf(workout, { '1/e0 phase': '30' })).toEqual({
+    '1/e0 split Ann': { code: 'splitCutOff', seconds: 40 },
+  });
+});
+
+test('a value of a round that was not begun is passed over', () => {
+  const workout = workoutOf(routineOf('circuit', ['A'], { rounds: 2 }), [30, 'next', 5, 'finish']);
+  expect(problemsOf(workout, { '2/e0 value Me': '1.000' })).toBeUndefined();
 });
 
 test('a forgotten Finish is mended with one time, and the other phases keep their milliseconds', () => {
@@ -182,9 +209,18 @@ describe('a missed tap', () => {
     });
   });
 
+  test('that is given up takes its refused time along, and a changed pause is not moved twice', () => {
+    const linked = withMissedTap(startCorrection(workout, Infinity), missedTap);
+    const msOf = draft => breakdownOf(readCorrection(draft).value).ms;
+    const refused = withTypedField(linked, '1/e0 phase', '10:00');
+    expect(msOf(withMissedTap(refused, undefined)).total).toBe(381_000);
+    const paused = withTypedField(linked, '1/e0 phase pause', '20');
+    expect(msOf(withTypedField(paused, '1/e0 phase', '1:00')).manual).toBe(20_000);
+  });
+
   test('reaches a phase that was never begun', () => {
     const early = workoutOf(routineOf('station', ['A', 'B']), [100, 'finish']);
-    const mended = corrected(early, { '1/e0 phase': '40' }, { missedTap, cuts: { '1/e0': false } });
+    const mended = corrected(early, { '1/e0 phase': '40' }, { missedTap });
     expect([times(mended), breakdownOf(mended).reached]).toEqual([[40, 60], 2]);
   });
 });
@@ -234,6 +270,9 @@ test('the date and time are those on the spot, and not in the future', () => {
     Date.parse('2027-02-28T23:55Z'),
   ]);
   expect(problemsOf(workout, { date: '2072-03-01' })).toEqual({ date: { code: 'future' } });
+  expect(problemsOf(workout, { date: '2027-03-01', timeOfDay: '23' })).toEqual({
+    timeOfDay: { code: 'future' },
+  });
 });
 
 describe('a record', () => {

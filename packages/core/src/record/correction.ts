@@ -5,7 +5,7 @@ import { isBlank, readName, type Reading } from '../input/text';
 import { readDate, readTime, readTimeOfDay } from '../input/time';
 import { LIMITS } from '../limits';
 import { readRoundValue, rowKey } from '../live/roundValues';
-import { stepAfter, stepsOf, type Step } from '../plan/steps';
+import { isFinalStep, stepAfter, stepsOf, type Step } from '../plan/steps';
 import { DAY_MS, MINUTE_MS, wholeSeconds } from '../seconds';
 import { breakdownOf } from './breakdown';
 import { localMsOf, resultOf } from './revision';
@@ -66,6 +66,17 @@ export function linkedPlaces({ workout, missedTap }: CorrectionDraft): [Place, P
 const readTimeOrZero = (typed: string): Reading<number> =>
   isBlank(typed) ? { value: 0 } : readTime(typed);
 
+/** If Finish stopped a phase whose end was missed, it was really the next one that it stopped. */
+function handOver(
+  { routine }: Workout,
+  { cut }: Phase,
+  step: Step,
+  next: Phase | undefined,
+): [Phase['cut'], Phase] {
+  if (next) return [cut, next];
+  return [undefined, { stepId: step.id, ms: 0, cut: isFinalStep(routine, step) ? undefined : cut }];
+}
+
 function moveBoundary(form: Form, draft: CorrectionDraft, phases: Phases) {
   const [from, to] = linkedPlaces(draft);
   const phase = from && phases.get(from.step.id);
@@ -73,16 +84,20 @@ function moveBoundary(form: Form, draft: CorrectionDraft, phases: Phases) {
   if (!from || !to || !phase || !edited) return;
   const field = FIELDS.time(edited);
   const seconds = form.take(field, readTime(draft.typed[field] ?? ''));
-  if (seconds === undefined || seconds === shownSeconds(draft.workout, edited)) return;
+  if (seconds === undefined) return;
 
   const first: Stretch = from.of === 'phase' ? phase : (phase.transition ?? { ms: 0 });
-  const second = phases.get(to.step.id) ?? { stepId: to.step.id, ms: 0 };
+  const [cut, second] = handOver(draft.workout, phase, to.step, phases.get(to.step.id));
   const bothMs = first.ms + second.ms;
   if (seconds * 1000 > bothMs)
     return form.refuse(field, { code: 'overBoth', seconds: wholeSeconds(bothMs) });
   const firstMs = edited === from ? seconds * 1000 : bothMs - seconds * 1000;
   const [moved, next] = withBoundaryAt(first, second, firstMs);
-  phases.set(from.step.id, { ...phase, ...(from.of === 'phase' ? moved : { transition: moved }) });
+  phases.set(from.step.id, {
+    ...phase,
+    ...(from.of === 'phase' ? moved : { transition: moved }),
+    cut,
+  });
   phases.set(to.step.id, next);
 }
 
@@ -102,24 +117,29 @@ function readStretch<Kind extends Stretch>(
     ? undefined
     : take(field, place.of === 'phase' ? readTime : readTimeOrZero);
   const paused = take(FIELDS.pause(place), readTimeOrZero);
-  const timed =
-    seconds === undefined || seconds === shownSeconds(draft.workout, place)
-      ? stretch
-      : withLength(stretch, seconds * 1000);
-  return paused === undefined || paused === wholeSeconds(pausedMsOf(timed))
-    ? timed
-    : withPausedMs(timed, paused * 1000);
+  const timed = seconds === undefined ? stretch : withLength(stretch, seconds * 1000);
+  return paused === undefined ? timed : withPausedMs(timed, paused * 1000);
 }
 
-function readMarks(form: Form, { workout, typed }: CorrectionDraft, step: Step, phase: Phase) {
+function readMarks(
+  form: Form,
+  { workout, typed }: CorrectionDraft,
+  step: Step,
+  before: Phase,
+  phase: Phase,
+) {
   const marks = { ...phase.marks };
   for (const { id } of workout.participants) {
     const field = FIELDS.split(step, id);
     const text = typed[field];
+    const markMs = before.marks?.[id] ?? 0;
+    // Only the mark that ended the phase moves with its end.
+    if (text === undefined && markMs > phase.ms && markMs < before.ms)
+      form.refuse(field, { code: 'splitCutOff', seconds: wholeSeconds(markMs) });
     if (text === undefined) continue;
     if (isBlank(text)) delete marks[id];
     const seconds = isBlank(text) ? undefined : form.take(field, readTime(text));
-    if (seconds === undefined || seconds === wholeSeconds(marks[id] ?? -1)) continue;
+    if (seconds === undefined) continue;
     // The phase's own time may be shown rounded up.
     if (seconds > Math.ceil(phase.ms / 1000))
       form.refuse(field, { code: 'overPhase', seconds: wholeSeconds(phase.ms) });
@@ -138,7 +158,7 @@ function readPhase(form: Form, draft: CorrectionDraft, step: Step, before: Phase
   );
   return {
     ...phase,
-    marks: readMarks(form, draft, step, phase),
+    marks: readMarks(form, draft, step, before, phase),
     cut: (draft.cuts[step.id] ?? phase.cut) || undefined,
     transition: transition.ms + pausedMsOf(transition) > 0 ? transition : undefined,
   };
@@ -158,10 +178,16 @@ function readPhases(form: Form, draft: CorrectionDraft): Phase[] {
   });
 }
 
-function readValues(form: Form, { workout, typed }: CorrectionDraft): Result['values'] {
+/** Only of the rounds that were begun. */
+function readValues(
+  form: Form,
+  { workout, typed }: CorrectionDraft,
+  phases: readonly Phase[],
+): Result['values'] {
   const { routine, participants } = workout;
   const values = { ...resultOf(workout).values };
-  for (const step of stepsOf(routine)) {
+  const rounds = stepsOf(routine).find(({ id }) => id === phases.at(-1)?.stepId)?.round ?? 0;
+  for (const step of stepsOf(routine).filter(({ round }) => round <= rounds)) {
     for (const { id: participantId } of participants) {
       const field = FIELDS.value(step, participantId);
       if (!(field in typed)) continue;
@@ -194,8 +220,9 @@ function readStart(form: Form, { workout, typed, wallMs }: CorrectionDraft): str
   const shiftMs =
     (newMidnightMs ?? midnightMs) - midnightMs + ((newMinutes ?? minutes) - minutes) * MINUTE_MS;
   const startedMs = Date.parse(result.startedAt) + shiftMs;
+  const hasDayBegun = startedMs - (newMinutes ?? minutes) * MINUTE_MS <= wallMs;
   if (shiftMs > 0 && startedMs > wallMs)
-    form.refuse(newMidnightMs === undefined ? 'timeOfDay' : 'date', { code: 'future' });
+    form.refuse(hasDayBegun ? 'timeOfDay' : 'date', { code: 'future' });
   return new Date(startedMs).toISOString();
 }
 
@@ -208,13 +235,15 @@ export const readCorrection = derivedFrom((draft: CorrectionDraft): FormReading<
   const name = form.take('name', readName(typed.name ?? before.name, LIMITS.routineName));
   const startedAt = readStart(form, draft);
   const noteText = typed.note ?? before.note ?? '';
+  const note = isBlank(noteText) ? undefined : form.take('note', readName(noteText, LIMITS.note));
+  const phases = readPhases(form, draft);
   const correction: Result = {
     ...before,
     name: name ?? before.name,
     startedAt,
-    note: isBlank(noteText) ? undefined : form.take('note', readName(noteText, LIMITS.note)),
-    timelines: [{ ...timeline, phases: readPhases(form, draft) }, ...otherTimelines],
-    values: readValues(form, draft),
+    note,
+    timelines: [{ ...timeline, phases }, ...otherTimelines],
+    values: readValues(form, draft, phases),
   };
   return form.close({ ...workout, correction });
 });
@@ -224,18 +253,29 @@ export function withTypedField(
   field: string,
   text: string,
 ): CorrectionDraft {
-  const typed = { ...draft.typed };
-  const linked = linkedPlaces(draft).map(FIELDS.time);
-  if (linked.includes(field)) linked.forEach(other => delete typed[other]);
-  return { ...draft, typed: { ...typed, [field]: text } };
+  const linked = linkedPlaces(draft);
+  // A moving boundary takes pauses along, so it is settled before one of theirs is changed.
+  const current = linked.map(FIELDS.pause).includes(field)
+    ? withMissedTap(draft, undefined)
+    : draft;
+  const typed = { ...current.typed };
+  const times = linked.map(FIELDS.time);
+  if (times.includes(field)) times.forEach(other => delete typed[other]);
+  return { ...current, typed: { ...typed, [field]: text } };
 }
 
-/** Takes in what has been typed so far, since that is the time which the two places then share. */
+/**
+ * Takes in what has been typed so far, since that is the time which the two places then share.
+ * Refused text stays, unless it was meant for the boundary that is given up.
+ */
 export function withMissedTap(
   draft: CorrectionDraft,
   missedTap: Place | undefined,
 ): CorrectionDraft {
   const { preview, problems = {} } = readCorrection(draft);
-  const refused = Object.entries(draft.typed).filter(([field]) => field in problems);
+  const givenUp = linkedPlaces(draft).map(FIELDS.time);
+  const refused = Object.entries(draft.typed).filter(
+    ([field]) => field in problems && !givenUp.includes(field),
+  );
   return { ...draft, workout: preview, typed: Object.fromEntries(refused), missedTap };
 }

@@ -77,7 +77,9 @@ describe('bests', () => {
   test('the live gap is on the total clock at each split', () => {
     const best = onDay(1, two, [10, 'pause', 99, 'resume', 50, 'endPhase', 20, 'next', 60, 'next']);
     expect(
-      play(two, splitsScript([65, 70])).progress.closed.map(span => gapAtSplit(span, best)),
+      play(two, splitsScript([65, 70])).progress.closed.map(span =>
+        gapAtSplit(span, { clock: 0 }, best),
+      ),
     ).toEqual([5, -5]);
   });
 
@@ -125,6 +127,11 @@ describe('a doubtful result', () => {
       isDoubtful,
       isDoubtful,
     ]);
+  });
+
+  test('can be a sheet that was left open', () => {
+    const workout = onDay(1, routineOf('circuit', ['A']), [30, 'next', 3601, 'next']);
+    expect(doubtsOf(workout)).toMatchObject([{ isTransition: true }]);
   });
 
   test('is not a countdown, nor a phase that Finish cut short', () => {

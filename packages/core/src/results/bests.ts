@@ -1,6 +1,6 @@
 import { derivedFrom } from '../collections';
 import type { Plan, Workout } from '../formats/schemas';
-import type { ClosedSpan } from '../live/progress';
+import type { ClosedSpan, Moment } from '../live/progress';
 import { rulesOf } from '../plan/modes';
 import { peopleKey } from '../plan/people';
 import { signatureOf } from '../plan/signature';
@@ -69,9 +69,16 @@ export function bestFor(
 }
 
 /** Seconds behind (+) or ahead of (−) `best` on the total clock at the end of a phase. */
-export function gapAtSplit(span: ClosedSpan, best: Workout): number | undefined {
+export function gapAtSplit(
+  span: ClosedSpan,
+  origin: Moment | undefined,
+  best: Workout,
+): number | undefined {
   const part = breakdownOf(best).splits[span.step.index]?.part;
-  return part && wholeSeconds(span.end.clock) - wholeSeconds(part.clockMs + part.ms);
+  return (
+    part &&
+    wholeSeconds(span.end.clock - (origin?.clock ?? 0)) - wholeSeconds(part.clockMs + part.ms)
+  );
 }
 
 /** Shown seconds against `best`. Those of a whole workout add up to the difference of the totals. */

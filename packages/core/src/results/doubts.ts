@@ -8,7 +8,7 @@ const LONGEST_MS = { run: 3 * HOUR_MS, other: HOUR_MS };
 const MOST_TIMES_OFF = 3;
 
 /** `bestMs` is given where only the comparison with the best raises the doubt. */
-export type Doubt = { split: Split; bestMs?: number };
+export type Doubt = { split: Split; bestMs?: number; isTransition?: true };
 
 /** A time of 0 stands for none. */
 export function isOutOfLine(ms: number, bestMs = 0): boolean {
@@ -24,8 +24,10 @@ function isImplausible({ step, status, ms }: Split): boolean {
 /** The phases whose time looks like a missed or stray tap, by itself or beside the splits of the best. */
 export function doubtsOf(workout: Workout, bestSplitsMs: readonly number[] = []): Doubt[] {
   if (workout.isConfirmed || rulesOf(workout.routine).isCountdown) return [];
-  return breakdownOf(workout).splits.flatMap(split => {
+  return breakdownOf(workout).splits.flatMap((split): Doubt | Doubt[] => {
     if (isImplausible(split)) return { split };
+    // A last sheet left open is a forgotten Finish too.
+    if ((split.transition?.ms ?? 0) > LONGEST_MS.other) return { split, isTransition: true };
     const bestMs = bestSplitsMs[split.step.index];
     return split.status === 'done' && isOutOfLine(split.ms, bestMs) ? { split, bestMs } : [];
   });

@@ -23,7 +23,7 @@ export function personResults(workout: Workout): PersonResult[] {
       const splitMs = ({ status, ms, marks }: Split) =>
         members.length === 1 && status === 'done' ? ms : marks?.[participant.id];
       const last = timed.find(({ step }) => isFinalStep(routine, step));
-      const lastMs = last && splitMs(last);
+      const lastMs = last?.status === 'done' ? splitMs(last) : undefined;
       return {
         participant,
         splits: timed.map(split => ({ split, ms: splitMs(split) })),

@@ -51,11 +51,17 @@ export function play(
     templateId,
     typed = {},
     utcOffsetMin = 60,
+    hasLongPreStart,
   } = {},
 ) {
   let session = {
     ...startSession(
-      { routine, participants, ...(templateId && { templateId }) },
+      {
+        routine,
+        participants,
+        ...(templateId && { templateId }),
+        ...(hasLongPreStart && { hasLongPreStart }),
+      },
       id,
       new Date(wallMs),
     ),

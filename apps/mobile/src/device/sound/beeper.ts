@@ -4,8 +4,7 @@ import { loadEachBeep, type Beeper } from './beeps';
 import { startSilenceDetection } from './silence';
 
 function loadPlayer(asset: number) {
-  // An audio session that stays active starts the next beep without delay.
-  const player = createAudioPlayer(asset, { keepAudioSessionActive: true });
+  const player = createAudioPlayer(asset);
   const rewind = () => {
     player.pause();
     return player.seekTo(0);
@@ -27,7 +26,7 @@ export async function createBeeper(): Promise<Beeper> {
     playsInSilentMode: true,
     interruptionMode: 'mixWithOthers',
     allowsRecording: false,
-    shouldPlayInBackground: false,
+    shouldPlayInBackground: true,
     shouldRouteThroughEarpiece: false,
   });
   return loadEachBeep(loadPlayer);

@@ -3,7 +3,7 @@ import { createBeeper } from './beeper';
 import type { Beep, Beeper } from './beeps';
 
 /** A beep that has waited longer than this for the sounds to load would mislead. */
-const LONGEST_WAIT_MS = 1000;
+const LONGEST_WAIT_MS = 500;
 
 let loading: Promise<Beeper | undefined> | undefined;
 

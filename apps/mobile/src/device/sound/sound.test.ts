@@ -67,9 +67,9 @@ test('a beep is dropped when the sounds load too late for it', async () => {
     .spyOn(jest.requireActual('expo-audio'), 'setAudioModeAsync')
     .mockReturnValue(new Promise(resolve => setTimeout(resolve, 5000)));
   playBeep('work');
-  await pass(4500);
+  await pass(4600);
   playBeep('rest');
-  await pass(500);
+  await pass(400);
   expect(handset.heard).toEqual(['rest']);
 });
 

@@ -21,6 +21,11 @@ export function resetHandset(settings = {}) {
     heard: [],
     felt: [],
     spoken: [],
+    said: [],
+    voices: [
+      { identifier: 'en-us-x-sfg-network', language: 'en-US' },
+      { identifier: 'en-us-x-sfg-local', language: 'en-US' },
+    ],
     permissionRequests: [],
     images: new Map(),
     savedImages: [],
@@ -32,7 +37,14 @@ export function resetHandset(settings = {}) {
 
 /** Forgets what lasts only while the app runs. */
 export function endProcess() {
-  Object.assign(handset, { isScreenKeptOn: false, audioMode: undefined, listeners: new Set() });
+  Object.assign(handset, {
+    isScreenKeptOn: false,
+    audioMode: undefined,
+    appState: 'active',
+    looping: new Set(),
+    serviceTitle: undefined,
+    listeners: new Set(),
+  });
 }
 
 export function listen(event, callback) {
@@ -45,6 +57,7 @@ export function listen(event, callback) {
 export const listenersOf = event => [...handset.listeners].filter(other => other.event === event);
 
 export function emit(event, value) {
+  if (event === 'appState') handset.appState = value;
   for (const { callback } of listenersOf(event)) callback(value);
 }
 

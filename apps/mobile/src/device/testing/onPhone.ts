@@ -8,7 +8,12 @@ export function onPhone(os, settings) {
   jest.doMock('react-native', () => ({
     Platform: { OS: os, Version: handset.version },
     PixelRatio: { get: () => handset.density },
-    AppState: { addEventListener: (_event, listener) => listen('appState', listener) },
+    AppState: {
+      get currentState() {
+        return handset.appState;
+      },
+      addEventListener: (_event, listener) => listen('appState', listener),
+    },
     AccessibilityInfo: { announceForAccessibilityWithOptions: text => handset.spoken.push(text) },
   }));
 }

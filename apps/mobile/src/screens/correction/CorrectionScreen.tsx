@@ -113,6 +113,7 @@ function Correction({ workout, stepId }: { workout: Workout; stepId: string | un
             key={step.id}
             store={store}
             step={step}
+            previous={steps[steps.indexOf(step) - 1]}
             onFound={step.id === stepId ? reveal : undefined}
           />
         ))}

@@ -1,9 +1,9 @@
-import { FIELDS, stepAfter, withMissedTap, type Place } from '@tracker/core';
+import { FIELDS, shownSeconds, stepAfter, withMissedTap, type Place } from '@tracker/core';
 import { Chip, Note } from '@tracker/ui';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useWords } from '@/i18n/words';
-import type { CorrectionStore } from './correctionStore';
+import { usePreview, type CorrectionStore } from './correctionStore';
 
 type MissedTapProps = { store: CorrectionStore; place: Place; name: string };
 
@@ -17,11 +17,14 @@ export function MissedTap({ store, place, name }: MissedTapProps) {
     ({ draft: { missedTap } }) => missedTap !== undefined && FIELDS.time(missedTap) === field,
   );
   const next = stepAfter(routine, place.step);
-  if (!next) return null;
+  const isTimed = usePreview(store, workout => shownSeconds(workout, place) !== undefined);
+  if (!next || !(isTimed || isOn)) return null;
+  // The field right below, so that the explanation stays in view.
+  const nextField = FIELDS.time({ step: next, of: 'phase' });
 
   function toggle() {
     store.edit(draft => withMissedTap(draft, isOn ? undefined : place));
-    if (!isOn) store.inputs.focus(field);
+    if (!isOn) store.inputs.focus(nextField);
   }
 
   return (

@@ -126,11 +126,12 @@ function Transition({ store, step, name }: StepProps) {
 }
 
 type PhaseCardProps = Omit<StepProps, 'name'> & {
+  previous: Step | undefined;
   /** For the phase that the screen was opened for: hears once where it lies. */
   onFound?: (y: number) => void;
 };
 
-export function PhaseCard({ store, step, onFound }: PhaseCardProps) {
+export function PhaseCard({ store, step, previous, onFound }: PhaseCardProps) {
   const { t, stepLabel, stepDemand } = useWords();
   const { routine, participants } = store.workout;
   const place: Place = { step, of: 'phase' };
@@ -147,6 +148,13 @@ export function PhaseCard({ store, step, onFound }: PhaseCardProps) {
 
   return (
     <>
+      {previous && (
+        <MissedTap
+          store={store}
+          place={{ step: previous, of: 'phase' }}
+          name={stepLabel(previous, routine)}
+        />
+      )}
       <Card className={onFound ? 'border-2 border-flame' : ''} onLayout={onFound && find}>
         <FigureRow
           store={store}
@@ -166,7 +174,6 @@ export function PhaseCard({ store, step, onFound }: PhaseCardProps) {
         {isRoundBegun && rulesOf(routine).hasSheets && <Values {...props} />}
         {isTimed && <Transition {...props} />}
       </Card>
-      {isTimed && <MissedTap store={store} place={place} name={props.name} />}
     </>
   );
 }

@@ -49,10 +49,13 @@ function Next({ routine }: { routine: Routine }) {
 }
 
 /** Each control keeps its place in every state: what cannot be used is dimmed, never removed. */
-export function Controls({ routine }: { routine: Routine }) {
+export function Controls({ routine, isLocked }: { routine: Routine; isLocked: boolean }) {
   const { t } = useTranslation();
   return (
-    <View className="gap-2 px-4 pb-3 pt-2 web:touch-none">
+    <View
+      aria-hidden={isLocked}
+      className={`gap-2 px-4 pb-3 pt-2 web:touch-none ${isLocked ? 'opacity-0' : ''}`}
+    >
       <View className="flex-row gap-2">
         <Control type="undo" icon="undo" label={t('common.undo')} testID="live-undo" />
         <PauseOrResume />

@@ -1,4 +1,4 @@
-import { bestFor, rulesOf } from '@tracker/core';
+import { bestFor, isExercise, rulesOf } from '@tracker/core';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -12,6 +12,8 @@ import { useLive } from '@/stores/live';
 import { Chips } from './Chips';
 import { Controls } from './Controls';
 import { LockHint, RecoveryOffer, SoundHint } from './Hints';
+import { useLiveLayout } from './layout';
+import { MuteButton } from './MuteButton';
 import { PhaseClock } from './PhaseClock';
 import { PhaseHeading, UpNext } from './PhaseHeading';
 import { RoundsSoFar } from './RoundsSoFar';
@@ -23,8 +25,20 @@ import { TopBar } from './TopBar';
 import { TouchLock } from './TouchLock';
 import { useShown } from './useShown';
 
+const ROOMY_HEIGHT = 720;
+const SCROLL_PROPS = { tabIndex: 0, contentContainerClassName: 'gap-2 px-4 pb-3' } as const;
+
+/** Work, rest and pause can be told apart from across a gym. */
+function Backdrop() {
+  const colour = useShown(({ open, progress }) =>
+    progress.pause ? 'bg-waiting' : isExercise(open) ? 'bg-charcoal' : 'bg-resting',
+  );
+  return <View testID="live-backdrop" className={`absolute inset-0 ${colour}`} />;
+}
+
 function LiveWorkout() {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const { isOnSide, sideWidth, height } = useLiveLayout();
   const [isLocked, setIsLocked] = useState(false);
   const [isChangingValues, setIsChangingValues] = useState(false);
   const routine = useShown(({ session }) => session.routine);
@@ -34,33 +48,51 @@ function LiveWorkout() {
   );
   const { isCountdown, hasSheets } = rulesOf(routine);
   const isGroup = participants.length > 1;
+  // A group's chips get the room that large type would take.
+  const isRoomy = height >= ROOMY_HEIGHT && !isGroup;
+  const outlook = (
+    <>
+      <RunningTotals routine={routine} best={best} isCompact={!isRoomy} />
+      <View className="flex-row items-center gap-2">
+        <UpNext />
+        <MuteButton />
+      </View>
+    </>
+  );
   return (
-    <View className="flex-1 bg-charcoal">
+    <View className="flex-1">
+      <Backdrop />
       <StatusBar style="light" />
       <View
-        className={`${PAGE_CLASS} flex-1`}
+        className={`flex-1 ${isOnSide ? '' : PAGE_CLASS}`}
         style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
       >
         <TopBar onLock={() => setIsLocked(true)} />
-        <ScrollView tabIndex={0} className="flex-1" contentContainerClassName="gap-2 px-4 pb-3">
-          <Ticks routine={routine} />
-          <UnsavedNotice />
-          <RecoveryOffer />
-          <PhaseHeading isCompact={isGroup} />
-          <PhaseClock />
-          {isGroup && <Chips participants={participants} />}
-          <RunningTotals best={best} />
-          <UpNext />
-          {isCountdown && <SoundHint />}
-          <LockHint />
-          {hasSheets && !isChangingValues && (
-            <RoundsSoFar onChangeValues={() => setIsChangingValues(true)} />
-          )}
-          <SplitsSoFar routine={routine} best={best} />
-        </ScrollView>
-        <Controls routine={routine} />
+        <View className={`flex-1 ${isOnSide ? 'flex-row' : ''}`}>
+          <View className="flex-1">
+            <ScrollView {...SCROLL_PROPS}>
+              <Ticks routine={routine} />
+              <UnsavedNotice />
+              <RecoveryOffer />
+              <PhaseHeading isRoomy={isRoomy} />
+              <PhaseClock />
+              {isGroup && <Chips participants={participants} />}
+              {!isOnSide && outlook}
+              {isCountdown && <SoundHint />}
+              <LockHint />
+              {hasSheets && !isChangingValues && (
+                <RoundsSoFar onChangeValues={() => setIsChangingValues(true)} />
+              )}
+              <SplitsSoFar routine={routine} best={best} />
+            </ScrollView>
+          </View>
+          <View style={{ width: sideWidth }}>
+            {isOnSide && <ScrollView {...SCROLL_PROPS}>{outlook}</ScrollView>}
+            <Controls routine={routine} isLocked={isLocked} />
+          </View>
+        </View>
       </View>
-      {hasSheets && (
+      {hasSheets && !isLocked && (
         <ValueSheet isChanging={isChangingValues} onChanged={() => setIsChangingValues(false)} />
       )}
       {isLocked && <TouchLock onUnlock={() => setIsLocked(false)} />}

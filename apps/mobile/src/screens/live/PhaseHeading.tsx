@@ -1,13 +1,11 @@
 import { Text } from '@tracker/ui';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { announce } from '@/device/screenReader';
 import { dotted, useWords } from '@/i18n/words';
 import { describeSpan } from './phaseWords';
 import { useShown } from './useShown';
-
-const ROOMY_HEIGHT = 720;
 
 function useDescription<Part extends keyof ReturnType<typeof describeSpan>>(part: Part) {
   const words = useWords();
@@ -80,9 +78,7 @@ function Announcement() {
   return null;
 }
 
-/** A group's chips get the room that large type would take. */
-export function PhaseHeading({ isCompact }: { isCompact: boolean }) {
-  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT && !isCompact;
+export function PhaseHeading({ isRoomy }: { isRoomy: boolean }) {
   return (
     <View className="items-center" aria-live="polite">
       <Announcement />
@@ -102,12 +98,12 @@ export function UpNext() {
   const { t } = useTranslation();
   const next = useDescription('next');
   return (
-    <View className="min-h-11 flex-row items-center justify-center gap-3 rounded-input bg-charcoal-raised px-4 py-2">
+    <View className="min-h-11 flex-1 flex-row items-center justify-center gap-2 rounded-input bg-charcoal-raised px-3 py-2">
       <Text variant="overline" tone="chalk-soft">
         {t(next ? 'live.upNext' : 'live.lastPhase')}
       </Text>
       {next !== undefined && (
-        <Text variant="heading" tone="chalk" testID="live-up-next" className="shrink">
+        <Text variant="heading" tone="chalk" testID="live-up-next" className="min-w-0 shrink">
           {next}
         </Text>
       )}

@@ -3,24 +3,60 @@ import {
   formatDifference,
   formatSeconds,
   gapAtSplit,
+  plannedMsFrom,
+  rulesOf,
+  type Routine,
   type Workout,
 } from '@tracker/core';
-import { Text } from '@tracker/ui';
+import { Text, type TextProps } from '@tracker/ui';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTotalText } from '@/hooks/useClockText';
+import { useClockText, useTotalText } from '@/hooks/useClockText';
 import { useShown } from './useShown';
 
-function TotalClock() {
+type Size = Pick<TextProps, 'variant'>;
+
+function Labelled({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View className="grow items-center">
+      <Text variant="overline" tone="chalk-soft" className="text-center">
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+function TotalClock({ variant }: Size) {
   const text = useTotalText(useShown(live => live.progress));
   return (
-    <Text
-      variant="figure"
-      tone="chalk"
-      testID="live-total-time"
-      className="self-stretch text-center"
-    >
+    <Text variant={variant} tabular tone="chalk" testID="live-total-time">
       {text}
+    </Text>
+  );
+}
+
+function TimeLeft({ routine, variant }: Size & { routine: Routine }) {
+  const progress = useShown(live => live.progress);
+  const open = useShown(live => live.open);
+  const text = useClockText({
+    progress,
+    fromMs: open.kind === 'preStart' ? undefined : open.start.clock,
+    countdownMs: plannedMsFrom(routine, open),
+  });
+  return (
+    <Text variant={variant} tone="chalk" testID="live-time-left">
+      {text}
+    </Text>
+  );
+}
+
+function Round({ rounds, variant }: Size & { rounds: number }) {
+  const round = useShown(({ open }) => open.step.round);
+  return (
+    <Text variant={variant} tone="chalk" testID="live-round">
+      {`${round}/${rounds}`}
     </Text>
   );
 }
@@ -29,31 +65,40 @@ function BestFigure({ best }: { best: Workout }) {
   const { t } = useTranslation();
   const gap = useShown(({ progress }) => {
     const lastSplit = progress.closed.findLast(span => span.kind === 'phase');
-    return lastSplit && gapAtSplit(lastSplit, best);
+    return lastSplit && gapAtSplit(lastSplit, progress.origin, best);
   });
   const label = gap === undefined ? 'best' : gap < 0 ? 'ahead' : gap > 0 ? 'behind' : 'level';
   return (
-    <View className="flex-1 items-center">
-      <Text variant="overline" tone="chalk-soft" className="text-center">
-        {t(`live.${label}`)}
-      </Text>
+    <Labelled label={t(`live.${label}`)}>
       <Text variant="figure" tone={label === 'ahead' ? 'flame-bright' : 'chalk'} testID="live-gap">
         {gap === undefined ? formatSeconds(breakdownOf(best).seconds.net) : formatDifference(gap)}
       </Text>
-    </View>
+    </Labelled>
   );
 }
 
-export function RunningTotals({ best }: { best: Workout | undefined }) {
+type RunningTotalsProps = { routine: Routine; best: Workout | undefined; isCompact: boolean };
+
+/** A countdown leads with its round and the time left, to be read from across a gym. */
+export function RunningTotals({ routine, best, isCompact }: RunningTotalsProps) {
   const { t } = useTranslation();
+  const { isCountdown } = rulesOf(routine);
+  const variant = isCountdown && !isCompact ? 'display' : 'figure';
   return (
-    <View className="flex-row">
-      <View className="flex-1 items-center">
-        <Text variant="overline" tone="chalk-soft">
-          {t('workout.total')}
-        </Text>
-        <TotalClock />
-      </View>
+    <View className="flex-row flex-wrap gap-x-2">
+      {routine.rounds > 1 && (
+        <Labelled label={t('live.round')}>
+          <Round rounds={routine.rounds} variant={variant} />
+        </Labelled>
+      )}
+      {isCountdown && (
+        <Labelled label={t('live.left')}>
+          <TimeLeft routine={routine} variant={variant} />
+        </Labelled>
+      )}
+      <Labelled label={t('workout.total')}>
+        <TotalClock variant={isCountdown ? 'dialog' : 'figure'} />
+      </Labelled>
       {best && <BestFigure best={best} />}
     </View>
   );

@@ -21,7 +21,7 @@ function SplitLine({ name, ms, gap }: { name: string; ms: number; gap: number | 
         {name}
       </Text>
       {gap !== undefined && (
-        <Text tone={gap < 0 ? 'flame-bright' : 'chalk-soft'} tabular>
+        <Text tone={gap < 0 ? 'chalk' : 'chalk-soft'} tabular>
           {formatDifference(gap)}
         </Text>
       )}
@@ -39,6 +39,7 @@ type SplitsSoFarProps = {
 
 export function SplitsSoFar({ routine, best }: SplitsSoFarProps) {
   const closed = useShown(({ progress }) => progress.closed);
+  const origin = useShown(({ progress }) => progress.origin);
   const { t, stepLabel } = useWords();
   const [showsAll, setShowsAll] = useState(false);
   const splits = closed.filter(isExercise);
@@ -61,7 +62,7 @@ export function SplitsSoFar({ routine, best }: SplitsSoFarProps) {
           key={span.step.index}
           name={stepLabel(span.step, routine)}
           ms={span.end.clock - span.start.clock}
-          gap={best && gapAtSplit(span, best)}
+          gap={best && gapAtSplit(span, origin, best)}
         />
       ))}
       {shown.length < splits.length && (

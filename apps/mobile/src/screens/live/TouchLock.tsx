@@ -1,47 +1,59 @@
-import { Button } from '@tracker/ui';
-import { useEffect, useState } from 'react';
+import { SlideToAct, Text, Touchable } from '@tracker/ui';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PAGE_CLASS } from '@/components/layout/Screen';
 import { buzz } from '@/device/haptics';
+import { send } from '@/services/liveRunner';
+import { useLiveLayout } from './layout';
 
 const HOLD_MS = 800;
 const SCREEN_READER_ACTIONS = [{ name: 'activate' }];
 
-/** Takes every touch, and Android's Back, while the clocks stay in view. */
+const next = () => send({ type: 'next' });
+
+/** Takes every touch, and Android's Back, while the clocks stay in view. A long hold is Next. */
 export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, right } = useSafeAreaInsets();
+  const { sideWidth } = useLiveLayout();
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
     return () => subscription.remove();
   }, []);
 
-  const [isHeld, setIsHeld] = useState(false);
-  function hold() {
+  function unlock() {
     buzz('toggle');
-    setIsHeld(true);
+    onUnlock();
   }
 
+  // Both lie where the controls were.
+  const place = {
+    className: `px-4 ${sideWidth ? 'self-end' : PAGE_CLASS}`,
+    style: { width: sideWidth, marginRight: right },
+  };
   return (
-    <View className="absolute inset-0 justify-end" onStartShouldSetResponder={() => true}>
-      <View className="bg-charcoal" style={{ paddingBottom: bottom }}>
-        <View className="h-47 w-full max-w-page justify-center self-center px-4">
-          <Button
-            look={isHeld ? 'primary' : 'light'}
-            className="min-h-24"
-            icon="lock"
-            label={t(isHeld ? 'live.letGo' : 'live.unlock')}
-            testID="live-unlock"
-            delayLongPress={HOLD_MS}
-            onLongPress={hold}
-            allowsSliding
-            onPressOut={() => isHeld && onUnlock()}
-            accessibilityActions={SCREEN_READER_ACTIONS}
-            onAccessibilityAction={onUnlock}
-          />
+    <View className="absolute inset-0 web:touch-none" style={{ paddingBottom: bottom + 12 }}>
+      <Touchable
+        allowsSliding
+        role="button"
+        testID="live-hold"
+        className="flex-1 justify-end pb-8"
+        delayLongPress={HOLD_MS}
+        onLongPress={next}
+        accessibilityActions={SCREEN_READER_ACTIONS}
+        onAccessibilityAction={next}
+      >
+        <View {...place}>
+          <Text variant="dialog" tone="chalk" className="text-center">
+            {t('live.holdForNext')}
+          </Text>
         </View>
+      </Touchable>
+      <View {...place}>
+        <SlideToAct icon="lock" label={t('live.unlock')} testID="live-unlock" onAct={unlock} />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { Card, Choice, Text, Toggle } from '@tracker/ui';
+import { Card, Choice, Text } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
@@ -6,6 +6,7 @@ import { LANGUAGES } from '@/i18n/languages';
 import { useStorageHealth } from '@/stores/database';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 import { HeartSetting } from './HeartSetting';
+import { SoundSettings } from './SoundSettings';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { translation }]) => ({
   value,
@@ -14,7 +15,7 @@ const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { translation }]
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { soundOn, language } = usePreferences();
+  const { language } = usePreferences();
   const count = useStorageHealth(health => health.unreadable.length);
   return (
     <PushedScreen title={t('common.settings')}>
@@ -27,13 +28,7 @@ export function SettingsScreen() {
           />
         )}
         <Card>
-          <Toggle
-            label={t('settings.sound')}
-            caption={t('settings.soundCaption')}
-            isOn={soundOn}
-            onChange={isOn => setPreferences({ soundOn: isOn })}
-            testID="setting-sound"
-          />
+          <SoundSettings />
           <HeartSetting />
         </Card>
         <Card title={t('settings.language')}>

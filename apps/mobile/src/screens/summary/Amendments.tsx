@@ -9,7 +9,7 @@ import {
 import { Button, Card, Note } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useWords } from '@/i18n/words';
+import { dotted, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { reopenWorkout } from '@/services/liveRunner';
 import { saveWorkout } from '@/stores/history';
@@ -23,11 +23,14 @@ const revert = (workout: Workout) =>
   saveWorkout(correctWorkout(workout, workout.recorded, Date.now()));
 
 function Doubts({ workout, doubts }: { workout: Workout; doubts: readonly Doubt[] }) {
-  const { t, stepLabel } = useWords();
-  const lines = doubts.slice(0, MOST_NAMED).map(({ split, bestMs }) =>
+  const { t, stepLabel, between } = useWords();
+  const lines = doubts.slice(0, MOST_NAMED).map(({ split, bestMs, isTransition }) =>
     t(bestMs === undefined ? 'summary.doubt' : 'summary.doubtAgainstBest', {
-      name: stepLabel(split.step, workout.routine),
-      time: formatSeconds(split.seconds),
+      name: dotted(
+        stepLabel(split.step, workout.routine),
+        isTransition && between(workout.routine, 'transition'),
+      ),
+      time: formatSeconds((isTransition && split.transition?.seconds) || split.seconds),
       best: formatMs(bestMs ?? 0),
     }),
   );
@@ -52,7 +55,7 @@ function WayBack({ workout }: { workout: Workout }) {
         size="small"
         look="soft"
         className="grow"
-        icon="undo"
+        icon="again"
         label={t('summary.revert')}
         testID="summary-revert"
         onPress={() =>

@@ -1,4 +1,4 @@
-// After ios/AudioModule.swift and ios/AudioPlayer.swift.
+// After AudioModule.swift, AudioPlayer.swift, AudioModule.kt and BaseAudioPlayer.kt.
 import { handset, nativeCalls } from '../handset';
 
 const { sync, promised } = nativeCalls('expo-audio');
@@ -13,21 +13,31 @@ function isAudible() {
 }
 
 /** In tests a sound's asset is the name of its file. */
-export const createAudioPlayer = sync(name => {
+export const createAudioPlayer = sync((name, { updateInterval = 500 } = {}) => {
   let onStatus;
   let ending;
   const player = {
     currentTime: 0,
+    updateInterval,
+    report: status => onStatus?.(status),
     addListener: (_event, listener) => (onStatus = listener),
-    pause: sync(() => clearTimeout(ending)),
+    setActiveForLockScreen: sync(
+      (isActive, { title }) => (handset.serviceTitle = isActive ? title : undefined),
+    ),
+    pause: sync(() => {
+      clearTimeout(ending);
+      if (handset.looping.delete(player)) player.report({ playing: false });
+    }),
     seekTo: promised(async seconds => void (player.currentTime = await seconds)),
     play: sync(() => {
       if (handset.os === 'ios' && handset.isOnCall) throw new Error('Session activation failed');
+      if (handset.appState !== 'active' && !handset.audioMode?.shouldPlayInBackground) return;
+      if (player.loop) return void handset.looping.add(player);
       // A sound that has played stays at its end.
       if (player.currentTime > 0) return;
       if (isAudible()) handset.heard.push(name);
       player.currentTime = SOUND_MS / 1000;
-      ending = setTimeout(() => onStatus?.({ didJustFinish: true }), SOUND_MS);
+      ending = setTimeout(() => player.report({ didJustFinish: true }), SOUND_MS);
     }),
   };
   return player;

@@ -49,6 +49,7 @@ export function ValueSheet({ isChanging, onChanged }: ValueSheetProps) {
   const { t, stepName } = useWords();
   const step = useShown(({ open, progress }) => (showsSheet(progress) ? open.step : undefined));
   const goesOn = useShown(({ session, open }) => upcomingStep(session.routine, open) !== undefined);
+  const isPaused = useShown(({ progress }) => progress.pause !== undefined);
   const entered = useShown(({ progress }) => roundsEntered(progress));
   if (!step)
     return (
@@ -65,7 +66,9 @@ export function ValueSheet({ isChanging, onChanged }: ValueSheetProps) {
         onPress: () => send({ type: goesOn ? 'next' : 'finish' }),
       }}
       back={{
-        label: t('live.backToExercise', { name: stepName(step) }),
+        label: isPaused
+          ? t('common.backToWorkout')
+          : t('live.backToExercise', { name: stepName(step) }),
         onPress: () => send({ type: 'undo' }),
       }}
     />

@@ -1,0 +1,85 @@
+import { cueForTap, progressOf } from '@tracker/core';
+import { play, raceOf, routineOf, splitsScript, workoutOf } from '@tracker/core/src/testing';
+import { createInstance } from 'i18next';
+import { LANGUAGES } from './languages';
+import { spokenCue, spokenTime } from './spoken';
+import { createWords } from './words';
+
+const [en, de] = ['en', 'de'].map(lng => {
+  const i18n = createInstance();
+  i18n.init({ lng, resources: LANGUAGES, initAsync: false, interpolation: { escapeValue: false } });
+  return createWords(i18n.t, lng);
+});
+
+/** What each language says for the last tap of a script. */
+function saidAfter(routine, script, best, options) {
+  const { session, progress, at } = play(routine, script, options);
+  const before =
+    script.length > 0
+      ? progressOf(play(routine, script.slice(0, -1), options).session, at)
+      : undefined;
+  const cue = cueForTap(session, before, progress, at);
+  return [en, de].map(words => cue && spokenCue(words, routine, cue, best));
+}
+
+test.each([
+  [1, 'one second', 'eine Sekunde'],
+  [45, 'forty-five seconds', 'fünfundvierzig Sekunden'],
+  [60, 'one minute', 'eine Minute'],
+  [305, 'five oh five', 'fünf null fünf'],
+  [320, 'five twenty', 'fünf zwanzig'],
+  [
+    5101,
+    'one hour, twenty-five minutes, one second',
+    'eine Stunde, fünfundzwanzig Minuten, eine Sekunde',
+  ],
+])('%i s is said as %s', (seconds, ...expected) =>
+  expect([en, de].map(words => spokenTime(words, seconds))).toEqual(expected),
+);
+
+describe('a race', () => {
+  const race = raceOf();
+  race.exercises[11].loadKg = 24.5;
+  const best = workoutOf(race, splitsScript([300, 200, 300, 200, 314, ...Array(11).fill(200)]));
+  const script = splitsScript([300, 200, 300, 200, 320]);
+
+  test('calls the split, the gap and what to do', () => {
+    expect(saidAfter(race, script, best)).toEqual([
+      'Run 3, five twenty, six behind. Sled pull, 50 metres',
+      'Lauf 3, fünf zwanzig, sechs zurück. Schlitten ziehen, 50 Meter',
+    ]);
+  });
+
+  test('gives the same gap after a long pre-start', () => {
+    expect(saidAfter(race, [10, ...script], best, { hasLongPreStart: true })[0]).toMatch(
+      /six behind/,
+    );
+  });
+
+  test.each([
+    [[], 'Run 1, one kilometre'],
+    [[235, 'endPhase'], 'Run 1, three fifty-five, one oh five ahead. Next: Ski erg, one kilometre'],
+    [[300, 'endPhase', 9, 'next'], 'Ski erg, one kilometre'],
+    [[300, 'next', 5, 'undo'], 'Run 1, one kilometre'],
+    [[300, 'pause'], undefined],
+    [[30, 'finish'], 'Finished. thirty seconds'],
+    [
+      splitsScript(Array(11).fill(60)),
+      expect.stringMatching(/Farmers carry, 200 metres, 24.5 kilos each$/),
+    ],
+    [splitsScript(Array(16).fill(220)), 'Finished. fifty-eight forty, six behind'],
+  ])('after %j says %s', (taps, text) => expect(saidAfter(race, taps, best)[0]).toEqual(text));
+});
+
+test('rounds are announced, and no German number reads as an ordinal', () => {
+  const circuit = routineOf(
+    'circuit',
+    [{ name: 'Plank', target: { value: 60, unit: 'seconds' } }],
+    { rounds: 3 },
+  );
+  expect([1, 2, 4].map(taps => saidAfter(circuit, splitsScript(Array(taps).fill(61))))).toEqual([
+    ['Plank, one oh one. Round done', 'Plank, eins null eins. Runde geschafft'],
+    ['Round 2, Plank, one minute', 'Runde 2, Plank, eine Minute'],
+    ['Last round. Plank, one minute', 'Letzte Runde. Plank, eine Minute'],
+  ]);
+});

@@ -1,0 +1,144 @@
+import {
+  durationOf,
+  gapAtSplit,
+  isExercise,
+  isLoadPerHand,
+  rulesOf,
+  upcomingStep,
+  wholeSeconds,
+  type Cue,
+  type Progress,
+  type Routine,
+  type Span,
+  type Step,
+  type Target,
+  type Workout,
+} from '@tracker/core';
+import type { Words } from './words';
+
+type Sentence = string | false | undefined;
+
+/** A German voice reads a number before a full stop as an ordinal, so there a comma stands instead. */
+function sentences(...parts: Sentence[]): string {
+  return parts
+    .filter(part => typeof part === 'string' && part !== '')
+    .reduce<string>(
+      (text, part) => (text ? `${text}${/\d$/.test(text) ? ',' : '.'} ${part}` : String(part)),
+      '',
+    );
+}
+
+const listed = (...parts: Sentence[]) => parts.filter(Boolean).join(', ');
+
+/** As people say it: "forty-five seconds", "five twenty", "five oh five". */
+export function spokenTime({ t }: Words, totalSeconds: number): string {
+  const word = (count: number) => t('spoken.numbers').split(' ')[count] ?? String(count);
+  const counted = (unit: 'hours' | 'minutes' | 'seconds', count: number) =>
+    t(`spoken.${unit}`, { count, number: word(count) });
+  const [hours, minutes, seconds] = [
+    Math.floor(totalSeconds / 3600),
+    Math.floor(totalSeconds / 60) % 60,
+    totalSeconds % 60,
+  ];
+  if (hours === 0 && minutes > 0 && seconds > 0)
+    return t(seconds < 10 ? 'spoken.minutesAndFew' : 'spoken.minutesAndSeconds', {
+      minutes: word(minutes),
+      seconds: word(seconds),
+    });
+  return listed(
+    hours > 0 && counted('hours', hours),
+    minutes > 0 && counted('minutes', minutes),
+    (seconds > 0 || totalSeconds === 0) && counted('seconds', seconds),
+  );
+}
+
+function spokenGap(words: Words, seconds: number | undefined): Sentence {
+  const { t } = words;
+  if (!seconds) return seconds === 0 && t('spoken.level');
+  const size = Math.abs(seconds);
+  const gap = size < 60 ? t('spoken.numbers').split(' ')[size] : spokenTime(words, size);
+  return t(seconds < 0 ? 'spoken.ahead' : 'spoken.behind', { gap });
+}
+
+function spokenAmount({ t, number }: Words, { value, unit }: Target): string {
+  const counted = (key: Target['unit'] | 'kilometers' | 'minutes', count: number) =>
+    t(`spoken.${key}`, { count, number: number(count) });
+  if (unit === 'meters' && value % 1000 === 0) return counted('kilometers', value / 1000);
+  return unit === 'seconds' && value % 60 === 0
+    ? counted('minutes', value / 60)
+    : counted(unit, value);
+}
+
+const nameOf = (words: Words, step: Step) => words.stepLabel(step, { rounds: 1 });
+
+function spokenStep(words: Words, step: Step): string {
+  const { durationMs, exercise } = step;
+  const target: Target | undefined = durationMs
+    ? { value: durationMs / 1000, unit: 'seconds' }
+    : step.target;
+  const load = exercise.loadKg
+    ? spokenAmount(words, { value: exercise.loadKg, unit: 'kg' })
+    : undefined;
+  return listed(
+    nameOf(words, step),
+    target && spokenAmount(words, target),
+    load && isLoadPerHand(exercise) ? words.t('spoken.perHand', { load }) : load,
+  );
+}
+
+function spokenRound(
+  { t }: Words,
+  { rounds, exercises }: Routine,
+  { round, exercise }: Step,
+): Sentence {
+  if (round === 1 || exercise !== exercises[0]) return undefined;
+  return round === rounds ? t('spoken.lastRound') : t('spoken.round', { round });
+}
+
+function whatToDo(words: Words, routine: Routine, open: Span): string {
+  const { t } = words;
+  if (isExercise(open))
+    return sentences(spokenRound(words, routine, open.step), spokenStep(words, open.step));
+  if (open.kind === 'sheet') return t('spoken.enterValues');
+  const next = upcomingStep(routine, open);
+  return sentences(
+    open.kind === 'preStart' && t('live.getReady'),
+    open.kind === 'phase' && t('workout.rest'),
+    // A countdown says the rest as the work starts, which may be only seconds away.
+    next &&
+      t('spoken.next', { step: durationOf(open) ? nameOf(words, next) : spokenStep(words, next) }),
+  );
+}
+
+/** The phase that a tap has just ended, unless the plan set its length. */
+function splitIn(words: Words, progress: Progress, best: Workout | undefined) {
+  const span = progress.closed.at(-1);
+  if (!span || !isExercise(span) || span.cut || durationOf(span)) return {};
+  return {
+    split: listed(
+      nameOf(words, span.step),
+      spokenTime(words, wholeSeconds(span.end.clock - span.start.clock)),
+    ),
+    gap: best && spokenGap(words, gapAtSplit(span, progress.origin, best)),
+  };
+}
+
+/** What the voice says for a cue, if anything. */
+export function spokenCue(
+  words: Words,
+  routine: Routine,
+  { kind, progress }: Cue,
+  best: Workout | undefined,
+): string | undefined {
+  const { t } = words;
+  const { open, closed, origin } = progress;
+  if (kind === 'count') return undefined;
+  if (kind === 'halfway' || kind === 'zero') return t(`spoken.${kind}`);
+  const { split, gap } = kind === 'begin' ? {} : splitIn(words, progress, best);
+  if (open) return sentences(listed(split, gap), whatToDo(words, routine, open));
+  const totalMs = (closed.at(-1)?.end.clock ?? 0) - (origin?.clock ?? 0);
+  return sentences(
+    t('spoken.finished'),
+    !rulesOf(routine).isCountdown && listed(spokenTime(words, wholeSeconds(totalMs)), gap),
+  );
+}

@@ -1,0 +1,71 @@
+import { cueDue, cuesAhead, isLateFor, type Cue, type Session } from '@tracker/core';
+import { afterShowing } from '@/device/afterShowing';
+import { setAlarm } from '@/device/alarm';
+import { onForegroundChange } from '@/device/clock';
+import { holdAudio } from '@/device/sound/hold';
+import { stopSpeaking } from '@/device/speech';
+import { useIsMuted } from '@/stores/mute';
+import { usePreferences } from '@/stores/preferences';
+import { liveNow } from './liveClock';
+import { isAudible, signalCue } from './signals';
+
+/** A locked phone would suspend the app in the middle of the last cue. */
+const LAST_CUE_MS = 3000;
+
+/** It outlasts the live workout, whose end is a cue too. */
+let session: Session | undefined;
+/** The cues up to here are played or passed over. */
+let doneAt = 0;
+let cancelAlarm: (() => void) | undefined;
+
+function play(cue: Cue) {
+  const played = session;
+  afterShowing(() => played && !isLateFor(cue, liveNow()) && signalCue(played, cue));
+}
+
+function schedule(hasJustPlayed = false) {
+  cancelAlarm?.();
+  const [next] = session ? cuesAhead(session, doneAt) : [];
+  if (!next && hasJustPlayed) {
+    cancelAlarm = setAlarm(schedule, LAST_CUE_MS);
+    return;
+  }
+  cancelAlarm = next && setAlarm(playWhatIsDue, next.at - liveNow());
+  const title = next && isAudible() ? session?.routine.name : undefined;
+  afterShowing(() => holdAudio(title));
+}
+
+function playWhatIsDue() {
+  if (!session) return;
+  const due = cueDue(session, doneAt, liveNow());
+  doneAt = due.doneAt;
+  if (due.cue) play(due.cue);
+  schedule(due.cue !== undefined);
+}
+
+/** Plays `answer` now, and from `fromAt` on the session's timed cues. Without `fromAt` their timing is as it was. */
+export function followSession(next: Session, fromAt = doneAt, answer?: Cue) {
+  [session, doneAt] = [next, fromAt];
+  if (answer) play(answer);
+  schedule();
+}
+
+export function stopCues() {
+  session = undefined;
+  stopSpeaking();
+  schedule();
+}
+
+function matchSettings() {
+  if (!session) return;
+  if (!isAudible() || !usePreferences.getState().voiceOn) stopSpeaking();
+  schedule();
+}
+
+/** Once, at launch. */
+export function startCueScheduler() {
+  // The clock may have jumped past the alarm while the phone slept.
+  onForegroundChange(isForeground => isForeground && playWhatIsDue());
+  useIsMuted.subscribe(matchSettings);
+  usePreferences.subscribe(matchSettings);
+}

@@ -1,0 +1,72 @@
+import type { Session } from '../formats/schemas';
+import { rulesOf } from '../plan/modes';
+import { countdownOf, durationOf, isExercise, progressOf, type Progress } from './progress';
+
+const COUNTED_SECONDS = [3, 2, 1];
+/** Later than this, as after a spell of sleep, a cue would mislead. */
+const LATEST_MS = 500;
+const SHORTEST_WITH_HALFWAY_MS = 30_000;
+
+/**
+ * `work`, `rest` and `end` are what begins; `next` is a tap that moved on, and
+ * `zero` a target in seconds that is reached. `begin` has words but no tone.
+ */
+export type CueKind = 'count' | 'halfway' | 'zero' | 'work' | 'rest' | 'end' | 'next' | 'begin';
+
+/** `progress` is where the workout stands once the cue is due. */
+export type Cue = { at: number; kind: CueKind; progress: Progress };
+
+function switchKind({ open }: Progress): CueKind {
+  return !open ? 'end' : isExercise(open) ? 'work' : 'rest';
+}
+
+/** The cues after `at` in the open span, up to its end. Those of the next span follow from there. */
+export function cuesAhead(session: Session, at: number): Cue[] {
+  const progress = progressOf(session, at);
+  const { open, pause, pausedMs } = progress;
+  const lengthMs = open && countdownOf(open);
+  if (!open || pause || lengthMs === undefined) return [];
+
+  const endAt = open.start.clock + lengthMs + pausedMs;
+  const before = (ms: number, kind: CueKind): Cue => ({ at: endAt - ms, kind, progress });
+  const after = durationOf(open) === undefined ? undefined : progressOf(session, endAt);
+  return [
+    ...(isExercise(open) && lengthMs >= SHORTEST_WITH_HALFWAY_MS
+      ? [before(Math.round(lengthMs / 2), 'halfway')]
+      : []),
+    ...COUNTED_SECONDS.map(seconds => before(seconds * 1000, 'count')),
+    after ? { at: endAt, kind: switchKind(after), progress: after } : before(0, 'zero'),
+  ].filter(cue => cue.at > at);
+}
+
+export const isLateFor = (cue: Cue, at: number) => at - cue.at >= LATEST_MS;
+
+/** The cue to play at `at`, given that those up to `doneAt` are dealt with, and the new `doneAt`. */
+export function cueDue(
+  session: Session,
+  doneAt: number,
+  at: number,
+): { cue?: Cue; doneAt: number } {
+  const fromAt = Math.max(doneAt, at - LATEST_MS);
+  const [cue] = cuesAhead(session, fromAt);
+  return cue && cue.at <= at ? { cue, doneAt: cue.at } : { doneAt: fromAt };
+}
+
+/** What answers the session's latest tap, or Start. Only a tap that changes the phase has one. */
+export function cueForTap(
+  session: Session,
+  before: Progress | undefined,
+  progress: Progress,
+  at: number,
+): Cue | undefined {
+  const [was, is] = [before?.open, progress.open];
+  if (was && is && was.kind === is.kind && was.step === is.step) return undefined;
+  const type = session.events.at(-1)?.type;
+  if (!before || type === 'undo' || type === 'keptGoing')
+    return is && { at, kind: 'begin', progress };
+  return {
+    at,
+    kind: !is || rulesOf(session.routine).isCountdown ? switchKind(progress) : 'next',
+    progress,
+  };
+}
