@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardRoot } from '@/device/keyboard';
+import { WordsProvider } from '@/i18n/words';
 import { ConfirmHost } from './ConfirmHost';
 import { CrashBoundary } from './CrashBoundary';
 import { useLaunchStage } from './launch';
@@ -19,11 +20,13 @@ export function App() {
         <StatusBar style="dark" />
         <KeyboardRoot>
           <UiProvider>
-            <CrashBoundary>
-              {stage === 'ready' && <Navigator />}
-              {stage === 'elsewhere' && <OpenElsewhere />}
-              <ConfirmHost />
-            </CrashBoundary>
+            <WordsProvider>
+              <CrashBoundary>
+                {stage === 'ready' && <Navigator />}
+                {stage === 'elsewhere' && <OpenElsewhere />}
+                <ConfirmHost />
+              </CrashBoundary>
+            </WordsProvider>
           </UiProvider>
         </KeyboardRoot>
         <Toasts />

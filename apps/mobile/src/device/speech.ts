@@ -40,14 +40,14 @@ export function stopSpeaking() {
 }
 
 /** Replaces whatever is being said. Without a voice on the device it says nothing. */
-export function say(text: string, language: string) {
+export function say(words: () => string, language: string) {
   stopSpeaking();
   const [request, askedAt] = [latest, performance.now()];
   void bestEffort(async () => {
     const voice = await ownVoiceFor(language);
     if (!voice || request !== latest || performance.now() - askedAt > LONGEST_WAIT_MS) return;
     speak(
-      text,
+      words(),
       // By its language alone iOS takes the user's chosen voice, and with a session of its own it ducks music.
       Platform.OS === 'ios'
         ? { language: voice.language, useApplicationAudioSession: false }

@@ -13,6 +13,9 @@ export function applyLanguage(choice: string) {
     lng,
     resources: LANGUAGES,
     initAsync: false,
+    // Saying so spares a guess at each key's form in every look-up.
+    keySeparator: '.',
+    nsSeparator: false,
     // React shows text as text; escaping here would garble names.
     interpolation: { escapeValue: false },
   });

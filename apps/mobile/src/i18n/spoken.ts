@@ -123,16 +123,15 @@ function splitIn(words: Words, progress: Progress, best: Workout | undefined) {
   };
 }
 
-/** What the voice says for a cue, if anything. */
+/** What the voice says for a cue. The count before a switch is tones alone. */
 export function spokenCue(
   words: Words,
   routine: Routine,
   { kind, progress }: Cue,
   best: Workout | undefined,
-): string | undefined {
+): string {
   const { t } = words;
   const { open, closed, origin } = progress;
-  if (kind === 'count') return undefined;
   if (kind === 'halfway' || kind === 'zero') return t(`spoken.${kind}`);
   const { split, gap } = kind === 'begin' ? {} : splitIn(words, progress, best);
   if (open) return sentences(listed(split, gap), whatToDo(words, routine, open));

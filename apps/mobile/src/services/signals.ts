@@ -43,13 +43,12 @@ export function matchDeviceToWorkout() {
 
 export const signalTap = (feel: Feel) => afterShowing(() => buzz(feel));
 
-function speakCue(session: Session, cue: Cue) {
+function wordsFor(session: Session, cue: Cue): string {
   const { digests } = useHistory.getState();
   // A completed workout is in the history by now, and may itself be the best.
   const best = cue.progress.open ? bestFor(session, digests) : standingOf(session.id, digests).best;
   const words = createWords(i18next.t, i18next.language as Language);
-  const text = spokenCue(words, session.routine, cue, openWorkout(best));
-  if (text) say(text, i18next.language);
+  return spokenCue(words, session.routine, cue, openWorkout(best));
 }
 
 /** Its tone, its words and its haptic. */
@@ -57,5 +56,5 @@ export function signalCue(session: Session, cue: Cue) {
   const { beep, feel } = SIGNALS[cue.kind];
   if (beep && isAudible()) playBeep(beep);
   if (feel) buzz(feel);
-  if (hasVoiceOn()) speakCue(session, cue);
+  if (hasVoiceOn() && cue.kind !== 'count') say(() => wordsFor(session, cue), i18next.language);
 }

@@ -22,6 +22,9 @@ export type Span = {
   isLastSheet?: true;
 };
 
+/** Which span it is, whatever happens in it. */
+export type Stage = Pick<Span, 'kind' | 'step' | 'isLastSheet'>;
+
 export type ClosedSpan = Span & { end: Moment; cut?: true };
 
 export type Progress = {
@@ -77,7 +80,7 @@ export function deadlineOf({ open, pause, pausedMs }: Progress): number | undefi
   return duration === undefined ? undefined : open.start.clock + duration + pausedMs;
 }
 
-export function upcomingStep(routine: Routine, span: Span): Step | undefined {
+export function upcomingStep(routine: Routine, span: Stage): Step | undefined {
   if (span.isLastSheet) return undefined;
   return span.kind === 'preStart' ? span.step : stepAfter(routine, span.step);
 }
@@ -87,11 +90,7 @@ export function wouldCut(routine: Routine, span: Span): boolean {
   return isExercise(span) && (!isFinalStep(routine, span.step) || durationOf(span) !== undefined);
 }
 
-function spanAfter(
-  routine: Routine,
-  span: Span,
-  viaTransition: boolean,
-): Pick<Span, 'kind' | 'step'> | undefined {
+function spanAfter(routine: Routine, span: Span, viaTransition: boolean): Stage | undefined {
   const { hasSheets, hasTransitions } = rulesOf(routine);
   const next = upcomingStep(routine, span);
   if (span.kind === 'phase') {

@@ -25,8 +25,8 @@ import { createCorrectionStore, usePreview, type CorrectionStore } from './corre
 import { Details } from './Details';
 import { PhaseCard } from './PhaseCard';
 
-/** A race for one fits on a page; a class has a row for each person in each phase. */
-const ROWS_PER_PAGE = 40;
+/** A race for two fits on a page; a class has a row for each person in each phase. */
+const ROWS_PER_PAGE = 32;
 
 /** A time that is too short mostly belongs with the phase before it, which therefore stays in view. */
 const LEAD = 240;

@@ -31,7 +31,13 @@ function Labelled({ label, children }: { label: string; children: ReactNode }) {
 function TotalClock({ variant }: Size) {
   const text = useTotalText(useShown(live => live.progress));
   return (
-    <Text variant={variant} tabular tone="chalk" testID="live-total-time">
+    <Text
+      variant={variant}
+      tabular
+      tone="chalk"
+      testID="live-total-time"
+      className="self-stretch text-center"
+    >
       {text}
     </Text>
   );

@@ -4,6 +4,7 @@ import {
   gapAtSplit,
   isExercise,
   type Routine,
+  type Step,
   type Workout,
 } from '@tracker/core';
 import { Button, Text } from '@tracker/ui';
@@ -14,7 +15,10 @@ import { useShown } from './useShown';
 
 const LATEST_SHOWN = 5;
 
-function SplitLine({ name, ms, gap }: { name: string; ms: number; gap: number | undefined }) {
+type SplitLineProps = { step: Step; routine: Routine; ms: number; gap: number | undefined };
+
+function SplitLine({ step, routine, ms, gap }: SplitLineProps) {
+  const name = useWords().stepLabel(step, routine);
   return (
     <View testID="live-split" className="flex-row gap-3 border-t border-charcoal-raised px-1 py-2">
       <Text tone="chalk" numberOfLines={1} className="flex-1">
@@ -40,7 +44,7 @@ type SplitsSoFarProps = {
 export function SplitsSoFar({ routine, best }: SplitsSoFarProps) {
   const closed = useShown(({ progress }) => progress.closed);
   const origin = useShown(({ progress }) => progress.origin);
-  const { t, stepLabel } = useWords();
+  const { t } = useWords();
   const [showsAll, setShowsAll] = useState(false);
   const splits = closed.filter(isExercise);
   if (splits.length === 0) return null;
@@ -60,7 +64,8 @@ export function SplitsSoFar({ routine, best }: SplitsSoFarProps) {
       {shown.map(span => (
         <SplitLine
           key={span.step.index}
-          name={stepLabel(span.step, routine)}
+          step={span.step}
+          routine={routine}
           ms={span.end.clock - span.start.clock}
           gap={best && gapAtSplit(span, origin, best)}
         />

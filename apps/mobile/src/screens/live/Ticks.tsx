@@ -5,6 +5,10 @@ import { useShown } from './useShown';
 /** More would be too thin to tell apart, and merge into one bar. */
 const MOST_TICKS = 24;
 
+const Tick = ({ colour }: { colour: string }) => (
+  <View className={`h-1.5 flex-1 rounded-full ${colour}`} />
+);
+
 export function Ticks({ routine }: { routine: Routine }) {
   const count = plannedCount(routine);
   const isWorking = useShown(({ open }) => isExercise(open));
@@ -30,7 +34,7 @@ export function Ticks({ routine }: { routine: Routine }) {
   return (
     <View className="flex-row gap-1">
       {Array.from({ length: count }, (_, index) => (
-        <View key={index} className={`h-1.5 flex-1 rounded-full ${colourOf(index)}`} />
+        <Tick key={index} colour={colourOf(index)} />
       ))}
     </View>
   );

@@ -4,7 +4,7 @@ import {
   rulesOf,
   upcomingStep,
   type Routine,
-  type Span,
+  type Stage,
   type Step,
 } from '@tracker/core';
 import { dotted, type Words } from '@/i18n/words';
@@ -28,27 +28,25 @@ function positionOf({ t }: Words, routine: Routine, step: Step): string {
   );
 }
 
-/** What the Live screen says about the open span. */
-export function describeSpan(words: Words, routine: Routine, span: Span) {
-  const { t, stepName, stepTarget, stepDemand, load } = words;
-  const { step } = span;
-  const upcoming = upcomingStep(routine, span);
-  const nameOf = (other: Step) =>
-    other.exercise.slot === 'run' ? t('live.runOf', raceCount(other)) : stepName(other);
-  const next = upcoming && dotted(nameOf(upcoming), stepDemand(upcoming));
+const nameOf = ({ t, stepName }: Words, step: Step) =>
+  step.exercise.slot === 'run' ? t('live.runOf', raceCount(step)) : stepName(step);
 
-  if (span.kind !== 'phase') {
-    return span.kind === 'preStart'
-      ? { status: t('live.preStart'), name: t('live.getReady'), next }
-      : { status: t('live.between'), name: words.between(routine, 'transition'), next };
-  }
-  const status = t(rulesOf(routine).isCountdown ? `workout.${step.kind}` : 'live.running');
+/** What the Live screen says about the open span. */
+export function describeSpan(words: Words, routine: Routine, { kind, step }: Stage) {
+  const { t } = words;
+  if (kind === 'preStart') return { status: t('live.preStart'), name: t('live.getReady') };
+  if (kind !== 'phase')
+    return { status: t('live.between'), name: words.between(routine, 'transition') };
   return {
-    status,
+    status: t(rulesOf(routine).isCountdown ? `workout.${step.kind}` : 'live.running'),
     position: positionOf(words, routine, step),
-    name: nameOf(step),
-    target: stepTarget(step),
-    load: load(step.exercise),
-    next,
+    name: nameOf(words, step),
+    target: words.stepTarget(step),
+    load: words.load(step.exercise),
   };
+}
+
+export function describeUpcoming(words: Words, routine: Routine, stage: Stage): string | undefined {
+  const step = upcomingStep(routine, stage);
+  return step && dotted(nameOf(words, step), words.stepDemand(step));
 }

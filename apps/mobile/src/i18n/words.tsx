@@ -16,6 +16,7 @@ import {
 } from '@tracker/core';
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
+import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES, type Language } from './languages';
 
@@ -100,8 +101,17 @@ export function createWords(t: TFunction, language: Language) {
 
 export type Words = ReturnType<typeof createWords>;
 
+const WordsContext = createContext<Words | undefined>(undefined);
+
+/** One set for the whole app, since long tables would otherwise build one for each row. */
+export function WordsProvider({ children }: { children: ReactNode }) {
+  const { t, i18n } = useTranslation();
+  return <WordsContext value={createWords(t, i18n.language as Language)}>{children}</WordsContext>;
+}
+
 /** Translation, and the app's ways of writing numbers, dates and steps. */
 export function useWords(): Words {
-  const { t, i18n } = useTranslation();
-  return createWords(t, i18n.language as Language);
+  const words = use(WordsContext);
+  if (!words) throw new Error('No WordsProvider is above');
+  return words;
 }
