@@ -3,6 +3,7 @@ import { bestFor, breakdownOf, personResults, progressOf } from '@tracker/core';
 import { loadSamples } from '@/device/heart/vault';
 import { phone } from '@/device/testing/secureDevice';
 import format1 from './testing/format-1.json';
+import format2 from './testing/format-2.json';
 import { launchOn, memoryDisk } from './testing/memoryDisk';
 
 jest.mock('expo-crypto', () => jest.requireActual('@/device/testing/secureDevice').crypto);
@@ -109,5 +110,48 @@ describe('format 1', () => {
       Object.entries(format1.files).map(([name, text]) => [name, Buffer.from(text, 'base64')]),
     );
     expect((await loadSamples('station')).map(({ bpm }) => bpm)).toEqual([120, 171]);
+  });
+});
+
+describe('format 2', () => {
+  let database;
+  beforeEach(() => {
+    jest.useFakeTimers({ now: NOW });
+    database = launchOn(memoryDisk(format2.storage));
+  });
+  afterEach(() => expect(database.heard.unreadable).toEqual([]));
+
+  test('workouts open with their corrections, and as they were recorded', () => {
+    const [station, race, circuit] = ['station', 'race', 'circuit'].map(database.read);
+    expect(database.listed().map(({ name }) => name)).toEqual(['Circuit', 'Race', 'Renamed']);
+    expect(station.correction).toMatchObject({
+      note: 'Windy',
+      startedAt: '2027-02-21T05:00:00.000Z',
+      utcOffsetMin: -480,
+    });
+    expect(breakdownOf(station).seconds).toMatchObject({ total: 215, manual: 30, detected: 15 });
+    expect(breakdownOf({ ...station, correction: undefined }).seconds.total).toBe(126_165);
+    expect(personResults(station).map(({ splits }) => splits[0].ms)).toEqual([100_000, 90_000]);
+    expect(race).toMatchObject({ isConfirmed: true, routine: { division: 'proWomen' } });
+    expect(circuit.recorded.values).toEqual({ '1/Me': [20], '2/Me': [12.5] });
+  });
+
+  test('the trash, a template, preferences and the live workout open whole', () => {
+    expect(database.trash.deletionOf('interval')).toEqual({
+      deletedAt: '2027-03-02T00:00:00.000Z',
+    });
+    expect(database.templates.list()).toMatchObject([{ frozen: true }]);
+    expect(database.preferences.read()).toMatchObject({
+      voiceOn: false,
+      longPreStart: true,
+      raceDivision: 'proWomen',
+    });
+    const live = database.live();
+    expect(progressOf(live, live.checkpoint.at)).toMatchObject({
+      origin: { at: 10_000 },
+      open: { step: { round: 9 }, marks: { Ann: 10_000 } },
+      pause: { at: 210_000 },
+    });
+    expect(live.typed).toEqual({ '1/Ben': ['18,'] });
   });
 });

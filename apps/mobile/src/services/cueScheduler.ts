@@ -16,6 +16,8 @@ const LAST_CUE_MS = 3000;
 let session: Session | undefined;
 /** The cues up to here are played or passed over. */
 let doneAt = 0;
+/** When the latest timed cue will have been heard out. */
+let soundsUntil = 0;
 let cancelAlarm: (() => void) | undefined;
 
 function play(cue: Cue) {
@@ -23,11 +25,12 @@ function play(cue: Cue) {
   afterShowing(() => played && !isLateFor(cue, liveNow()) && signalCue(played, cue));
 }
 
-function schedule(hasJustPlayed = false) {
+function schedule() {
   cancelAlarm?.();
   const [next] = session ? cuesAhead(session, doneAt) : [];
-  if (!next && hasJustPlayed) {
-    cancelAlarm = setAlarm(schedule, LAST_CUE_MS);
+  const soundingMs = soundsUntil - liveNow();
+  if (!next && soundingMs > 0) {
+    cancelAlarm = setAlarm(schedule, soundingMs);
     return;
   }
   cancelAlarm = next && setAlarm(playWhatIsDue, next.at - liveNow());
@@ -35,23 +38,26 @@ function schedule(hasJustPlayed = false) {
   afterShowing(() => holdAudio(title));
 }
 
-function playWhatIsDue() {
+export function playWhatIsDue() {
   if (!session) return;
   const due = cueDue(session, doneAt, liveNow());
   doneAt = due.doneAt;
-  if (due.cue) play(due.cue);
-  schedule(due.cue !== undefined);
+  if (due.cue) {
+    soundsUntil = due.cue.at + LAST_CUE_MS;
+    play(due.cue);
+  }
+  schedule();
 }
 
 /** Plays `answer` now, and from `fromAt` on the session's timed cues. Without `fromAt` their timing is as it was. */
 export function followSession(next: Session, fromAt = doneAt, answer?: Cue) {
-  [session, doneAt] = [next, fromAt];
+  [session, doneAt, soundsUntil] = [next, fromAt, 0];
   if (answer) play(answer);
   schedule();
 }
 
 export function stopCues() {
-  session = undefined;
+  [session, soundsUntil] = [undefined, 0];
   stopSpeaking();
   schedule();
 }

@@ -22,7 +22,7 @@ import { useLive, type Completion, type Live } from '@/stores/live';
 import { useIsMuted } from '@/stores/mute';
 import { rememberRoutine, usePreferences } from '@/stores/preferences';
 import { refreshTemplates } from '@/stores/templates';
-import { followSession, stopCues } from './cueScheduler';
+import { followSession, playWhatIsDue, stopCues } from './cueScheduler';
 import { checkpointNow, liveNow, startLiveClock } from './liveClock';
 import { matchDeviceToWorkout, signalTap } from './signals';
 
@@ -80,7 +80,11 @@ function tick() {
   const { live, completion } = useLive.getState();
   if (live) {
     const at = save(live.session, live.session);
-    if (at >= (deadlineOf(live.progress) ?? Infinity)) show(live.session, at);
+    if (at >= (deadlineOf(live.progress) ?? Infinity)) {
+      show(live.session, at);
+      // Its own alarm is due too, but would wait for the screen to be drawn.
+      playWhatIsDue();
+    }
   } else if (completion?.reopening && liveNow() >= completion.reopening.untilAt) {
     useLive.setState({ completion: { ...completion, reopening: undefined } });
   }
