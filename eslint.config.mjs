@@ -38,7 +38,15 @@ const APP_LAYERS = [
   ['device'],
 ];
 
-const CORE_LAYERS = [['results'], ['record'], ['draft', 'live'], ['plan'], ['input'], ['formats']];
+const CORE_LAYERS = [
+  ['exchange'],
+  ['results'],
+  ['record'],
+  ['draft', 'live'],
+  ['plan'],
+  ['input'],
+  ['formats'],
+];
 const NOT_IN_CORE = ['react*', 'expo*', 'node:*', '@/*', '@tracker/*'];
 
 function importsPointDown(root, layers, forbidden = []) {

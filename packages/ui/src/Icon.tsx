@@ -29,14 +29,18 @@ import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
+import Sheet from 'lucide-react-native/icons/sheet';
 import Square from 'lucide-react-native/icons/square';
+import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Upload from 'lucide-react-native/icons/upload';
 import Users from 'lucide-react-native/icons/users';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -62,6 +66,7 @@ const GLYPHS = {
   endPhase: Square,
   expand: ChevronDown,
   forward: ChevronRight,
+  goal: Target,
   grip: GripVertical,
   heart: Heart,
   history: CalendarDays,
@@ -75,13 +80,16 @@ const GLYPHS = {
   people: Users,
   play: Play,
   race: Flag,
+  restore: Upload,
   right: ArrowRight,
   run: Footprints,
   save: Download,
+  search: Search,
   settings: Settings,
   share: Share2,
   silent: VolumeX,
   sound: Volume2,
+  spreadsheet: Sheet,
   station: Dumbbell,
   subtract: Minus,
   templates: Layers,

@@ -6,6 +6,7 @@ import {
   type SavedSession,
   type Session,
 } from '@tracker/core';
+import { createSavedBuilder } from './builder';
 import type { KeyValue } from './keyValue';
 import { createPreferences } from './preferences';
 import { createSessions } from './sessions';
@@ -91,6 +92,7 @@ export function createDatabase({
     trash,
     templates,
     preferences: createPreferences(storage),
+    builder: createSavedBuilder(storage),
     complete,
     purge,
     /** Makes a completed workout live again. Its template stays frozen. */

@@ -1,10 +1,10 @@
 import type { Locale } from 'date-fns';
 import { de as deDates } from 'date-fns/locale/de';
 import { enUS as enDates } from 'date-fns/locale/en-US';
-import de from './locales/de.json';
-import en from './locales/en.json';
+import { de } from './locales/de';
+import { en } from './locales/en';
 
-/** A new language is a file in `locales` and a line here. The type checker finds a missing text. */
+/** A new language is a folder in `locales` and a line here. The type checker finds a missing text. */
 export const LANGUAGES = {
   en: { translation: en, dates: enDates },
   de: { translation: de, dates: deDates },

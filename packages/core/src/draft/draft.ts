@@ -1,4 +1,5 @@
 import { derivedFrom } from '../collections';
+import type { Draft, DraftRow } from '../formats/draftSchemas';
 import type { Exercise, Routine, Unit } from '../formats/schemas';
 import { createForm, type Form, type FormReading } from '../input/form';
 import {
@@ -12,22 +13,6 @@ import {
 import { LIMITS } from '../limits';
 import { rulesOf } from '../plan/modes';
 import { stepsOf } from '../plan/steps';
-
-/** A builder's content, with every field as typed. */
-export type Draft = Pick<Routine, 'name' | 'mode' | 'stationPct' | 'runPct' | 'division'> & {
-  rounds: string;
-  rows: DraftRow[];
-};
-
-export type DraftRow = Pick<Exercise, 'id' | 'name' | 'kind' | 'slot'> & {
-  unit: Unit;
-  /** The unit was chosen, rather than following the kind. */
-  hasOwnUnit: boolean;
-  target: string;
-  load: string;
-  work: string;
-  rest: string;
-};
 
 export type RowField = 'name' | 'target' | 'load' | 'work' | 'rest';
 

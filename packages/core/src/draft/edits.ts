@@ -1,10 +1,11 @@
 import { clamp } from '../collections';
+import type { Draft, DraftRow } from '../formats/draftSchemas';
 import { UNITS, type Exercise, type Mode, type Routine } from '../formats/schemas';
 import { isBlank, nameKey } from '../input/text';
 import { LIMITS } from '../limits';
 import { rulesOf } from '../plan/modes';
 import { raceExercises } from '../plan/race';
-import { isBlankRow, rowFrom, usualUnit, type Draft, type DraftRow } from './draft';
+import { isBlankRow, rowFrom, usualUnit } from './draft';
 
 const DEFAULT_ROUNDS = '3';
 

@@ -1,6 +1,6 @@
+import type { Draft, DraftRow } from '../formats/draftSchemas';
 import { DIVISIONS } from '../formats/schemas';
 import { standardOf } from '../plan/race';
-import type { Draft, DraftRow } from './draft';
 
 export const SCALING_PRESETS = [
   { name: 'full', stationPct: 100, runPct: 100 },

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { savedBuilderSchema } from './draftSchemas';
 import type { Format, Migration } from './format';
 import { deletionFrom1, sessionFrom1, workoutFrom1 } from './fromVersion1';
 import {
@@ -7,6 +8,7 @@ import {
   DIVISIONS,
   eventSchema,
   exerciseSchema,
+  goalSchema,
   savedSessionSchema,
   templateSchema,
   typedRowSchema,
@@ -27,6 +29,9 @@ const preferencesSchema = z.object({
   /** The bases and loads of the latest race. */
   raceStations: z.catch(z.array(exerciseSchema), []),
   raceDivision: z.catch(z.optional(z.enum(DIVISIONS)), undefined),
+  /** By `peopleKey`. */
+  raceGoals: z.catch(z.record(z.string(), goalSchema), {}),
+  lastBackupAt: z.catch(z.optional(z.iso.datetime()), undefined),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
@@ -45,5 +50,6 @@ export const FORMATS = {
   template: format(templateSchema),
   trash: format(deletionSchema, deletionFrom1),
   preferences: format(preferencesSchema),
+  builder: format(savedBuilderSchema),
   latestDate: format(z.number()),
 };

@@ -14,6 +14,7 @@ export const RACE_STATIONS = [
   'wallBalls',
 ] as const;
 export const DIVISIONS = ['openWomen', 'openMen', 'proWomen', 'proMen'] as const;
+export const RACE_FIELDS = ['women', 'men', 'doubles'] as const;
 
 const count = z.int().check(z.gte(0));
 const amount = z.number().check(z.gte(0));
@@ -42,6 +43,25 @@ export const routineSchema = z.object({
   runPct: count,
   /** Whose loads a race was given; two divisions share theirs. */
   division: z.optional(z.enum(DIVISIONS)),
+  /** An interval whose work starts by the clock, however early the last was done. */
+  isEmom: flag,
+});
+
+/** A time for the full race, as the user has set it. */
+export const goalSchema = z.object({
+  /** Without it, only the field was chosen. */
+  seconds: z.optional(count),
+  field: z.optional(z.enum(RACE_FIELDS)),
+  /** By segment, the splits set by hand, and the share of the standard distance that they were set for. */
+  ownSplits: z.record(z.string(), z.object({ seconds: count, scale: z.number().check(z.gt(0)) })),
+});
+
+/** A goal as it stood at Start. */
+const splitPlanSchema = z.object({
+  goalSeconds: count,
+  field: goalSchema.shape.field,
+  /** Seconds for each step, and for the transition after it. */
+  splits: z.array(z.tuple([count, count])),
 });
 
 export const templateSchema = z.object({
@@ -52,13 +72,14 @@ export const templateSchema = z.object({
   updatedAt: instantSchema,
 });
 
-const participantSchema = z.object({ id: z.string(), name: z.string(), isOwner: flag });
+export const participantSchema = z.object({ id: z.string(), name: z.string(), isOwner: flag });
 
 const planShape = {
   id: z.string(),
   templateId: z.optional(z.string()),
   routine: routineSchema,
   participants: z.array(participantSchema).check(z.minLength(1)),
+  splitPlan: z.optional(splitPlanSchema),
 };
 
 /** The offset keeps the date and time of day that it was where the workout was done. */
@@ -141,6 +162,8 @@ export const workoutSchema = z.object({
   correction: z.optional(resultSchema),
   /** The user has said that its doubtful times are right. */
   isConfirmed: flag,
+  /** It was typed in rather than timed: its time of day and its single transitions are not known. */
+  isEntered: flag,
   /** Grows with every change, so that of two copies the newer can be told. */
   revisedAt: instantSchema,
 });
@@ -155,6 +178,9 @@ export type Mode = (typeof MODES)[number];
 export type Unit = (typeof UNITS)[number];
 export type RaceStation = (typeof RACE_STATIONS)[number];
 export type Division = (typeof DIVISIONS)[number];
+export type RaceField = (typeof RACE_FIELDS)[number];
+export type Goal = z.infer<typeof goalSchema>;
+export type SplitPlan = z.infer<typeof splitPlanSchema>;
 export type Exercise = z.infer<typeof exerciseSchema>;
 export type Target = NonNullable<Exercise['target']>;
 export type Routine = z.infer<typeof routineSchema>;
@@ -165,7 +191,7 @@ export type SessionEvent = z.infer<typeof eventSchema>;
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 export type SavedSession = z.infer<typeof savedSessionSchema>;
 export type Session = Omit<SavedSession, 'checkpoint'>;
-export type Plan = Pick<Session, 'templateId' | 'routine' | 'participants'>;
+export type Plan = Pick<Session, 'templateId' | 'routine' | 'participants' | 'splitPlan'>;
 export type LocalStart = Pick<Session, 'startedAt' | 'utcOffsetMin'>;
 export type Stretch = z.infer<typeof stretchSchema>;
 export type Phase = z.infer<typeof phaseSchema>;

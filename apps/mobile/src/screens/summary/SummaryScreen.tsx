@@ -17,6 +17,7 @@ import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { openWorkout, useDigests, useWorkout } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { Amendments } from './Amendments';
+import { ExportCsv } from './ExportCsv';
 import { PeopleResults } from './PeopleResults';
 import { PhaseTable } from './PhaseTable';
 import { RaceFigures } from './RaceFigures';
@@ -50,6 +51,7 @@ function Actions({ workout }: { workout: Workout }) {
         testID="summary-compare"
         onPress={() => navigation.popTo('Tabs', { screen: 'Analysis', params: { workoutId } })}
       />
+      <ExportCsv workout={workout} />
       <Button
         look="dark"
         className="w-full"

@@ -1,0 +1,41 @@
+import analysis from './analysis.json';
+import backup from './backup.json';
+import builder from './builder.json';
+import common from './common.json';
+import correction from './correction.json';
+import exercises from './exercises.json';
+import heart from './heart.json';
+import history from './history.json';
+import home from './home.json';
+import language from './language.json';
+import live from './live.json';
+import problems from './problems.json';
+import race from './race.json';
+import settings from './settings.json';
+import spoken from './spoken.json';
+import story from './story.json';
+import summary from './summary.json';
+import templates from './templates.json';
+import workout from './workout.json';
+
+export const en = {
+  analysis,
+  backup,
+  builder,
+  common,
+  correction,
+  exercises,
+  heart,
+  history,
+  home,
+  language,
+  live,
+  problems,
+  race,
+  settings,
+  spoken,
+  story,
+  summary,
+  templates,
+  workout,
+};
