@@ -35,6 +35,12 @@ export function inPages<Item>(items: readonly Item[], size: number): Item[][] {
   );
 }
 
+/** The same items, with the first that matches moved to the front. */
+export function withFirst<Item>(items: readonly Item[], matches: (item: Item) => boolean) {
+  const first = items.find(matches);
+  return first === undefined ? items : [first, ...items.filter(item => item !== first)];
+}
+
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }

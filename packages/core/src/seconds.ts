@@ -6,6 +6,11 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export type TimeRange = { startMs: number; endMs: number };
 
+/** An instant, and the time zone that the device has at it. */
+export function localStartOf(now: Date) {
+  return { startedAt: now.toISOString(), utcOffsetMin: 0 - now.getTimezoneOffset() };
+}
+
 /** Clocks round down, as a stopwatch does. */
 export function wholeSeconds(ms: number): number {
   return Math.floor(ms / 1000);

@@ -4,6 +4,7 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const CARD_CLASS = 'gap-3 rounded-card bg-card p-4';
+const ROW_CLASS = 'rounded-input bg-card px-3 py-2.5';
 
 type CardProps = ViewProps & { title?: string; caption?: string };
 
@@ -27,11 +28,16 @@ export function Card({ title, caption, children, className = '', ...props }: Car
   );
 }
 
-export function PressableCard({ className = '', ...props }: TouchableProps) {
+type PressableCardProps = TouchableProps & {
+  /** One line of a list. */
+  isRow?: boolean;
+};
+
+export function PressableCard({ isRow, className = '', ...props }: PressableCardProps) {
   return (
     <Touchable
       role="button"
-      className={`${CARD_CLASS} active:bg-recessed ${className}`}
+      className={`${isRow ? ROW_CLASS : CARD_CLASS} active:bg-recessed ${className}`}
       {...props}
     />
   );

@@ -11,6 +11,10 @@ export type FieldProps = TextInputProps & {
   error?: string;
   /** For a field too narrow for its message, which the parent then shows. */
   isInvalid?: boolean;
+  /** Stays in view at its end. */
+  unit?: string;
+  /** One line of text that takes more lines rather than being cut off. */
+  wraps?: boolean;
   ref?: Ref<TextInput>;
 };
 
@@ -23,11 +27,23 @@ export function FieldError({ children }: { children: string | undefined }) {
   );
 }
 
+function wrappingProps({ onChangeText }: TextInputProps): TextInputProps {
+  return {
+    multiline: true,
+    scrollEnabled: false,
+    // Without this, Enter breaks the line in a browser.
+    blurOnSubmit: true,
+    onChangeText: text => onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
+  };
+}
+
 export function Field({
   label,
   caption,
   error,
   isInvalid: isMarkedInvalid,
+  unit,
+  wraps,
   className = '',
   ...props
 }: FieldProps) {
@@ -39,17 +55,28 @@ export function Field({
           {caption}
         </Text>
       )}
-      <TextInput
-        aria-label={label}
-        onChange={noteTyping}
-        aria-invalid={isInvalid}
-        autoCorrect={false}
-        autoComplete="off"
-        maxFontSizeMultiplier={1.6}
-        placeholderTextColor={palette['ink-faint']}
-        className={`${FONT_CLASS} min-h-11 w-full rounded-input border bg-shade px-3 py-2 text-body font-medium text-ink ${isInvalid ? 'border-flame-text' : 'border-line'}`}
-        {...props}
-      />
+      <View className="justify-center">
+        <TextInput
+          aria-label={label}
+          onChange={noteTyping}
+          aria-invalid={isInvalid}
+          autoCorrect={false}
+          autoComplete="off"
+          maxFontSizeMultiplier={1.6}
+          placeholderTextColor={palette['ink-faint']}
+          // The margin is room for the message when a browser scrolls to the field.
+          className={`${FONT_CLASS} min-h-11 w-full rounded-input border bg-shade py-2.5 pl-3 text-body font-medium text-ink web:scroll-mb-24 ${unit ? 'pr-7' : 'pr-3'} ${wraps ? 'web:field-sizing-content' : ''} ${isInvalid ? 'border-flame-text' : 'border-line'}`}
+          {...props}
+          {...(wraps && wrappingProps(props))}
+        />
+        {unit !== undefined && (
+          <View aria-hidden className="pointer-events-none absolute right-2.5">
+            <Text variant="caption" tone="ink-faint" maxFontSizeMultiplier={1}>
+              {unit}
+            </Text>
+          </View>
+        )}
+      </View>
       <FieldError>{error}</FieldError>
     </View>
   );

@@ -2,10 +2,12 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export function IconTile({ name }: { name: IconName }) {
+export function IconTile({ name, isSmall }: { name: IconName; isSmall?: boolean }) {
   return (
-    <View className="size-11 items-center justify-center rounded-tile bg-flame-tint">
-      <Icon name={name} colour="flame-fill" size={22} />
+    <View
+      className={`items-center justify-center rounded-tile bg-flame-tint ${isSmall ? 'size-9' : 'size-11'}`}
+    >
+      <Icon name={name} colour="flame-fill" size={isSmall ? 18 : 22} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ type EmptyBoxProps = { icon: IconName; title: string; hint?: string; children?: 
 
 export function EmptyBox({ icon, title, hint, children }: EmptyBoxProps) {
   return (
-    <View className="items-center gap-2 rounded-card border border-dashed border-stone px-6 py-8">
+    <View className="items-center gap-2 rounded-card border border-dashed border-stone px-6 py-5">
       <Icon name={icon} colour="ink-faint" size={28} />
       <Text variant="heading" className="text-center">
         {title}
@@ -25,6 +25,7 @@ export function EmptyBox({ icon, title, hint, children }: EmptyBoxProps) {
 const NOTE_LOOKS = {
   quiet: { box: '', tone: 'ink-soft' },
   accent: { box: 'rounded-input bg-flame-tint p-3', tone: 'flame-text' },
+  gain: { box: 'rounded-input bg-gain-tint p-3', tone: 'gain' },
   onDark: { box: 'rounded-input bg-charcoal-raised p-3', tone: 'chalk' },
 } as const;
 

@@ -23,6 +23,8 @@ const TONES = {
   chalk: 'text-chalk',
   'chalk-soft': 'text-chalk-soft',
   'flame-bright': 'text-flame-bright',
+  gain: 'text-gain',
+  'gain-bright': 'text-gain-bright',
   card: 'text-card',
 };
 

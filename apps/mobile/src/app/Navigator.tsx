@@ -17,6 +17,8 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { StoryScreen } from '@/screens/story/StoryScreen';
 import { SummaryScreen } from '@/screens/summary/SummaryScreen';
 import { TemplatesScreen } from '@/screens/templates/TemplatesScreen';
+import { TrendScreen } from '@/screens/trend/TrendScreen';
+import { takeKeptBuilder } from '@/stores/builder';
 import { useLive } from '@/stores/live';
 import { TabBar } from './TabBar';
 
@@ -51,8 +53,17 @@ function Tabs() {
   );
 }
 
-function openingState(): InitialState | undefined {
-  return useLive.getState().live && { routes: [{ name: 'Tabs' }, { name: 'Live' }] };
+/** Where the user was when the app was closed, if that was in the middle of something. */
+function openingState(): InitialState {
+  const kept = takeKeptBuilder();
+  const params = kept && { mode: kept.draft.mode, templateId: kept.templateId, kept };
+  return {
+    routes: [
+      { name: 'Tabs' },
+      ...(params ? [{ name: 'Builder', params }] : []),
+      ...(useLive.getState().live ? [{ name: 'Live' }] : []),
+    ],
+  };
 }
 
 export function Navigator() {
@@ -70,6 +81,7 @@ export function Navigator() {
         <Stack.Screen name="Live" getComponent={() => LiveScreen} options={LIVE_OPTIONS} />
         <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
         <Stack.Screen name="Correction" getComponent={() => CorrectionScreen} />
+        <Stack.Screen name="Trend" getComponent={() => TrendScreen} />
         <Stack.Screen name="Story" getComponent={() => StoryScreen} />
         <Stack.Screen name="Comparison" getComponent={() => ComparisonScreen} />
         <Stack.Screen name="Trash" getComponent={() => TrashScreen} />

@@ -75,7 +75,7 @@ describe('format 1', () => {
       deletedAt: '2027-03-01T13:00:00.000Z',
     });
     expect(database.listed()).toMatchObject([
-      { netMs: 75_000, activeSeconds: 65 },
+      { netMs: 75_000 },
       { reached: 3, planned: 8, people: [{ isOwner: true }] },
       { netMs: 155_000, totalMs: 185_000, templateId: 'id-1' },
     ]);

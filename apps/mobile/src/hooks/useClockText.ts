@@ -1,6 +1,7 @@
 import {
   clockAt,
   formatDifference,
+  formatMs,
   formatSeconds,
   wholeSeconds,
   type Progress,
@@ -45,6 +46,13 @@ export function useClockText({ progress, fromMs, countdownMs, showsOvertime }: C
   if (countdownMs === undefined) return formatSeconds(seconds);
   const left = countdownMs / 1000 - seconds;
   return left < 0 && showsOvertime ? formatDifference(-left) : formatSeconds(Math.max(0, left));
+}
+
+/** The time since an instant of the session, which runs on in a pause. */
+export function useTextSince(at: number): string {
+  const elapsedMs = () => liveNow() - at;
+  const subscribe = (repaint: () => void) => everySecond(elapsedMs, repaint);
+  return useSyncExternalStore(subscribe, () => formatMs(elapsedMs()));
 }
 
 export const useTotalText = (progress: Progress) =>

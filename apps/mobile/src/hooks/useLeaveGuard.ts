@@ -5,13 +5,16 @@ import { askFirst } from '@/stores/question';
 import { useAppNavigation } from '@/navigation/routes';
 
 /** Asks before edits are lost. Returns a way to leave without the question, once they are used. */
-export function useLeaveGuard(hasEdits: boolean, whatIsLost: string) {
+export function useLeaveGuard(hasEdits: boolean, whatIsLost: string, onLeave?: () => void) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isReleased = useRef(false);
 
   usePreventRemove(hasEdits, ({ data }) => {
-    const leave = () => navigation.dispatch(data.action);
+    function leave() {
+      onLeave?.();
+      navigation.dispatch(data.action);
+    }
     if (isReleased.current) return leave();
     askFirst({
       title: t('builder.leave'),

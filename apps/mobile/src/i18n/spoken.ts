@@ -73,9 +73,8 @@ const nameOf = (words: Words, step: Step) => words.stepLabel(step, { rounds: 1 }
 
 function spokenStep(words: Words, step: Step): string {
   const { durationMs, exercise } = step;
-  const target: Target | undefined = durationMs
-    ? { value: durationMs / 1000, unit: 'seconds' }
-    : step.target;
+  const target: Target | undefined =
+    step.target ?? (durationMs ? { value: durationMs / 1000, unit: 'seconds' } : undefined);
   const load = exercise.loadKg
     ? spokenAmount(words, { value: exercise.loadKg, unit: 'kg' })
     : undefined;
@@ -103,7 +102,7 @@ function whatToDo(words: Words, routine: Routine, open: Span): string {
   const next = upcomingStep(routine, open);
   return sentences(
     open.kind === 'preStart' && t('live.getReady'),
-    open.kind === 'phase' && t('workout.rest'),
+    open.kind !== 'preStart' && durationOf(open) !== undefined && t('workout.rest'),
     // A countdown says the rest as the work starts, which may be only seconds away.
     next &&
       t('spoken.next', { step: durationOf(open) ? nameOf(words, next) : spokenStep(words, next) }),

@@ -13,6 +13,7 @@ import {
   type Scaling,
   type Step,
   type Target,
+  type Workout,
 } from '@tracker/core';
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
@@ -36,14 +37,15 @@ export function createWords(t: TFunction, language: Language) {
   const number = (value: number) => String(value).replace('.', t('language.decimal'));
   const target = ({ value, unit }: Target) => `${number(value)} ${t(`workout.${unit}`)}`;
   const exerciseName = ({ name, slot }: Pick<Exercise, 'name' | 'slot'>) =>
-    slot ? t(`exercises.${slot}`) : name;
+    slot ? t(`exercises.${slot}`) : name || t('workout.work');
   const person = ({ name, isOwner }: Person) => (isOwner ? t('common.me') : name);
 
   /** At noon, which no change to summer time skips. */
-  const localDate = (pattern: 'day' | 'weekday' | 'month' | 'typedDate') => (start: LocalStart) =>
-    format(new Date(`${localText(start).slice(0, 10)}T12:00:00`), t(`language.${pattern}`), {
-      locale: LANGUAGES[language].dates,
-    });
+  const localDate =
+    (pattern: 'day' | 'shortDay' | 'weekday' | 'month' | 'typedDate') => (start: LocalStart) =>
+      format(new Date(`${localText(start).slice(0, 10)}T12:00:00`), t(`language.${pattern}`), {
+        locale: LANGUAGES[language].dates,
+      });
 
   function load(exercise: Pick<Exercise, 'slot' | 'loadKg'>): string | undefined {
     if (!exercise.loadKg) return undefined;
@@ -53,10 +55,19 @@ export function createWords(t: TFunction, language: Language) {
   const stepName = ({ kind, exercise }: Step) =>
     kind === 'rest' ? t('workout.rest') : exerciseName(exercise);
 
-  function stepTarget(step: Step): string | undefined {
-    if (step.durationMs !== undefined)
-      return target({ value: step.durationMs / 1000, unit: 'seconds' });
-    return step.target && target(step.target);
+  const stepTarget = ({ target: amount, durationMs }: Step) =>
+    dotted(
+      amount && target(amount),
+      durationMs !== undefined && target({ value: durationMs / 1000, unit: 'seconds' }),
+    ) || undefined;
+
+  /** Tells the namesakes in a round apart. */
+  const numberedName = (step: Step) =>
+    step.repeat && step.kind !== 'rest' ? `${stepName(step)} ${step.repeat}` : stepName(step);
+
+  function between(routine: Routine, form: 'transition' | 'transitions') {
+    const { hasSheets, isCountdown } = rulesOf(routine);
+    return t(`workout.${isCountdown ? 'rest' : hasSheets ? 'valueEntry' : form}`);
   }
 
   return {
@@ -66,18 +77,16 @@ export function createWords(t: TFunction, language: Language) {
     load,
     exerciseName,
     stepName,
+    numberedName,
     stepTarget,
     /** Target and load. */
     stepDemand: (step: Step) => dotted(stepTarget(step), load(step.exercise)),
     /** Tells the rounds and repeats of an exercise apart. */
     stepLabel: (step: Step, { rounds }: Pick<Routine, 'rounds'>) =>
-      dotted(
-        rounds > 1 && t('workout.roundShort', { round: step.round }),
-        step.repeat && step.kind !== 'rest' ? `${stepName(step)} ${step.repeat}` : stepName(step),
-      ),
+      dotted(rounds > 1 && t('workout.roundShort', { round: step.round }), numberedName(step)),
     /** What the time between phases is called in a mode: one stretch of it, or all. */
-    between: (routine: Routine, form: 'transition' | 'transitions') =>
-      t(rulesOf(routine).hasSheets ? 'workout.valueEntry' : `workout.${form}`),
+    between,
+    kilometres: (meters: number) => `${number(Math.round(meters / 10) / 100)} km`,
     scaling: ({ stationPct, runPct }: Scaling) => t('workout.scaling', { stationPct, runPct }),
     /** Nothing for a workout that was done in full. */
     earlyEnd: ({ reached, planned }: Extent) =>
@@ -92,7 +101,11 @@ export function createWords(t: TFunction, language: Language) {
         time: 'seconds' in problem ? formatSeconds(problem.seconds) : undefined,
       }),
     day: localDate('day'),
-    moment: (start: LocalStart) => `${localDate('weekday')(start)}, ${timeOfDay(start)}`,
+    year: (start: LocalStart) => localText(start).slice(0, 4),
+    shortDay: localDate('shortDay'),
+    /** Of a result that was entered, only the day is known. */
+    moment: (start: LocalStart, { isEntered }: Pick<Workout, 'isEntered'>) =>
+      localDate('weekday')(start) + (isEntered ? '' : `, ${timeOfDay(start)}`),
     month: localDate('month'),
     typedDate: localDate('typedDate'),
     timeOfDay,

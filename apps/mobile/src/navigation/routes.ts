@@ -4,23 +4,26 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import { createNavigationContainerRef, useNavigation } from '@react-navigation/native';
-import type { Mode } from '@tracker/core';
+import type { Mode, SavedBuilder } from '@tracker/core';
 
 export type TabRoutes = {
   Home: undefined;
-  Templates: undefined;
+  /** `shownId` is a template to bring into view. */
+  Templates: { shownId: string } | undefined;
   History: undefined;
   Analysis: { workoutId: string } | undefined;
 };
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Builder: { mode: Mode; templateId?: string };
+  /** `kept` is what it held when the app was closed. */
+  Builder: { mode: Mode; templateId?: string; kept?: SavedBuilder };
   Live: undefined;
   /** `isFresh` right after completion; otherwise it is the workout's detail. */
   Summary: { workoutId: string; isFresh?: boolean };
   /** `stepId` is the phase to start at. */
   Correction: { workoutId: string; stepId?: string };
+  Trend: { workoutId: string; stepId: string };
   Story: { workoutId: string };
   Comparison: { workoutIds: string[] };
   Trash: undefined;

@@ -92,13 +92,17 @@ function tick() {
 }
 
 /** False if another workout is live. */
-export function startWorkout(plan: Plan): boolean {
+export function startWorkout({ templateId, routine, participants }: Plan): boolean {
   if (useLive.getState().live) return false;
   startLiveClock();
   const hasLongPreStart = usePreferences.getState().longPreStart || undefined;
-  const session = startSession({ ...plan, hasLongPreStart }, newId(), new Date());
+  const session = startSession(
+    { templateId, routine, participants, hasLongPreStart },
+    newId(),
+    new Date(),
+  );
   database.sessions.begin({ ...session, checkpoint: checkpointNow() });
-  rememberRoutine(plan.routine);
+  rememberRoutine(routine);
   useIsMuted.setState(false);
   begin(session, 0);
   return true;

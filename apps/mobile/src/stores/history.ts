@@ -9,6 +9,8 @@ type History = {
   digests: readonly Digest[];
   /** Latest deletion first. */
   trash: readonly TrashedWorkout[];
+  /** For a short while after a deletion, which can then be undone. */
+  justTrashedId?: string;
 };
 
 export const useHistory = create<History>(() => ({ digests: [], trash: [] }));
@@ -44,9 +46,15 @@ export function saveWorkout(workout: Workout) {
   refreshHistory();
 }
 
+const UNDO_MS = 8000;
+let undoTimer: ReturnType<typeof setTimeout> | undefined;
+
 export function moveToTrash(id: string) {
   database.trash.add(id, Date.now());
   refreshHistory();
+  useHistory.setState({ justTrashedId: id });
+  clearTimeout(undoTimer);
+  undoTimer = setTimeout(() => useHistory.setState({ justTrashedId: undefined }), UNDO_MS);
 }
 
 export function restoreWorkout(id: string) {

@@ -20,6 +20,7 @@ function refreshing<Args extends unknown[], Result>(action: (...args: Args) => R
 
 export const useTemplates = () => useRevision(templates.list);
 
+export const listTemplates = templates.list;
 export const readTemplate = templates.read;
 export const addTemplate = refreshing(templates.create);
 export const addTemplateCopy = refreshing(templates.createCopy);

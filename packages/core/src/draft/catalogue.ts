@@ -1,14 +1,15 @@
 import { groupBy } from '../collections';
 import { RACE_STATIONS, type Exercise, type Target } from '../formats/schemas';
-import { exerciseKey } from '../input/text';
-import { RACE_STANDARD } from '../plan/race';
+import { exerciseKey, readName } from '../input/text';
+import { LIMITS } from '../limits';
+import { meters, RACE_STANDARD } from '../plan/race';
 
 const MOST_REMEMBERED = 40;
 
-const reps = (value: number): Target => ({ value, unit: 'reps' });
+export const reps = (value: number): Target => ({ value, unit: 'reps' });
 
 const COMMON = [
-  ['run', { value: 1000, unit: 'meters' }],
+  ['run', meters(1000)],
   ...RACE_STATIONS.map(slot => [slot, RACE_STANDARD[slot].target] as const),
   ['squats', reps(20)],
   ['pushUps', reps(15)],
@@ -19,21 +20,31 @@ const COMMON = [
   ['plank', { value: 60, unit: 'seconds' }],
 ] as const;
 
+export type CommonExercise = (typeof COMMON)[number][0];
+
 function firstOfEachName(exercises: readonly Exercise[]): Exercise[] {
   return [...groupBy(exercises, ({ name }) => exerciseKey(name)).values()].flatMap(group =>
     group.slice(0, 1),
   );
 }
 
+/** `exercise` with the target and load last given to it among `later`, if one was. */
+export function asLastGiven(exercise: Exercise, later: readonly Exercise[]): Exercise {
+  const key = exerciseKey(exercise.name);
+  return later.findLast(({ name, target }) => target && exerciseKey(name) === key) ?? exercise;
+}
+
 /** Latest first. */
 export function rememberExercises(latest: readonly Exercise[], used: readonly Exercise[]) {
-  return firstOfEachName([...latest, ...used]).slice(0, MOST_REMEMBERED);
+  return firstOfEachName([...latest, ...used].filter(({ name }) => name !== ''))
+    .slice(0, MOST_REMEMBERED)
+    .map(exercise => asLastGiven(exercise, [...used, ...latest]));
 }
 
 /** The user's earlier exercises, then common ones. */
 export function catalogueOf(
   used: readonly Exercise[],
-  nameOf: (id: (typeof COMMON)[number][0]) => string,
+  nameOf: (id: CommonExercise) => string,
 ): Exercise[] {
   const common = COMMON.map(([id, target]): Exercise => ({
     id,
@@ -42,6 +53,15 @@ export function catalogueOf(
     target,
   }));
   return firstOfEachName([...used, ...common]);
+}
+
+/** The names of a draft go last, so that no suggestion moves while it is being built. */
+export function withOwnNames(catalogue: readonly Exercise[], names: readonly string[]): Exercise[] {
+  const own = names.flatMap((typed): Exercise | [] => {
+    const name = readName(typed, LIMITS.exerciseName).value;
+    return name === undefined ? [] : { id: name, name, kind: 'station' };
+  });
+  return firstOfEachName([...catalogue, ...own]);
 }
 
 export function completionsOf(typed: string, catalogue: readonly Exercise[]): Exercise[] {

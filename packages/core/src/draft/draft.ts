@@ -28,7 +28,18 @@ export function usualUnit(kind: Exercise['kind']): Unit {
 }
 
 export function isBlankRow(row: DraftRow): boolean {
-  return isBlank(row.name) && isBlank(row.target);
+  return isBlank(row.name) && isBlank(row.target) && isBlank(row.load);
+}
+
+/** An interval needs no name. Among named ones, a blank row counts only with a timing of its own. */
+function rowsThatCount(draft: Draft): DraftRow[] {
+  const { rows } = draft;
+  const isTimed = rulesOf(draft).isCountdown;
+  if (isTimed && rows.every(row => isBlank(row.name))) return rows;
+  return rows.filter((row, index) => {
+    const { work, rest } = rows[index - 1] ?? rows[index + 1] ?? row;
+    return !isBlankRow(row) || (isTimed && (row.work !== work || row.rest !== rest));
+  });
 }
 
 export function rowFrom(exercise: Exercise): DraftRow {
@@ -53,7 +64,10 @@ export function draftFrom({ exercises, rounds, ...rest }: Routine): Draft {
 
 function readRow(form: Form, row: DraftRow, draft: Draft): Exercise {
   const { isCountdown, isCourse } = rulesOf(draft);
-  const name = form.take(fieldOf(row, 'name'), readName(row.name, LIMITS.exerciseName)) ?? '';
+  const isNameless = isCountdown && isBlank(row.name);
+  const name = isNameless
+    ? ''
+    : (form.take(fieldOf(row, 'name'), readName(row.name, LIMITS.exerciseName)) ?? '');
   const exercise: Exercise = { id: row.id, name, kind: row.kind };
   const take = (field: RowField, rule: NumberRule, read: typeof readOptionalNumber = readNumber) =>
     form.take(fieldOf(row, field), read(row[field], rule));
@@ -61,24 +75,21 @@ function readRow(form: Form, row: DraftRow, draft: Draft): Exercise {
   if (isCountdown) {
     exercise.workSec = take('work', { ...LIMITS.workSec, whole: true });
     exercise.restSec = take('rest', { ...LIMITS.restSec, whole: true });
-    return exercise;
   }
   const value = isCourse
     ? take('target', RACE_BASE_RULE)
     : take('target', POSITIVE_RULE, readOptionalNumber);
   if (value !== undefined) exercise.target = { value, unit: row.unit };
-  if (isCourse) {
-    const loadKg = take('load', VALUE_RULE, readOptionalNumber);
-    if (loadKg) exercise.loadKg = loadKg;
-    exercise.slot = row.slot;
-  }
+  const loadKg = isCountdown ? undefined : take('load', VALUE_RULE, readOptionalNumber);
+  if (loadKg) exercise.loadKg = loadKg;
+  if (isCourse) exercise.slot = row.slot;
   return exercise;
 }
 
 /** Problems are keyed `name`, `rounds`, `rows` or by `fieldOf`. Rows left blank are passed over. */
 export const readDraft = derivedFrom((draft: Draft): FormReading<Routine> => {
   const { mode, stationPct, runPct, division } = draft;
-  const { mostRounds } = rulesOf(draft);
+  const { mostRounds, isCountdown } = rulesOf(draft);
   const form = createForm();
   const name = form.take('name', readName(draft.name, LIMITS.routineName)) ?? '';
   const rounds =
@@ -86,7 +97,7 @@ export const readDraft = derivedFrom((draft: Draft): FormReading<Routine> => {
       ? form.take('rounds', readNumber(draft.rounds, { min: 1, max: mostRounds, whole: true }))
       : 1;
 
-  const rows = draft.rows.filter(row => !isBlankRow(row));
+  const rows = rowsThatCount(draft);
   const [firstRow] = draft.rows;
   if (rows.length === 0)
     form.refuse(firstRow ? fieldOf(firstRow, 'name') : 'rows', { code: 'noExercise' });
@@ -94,7 +105,16 @@ export const readDraft = derivedFrom((draft: Draft): FormReading<Routine> => {
     form.refuse('rows', { code: 'tooMany', max: LIMITS.exercises });
 
   const exercises = rows.map(row => readRow(form, row, draft));
-  const routine = { name, mode, exercises, rounds: rounds ?? 1, stationPct, runPct, division };
+  const routine: Routine = {
+    name,
+    mode,
+    exercises,
+    rounds: rounds ?? 1,
+    stationPct,
+    runPct,
+    division,
+  };
+  if (isCountdown && draft.isEmom) routine.isEmom = true;
   if (rows.length > 0 && stepsOf(routine).every(step => step.skipped)) {
     form.refuse('rows', { code: 'nothingToDo' });
   }

@@ -7,7 +7,7 @@ import { rulesOf } from '../plan/modes';
 import { raceExercises } from '../plan/race';
 import { isBlankRow, rowFrom, usualUnit } from './draft';
 
-const DEFAULT_ROUNDS = '3';
+const usualRounds = (mode: Mode) => String(rulesOf({ mode }).usualRounds);
 
 /** `after` passes on its work and rest times, which are mostly the same throughout. */
 export function blankRow(id: string, after?: DraftRow): DraftRow {
@@ -21,7 +21,7 @@ export function newDraft(
   lastRace: Pick<Routine, 'exercises' | 'division'>,
   newId: () => string,
 ): Draft {
-  const blank = { mode, name, rounds: DEFAULT_ROUNDS, stationPct: 100, runPct: 100 };
+  const blank = { mode, name, rounds: usualRounds(mode), stationPct: 100, runPct: 100 };
   return rulesOf(blank).isCourse
     ? {
         ...blank,
@@ -29,6 +29,12 @@ export function newDraft(
         rows: raceExercises(newId, lastRace.exercises).map(rowFrom),
       }
     : { ...blank, rows: [blankRow(newId())] };
+}
+
+/** Rounds that were left as they came follow the mode. */
+export function withMode(draft: Draft, mode: Mode): Draft {
+  const rounds = draft.rounds === usualRounds(draft.mode) ? usualRounds(mode) : draft.rounds;
+  return { ...draft, mode, rounds };
 }
 
 export function changeRow(
@@ -83,21 +89,22 @@ export function duplicateRow(rows: DraftRow[], id: string, copyId: string): Draf
     : rows.flatMap(row => (row.id === id ? [row, { ...row, id: copyId }] : [row]));
 }
 
-/** Completes the row being typed in, or else fills a blank row, or else adds one. A typed target is kept. */
+/** Completes the row being typed in, or else fills a blank row, or else adds one. What is typed is kept. */
 export function takeSuggestion(
   rows: DraftRow[],
   suggestion: Exercise,
   typingId: string | undefined,
   newRowId: string,
 ): DraftRow[] {
-  const { name, kind, unit, hasOwnUnit, target } = rowFrom(suggestion);
-  const suggested = { name, kind, unit, hasOwnUnit, target };
+  const { name, kind, unit, hasOwnUnit, target, load } = rowFrom(suggestion);
+  const suggested = { name, kind, unit, hasOwnUnit, target, load };
   const row = rows.find(({ id }) => id === typingId) ?? rows.find(isBlankRow);
   if (row)
-    return changeRow(rows, row.id, () =>
-      isBlank(row.target)
+    return changeRow(rows, row.id, () => ({
+      ...(isBlank(row.target)
         ? suggested
-        : { name, ...withKind(row, kind), ...(!row.hasOwnUnit && { unit, hasOwnUnit }) },
-    );
+        : { name, ...withKind(row, kind), ...(!row.hasOwnUnit && { unit, hasOwnUnit }) }),
+      load: isBlank(row.load) ? load : row.load,
+    }));
   return isFull(rows) ? rows : [...rows, { ...blankRow(newRowId, rows.at(-1)), ...suggested }];
 }

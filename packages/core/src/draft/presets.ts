@@ -41,3 +41,29 @@ export function hasOwnBases(rows: readonly DraftRow[]): boolean {
 export function withStandardBases(rows: readonly DraftRow[]): DraftRow[] {
   return rows.map(row => ({ ...row, target: standardBase(row) }));
 }
+
+export const TIMING_PRESETS = {
+  tabata: { work: 20, rest: 10, rounds: 8, isEmom: undefined },
+  emom: { work: 60, rest: 0, rounds: 10, isEmom: true },
+} as const;
+
+type TimingPreset = keyof typeof TIMING_PRESETS | 'ownTiming';
+
+/** An EMOM stays one with other times, such as every 90 seconds. */
+export function timingPresetOf({ rows, isEmom }: Draft): TimingPreset {
+  if (isEmom) return 'emom';
+  const { work, rest } = TIMING_PRESETS.tabata;
+  const isTabata = rows.every(row => Number(row.work) === work && Number(row.rest) === rest);
+  return isTabata && rows.length > 0 ? 'tabata' : 'ownTiming';
+}
+
+/** Several exercises share the preset's rounds, so that the workout keeps about its usual length. */
+export function withTimingPreset({ rows }: Draft, preset: TimingPreset): Partial<Draft> {
+  if (preset === 'ownTiming') return { isEmom: undefined };
+  const { work, rest, rounds, isEmom } = TIMING_PRESETS[preset];
+  return {
+    isEmom,
+    rounds: String(Math.ceil(rounds / (rows.length || 1))),
+    rows: rows.map(row => ({ ...row, work: String(work), rest: String(rest) })),
+  };
+}

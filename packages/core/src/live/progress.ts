@@ -1,7 +1,6 @@
-import { sum } from '../collections';
 import type { Routine, Session, SessionEvent } from '../formats/schemas';
 import { rulesOf } from '../plan/modes';
-import { isFinalStep, stepAfter, stepsOf, type Step } from '../plan/steps';
+import { isFinalStep, plannedMs, stepAfter, type Step } from '../plan/steps';
 import type { TimeRange } from '../seconds';
 
 export const PRE_START_MS = { countdown: 5000, long: 10_000 };
@@ -14,7 +13,7 @@ export type Span = {
   kind: 'preStart' | 'phase' | 'transition' | 'sheet';
   step: Step;
   start: Moment;
-  /** Of a pre-start. */
+  /** Of a pre-start, or of the wait for an EMOM's clock, which is a transition. */
   lengthMs?: number;
   /** The split of each person who is marked. */
   marks: Record<string, number>;
@@ -65,12 +64,10 @@ export function countdownOf(span: Span): number | undefined {
 }
 
 /** The planned time from the start of a span to the end of a countdown workout; a pre-start is no part of it. */
-export function plannedMsFrom(routine: Routine, { step }: Span): number {
-  return sum(
-    stepsOf(routine)
-      .slice(step.index)
-      .map(({ durationMs = 0 }) => durationMs),
-  );
+export function plannedMsFrom(routine: Routine, { kind, step, lengthMs = 0 }: Span): number {
+  return kind === 'transition'
+    ? lengthMs + plannedMs(routine, step.index + 1)
+    : plannedMs(routine, step.index);
 }
 
 /** When the open span will end by itself, if it will. */
@@ -100,13 +97,20 @@ function spanAfter(routine: Routine, span: Span, viaTransition: boolean): Stage 
   return next && { kind: 'phase', step: next };
 }
 
+/** What is left of an EMOM's work when it is done early. After the last there is nothing to wait for. */
+function waitAfter(routine: Routine, span: Span, end: Moment) {
+  if (!routine.isEmom || !isExercise(span) || !upcomingStep(routine, span)) return undefined;
+  const lengthMs = (durationOf(span) ?? 0) - (end.clock - span.start.clock);
+  return lengthMs > 0 ? { kind: 'transition' as const, step: span.step, lengthMs } : undefined;
+}
+
 function advance(progress: Progress, routine: Routine, at: number, viaTransition = false) {
   const { open } = progress;
   if (!open) return;
   const moment = { at, clock: clockAt(progress, at) };
   if (open.kind === 'preStart') progress.origin = moment;
   else progress.closed.push({ ...open, end: moment });
-  const next = spanAfter(routine, open, viaTransition);
+  const next = waitAfter(routine, open, moment) ?? spanAfter(routine, open, viaTransition);
   progress.open = next && { ...next, start: moment, marks: {} };
   progress.advancedAt = at;
 }

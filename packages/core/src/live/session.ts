@@ -1,7 +1,7 @@
 import type { Plan, SavedSession, Session, SessionEvent } from '../formats/schemas';
 import { rulesOf } from '../plan/modes';
 import { isFinalStep } from '../plan/steps';
-import { MINUTE_MS } from '../seconds';
+import { localStartOf, MINUTE_MS } from '../seconds';
 import { deadlineOf, isExercise, progressOf, wouldCut, type Progress, type Span } from './progress';
 
 /** A tap this soon after an advance was meant for the phase before. */
@@ -17,8 +17,7 @@ export function startSession(
   id: string,
   now: Date,
 ): Session {
-  const start = { startedAt: now.toISOString(), utcOffsetMin: 0 - now.getTimezoneOffset() };
-  return { ...plan, id, ...start, events: [], typed: {} };
+  return { ...plan, id, ...localStartOf(now), events: [], typed: {} };
 }
 
 /** Whether a control makes sense in this state. */
@@ -28,7 +27,7 @@ export function allows(session: Session, progress: Progress, type: Command['type
   if (open.isLastSheet) return type === 'finish' || type === 'undo';
   const isExercising = !pause && isExercise(open);
   const rules: Record<Command['type'], boolean> = {
-    next: !pause,
+    next: !pause && (!session.routine.isEmom || isExercising || open.kind === 'preStart'),
     endPhase: isExercising && rulesOf(session.routine).hasTransitions,
     mark: isExercising && session.participants.length > 1,
     undo: canUndo,

@@ -11,6 +11,7 @@ type ModeRules = {
   /** A sheet takes values after each round. */
   hasSheets: boolean;
   mostRounds: number;
+  usualRounds: number;
 };
 
 const PLAIN: ModeRules = {
@@ -19,13 +20,14 @@ const PLAIN: ModeRules = {
   hasTransitions: false,
   hasSheets: false,
   mostRounds: 1,
+  usualRounds: 1,
 };
 
 const RULES: Record<Mode, ModeRules> = {
-  station: { ...PLAIN, hasTransitions: true },
-  circuit: { ...PLAIN, hasSheets: true, mostRounds: LIMITS.rounds.circuit },
+  station: { ...PLAIN, hasTransitions: true, mostRounds: LIMITS.rounds.station },
+  circuit: { ...PLAIN, hasSheets: true, mostRounds: LIMITS.rounds.circuit, usualRounds: 3 },
   race: { ...PLAIN, hasTransitions: true, isCourse: true },
-  interval: { ...PLAIN, isCountdown: true, mostRounds: LIMITS.rounds.interval },
+  interval: { ...PLAIN, isCountdown: true, mostRounds: LIMITS.rounds.interval, usualRounds: 3 },
 };
 
 /** What a mode does. Nothing else decides by a mode's name. */

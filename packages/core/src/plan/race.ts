@@ -9,7 +9,7 @@ import {
 
 type StationStandard = { name: string; target: Target; loads?: Record<Division, number> };
 
-const meters = (value: number): Target => ({ value, unit: 'meters' });
+export const meters = (value: number): Target => ({ value, unit: 'meters' });
 const loads = (light: number, middle: number, heavy: number) => ({
   openWomen: light,
   openMen: middle,

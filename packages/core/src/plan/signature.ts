@@ -23,6 +23,7 @@ export const signatureOf = derivedFrom((routine: Routine): string => {
     routine.stationPct,
     routine.runPct,
     work,
+    routine.isEmom,
   ]);
   return bytesToHex(sha256(utf8ToBytes(text)).subarray(0, 10));
 });

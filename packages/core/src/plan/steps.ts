@@ -1,4 +1,4 @@
-import { derivedFrom, groupBy } from '../collections';
+import { derivedFrom, groupBy, sum } from '../collections';
 import type { Exercise, Routine, Target } from '../formats/schemas';
 import { exerciseKey } from '../input/text';
 import { rulesOf } from './modes';
@@ -29,7 +29,7 @@ function shapesOf(
 ): StepShape[] {
   const { isCountdown, isCourse } = rulesOf(routine);
   if (isCountdown) {
-    const work: StepShape = { kind: 'work', durationMs: workSec * 1000 };
+    const work: StepShape = { kind: 'work', target, durationMs: workSec * 1000 };
     return restSec > 0 ? [work, { kind: 'rest', durationMs: restSec * 1000 }] : [work];
   }
   if (!isCourse || !target) return [{ kind, target }];
@@ -85,6 +85,28 @@ export function plannedCount(routine: Routine): number {
 /** The last exercise to do, or the rest after it. */
 export function isFinalStep(routine: Routine, step: Step): boolean {
   return step.position === plannedCount(routine);
+}
+
+/** The length of a countdown workout from a step on. */
+export function plannedMs(routine: Routine, fromIndex = 0): number {
+  return sum(
+    stepsOf(routine)
+      .slice(fromIndex)
+      .map(({ durationMs = 0 }) => durationMs),
+  );
+}
+
+export function runMetersOf(steps: readonly Step[]): number {
+  return sum(
+    steps.map(({ kind, target }) =>
+      kind === 'run' && target?.unit === 'meters' ? target.value : 0,
+    ),
+  );
+}
+
+/** Equal for steps that are the same exercise with the same target and load. */
+export function demandKey({ exercise, target }: Step): string {
+  return JSON.stringify([exerciseKey(exercise.name), target?.value, target?.unit, exercise.loadKg]);
 }
 
 /** Whether two steps ask for as much, so that their times can be set against each other. */

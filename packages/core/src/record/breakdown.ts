@@ -26,7 +26,7 @@ export type Split = {
   seconds: number;
   marks?: Phase['marks'];
   part?: Part;
-  /** The transition or value sheet that followed. */
+  /** The transition, value sheet or wait for an EMOM's clock that followed. */
   transition?: Part;
 };
 
@@ -61,7 +61,7 @@ function shareSeconds(seconds: number, parts: Part[], [grouping, ...finer]: Grou
 /** Lays the phases end to end, in the order of their steps. */
 function layOut(routine: Routine, { phases }: Timeline) {
   const byStep = new Map(phases.map(phase => [phase.stepId, phase]));
-  const { hasSheets } = rulesOf(routine);
+  const { hasSheets, isCountdown } = rulesOf(routine);
   const parts: Part[] = [];
   let [endMs, clockMs] = [0, 0];
 
@@ -91,7 +91,7 @@ function layOut(routine: Routine, { phases }: Timeline) {
       seconds: 0,
       marks: phase.marks,
       part: place(phase, step.kind),
-      transition: phase.transition && place(phase.transition, 'transition'),
+      transition: phase.transition && place(phase.transition, isCountdown ? 'rest' : 'transition'),
     };
   });
   return { parts, splits, totalMs: endMs };

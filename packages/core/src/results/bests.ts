@@ -10,7 +10,7 @@ import type { Digest } from './digest';
 import { isOutOfLine } from './doubts';
 
 /** What one person had achieved at one piece of work, up to some day. */
-type Bests = { best: Digest; bestSplitsMs: readonly number[] };
+type Bests = { best: Digest; bestSplitsMs: readonly number[]; count: number };
 
 /** How a workout stood against those before it. */
 export type Standing = Partial<Bests> & { isDoubtful: boolean };
@@ -34,6 +34,7 @@ function improved(bests: Bests | undefined, digest: Digest): Bests {
   return {
     best: bests && bests.best.netMs <= digest.netMs ? bests.best : digest,
     bestSplitsMs: digest.splitsMs.map((ms, step) => Math.min(ms, bests?.bestSplitsMs[step] ?? ms)),
+    count: (bests?.count ?? 0) + 1,
   };
 }
 
@@ -66,6 +67,28 @@ export function bestFor(
     peopleKey: peopleKey(participants),
   });
   return rank(history).contests.get(contest)?.best;
+}
+
+/** An only result has beaten nothing. */
+export function isBest(digest: Digest, history: readonly Digest[]): boolean {
+  const bests = rank(history).contests.get(contestOf(digest));
+  return bests?.best === digest && bests.count > 1;
+}
+
+/** The last time before a workout that the same people did the same work, in full and beyond doubt. */
+export function previousLike(workoutId: string, history: readonly Digest[]): Digest | undefined {
+  const place = history.findIndex(({ id }) => id === workoutId);
+  const own = history[place];
+  return (
+    own &&
+    history.find(
+      (other, index) =>
+        index > place &&
+        contestOf(other) === contestOf(own) &&
+        !endedEarly(other) &&
+        !standingOf(other.id, history).isDoubtful,
+    )
+  );
 }
 
 /** Seconds behind (+) or ahead of (−) `best` on the total clock at the end of a phase. */

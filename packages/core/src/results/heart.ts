@@ -70,10 +70,11 @@ export function samplesIn(range: TimeRange, samples: readonly HeartSample[]): He
   return samples.filter(({ timeMs }) => holds(range, timeMs));
 }
 
-function ownerOf(parts: readonly Part[], ms: number): Part | 'pause' | 'transition' | undefined {
-  const part = parts.find(candidate => holds(candidate, ms));
+function ownerOf(splits: readonly Split[], ms: number): Part | 'pause' | 'transition' | undefined {
+  const split = splits.findLast(({ part }) => part && part.startMs <= ms);
+  const part = split?.transition && holds(split.transition, ms) ? split.transition : split?.part;
   if (part?.isDetectedPause || part?.manualPauses.some(pause => holds(pause, ms))) return 'pause';
-  return part?.kind === 'transition' ? 'transition' : part;
+  return part === split?.transition ? 'transition' : part;
 }
 
 /** `recorded` is oldest first. Undefined when no sample falls within the workout. */
@@ -89,8 +90,7 @@ export function heartReport(
   }));
   if (samples.length === 0) return undefined;
 
-  const parts = splits.flatMap(({ part, transition }) => [part ?? [], transition ?? []].flat());
-  const owned = groupBy(samples, ({ timeMs }) => ownerOf(parts, timeMs));
+  const owned = groupBy(samples, ({ timeMs }) => ownerOf(splits, timeMs));
   const figuresFor = (owner: ReturnType<typeof ownerOf>) => {
     const own = owned.get(owner);
     return own && figuresOf(own);

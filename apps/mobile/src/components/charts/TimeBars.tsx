@@ -1,9 +1,9 @@
-import { formatSeconds } from '@tracker/core';
+import { formatSeconds, sum } from '@tracker/core';
 import { palette, Text, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { DASH, dotted } from '@/i18n/words';
-import { AXIS_PROPS, useChartWidth } from './layout';
+import { AXIS_PROPS, TIME_AXIS_WIDTH, timeAxis, useChartWidth } from './layout';
 import { Swatch } from './Swatch';
 
 /** Without `seconds` the bar is a gap, and `figure` stands for its time. `stacked` sits on top of it. */
@@ -14,29 +14,17 @@ export type TimeBar = {
   figure?: string;
 };
 
-const AXIS_WIDTH = 48;
-const MOST_SECTIONS = 4;
+/** The chart reaches into its card's padding, so that five totals fit on a small phone. */
+const OVERHANG = 10;
 const WIDEST_BAR = 44;
-const FIGURE_CHARACTER_WIDTH = 7;
+const FIGURE_WIDTH = { digit: 7.1, colon: 3.2 };
 const RADIUS = 6;
-const ROUND_SECONDS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1200, 1800, 3600];
 
 const STACK_COLOURS = { lower: palette.charcoal, upper: palette.stone };
 type StackLabels = Record<keyof typeof STACK_COLOURS, string>;
 
-function axisFor(longest: number) {
-  const stepValue =
-    ROUND_SECONDS.find(step => step * MOST_SECTIONS >= longest) ??
-    Math.ceil(longest / MOST_SECTIONS / 3600) * 3600;
-  const noOfSections = Math.max(1, Math.ceil(longest / stepValue));
-  return {
-    noOfSections,
-    maxValue: stepValue * noOfSections,
-    yAxisLabelTexts: Array.from({ length: noOfSections + 1 }, (_, section) =>
-      formatSeconds(section * stepValue),
-    ),
-  };
-}
+const widthOf = (figure: string) =>
+  sum([...figure].map(character => FIGURE_WIDTH[character === ':' ? 'colon' : 'digit']));
 
 /** An empty first bar stands in for `initialSpacing`, which the library applies twice in a browser. */
 function seriesOf(bars: readonly TimeBar[], leadWidth: number) {
@@ -66,35 +54,45 @@ function figuresOf({ seconds, stacked, figure = DASH }: Omit<TimeBar, 'label'>):
 
 /** The figures stand under the bars as text, since the drawing says nothing to a screen reader. */
 export function TimeBars({ bars, legend }: { bars: readonly TimeBar[]; legend?: StackLabels }) {
-  const width = useChartWidth() - AXIS_WIDTH;
+  const width = useChartWidth() + 2 * OVERHANG - TIME_AXIS_WIDTH;
   const slot = width / bars.length;
   const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
-  const fitsUnderBars = bars
-    .flatMap(figuresOf)
-    .every(text => text.length * FIGURE_CHARACTER_WIDTH <= slot);
+  const fitsUnderBars = bars.flatMap(figuresOf).every(text => widthOf(text) < slot);
+  const { floor: _, ...axis } = timeAxis(
+    0,
+    Math.max(...bars.map(({ seconds = 0, stacked = 0 }) => seconds + stacked)),
+  );
   return (
     <View>
-      <View aria-hidden className="pointer-events-none overflow-hidden">
+      <View
+        aria-hidden
+        className="pointer-events-none overflow-hidden"
+        style={{ marginHorizontal: -OVERHANG }}
+      >
         <BarChart
           {...AXIS_PROPS}
-          {...axisFor(Math.max(...bars.map(({ seconds = 0, stacked = 0 }) => seconds + stacked)))}
+          {...axis}
           {...seriesOf(bars, (slot - barWidth) / 2)}
           width={width}
           barWidth={barWidth}
           spacing={slot - barWidth}
           initialSpacing={0}
           endSpacing={0}
-          yAxisLabelWidth={AXIS_WIDTH}
           xAxisLabelsHeight={0}
           barBorderTopLeftRadius={RADIUS}
           barBorderTopRightRadius={RADIUS}
           disablePress
         />
       </View>
-      <View className="flex-row" style={{ paddingLeft: AXIS_WIDTH }}>
-        {bars.map(({ label, ...figures }) => (
-          <View key={label} accessible className="flex-1 items-center">
-            <Text variant="label">{label}</Text>
+      <View
+        className="flex-row"
+        style={{ paddingLeft: TIME_AXIS_WIDTH, marginHorizontal: -OVERHANG }}
+      >
+        {bars.map(({ label, ...figures }, column) => (
+          <View key={column} accessible className="flex-1 items-center">
+            <Text variant="small" tone="ink-soft" className="text-center">
+              {label}
+            </Text>
             {fitsUnderBars &&
               figuresOf(figures).map((text, line) => (
                 <Text
@@ -111,8 +109,12 @@ export function TimeBars({ bars, legend }: { bars: readonly TimeBar[]; legend?: 
         ))}
       </View>
       {!fitsUnderBars &&
-        bars.map(bar => (
-          <ValueRow key={bar.label} label={bar.label} value={dotted(...figuresOf(bar))} />
+        bars.map((bar, column) => (
+          <ValueRow
+            key={column}
+            label={bar.label.replace('\n', ' ')}
+            value={dotted(...figuresOf(bar))}
+          />
         ))}
       {legend && <Legend {...legend} />}
     </View>

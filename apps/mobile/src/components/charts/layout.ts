@@ -1,3 +1,4 @@
+import { formatSeconds } from '@tracker/core';
 import { FONT_FAMILY, palette } from '@tracker/ui';
 import { useWindowDimensions } from 'react-native';
 
@@ -24,6 +25,29 @@ export const AXIS_PROPS = {
   yAxisTextStyle: AXIS_TEXT,
   xAxisLabelTextStyle: AXIS_TEXT,
 };
+
+export const TIME_AXIS_WIDTH = 46;
+const MOST_SECTIONS = 4;
+const ROUND_SECONDS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1200, 1800, 3600];
+
+/** An axis of round times that spans these seconds. Values are drawn less its `floor`. */
+export function timeAxis(shortest: number, longest: number) {
+  const range = longest - shortest;
+  const step =
+    ROUND_SECONDS.find(seconds => seconds * MOST_SECTIONS >= range) ??
+    Math.ceil(range / MOST_SECTIONS / 3600) * 3600;
+  const floor = Math.floor(shortest / step) * step;
+  const noOfSections = Math.max(1, Math.ceil((longest - floor) / step));
+  return {
+    floor,
+    noOfSections,
+    maxValue: step * noOfSections,
+    yAxisLabelWidth: TIME_AXIS_WIDTH,
+    yAxisLabelTexts: Array.from({ length: noOfSections + 1 }, (_, section) =>
+      formatSeconds(floor + section * step),
+    ),
+  };
+}
 
 /** Worked out rather than measured, so that a chart draws in its first frame. */
 export function useChartWidth(): number {

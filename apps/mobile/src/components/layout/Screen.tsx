@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardArea, KeyboardBar, KeyboardScrollView } from '@/device/keyboard';
 import { useAppNavigation } from '@/navigation/routes';
 import { LiveBar } from './LiveBar';
+import { TrashedBar } from './TrashedBar';
 import { UnsavedNotice } from './UnsavedNotice';
 
 export const PAGE_CLASS = 'w-full max-w-page self-center';
@@ -17,7 +18,12 @@ export const SCROLL_PROPS = {
   contentContainerClassName: `${PAGE_CLASS} gap-3 px-5 pb-6 pt-3`,
 } as const;
 
-export const LONG_LIST_PROPS = { ...SCROLL_PROPS, initialNumToRender: 6, windowSize: 3 } as const;
+export const LONG_LIST_PROPS = {
+  ...SCROLL_PROPS,
+  contentContainerClassName: `${PAGE_CLASS} gap-1.5 px-5 pb-6 pt-3`,
+  initialNumToRender: 9,
+  windowSize: 3,
+} as const;
 
 /** For a virtual list that holds fields. */
 export const renderFormScroller = (props: ScrollViewProps) => <KeyboardScrollView {...props} />;
@@ -47,6 +53,7 @@ function Frame({ header, footer, bottomInset = 0, children }: FrameProps) {
         <UnsavedNotice className={`${PAGE_CLASS} px-5 pt-2`} />
         <View className="flex-1">{children}</View>
         <KeyboardBar className="bg-ground">
+          <TrashedBar className={PAGE_CLASS} />
           <LiveBar className={PAGE_CLASS} />
           {footer && (
             <View className="border-t border-line">

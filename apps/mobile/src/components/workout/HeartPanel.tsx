@@ -46,7 +46,7 @@ function HeartDetails({ workout, report }: { workout: Workout; report: HeartRepo
       {more}
       {transitions && (
         <ValueRow
-          label={t('heart.transitions')}
+          label={t(workout.routine.isEmom ? 'workout.rest' : 'heart.transitions')}
           value={pair(transitions)}
           testID="heart-transitions"
         />

@@ -8,11 +8,11 @@ import { OWNER_NAMES } from '@/i18n/languages';
 import { useWords } from '@/i18n/words';
 import { useInputs } from '@/hooks/useInputs';
 
-export function useParticipants() {
+export function useParticipants(kept?: Participant[]) {
   const { t } = useTranslation();
   const [myId] = useState(newId);
   // Until it is edited, the default follows the language.
-  const [edited, setRows] = useState<Participant[]>();
+  const [edited, setRows] = useState(kept);
   const [showsProblems, setShowsProblems] = useState(false);
   const inputs = useInputs();
   const rows = edited ?? [{ id: myId, name: t('common.me') }];
@@ -23,7 +23,7 @@ export function useParticipants() {
     participants: preview,
     setRows,
     inputs,
-    isEdited: edited !== undefined,
+    edited,
     problems: showsProblems ? problems : undefined,
     /** The participants; or undefined, with the reasons shown at their fields. */
     read() {

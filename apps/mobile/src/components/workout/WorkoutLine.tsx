@@ -1,49 +1,58 @@
-import {
-  formatMs,
-  formatSeconds,
-  isOwnerAlone,
-  rulesOf,
-  standingOf,
-  type Digest,
-} from '@tracker/core';
-import { Badge, IconTile, Text } from '@tracker/ui';
+import { formatMs, isBest, isOwnerAlone, rulesOf, standingOf, type Digest } from '@tracker/core';
+import { Icon, IconTile, Text } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useWords } from '@/i18n/words';
+import { dotted, useWords } from '@/i18n/words';
 import { useHistory } from '@/stores/history';
 
-/** What a card in any list says about a workout. */
-export function WorkoutLine({ digest, trailing }: { digest: Digest; trailing?: ReactNode }) {
-  const { t, moment, scaling, people, earlyEnd } = useWords();
+/** What a row in any list says about a workout. `leading` takes the place of the mode's icon. */
+export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: ReactNode }) {
+  const { t, moment, people, earlyEnd } = useWords();
   const isDoubtful = useHistory(({ digests }) => standingOf(digest.id, digests).isDoubtful);
-  const early = earlyEnd(digest);
+  const isMarked = useHistory(({ digests }) => isBest(digest, digests));
+  const details = dotted(
+    rulesOf(digest).isCourse && t('workout.shortScaling', digest),
+    digest.isEntered && t('workout.entered'),
+    digest.isCorrected && t('workout.corrected'),
+    !isOwnerAlone(digest.people) && people(digest.people),
+  );
+  const caveat = dotted(earlyEnd(digest), isDoubtful && t('workout.doubtful'));
   return (
-    <>
-      <View className="flex-row items-center gap-3">
-        <IconTile name={digest.mode} />
-        <View className="flex-1">
-          <Text variant="heading" numberOfLines={2}>
-            {digest.name}
-          </Text>
-          <Text variant="caption" tone="ink-faint">
-            {moment(digest)}
-          </Text>
-          {!isOwnerAlone(digest.people) && (
-            <Text variant="caption" tone="ink-soft" numberOfLines={1}>
-              {people(digest.people)}
-            </Text>
-          )}
+    <View className="flex-row items-center gap-2.5">
+      {leading ?? (
+        <View accessible role="img" aria-label={t(`workout.${digest.mode}`)}>
+          <IconTile isSmall name={digest.mode} />
         </View>
-        {trailing}
+      )}
+      <View className="flex-1">
+        <Text numberOfLines={1}>{digest.name}</Text>
+        <Text variant="caption" tone="ink-faint" numberOfLines={3}>
+          {dotted(moment(digest, digest), details)}
+        </Text>
+        {caveat !== '' && (
+          <Text variant="caption" tone="flame-text">
+            {caveat}
+          </Text>
+        )}
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        <Badge>{`${t('workout.total')} ${formatMs(digest.totalMs)}`}</Badge>
-        <Badge>{`${t('workout.active')} ${formatSeconds(digest.activeSeconds)}`}</Badge>
-        <Badge>{rulesOf(digest).isCourse ? scaling(digest) : t(`workout.${digest.mode}`)}</Badge>
-        {digest.isCorrected && <Badge>{t('workout.corrected')}</Badge>}
-        {early !== undefined && <Badge isAccent>{early}</Badge>}
-        {isDoubtful && <Badge isAccent>{t('workout.doubtful')}</Badge>}
+      <View className="items-end">
+        <Text variant="dialog" tabular testID="row-time">
+          {formatMs(digest.totalMs)}
+        </Text>
+        {isMarked && <BestMark />}
       </View>
-    </>
+    </View>
+  );
+}
+
+export function BestMark() {
+  const { t } = useWords();
+  return (
+    <View className="flex-row items-center gap-1" testID="best-mark">
+      <Icon name="best" colour="gain" size={12} />
+      <Text variant="small" tone="gain">
+        {t('live.best')}
+      </Text>
+    </View>
   );
 }

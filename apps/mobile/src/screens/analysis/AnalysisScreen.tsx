@@ -5,11 +5,12 @@ import {
   raceCombinations,
   rulesOf,
   scalingKey,
+  withFirst,
   type Digest,
   type Mode,
 } from '@tracker/core';
 import { Button, Choice, EmptyBox, Icon, Overline, PressableCard, Text } from '@tracker/ui';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { ModeChoice } from '@/components/workout/ModeChoice';
@@ -19,8 +20,8 @@ import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
 import { useDigests } from '@/stores/history';
 
-/** Without a mode, that of the latest workout is shown. */
-type Selection = { mode?: Mode; combination?: string; ids: string[] };
+/** Without a mode, that of the latest workout is shown. `firstId` leads the list, to be in view. */
+type Selection = { mode?: Mode; combination?: string; ids: string[]; firstId?: string };
 
 type CandidateProps = {
   digest: Digest;
@@ -39,6 +40,7 @@ function Candidate({ digest, isChosen, isDisabled, onToggle }: CandidateProps) {
   );
   return (
     <PressableCard
+      isRow
       role="checkbox"
       aria-checked={isChosen}
       disabled={isDisabled}
@@ -46,7 +48,7 @@ function Candidate({ digest, isChosen, isDisabled, onToggle }: CandidateProps) {
       testID="analysis-row"
       onPress={() => onToggle(digest)}
     >
-      <WorkoutLine digest={digest} trailing={box} />
+      <WorkoutLine digest={digest} leading={box} />
     </PressableCard>
   );
 }
@@ -90,7 +92,13 @@ function useSelection(digests: readonly Digest[], params: TabRoutes['Analysis'])
   if (params !== seenParams) {
     setSeenParams(params);
     const first = digests.find(({ id }) => id === params?.workoutId);
-    if (first) setSelection({ mode: first.mode, combination: scalingKey(first), ids: [first.id] });
+    if (first)
+      setSelection({
+        mode: first.mode,
+        combination: scalingKey(first),
+        ids: [first.id],
+        firstId: first.id,
+      });
   }
   return [selection, setSelection] as const;
 }
@@ -100,7 +108,9 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
   const navigation = useAppNavigation();
   const digests = useDigests();
   const [selection, setSelection] = useSelection(digests, route.params);
-  const { combination, ids } = selection;
+  const { combination, ids, firstId } = selection;
+  const list = useRef<FlatList<Digest>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [route.params]);
   const mode = selection.mode ?? digests[0]?.mode ?? 'station';
 
   const { isCourse } = rulesOf({ mode });
@@ -117,11 +127,11 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
     const next = chosen.includes(digest)
       ? chosen.filter(other => other !== digest)
       : [...chosen, digest];
-    setSelection({ mode, combination, ids: next.map(({ id }) => id) });
+    setSelection({ ...selection, mode, ids: next.map(({ id }) => id) });
   }
 
   const header = (
-    <View className="gap-3">
+    <View className="gap-2 pb-1.5">
       <ModeChoice
         value={mode}
         onChange={next => setSelection({ mode: next, ids: [] })}
@@ -152,7 +162,8 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
     <TabScreen title={t('common.analysis')} caption={t('analysis.caption')} footer={footer}>
       <FlatList
         {...LONG_LIST_PROPS}
-        data={hasEnough ? candidates : []}
+        ref={list}
+        data={hasEnough ? withFirst(candidates, ({ id }) => id === firstId) : []}
         renderItem={({ item }) => {
           const isChosen = chosen.includes(item);
           return (

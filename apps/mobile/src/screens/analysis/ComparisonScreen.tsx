@@ -21,22 +21,25 @@ import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { dotted, useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { openWorkout, useDigests } from '@/stores/history';
+import { dateLabels, inOneLine } from './dateLabels';
 import { DistributionPie } from './DistributionPie';
-import { letterOf } from './letters';
-import { SplitTable } from './SplitTable';
+import { RepeatTable, SplitTable } from './SplitTable';
 
-function Entrants({ comparison: { workouts, differs } }: { comparison: Comparison }) {
+type Props = { comparison: Comparison; labels: readonly string[] };
+
+function Entrants({ comparison: { workouts, differs }, labels }: Props) {
   const { t, moment, stepName, stepDemand, people, earlyEnd } = useWords();
   const digests = useDigests();
   const [oldest] = workouts;
   const namesPeople = workouts.some(({ participants }) => !isOwnerAlone(participants));
 
   function describeDifference({ routine }: Workout): string {
-    if (!rulesOf(routine).isCourse || !oldest) return t('analysis.differs');
+    const first = inOneLine(labels[0]);
+    if (!rulesOf(routine).isCourse || !oldest) return t('analysis.differs', { first });
     const stations = stationsUnlike(routine, oldest.routine).map(step =>
       dotted(stepName(step), stepDemand(step)),
     );
-    return `${t('analysis.differsRace')}: ${stations.join(', ')}`;
+    return `${t('analysis.differsRace', { first })}: ${stations.join(', ')}`;
   }
 
   return (
@@ -50,15 +53,16 @@ function Entrants({ comparison: { workouts, differs } }: { comparison: Compariso
         );
         return (
           <View key={workout.id} className="flex-row gap-3" testID="compared-workout">
-            <Text variant="heading" className="min-w-4">
-              {letterOf(column)}
+            <Text variant="label" tabular className="min-w-14 pt-0.5">
+              {labels[column]}
             </Text>
             <View className="flex-1">
               <Text>{result.name}</Text>
               <Text variant="caption" tone="ink-faint">
                 {dotted(
                   namesPeople && people(workout.participants),
-                  moment(result),
+                  moment(result, workout),
+                  workout.isEntered && t('workout.entered'),
                   workout.correction && t('workout.corrected'),
                 )}
               </Text>
@@ -75,7 +79,7 @@ function Entrants({ comparison: { workouts, differs } }: { comparison: Compariso
   );
 }
 
-function Swings({ comparison, newest }: { comparison: Comparison; newest: Workout }) {
+function Swings({ comparison, labels, newest }: Props & { newest: Workout }) {
   const { t, stepLabel, scaling, between } = useWords();
   const { routine } = newest;
   const describe = (swing: Swing | undefined) =>
@@ -86,7 +90,7 @@ function Swings({ comparison, newest }: { comparison: Comparison; newest: Workou
     <HeroCard>
       <Text variant="label" tone="flame-bright">
         {dotted(
-          t('analysis.against', { letter: letterOf(comparison.workouts.length - 1) }),
+          t('analysis.against', { last: inOneLine(labels.at(-1)), first: inOneLine(labels[0]) }),
           rulesOf(routine).isCourse && scaling(routine),
         )}
       </Text>
@@ -95,7 +99,11 @@ function Swings({ comparison, newest }: { comparison: Comparison; newest: Workou
           <Text variant="overline" tone="chalk-soft">
             {t(`analysis.${side}`)}
           </Text>
-          <Text variant="dialog" tone="chalk" testID={`time-${side}`}>
+          <Text
+            variant="dialog"
+            tone={side === 'won' && comparison.won ? 'gain-bright' : 'chalk'}
+            testID={`time-${side}`}
+          >
             {describe(comparison[side])}
           </Text>
         </View>
@@ -104,7 +112,7 @@ function Swings({ comparison, newest }: { comparison: Comparison; newest: Workou
   );
 }
 
-function OneWorkout({ workouts }: { workouts: Workout[] }) {
+function OneWorkout({ comparison: { workouts }, labels }: Props) {
   const { t } = useTranslation();
   const [shownId, setShownId] = useState(workouts.at(-1)?.id);
   const shown = workouts.find(({ id }) => id === shownId);
@@ -113,9 +121,11 @@ function OneWorkout({ workouts }: { workouts: Workout[] }) {
     <>
       <Card title={t('analysis.distribution')}>
         <Choice
-          layout="track"
           label={t('analysis.shown')}
-          options={workouts.map(({ id }, column) => ({ value: id, label: letterOf(column) }))}
+          options={workouts.map(({ id }, column) => ({
+            value: id,
+            label: inOneLine(labels[column]),
+          }))}
           value={shownId}
           onChange={setShownId}
         />
@@ -127,31 +137,38 @@ function OneWorkout({ workouts }: { workouts: Workout[] }) {
 }
 
 function Charts({ comparison }: { comparison: Comparison }) {
-  const { t } = useTranslation();
+  const words = useWords();
+  const { t } = words;
   const { workouts } = comparison;
+  const labels = dateLabels(words, workouts);
+  const props = { comparison, labels };
   const newest = workouts.at(-1);
   const totals = workouts.map(workout => breakdownOf(workout).seconds);
   return (
     <>
-      {newest && <Swings comparison={comparison} newest={newest} />}
-      <Entrants comparison={comparison} />
+      {newest && <Swings {...props} newest={newest} />}
+      <Entrants {...props} />
       <Card title={t('analysis.totalTime')} testID="chart-total">
         <TimeBars
-          bars={totals.map(({ total }, column) => ({ label: letterOf(column), seconds: total }))}
+          bars={totals.map(({ total }, column) => ({
+            label: labels[column] ?? '',
+            seconds: total,
+          }))}
         />
       </Card>
       <Card title={t('analysis.activeAndPause')} testID="chart-active">
         <TimeBars
           bars={totals.map(({ total, active }, column) => ({
-            label: letterOf(column),
+            label: labels[column] ?? '',
             seconds: active,
             stacked: total - active,
           }))}
           legend={{ lower: t('workout.active'), upper: t('workout.pause') }}
         />
       </Card>
-      <SplitTable comparison={comparison} />
-      <OneWorkout workouts={workouts} />
+      <RepeatTable {...props} />
+      <SplitTable {...props} />
+      <OneWorkout {...props} />
     </>
   );
 }

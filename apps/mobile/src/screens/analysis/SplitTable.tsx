@@ -1,5 +1,5 @@
 import {
-  formatDifference,
+  compareRepeats,
   formatSeconds,
   type ComparedExercise,
   type ComparedTotal,
@@ -10,9 +10,10 @@ import { Card, Icon, Text, Touchable } from '@tracker/ui';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import { TimeBars } from '@/components/charts/TimeBars';
+import { Difference } from '@/components/workout/Difference';
 import { useGrowingList } from '@/hooks/useGrowingList';
 import { DASH, dotted, useWords } from '@/i18n/words';
-import { letterOf } from './letters';
+import { inOneLine } from './dateLabels';
 
 const ROWS_PER_HEADER = 8;
 
@@ -23,19 +24,20 @@ function figureOf(split: Split | undefined): string {
   return split.status === 'cut' ? `(${time})` : time;
 }
 
-type CellProps = { figure: string; difference?: number; demand?: string };
+type CellProps = { figure: string; difference?: number; demand?: string; testID?: string };
 
-function Cell({ figure, difference, demand }: CellProps) {
+function Cell({ figure, difference, demand, testID = 'split-cell' }: CellProps) {
   return (
-    <View className="flex-1" testID="split-cell">
-      <Text variant="caption" tabular maxFontSizeMultiplier={1.1}>
+    <View className="flex-1" testID={testID}>
+      <Text
+        variant={figure.length > 5 ? 'small' : 'caption'}
+        tabular
+        maxFontSizeMultiplier={1.1}
+        className="leading-[17px]"
+      >
         {figure}
       </Text>
-      {difference !== undefined && (
-        <Text variant="small" tone={difference < 0 ? 'flame-text' : 'ink-faint'} tabular>
-          {formatDifference(difference)}
-        </Text>
-      )}
+      <Difference variant="small" seconds={difference} />
       {demand !== undefined && (
         <Text variant="small" tone="ink-soft">
           {demand}
@@ -45,7 +47,26 @@ function Cell({ figure, difference, demand }: CellProps) {
   );
 }
 
-function ExerciseLine({ exercise, rounds }: { exercise: ComparedExercise; rounds: number }) {
+type Labels = { labels: readonly string[] };
+type TableProps = Labels & { comparison: Comparison };
+
+function Heads({ labels }: Labels) {
+  return (
+    <View className="-mx-2 flex-row rounded-tile bg-shade px-2 py-1">
+      {labels.map((label, column) => (
+        <Text key={column} variant="small" className="flex-1">
+          {label}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function ExerciseLine({
+  exercise,
+  rounds,
+  labels,
+}: Labels & { exercise: ComparedExercise; rounds: number }) {
   const { t, stepLabel, stepDemand } = useWords();
   const [isOpen, setIsOpen] = useState(false);
   const { step, splits, differences, varies } = exercise;
@@ -87,7 +108,7 @@ function ExerciseLine({ exercise, rounds }: { exercise: ComparedExercise; rounds
         <View className="pb-3" testID="chart-exercise">
           <TimeBars
             bars={splits.map((split, column) => ({
-              label: letterOf(column),
+              label: labels[column] ?? '',
               seconds: split?.status === 'done' ? split.seconds : undefined,
               figure: figureOf(split),
             }))}
@@ -111,30 +132,47 @@ function TotalLine({ label, total }: { label: string; total: ComparedTotal }) {
   );
 }
 
-export function SplitTable({
-  comparison: { workouts, rounds, exercises, transitions, net },
-}: {
-  comparison: Comparison;
-}) {
+export function RepeatTable({ comparison: { workouts }, labels }: TableProps) {
+  const { t, numberedName, stepDemand } = useWords();
+  const rows = compareRepeats(workouts);
+  if (rows.length === 0) return null;
+  return (
+    <Card title={t('summary.repeats')} caption={t('summary.repeatsHint')}>
+      <Heads labels={labels} />
+      {rows.map(({ key, step, repeats }) => (
+        <View key={key} className="gap-0.5" testID="compared-repeat">
+          <Text variant="label">{dotted(numberedName(step), stepDemand(step))}</Text>
+          <View className="flex-row">
+            {repeats.map((repeat, column) => (
+              <Cell
+                key={column}
+                figure={repeat ? formatSeconds(repeat.averageSeconds) : DASH}
+                difference={repeat?.fadeSeconds}
+                testID="repeat-cell"
+              />
+            ))}
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function SplitTable({ comparison, labels }: TableProps) {
+  const { workouts, rounds, exercises, transitions, net } = comparison;
   const { t, between } = useWords();
   const { shown, more } = useGrowingList(exercises);
   const [oldest] = workouts;
-  const letters = (
-    <View className="flex-row rounded-tile bg-shade py-1">
-      {workouts.map(({ id }, column) => (
-        <Text key={id} variant="label" className="flex-1 pl-2">
-          {letterOf(column)}
-        </Text>
-      ))}
-    </View>
-  );
   return (
-    <Card title={t('analysis.splits')} caption={t('analysis.splitsHint')}>
+    <Card
+      title={t('analysis.splits')}
+      caption={t('analysis.splitsHint', { first: inOneLine(labels[0]) })}
+    >
       <View>
         {shown.map((exercise, row) => (
           <Fragment key={exercise.key}>
-            {row % ROWS_PER_HEADER === 0 && letters}
-            <ExerciseLine exercise={exercise} rounds={rounds} />
+            {row % ROWS_PER_HEADER === 0 && <Heads labels={labels} />}
+            <ExerciseLine exercise={exercise} rounds={rounds} labels={labels} />
           </Fragment>
         ))}
         {more}

@@ -1,23 +1,18 @@
-import { followsTemplate, readDraft, rulesOf, type Routine } from '@tracker/core';
+import { readDraft, rulesOf } from '@tracker/core';
 import { Button, Card, Field, FieldError, Note, type FieldProps } from '@tracker/ui';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { askFirst } from '@/stores/question';
-import { ModeChoice } from '@/components/workout/ModeChoice';
-import { ParticipantsEditor, useParticipants } from '@/components/workout/Participants';
 import { PushedScreen } from '@/components/layout/Screen';
-import { useInputs } from '@/hooks/useInputs';
-import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { ModeChoice } from '@/components/workout/ModeChoice';
+import { ParticipantsEditor } from '@/components/workout/Participants';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
-import { rememberRoutine } from '@/stores/preferences';
-import { addTemplate, addTemplateCopy, readTemplate, updateTemplate } from '@/stores/templates';
-import { createDraftStore, problemsOf, useFieldError, type DraftStore } from './draftStore';
+import { problemsOf, useFieldError, type DraftStore } from './draftStore';
 import { ExerciseList } from './ExerciseList';
+import { IntervalTiming } from './IntervalTiming';
 import { RaceSetup } from './race/RaceSetup';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useBuilder } from './useBuilder';
 
 function DraftInput({
   store,
@@ -54,55 +49,35 @@ function FormProblem({ store }: { store: DraftStore }) {
   return <FieldError>{message}</FieldError>;
 }
 
-export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
+/** The message for the rounds stands below both fields, since its own is too narrow. */
+function NameAndRounds({ store, hasRounds }: { store: DraftStore; hasRounds: boolean }) {
+  const roundsError = useFieldError(store, 'rounds');
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <DraftInput store={store} field="name" testID="builder-name" className="flex-1" wraps />
+        {hasRounds && (
+          <DraftInput
+            store={store}
+            field="rounds"
+            testID="rounds"
+            inputMode="numeric"
+            className="w-18"
+            error={undefined}
+            isInvalid={roundsError !== undefined}
+          />
+        )}
+      </View>
+      <FieldError>{roundsError}</FieldError>
+    </>
+  );
+}
+
+export function BuilderScreen(props: ScreenProps<'Builder'>) {
   const { t } = useTranslation();
-  const { templateId } = route.params;
-  const [template] = useState(() =>
-    templateId === undefined ? undefined : readTemplate(templateId),
-  );
-  const inputs = useInputs();
-  const [store] = useState(() =>
-    createDraftStore({
-      mode: route.params.mode,
-      template,
-      inputs,
-      defaultName: name => t(`workout.${name}Name`),
-    }),
-  );
+  const { store, people, isTemplate, start, save } = useBuilder(props);
   const mode = useStore(store, ({ draft }) => draft.mode);
-  const isEdited = useStore(store, state => state.isEdited);
-  const people = useParticipants();
-  const leave = useLeaveGuard(isEdited || people.isEdited, t('builder.leaveBody'));
-  const startWorkout = useStartWorkout();
-
-  function start() {
-    const routine = store.read();
-    const participants = routine && people.read();
-    if (!routine || !participants) return;
-    const isAttempt = template && followsTemplate(routine, template);
-    startWorkout({ routine, participants, templateId: isAttempt ? template.id : undefined }, () =>
-      leave(() => navigation.replace('Live')),
-    );
-  }
-
-  function save() {
-    const routine = store.read();
-    if (!routine) return;
-    const saveBy = (write?: (routine: Routine) => unknown) => {
-      write?.(routine);
-      rememberRoutine(routine);
-      leave(() => navigation.popTo('Tabs', { screen: 'Templates' }));
-    };
-    if (!template) return saveBy(addTemplate);
-    const refusal = updateTemplate(template.id, routine);
-    if (!refusal) return saveBy();
-    askFirst({
-      title: t('builder.refused'),
-      body: t(`templates.${refusal}`),
-      confirmLabel: t('builder.saveCopy'),
-      onConfirm: () => saveBy(addTemplateCopy),
-    });
-  }
+  const { isCourse, isCountdown, mostRounds } = rulesOf({ mode });
 
   const footer = (
     <>
@@ -111,7 +86,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
         <Button
           look="light"
           className="flex-1"
-          label={t(template ? 'builder.saveChanges' : 'builder.save')}
+          label={t(isTemplate ? 'builder.saveChanges' : 'builder.save')}
           testID="builder-save"
           onPress={save}
         />
@@ -125,25 +100,23 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>) {
       </View>
     </>
   );
-  const lead = template ? (
-    <Note icon="lock">{t(isEdited ? 'builder.untied' : 'templates.willLock')}</Note>
+  const lead = isTemplate ? (
+    <Note icon="lock">{t('templates.willLock')}</Note>
   ) : (
     <ModeChoice value={mode} onChange={store.switchMode} testID="builder-mode" />
   );
   const details = (
     <>
       <Card>
-        <DraftInput store={store} field="name" testID="builder-name" />
-        {rulesOf({ mode }).mostRounds > 1 && (
-          <DraftInput store={store} field="rounds" testID="rounds" inputMode="numeric" />
-        )}
+        <NameAndRounds store={store} hasRounds={mostRounds > 1} />
+        {isCountdown && <IntervalTiming store={store} />}
       </Card>
       <ParticipantsEditor state={people} />
     </>
   );
   return (
-    <PushedScreen title={t(template ? 'builder.editTitle' : 'builder.title')} footer={footer}>
-      {rulesOf({ mode }).isCourse ? (
+    <PushedScreen title={t(isTemplate ? 'builder.editTitle' : 'builder.title')} footer={footer}>
+      {isCourse ? (
         <RaceSetup store={store} header={lead} footer={details} />
       ) : (
         <ExerciseList

@@ -6,6 +6,7 @@ import {
   rulesOf,
   withKind,
   withNextUnit,
+  type RowField,
 } from '@tracker/core';
 import { Button, FieldError, Icon, Text, Touchable } from '@tracker/ui';
 import { useState } from 'react';
@@ -15,39 +16,62 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { newId } from '@/device/ids';
+import { DASH } from '@/i18n/words';
 import { useFieldError, type DraftStore } from './draftStore';
 import { editRow, submitName } from './rowActions';
 import { RowInput } from './RowInput';
 
 type RowProps = { store: DraftStore; rowId: string; index: number };
 
-function Timing({ store, rowId }: RowProps) {
+/** For fields too narrow for their messages. */
+function RowError({ store, rowId, field }: Omit<RowProps, 'index'> & { field: RowField }) {
+  return <FieldError>{useFieldError(store, fieldOf({ id: rowId }, field))}</FieldError>;
+}
+
+const useUnit = ({ store, index }: RowProps) =>
+  useStore(store, ({ draft }) => draft.rows[index]?.unit ?? 'reps');
+
+function Timing(props: RowProps) {
   const { t } = useTranslation();
+  const { store, rowId } = props;
+  const unit = t(`workout.${useUnit(props)}`);
+  const fields = [
+    ['work', t('builder.workSeconds'), 'work-seconds'],
+    ['rest', t('builder.restSeconds'), 'rest-seconds'],
+    ['target', t('builder.targetIn', { unit }), 'exercise-target'],
+  ] as const;
   return (
-    <View className="flex-row gap-2">
-      {(['work', 'rest'] as const).map(field => (
-        <RowInput
-          key={field}
-          store={store}
-          rowId={rowId}
-          field={field}
-          className="flex-1"
-          label={t(`builder.${field}Seconds`)}
-          caption={t(`builder.${field}Seconds`)}
-          testID={`${field}-seconds`}
-          inputMode="numeric"
-          selectTextOnFocus
-        />
+    <>
+      <View className="flex-row items-end gap-1.5">
+        {fields.map(([field, label, testID]) => (
+          <RowInput
+            key={field}
+            store={store}
+            rowId={rowId}
+            field={field}
+            hidesError
+            className="flex-1"
+            label={label}
+            caption={label}
+            placeholder={DASH}
+            testID={testID}
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+        ))}
+      </View>
+      {fields.map(([field]) => (
+        <RowError key={field} store={store} rowId={rowId} field={field} />
       ))}
-    </View>
+    </>
   );
 }
 
-function Demand({ store, rowId, index }: RowProps) {
+function Demand(props: RowProps) {
   const { t } = useTranslation();
+  const { store, rowId, index } = props;
   const kind = useStore(store, ({ draft }) => draft.rows[index]?.kind ?? 'station');
-  const unit = useStore(store, ({ draft }) => draft.rows[index]?.unit ?? 'reps');
-  const error = useFieldError(store, fieldOf({ id: rowId }, 'target'));
+  const unit = useUnit(props);
   const number = index + 1;
   const [kindName, unitName] = [t(`workout.${kind}`), t(`workout.${unit}`)];
 
@@ -71,7 +95,8 @@ function Demand({ store, rowId, index }: RowProps) {
           rowId={rowId}
           field="target"
           hidesError
-          className="grow basis-18"
+          className="grow basis-16"
+          selectTextOnFocus
           label={t('builder.targetOf', { number })}
           placeholder={t('workout.target')}
           testID="exercise-target"
@@ -87,8 +112,22 @@ function Demand({ store, rowId, index }: RowProps) {
           testID="exercise-unit"
           onPress={() => editRow(store, rowId, withNextUnit)}
         />
+        <RowInput
+          store={store}
+          rowId={rowId}
+          field="load"
+          hidesError
+          className="grow basis-16"
+          label={t('builder.loadOf', { number })}
+          placeholder={DASH}
+          unit={t('workout.kg')}
+          testID="exercise-load"
+          inputMode="decimal"
+          selectTextOnFocus
+        />
       </View>
-      <FieldError>{error}</FieldError>
+      <RowError store={store} rowId={rowId} field="target" />
+      <RowError store={store} rowId={rowId} field="load" />
     </>
   );
 }
@@ -171,11 +210,11 @@ export function ExerciseRow(props: RowProps) {
             field="name"
             className="flex-1"
             label={name}
-            placeholder={name}
+            placeholder={isTimed ? t('builder.optionalName') : name}
             testID="exercise-name"
             enterKeyHint="next"
             submitBehavior="submit"
-            blurOnSubmit={false}
+            wraps
             onSubmitEditing={() => submitName(store, index)}
           />
           <Button

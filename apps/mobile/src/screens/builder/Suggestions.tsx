@@ -1,4 +1,4 @@
-import { catalogueOf, completionsOf, type Exercise } from '@tracker/core';
+import { catalogueOf, completionsOf, withOwnNames, type Exercise } from '@tracker/core';
 import { Button } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -16,11 +16,20 @@ type SuggestionsProps = {
   onPick: (exercise: Exercise, completesTyping: boolean) => void;
 };
 
-/** Earlier exercises, then common ones; narrowed to those that would complete the name being typed. */
+/** Earlier exercises, then common ones and this draft's; narrowed to those that would complete the name being typed. */
 export function Suggestions({ store, onPick }: SuggestionsProps) {
   const { t } = useTranslation();
   const used = usePreferences(preferences => preferences.usedExercises);
-  const known = catalogueOf(used, id => t(`exercises.${id}`));
+  const ownNames = useStore(
+    store,
+    useShallow(({ draft, typingId }) =>
+      draft.rows.flatMap(row => (row.id === typingId ? [] : row.name)),
+    ),
+  );
+  const known = withOwnNames(
+    catalogueOf(used, id => t(`exercises.${id}`)),
+    ownNames,
+  );
   const matches = useStore(
     store,
     useShallow(({ draft, typingId }) =>

@@ -3,9 +3,11 @@ import {
   newDraft,
   readDraft,
   rulesOf,
+  withMode,
   type Draft,
   type DraftRow,
   type Mode,
+  type SavedBuilder,
   type Template,
 } from '@tracker/core';
 import { createStore, useStore } from 'zustand';
@@ -14,10 +16,7 @@ import { newId } from '@/device/ids';
 import { useWords } from '@/i18n/words';
 import { usePreferences } from '@/stores/preferences';
 
-export type DraftState = {
-  draft: Draft;
-  /** A race and an exercise list share no rows, so one waits here while the other is shown. */
-  setAside?: Draft;
+export type DraftState = Pick<SavedBuilder, 'draft' | 'setAside' | 'goal'> & {
   /** The row whose name is being typed. */
   typingId?: string;
   isEdited: boolean;
@@ -32,19 +31,22 @@ export const problemsOf = ({ draft, showsProblems }: DraftState) =>
 type Origin = {
   mode: Mode;
   template: Template | undefined;
+  kept: SavedBuilder | undefined;
   defaultName: (mode: Mode) => string;
   inputs: Inputs;
 };
 
 /** A store rather than screen state, so that a keystroke renders its own row and no other. */
-export function createDraftStore({ mode: firstMode, template, defaultName, inputs }: Origin) {
+export function createDraftStore({ mode: firstMode, template, kept, defaultName, inputs }: Origin) {
   function fresh(mode: Mode) {
     const { raceStations: exercises, raceDivision: division } = usePreferences.getState();
     return newDraft(mode, defaultName(mode), { exercises, division }, newId);
   }
   const store = createStore<DraftState>(() => ({
-    draft: template ? draftFrom(template.routine) : fresh(firstMode),
-    isEdited: false,
+    draft: kept?.draft ?? (template ? draftFrom(template.routine) : fresh(firstMode)),
+    setAside: kept?.setAside,
+    goal: kept?.goal,
+    isEdited: kept !== undefined,
     showsProblems: false,
   }));
 
@@ -64,7 +66,7 @@ export function createDraftStore({ mode: firstMode, template, defaultName, input
       const swapsRows = rulesOf({ mode }).isCourse !== rulesOf(draft).isCourse;
       const name = draft.name === defaultName(draft.mode) ? defaultName(mode) : draft.name;
       store.setState({
-        draft: { ...(swapsRows ? (setAside ?? fresh(mode)) : draft), mode, name },
+        draft: { ...withMode(swapsRows ? (setAside ?? fresh(mode)) : draft, mode), name },
         setAside: swapsRows ? draft : setAside,
         showsProblems: false,
       });

@@ -1,9 +1,12 @@
 import {
+  asLastGiven,
   blankRow,
   changeRow,
   fieldOf,
   isBlank,
   isFull,
+  readDraft,
+  rulesOf,
   takeSuggestion,
   withName,
   type DraftRow,
@@ -43,6 +46,18 @@ export function submitName(store: DraftStore, index: number) {
 }
 
 export function applySuggestion(store: DraftStore, exercise: Exercise, completesTyping: boolean) {
-  const typingId = completesTyping ? store.getState().typingId : undefined;
-  store.editRows(rows => takeSuggestion(rows, exercise, typingId, newId()));
+  const { draft, typingId } = store.getState();
+  const completedId = completesTyping ? typingId : undefined;
+  const others = readDraft(draft).preview.exercises.filter(({ id }) => id !== completedId);
+  const suggestion = asLastGiven(exercise, others);
+  // A target that had no time limit is no guide to what fits into an interval.
+  const fits = !rulesOf(draft).isCountdown || suggestion.workSec !== undefined;
+  store.editRows(rows =>
+    takeSuggestion(
+      rows,
+      fits ? suggestion : { ...suggestion, target: undefined },
+      completedId,
+      newId(),
+    ),
+  );
 }

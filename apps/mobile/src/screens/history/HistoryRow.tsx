@@ -3,21 +3,20 @@ import { Icon, PressableCard } from '@tracker/ui';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useTrashWithUndo } from '@/hooks/useTrashWithUndo';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useAppNavigation } from '@/navigation/routes';
+import { moveToTrash } from '@/stores/history';
 
 const SWIPE_DISTANCE = 90;
 
 const renderTrashSign = () => (
-  <View className="flex-1 items-end justify-center rounded-hero bg-flame-fill px-6">
+  <View className="flex-1 items-end justify-center rounded-card bg-flame-fill px-6">
     <Icon name="trash" colour="card" size={24} />
   </View>
 );
 
 export function HistoryRow({ digest }: { digest: Digest }) {
   const navigation = useAppNavigation();
-  const trashWithUndo = useTrashWithUndo();
   // A browser ends a swipe with a click.
   const wasSwiped = useRef(false);
   return (
@@ -25,10 +24,11 @@ export function HistoryRow({ digest }: { digest: Digest }) {
       rightThreshold={SWIPE_DISTANCE}
       renderRightActions={renderTrashSign}
       onSwipeableOpenStartDrag={() => (wasSwiped.current = true)}
-      onSwipeableWillOpen={() => trashWithUndo(digest.id)}
+      onSwipeableWillOpen={() => moveToTrash(digest.id)}
       onSwipeableClose={() => (wasSwiped.current = false)}
     >
       <PressableCard
+        isRow
         testID="history-row"
         onPress={() =>
           wasSwiped.current || navigation.navigate('Summary', { workoutId: digest.id })

@@ -1,5 +1,5 @@
-import type { Digest, Mode } from '@tracker/core';
-import { Button, EmptyBox, Overline } from '@tracker/ui';
+import { RACE_STATIONS, searchHistory, type Digest, type Mode } from '@tracker/core';
+import { Button, EmptyBox, Field, Overline } from '@tracker/ui';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { ModeChoice } from '@/components/workout/ModeChoice';
@@ -14,14 +14,19 @@ export function HistoryScreen() {
   const navigation = useAppNavigation();
   const digests = useDigests();
   const [filter, setFilter] = useState<Mode | 'all'>('all');
-  const shown = filter === 'all' ? digests : digests.filter(({ mode }) => mode === filter);
+  const [query, setQuery] = useState('');
+  const found = searchHistory(digests, query, {
+    owner: t('common.me'),
+    raceExercises: (['run', ...RACE_STATIONS] as const).map(slot => t(`exercises.${slot}`)),
+  });
+  const shown = filter === 'all' ? found : found.filter(({ mode }) => mode === filter);
 
   // Months are found row by row, so that opening the list costs the same after years.
   function renderRow({ item, index }: { item: Digest; index: number }) {
     const above = shown[index - 1];
     const heading = month(item);
     return (
-      <View className="gap-3">
+      <View className="gap-2">
         {(!above || month(above) !== heading) && <Overline>{heading}</Overline>}
         <HistoryRow digest={item} />
       </View>
@@ -31,7 +36,7 @@ export function HistoryScreen() {
   return (
     <TabScreen
       title={t('common.history')}
-      caption={t('history.count', { count: digests.length })}
+      caption={t('history.count', { count: shown.length })}
       action={
         <Button
           size="icon"
@@ -48,19 +53,33 @@ export function HistoryScreen() {
         data={shown}
         renderItem={renderRow}
         ListHeaderComponent={
-          <ModeChoice
-            first={{ value: 'all', label: t('history.all') }}
-            value={filter}
-            onChange={setFilter}
-            testID="history-filter"
-          />
+          <View className="gap-2">
+            {digests.length > 0 && (
+              <Field
+                label={t('history.search')}
+                placeholder={t('history.search')}
+                inputMode="search"
+                enterKeyHint="search"
+                clearButtonMode="while-editing"
+                testID="history-search"
+                value={query}
+                onChangeText={setQuery}
+              />
+            )}
+            <ModeChoice
+              first={{ value: 'all', label: t('history.all') }}
+              value={filter}
+              onChange={setFilter}
+              testID="history-filter"
+            />
+          </View>
         }
         ListEmptyComponent={
-          <EmptyBox
-            icon="history"
-            title={t(digests.length > 0 ? 'history.emptyMode' : 'history.empty')}
-            hint={t('history.emptyHint')}
-          />
+          digests.length > 0 ? (
+            <EmptyBox icon="search" title={t('history.noMatch')} hint={t('history.noMatchHint')} />
+          ) : (
+            <EmptyBox icon="history" title={t('history.empty')} hint={t('history.emptyHint')} />
+          )
         }
       />
     </TabScreen>

@@ -1,25 +1,31 @@
 import { daysLeft, TRASH_DAYS } from '@tracker/core';
 import { Button, Card, EmptyBox, Text } from '@tracker/ui';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { askFirst } from '@/stores/question';
 import { LONG_LIST_PROPS, PushedScreen } from '@/components/layout/Screen';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
+import { useWords } from '@/i18n/words';
 import { purgeWorkouts, restoreWorkout, useHistory, type TrashedWorkout } from '@/stores/history';
 
 export function TrashScreen() {
-  const { t } = useTranslation();
+  const { t, day } = useWords();
   const { trash } = useHistory();
   const [openedMs] = useState(Date.now);
 
-  const purge = (items: readonly TrashedWorkout[], confirmLabel: string) =>
+  function purge(items: readonly TrashedWorkout[], confirmLabel: string) {
+    const first = items[0]?.digest;
     askFirst({
-      title: t('history.purge', { count: items.length }),
+      title: t('history.purge', {
+        count: items.length,
+        name: first?.name,
+        day: first && day(first),
+      }),
       body: t('history.purgeBody'),
       confirmLabel,
       onConfirm: () => purgeWorkouts(items.map(({ digest }) => digest.id)),
     });
+  }
 
   const renderRow = ({ item }: { item: TrashedWorkout }) => (
     <Card testID="trash-row">

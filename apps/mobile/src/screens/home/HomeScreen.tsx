@@ -1,10 +1,8 @@
 import { MODES, type Mode } from '@tracker/core';
 import {
-  Button,
   Card,
   Divider,
   EmptyBox,
-  HeroCard,
   Icon,
   IconTile,
   Overline,
@@ -19,35 +17,9 @@ import { ScrollBody, TabScreen } from '@/components/layout/Screen';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useAppNavigation } from '@/navigation/routes';
 import { useDigests } from '@/stores/history';
-import { useLive } from '@/stores/live';
+import { Hero } from './Hero';
 
 const RECENT_COUNT = 3;
-
-function Hero() {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const isLive = useLive(state => state.live !== undefined);
-  return (
-    <HeroCard>
-      <View className="gap-1">
-        <Text variant="overline" tone="chalk-soft">
-          {t('home.heroOverline')}
-        </Text>
-        <Text variant="dialog" tone="chalk">
-          {t(isLive ? 'home.heroLive' : 'home.heroTitle')}
-        </Text>
-      </View>
-      <Button
-        icon="play"
-        label={t(isLive ? 'common.backToWorkout' : 'home.start')}
-        testID="home-start"
-        onPress={() =>
-          isLive ? navigation.navigate('Live') : navigation.navigate('Builder', { mode: 'station' })
-        }
-      />
-    </HeroCard>
-  );
-}
 
 function ModeCard({ mode }: { mode: Mode }) {
   const { t } = useTranslation();
@@ -55,16 +27,19 @@ function ModeCard({ mode }: { mode: Mode }) {
   return (
     <PressableCard
       testID={`mode-${mode}`}
-      className="grow basis-2/5"
+      isRow
+      className="grow basis-2/5 gap-1"
       onPress={() => navigation.navigate('Builder', { mode })}
     >
-      <IconTile name={mode} />
-      <View className="gap-0.5">
-        <Text variant="heading">{t(`workout.${mode}`)}</Text>
-        <Text variant="caption" tone="ink-faint">
-          {t(`home.${mode}`)}
+      <View className="flex-row items-center gap-2">
+        <IconTile isSmall name={mode} />
+        <Text variant="heading" className="shrink">
+          {t(`workout.${mode}`)}
         </Text>
       </View>
+      <Text variant="caption" tone="ink-faint">
+        {t(`home.${mode}`)}
+      </Text>
     </PressableCard>
   );
 }
@@ -78,6 +53,7 @@ function RecentWorkouts() {
   return recent.map(digest => (
     <PressableCard
       key={digest.id}
+      isRow
       testID="recent-row"
       onPress={() => navigation.navigate('Summary', { workoutId: digest.id })}
     >
@@ -125,13 +101,15 @@ export function HomeScreen() {
     <TabScreen title={t('home.title')} caption={t('home.caption')}>
       <ScrollBody>
         <Hero />
-        <View className="flex-row flex-wrap gap-3">
+        <View className="flex-row flex-wrap gap-2">
           {MODES.map(mode => (
             <ModeCard key={mode} mode={mode} />
           ))}
         </View>
         <Overline>{t('home.recent')}</Overline>
-        <RecentWorkouts />
+        <View className="gap-1.5">
+          <RecentWorkouts />
+        </View>
         <Overline>{t('home.more')}</Overline>
         <Links />
       </ScrollBody>

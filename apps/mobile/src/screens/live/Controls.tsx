@@ -42,7 +42,7 @@ function Next({ routine }: { routine: Routine }) {
       size="giant"
       look="primary"
       className=""
-      label={t(completes ? 'live.complete' : 'live.next')}
+      label={t(completes ? 'live.complete' : routine.isEmom ? 'common.done' : 'live.next')}
       testID="live-next"
     />
   );

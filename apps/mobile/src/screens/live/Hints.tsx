@@ -1,10 +1,9 @@
-import { formatMs } from '@tracker/core';
 import { Button, Note, Text } from '@tracker/ui';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { watchSilence } from '@/device/sound/silence';
-import { liveNow } from '@/services/liveClock';
+import { useTextSince } from '@/hooks/useClockText';
 import { send } from '@/services/liveRunner';
 import { usePreferences } from '@/stores/preferences';
 import { readTemplate } from '@/stores/templates';
@@ -12,11 +11,11 @@ import { useShown } from './useShown';
 
 function KeptGoingQuestion({ pausedAt }: { pausedAt: number }) {
   const { t } = useTranslation();
-  const [gapMs] = useState(() => liveNow() - pausedAt);
+  const gap = useTextSince(pausedAt);
   return (
-    <View className="gap-2 rounded-card bg-charcoal-raised p-3">
-      <Text variant="caption" tone="chalk" className="text-center">
-        {t('live.recovered', { gap: formatMs(gapMs) })}
+    <View className="gap-1.5 rounded-card bg-charcoal-raised p-2">
+      <Text variant="caption" tone="chalk" tabular testID="live-recovered" className="text-center">
+        {t('live.recovered', { gap })}
       </Text>
       <Button
         size="small"

@@ -73,9 +73,9 @@ function LiveWorkout() {
             <ScrollView {...SCROLL_PROPS}>
               <Ticks routine={routine} />
               <UnsavedNotice />
-              <RecoveryOffer />
               <PhaseHeading isRoomy={isRoomy} />
               <PhaseClock />
+              <RecoveryOffer />
               {isGroup && <Chips participants={participants} />}
               {!isOnSide && outlook}
               {isCountdown && <SoundHint />}

@@ -76,7 +76,7 @@ function BestFigure({ best }: { best: Workout }) {
   const label = gap === undefined ? 'best' : gap < 0 ? 'ahead' : gap > 0 ? 'behind' : 'level';
   return (
     <Labelled label={t(`live.${label}`)}>
-      <Text variant="figure" tone={label === 'ahead' ? 'flame-bright' : 'chalk'} testID="live-gap">
+      <Text variant="figure" tone={label === 'ahead' ? 'gain-bright' : 'chalk'} testID="live-gap">
         {gap === undefined ? formatSeconds(breakdownOf(best).seconds.net) : formatDifference(gap)}
       </Text>
     </Labelled>

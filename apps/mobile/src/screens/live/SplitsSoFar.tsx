@@ -25,7 +25,7 @@ function SplitLine({ step, routine, ms, gap }: SplitLineProps) {
         {name}
       </Text>
       {gap !== undefined && (
-        <Text tone={gap < 0 ? 'chalk' : 'chalk-soft'} tabular>
+        <Text tone={gap < 0 ? 'gain-bright' : 'chalk-soft'} tabular>
           {formatDifference(gap)}
         </Text>
       )}

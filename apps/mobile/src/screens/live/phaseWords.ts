@@ -36,7 +36,10 @@ export function describeSpan(words: Words, routine: Routine, { kind, step }: Sta
   const { t } = words;
   if (kind === 'preStart') return { status: t('live.preStart'), name: t('live.getReady') };
   if (kind !== 'phase')
-    return { status: t('live.between'), name: words.between(routine, 'transition') };
+    return {
+      status: t(routine.isEmom ? 'workout.rest' : 'live.between'),
+      name: words.between(routine, 'transition'),
+    };
   return {
     status: t(rulesOf(routine).isCountdown ? `workout.${step.kind}` : 'live.running'),
     position: positionOf(words, routine, step),

@@ -55,10 +55,12 @@ const styles = StyleSheet.create({
   },
   quiet: type(36, '500', palette.chalk),
   name: type(58, '700', palette.chalk),
-  total: type(170, '800', palette.chalk),
   label: { ...type(44, '500', palette.chalk), flex: 1 },
   value: { ...type(44, '700', palette.chalk), fontVariant: ['tabular-nums'] },
 });
+
+/** The panel holds seven characters at full size. */
+const totalStyle = (text: string) => type(170 * Math.min(1, 7 / text.length), '800', palette.chalk);
 
 const Line = (props: TextProps) => <Text allowFontScaling={false} {...props} />;
 
@@ -96,7 +98,9 @@ export function StoryCanvas({ content, photo, placement, ref, ...photoEvents }: 
           {content.name}
         </Line>
         {content.note !== undefined && <Line style={styles.quiet}>{content.note}</Line>}
-        <Line style={styles.total}>{content.total}</Line>
+        <Line style={totalStyle(content.total)} testID="story-total">
+          {content.total}
+        </Line>
         <View style={styles.rule} />
         {content.lines.map(([label, value], index) => (
           <View key={index} style={styles.row}>

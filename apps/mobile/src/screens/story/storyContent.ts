@@ -1,6 +1,7 @@
 import {
   breakdownOf,
   formatSeconds,
+  intervalFigures,
   minBy,
   resultOf,
   rulesOf,
@@ -28,40 +29,60 @@ function keySplits(splits: readonly Split[]): Split[] {
     .sort((a, b) => a.step.index - b.step.index);
 }
 
-export function storyContent(
-  { t, day, scaling, stepLabel, earlyEnd }: Words,
-  workout: Workout,
-  maxBpm: number | undefined,
-): StoryContent {
-  const { routine } = workout;
-  const result = resultOf(workout);
-  const breakdown = breakdownOf(workout);
-  const { splits, seconds } = breakdown;
-  const done = splits.filter(({ status, step }) => status === 'done' && step.kind !== 'rest');
-  const isRace = rulesOf(routine).isCourse;
-  const fastestRun = minBy(
-    done.filter(({ step }) => step.kind === 'run'),
-    ({ ms }) => ms,
-  );
+type Time = [label: string, seconds: number];
 
-  const raceTimes: [string, number][] = [
+const finished = (workout: Workout) =>
+  breakdownOf(workout).splits.filter(({ status }) => status === 'done');
+
+function raceTimes({ t }: Words, workout: Workout): Time[] {
+  const { seconds } = breakdownOf(workout);
+  const runs = finished(workout).filter(({ step }) => step.kind === 'run');
+  return [
     [t('workout.runs'), seconds.run],
     [t('workout.stations'), seconds.station],
     [t('workout.transitions'), seconds.transition],
-    [t('story.fastestRun'), fastestRun?.seconds ?? 0],
+    [t('story.fastestRun'), minBy(runs, ({ ms }) => ms)?.seconds ?? 0],
   ];
-  const times = isRace
-    ? raceTimes.filter(([, time]) => time > 0)
-    : keySplits(done).map(split => [stepLabel(split.step, routine), split.seconds] as const);
-  const lines = times.map(([label, time]): [string, string] => [label, formatSeconds(time)]);
+}
+
+function intervalTimes({ t }: Words, workout: Workout): Time[] {
+  const { seconds } = breakdownOf(workout);
+  return [
+    [t('workout.work'), seconds.work],
+    [t('workout.rest'), seconds.rest],
+  ];
+}
+
+function splitTimes({ stepLabel }: Words, workout: Workout): Time[] {
+  return keySplits(finished(workout)).map(({ step, seconds }) => [
+    stepLabel(step, workout.routine),
+    seconds,
+  ]);
+}
+
+export function storyContent(
+  words: Words,
+  workout: Workout,
+  maxBpm: number | undefined,
+): StoryContent {
+  const { t, day, scaling, earlyEnd } = words;
+  const { routine } = workout;
+  const result = resultOf(workout);
+  const breakdown = breakdownOf(workout);
+  const { isCourse, isCountdown } = rulesOf(routine);
+  const lines = (isCourse ? raceTimes : isCountdown ? intervalTimes : splitTimes)(words, workout)
+    .filter(([, time]) => time > 0)
+    .map(([label, time]): [string, string] => [label, formatSeconds(time)]);
+  if (isCountdown) lines.unshift([t('builder.rounds'), String(intervalFigures(workout).rounds)]);
   if (maxBpm !== undefined) lines.push([t('story.maxHeart'), t('heart.bpm', { bpm: maxBpm })]);
 
   return {
     mode: t(`workout.${routine.mode}`),
     date: day(result),
     name: result.name,
-    note: [isRace && scaling(routine), earlyEnd(breakdown)].filter(Boolean).join('\n') || undefined,
-    total: formatSeconds(seconds.total),
+    note:
+      [isCourse && scaling(routine), earlyEnd(breakdown)].filter(Boolean).join('\n') || undefined,
+    total: formatSeconds(breakdown.seconds.total),
     lines,
   };
 }

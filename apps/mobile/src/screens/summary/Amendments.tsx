@@ -15,6 +15,7 @@ import { reopenWorkout } from '@/services/liveRunner';
 import { saveWorkout } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { askFirst } from '@/stores/question';
+import { CompareWithPrevious } from './Actions';
 
 const MOST_NAMED = 3;
 
@@ -118,6 +119,7 @@ export function Amendments({ workout, doubts }: { workout: Workout; doubts: read
           />
         )}
         <WayBack workout={workout} />
+        {!first && <CompareWithPrevious workoutId={workout.id} />}
       </View>
     </Card>
   );

@@ -1,35 +1,28 @@
 import {
   breakdownOf,
   differencesOf,
-  formatDifference,
   formatSeconds,
+  intervalFigures,
   paceOf,
-  type Routine,
+  rulesOf,
   type Split,
   type Workout,
 } from '@tracker/core';
-import { Card, Divider, Meter, Text, ValueRow } from '@tracker/ui';
+import { Card, Disclosure, Divider, Icon, Meter, Text, Touchable, ValueRow } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Difference } from '@/components/workout/Difference';
 import { useGrowingList } from '@/hooks/useGrowingList';
 import { DASH, dotted, useWords } from '@/i18n/words';
+import { useAppNavigation } from '@/navigation/routes';
 
 type PhaseRowProps = {
   split: Split;
-  routine: Routine;
+  workout: Workout;
   longestMs: number;
   best: Workout | undefined;
   isBestSplit: boolean;
 };
-
-function Difference({ seconds, testID }: { seconds: number | undefined; testID: string }) {
-  if (seconds === undefined) return null;
-  return (
-    <Text variant="label" tone={seconds < 0 ? 'flame-text' : 'ink-faint'} tabular testID={testID}>
-      {formatDifference(seconds)}
-    </Text>
-  );
-}
 
 type FollowUpProps = {
   kind: 'rest' | 'transition';
@@ -40,11 +33,11 @@ type FollowUpProps = {
 
 function FollowUp({ kind, label, seconds, difference }: FollowUpProps) {
   return (
-    <View className="flex-row items-baseline gap-3 pl-3">
+    <View className="flex-row items-baseline gap-3 pl-3 pr-5">
       <Text variant="caption" tone="ink-faint" className="flex-1">
         {label}
       </Text>
-      <Difference seconds={difference} testID={`${kind}-difference`} />
+      <Difference variant="caption" seconds={difference} testID={`${kind}-difference`} />
       <Text
         variant="caption"
         tone="ink-faint"
@@ -61,26 +54,25 @@ function FollowUp({ kind, label, seconds, difference }: FollowUpProps) {
 /** Also where only the best had one, so that the differences add up. */
 function TransitionRow({
   split: { transition },
-  routine,
+  workout,
   difference,
-}: Pick<PhaseRowProps, 'split' | 'routine'> & { difference?: number }) {
-  const { t, between } = useWords();
-  if (!transition && difference === undefined) return null;
+}: Pick<PhaseRowProps, 'split' | 'workout'> & { difference?: number }) {
+  const { between } = useWords();
+  if (workout.isEntered || (!transition && difference === undefined)) return null;
   return (
     <FollowUp
       kind="transition"
-      label={dotted(
-        between(routine, 'transition'),
-        transition?.isDetectedPause && t('workout.detected'),
-      )}
+      label={between(workout.routine, 'transition')}
       seconds={transition?.seconds ?? 0}
       difference={difference}
     />
   );
 }
 
-function PhaseRow({ split, routine, longestMs, best, isBestSplit }: PhaseRowProps) {
+function PhaseRow({ split, workout, longestMs, best, isBestSplit }: PhaseRowProps) {
   const { t, stepLabel, stepDemand } = useWords();
+  const navigation = useAppNavigation();
+  const { routine } = workout;
   const { step, status, seconds } = split;
   if (step.kind === 'rest')
     return <FollowUp kind="rest" label={t('workout.rest')} seconds={seconds} />;
@@ -93,9 +85,16 @@ function PhaseRow({ split, routine, longestMs, best, isBestSplit }: PhaseRowProp
     isBestSplit && t('summary.bestSplit'),
   );
   const tone = split.part ? 'ink' : 'ink-faint';
+  const hasTrend = status === 'done' && !rulesOf(routine).isCountdown;
   return (
-    <View className="gap-1.5" testID="phase-row">
-      <View className="flex-row items-baseline gap-3">
+    <View className="gap-1" testID="phase-row">
+      <Touchable
+        role={hasTrend ? 'button' : undefined}
+        disabled={!hasTrend}
+        accessibilityHint={hasTrend ? t('trend.open') : undefined}
+        className="min-h-11 flex-row items-center gap-3 active:opacity-60"
+        onPress={() => navigation.navigate('Trend', { workoutId: workout.id, stepId: step.id })}
+      >
         <View className="flex-1">
           <Text tone={tone}>{stepLabel(step, routine)}</Text>
           {detail !== '' && (
@@ -108,22 +107,23 @@ function PhaseRow({ split, routine, longestMs, best, isBestSplit }: PhaseRowProp
         <Text variant="heading" tone={tone} tabular testID="phase-time">
           {status === 'notReached' ? DASH : formatSeconds(seconds)}
         </Text>
-      </View>
+        <View className="-ml-2 w-4">
+          {hasTrend && <Icon name="forward" colour="ink-faint" size={16} />}
+        </View>
+      </Touchable>
       {split.part && <Meter share={split.ms / longestMs} isAccent={step.kind !== 'run'} />}
-      <TransitionRow split={split} routine={routine} difference={differences.transition} />
+      <TransitionRow split={split} workout={workout} difference={differences.transition} />
     </View>
   );
 }
 
-export function PhaseTable({
-  workout,
-  best,
-  bestSplits,
-}: {
+type PhaseTableProps = {
   workout: Workout;
   best: Workout | undefined;
   bestSplits: readonly Split[];
-}) {
+};
+
+function PhaseRows({ workout, best, bestSplits }: PhaseTableProps) {
   const { t } = useTranslation();
   const { splits, seconds } = breakdownOf(workout);
   const { shown, more } = useGrowingList(
@@ -131,23 +131,43 @@ export function PhaseTable({
   );
   const longestMs = splits.reduce((longest, { ms }) => Math.max(longest, ms), 0);
   return (
-    <Card title={t('summary.phases')} caption={best && t('summary.phasesAgainstBest')}>
-      {shown.map(split => (
-        <PhaseRow
-          key={split.step.index}
-          split={split}
-          routine={workout.routine}
-          longestMs={longestMs}
-          isBestSplit={bestSplits.includes(split)}
-          best={best}
-        />
-      ))}
+    <>
+      <View className="gap-1.5">
+        {shown.map(split => (
+          <PhaseRow
+            key={split.step.index}
+            split={split}
+            workout={workout}
+            longestMs={longestMs}
+            isBestSplit={bestSplits.includes(split)}
+            best={best}
+          />
+        ))}
+      </View>
       {more}
       <Divider />
       {seconds.manual > 0 && (
         <ValueRow label={t('workout.manual')} value={formatSeconds(seconds.manual)} />
       )}
       <ValueRow label={t('workout.total')} value={formatSeconds(seconds.total)} />
+    </>
+  );
+}
+
+/** Where an interval's rounds went as planned, its rows are all alike and start folded. */
+export function PhaseTable(props: PhaseTableProps) {
+  const { t } = useTranslation();
+  const { workout, best } = props;
+  const { routine } = workout;
+  const isRepetitive =
+    rulesOf(routine).isCountdown && routine.rounds > 1 && intervalFigures(workout).isAsPlanned;
+  return isRepetitive ? (
+    <Disclosure title={t('summary.phases')} testID="summary-phases">
+      <PhaseRows {...props} />
+    </Disclosure>
+  ) : (
+    <Card title={t('summary.phases')} caption={best && t('summary.phasesAgainstBest')}>
+      <PhaseRows {...props} />
     </Card>
   );
 }

@@ -49,7 +49,7 @@ export function RaceFigures({
       {bestSplits.length > 0 && (
         <Note
           icon="best"
-          look="accent"
+          look="gain"
           testID="summary-best-splits"
         >{`${t('summary.bestSplits')}: ${bestNames}`}</Note>
       )}

@@ -8,61 +8,20 @@ import {
 } from '@tracker/core';
 import { Button, Card, EmptyBox, Note, Text } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { HeartPanel } from '@/components/workout/HeartPanel';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
-import { useStartWorkout } from '@/hooks/useStartWorkout';
-import { useTrashWithUndo } from '@/hooks/useTrashWithUndo';
-import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
-import { openWorkout, useDigests, useWorkout } from '@/stores/history';
+import type { ScreenProps } from '@/navigation/routes';
+import { moveToTrash, openWorkout, useDigests, useWorkout } from '@/stores/history';
 import { useLive } from '@/stores/live';
+import { Actions } from './Actions';
 import { Amendments } from './Amendments';
-import { ExportCsv } from './ExportCsv';
+import { IntervalFigures } from './IntervalFigures';
 import { PeopleResults } from './PeopleResults';
 import { PhaseTable } from './PhaseTable';
 import { RaceFigures } from './RaceFigures';
+import { Repeats } from './Repeats';
 import { TemplateTrend } from './TemplateTrend';
 import { Totals } from './Totals';
-
-function Actions({ workout }: { workout: Workout }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const startWorkout = useStartWorkout();
-  const { id: workoutId, routine, participants, templateId } = workout;
-
-  const again = () =>
-    startWorkout({ routine, participants, templateId }, () => navigation.replace('Live'));
-
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        look="light"
-        className="grow"
-        icon="image"
-        label={t('summary.story')}
-        testID="summary-story"
-        onPress={() => navigation.navigate('Story', { workoutId })}
-      />
-      <Button
-        look="light"
-        className="grow"
-        icon="analysis"
-        label={t('summary.compare')}
-        testID="summary-compare"
-        onPress={() => navigation.popTo('Tabs', { screen: 'Analysis', params: { workoutId } })}
-      />
-      <ExportCsv workout={workout} />
-      <Button
-        look="dark"
-        className="w-full"
-        icon="again"
-        label={t('summary.again')}
-        testID="summary-again"
-        onPress={again}
-      />
-    </View>
-  );
-}
 
 function Report({ workout }: { workout: Workout }) {
   const { t } = useTranslation();
@@ -94,6 +53,8 @@ function Report({ workout }: { workout: Workout }) {
       {rulesOf(workout.routine).isCourse && (
         <RaceFigures workout={workout} bestSplits={bestSplits} />
       )}
+      {rulesOf(workout.routine).isCountdown && <IntervalFigures workout={workout} />}
+      {!rulesOf(workout.routine).isCourse && <Repeats workout={workout} />}
       <PhaseTable workout={workout} best={best} bestSplits={bestSplits} />
       <PeopleResults workout={workout} />
       <HeartPanel workout={workout} />
@@ -107,11 +68,10 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   const { t } = useTranslation();
   const { workoutId, isFresh = false } = route.params;
   const workout = useWorkout(workoutId);
-  const trashWithUndo = useTrashWithUndo();
 
   function trash() {
     navigation.goBack();
-    trashWithUndo(workoutId);
+    moveToTrash(workoutId);
   }
 
   const action = (

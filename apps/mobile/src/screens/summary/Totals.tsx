@@ -26,7 +26,7 @@ function AgainstBest({ workout, best }: { workout: Workout; best: Workout }) {
   return (
     <Note
       icon={isNewBest ? 'best' : 'interval'}
-      look={isNewBest ? 'accent' : 'onDark'}
+      look={isNewBest ? 'gain' : 'onDark'}
       testID="summary-best"
     >
       {dotted(text, own.seconds.manual + other.seconds.manual > 0 && t('summary.withoutManual'))}
@@ -48,7 +48,7 @@ export function Totals({ workout, best }: { workout: Workout; best: Workout | un
           {result.name}
         </Text>
         <Text variant="caption" tone="chalk-soft">
-          {dotted(t(`workout.${routine.mode}`), moment(result))}
+          {dotted(t(`workout.${routine.mode}`), moment(result, workout))}
         </Text>
         {!isOwnerAlone(participants) && (
           <Text variant="caption" tone="chalk" numberOfLines={2}>
@@ -63,7 +63,11 @@ export function Totals({ workout, best }: { workout: Workout; best: Workout | un
       </View>
       <View>
         <Text variant="overline" tone="chalk-soft">
-          {dotted(t('workout.total'), workout.correction && t('workout.corrected'))}
+          {dotted(
+            t('workout.total'),
+            workout.isEntered && t('workout.entered'),
+            workout.correction && t('workout.corrected'),
+          )}
         </Text>
         <Text variant="display" tone="chalk" testID="summary-total">
           {formatSeconds(seconds.total)}

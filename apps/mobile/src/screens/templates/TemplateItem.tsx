@@ -3,59 +3,41 @@ import {
   editRefusal,
   formatMs,
   peopleKey,
-  rulesOf,
   standingOf,
   type Participant,
-  type Routine,
   type Template,
 } from '@tracker/core';
 import { Badge, Button, Icon, IconTile, Note, PressableCard, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { askFirst } from '@/stores/question';
-import { dotted, useWords, type Words } from '@/i18n/words';
+import { dotted, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { useDigests } from '@/stores/history';
 import { useLive } from '@/stores/live';
-import { addTemplateCopy, deleteTemplate } from '@/stores/templates';
+import { deleteTemplate } from '@/stores/templates';
+import { describeRoutine } from './describeRoutine';
 
-function describeRoutine({ t, scaling, target, load, exerciseName }: Words, routine: Routine) {
-  const { rounds, exercises } = routine;
-  const { isCourse, isCountdown } = rulesOf(routine);
-  if (isCourse) {
-    const loads = exercises.flatMap(exercise =>
-      exercise.loadKg ? `${exerciseName(exercise)} ${load(exercise)}` : [],
-    );
-    return { size: scaling(routine), content: loads.join(', ') || t('race.noLoads') };
-  }
-  const lines = exercises.map(exercise => {
-    const demand = isCountdown
-      ? `${exercise.workSec}/${exercise.restSec} s`
-      : exercise.target && target(exercise.target);
-    return demand ? `${exercise.name} ${demand}` : exercise.name;
-  });
-  return {
-    size: dotted(
-      t('workout.exercises', { count: exercises.length }),
-      rounds > 1 && t('workout.rounds', { count: rounds }),
-    ),
-    content: lines.join(', '),
-  };
-}
+type TrackRecordProps = { template: Template; participants: Participant[] };
 
-type TemplateItemProps = { template: Template; participants: Participant[]; onStart: () => void };
+type TemplateItemProps = TrackRecordProps & {
+  /** It has just been saved or made. */
+  isNew: boolean;
+  onStart: () => void;
+  onDuplicate: () => void;
+};
 
 /** The best and the last are those of whoever is about to train. */
-function TrackRecord({ template, participants }: Omit<TemplateItemProps, 'onStart'>) {
+function TrackRecord({ template, participants }: TrackRecordProps) {
   const { t, earlyEnd } = useWords();
   const digests = useDigests();
   const attempts = digests.filter(digest => digest.templateId === template.id);
   const people = peopleKey(participants);
   const last = attempts.find(digest => digest.peopleKey === people);
   const best = bestFor({ routine: template.routine, participants }, digests);
-  if (attempts.length === 0) return <Badge>{t('templates.neverDone')}</Badge>;
+  if (attempts.length === 0 && !best) return <Badge>{t('templates.neverDone')}</Badge>;
   return (
     <>
-      <Badge>{t('templates.done', { count: attempts.length })}</Badge>
+      {attempts.length > 0 && <Badge>{t('templates.done', { count: attempts.length })}</Badge>}
       {best && <Badge>{t('templates.best', { time: formatMs(best.netMs) })}</Badge>}
       {last && (
         <Badge>
@@ -70,7 +52,13 @@ function TrackRecord({ template, participants }: Omit<TemplateItemProps, 'onStar
   );
 }
 
-export function TemplateItem({ template, participants, onStart }: TemplateItemProps) {
+export function TemplateItem({
+  template,
+  participants,
+  isNew,
+  onStart,
+  onDuplicate,
+}: TemplateItemProps) {
   const words = useWords();
   const { t } = words;
   const navigation = useAppNavigation();
@@ -87,7 +75,10 @@ export function TemplateItem({ template, participants, onStart }: TemplateItemPr
     });
 
   return (
-    <View className="rounded-card bg-card" testID="template-row">
+    <View
+      className={`rounded-card border-2 bg-card ${isNew ? 'border-flame' : 'border-card'}`}
+      testID="template-row"
+    >
       <PressableCard
         onPress={onStart}
         accessibilityHint={t('templates.tapToStart')}
@@ -144,7 +135,7 @@ export function TemplateItem({ template, participants, onStart }: TemplateItemPr
           className="grow"
           label={t('builder.duplicate')}
           testID="template-duplicate"
-          onPress={() => addTemplateCopy(routine)}
+          onPress={onDuplicate}
         />
         <Button
           size="small"

@@ -1,18 +1,30 @@
-import type { Template } from '@tracker/core';
+import type { RouteProp } from '@react-navigation/native';
+import { withFirst, type Template } from '@tracker/core';
 import { Button, EmptyBox } from '@tracker/ui';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { ParticipantsEditor, useParticipants } from '@/components/workout/Participants';
 import { renderFormScroller, SCROLL_PROPS, TabScreen } from '@/components/layout/Screen';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
-import { useAppNavigation } from '@/navigation/routes';
-import { useTemplates } from '@/stores/templates';
+import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
+import { addTemplate, addTemplateCopy, useTemplates } from '@/stores/templates';
+import { Starters } from './Starters';
 import { TemplateItem } from './TemplateItem';
 
-export function TemplatesScreen() {
+export function TemplatesScreen({
+  route: { params },
+}: {
+  route: RouteProp<TabRoutes, 'Templates'>;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const templates = useTemplates();
+  // The one to be shown goes first, where it is in view however long the list is.
+  const templates = withFirst(useTemplates(), ({ id }) => id === params?.shownId);
+  const list = useRef<FlatList<Template>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [params]);
+  const show = ({ id }: Template) =>
+    navigation.navigate('Tabs', { screen: 'Templates', params: { shownId: id } });
   const people = useParticipants();
   const startWorkout = useStartWorkout();
 
@@ -25,6 +37,7 @@ export function TemplatesScreen() {
   return (
     <TabScreen title={t('common.templates')} caption={t('templates.caption')}>
       <FlatList
+        ref={list}
         renderScrollComponent={renderFormScroller}
         {...SCROLL_PROPS}
         data={templates}
@@ -32,18 +45,23 @@ export function TemplatesScreen() {
           <TemplateItem
             template={item}
             participants={people.participants}
+            isNew={item.id === params?.shownId}
             onStart={() => start(item)}
+            onDuplicate={() => show(addTemplateCopy(item.routine))}
           />
         )}
         ListHeaderComponent={templates.length > 0 ? <ParticipantsEditor state={people} /> : null}
         ListEmptyComponent={
-          <EmptyBox icon="templates" title={t('templates.empty')}>
-            <Button
-              look="dark"
-              label={t('templates.build')}
-              onPress={() => navigation.navigate('Builder', { mode: 'station' })}
-            />
-          </EmptyBox>
+          <View className="gap-2">
+            <EmptyBox icon="templates" title={t('templates.empty')}>
+              <Button
+                look="dark"
+                label={t('templates.build')}
+                onPress={() => navigation.navigate('Builder', { mode: 'station' })}
+              />
+            </EmptyBox>
+            <Starters onChoose={routine => show(addTemplate(routine))} />
+          </View>
         }
       />
     </TabScreen>

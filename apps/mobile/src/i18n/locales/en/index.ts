@@ -13,9 +13,11 @@ import problems from './problems.json';
 import race from './race.json';
 import settings from './settings.json';
 import spoken from './spoken.json';
+import starters from './starters.json';
 import story from './story.json';
 import summary from './summary.json';
 import templates from './templates.json';
+import trend from './trend.json';
 import workout from './workout.json';
 
 export const en = {
@@ -34,8 +36,10 @@ export const en = {
   race,
   settings,
   spoken,
+  starters,
   story,
   summary,
   templates,
+  trend,
   workout,
 };

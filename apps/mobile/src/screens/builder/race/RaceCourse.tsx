@@ -1,4 +1,4 @@
-import { readDraft, stepsOf, sum, type Step } from '@tracker/core';
+import { readDraft, runMetersOf, stepsOf, type Step } from '@tracker/core';
 import { Card, Text } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -41,13 +41,11 @@ function ScaledTarget(props: PhaseProps) {
 }
 
 function RunningDistance({ store }: { store: DraftStore }) {
-  const { t, number } = useWords();
-  const meters = useStore(store, state =>
-    sum(courseOf(state).map(({ kind, target }) => (kind === 'run' && target?.value) || 0)),
-  );
+  const { t, kilometres } = useWords();
+  const meters = useStore(store, state => runMetersOf(courseOf(state)));
   return (
     <Text variant="label" tone="flame-text">
-      {t('race.running', { distance: `${number(meters / 1000)} km` })}
+      {t('race.running', { distance: kilometres(meters) })}
     </Text>
   );
 }

@@ -1,0 +1,93 @@
+import { followsTemplate, type Routine, type Template } from '@tracker/core';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useParticipants } from '@/components/workout/Participants';
+import { useInputs } from '@/hooks/useInputs';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useStartWorkout } from '@/hooks/useStartWorkout';
+import type { ScreenProps } from '@/navigation/routes';
+import { forgetBuilder, keepBuilder } from '@/stores/builder';
+import { useLive } from '@/stores/live';
+import { rememberRoutine } from '@/stores/preferences';
+import { askFirst } from '@/stores/question';
+import { addTemplate, addTemplateCopy, readTemplate, updateTemplate } from '@/stores/templates';
+import { createDraftStore } from './draftStore';
+
+/** The builder's content, kept through a kill, and the two ways to use it. */
+export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
+  const { t } = useTranslation();
+  const { mode, templateId, kept } = route.params;
+  const [template] = useState(() =>
+    templateId === undefined ? undefined : readTemplate(templateId),
+  );
+  const inputs = useInputs();
+  const [store] = useState(() =>
+    createDraftStore({
+      mode,
+      template,
+      kept,
+      inputs,
+      defaultName: name => t(`workout.${name}Name`),
+    }),
+  );
+  const people = useParticipants(kept?.people);
+  const { edited: editedPeople } = people;
+  const hasEdits = useStore(store, state => state.isEdited) || editedPeople !== undefined;
+  const leave = useLeaveGuard(hasEdits, t('builder.leaveBody'), forgetBuilder);
+  const startWorkout = useStartWorkout();
+
+  useEffect(() => {
+    if (!hasEdits) return;
+    function keep() {
+      const { draft, setAside, goal } = store.getState();
+      keepBuilder({ templateId, draft, setAside, goal, people: editedPeople });
+    }
+    keep();
+    return store.subscribe(keep);
+  }, [hasEdits, store, templateId, editedPeople]);
+
+  /** Over the template that is being edited, or else as a new one. */
+  function saveThen(routine: Routine, onSaved: (savedId: Template['id']) => void) {
+    if (!template) return onSaved(addTemplate(routine).id);
+    const refusal = updateTemplate(template.id, routine);
+    if (!refusal) return onSaved(template.id);
+    askFirst({
+      title: t('builder.refused'),
+      body: t(`templates.${refusal}`),
+      confirmLabel: t('builder.saveCopy'),
+      onConfirm: () => onSaved(addTemplateCopy(routine).id),
+    });
+  }
+
+  function start() {
+    const routine = store.read();
+    const participants = routine && people.read();
+    if (!routine || !participants) return;
+    const startAs = (attemptedId?: string) =>
+      startWorkout({ routine, participants, templateId: attemptedId }, () =>
+        leave(() => navigation.replace('Live')),
+      );
+    if (!template || useLive.getState().live) return startAs();
+    if (followsTemplate(routine, template)) return startAs(template.id);
+    askFirst({
+      title: t('builder.saveFirst'),
+      body: t('builder.untied'),
+      confirmLabel: t('builder.saveAndStart'),
+      otherLabel: t('builder.startUnsaved'),
+      onConfirm: () => saveThen(routine, startAs),
+      onOther: () => startAs(),
+    });
+  }
+
+  function save() {
+    const routine = store.read();
+    if (!routine) return;
+    saveThen(routine, shownId => {
+      rememberRoutine(routine);
+      leave(() => navigation.popTo('Tabs', { screen: 'Templates', params: { shownId } }));
+    });
+  }
+
+  return { store, people, isTemplate: template !== undefined, start, save };
+}

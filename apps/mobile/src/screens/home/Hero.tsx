@@ -1,0 +1,117 @@
+import { formatMs, localStartOf, recentWeeks, weekOf, type Digest } from '@tracker/core';
+import { Button, Figure, HeroCard, Text } from '@tracker/ui';
+import { useSyncExternalStore } from 'react';
+import { View } from 'react-native';
+import { onForegroundChange } from '@/device/clock';
+import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useWords } from '@/i18n/words';
+import { useAppNavigation } from '@/navigation/routes';
+import { openWorkout, useDigests } from '@/stores/history';
+import { useLive } from '@/stores/live';
+
+const BAR_HEIGHT = { least: 3, most: 28 };
+
+const currentWeek = () => weekOf(localStartOf(new Date()));
+
+function Weeks({ digests }: { digests: readonly Digest[] }) {
+  const { t, kilometres } = useWords();
+  // The app may sit in the background from one week into the next.
+  const weeks = recentWeeks(digests, useSyncExternalStore(onForegroundChange, currentWeek));
+  const { count = 0, netMs = 0, runMeters = 0 } = weeks.at(-1) ?? {};
+  const longestMs = Math.max(1, ...weeks.map(week => week.netMs));
+  const times = weeks.map(week => formatMs(week.netMs)).join(', ');
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-end justify-between gap-3">
+        <Text variant="heading" tone="chalk" role="heading" className="shrink">
+          {t('home.thisWeek')}
+        </Text>
+        <View
+          accessible
+          role="img"
+          aria-label={t('home.weeks', { times })}
+          className="flex-row items-end gap-1"
+        >
+          {weeks.map((week, index) => (
+            <View
+              key={index}
+              testID="week-bar"
+              className={`w-2.5 rounded-xs ${index === weeks.length - 1 ? 'bg-flame-bright' : 'bg-stone'}`}
+              style={{
+                height: Math.max(BAR_HEIGHT.least, (week.netMs / longestMs) * BAR_HEIGHT.most),
+              }}
+            />
+          ))}
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-x-3">
+        <Figure isOnDark label={t('home.workouts')} value={String(count)} testID="week-count" />
+        <Figure isOnDark label={t('home.time')} value={formatMs(netMs)} testID="week-time" />
+        <Figure
+          isOnDark
+          label={t('home.distance')}
+          value={kilometres(runMeters)}
+          testID="week-distance"
+        />
+      </View>
+    </View>
+  );
+}
+
+function LastWorkout({ digest }: { digest: Digest }) {
+  const { t } = useWords();
+  const navigation = useAppNavigation();
+  const startWorkout = useStartWorkout();
+
+  function start() {
+    const workout = openWorkout(digest);
+    if (workout) startWorkout(workout, () => navigation.navigate('Live'));
+  }
+
+  return (
+    <Button
+      look="onDark"
+      icon="again"
+      label={t('home.again', { name: digest.name })}
+      testID="home-again"
+      onPress={start}
+    />
+  );
+}
+
+export function Hero() {
+  const { t } = useWords();
+  const navigation = useAppNavigation();
+  const isLive = useLive(state => state.live !== undefined);
+  const digests = useDigests();
+  const last = digests.find(digest => !digest.isEntered);
+  return (
+    <HeroCard>
+      {digests.length > 0 && !isLive ? (
+        <Weeks digests={digests} />
+      ) : (
+        <View className="gap-1">
+          <Text variant="overline" tone="chalk-soft">
+            {t('home.heroOverline')}
+          </Text>
+          <Text variant="dialog" tone="chalk">
+            {t(isLive ? 'home.heroLive' : 'home.heroTitle')}
+          </Text>
+        </View>
+      )}
+      <View className="gap-2">
+        <Button
+          icon="play"
+          label={t(isLive ? 'common.backToWorkout' : 'home.start')}
+          testID="home-start"
+          onPress={() =>
+            isLive
+              ? navigation.navigate('Live')
+              : navigation.navigate('Builder', { mode: 'station' })
+          }
+        />
+        {last && !isLive && <LastWorkout digest={last} />}
+      </View>
+    </HeroCard>
+  );
+}

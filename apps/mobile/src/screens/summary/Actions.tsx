@@ -1,0 +1,87 @@
+import { followsTemplate, previousLike, resultOf, type Workout } from '@tracker/core';
+import { Button } from '@tracker/ui';
+import { View } from 'react-native';
+import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useWords } from '@/i18n/words';
+import { useAppNavigation } from '@/navigation/routes';
+import { useHistory } from '@/stores/history';
+import { addTemplate, listTemplates, readTemplate } from '@/stores/templates';
+import { ExportCsv } from './ExportCsv';
+
+const ACTION = { look: 'light', className: 'grow' } as const;
+
+export function CompareWithPrevious({ workoutId }: { workoutId: string }) {
+  const { t, day } = useWords();
+  const navigation = useAppNavigation();
+  const previous = useHistory(({ digests }) => previousLike(workoutId, digests));
+  if (!previous) return null;
+  return (
+    <Button
+      size="small"
+      look="soft"
+      className="grow"
+      icon="analysis"
+      label={t('summary.compareWith', { day: day(previous) })}
+      testID="summary-compare-previous"
+      onPress={() => navigation.navigate('Comparison', { workoutIds: [previous.id, workoutId] })}
+    />
+  );
+}
+
+function SaveAsTemplate({ workout }: { workout: Workout }) {
+  const { t } = useWords();
+  const navigation = useAppNavigation();
+  if (workout.templateId !== undefined && readTemplate(workout.templateId)) return null;
+
+  function save() {
+    const routine = { ...workout.routine, name: resultOf(workout).name };
+    const { id } =
+      listTemplates().find(other => followsTemplate(routine, other)) ?? addTemplate(routine);
+    navigation.popTo('Tabs', { screen: 'Templates', params: { shownId: id } });
+  }
+
+  return (
+    <Button
+      {...ACTION}
+      icon="templates"
+      label={t('builder.save')}
+      testID="summary-template"
+      onPress={save}
+    />
+  );
+}
+
+export function Actions({ workout }: { workout: Workout }) {
+  const { t } = useWords();
+  const navigation = useAppNavigation();
+  const startWorkout = useStartWorkout();
+  const workoutId = workout.id;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        {...ACTION}
+        icon="image"
+        label={t('summary.story')}
+        testID="summary-story"
+        onPress={() => navigation.navigate('Story', { workoutId })}
+      />
+      <Button
+        {...ACTION}
+        icon="analysis"
+        label={t('summary.compare')}
+        testID="summary-compare"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Analysis', params: { workoutId } })}
+      />
+      <SaveAsTemplate workout={workout} />
+      <ExportCsv workout={workout} />
+      <Button
+        look="dark"
+        className="w-full"
+        icon="again"
+        label={t('summary.again')}
+        testID="summary-again"
+        onPress={() => startWorkout(workout, () => navigation.replace('Live'))}
+      />
+    </View>
+  );
+}

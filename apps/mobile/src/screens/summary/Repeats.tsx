@@ -1,0 +1,29 @@
+import { formatSeconds, repeatsOf, type Workout } from '@tracker/core';
+import { Card, Text } from '@tracker/ui';
+import { View } from 'react-native';
+import { Difference } from '@/components/workout/Difference';
+import { dotted, useWords } from '@/i18n/words';
+
+export function Repeats({ workout }: { workout: Workout }) {
+  const { t, numberedName, stepDemand } = useWords();
+  const repeats = repeatsOf(workout);
+  if (repeats.length === 0) return null;
+  return (
+    <Card title={t('summary.repeats')} caption={t('summary.repeatsHint')}>
+      {repeats.map(({ key, step, count, averageSeconds, fadeSeconds }) => (
+        <View key={key} className="flex-row items-baseline gap-3">
+          <View className="flex-1">
+            <Text>{numberedName(step)}</Text>
+            <Text variant="caption" tone="ink-faint">
+              {dotted(`${count} ×`, stepDemand(step))}
+            </Text>
+          </View>
+          <Difference seconds={fadeSeconds} testID="repeat-fade" />
+          <Text variant="heading" tabular testID="repeat-average">
+            {formatSeconds(averageSeconds)}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,119 @@
+import {
+  breakdownOf,
+  exerciseTrend,
+  formatSeconds,
+  isOwnerAlone,
+  rulesOf,
+  stepsOf,
+  wholeSeconds,
+  type Effort,
+  type Step,
+  type Workout,
+} from '@tracker/core';
+import { Card, Choice, EmptyBox, Text } from '@tracker/ui';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { TimeTrend } from '@/components/charts/TimeTrend';
+import { LONG_LIST_PROPS, PushedScreen } from '@/components/layout/Screen';
+import { BestMark } from '@/components/workout/WorkoutLine';
+import { dotted, useWords } from '@/i18n/words';
+import type { ScreenProps } from '@/navigation/routes';
+import { openWorkout, useDigests, useWorkout } from '@/stores/history';
+
+type EffortRowProps = { effort: Effort; isBest: boolean; isOrigin: boolean };
+
+function EffortRow({ effort: { digest, step, ms, isDoubtful }, isBest, isOrigin }: EffortRowProps) {
+  const { t, day, stepLabel } = useWords();
+  const workout = openWorkout(digest);
+  if (!workout) return null;
+  // As its Summary rounds it.
+  const shown = digest.people.length === 1 && breakdownOf(workout).splits[step.index]?.seconds;
+  const isOneOfMany = workout.routine.rounds > 1 || step.repeat !== undefined;
+  return (
+    <View
+      testID="trend-row"
+      className={`flex-row items-center gap-3 rounded-input border-2 bg-card px-3 py-2 ${isOrigin ? 'border-flame' : 'border-card'}`}
+    >
+      <View className="flex-1">
+        <Text>{day(digest)}</Text>
+        <Text variant="caption" tone="ink-faint" numberOfLines={2}>
+          {dotted(
+            isDoubtful && t('workout.doubtful'),
+            isOneOfMany && stepLabel(step, workout.routine),
+            digest.name,
+          )}
+        </Text>
+      </View>
+      {isBest && <BestMark />}
+      <Text variant="dialog" tabular testID="trend-time">
+        {formatSeconds(shown || wholeSeconds(ms))}
+      </Text>
+    </View>
+  );
+}
+
+function Trend({ workout, step }: { workout: Workout; step: Step }) {
+  const { t, day, person: nameOf, scaling, stepName, stepDemand } = useWords();
+  const { routine, participants } = workout;
+  const history = useDigests();
+  const [personId, setPersonId] = useState<string>();
+  const person = participants.find(({ id }) => id === personId) ?? participants[0];
+  if (!person) return null;
+  const { efforts, best } = exerciseTrend({ routine, step, person }, history, openWorkout);
+  const charted = efforts.filter(({ isDoubtful }) => !isDoubtful).reverse();
+  const [first, last] = [charted[0], charted.at(-1)];
+  const header = (
+    <Card
+      className="mb-1.5"
+      title={stepDemand(step) || stepName(step)}
+      caption={dotted(
+        t('trend.count', { count: efforts.length }),
+        !isOwnerAlone(participants) && nameOf(person),
+        rulesOf(routine).isCourse && scaling(routine),
+      )}
+    >
+      {participants.length > 1 && (
+        <Choice
+          label={t('trend.whose')}
+          options={participants.map(member => ({ value: member.id, label: nameOf(member) }))}
+          value={person.id}
+          onChange={setPersonId}
+        />
+      )}
+      {first && last && first !== last && (
+        <TimeTrend
+          points={charted.map(effort => ({ seconds: effort.ms / 1000, isBest: effort === best }))}
+          from={day(first.digest)}
+          to={day(last.digest)}
+        />
+      )}
+    </Card>
+  );
+  return (
+    <PushedScreen title={stepName(step)}>
+      <FlatList
+        {...LONG_LIST_PROPS}
+        tabIndex={0}
+        data={efforts}
+        keyExtractor={effort => `${effort.digest.id} ${effort.step.id}`}
+        renderItem={({ item }) => (
+          <EffortRow
+            effort={item}
+            isBest={item === best && charted.length > 1}
+            isOrigin={item.digest.id === workout.id && item.step.index === step.index}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyBox icon="analysis" title={t('trend.none')} hint={t('trend.noneHint')} />
+        }
+      />
+    </PushedScreen>
+  );
+}
+
+export function TrendScreen({ route }: ScreenProps<'Trend'>) {
+  const workout = useWorkout(route.params.workoutId);
+  const step = workout && stepsOf(workout.routine).find(({ id }) => id === route.params.stepId);
+  return workout && step ? <Trend workout={workout} step={step} /> : null;
+}

@@ -1,0 +1,21 @@
+import { groupBy, sum } from '../collections';
+import type { Workout } from '../formats/schemas';
+import { breakdownOf } from '../record/breakdown';
+
+/** What an interval workout comes to. A round counts once all of its work is finished. */
+export function intervalFigures(workout: Workout) {
+  const work = breakdownOf(workout).splits.filter(({ step }) => step.kind === 'work');
+  const rounds = [...groupBy(work, ({ step }) => step.round).values()];
+  return {
+    rounds: rounds.filter(splits => splits.every(({ status }) => status === 'done')).length,
+    /** The work time of each exercise over all rounds. */
+    exercises: [...groupBy(work, ({ step }) => step.exercise).values()].flatMap(splits =>
+      splits
+        .slice(0, 1)
+        .map(({ step }) => ({ step, seconds: sum(splits.map(({ seconds }) => seconds)) })),
+    ),
+    isAsPlanned: work.every(
+      ({ step, part, status }) => !part || status === 'cut' || part.ms === step.durationMs,
+    ),
+  };
+}
