@@ -10,5 +10,7 @@ export const LIMITS = {
   workSec: { min: 5, max: 600 },
   restSec: { min: 0, max: 600 },
   percent: { min: 0, max: 200, step: 5 },
+  goalSeconds: { min: 45 * 60, max: 5 * 3600 },
+  pastedCharacters: 10_000,
   typedSeconds: 100 * 3600 - 1,
 } as const;

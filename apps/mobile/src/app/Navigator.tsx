@@ -9,6 +9,7 @@ import { AnalysisScreen } from '@/screens/analysis/AnalysisScreen';
 import { ComparisonScreen } from '@/screens/analysis/ComparisonScreen';
 import { BuilderScreen } from '@/screens/builder/BuilderScreen';
 import { CorrectionScreen } from '@/screens/correction/CorrectionScreen';
+import { EntryScreen } from '@/screens/entry/EntryScreen';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { TrashScreen } from '@/screens/history/TrashScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -81,6 +82,7 @@ export function Navigator() {
         <Stack.Screen name="Live" getComponent={() => LiveScreen} options={LIVE_OPTIONS} />
         <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
         <Stack.Screen name="Correction" getComponent={() => CorrectionScreen} />
+        <Stack.Screen name="Entry" getComponent={() => EntryScreen} />
         <Stack.Screen name="Trend" getComponent={() => TrendScreen} />
         <Stack.Screen name="Story" getComponent={() => StoryScreen} />
         <Stack.Screen name="Comparison" getComponent={() => ComparisonScreen} />

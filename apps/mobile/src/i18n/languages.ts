@@ -1,3 +1,4 @@
+import type { LabelWords } from '@tracker/core';
 import type { Locale } from 'date-fns';
 import { de as deDates } from 'date-fns/locale/de';
 import { enUS as enDates } from 'date-fns/locale/en-US';
@@ -21,6 +22,10 @@ export const OWNER_NAMES = Object.values(LANGUAGES).map(({ translation }) => tra
 export const RUN_WORDS = Object.values(LANGUAGES).flatMap(({ translation }) =>
   translation.language.runWords.split(' '),
 );
+
+/** What marks the label of a pasted split, in every language. */
+export const labelWords: LabelWords = kind =>
+  Object.values(LANGUAGES).flatMap(({ translation }) => translation.pasteWords[kind].split(' '));
 
 declare module 'i18next' {
   // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- only an interface merges

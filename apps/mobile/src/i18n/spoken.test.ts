@@ -1,4 +1,4 @@
-import { cueForTap, progressOf } from '@tracker/core';
+import { cueForTap, progressOf, referenceOf } from '@tracker/core';
 import { play, raceOf, routineOf, splitsScript, workoutOf } from '@tracker/core/src/testing';
 import { createInstance } from 'i18next';
 import { LANGUAGES } from './languages';
@@ -19,7 +19,7 @@ function saidAfter(routine, script, best, options) {
       ? progressOf(play(routine, script.slice(0, -1), options).session, at)
       : undefined;
   const cue = cueForTap(session, before, progress, at);
-  return [en, de].map(words => cue && spokenCue(words, routine, cue, best));
+  return [en, de].map(words => cue && spokenCue(words, routine, cue, referenceOf(undefined, best)));
 }
 
 test.each([

@@ -8,11 +8,11 @@ import {
   wholeSeconds,
   type Cue,
   type Progress,
+  type Reference,
   type Routine,
   type Span,
   type Step,
   type Target,
-  type Workout,
 } from '@tracker/core';
 import type { Words } from './words';
 
@@ -110,7 +110,7 @@ function whatToDo(words: Words, routine: Routine, open: Span): string {
 }
 
 /** The phase that a tap has just ended, unless the plan set its length. */
-function splitIn(words: Words, progress: Progress, best: Workout | undefined) {
+function splitIn(words: Words, progress: Progress, reference: Reference | undefined) {
   const span = progress.closed.at(-1);
   if (!span || !isExercise(span) || span.cut || durationOf(span)) return {};
   return {
@@ -118,7 +118,7 @@ function splitIn(words: Words, progress: Progress, best: Workout | undefined) {
       nameOf(words, span.step),
       spokenTime(words, wholeSeconds(span.end.clock - span.start.clock)),
     ),
-    gap: best && spokenGap(words, gapAtSplit(span, progress.origin, best)),
+    gap: reference && spokenGap(words, gapAtSplit(span, progress.origin, reference)),
   };
 }
 
@@ -127,12 +127,12 @@ export function spokenCue(
   words: Words,
   routine: Routine,
   { kind, progress }: Cue,
-  best: Workout | undefined,
+  reference: Reference | undefined,
 ): string {
   const { t } = words;
   const { open, closed, origin } = progress;
   if (kind === 'halfway' || kind === 'zero') return t(`spoken.${kind}`);
-  const { split, gap } = kind === 'begin' ? {} : splitIn(words, progress, best);
+  const { split, gap } = kind === 'begin' ? {} : splitIn(words, progress, reference);
   if (open) return sentences(listed(split, gap), whatToDo(words, routine, open));
   const totalMs = (closed.at(-1)?.end.clock ?? 0) - (origin?.clock ?? 0);
   return sentences(

@@ -23,6 +23,7 @@ export type Routes = {
   Summary: { workoutId: string; isFresh?: boolean };
   /** `stepId` is the phase to start at. */
   Correction: { workoutId: string; stepId?: string };
+  Entry: undefined;
   Trend: { workoutId: string; stepId: string };
   Story: { workoutId: string };
   Comparison: { workoutIds: string[] };

@@ -42,7 +42,8 @@ export const openHealthSettings = () => heartSource.openSettings();
  * read every time, because watches sync late; it never replaces more with less.
  */
 export async function loadHeart(workout: Workout): Promise<HeartResult | undefined> {
-  if (!usePreferences.getState().heartRateEnabled) return undefined;
+  // When an entered race took place is not known.
+  if (!usePreferences.getState().heartRateEnabled || workout.isEntered) return undefined;
   const range = heartRangeOf(workout);
   const [stored, reading] = await Promise.all([
     loadSamples(workout.id),

@@ -6,6 +6,7 @@ import {
   recoverSession,
   REOPENING_MS,
   reopenSession,
+  splitPlanOf,
   startSession,
   type Command,
   type Plan,
@@ -20,7 +21,7 @@ import { database } from '@/stores/database';
 import { refreshHistory } from '@/stores/history';
 import { useLive, type Completion, type Live } from '@/stores/live';
 import { useIsMuted } from '@/stores/mute';
-import { rememberRoutine, usePreferences } from '@/stores/preferences';
+import { goalIn, rememberRoutine, usePreferences } from '@/stores/preferences';
 import { refreshTemplates } from '@/stores/templates';
 import { followSession, playWhatIsDue, stopCues } from './cueScheduler';
 import { checkpointNow, liveNow, startLiveClock } from './liveClock';
@@ -95,9 +96,11 @@ function tick() {
 export function startWorkout({ templateId, routine, participants }: Plan): boolean {
   if (useLive.getState().live) return false;
   startLiveClock();
-  const hasLongPreStart = usePreferences.getState().longPreStart || undefined;
+  const preferences = usePreferences.getState();
+  const hasLongPreStart = preferences.longPreStart || undefined;
+  const splitPlan = splitPlanOf(routine, goalIn(preferences, participants));
   const session = startSession(
-    { templateId, routine, participants, hasLongPreStart },
+    { templateId, routine, participants, splitPlan, hasLongPreStart },
     newId(),
     new Date(),
   );

@@ -1,4 +1,11 @@
-import { bestFor, standingOf, type Cue, type CueKind, type Session } from '@tracker/core';
+import {
+  bestFor,
+  referenceOf,
+  standingOf,
+  type Cue,
+  type CueKind,
+  type Session,
+} from '@tracker/core';
 import i18next from 'i18next';
 import { afterShowing } from '@/device/afterShowing';
 import { buzz } from '@/device/haptics';
@@ -48,7 +55,7 @@ function wordsFor(session: Session, cue: Cue): string {
   // A completed workout is in the history by now, and may itself be the best.
   const best = cue.progress.open ? bestFor(session, digests) : standingOf(session.id, digests).best;
   const words = createWords(i18next.t, i18next.language as Language);
-  return spokenCue(words, session.routine, cue, openWorkout(best));
+  return spokenCue(words, session.routine, cue, referenceOf(session.splitPlan, openWorkout(best)));
 }
 
 /** Its tone, its words and its haptic. */

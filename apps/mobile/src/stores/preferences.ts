@@ -1,4 +1,12 @@
-import { rememberExercises, rulesOf, type Preferences, type Routine } from '@tracker/core';
+import {
+  peopleKey,
+  rememberExercises,
+  rulesOf,
+  type Goal,
+  type Person,
+  type Preferences,
+  type Routine,
+} from '@tracker/core';
 import { create } from 'zustand';
 import { database } from './database';
 
@@ -10,6 +18,16 @@ export const reloadPreferences = () => usePreferences.setState(database.preferen
 export function setPreferences(changes: Partial<Preferences>) {
   usePreferences.setState(changes);
   database.preferences.write(usePreferences.getState());
+}
+
+/** A goal belongs to one person, or one pair. */
+export const goalIn = ({ raceGoals }: Preferences, people: readonly Person[]): Goal | undefined =>
+  raceGoals[peopleKey(people)];
+
+export function rememberGoal(people: readonly Person[], goal: Goal) {
+  setPreferences({
+    raceGoals: { ...usePreferences.getState().raceGoals, [peopleKey(people)]: goal },
+  });
 }
 
 /** Feeds the next builder: its suggestions, or a race's bases and loads. */

@@ -17,9 +17,17 @@ export type Problem =
         | 'notDate'
         | 'ambiguousDate'
         | 'notTimeOfDay'
-        | 'future';
+        | 'future'
+        | 'zeroTime'
+        | 'noRaceTime'
+        | 'noRoom';
     }
   | { code: 'tooLong' | 'tooMany'; max: number }
+  | { code: 'pastedCount'; found: number; wanted: number }
+  | {
+      code: 'pastedNoTime' | 'pastedTwoTimes' | 'pastedTwice' | 'pastedOrder' | 'pastedSkipped';
+      line: number;
+    }
   | { code: 'outOfRange'; min: number; max: number }
   | { code: 'overLongest' | 'overPhase' | 'splitCutOff' | 'overBoth'; seconds: number };
 

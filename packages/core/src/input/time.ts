@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { isNegative, LONGEST_NUMBER, plainForm, type Reading } from './text';
+import { isBlank, isNegative, LONGEST_NUMBER, plainForm, type Reading } from './text';
 
 const WITH_COLONS = /^(?:(\d+):(?=\d\d?:))?(\d*):(\d\d)$/;
 const DIGITS_ALONE = /^(\d*?)(\d{0,2}?)(\d{1,2})$/;
@@ -29,6 +29,14 @@ export function readTime(typed: string): Reading<number> {
     ? { problem: { code: 'overLongest', seconds: LIMITS.typedSeconds } }
     : { value };
 }
+
+export function readPositiveTime(typed: string): Reading<number> {
+  const reading = readTime(typed);
+  return reading.value === 0 ? { problem: { code: 'zeroTime' } } : reading;
+}
+
+export const readTimeOrZero = (typed: string): Reading<number> =>
+  isBlank(typed) ? { value: 0 } : readTime(typed);
 
 /** Minutes since midnight, from `18:30`, `18.30`, `1830` or `18`. */
 export function readTimeOfDay(typed: string): Reading<number> {

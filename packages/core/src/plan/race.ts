@@ -3,6 +3,7 @@ import {
   type Division,
   type Exercise,
   type RaceStation,
+  type Routine,
   type Scaling,
   type Target,
 } from '../formats/schemas';
@@ -17,7 +18,7 @@ const loads = (light: number, middle: number, heavy: number) => ({
   proMen: heavy,
 });
 
-const RUN_TARGET = meters(1000);
+export const RUN_TARGET = meters(1000);
 
 export const RACE_STANDARD: Record<RaceStation, StationStandard> = {
   ski: { name: 'Ski erg', target: meters(1000) },
@@ -56,6 +57,15 @@ export function raceExercises(
       { ...station, id: newId() },
     ];
   });
+}
+
+/** The race with the loads of a division, or with none. */
+export function withDivision(race: Routine, division: Division | undefined): Routine {
+  const exercises = race.exercises.map(exercise => ({
+    ...exercise,
+    loadKg: division && standardOf(exercise)?.loads?.[division],
+  }));
+  return { ...race, division, exercises };
 }
 
 export function scalingKey({ stationPct, runPct }: Scaling): string {

@@ -21,6 +21,9 @@ export type Step = {
   skipped: boolean;
 };
 
+/** A step's phase, or the transition after it. */
+export type Place = { step: Step; of: 'phase' | 'transition' };
+
 type StepShape = Pick<Step, 'kind' | 'target' | 'durationMs'>;
 
 function shapesOf(

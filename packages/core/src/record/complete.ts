@@ -35,7 +35,7 @@ function phasesOf({ closed, pauses }: Progress): Phase[] {
 
 /** The record of a session whose progress has no open span left. */
 export function completeSession(session: Session, progress: Progress): Workout {
-  const { id, templateId, routine, participants, utcOffsetMin } = session;
+  const { id, templateId, routine, participants, splitPlan, utcOffsetMin } = session;
   const last = progress.closed.at(-1);
   const instant = (at = 0) => new Date(Date.parse(session.startedAt) + at).toISOString();
   return {
@@ -43,6 +43,7 @@ export function completeSession(session: Session, progress: Progress): Workout {
     ...(templateId && { templateId }),
     routine,
     participants,
+    ...(splitPlan && { splitPlan }),
     recorded: {
       name: routine.name,
       startedAt: instant(progress.origin?.at),

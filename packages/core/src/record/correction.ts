@@ -1,18 +1,15 @@
 import { derivedFrom } from '../collections';
 import type { Phase, Result, Stretch, Workout } from '../formats/schemas';
 import { createForm, type Form, type FormReading } from '../input/form';
-import { isBlank, readName, type Reading } from '../input/text';
-import { readDate, readTime, readTimeOfDay } from '../input/time';
+import { isBlank, readName } from '../input/text';
+import { readDate, readTime, readTimeOfDay, readTimeOrZero } from '../input/time';
 import { LIMITS } from '../limits';
 import { readRoundValue, rowKey } from '../live/roundValues';
-import { isFinalStep, stepAfter, stepsOf, type Step } from '../plan/steps';
+import { isFinalStep, stepAfter, stepsOf, type Place, type Step } from '../plan/steps';
 import { DAY_MS, MINUTE_MS, wholeSeconds } from '../seconds';
 import { breakdownOf } from './breakdown';
 import { localMsOf, resultOf } from './revision';
 import { pausedMsOf, withBoundaryAt, withLength, withPausedMs } from './stretches';
-
-/** A step's phase, or the transition after it. */
-export type Place = { step: Step; of: 'phase' | 'transition' };
 
 /** The correction screen's content. A field that was not typed in keeps its milliseconds. */
 export type CorrectionDraft = {
@@ -62,9 +59,6 @@ export function linkedPlaces({ workout, missedTap }: CorrectionDraft): [Place, P
   const next = missedTap && stepAfter(workout.routine, missedTap.step);
   return next ? [missedTap, { step: next, of: 'phase' }] : [];
 }
-
-const readTimeOrZero = (typed: string): Reading<number> =>
-  isBlank(typed) ? { value: 0 } : readTime(typed);
 
 /** If Finish stopped a phase whose end was missed, it was really the next one that it stopped. */
 function handOver(

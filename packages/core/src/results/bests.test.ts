@@ -6,6 +6,7 @@ import {
   differencesOf,
   doubtsOf,
   gapAtSplit,
+  referenceOf,
   newBestSplits,
   standingOf,
   stationsUnlike,
@@ -68,7 +69,7 @@ describe('bests', () => {
   test('have differences that add up, transitions included', () => {
     const best = onDay(1, two, [60, 'endPhase', 5, 'next', 60, 'next']);
     const rows = breakdownOf(onDay(2, two, splitsScript([61, 61]))).splits.map(split =>
-      differencesOf(split, best),
+      differencesOf(split, referenceOf(undefined, best)),
     );
     expect(rows).toEqual([{ phase: 1, transition: -5 }, { phase: 1 }]);
     expect(sum(rows.flatMap(row => [row.phase, row.transition ?? 0]))).toBe(122 - 125);
@@ -78,7 +79,7 @@ describe('bests', () => {
     const best = onDay(1, two, [10, 'pause', 99, 'resume', 50, 'endPhase', 20, 'next', 60, 'next']);
     expect(
       play(two, splitsScript([65, 70])).progress.closed.map(span =>
-        gapAtSplit(span, { clock: 0 }, best),
+        gapAtSplit(span, { clock: 0 }, referenceOf(undefined, best)),
       ),
     ).toEqual([5, -5]);
   });

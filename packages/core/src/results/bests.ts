@@ -1,16 +1,19 @@
-import { derivedFrom } from '../collections';
+import { derivedFrom, sum } from '../collections';
 import type { Plan, Workout } from '../formats/schemas';
-import type { ClosedSpan, Moment } from '../live/progress';
 import { rulesOf } from '../plan/modes';
 import { peopleKey } from '../plan/people';
 import { signatureOf } from '../plan/signature';
 import { breakdownOf, endedEarly, type Split } from '../record/breakdown';
-import { wholeSeconds } from '../seconds';
 import type { Digest } from './digest';
 import { isOutOfLine } from './doubts';
 
 /** What one person had achieved at one piece of work, up to some day. */
-type Bests = { best: Digest; bestSplitsMs: readonly number[]; count: number };
+type Bests = {
+  best: Digest;
+  bestSplitsMs: readonly number[];
+  bestTransitionsMs: number;
+  count: number;
+};
 
 /** How a workout stood against those before it. */
 export type Standing = Partial<Bests> & { isDoubtful: boolean };
@@ -34,6 +37,10 @@ function improved(bests: Bests | undefined, digest: Digest): Bests {
   return {
     best: bests && bests.best.netMs <= digest.netMs ? bests.best : digest,
     bestSplitsMs: digest.splitsMs.map((ms, step) => Math.min(ms, bests?.bestSplitsMs[step] ?? ms)),
+    bestTransitionsMs: Math.min(
+      digest.netMs - sum(digest.splitsMs),
+      bests?.bestTransitionsMs ?? Infinity,
+    ),
     count: (bests?.count ?? 0) + 1,
   };
 }
@@ -69,9 +76,14 @@ export function bestFor(
   return rank(history).contests.get(contest)?.best;
 }
 
+/** What has been achieved so far by the same people at the same work as in `digest`. */
+export function bestsLike(digest: Digest, history: readonly Digest[]): Bests | undefined {
+  return rank(history).contests.get(contestOf(digest));
+}
+
 /** An only result has beaten nothing. */
 export function isBest(digest: Digest, history: readonly Digest[]): boolean {
-  const bests = rank(history).contests.get(contestOf(digest));
+  const bests = bestsLike(digest, history);
   return bests?.best === digest && bests.count > 1;
 }
 
@@ -89,34 +101,6 @@ export function previousLike(workoutId: string, history: readonly Digest[]): Dig
         !standingOf(other.id, history).isDoubtful,
     )
   );
-}
-
-/** Seconds behind (+) or ahead of (−) `best` on the total clock at the end of a phase. */
-export function gapAtSplit(
-  span: ClosedSpan,
-  origin: Moment | undefined,
-  best: Workout,
-): number | undefined {
-  const part = breakdownOf(best).splits[span.step.index]?.part;
-  return (
-    part &&
-    wholeSeconds(span.end.clock - (origin?.clock ?? 0)) - wholeSeconds(part.clockMs + part.ms)
-  );
-}
-
-/** Shown seconds against `best`. Those of a whole workout add up to the difference of the totals. */
-export function differencesOf(
-  split: Split,
-  best: Workout,
-): { phase?: number; transition?: number } {
-  const other = breakdownOf(best).splits[split.step.index];
-  if (split.status !== 'done' || other?.status !== 'done') return {};
-  return {
-    phase: split.seconds - other.seconds,
-    transition:
-      (split.transition ?? other.transition) &&
-      (split.transition?.seconds ?? 0) - (other.transition?.seconds ?? 0),
-  };
 }
 
 /** The splits of a race that beat the same split of every earlier comparable race. */

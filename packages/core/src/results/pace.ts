@@ -1,7 +1,12 @@
 import type { Split } from '../record/breakdown';
 
 /** Seconds per kilometre, for a finished run with a distance. */
-export function paceOf({ step, status, ms, seconds }: Split): number | undefined {
+export function paceOf({
+  step,
+  status,
+  ms,
+  seconds,
+}: Pick<Split, 'step' | 'status' | 'ms' | 'seconds'>): number | undefined {
   const { kind, target } = step;
   if (status !== 'done' || kind !== 'run' || target?.unit !== 'meters') return undefined;
   // From a kilometre up the shown time is exact enough, and a 4:19 kilometre must not read 4:20 /km.

@@ -52,6 +52,7 @@ export function play(
     typed = {},
     utcOffsetMin = 60,
     hasLongPreStart,
+    splitPlan,
   } = {},
 ) {
   let session = {
@@ -60,6 +61,7 @@ export function play(
         routine,
         participants,
         ...(templateId && { templateId }),
+        ...(splitPlan && { splitPlan }),
         ...(hasLongPreStart && { hasLongPreStart }),
       },
       id,

@@ -51,7 +51,7 @@ export function BestMark() {
     <View className="flex-row items-center gap-1" testID="best-mark">
       <Icon name="best" colour="gain" size={12} />
       <Text variant="small" tone="gain">
-        {t('live.best')}
+        {t('workout.best')}
       </Text>
     </View>
   );

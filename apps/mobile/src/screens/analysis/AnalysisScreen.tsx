@@ -19,6 +19,7 @@ import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
 import { useDigests } from '@/stores/history';
+import { RaceProgress } from './RaceProgress';
 
 /** Without a mode, that of the latest workout is shown. `firstId` leads the list, to be in view. */
 type Selection = { mode?: Mode; combination?: string; ids: string[]; firstId?: string };
@@ -143,6 +144,9 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
           value={combination}
           onChange={key => setSelection({ mode, combination: key, ids: [] })}
         />
+      )}
+      {isCourse && candidates.length > 0 && (
+        <RaceProgress key={`${combination} ${firstId}`} races={candidates} startsOpen={!firstId} />
       )}
     </View>
   );

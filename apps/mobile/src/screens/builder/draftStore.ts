@@ -1,12 +1,18 @@
 import {
+  derivedFrom,
   draftFrom,
+  goalDraftFrom,
   newDraft,
+  plannedSeconds,
   readDraft,
+  readGoal,
   rulesOf,
   withMode,
   type Draft,
   type DraftRow,
+  type GoalDraft,
   type Mode,
+  type Problems,
   type SavedBuilder,
   type Template,
 } from '@tracker/core';
@@ -17,6 +23,8 @@ import { useWords } from '@/i18n/words';
 import { usePreferences } from '@/stores/preferences';
 
 export type DraftState = Pick<SavedBuilder, 'draft' | 'setAside' | 'goal'> & {
+  /** That of the people in the list, which stands until a goal is typed. */
+  rememberedGoal: GoalDraft;
   /** The row whose name is being typed. */
   typingId?: string;
   isEdited: boolean;
@@ -25,8 +33,28 @@ export type DraftState = Pick<SavedBuilder, 'draft' | 'setAside' | 'goal'> & {
 
 export type DraftStore = ReturnType<typeof createDraftStore>;
 
-export const problemsOf = ({ draft, showsProblems }: DraftState) =>
-  showsProblems ? readDraft(draft).problems : undefined;
+export const goalDraftOf = ({ goal, rememberedGoal }: DraftState) => goal ?? rememberedGoal;
+
+/** A race's goal, and the seconds that it gives each segment. */
+export const goalOf = derivedFrom((state: DraftState) => {
+  const routine = readDraft(state.draft).preview;
+  if (!rulesOf(routine).isCourse) return {};
+  const { preview: goal, problems } = readGoal(goalDraftOf(state), routine);
+  const { seconds } = goal;
+  return {
+    goal,
+    problems,
+    plan: seconds ? plannedSeconds(routine, { ...goal, seconds }) : undefined,
+  };
+});
+
+const allProblemsOf = derivedFrom((state: DraftState): { problems?: Problems } => {
+  const [own, ofGoal] = [readDraft(state.draft).problems, goalOf(state).problems];
+  return { problems: (own ?? ofGoal) && { ...own, ...ofGoal } };
+});
+
+export const problemsOf = (state: DraftState) =>
+  state.showsProblems ? allProblemsOf(state).problems : undefined;
 
 type Origin = {
   mode: Mode;
@@ -46,6 +74,7 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
     draft: kept?.draft ?? (template ? draftFrom(template.routine) : fresh(firstMode)),
     setAside: kept?.setAside,
     goal: kept?.goal,
+    rememberedGoal: goalDraftFrom(undefined),
     isEdited: kept !== undefined,
     showsProblems: false,
   }));
@@ -61,6 +90,8 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
     edit,
     editRows: (change: (current: DraftRow[]) => DraftRow[], typingId?: string) =>
       edit({ rows: change(rows()) }, typingId),
+    editGoal: (change: (goal: GoalDraft) => GoalDraft) =>
+      store.setState(state => ({ goal: change(goalDraftOf(state)), isEdited: true })),
     switchMode(mode: Mode) {
       const { draft, setAside } = store.getState();
       const swapsRows = rulesOf({ mode }).isCourse !== rulesOf(draft).isCourse;
@@ -73,10 +104,10 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
     },
     /** The routine; or undefined, with the reasons shown at their fields. */
     read() {
-      const { value, problems } = readDraft(store.getState().draft);
+      const { problems } = allProblemsOf(store.getState());
       store.setState({ showsProblems: problems !== undefined });
       if (problems) inputs.focus(Object.keys(problems)[0]);
-      return value;
+      return problems ? undefined : readDraft(store.getState().draft).value;
     },
   };
 }

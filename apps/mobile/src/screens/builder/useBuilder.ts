@@ -1,5 +1,5 @@
-import { followsTemplate, type Routine, type Template } from '@tracker/core';
-import { useEffect, useState } from 'react';
+import { followsTemplate, goalDraftFrom, type Routine, type Template } from '@tracker/core';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useParticipants } from '@/components/workout/Participants';
@@ -9,10 +9,10 @@ import { useStartWorkout } from '@/hooks/useStartWorkout';
 import type { ScreenProps } from '@/navigation/routes';
 import { forgetBuilder, keepBuilder } from '@/stores/builder';
 import { useLive } from '@/stores/live';
-import { rememberRoutine } from '@/stores/preferences';
+import { goalIn, rememberGoal, rememberRoutine, usePreferences } from '@/stores/preferences';
 import { askFirst } from '@/stores/question';
 import { addTemplate, addTemplateCopy, readTemplate, updateTemplate } from '@/stores/templates';
-import { createDraftStore } from './draftStore';
+import { createDraftStore, goalOf } from './draftStore';
 
 /** The builder's content, kept through a kill, and the two ways to use it. */
 export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
@@ -47,6 +47,18 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
     return store.subscribe(keep);
   }, [hasEdits, store, templateId, editedPeople]);
 
+  const knownGoal = usePreferences(preferences => goalIn(preferences, people.participants));
+  useLayoutEffect(
+    () => store.setState({ rememberedGoal: goalDraftFrom(knownGoal) }),
+    [store, knownGoal],
+  );
+
+  function keepGoal() {
+    const state = store.getState();
+    const { goal } = goalOf(state);
+    if (state.goal && goal) rememberGoal(people.participants, goal);
+  }
+
   /** Over the template that is being edited, or else as a new one. */
   function saveThen(routine: Routine, onSaved: (savedId: Template['id']) => void) {
     if (!template) return onSaved(addTemplate(routine).id);
@@ -64,6 +76,7 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
     const routine = store.read();
     const participants = routine && people.read();
     if (!routine || !participants) return;
+    keepGoal();
     const startAs = (attemptedId?: string) =>
       startWorkout({ routine, participants, templateId: attemptedId }, () =>
         leave(() => navigation.replace('Live')),
@@ -85,6 +98,7 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
     if (!routine) return;
     saveThen(routine, shownId => {
       rememberRoutine(routine);
+      keepGoal();
       leave(() => navigation.popTo('Tabs', { screen: 'Templates', params: { shownId } }));
     });
   }

@@ -1,27 +1,24 @@
 import {
-  breakdownOf,
   correctWorkout,
-  formatSeconds,
   inPages,
   isFieldOf,
-  readCorrection,
   resultOf,
   stepsOf,
   type Step,
   type Workout,
 } from '@tracker/core';
-import { Button, Figure, FieldError, Note, Pager } from '@tracker/ui';
+import { Note, Pager } from '@tracker/ui';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
+import { SaveBar } from '@/components/form/ResultFields';
 import { PAGE_CLASS, PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { useInputs } from '@/hooks/useInputs';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useWords } from '@/i18n/words';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { saveWorkout, useWorkout } from '@/stores/history';
-import { createCorrectionStore, usePreview, type CorrectionStore } from './correctionStore';
+import { createCorrectionStore } from './correctionStore';
 import { Details } from './Details';
 import { PhaseCard } from './PhaseCard';
 
@@ -30,30 +27,6 @@ const ROWS_PER_PAGE = 32;
 
 /** A time that is too short mostly belongs with the phase before it, which therefore stays in view. */
 const LEAD = 240;
-
-function Footer({ store, onSave }: { store: CorrectionStore; onSave: () => void }) {
-  const { t, problem } = useWords();
-  const total = usePreview(store, workout => breakdownOf(workout).seconds.total);
-  // Said here too, since the field's own message may be under the keyboard.
-  const message = useStore(store, ({ draft, wasRefused }) =>
-    wasRefused ? problem(Object.values(readCorrection(draft).problems ?? {})[0]) : undefined,
-  );
-  return (
-    <>
-      <FieldError>{message}</FieldError>
-      <View className="flex-row items-center gap-2">
-        <Figure label={t('workout.total')} value={formatSeconds(total)} testID="edit-total" />
-        <Button
-          className="grow"
-          icon="check"
-          label={t('correction.save')}
-          testID="edit-save"
-          onPress={onSave}
-        />
-      </View>
-    </>
-  );
-}
 
 function Correction({ workout, stepId }: { workout: Workout; stepId: string | undefined }) {
   const { t } = useTranslation();
@@ -77,19 +50,17 @@ function Correction({ workout, stepId }: { workout: Workout; stepId: string | un
   const reveal = (y: number) => scroll.current?.scrollTo({ y: y - LEAD, animated: false });
 
   function save() {
-    const { value, problems = {} } = readCorrection(store.getState().draft);
-    if (value) {
-      saveWorkout(correctWorkout(workout, resultOf(value), Date.now()));
-      return leave(() => navigation.goBack());
-    }
-    const [field = ''] = Object.keys(problems);
-    store.setState({ wasRefused: true });
-    setPage(pageWith(step => isFieldOf(step, field)));
-    inputs.focus(field);
+    const { workout: corrected, refusedField = '' } = store.submit();
+    if (!corrected) return setPage(pageWith(step => isFieldOf(step, refusedField)));
+    saveWorkout(correctWorkout(workout, resultOf(corrected), Date.now()));
+    leave(() => navigation.goBack());
   }
 
   return (
-    <PushedScreen title={t('correction.title')} footer={<Footer store={store} onSave={save} />}>
+    <PushedScreen
+      title={t('correction.title')}
+      footer={<SaveBar store={store} onSave={save} testID="edit" />}
+    >
       {pages.length > 1 && (
         <View className={`${PAGE_CLASS} px-5 py-1`}>
           <Pager

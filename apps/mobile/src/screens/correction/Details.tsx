@@ -1,8 +1,8 @@
 import { resultOf } from '@tracker/core';
 import { Card } from '@tracker/ui';
 import { View } from 'react-native';
+import { DateField, TextField } from '@/components/form/ResultFields';
 import { useWords } from '@/i18n/words';
-import { TextField } from './CorrectionField';
 import type { CorrectionStore } from './correctionStore';
 
 export function Details({ store }: { store: CorrectionStore }) {
@@ -18,25 +18,19 @@ export function Details({ store }: { store: CorrectionStore }) {
         testID="edit-name"
       />
       <View className="flex-row gap-2">
-        <TextField
-          store={store}
-          field="date"
-          textOf={workout => words.typedDate(resultOf(workout))}
-          label={t('correction.date')}
-          className="flex-3"
-          keyboardType="numbers-and-punctuation"
-          testID="edit-date"
-        />
-        <TextField
-          store={store}
-          field="timeOfDay"
-          textOf={workout => words.timeOfDay(resultOf(workout))}
-          label={t('correction.timeOfDay')}
-          className="flex-2"
-          inputMode="numeric"
-          selectTextOnFocus
-          testID="edit-time-of-day"
-        />
+        <DateField store={store} className="flex-3" testID="edit-date" />
+        {!store.workout.isEntered && (
+          <TextField
+            store={store}
+            field="timeOfDay"
+            textOf={workout => words.timeOfDay(resultOf(workout))}
+            label={t('correction.timeOfDay')}
+            className="flex-2"
+            inputMode="numeric"
+            selectTextOnFocus
+            testID="edit-time-of-day"
+          />
+        )}
       </View>
       <TextField
         store={store}

@@ -2,8 +2,9 @@ import { FIELDS, shownSeconds, stepAfter, withMissedTap, type Place } from '@tra
 import { Chip, Note } from '@tracker/ui';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { usePreview } from '@/components/form/resultForm';
 import { useWords } from '@/i18n/words';
-import { usePreview, type CorrectionStore } from './correctionStore';
+import type { CorrectionStore } from './correctionStore';
 
 type MissedTapProps = { store: CorrectionStore; place: Place; name: string };
 

@@ -16,9 +16,10 @@ import {
 import { Card, Chip } from '@tracker/ui';
 import { useRef } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
+import { FigureRow } from '@/components/form/ResultFields';
+import { usePreview } from '@/components/form/resultForm';
 import { dotted, useWords } from '@/i18n/words';
-import { FigureRow } from './CorrectionField';
-import { usePreview, type CorrectionStore } from './correctionStore';
+import type { CorrectionStore } from './correctionStore';
 import { MissedTap } from './MissedTap';
 
 type StepProps = { store: CorrectionStore; step: Step; name: string };

@@ -21,6 +21,8 @@ export function HistoryScreen() {
   });
   const shown = filter === 'all' ? found : found.filter(({ mode }) => mode === filter);
 
+  const addResult = () => navigation.navigate('Entry');
+
   // Months are found row by row, so that opening the list costs the same after years.
   function renderRow({ item, index }: { item: Digest; index: number }) {
     const above = shown[index - 1];
@@ -38,14 +40,24 @@ export function HistoryScreen() {
       title={t('common.history')}
       caption={t('history.count', { count: shown.length })}
       action={
-        <Button
-          size="icon"
-          look="light"
-          icon="trash"
-          label={t('common.trash')}
-          testID="open-trash"
-          onPress={() => navigation.navigate('Trash')}
-        />
+        <>
+          <Button
+            size="icon"
+            look="light"
+            icon="add"
+            label={t('entry.title')}
+            testID="add-result"
+            onPress={addResult}
+          />
+          <Button
+            size="icon"
+            look="light"
+            icon="trash"
+            label={t('common.trash')}
+            testID="open-trash"
+            onPress={() => navigation.navigate('Trash')}
+          />
+        </>
       }
     >
       <FlatList
@@ -78,7 +90,9 @@ export function HistoryScreen() {
           digests.length > 0 ? (
             <EmptyBox icon="search" title={t('history.noMatch')} hint={t('history.noMatchHint')} />
           ) : (
-            <EmptyBox icon="history" title={t('history.empty')} hint={t('history.emptyHint')} />
+            <EmptyBox icon="history" title={t('history.empty')} hint={t('history.emptyHint')}>
+              <Button look="dark" label={t('entry.title')} onPress={addResult} />
+            </EmptyBox>
           )
         }
       />

@@ -1,4 +1,4 @@
-import { bestFor, isExercise, rulesOf } from '@tracker/core';
+import { bestFor, isExercise, referenceOf, rulesOf } from '@tracker/core';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -11,6 +11,7 @@ import { openWorkout, useHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { Chips } from './Chips';
 import { Controls } from './Controls';
+import { GoalTime } from './GoalTime';
 import { LockHint, RecoveryOffer, SoundHint } from './Hints';
 import { useLiveLayout } from './layout';
 import { MuteButton } from './MuteButton';
@@ -46,13 +47,17 @@ function LiveWorkout() {
   const best = openWorkout(
     useHistory(({ digests }) => bestFor({ routine, participants }, digests)),
   );
+  const reference = referenceOf(
+    useShown(({ session }) => session.splitPlan),
+    best,
+  );
   const { isCountdown, hasSheets } = rulesOf(routine);
   const isGroup = participants.length > 1;
   // A group's chips get the room that large type would take.
   const isRoomy = height >= ROOMY_HEIGHT && !isGroup;
   const outlook = (
     <>
-      <RunningTotals routine={routine} best={best} isCompact={!isRoomy} />
+      <RunningTotals routine={routine} reference={reference} isCompact={!isRoomy} />
       <View className="flex-row items-center gap-2">
         <UpNext />
         <MuteButton />
@@ -76,6 +81,7 @@ function LiveWorkout() {
               <PhaseHeading isRoomy={isRoomy} />
               <PhaseClock />
               <RecoveryOffer />
+              {reference?.kind === 'goal' && <GoalTime reference={reference} />}
               {isGroup && <Chips participants={participants} />}
               {!isOnSide && outlook}
               {isCountdown && <SoundHint />}
@@ -83,7 +89,7 @@ function LiveWorkout() {
               {hasSheets && !isChangingValues && (
                 <RoundsSoFar onChangeValues={() => setIsChangingValues(true)} />
               )}
-              <SplitsSoFar routine={routine} best={best} />
+              <SplitsSoFar routine={routine} reference={reference} />
             </ScrollView>
           </View>
           <View style={{ width: sideWidth }}>

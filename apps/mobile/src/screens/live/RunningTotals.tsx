@@ -1,12 +1,11 @@
 import {
-  breakdownOf,
   formatDifference,
   formatSeconds,
-  gapAtSplit,
+  outlookOf,
   plannedMsFrom,
   rulesOf,
+  type Reference,
   type Routine,
-  type Workout,
 } from '@tracker/core';
 import { Text, type TextProps } from '@tracker/ui';
 import type { ReactNode } from 'react';
@@ -67,26 +66,42 @@ function Round({ rounds, variant }: Size & { rounds: number }) {
   );
 }
 
-function BestFigure({ best }: { best: Workout }) {
+function Outlook({ reference }: { reference: Reference }) {
   const { t } = useTranslation();
-  const gap = useShown(({ progress }) => {
-    const lastSplit = progress.closed.findLast(span => span.kind === 'phase');
-    return lastSplit && gapAtSplit(lastSplit, progress.origin, best);
-  });
-  const label = gap === undefined ? 'best' : gap < 0 ? 'ahead' : gap > 0 ? 'behind' : 'level';
+  const gap = useShown(({ progress }) => outlookOf(progress, reference).gap);
+  const finish = useShown(({ progress }) => outlookOf(progress, reference).finishSeconds);
+  const { kind, totalSeconds } = reference;
+  const standing = gap === undefined ? 'Total' : gap < 0 ? 'Ahead' : gap > 0 ? 'Behind' : 'Level';
   return (
-    <Labelled label={t(`live.${label}`)}>
-      <Text variant="figure" tone={label === 'ahead' ? 'gain-bright' : 'chalk'} testID="live-gap">
-        {gap === undefined ? formatSeconds(breakdownOf(best).seconds.net) : formatDifference(gap)}
-      </Text>
-    </Labelled>
+    <>
+      <Labelled label={t(`live.${kind}${standing}`)}>
+        <Text
+          variant="figure"
+          tone={standing === 'Ahead' ? 'gain-bright' : 'chalk'}
+          testID="live-gap"
+        >
+          {gap === undefined ? formatSeconds(totalSeconds) : formatDifference(gap)}
+        </Text>
+      </Labelled>
+      {kind === 'goal' && gap !== undefined && (
+        <Labelled label={t('live.projected')}>
+          <Text variant="dialog" tone="chalk" tabular className="leading-9" testID="live-projected">
+            {formatSeconds(finish)}
+          </Text>
+        </Labelled>
+      )}
+    </>
   );
 }
 
-type RunningTotalsProps = { routine: Routine; best: Workout | undefined; isCompact: boolean };
+type RunningTotalsProps = {
+  routine: Routine;
+  reference: Reference | undefined;
+  isCompact: boolean;
+};
 
 /** A countdown leads with its round and the time left, to be read from across a gym. */
-export function RunningTotals({ routine, best, isCompact }: RunningTotalsProps) {
+export function RunningTotals({ routine, reference, isCompact }: RunningTotalsProps) {
   const { t } = useTranslation();
   const { isCountdown } = rulesOf(routine);
   const variant = isCountdown && !isCompact ? 'display' : 'figure';
@@ -105,7 +120,7 @@ export function RunningTotals({ routine, best, isCompact }: RunningTotalsProps) 
       <Labelled label={t('workout.total')}>
         <TotalClock variant={isCountdown ? 'dialog' : 'figure'} />
       </Labelled>
-      {best && <BestFigure best={best} />}
+      {reference && <Outlook reference={reference} />}
     </View>
   );
 }

@@ -3,9 +3,9 @@ import {
   formatMs,
   gapAtSplit,
   isExercise,
+  type Reference,
   type Routine,
   type Step,
-  type Workout,
 } from '@tracker/core';
 import { Button, Text } from '@tracker/ui';
 import { useState } from 'react';
@@ -38,10 +38,10 @@ function SplitLine({ step, routine, ms, gap }: SplitLineProps) {
 
 type SplitsSoFarProps = {
   routine: Routine;
-  best: Workout | undefined;
+  reference: Reference | undefined;
 };
 
-export function SplitsSoFar({ routine, best }: SplitsSoFarProps) {
+export function SplitsSoFar({ routine, reference }: SplitsSoFarProps) {
   const closed = useShown(({ progress }) => progress.closed);
   const origin = useShown(({ progress }) => progress.origin);
   const { t } = useWords();
@@ -55,9 +55,9 @@ export function SplitsSoFar({ routine, best }: SplitsSoFarProps) {
         <Text variant="overline" tone="chalk-soft" role="heading">
           {t('live.splits')}
         </Text>
-        {best && (
+        {reference && (
           <Text variant="small" tone="chalk-soft" className="shrink pr-15 text-right">
-            {t('live.gapColumn')}
+            {t(`live.${reference.kind}Column`)}
           </Text>
         )}
       </View>
@@ -67,7 +67,7 @@ export function SplitsSoFar({ routine, best }: SplitsSoFarProps) {
           step={span.step}
           routine={routine}
           ms={span.end.clock - span.start.clock}
-          gap={best && gapAtSplit(span, origin, best)}
+          gap={reference && gapAtSplit(span, origin, reference)}
         />
       ))}
       {shown.length < splits.length && (

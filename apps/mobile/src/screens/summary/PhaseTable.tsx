@@ -5,6 +5,7 @@ import {
   intervalFigures,
   paceOf,
   rulesOf,
+  type Reference,
   type Split,
   type Workout,
 } from '@tracker/core';
@@ -20,7 +21,7 @@ type PhaseRowProps = {
   split: Split;
   workout: Workout;
   longestMs: number;
-  best: Workout | undefined;
+  reference: Reference | undefined;
   isBestSplit: boolean;
 };
 
@@ -69,19 +70,21 @@ function TransitionRow({
   );
 }
 
-function PhaseRow({ split, workout, longestMs, best, isBestSplit }: PhaseRowProps) {
+function PhaseRow({ split, workout, longestMs, reference, isBestSplit }: PhaseRowProps) {
   const { t, stepLabel, stepDemand } = useWords();
   const navigation = useAppNavigation();
   const { routine } = workout;
   const { step, status, seconds } = split;
   if (step.kind === 'rest')
     return <FollowUp kind="rest" label={t('workout.rest')} seconds={seconds} />;
-  const differences = best ? differencesOf(split, best) : {};
+  const differences = reference ? differencesOf(split, reference) : {};
   const pace = paceOf(split);
+  const [planned = 0] = workout.splitPlan?.splits[step.index] ?? [];
   const detail = dotted(
     status !== 'done' && t(`workout.${status}`),
     status !== 'skipped' && stepDemand(step),
     pace !== undefined && t('summary.pace', { pace: formatSeconds(pace) }),
+    planned > 0 && `${t('goal.short')} ${formatSeconds(planned)}`,
     isBestSplit && t('summary.bestSplit'),
   );
   const tone = split.part ? 'ink' : 'ink-faint';
@@ -119,11 +122,11 @@ function PhaseRow({ split, workout, longestMs, best, isBestSplit }: PhaseRowProp
 
 type PhaseTableProps = {
   workout: Workout;
-  best: Workout | undefined;
+  reference: Reference | undefined;
   bestSplits: readonly Split[];
 };
 
-function PhaseRows({ workout, best, bestSplits }: PhaseTableProps) {
+function PhaseRows({ workout, reference, bestSplits }: PhaseTableProps) {
   const { t } = useTranslation();
   const { splits, seconds } = breakdownOf(workout);
   const { shown, more } = useGrowingList(
@@ -140,12 +143,15 @@ function PhaseRows({ workout, best, bestSplits }: PhaseTableProps) {
             workout={workout}
             longestMs={longestMs}
             isBestSplit={bestSplits.includes(split)}
-            best={best}
+            reference={reference}
           />
         ))}
       </View>
       {more}
       <Divider />
+      {workout.isEntered && (
+        <ValueRow label={t('workout.transitions')} value={formatSeconds(seconds.transition)} />
+      )}
       {seconds.manual > 0 && (
         <ValueRow label={t('workout.manual')} value={formatSeconds(seconds.manual)} />
       )}
@@ -157,7 +163,7 @@ function PhaseRows({ workout, best, bestSplits }: PhaseTableProps) {
 /** Where an interval's rounds went as planned, its rows are all alike and start folded. */
 export function PhaseTable(props: PhaseTableProps) {
   const { t } = useTranslation();
-  const { workout, best } = props;
+  const { workout, reference } = props;
   const { routine } = workout;
   const isRepetitive =
     rulesOf(routine).isCountdown && routine.rounds > 1 && intervalFigures(workout).isAsPlanned;
@@ -166,7 +172,7 @@ export function PhaseTable(props: PhaseTableProps) {
       <PhaseRows {...props} />
     </Disclosure>
   ) : (
-    <Card title={t('summary.phases')} caption={best && t('summary.phasesAgainstBest')}>
+    <Card title={t('summary.phases')} caption={reference && t(`summary.${reference.kind}Phases`)}>
       <PhaseRows {...props} />
     </Card>
   );

@@ -1,6 +1,7 @@
 import {
   doubtsOf,
   newBestSplits,
+  referenceOf,
   resultOf,
   rulesOf,
   standingOf,
@@ -19,6 +20,7 @@ import { IntervalFigures } from './IntervalFigures';
 import { PeopleResults } from './PeopleResults';
 import { PhaseTable } from './PhaseTable';
 import { RaceFigures } from './RaceFigures';
+import { RaceReview } from './RaceReview';
 import { Repeats } from './Repeats';
 import { TemplateTrend } from './TemplateTrend';
 import { Totals } from './Totals';
@@ -51,11 +53,18 @@ function Report({ workout }: { workout: Workout }) {
         </Note>
       )}
       {rulesOf(workout.routine).isCourse && (
-        <RaceFigures workout={workout} bestSplits={bestSplits} />
+        <>
+          <RaceFigures workout={workout} bestSplits={bestSplits} />
+          {!standing.isDoubtful && <RaceReview workout={workout} />}
+        </>
       )}
       {rulesOf(workout.routine).isCountdown && <IntervalFigures workout={workout} />}
       {!rulesOf(workout.routine).isCourse && <Repeats workout={workout} />}
-      <PhaseTable workout={workout} best={best} bestSplits={bestSplits} />
+      <PhaseTable
+        workout={workout}
+        reference={referenceOf(workout.splitPlan, best)}
+        bestSplits={bestSplits}
+      />
       <PeopleResults workout={workout} />
       <HeartPanel workout={workout} />
       <TemplateTrend workout={workout} history={digests} />

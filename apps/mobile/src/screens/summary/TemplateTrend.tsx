@@ -35,7 +35,7 @@ export function TemplateTrend({
             label={dotted(
               t('summary.attempt', { number }),
               day(digest),
-              digest === best && t('live.best'),
+              digest === best && t('workout.best'),
               earlyEnd(digest),
               standingOf(digest.id, history).isDoubtful && t('workout.doubtful'),
             )}

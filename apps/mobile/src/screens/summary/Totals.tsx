@@ -3,6 +3,7 @@ import {
   formatDifference,
   formatSeconds,
   isOwnerAlone,
+  plannedTotal,
   resultOf,
   rulesOf,
   type Workout,
@@ -30,6 +31,21 @@ function AgainstBest({ workout, best }: { workout: Workout; best: Workout }) {
       testID="summary-best"
     >
       {dotted(text, own.seconds.manual + other.seconds.manual > 0 && t('summary.withoutManual'))}
+    </Note>
+  );
+}
+
+function AgainstGoal({ workout }: { workout: Workout }) {
+  const { t } = useTranslation();
+  if (!workout.splitPlan) return null;
+  const goal = plannedTotal(workout.splitPlan);
+  const difference = breakdownOf(workout).seconds.net - goal;
+  return (
+    <Note icon="goal" look={difference <= 0 ? 'gain' : 'onDark'} testID="summary-goal">
+      {t('summary.againstGoal', {
+        difference: formatDifference(difference),
+        goal: formatSeconds(goal),
+      })}
     </Note>
   );
 }
@@ -104,7 +120,10 @@ export function Totals({ workout, best }: { workout: Workout; best: Workout | un
           {early}
         </Note>
       ) : (
-        best && <AgainstBest workout={workout} best={best} />
+        <>
+          <AgainstGoal workout={workout} />
+          {best && <AgainstBest workout={workout} best={best} />}
+        </>
       )}
     </HeroCard>
   );

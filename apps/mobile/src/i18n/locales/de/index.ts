@@ -3,12 +3,15 @@ import backup from './backup.json';
 import builder from './builder.json';
 import common from './common.json';
 import correction from './correction.json';
+import entry from './entry.json';
 import exercises from './exercises.json';
+import goal from './goal.json';
 import heart from './heart.json';
 import history from './history.json';
 import home from './home.json';
 import language from './language.json';
 import live from './live.json';
+import pasteWords from './pasteWords.json';
 import problems from './problems.json';
 import race from './race.json';
 import settings from './settings.json';
@@ -26,12 +29,15 @@ export const de = {
   builder,
   common,
   correction,
+  entry,
   exercises,
+  goal,
   heart,
   history,
   home,
   language,
   live,
+  pasteWords,
   problems,
   race,
   settings,

@@ -1,10 +1,18 @@
-import { readDraft, runMetersOf, stepsOf, type Step } from '@tracker/core';
-import { Card, Text } from '@tracker/ui';
+import {
+  formatSeconds,
+  readDraft,
+  segmentsOf,
+  sum,
+  runMetersOf,
+  stepsOf,
+  type Step,
+} from '@tracker/core';
+import { Card, Text, ValueRow } from '@tracker/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { DASH, dotted, useWords } from '@/i18n/words';
-import type { DraftState, DraftStore } from '../draftStore';
+import { goalOf, type DraftState, type DraftStore } from '../draftStore';
 
 /** A step has no target while its base cannot be read. */
 const courseOf = ({ draft }: DraftState) => stepsOf(readDraft(draft).preview);
@@ -40,6 +48,40 @@ function ScaledTarget(props: PhaseProps) {
   );
 }
 
+/** The phase's time, and after a plus that of the transition which follows it. */
+function GoalTimes({ store, index }: PhaseProps) {
+  const times = useStore(store, state => {
+    const { plan } = goalOf(state);
+    return segmentsOf(readDraft(state.draft).preview)
+      .flatMap(({ step, scale }, place) =>
+        plan && step.index === index && scale > 0 ? formatSeconds(plan[place] ?? 0) : [],
+      )
+      .join(' + ');
+  });
+  return (
+    times !== '' && (
+      <Text variant="label" tone="flame-text" tabular testID="race-goal-times">
+        {times}
+      </Text>
+    )
+  );
+}
+
+function GoalTotal({ store }: { store: DraftStore }) {
+  const { t } = useTranslation();
+  const seconds = useStore(store, state => sum(goalOf(state).plan ?? []));
+  return (
+    seconds > 0 && (
+      <ValueRow
+        isAccent
+        label={t('goal.withTransitions')}
+        value={formatSeconds(seconds)}
+        testID="goal-total"
+      />
+    )
+  );
+}
+
 function RunningDistance({ store }: { store: DraftStore }) {
   const { t, kilometres } = useWords();
   const meters = useStore(store, state => runMetersOf(courseOf(state)));
@@ -58,12 +100,15 @@ function CoursePhase(props: PhaseProps) {
   const number = Math.floor(props.index / 2) + 1;
   return (
     <View
-      className={`justify-center px-2 py-1 ${slot === 'run' ? 'w-[35%]' : 'w-[64%] grow'} ${number % 2 === 1 ? 'bg-shade' : ''}`}
+      className={`justify-center px-2 py-1 ${slot === 'run' ? 'w-[38%]' : 'w-[61%] grow'} ${number % 2 === 1 ? 'bg-shade' : ''}`}
     >
       <Text variant="caption" tone="ink-soft">
         {slot === 'run' ? `${name} ${number}` : dotted(name, load({ slot, loadKg }))}
       </Text>
-      <ScaledTarget {...props} />
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <ScaledTarget {...props} />
+        <GoalTimes {...props} />
+      </View>
     </View>
   );
 }
@@ -85,6 +130,7 @@ export function RaceCourse({ store }: { store: DraftStore }) {
           <CoursePhase key={index} store={store} index={index} />
         ))}
       </View>
+      <GoalTotal store={store} />
     </Card>
   );
 }

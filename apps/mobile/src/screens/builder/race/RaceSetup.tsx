@@ -1,52 +1,21 @@
-import { LIMITS, SCALING_PRESETS, scalingKey } from '@tracker/core';
-import { Card, Choice, StepSlider } from '@tracker/ui';
+import { Card } from '@tracker/ui';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { ScrollBody } from '@/components/layout/Screen';
+import { ScalingFields } from '@/components/workout/ScalingFields';
 import type { DraftStore } from '../draftStore';
 import { RaceCourse } from './RaceCourse';
+import { GoalCard, OwnSplits } from './RaceGoal';
 import { StationSettings } from './StationSettings';
 
-function PercentSlider({ store, kind }: { store: DraftStore; kind: 'station' | 'run' }) {
-  const { t } = useTranslation();
-  const field = `${kind}Pct` as const;
-  const value = useStore(store, ({ draft }) => draft[field]);
-  const name = t(`workout.${kind}s`);
-  return (
-    <StepSlider
-      labels={{
-        name,
-        value: `${value} %`,
-        less: t('race.less', { name }),
-        more: t('race.more', { name }),
-      }}
-      range={LIMITS.percent}
-      value={value}
-      onChange={update => store.edit({ [field]: update(store.getState().draft[field]) })}
-      testID={`${kind}-pct`}
-    />
-  );
-}
-
-function Shortcuts({ store }: { store: DraftStore }) {
-  const { t } = useTranslation();
-  const chosen = useStore(
+function Scaling({ store }: { store: DraftStore }) {
+  const scaling = useStore(
     store,
-    ({ draft }) =>
-      SCALING_PRESETS.find(shortcut => scalingKey(shortcut) === scalingKey(draft))?.name,
+    useShallow(({ draft: { stationPct, runPct } }) => ({ stationPct, runPct })),
   );
-  function choose(name: string) {
-    const shortcut = SCALING_PRESETS.find(other => other.name === name);
-    if (shortcut) store.edit({ stationPct: shortcut.stationPct, runPct: shortcut.runPct });
-  }
   return (
-    <Choice
-      label={t('race.shortcuts')}
-      options={SCALING_PRESETS.map(({ name }) => ({ value: name, label: t(`race.${name}`) }))}
-      value={chosen}
-      onChange={choose}
-    />
+    <ScalingFields {...scaling} onChange={change => store.edit(change(store.getState().draft))} />
   );
 }
 
@@ -57,12 +26,12 @@ export function RaceSetup({ store, header, footer }: RaceSetupProps) {
     <ScrollBody>
       {header}
       <Card>
-        <PercentSlider store={store} kind="station" />
-        <PercentSlider store={store} kind="run" />
-        <Shortcuts store={store} />
+        <Scaling store={store} />
       </Card>
+      <GoalCard store={store} />
       <StationSettings store={store} />
       <RaceCourse store={store} />
+      <OwnSplits store={store} />
       {footer}
     </ScrollBody>
   );

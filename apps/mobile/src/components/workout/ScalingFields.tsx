@@ -1,0 +1,63 @@
+import { LIMITS, SCALING_PRESETS, scalingKey, type Scaling } from '@tracker/core';
+import { Choice, StepSlider } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
+
+type OnChange = (change: (current: Scaling) => Partial<Scaling>) => void;
+
+function PercentSlider({
+  kind,
+  value,
+  onChange,
+}: {
+  kind: 'station' | 'run';
+  value: number;
+  onChange: OnChange;
+}) {
+  const { t } = useTranslation();
+  const field = `${kind}Pct` as const;
+  const name = t(`workout.${kind}s`);
+  return (
+    <StepSlider
+      labels={{
+        name,
+        value: `${value} %`,
+        less: t('race.less', { name }),
+        more: t('race.more', { name }),
+      }}
+      range={LIMITS.percent}
+      value={value}
+      onChange={update => onChange(current => ({ [field]: update(current[field]) }))}
+      testID={`${kind}-pct`}
+    />
+  );
+}
+
+function Shortcuts({ chosen, onChange }: { chosen: string | undefined; onChange: OnChange }) {
+  const { t } = useTranslation();
+  function choose(name: string) {
+    const shortcut = SCALING_PRESETS.find(other => other.name === name);
+    if (shortcut) onChange(() => ({ stationPct: shortcut.stationPct, runPct: shortcut.runPct }));
+  }
+  return (
+    <Choice
+      label={t('race.shortcuts')}
+      options={SCALING_PRESETS.map(({ name }) => ({ value: name, label: t(`race.${name}`) }))}
+      value={chosen}
+      onChange={choose}
+    />
+  );
+}
+
+export function ScalingFields({ stationPct, runPct, onChange }: Scaling & { onChange: OnChange }) {
+  const key = scalingKey({ stationPct, runPct });
+  return (
+    <>
+      <PercentSlider kind="station" value={stationPct} onChange={onChange} />
+      <PercentSlider kind="run" value={runPct} onChange={onChange} />
+      <Shortcuts
+        chosen={SCALING_PRESETS.find(shortcut => scalingKey(shortcut) === key)?.name}
+        onChange={onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import {
+  formatDifference,
+  formatMs,
+  formatSeconds,
+  groupBy,
+  plannedTotal,
+  raceProgress,
+  splitPlanOf,
+  wholeSeconds,
+  type Digest,
+} from '@tracker/core';
+import { Choice, Disclosure, ValueRow } from '@tracker/ui';
+import { useState } from 'react';
+import { TimeTrend } from '@/components/charts/TimeTrend';
+import { useWords } from '@/i18n/words';
+import { openWorkout, useDigests } from '@/stores/history';
+import { goalIn, usePreferences } from '@/stores/preferences';
+
+/** Of one person's races at one scaling, newest first. */
+function Figures({ races }: { races: readonly Digest[] }) {
+  const { t, day } = useWords();
+  const { finished, best, bestSplitsMs, bestTransitionsMs = 0 } = raceProgress(races, useDigests());
+  const [latest, first] = [finished[0], finished.at(-1)];
+  const goal = usePreferences(preferences => latest && goalIn(preferences, latest.people));
+  const routine = goal && openWorkout(latest)?.routine;
+  const plan = routine && splitPlanOf(routine, goal);
+  const goalSeconds = plan && plannedTotal(plan);
+  if (!latest || !first) return <ValueRow label={t('goal.noneFinished')} value="" />;
+  return (
+    <>
+      {first !== latest && (
+        <TimeTrend
+          points={finished
+            .map(race => ({ seconds: race.netMs / 1000, isBest: race === best }))
+            .reverse()}
+          from={day(first)}
+          to={day(latest)}
+          goalSeconds={goalSeconds}
+        />
+      )}
+      {goalSeconds !== undefined && (
+        <>
+          <ValueRow
+            isAccent
+            label={t('goal.atScaling')}
+            value={formatSeconds(goalSeconds)}
+            testID="progress-goal"
+          />
+          <ValueRow
+            label={t('goal.latestAgainst')}
+            value={formatDifference(wholeSeconds(latest.netMs) - goalSeconds)}
+            testID="progress-gap"
+          />
+        </>
+      )}
+      {best && bestSplitsMs !== undefined && (
+        <>
+          <ValueRow label={t('workout.best')} value={formatMs(best.netMs)} testID="progress-best" />
+          <ValueRow
+            label={t('goal.bestSplits')}
+            value={formatMs(bestSplitsMs)}
+            testID="progress-splits"
+          />
+          {bestTransitionsMs > 0 && (
+            <ValueRow
+              label={t('goal.bestTransitions')}
+              value={formatMs(bestSplitsMs + bestTransitionsMs)}
+              testID="progress-ideal"
+            />
+          )}
+        </>
+      )}
+    </>
+  );
+}
+
+/** `races` are those of one combination, newest first. */
+export function RaceProgress({
+  races,
+  startsOpen,
+}: {
+  races: readonly Digest[];
+  startsOpen: boolean;
+}) {
+  const { t, people } = useWords();
+  const byPeople = groupBy(races, ({ peopleKey }) => peopleKey);
+  const [chosenKey, setChosenKey] = useState(races[0]?.peopleKey);
+  const options = [...byPeople].map(([value, [race]]) => ({
+    value,
+    label: people(race?.people ?? []),
+  }));
+  return (
+    <Disclosure
+      icon="goal"
+      title={t('goal.progress')}
+      startsOpen={startsOpen}
+      testID="race-progress"
+    >
+      {options.length > 1 && (
+        <Choice
+          label={t('trend.whose')}
+          options={options}
+          value={chosenKey}
+          onChange={setChosenKey}
+        />
+      )}
+      <Figures races={byPeople.get(chosenKey ?? '') ?? []} />
+    </Disclosure>
+  );
+}

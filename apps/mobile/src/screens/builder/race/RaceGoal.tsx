@@ -1,0 +1,145 @@
+import {
+  formatSeconds,
+  goalField,
+  RACE_FIELDS,
+  readDraft,
+  segmentsOf,
+  sum,
+  withOwnSplit,
+  type GoalDraft,
+  type Segment,
+} from '@tracker/core';
+import { Button, Card, Choice, Disclosure, Field, FieldError, Text } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { FieldRow, tidyTime, useTyping } from '@/components/form/FieldRow';
+import { dotted, useWords } from '@/i18n/words';
+import { goalDraftOf, goalOf, problemsOf, type DraftState, type DraftStore } from '../draftStore';
+
+type Props = { store: DraftStore };
+
+const segmentsIn = ({ draft }: DraftState) => segmentsOf(readDraft(draft).preview);
+
+function useGoalField(store: DraftStore, field: string) {
+  const { problem } = useWords();
+  const typing = useTyping();
+  const error = useStore(store, state =>
+    typing.hasFocus && !state.showsProblems ? undefined : problem(goalOf(state).problems?.[field]),
+  );
+  return { ...typing, error, ref: store.inputs.register(field) };
+}
+
+export function GoalCard({ store }: Props) {
+  const { t } = useTranslation();
+  const time = useStore(store, state => goalDraftOf(state).time);
+  const field = useStore(store, state => goalDraftOf(state).field);
+  const { hasFocus, error, ...input } = useGoalField(store, 'goal');
+  const change = (changes: Partial<GoalDraft>) => store.editGoal(goal => ({ ...goal, ...changes }));
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-end gap-2">
+        <Field
+          className="grow basis-24"
+          label={t('goal.timeLabel')}
+          caption={t('goal.time')}
+          placeholder="h:mm:ss"
+          inputMode="numeric"
+          selectTextOnFocus
+          testID="goal-time"
+          isInvalid={error !== undefined}
+          value={hasFocus ? time : tidyTime(time)}
+          onChangeText={typed => change({ time: typed })}
+          {...input}
+        />
+        <View className="grow-2 basis-52">
+          <Choice
+            layout="track"
+            label={t('goal.field')}
+            options={RACE_FIELDS.map(value => ({
+              value,
+              label: t(`goal.${value}`),
+              testID: `goal-field-${value}`,
+            }))}
+            value={field}
+            onChange={chosen => change({ field: chosen })}
+          />
+        </View>
+      </View>
+      <FieldError>{error}</FieldError>
+    </Card>
+  );
+}
+
+function SplitField({ store, segment, index }: Props & { segment: Segment; index: number }) {
+  const { t, stepLabel, stepTarget } = useWords();
+  const planned = useStore(store, state => formatSeconds(goalOf(state).plan?.[index] ?? 0));
+  const own = useStore(store, state => goalDraftOf(state).ownSplits[segment.id]);
+  const { hasFocus, ...input } = useGoalField(store, goalField(segment));
+  const name = stepLabel(segment.step, { rounds: 1 });
+  const isPhase = segment.of === 'phase';
+  const showsTyped =
+    own && (input.error !== undefined || (hasFocus && own.scale === segment.scale));
+  return (
+    <FieldRow
+      owner={isPhase ? undefined : name}
+      title={isPhase ? name : t('workout.transition')}
+      detail={dotted(isPhase && stepTarget(segment.step), !!own?.time.trim() && t('goal.own'))}
+      testID={isPhase ? 'goal-split' : 'goal-transition'}
+      value={showsTyped ? own.time : planned}
+      onChangeText={typed => store.editGoal(goal => withOwnSplit(goal, segment, typed))}
+      {...input}
+    />
+  );
+}
+
+function SplitFields({ store }: Props) {
+  const { t } = useTranslation();
+  const segments = useStore(store, segmentsIn);
+  const hasOwn = useStore(store, state => Object.keys(goalDraftOf(state).ownSplits).length > 0);
+  return (
+    <>
+      <Text variant="caption" tone="ink-faint">
+        {t('goal.splitsHint')}
+      </Text>
+      {segments.map(
+        (segment, index) =>
+          segment.scale > 0 && (
+            <SplitField key={segment.id} store={store} segment={segment} index={index} />
+          ),
+      )}
+      <Button
+        size="small"
+        look="soft"
+        icon="again"
+        label={t('goal.reset')}
+        disabled={!hasOwn}
+        testID="goal-reset"
+        onPress={() => store.editGoal(goal => ({ ...goal, ownSplits: {} }))}
+      />
+    </>
+  );
+}
+
+export function OwnSplits({ store }: Props) {
+  const { t } = useTranslation();
+  const total = useStore(store, state => {
+    const { plan } = goalOf(state);
+    return plan && formatSeconds(sum(plan));
+  });
+  const hasProblem = useStore(store, state =>
+    segmentsIn(state).some(segment => problemsOf(state)?.[goalField(segment)]),
+  );
+  if (total === undefined) return null;
+  return (
+    <Disclosure
+      icon="goal"
+      title={t('goal.splits')}
+      caption={t('goal.total', { total })}
+      mustOpen={hasProblem}
+      testID="goal-splits"
+    >
+      <SplitFields store={store} />
+    </Disclosure>
+  );
+}

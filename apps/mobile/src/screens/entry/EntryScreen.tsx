@@ -1,0 +1,146 @@
+import { entryField, LOAD_PRESETS, stepsToEnter, withDivision } from '@tracker/core';
+import { Card, Choice, Disclosure, Field, Note } from '@tracker/ui';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { DateField, FigureRow, SaveBar } from '@/components/form/ResultFields';
+import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
+import { ScalingFields } from '@/components/workout/ScalingFields';
+import { useInputs } from '@/hooks/useInputs';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useWords } from '@/i18n/words';
+import type { ScreenProps } from '@/navigation/routes';
+import { saveWorkout } from '@/stores/history';
+import { usePreferences } from '@/stores/preferences';
+import { createEntryStore, PASTE_FIELD, type EntryStore } from './entryStore';
+
+type Props = { store: EntryStore };
+
+const PASTE_BOX = { height: 72 };
+
+const useRoutine = (store: EntryStore) => useStore(store, ({ draft }) => draft.routine);
+
+function Race({ store }: Props) {
+  const { t, scaling } = useWords();
+  const routine = useRoutine(store);
+  return (
+    <>
+      <Card>
+        <DateField store={store} testID="result-date" />
+        <Choice
+          label={t('race.division')}
+          options={LOAD_PRESETS.map(value => ({
+            value,
+            label: t(`race.${value}`),
+            testID: `result-${value}`,
+          }))}
+          value={routine.division ?? 'noLoads'}
+          onChange={preset =>
+            store.editRoutine(race => withDivision(race, preset === 'noLoads' ? undefined : preset))
+          }
+        />
+      </Card>
+      <Disclosure icon="race" title={scaling(routine)} testID="result-scaling">
+        <ScalingFields
+          stationPct={routine.stationPct}
+          runPct={routine.runPct}
+          onChange={change => store.editRoutine(race => ({ ...race, ...change(race) }))}
+        />
+      </Disclosure>
+    </>
+  );
+}
+
+function PasteBox({ store }: Props) {
+  const { t } = useWords();
+  const text = useStore(store, ({ draft }) => draft.typed[PASTE_FIELD] ?? '');
+  const isRefused = useStore(store, ({ draft }) => draft.pasteProblem !== undefined);
+  return (
+    <Card>
+      <Field
+        multiline
+        label={t('entry.paste')}
+        caption={t('entry.paste')}
+        style={PASTE_BOX}
+        textAlignVertical="top"
+        testID="result-paste"
+        isInvalid={isRefused && text !== ''}
+        value={text}
+        onChangeText={typed => store.type(PASTE_FIELD, typed)}
+      />
+      {text.trim() !== '' && !isRefused && (
+        <Note icon="check" look="gain">
+          {t('entry.pasted')}
+        </Note>
+      )}
+    </Card>
+  );
+}
+
+function Times({ store }: Props) {
+  const { t, stepLabel, stepDemand } = useWords();
+  const routine = useRoutine(store);
+  const steps = stepsToEnter(routine);
+  return (
+    <Card title={t('live.splits')} caption={t('correction.timeHint')}>
+      {steps.map((step, index) => {
+        const next = steps[index + 1];
+        return (
+          <FigureRow
+            key={step.id}
+            store={store}
+            field={entryField(step)}
+            title={stepLabel(step, routine)}
+            detail={stepDemand(step)}
+            testID="result-time"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            onSubmitEditing={() => store.inputs.focus(next ? entryField(next) : 'transitions')}
+          />
+        );
+      })}
+      <FigureRow
+        store={store}
+        field="transitions"
+        title={t('workout.transitions')}
+        detail={t('entry.together')}
+        enterKeyHint="done"
+        testID="result-transitions"
+      />
+    </Card>
+  );
+}
+
+export function EntryScreen({ navigation }: ScreenProps<'Entry'>) {
+  const { t } = useWords();
+  const inputs = useInputs();
+  const division = usePreferences(preferences => preferences.raceDivision);
+  const [store] = useState(() =>
+    createEntryStore({ name: t('entry.name'), owner: t('common.me'), division }, inputs),
+  );
+  const leave = useLeaveGuard(
+    useStore(store, state => state.isEdited),
+    t('entry.leaveBody'),
+  );
+  const pasteProblem = useStore(store, ({ draft }) => draft.pasteProblem);
+
+  function save() {
+    const { workout } = store.submit();
+    if (!workout) return;
+    saveWorkout(workout);
+    leave(() => navigation.replace('Summary', { workoutId: workout.id }));
+  }
+
+  return (
+    <PushedScreen
+      title={t('entry.title')}
+      footer={<SaveBar store={store} onSave={save} otherProblem={pasteProblem} testID="result" />}
+    >
+      <ScrollBody>
+        <Race store={store} />
+        <PasteBox store={store} />
+        <Times store={store} />
+      </ScrollBody>
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,134 @@
+import {
+  bestFor,
+  breakdownOf,
+  formatSeconds,
+  readEntry,
+  readPastedSplits,
+  withDivision,
+} from '@tracker/core';
+import { labelWords } from '@/i18n/languages';
+import { people, raceOf } from '@tracker/core/src/testing';
+import { expectSoundTimes } from '@tracker/core/src/testing/arbitraries';
+import { historyOf } from '@tracker/core/src/testing/days';
+import { hasRecordings, recordedRaces } from '@tracker/core/src/testing/recordings';
+
+const now = { startedAt: '2027-03-10T08:00:00.000Z', utcOffsetMin: 60 };
+const seconds = Array.from({ length: 16 }, (_, index) => 240 + index * 7);
+const times = seconds.map(formatSeconds);
+const fields = Object.fromEntries(times.map((time, index) => [`split ${index}`, time]));
+const enter = (typed, routine = raceOf()) =>
+  readEntry({ id: 'e', routine, participants: people('Me'), typed, now });
+const paste = (text, routine = raceOf()) => readPastedSplits(text, routine, labelWords);
+
+test('a past race counts like a timed one, on its own date', () => {
+  const routine = withDivision(raceOf(), 'openMen');
+  const workout = enter({ ...fields, transitions: '637', date: '14.11.2026' }, routine).value;
+  expectSoundTimes(workout);
+  expect(breakdownOf(workout).seconds).toMatchObject({
+    total: 4680 + 397,
+    transition: 397,
+    detected: 397,
+  });
+  expect(workout.recorded.startedAt).toBe('2026-11-14T11:00:00.000Z');
+  expect(bestFor({ routine, participants: people('Me') }, historyOf([workout]))).toMatchObject({
+    id: 'e',
+    isEntered: true,
+  });
+  expect(routine.exercises[3].loadKg).toBe(152);
+});
+
+test('today’s is never in the future, and without stations the transitions still count', () => {
+  const workout = enter({ ...fields, transitions: '1:00' }, raceOf(0, 100)).value;
+  expect(workout.recorded.startedAt).toBe(now.startedAt);
+  expect(breakdownOf(workout).seconds).toMatchObject({ run: 2312, total: 2372 });
+});
+
+test('each missing or wrong field has its problem', () => {
+  expect(enter({ ...fields, 'split 3': '', 'split 4': '0', date: '2027-03-11' }).problems).toEqual({
+    date: { code: 'future' },
+    'split 3': { code: 'required' },
+    'split 4': { code: 'zeroTime' },
+  });
+  expect(enter({}, raceOf(0, 0)).problems).toEqual({ scaling: { code: 'nothingToDo' } });
+});
+
+(hasRecordings ? test : test.skip)('each real race can be pasted, and gives its total', () => {
+  for (const { splits, transitions, total } of recordedRaces()) {
+    const typed = paste([...splits, transitions].map(formatSeconds).join('\n')).value;
+    const breakdown = breakdownOf(enter(typed).value);
+    expect(breakdown.splits.map(split => split.seconds)).toEqual(splits);
+    expect(breakdown.seconds).toMatchObject({ total, detected: transitions });
+  }
+});
+
+describe('pasted splits', () => {
+  const labelsOf = (run, stations) =>
+    stations.split('|').flatMap((name, leg) => [run(leg + 1), name]);
+  const english = labelsOf(
+    leg => `Running ${leg}`,
+    '1000m SkiErg|50m Sled Push|50m Sled Pull|80m Burpee Broad Jump|1000m Row|200m Farmers Carry|100m Sandbag Lunges|Wall Balls',
+  );
+  const german = labelsOf(
+    () => 'Lauf 1 km',
+    'Skiergometer|Schlitten schieben|Schlitten ziehen|Burpee-Weitsprünge|Rudern|Farmers Carry|Ausfallschritte|Wall Balls',
+  );
+  const lines = (labels, write = (label, time) => `${label} ${time}`) =>
+    labels.map((label, index) => write(label, times[index], index));
+  const runsFirst = list => [0, 1].flatMap(kind => list.filter((_, index) => index % 2 === kind));
+
+  test.each([
+    ['bare', times.join('\n')],
+    ['with Windows breaks, blank lines and spaces', `\ufeff\r\n ${times.join(' \r\n\r\n')}\r\n`],
+    ['as digits', times.join('\n').replaceAll(':', '')],
+    ['from a spreadsheet’s row', times.join('\t')],
+    ['numbered', lines(times, (_, time, index) => `${index + 1}. ${time}`).join('\n')],
+    [
+      'from a results page',
+      [
+        'Split\tTime\tPlace',
+        ...lines(english, (label, time) => `${label}\t00:0${time}\t152`),
+        'Run Total\t00:38:32',
+        'Best Run Lap\t00:04:00',
+      ].join('\n'),
+    ],
+    [
+      'with labels on lines of their own',
+      lines(english, (label, time) => `${label}\n${time}\n17`).join('\n'),
+    ],
+    ['runs first', runsFirst(lines(english)).join('\n')],
+    [
+      'in German, with a colon after each label',
+      lines(german, (label, time) => `${label.toUpperCase()}: ${time}`).join('\n'),
+    ],
+    ['with the breaks lost', lines(english).join(' ')],
+    ['with a label that is not known', lines(english.with(7, 'BBJ')).join('\n')],
+  ])('%s', (_, text) => expect(paste(text)).toEqual({ value: fields }));
+
+  test.each([
+    [[...times, '6:37']],
+    [['Transitions total 6:37', ...times]],
+    [[...lines(english), 'Wechselzone 6:37']],
+  ])('may hold the transitions', list =>
+    expect(paste(list.join('\n')).value).toEqual({ ...fields, transitions: '6:37' }),
+  );
+
+  test.each([
+    [times.slice(1), { code: 'pastedCount', found: 15, wanted: 16 }],
+    [['Hello'], { code: 'pastedCount', found: 0, wanted: 16 }],
+    [times.with(2, '4.28'), { code: 'pastedNoTime', line: 3 }],
+    [times.with(2, '4:75'), { code: 'pastedNoTime', line: 3 }],
+    [times.with(4, '4:28 22:10'), { code: 'pastedTwoTimes', line: 5 }],
+    [lines(english.with(2, 'Run 1')), { code: 'pastedTwice', line: 3 }],
+    [runsFirst(lines(english.with(7, 'BBJ'))), { code: 'pastedOrder', line: 2 }],
+    [['4:28 '.repeat(3000)], { code: 'tooLong', max: 10_000 }],
+  ])('are refused with the cause, %#', (list, problem) =>
+    expect(paste(list.join('\n'))).toEqual({ problem }),
+  );
+
+  test('of a skipped phase are refused', () => {
+    expect(paste(lines(english).join('\n'), raceOf(0, 100)).problem).toEqual({
+      code: 'pastedSkipped',
+      line: 2,
+    });
+  });
+});

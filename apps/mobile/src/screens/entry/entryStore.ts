@@ -1,0 +1,68 @@
+import {
+  localStartOf,
+  looksLikeSplits,
+  raceExercises,
+  readEntry,
+  readPastedSplits,
+  withDivision,
+  type Division,
+  type EntryDraft,
+  type Problem,
+  type Routine,
+} from '@tracker/core';
+import { createResultForm } from '@/components/form/resultForm';
+import { newId } from '@/device/ids';
+import type { Inputs } from '@/hooks/useInputs';
+import { labelWords } from '@/i18n/languages';
+
+export const PASTE_FIELD = 'paste';
+
+type Draft = EntryDraft & { pasteProblem?: Problem };
+
+export type EntryStore = ReturnType<typeof createEntryStore>;
+
+/** Splits can be pasted into their own box or into any time. What cannot be read changes no time. */
+function withText(draft: Draft, field: string, text: string): Draft {
+  const typed = { ...draft.typed, [field]: text };
+  const isPaste =
+    field === PASTE_FIELD ? text.trim() !== '' : field !== 'date' && looksLikeSplits(text);
+  if (!isPaste) return { ...draft, typed, pasteProblem: undefined };
+  const { value, problem } = readPastedSplits(text, draft.routine, labelWords);
+  return {
+    ...draft,
+    typed: { ...(field === PASTE_FIELD ? typed : draft.typed), ...value },
+    pasteProblem: problem,
+  };
+}
+
+type Origin = { name: string; owner: string; division: Division | undefined };
+
+export function createEntryStore({ name, owner, division }: Origin, inputs: Inputs) {
+  const race: Routine = {
+    name,
+    mode: 'race',
+    exercises: raceExercises(newId),
+    rounds: 1,
+    stationPct: 100,
+    runPct: 100,
+  };
+  const first: Draft = {
+    id: newId(),
+    routine: withDivision(race, division),
+    participants: [{ id: newId(), name: owner, isOwner: true }],
+    typed: {},
+    now: localStartOf(new Date()),
+  };
+  const form = createResultForm(first, { read: readEntry, withText }, inputs);
+  return {
+    ...form,
+    editRoutine: (change: (routine: Routine) => Routine) =>
+      form.edit(draft => {
+        const changed = { ...draft, routine: change(draft.routine) };
+        // A paste that did not fit the race may do so now.
+        return draft.pasteProblem
+          ? withText(changed, PASTE_FIELD, draft.typed[PASTE_FIELD] ?? '')
+          : changed;
+      }),
+  };
+}

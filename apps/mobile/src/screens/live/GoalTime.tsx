@@ -1,0 +1,31 @@
+import { formatSeconds, paceOf, type Reference } from '@tracker/core';
+import { Text } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShown } from './useShown';
+
+/** The plan's time for this phase or transition; before the start, for the first phase. */
+export function GoalTime({ reference }: { reference: Reference }) {
+  const { t } = useTranslation();
+  const step = useShown(({ open }) => open.step);
+  const isTransition = useShown(({ open }) => open.kind === 'transition');
+  const seconds = reference.splits[step.index]?.[isTransition ? 'transition' : 'seconds'] ?? 0;
+  const pace = isTransition
+    ? undefined
+    : paceOf({ step, status: 'done', seconds, ms: seconds * 1000 });
+  return (
+    <View className="flex-row flex-wrap items-baseline justify-center gap-x-2">
+      <Text variant="overline" tone="chalk-soft">
+        {t('goal.short')}
+      </Text>
+      <Text variant="dialog" tone="chalk" tabular testID="live-goal-time">
+        {formatSeconds(seconds)}
+      </Text>
+      {pace !== undefined && (
+        <Text variant="heading" tone="chalk-soft" tabular testID="live-goal-pace">
+          {t('summary.pace', { pace: formatSeconds(pace) })}
+        </Text>
+      )}
+    </View>
+  );
+}

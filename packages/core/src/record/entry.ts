@@ -1,0 +1,78 @@
+import { derivedFrom } from '../collections';
+import type { LocalStart, Participant, Phase, Routine, Workout } from '../formats/schemas';
+import { createForm, type Form, type FormReading } from '../input/form';
+import { readDate, readPositiveTime, readTimeOrZero } from '../input/time';
+import { segmentsOf } from '../plan/goal';
+import { stepsOf, type Step } from '../plan/steps';
+import { apportion, DAY_MS, MINUTE_MS } from '../seconds';
+import { localMsOf } from './revision';
+
+/** The content of the form for a past race. */
+export type EntryDraft = {
+  id: string;
+  routine: Routine;
+  participants: Participant[];
+  /** By field: `date`, `transitions`, or `entryField`. Without a date it is today. */
+  typed: Readonly<Record<string, string>>;
+  now: LocalStart;
+};
+
+export const entryField = (step: Step) => `split ${step.index}`;
+
+export const stepsToEnter = (routine: Routine) => stepsOf(routine).filter(step => !step.skipped);
+
+/** At noon, or now if that is earlier. */
+function readStart(form: Form, { typed, now }: EntryDraft): LocalStart {
+  const nowMs = localMsOf(now);
+  const todayMs = nowMs - (nowMs % DAY_MS);
+  const dayMs =
+    (typed.date === undefined ? undefined : form.take('date', readDate(typed.date))) ?? todayMs;
+  if (dayMs > todayMs) form.refuse('date', { code: 'future' });
+  const startMs = Math.min(dayMs + DAY_MS / 2, nowMs) - now.utcOffsetMin * MINUTE_MS;
+  return { ...now, startedAt: new Date(startMs).toISOString() };
+}
+
+/** Only their total is known, so they share it evenly. */
+function transitionsOf(routine: Routine, seconds: number): Map<Step, number> {
+  const taken = segmentsOf(routine).filter(({ of, scale }) => of === 'transition' && scale > 0);
+  const steps =
+    taken.length > 0 ? taken.map(({ step }) => step) : stepsToEnter(routine).slice(0, -1);
+  const shares = apportion(
+    seconds,
+    steps.map(() => (seconds * 1000) / steps.length),
+  );
+  return new Map(steps.map((step, index) => [step, (shares[index] ?? 0) * 1000]));
+}
+
+/** The race as it would be saved. Problems are keyed by field. */
+export const readEntry = derivedFrom((draft: EntryDraft): FormReading<Workout> => {
+  const { id, routine, participants, typed, now } = draft;
+  const form = createForm();
+  const start = readStart(form, draft);
+  const steps = stepsToEnter(routine);
+  if (steps.length === 0) form.refuse('scaling', { code: 'nothingToDo' });
+  const seconds = steps.map(step =>
+    form.take(entryField(step), readPositiveTime(typed[entryField(step)] ?? '')),
+  );
+  const transitions = transitionsOf(
+    routine,
+    form.take('transitions', readTimeOrZero(typed.transitions ?? '')) ?? 0,
+  );
+  const phases = steps.map((step, index): Phase => {
+    const ms = transitions.get(step);
+    return {
+      stepId: step.id,
+      ms: (seconds[index] ?? 0) * 1000,
+      ...(ms ? { transition: { ms } } : {}),
+    };
+  });
+  const timeline = { participantIds: participants.map(person => person.id), phases };
+  return form.close({
+    id,
+    routine,
+    participants,
+    recorded: { name: routine.name, ...start, timelines: [timeline], values: {} },
+    isEntered: true,
+    revisedAt: now.startedAt,
+  });
+});
