@@ -117,6 +117,7 @@ test('a ten-hour total stays on one line of the story image', async ({ app }) =>
   for (const row of [0, 1, 2]) {
     await app.id('recent-row').nth(row).click();
     await app.tap('summary-story');
+    await app.untilInView('story-preview');
     const fits = text =>
       text.scrollWidth <= text.clientWidth &&
       text.offsetHeight < 1.5 * parseFloat(getComputedStyle(text).fontSize);

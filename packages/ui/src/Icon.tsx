@@ -100,9 +100,13 @@ const GLYPHS = {
 
 export type IconName = keyof typeof GLYPHS;
 
+const KEEPS_SIZE = { flexShrink: 0 };
+
 type IconProps = { name: IconName; colour?: Colour; size?: number };
 
 export function Icon({ name, colour = 'ink', size = 20 }: IconProps) {
   const Glyph = GLYPHS[name];
-  return <Glyph aria-hidden color={palette[colour]} size={size} strokeWidth={1.75} />;
+  return (
+    <Glyph aria-hidden color={palette[colour]} size={size} strokeWidth={1.75} style={KEEPS_SIZE} />
+  );
 }

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactNode, type Ref } from 'react';
-import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps, TextInput, ViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardProvider,
@@ -12,6 +12,9 @@ const FIELD_CLEARANCE = 84;
 
 const Area = createContext({ bottomGap: 0, barsHeight: 0 });
 const SetBarsHeight = createContext<(change: (height: number) => number) => void>(() => {});
+
+/** The list around the field then keeps it in view. */
+export const focusField = (input: TextInput) => input.focus();
 
 /** Once, around the whole app. */
 export function KeyboardRoot({ children }: { children: ReactNode }) {

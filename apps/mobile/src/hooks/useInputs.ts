@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { focusField } from '@/device/keyboard';
 
 export type Inputs = ReturnType<typeof useInputs>;
 
@@ -14,6 +15,9 @@ export function useInputs() {
       focus: (field: string | undefined) => setRequest({ field }),
     };
   });
-  useEffect(() => inputs.mounted.get(request.field)?.focus(), [request, inputs]);
+  useEffect(() => {
+    const input = inputs.mounted.get(request.field);
+    if (input) focusField(input);
+  }, [request, inputs]);
   return inputs;
 }

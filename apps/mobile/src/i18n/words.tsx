@@ -101,6 +101,7 @@ export function createWords(t: TFunction, language: Language) {
         time: 'seconds' in problem ? formatSeconds(problem.seconds) : undefined,
       }),
     day: localDate('day'),
+    weekday: localDate('weekday'),
     year: (start: LocalStart) => localText(start).slice(0, 4),
     shortDay: localDate('shortDay'),
     /** Of a result that was entered, only the day is known. */

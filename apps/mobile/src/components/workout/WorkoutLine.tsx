@@ -7,7 +7,7 @@ import { useHistory } from '@/stores/history';
 
 /** What a row in any list says about a workout. `leading` takes the place of the mode's icon. */
 export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: ReactNode }) {
-  const { t, moment, people, earlyEnd } = useWords();
+  const { t, weekday, people, earlyEnd } = useWords();
   const isDoubtful = useHistory(({ digests }) => standingOf(digest.id, digests).isDoubtful);
   const isMarked = useHistory(({ digests }) => isBest(digest, digests));
   const details = dotted(
@@ -26,8 +26,8 @@ export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: Rea
       )}
       <View className="flex-1">
         <Text numberOfLines={1}>{digest.name}</Text>
-        <Text variant="caption" tone="ink-faint" numberOfLines={3}>
-          {dotted(moment(digest, digest), details)}
+        <Text variant="caption" tone="ink-faint" numberOfLines={2}>
+          {dotted(weekday(digest), details)}
         </Text>
         {caveat !== '' && (
           <Text variant="caption" tone="flame-text">

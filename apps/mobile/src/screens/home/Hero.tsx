@@ -1,5 +1,5 @@
 import { formatMs, localStartOf, recentWeeks, weekOf, type Digest } from '@tracker/core';
-import { Button, Figure, HeroCard, Text } from '@tracker/ui';
+import { Button, Figure, HeroCard, Icon, PRESS_CLASS, Text, Touchable } from '@tracker/ui';
 import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { onForegroundChange } from '@/device/clock';
@@ -69,13 +69,17 @@ function LastWorkout({ digest }: { digest: Digest }) {
   }
 
   return (
-    <Button
-      look="onDark"
-      icon="again"
-      label={t('home.again', { name: digest.name })}
+    <Touchable
+      role="button"
       testID="home-again"
       onPress={start}
-    />
+      className={`min-h-13 flex-row items-center justify-center gap-2 rounded-full bg-charcoal-raised px-5 ${PRESS_CLASS}`}
+    >
+      <Icon name="again" colour="chalk" />
+      <Text tone="chalk" numberOfLines={1} className="shrink">
+        {t('home.again', { name: digest.name })}
+      </Text>
+    </Touchable>
   );
 }
 

@@ -10,7 +10,7 @@ import {
   type Step,
   type Workout,
 } from '@tracker/core';
-import { Card, Choice, EmptyBox, Text } from '@tracker/ui';
+import { Card, Choice, EmptyBox, Text, ValueRow } from '@tracker/ui';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { TimeTrend } from '@/components/charts/TimeTrend';
@@ -22,12 +22,19 @@ import { openWorkout, useDigests, useWorkout } from '@/stores/history';
 
 type EffortRowProps = { effort: Effort; isBest: boolean; isOrigin: boolean };
 
-function EffortRow({ effort: { digest, step, ms, isDoubtful }, isBest, isOrigin }: EffortRowProps) {
+/** As its Summary rounds it. */
+function shownTime({ digest, step, ms }: Effort): string {
+  const workout = digest.people.length === 1 ? openWorkout(digest) : undefined;
+  return formatSeconds(
+    (workout && breakdownOf(workout).splits[step.index]?.seconds) ?? wholeSeconds(ms),
+  );
+}
+
+function EffortRow({ effort, isBest, isOrigin }: EffortRowProps) {
+  const { digest, step, isDoubtful } = effort;
   const { t, day, stepLabel } = useWords();
   const workout = openWorkout(digest);
   if (!workout) return null;
-  // As its Summary rounds it.
-  const shown = digest.people.length === 1 && breakdownOf(workout).splits[step.index]?.seconds;
   const isOneOfMany = workout.routine.rounds > 1 || step.repeat !== undefined;
   return (
     <View
@@ -46,7 +53,7 @@ function EffortRow({ effort: { digest, step, ms, isDoubtful }, isBest, isOrigin 
       </View>
       {isBest && <BestMark />}
       <Text variant="dialog" tabular testID="trend-time">
-        {formatSeconds(shown || wholeSeconds(ms))}
+        {shownTime(effort)}
       </Text>
     </View>
   );
@@ -85,6 +92,13 @@ function Trend({ workout, step }: { workout: Workout; step: Step }) {
           points={charted.map(effort => ({ seconds: effort.ms / 1000, isBest: effort === best }))}
           from={day(first.digest)}
           to={day(last.digest)}
+        />
+      )}
+      {best && first !== last && (
+        <ValueRow
+          label={dotted(t('workout.best'), day(best.digest))}
+          value={shownTime(best)}
+          testID="trend-best"
         />
       )}
     </Card>
