@@ -119,7 +119,7 @@ test('chips mark each person, and the last one ends the phase', async ({ app }) 
   await app.play(1, 'next');
   await app.shows({
     'person-split': ['0:12', '0:08', '0:15', '–'],
-    'person-result': [/Finish time 0:25/, /Finish time –/],
+    'person-finish': ['0:25', '–'],
   });
 });
 

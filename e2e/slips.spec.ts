@@ -50,7 +50,7 @@ test('a chip just after a switch marks the work that has ended', async ({ app })
   await app.wait(25.15);
   await app.id('participant-chip').first().click();
   await app.wait(10);
-  await app.shows({ 'person-split': ['0:20', '–'], 'summary-reopen': [] });
+  await app.shows({ 'person-split': ['0:20'], 'summary-reopen': [] });
 });
 
 test.describe("a circuit's values", () => {

@@ -28,7 +28,7 @@ test('a forgotten Finish is corrected, and stays so after a restart', async () =
   await app.tap('dialog-cancel', 'edit-save');
   app.shows({ 'summary-total': '2:30', 'summary-doubt': [] });
   await app.killAndRelaunch();
-  app.shows({ 'recent-row': /2:30.*Corrected/ });
+  app.shows({ 'recent-row': /Corrected2:30/ });
 });
 
 test('Back to workout takes back the last tap, and a double tap pauses once', async () => {

@@ -10,6 +10,8 @@ export const LIMITS = {
   workSec: { min: 5, max: 600 },
   restSec: { min: 0, max: 600 },
   percent: { min: 0, max: 200, step: 5 },
+  rememberedPeople: 100,
+  startGapSec: 600,
   goalSeconds: { min: 45 * 60, max: 5 * 3600 },
   pastedCharacters: 10_000,
   typedSeconds: 100 * 3600 - 1,

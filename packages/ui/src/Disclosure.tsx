@@ -11,6 +11,8 @@ type DisclosureProps = {
   startsOpen?: boolean;
   /** Opens it, for instance because it holds an error. */
   mustOpen?: boolean;
+  /** Stays in view when it is folded. */
+  shortcut?: ReactNode;
   testID?: string;
   children: ReactNode;
 };
@@ -22,6 +24,7 @@ export function Disclosure({
   icon,
   startsOpen = false,
   mustOpen,
+  shortcut,
   testID,
   children,
 }: DisclosureProps) {
@@ -47,6 +50,7 @@ export function Disclosure({
         </View>
         <Icon name={isOpen ? 'collapse' : 'expand'} colour="ink-soft" />
       </Touchable>
+      {shortcut}
       {isOpen && <View className="gap-3 px-4 pb-4">{children}</View>}
     </View>
   );

@@ -14,6 +14,8 @@ import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { TrashScreen } from '@/screens/history/TrashScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { LiveScreen } from '@/screens/live/LiveScreen';
+import { LineUpScreen } from '@/screens/people/LineUpScreen';
+import { PeopleScreen } from '@/screens/people/PeopleScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { StoryScreen } from '@/screens/story/StoryScreen';
 import { SummaryScreen } from '@/screens/summary/SummaryScreen';
@@ -83,6 +85,8 @@ export function Navigator() {
         <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
         <Stack.Screen name="Correction" getComponent={() => CorrectionScreen} />
         <Stack.Screen name="Entry" getComponent={() => EntryScreen} />
+        <Stack.Screen name="LineUp" getComponent={() => LineUpScreen} />
+        <Stack.Screen name="People" getComponent={() => PeopleScreen} />
         <Stack.Screen name="Trend" getComponent={() => TrendScreen} />
         <Stack.Screen name="Story" getComponent={() => StoryScreen} />
         <Stack.Screen name="Comparison" getComponent={() => ComparisonScreen} />

@@ -4,6 +4,7 @@ import {
   formatMs,
   formatSeconds,
   wholeSeconds,
+  type Pausing,
   type Progress,
 } from '@tracker/core';
 import { useSyncExternalStore } from 'react';
@@ -11,7 +12,7 @@ import { onForegroundChange } from '@/device/clock';
 import { liveNow } from '@/services/liveClock';
 
 type ClockSpec = {
-  progress: Progress;
+  progress: Pausing;
   /** The workout clock's reading at which this one starts; without it, this one waits at 0. */
   fromMs: number | undefined;
   /** Counts down from this. */

@@ -1,4 +1,4 @@
-import type { Plan } from '@tracker/core';
+import type { Plan, Workout } from '@tracker/core';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAppNavigation } from '@/navigation/routes';
@@ -19,4 +19,14 @@ export function useStartWorkout() {
       onConfirm: () => navigation.navigate('Live'),
     });
   };
+}
+
+/** Starts a past workout anew, or for a group first asks who is there. */
+export function useRepeatWorkout() {
+  const navigation = useAppNavigation();
+  const startWorkout = useStartWorkout();
+  return (workout: Workout, onStarted: () => void) =>
+    workout.participants.length > 1
+      ? navigation.navigate('LineUp', { workoutId: workout.id })
+      : startWorkout(workout, onStarted);
 }

@@ -19,7 +19,7 @@ function saidAfter(routine, script, best, options) {
       ? progressOf(play(routine, script.slice(0, -1), options).session, at)
       : undefined;
   const cue = cueForTap(session, before, progress, at);
-  return [en, de].map(words => cue && spokenCue(words, routine, cue, referenceOf(undefined, best)));
+  return [en, de].map(words => cue && spokenCue(words, session, cue, referenceOf(undefined, best)));
 }
 
 test.each([

@@ -3,10 +3,12 @@ import {
   gapAtSplit,
   isExercise,
   isLoadPerHand,
+  netMsOf,
   rulesOf,
   upcomingStep,
   wholeSeconds,
   type Cue,
+  type Plan,
   type Progress,
   type Reference,
   type Routine,
@@ -122,21 +124,48 @@ function splitIn(words: Words, progress: Progress, reference: Reference | undefi
   };
 }
 
-/** What the voice says for a cue. The count before a switch is tones alone. */
+/** The count before a switch is tones alone, and so are a class's many taps between start and finish. */
+export function hasWords({ kind, lane, progress }: Cue): boolean {
+  return (
+    kind !== 'count' && !(kind === 'next' && lane !== undefined && progress.lanes?.[lane]?.open)
+  );
+}
+
+const spokenTotal = (words: Words, progress: Progress) =>
+  spokenTime(words, wholeSeconds(netMsOf(progress)));
+
+/** Somebody's start or finish in a class at their own pace. */
+function spokenForLane(
+  words: Words,
+  { participants }: Plan,
+  { lane = -1, progress }: Cue,
+): Sentence {
+  const [participant, own] = [participants[lane], progress.lanes?.[lane]];
+  if (!participant || !own) return undefined;
+  const name = words.person(participant);
+  return own.open ? words.t('spoken.go', { name }) : listed(name, spokenTotal(words, own));
+}
+
+/** What the voice says for a cue. */
 export function spokenCue(
   words: Words,
-  routine: Routine,
-  { kind, progress }: Cue,
+  plan: Plan,
+  cue: Cue,
   reference: Reference | undefined,
 ): string {
   const { t } = words;
-  const { open, closed, origin } = progress;
+  const { routine } = plan;
+  const { kind, progress } = cue;
+  const { open } = progress;
+  if (progress.lanes) {
+    const startsAll = open && whatToDo(words, routine, open);
+    return spokenForLane(words, plan, cue) || startsAll || t('spoken.finished');
+  }
   if (kind === 'halfway' || kind === 'zero') return t(`spoken.${kind}`);
   const { split, gap } = kind === 'begin' ? {} : splitIn(words, progress, reference);
   if (open) return sentences(listed(split, gap), whatToDo(words, routine, open));
-  const totalMs = (closed.at(-1)?.end.clock ?? 0) - (origin?.clock ?? 0);
   return sentences(
     t('spoken.finished'),
-    !rulesOf(routine).isCountdown && listed(spokenTime(words, wholeSeconds(totalMs)), gap),
+    !rulesOf(routine).isCountdown && listed(spokenTotal(words, progress), gap),
   );
 }

@@ -23,6 +23,8 @@ export type Routes = {
   Summary: { workoutId: string; isFresh?: boolean };
   /** `stepId` is the phase to start at. */
   Correction: { workoutId: string; stepId?: string };
+  LineUp: { workoutId: string };
+  People: undefined;
   Entry: undefined;
   Trend: { workoutId: string; stepId: string };
   Story: { workoutId: string };

@@ -2,6 +2,9 @@ import {
   bestCovered,
   heartRangeOf,
   heartReport,
+  isOwnerAlone,
+  isPersonal,
+  recordIdOf,
   samplesIn,
   type HeartReport,
   type Workout,
@@ -42,11 +45,15 @@ export const openHealthSettings = () => heartSource.openSettings();
  * read every time, because watches sync late; it never replaces more with less.
  */
 export async function loadHeart(workout: Workout): Promise<HeartResult | undefined> {
+  const recordId = recordIdOf(workout.id);
+  // In a class at their own pace, the beats go with the owner's own phases.
+  if (workout.ownPace || (isPersonal(workout.id) && !isOwnerAlone(workout.participants)))
+    return undefined;
   // When an entered race took place is not known.
   if (!usePreferences.getState().heartRateEnabled || workout.isEntered) return undefined;
   const range = heartRangeOf(workout);
   const [stored, reading] = await Promise.all([
-    loadSamples(workout.id),
+    loadSamples(recordId),
     heartSource.read(new Date(range.startMs).toISOString(), new Date(range.endMs).toISOString()),
   ]);
   noteAccess(reading.status);
@@ -57,7 +64,7 @@ export async function loadHeart(workout: Workout): Promise<HeartResult | undefin
   const later = stored.filter(({ timeMs }) => timeMs >= range.endMs);
   if (samples !== known)
     await storeSamples(
-      workout.id,
+      recordId,
       [...samples, ...later],
       () => findDigest(workout.id) !== undefined,
     );

@@ -6,6 +6,7 @@ import {
   recoverSession,
   REOPENING_MS,
   reopenSession,
+  rulesOf,
   splitPlanOf,
   startSession,
   type Command,
@@ -21,7 +22,7 @@ import { database } from '@/stores/database';
 import { refreshHistory } from '@/stores/history';
 import { useLive, type Completion, type Live } from '@/stores/live';
 import { useIsMuted } from '@/stores/mute';
-import { goalIn, rememberRoutine, usePreferences } from '@/stores/preferences';
+import { goalIn, rememberPeople, rememberRoutine, usePreferences } from '@/stores/preferences';
 import { refreshTemplates } from '@/stores/templates';
 import { followSession, playWhatIsDue, stopCues } from './cueScheduler';
 import { checkpointNow, liveNow, startLiveClock } from './liveClock';
@@ -93,19 +94,21 @@ function tick() {
 }
 
 /** False if another workout is live. */
-export function startWorkout({ templateId, routine, participants }: Plan): boolean {
+export function startWorkout({ templateId, routine, participants, ownPace: pace }: Plan): boolean {
   if (useLive.getState().live) return false;
   startLiveClock();
   const preferences = usePreferences.getState();
   const hasLongPreStart = preferences.longPreStart || undefined;
+  const ownPace = rulesOf(routine).hasOwnPace ? pace : undefined;
   const splitPlan = splitPlanOf(routine, goalIn(preferences, participants));
   const session = startSession(
-    { templateId, routine, participants, splitPlan, hasLongPreStart },
+    { templateId, routine, participants, splitPlan, ownPace, hasLongPreStart },
     newId(),
     new Date(),
   );
   database.sessions.begin({ ...session, checkpoint: checkpointNow() });
   rememberRoutine(routine);
+  rememberPeople(participants);
   useIsMuted.setState(false);
   begin(session, 0);
   return true;
@@ -118,8 +121,9 @@ export function send(command: Command, at = liveNow()) {
   if (!before || !session || session === before.session) return;
   const savedAt = save(before.session, session);
   const cue = cueForTap(session, before.progress, show(session, savedAt), savedAt);
-  // A mark that ends no phase must not cost a cue that is just due.
-  followSession(session, cue || command.type !== 'mark' ? savedAt : undefined, cue);
+  // A mark that moves nobody else on must not cost a cue that is just due.
+  const keepsTiming = command.type === 'mark' && (!cue || cue.lane !== undefined);
+  followSession(session, keepsTiming ? undefined : savedAt, cue);
   if (!cue || cue.kind === 'begin') signalTap(command.type === 'pause' ? 'advance' : 'toggle');
 }
 

@@ -14,7 +14,7 @@ import type { Beep } from '@/device/sound/beeps';
 import { hasOwnVoice, say } from '@/device/speech';
 import { keepScreenOn } from '@/device/wake';
 import type { Language } from '@/i18n/languages';
-import { spokenCue } from '@/i18n/spoken';
+import { hasWords, spokenCue } from '@/i18n/spoken';
 import { createWords } from '@/i18n/words';
 import { openWorkout, useHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
@@ -55,7 +55,7 @@ function wordsFor(session: Session, cue: Cue): string {
   // A completed workout is in the history by now, and may itself be the best.
   const best = cue.progress.open ? bestFor(session, digests) : standingOf(session.id, digests).best;
   const words = createWords(i18next.t, i18next.language as Language);
-  return spokenCue(words, session.routine, cue, referenceOf(session.splitPlan, openWorkout(best)));
+  return spokenCue(words, session, cue, referenceOf(session.splitPlan, openWorkout(best)));
 }
 
 /** Its tone, its words and its haptic. */
@@ -63,5 +63,5 @@ export function signalCue(session: Session, cue: Cue) {
   const { beep, feel } = SIGNALS[cue.kind];
   if (beep && isAudible()) playBeep(beep);
   if (feel) buzz(feel);
-  if (hasVoiceOn() && cue.kind !== 'count') say(() => wordsFor(session, cue), i18next.language);
+  if (hasVoiceOn() && hasWords(cue)) say(() => wordsFor(session, cue), i18next.language);
 }

@@ -1,4 +1,12 @@
-import type { Deletion, Digest, Workout } from '@tracker/core';
+import {
+  isPersonal,
+  personalWorkouts,
+  recordIdOf,
+  withPersonal,
+  type Deletion,
+  type Digest,
+  type Workout,
+} from '@tracker/core';
 import { create } from 'zustand';
 import { database } from './database';
 
@@ -29,20 +37,33 @@ export function refreshHistory() {
 
 export const useDigests = () => useHistory(history => history.digests);
 
+const findRecord = (workoutId: string) => {
+  const id = recordIdOf(workoutId);
+  return database.workouts.list().find(digest => digest.id === id);
+};
+
+export function findDigest(id: string): Digest | undefined {
+  const record = findRecord(id);
+  return isPersonal(id) ? record?.personal?.find(digest => digest.id === id) : record;
+}
+
 export function openWorkout(digest: Digest | undefined): Workout | undefined {
+  if (digest && isPersonal(digest.id)) {
+    const record = openWorkout(findRecord(digest.id));
+    return record && personalWorkouts(record).find(({ id }) => id === digest.id);
+  }
   const workout = digest && database.workouts.open(digest);
   // It was damaged and has left the list. This runs while screens render, when no store may change.
   if (digest && !workout) queueMicrotask(refreshHistory);
   return workout;
 }
 
-export const findDigest = (id: string) => database.workouts.list().find(digest => digest.id === id);
-
 /** Follows corrections. */
 export const useWorkout = (id: string) => openWorkout(useHistory(() => findDigest(id)));
 
 export function saveWorkout(workout: Workout) {
-  database.workouts.save(workout);
+  const record = isPersonal(workout.id) ? openWorkout(findRecord(workout.id)) : workout;
+  if (record) database.workouts.save(record === workout ? workout : withPersonal(record, workout));
   refreshHistory();
 }
 

@@ -1,7 +1,10 @@
 import {
+  isOwnerAlone,
   peopleKey,
+  personKey,
   rememberExercises,
   rulesOf,
+  withRemembered,
   type Goal,
   type Person,
   type Preferences,
@@ -27,6 +30,17 @@ export const goalIn = ({ raceGoals }: Preferences, people: readonly Person[]): G
 export function rememberGoal(people: readonly Person[], goal: Goal) {
   setPreferences({
     raceGoals: { ...usePreferences.getState().raceGoals, [peopleKey(people)]: goal },
+  });
+}
+
+/** Nobody is remembered until there has been a group. */
+export function rememberPeople(participants: readonly Person[]) {
+  const { people, lastGroup } = usePreferences.getState();
+  const isGroup = participants.length > 1;
+  if (!isGroup && (people.length === 0 || isOwnerAlone(participants))) return;
+  setPreferences({
+    people: withRemembered(people, participants),
+    lastGroup: isGroup ? participants.map(personKey) : lastGroup,
   });
 }
 

@@ -4,7 +4,7 @@ import {
   readDraft,
   readName,
   readNumber,
-  readParticipants,
+  readLineUp,
   VALUE_RULE,
   blankRow,
   loadPresetOf,
@@ -53,7 +53,10 @@ test('a name is counted in characters and kept as typed', () => {
   expect(readName('x'.repeat(31), 30)).toEqual({ problem: { code: 'tooLong', max: 30 } });
 });
 
-const read = rows => readParticipants(rows, ['Me', 'Ich']);
+function read(rows) {
+  const { value, problems } = readLineUp({ rows }, { people: [], ownerNames: ['Me', 'Ich'] });
+  return { value: value?.participants, problems };
+}
 
 test('the owner is one person in every language', () => {
   expect(read(people(' ICH ', 'Ann')).value.map(({ isOwner }) => isOwner)).toEqual([

@@ -1,32 +1,79 @@
-import type { Participant } from '../formats/schemas';
+import type { LineUp } from '../formats/draftSchemas';
+import type { Participant, Person, Plan } from '../formats/schemas';
 import { createForm, type FormReading } from '../input/form';
-import { isBlank, nameKey, readName } from '../input/text';
+import { isBlank, readName, readOptionalNumber } from '../input/text';
 import { LIMITS } from '../limits';
-import { personKey } from '../plan/people';
+import { OWNER_KEY, personKey } from '../plan/people';
+import { personNamed, type Roster } from './roster';
 
-/**
- * Problems are keyed by participant id. Rows left blank are passed over.
- * Each of `ownerNames` stands for the phone's owner.
- */
-export function readParticipants(
-  rows: readonly Participant[],
-  ownerNames: readonly string[],
-): FormReading<Participant[]> {
+type Who = Pick<Plan, 'participants' | 'ownPace'>;
+
+/** The line-up of an earlier workout, or of the owner alone. Those who are remembered need no field. */
+export function lineUpOf({ participants, ownPace }: Who, { people }: Roster): LineUp {
+  const known = new Set([OWNER_KEY, ...people.map(personKey)]);
+  return {
+    rows: participants.map(row => ({
+      ...row,
+      isPicked: participants.length > 1 && known.has(personKey(row)),
+    })),
+    isOwnPace: ownPace !== undefined,
+    gap: String(ownPace?.gapSec || ''),
+    isFinishOnly: ownPace?.isFinishOnly === true,
+  };
+}
+
+/** Who a row stands for. Nobody, if it was picked and that person has since been forgotten. */
+export function personIn(row: LineUp['rows'][number], roster: Roster): Person | undefined {
+  if (row.isPicked && !row.isOwner)
+    return roster.people.find(person => personKey(person) === personKey(row));
+  if (isBlank(row.name)) return undefined;
+  // The key of someone who was renamed and forgotten lasts until the name is typed over.
+  return row.key === undefined
+    ? personNamed(row.name.trim(), roster)
+    : { name: row.name, key: row.key };
+}
+
+/** Problems are keyed by row id, `participants` or `gap`. Rows left blank are passed over. */
+export function readLineUp(lineUp: LineUp, roster: Roster): FormReading<Who> {
   const form = createForm();
-  const filled = rows.filter(row => !isBlank(row.name));
-  if (filled.length === 0) form.refuse(rows[0]?.id ?? 'participants', { code: 'required' });
-
   const taken = new Set<string>();
-  const participants = filled.map(({ id, name: typed }, index) => {
-    const name = form.take(id, readName(typed, LIMITS.participantName)) ?? '';
-    const isOwner = ownerNames.map(nameKey).includes(nameKey(name));
-    const participant: Participant = { id, name, ...(isOwner && { isOwner }) };
-    if (name !== '' && taken.has(personKey(participant)))
-      form.refuse(id, { code: 'duplicateName' });
-    if (index >= LIMITS.participants)
-      form.refuse(id, { code: 'tooMany', max: LIMITS.participants });
-    taken.add(personKey(participant));
-    return participant;
+  const participants = lineUp.rows.flatMap((row): Participant | [] => {
+    const person = personIn(row, roster);
+    if (!person) return [];
+    const field = row.isPicked ? 'participants' : row.id;
+    form.take(field, readName(person.name, LIMITS.participantName));
+    if (taken.has(personKey(person))) form.refuse(field, { code: 'duplicateName' });
+    taken.add(personKey(person));
+    if (taken.size > LIMITS.participants)
+      form.refuse(field, { code: 'tooMany', max: LIMITS.participants });
+    return { id: row.id, ...person };
   });
-  return form.close(participants);
+  const blankRow = lineUp.rows.find(row => !row.isPicked);
+  if (participants.length === 0)
+    form.refuse(blankRow?.id ?? 'participants', { code: blankRow ? 'required' : 'nobody' });
+  if (!lineUp.isOwnPace || participants.length < 2) return form.close({ participants });
+
+  const gapSec = form.take(
+    'gap',
+    readOptionalNumber(lineUp.gap, { min: 0, max: LIMITS.startGapSec, whole: true }),
+  );
+  return form.close({
+    participants,
+    ownPace: { gapSec: gapSec ?? 0, ...(lineUp.isFinishOnly && { isFinishOnly: true }) },
+  });
+}
+
+/** Switches a remembered person on or off. */
+export function withPersonToggled(
+  lineUp: LineUp,
+  person: Person,
+  id: string,
+  roster: Roster,
+): LineUp {
+  const others = lineUp.rows.filter(row => {
+    const own = personIn(row, roster);
+    return !own || personKey(own) !== personKey(person);
+  });
+  const isOn = others.length < lineUp.rows.length;
+  return { ...lineUp, rows: isOn ? others : [...others, { ...person, id, isPicked: true }] };
 }

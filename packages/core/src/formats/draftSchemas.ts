@@ -26,17 +26,27 @@ const draftSchema = z.extend(z.omit(routineSchema, { exercises: true, rounds: tr
   rows: z.array(draftRowSchema),
 });
 
+/** Who is training, and how, as typed. */
+const lineUpSchema = z.object({
+  /** A row that was picked from the remembered people has no field. */
+  rows: z.array(z.extend(participantSchema, { isPicked: z.optional(z.boolean()) })),
+  isOwnPace: z.boolean(),
+  gap: z.string(),
+  isFinishOnly: z.boolean(),
+});
+
 /** All that the builder needs to go on after a kill. What was never touched is absent. */
 export const savedBuilderSchema = z.object({
   templateId: z.optional(z.string()),
   draft: draftSchema,
   /** A race and an exercise list share no rows, so one waits here while the other is shown. */
   setAside: z.optional(draftSchema),
-  people: z.optional(z.array(participantSchema)),
+  people: z.optional(lineUpSchema),
   goal: z.optional(goalDraftSchema),
 });
 
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftRow = z.infer<typeof draftRowSchema>;
+export type LineUp = z.infer<typeof lineUpSchema>;
 export type GoalDraft = z.infer<typeof goalDraftSchema>;
 export type SavedBuilder = z.infer<typeof savedBuilderSchema>;

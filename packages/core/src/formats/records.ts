@@ -9,6 +9,7 @@ import {
   eventSchema,
   exerciseSchema,
   goalSchema,
+  personSchema,
   savedSessionSchema,
   templateSchema,
   typedRowSchema,
@@ -31,6 +32,10 @@ const preferencesSchema = z.object({
   raceDivision: z.catch(z.optional(z.enum(DIVISIONS)), undefined),
   /** By `peopleKey`. */
   raceGoals: z.catch(z.record(z.string(), goalSchema), {}),
+  /** Those who have trained in a group, without the owner. */
+  people: z.catch(z.array(personSchema), []),
+  /** By `personKey`, in their order. */
+  lastGroup: z.catch(z.array(z.string()), []),
   lastBackupAt: z.catch(z.optional(z.iso.datetime()), undefined),
 });
 

@@ -72,7 +72,22 @@ export const templateSchema = z.object({
   updatedAt: instantSchema,
 });
 
-export const participantSchema = z.object({ id: z.string(), name: z.string(), isOwner: flag });
+export const personSchema = z.object({
+  name: z.string(),
+  isOwner: flag,
+  /** Who this is, where the name no longer says so: they were renamed. */
+  key: z.optional(z.string()),
+});
+
+export const participantSchema = z.extend(personSchema, { id: z.string() });
+
+/** Everybody moves through the steps by themselves. */
+const ownPaceSchema = z.object({
+  /** Between one person's start and the next one's. */
+  gapSec: count,
+  /** A person's one tap is their finish. */
+  isFinishOnly: flag,
+});
 
 const planShape = {
   id: z.string(),
@@ -80,6 +95,7 @@ const planShape = {
   routine: routineSchema,
   participants: z.array(participantSchema).check(z.minLength(1)),
   splitPlan: z.optional(splitPlanSchema),
+  ownPace: z.optional(ownPaceSchema),
 };
 
 /** The offset keeps the date and time of day that it was where the workout was done. */
@@ -141,7 +157,12 @@ const phaseSchema = z.object({
 /** The phases of people who moved on together. */
 const timelineSchema = z.object({
   participantIds: z.array(z.string()),
-  phases: z.array(phaseSchema).check(z.minLength(1)),
+  /** From the first person's start to theirs, or to the end if they never started. */
+  wait: z.optional(stretchSchema),
+  /** None for someone who never started. */
+  phases: z.array(phaseSchema),
+  /** Its one phase stands for all the steps. */
+  isUnsplit: flag,
 });
 
 /** All that a correction can change. */
@@ -149,7 +170,7 @@ export const resultSchema = z.object({
   name: z.string(),
   note: z.optional(z.string()),
   ...startShape,
-  /** The first gives the workout's totals. */
+  /** One for all, or at their own pace one for each person. */
   timelines: z.tuple([timelineSchema], timelineSchema),
   /** Keyed by `rowKey`, with a value or null for each exercise. */
   values: z.record(z.string(), z.array(z.nullable(amount))),
@@ -162,6 +183,8 @@ export const workoutSchema = z.object({
   correction: z.optional(resultSchema),
   /** The user has said that its doubtful times are right. */
   isConfirmed: flag,
+  /** The same, for single participants of a class at their own pace. */
+  confirmedIds: z.optional(z.array(z.string())),
   /** It was typed in rather than timed: its time of day and its single transitions are not known. */
   isEntered: flag,
   /** Grows with every change, so that of two copies the newer can be told. */
@@ -191,7 +214,12 @@ export type SessionEvent = z.infer<typeof eventSchema>;
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 export type SavedSession = z.infer<typeof savedSessionSchema>;
 export type Session = Omit<SavedSession, 'checkpoint'>;
-export type Plan = Pick<Session, 'templateId' | 'routine' | 'participants' | 'splitPlan'>;
+export type Plan = Pick<
+  Session,
+  'templateId' | 'routine' | 'participants' | 'splitPlan' | 'ownPace'
+>;
+export type OwnPace = z.infer<typeof ownPaceSchema>;
+export type Person = z.infer<typeof personSchema>;
 export type LocalStart = Pick<Session, 'startedAt' | 'utcOffsetMin'>;
 export type Stretch = z.infer<typeof stretchSchema>;
 export type Phase = z.infer<typeof phaseSchema>;

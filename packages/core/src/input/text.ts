@@ -18,6 +18,7 @@ export type Problem =
         | 'ambiguousDate'
         | 'notTimeOfDay'
         | 'future'
+        | 'nobody'
         | 'zeroTime'
         | 'noRaceTime'
         | 'noRoom';

@@ -1,6 +1,7 @@
 import type { Session } from '../formats/schemas';
 import { rulesOf } from '../plan/modes';
-import { countdownOf, durationOf, isExercise, progressOf, type Progress } from './progress';
+import { progressOf } from './progress';
+import { countdownOf, durationOf, isExercise, nextToStart, type Progress } from './spans';
 
 const COUNTED_SECONDS = [3, 2, 1];
 /** Later than this, as after a spell of sleep, a cue would mislead. */
@@ -13,8 +14,8 @@ const SHORTEST_WITH_HALFWAY_MS = 30_000;
  */
 export type CueKind = 'count' | 'halfway' | 'zero' | 'work' | 'rest' | 'end' | 'next' | 'begin';
 
-/** `progress` is where the workout stands once the cue is due. */
-export type Cue = { at: number; kind: CueKind; progress: Progress };
+/** `progress` is where the workout stands once the cue is due. With `lane`, the cue is for that one person. */
+export type Cue = { at: number; kind: CueKind; progress: Progress; lane?: number };
 
 function switchKind({ open }: Progress): CueKind {
   return !open ? 'end' : isExercise(open) ? 'work' : 'rest';
@@ -23,7 +24,11 @@ function switchKind({ open }: Progress): CueKind {
 /** The cues after `at` in the open span, up to its end. Those of the next span follow from there. */
 export function cuesAhead(session: Session, at: number): Cue[] {
   const progress = progressOf(session, at);
-  const { open, pause, pausedMs } = progress;
+  // At their own pace, only the starts are timed.
+  const timed = progress.lanes ? nextToStart(progress) : progress;
+  if (!timed) return [];
+  const { open, pause, pausedMs } = timed;
+  const lane = session.ownPace?.gapSec ? progress.lanes?.indexOf(timed) : undefined;
   const lengthMs = open && countdownOf(open);
   if (!open || pause || lengthMs === undefined) return [];
 
@@ -35,7 +40,14 @@ export function cuesAhead(session: Session, at: number): Cue[] {
       ? [before(Math.round(lengthMs / 2), 'halfway')]
       : []),
     ...COUNTED_SECONDS.map(seconds => before(seconds * 1000, 'count')),
-    after ? { at: endAt, kind: switchKind(after), progress: after } : before(0, 'zero'),
+    after
+      ? {
+          at: endAt,
+          kind: progress.lanes ? ('work' as const) : switchKind(after),
+          progress: after,
+          lane,
+        }
+      : before(0, 'zero'),
   ].filter(cue => cue.at > at);
 }
 
@@ -52,6 +64,22 @@ export function cueDue(
   return cue && cue.at <= at ? { cue, doneAt: cue.at } : { doneAt: fromAt };
 }
 
+function cueForLaneTap(
+  { events, participants }: Session,
+  progress: Progress,
+  at: number,
+): Cue | undefined {
+  const tap = events.at(-1);
+  if (!progress.open) return { at, kind: 'end', progress };
+  if (tap?.type !== 'mark') return undefined;
+  return {
+    at,
+    kind: 'next',
+    progress,
+    lane: participants.findIndex(({ id }) => id === tap.participantId),
+  };
+}
+
 /** What answers the session's latest tap, or Start. Only a tap that changes the phase has one. */
 export function cueForTap(
   session: Session,
@@ -59,6 +87,7 @@ export function cueForTap(
   progress: Progress,
   at: number,
 ): Cue | undefined {
+  if (before && session.ownPace) return cueForLaneTap(session, progress, at);
   const [was, is] = [before?.open, progress.open];
   if (was && is && was.kind === is.kind && was.step === is.step) return undefined;
   const type = session.events.at(-1)?.type;

@@ -1,93 +1,32 @@
-import type { Routine, Session, SessionEvent } from '../formats/schemas';
+import type { Participant, Routine, Session, SessionEvent } from '../formats/schemas';
 import { rulesOf } from '../plan/modes';
-import { isFinalStep, plannedMs, stepAfter, type Step } from '../plan/steps';
-import type { TimeRange } from '../seconds';
+import { stepAfter } from '../plan/steps';
+import {
+  clockAt,
+  deadlineOf,
+  durationOf,
+  isExercise,
+  upcomingStep,
+  wouldCut,
+  type Moment,
+  type Progress,
+  type Span,
+  type Stage,
+} from './spans';
 
 export const PRE_START_MS = { countdown: 5000, long: 10_000 };
 
-/** `at` counts from Start; `clock` is `at` less the manual pauses before it. */
-export type Moment = { at: number; clock: number };
-
-/** A transition or sheet carries the step that it follows; a pre-start, the first step. */
-export type Span = {
-  kind: 'preStart' | 'phase' | 'transition' | 'sheet';
-  step: Step;
-  start: Moment;
-  /** Of a pre-start, or of the wait for an EMOM's clock, which is a transition. */
-  lengthMs?: number;
-  /** The split of each person who is marked. */
-  marks: Record<string, number>;
-  /** Finish opened this sheet, so nothing follows it. */
-  isLastSheet?: true;
-};
-
-/** Which span it is, whatever happens in it. */
-export type Stage = Pick<Span, 'kind' | 'step' | 'isLastSheet'>;
-
-export type ClosedSpan = Span & { end: Moment; cut?: true };
-
-export type Progress = {
-  closed: ClosedSpan[];
-  /** Absent once the workout is complete. */
-  open?: Span;
-  /** Where total time starts. Absent during the pre-start. */
-  origin?: Moment;
-  pauses: TimeRange[];
-  pausedMs: number;
-  pause?: { at: number; recovered: boolean };
-  /** Of the latest advance, by a tap or by itself. */
-  advancedAt: number;
-  /** There is a tap to take back, and no automatic switch since. */
-  canUndo: boolean;
-};
+/** What the engine needs of a session: the same for everybody together as for one person's lane. */
+type Course = Pick<Session, 'routine' | 'participants' | 'ownPace'>;
 
 type Marking = Extract<SessionEvent, { participantId: string }>;
 
-export function clockAt({ pause, pausedMs }: Progress, at: number): number {
-  return (pause?.at ?? at) - pausedMs;
-}
-
-export function isExercise({ kind, step }: Span): boolean {
-  return kind === 'phase' && step.kind !== 'rest';
-}
-
-/** The time after which a span ends by itself. */
-export function durationOf(span: Span): number | undefined {
-  return span.lengthMs ?? span.step.durationMs;
-}
-
-/** What its clock counts down from: its duration, or a target in seconds, which ends nothing. */
-export function countdownOf(span: Span): number | undefined {
-  const { target } = span.step;
-  const isTimed = span.kind === 'phase' && target?.unit === 'seconds';
-  return durationOf(span) ?? (isTimed ? Math.ceil(target.value) * 1000 : undefined);
-}
-
-/** The planned time from the start of a span to the end of a countdown workout; a pre-start is no part of it. */
-export function plannedMsFrom(routine: Routine, { kind, step, lengthMs = 0 }: Span): number {
-  return kind === 'transition'
-    ? lengthMs + plannedMs(routine, step.index + 1)
-    : plannedMs(routine, step.index);
-}
-
-/** When the open span will end by itself, if it will. */
-export function deadlineOf({ open, pause, pausedMs }: Progress): number | undefined {
-  if (!open || pause) return undefined;
-  const duration = durationOf(open);
-  return duration === undefined ? undefined : open.start.clock + duration + pausedMs;
-}
-
-export function upcomingStep(routine: Routine, span: Stage): Step | undefined {
-  if (span.isLastSheet) return undefined;
-  return span.kind === 'preStart' ? span.step : stepAfter(routine, span.step);
-}
-
-/** Whether ending the workout now would leave an exercise unfinished. A countdown is finished only at 0. */
-export function wouldCut(routine: Routine, span: Span): boolean {
-  return isExercise(span) && (!isFinalStep(routine, span.step) || durationOf(span) !== undefined);
-}
-
-function spanAfter(routine: Routine, span: Span, viaTransition: boolean): Stage | undefined {
+function spanAfter(
+  { routine, ownPace }: Course,
+  span: Span,
+  viaTransition: boolean,
+): Stage | undefined {
+  if (ownPace?.isFinishOnly && span.kind === 'phase') return undefined;
   const { hasSheets, hasTransitions } = rulesOf(routine);
   const next = upcomingStep(routine, span);
   if (span.kind === 'phase') {
@@ -104,68 +43,69 @@ function waitAfter(routine: Routine, span: Span, end: Moment) {
   return lengthMs > 0 ? { kind: 'transition' as const, step: span.step, lengthMs } : undefined;
 }
 
-function advance(progress: Progress, routine: Routine, at: number, viaTransition = false) {
+function advance(progress: Progress, course: Course, at: number, viaTransition = false) {
   const { open } = progress;
   if (!open) return;
   const moment = { at, clock: clockAt(progress, at) };
   if (open.kind === 'preStart') progress.origin = moment;
   else progress.closed.push({ ...open, end: moment });
-  const next = waitAfter(routine, open, moment) ?? spanAfter(routine, open, viaTransition);
+  const next = waitAfter(course.routine, open, moment) ?? spanAfter(course, open, viaTransition);
   progress.open = next && { ...next, start: moment, marks: {} };
   progress.advancedAt = at;
 }
 
 /** Each boundary comes from the plan, so a late or missing tick cannot move it. */
-function passDeadlines(progress: Progress, routine: Routine, at: number) {
+function passDeadlines(progress: Progress, course: Course, at: number) {
   for (let due = deadlineOf(progress); due !== undefined && due <= at; due = deadlineOf(progress)) {
-    advance(progress, routine, due);
+    advance(progress, course, due);
     progress.canUndo = false;
   }
 }
 
 /** In a manual pause, the span ends where the pause began. */
-function stop(progress: Progress, open: Span, routine: Routine, at: number): Moment {
+function stop(progress: Progress, open: Span, { routine, ownPace }: Course, at: number): Moment {
   const end = { at: progress.pause?.at ?? at, clock: clockAt(progress, at) };
-  progress.closed.push(wouldCut(routine, open) ? { ...open, end, cut: true } : { ...open, end });
+  // At their own pace, only a person's own tap finishes them.
+  progress.closed.push(
+    ownPace || wouldCut(routine, open) ? { ...open, end, cut: true } : { ...open, end },
+  );
   return end;
 }
 
-function openLastSheet(progress: Progress, open: Span, routine: Routine, at: number) {
-  const start = open.kind === 'sheet' ? open.start : stop(progress, open, routine, at);
+function openLastSheet(progress: Progress, open: Span, course: Course, at: number) {
+  const start = open.kind === 'sheet' ? open.start : stop(progress, open, course, at);
   progress.open = { kind: 'sheet', step: open.step, start, marks: {}, isLastSheet: true };
 }
 
 function mark(
   progress: Progress,
   open: Span,
-  session: Session,
+  course: Course,
   { participantId, at, late }: Marking,
 ) {
-  const { routine, participants } = session;
   const ended = progress.closed.at(-1);
   if (late && ended) {
     ended.marks[participantId] = ended.end.clock - ended.start.clock;
     return;
   }
   open.marks[participantId] = clockAt(progress, at) - open.start.clock;
-  if (durationOf(open) === undefined && participants.every(({ id }) => id in open.marks))
-    advance(progress, routine, at, true);
+  if (durationOf(open) === undefined && course.participants.every(({ id }) => id in open.marks))
+    advance(progress, course, at, true);
 }
 
 const isUndoable = ({ type }: SessionEvent) => type !== 'pause' && type !== 'resume';
 
-function applyEvent(progress: Progress, session: Session, event: SessionEvent) {
+function applyEvent(progress: Progress, course: Course, event: SessionEvent) {
   const { open } = progress;
-  const { routine } = session;
   const { at } = event;
   if (!open) return;
   progress.canUndo ||= isUndoable(event);
   switch (event.type) {
     case 'next':
     case 'endPhase':
-      return advance(progress, routine, at, event.type === 'endPhase');
+      return advance(progress, course, at, event.type === 'endPhase');
     case 'mark':
-      return mark(progress, open, session, event);
+      return mark(progress, open, course, event);
     case 'unmark':
       delete open.marks[event.participantId];
       return;
@@ -180,9 +120,9 @@ function applyEvent(progress: Progress, session: Session, event: SessionEvent) {
       return;
     }
     case 'lastSheet':
-      return openLastSheet(progress, open, routine, at);
+      return openLastSheet(progress, open, course, at);
     case 'finish':
-      stop(progress, open, routine, at);
+      stop(progress, open, course, at);
       progress.open = undefined;
       return;
     case 'undo':
@@ -204,14 +144,15 @@ function standingEvents(events: readonly SessionEvent[]): SessionEvent[] {
   return standing;
 }
 
-/** Where a session stands `at` milliseconds after Start. */
-export function progressOf(session: Session, at: number): Progress {
-  const { routine } = session;
+function replay(
+  course: Course,
+  events: readonly SessionEvent[],
+  preStartMs: number,
+  at: number,
+): Progress {
   const start = { at: 0, clock: 0 };
-  const step = stepAfter(routine);
-  const lengthMs = rulesOf(routine).isCountdown
-    ? PRE_START_MS.countdown
-    : session.hasLongPreStart && PRE_START_MS.long;
+  const step = stepAfter(course.routine);
+  const lengthMs = preStartMs || undefined;
   const progress: Progress = {
     closed: [],
     open: step && { kind: lengthMs ? 'preStart' : 'phase', step, start, lengthMs, marks: {} },
@@ -221,10 +162,40 @@ export function progressOf(session: Session, at: number): Progress {
     advancedAt: 0,
     canUndo: false,
   };
-  for (const event of standingEvents(session.events)) {
-    passDeadlines(progress, routine, event.at);
-    applyEvent(progress, session, event);
+  for (const event of events) {
+    passDeadlines(progress, course, event.at);
+    applyEvent(progress, course, event);
   }
-  passDeadlines(progress, routine, at);
+  passDeadlines(progress, course, at);
   return progress;
+}
+
+/** In a lane, its person's mark is a Next and the marks of others are nothing. */
+function eventsOfLane(events: readonly SessionEvent[], id: string): SessionEvent[] {
+  return events.flatMap((event): SessionEvent | [] => {
+    if (!('participantId' in event)) return event;
+    return event.participantId === id ? { type: 'next', at: event.at } : [];
+  });
+}
+
+/** Whose tap Undo would take back, if it is somebody's. */
+export function lastTapperOf({ events, participants }: Session): Participant | undefined {
+  const tap = standingEvents(events).findLast(isUndoable);
+  return participants.find(({ id }) => tap && 'participantId' in tap && tap.participantId === id);
+}
+
+/** Where a session stands `at` milliseconds after Start. */
+export function progressOf(session: Session, at: number): Progress {
+  const { routine, participants, ownPace, hasLongPreStart } = session;
+  const events = standingEvents(session.events);
+  const longMs = hasLongPreStart ? PRE_START_MS.long : 0;
+  const preStartMs = rulesOf(routine).isCountdown ? PRE_START_MS.countdown : longMs;
+  if (!ownPace) return replay(session, events, preStartMs, at);
+
+  const lanes = participants.map(({ id }, place) =>
+    replay(session, eventsOfLane(events, id), preStartMs + place * ownPace.gapSec * 1000, at),
+  );
+  const endOf = ({ open, closed }: Progress) => (open ? Infinity : (closed.at(-1)?.end.at ?? 0));
+  const last = lanes.reduce((latest, lane) => (endOf(lane) > endOf(latest) ? lane : latest));
+  return { ...last, origin: lanes[0]?.origin, canUndo: lanes.some(lane => lane.canUndo), lanes };
 }

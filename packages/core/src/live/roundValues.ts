@@ -7,7 +7,7 @@ import {
   VALUE_RULE,
   type Reading,
 } from '../input/text';
-import type { Progress } from './progress';
+import type { Progress } from './spans';
 
 type Entries = Pick<Session, 'routine' | 'participants' | 'typed'>;
 

@@ -2,7 +2,8 @@ import type { Plan, SavedSession, Session, SessionEvent } from '../formats/schem
 import { rulesOf } from '../plan/modes';
 import { isFinalStep } from '../plan/steps';
 import { localStartOf, MINUTE_MS } from '../seconds';
-import { deadlineOf, isExercise, progressOf, wouldCut, type Progress, type Span } from './progress';
+import { progressOf } from './progress';
+import { deadlineOf, isExercise, wouldCut, type Progress, type Span } from './spans';
 
 /** A tap this soon after an advance was meant for the phase before. */
 const LATE_TAP_MS = 500;
@@ -26,6 +27,7 @@ export function allows(session: Session, progress: Progress, type: Command['type
   if (!open) return false;
   if (open.isLastSheet) return type === 'finish' || type === 'undo';
   const isExercising = !pause && isExercise(open);
+  if (session.ownPace && (type === 'next' || type === 'endPhase')) return false;
   const rules: Record<Command['type'], boolean> = {
     next: !pause && (!session.routine.isEmom || isExercising || open.kind === 'preStart'),
     endPhase: isExercising && rulesOf(session.routine).hasTransitions,
@@ -34,7 +36,7 @@ export function allows(session: Session, progress: Progress, type: Command['type
     pause: !pause,
     resume: pause !== undefined,
     keptGoing: pause?.recovered === true,
-    finish: open.kind !== 'preStart',
+    finish: progress.origin !== undefined,
   };
   return rules[type];
 }
@@ -46,9 +48,10 @@ export function showsSheet({ open, pause }: Progress): boolean {
 
 /** What Finish would give up without being asked: exercises, or some people's finish times. */
 export function finishLeavesOut(
-  { routine, participants }: Session,
+  { routine, participants, ownPace }: Session,
   open: Span,
-): 'exercises' | 'people' | undefined {
+): 'exercises' | 'people' | 'finishers' | undefined {
+  if (ownPace) return 'finishers';
   if (open.isLastSheet) return undefined;
   if (!isFinalStep(routine, open.step) || wouldCut(routine, open)) return 'exercises';
   const marked = Object.keys(open.marks).length;
@@ -73,10 +76,19 @@ function markFor(
   return { type: participantId in open.marks ? 'unmark' : 'mark', participantId, at };
 }
 
+export const laneOf = ({ participants }: Session, { lanes }: Progress, participantId: string) =>
+  lanes?.[participants.findIndex(({ id }) => id === participantId)];
+
+/** Whether a tap on this person's chip would move them on. */
+export const isUnderWay = ({ open, pause }: Progress) => open?.kind === 'phase' && !pause;
+
 function eventFor(session: Session, command: Command, at: number): SessionEvent | undefined {
   const progress = progressOf(session, at);
-  if (command.type === 'mark')
+  if (command.type === 'mark') {
+    const lane = laneOf(session, progress, command.participantId);
+    if (lane) return isUnderWay(lane) && !isLate(lane, at) ? { ...command, at } : undefined;
     return progress.open && markFor(session, progress, command.participantId, at);
+  }
   const { type } = command;
   if (!allows(session, progress, type)) return undefined;
   if ((type === 'next' || type === 'endPhase') && isLate(progress, at)) return undefined;

@@ -10,6 +10,8 @@ type ModeRules = {
   hasTransitions: boolean;
   /** A sheet takes values after each round. */
   hasSheets: boolean;
+  /** People may move through it each at their own pace. */
+  hasOwnPace: boolean;
   mostRounds: number;
   usualRounds: number;
 };
@@ -19,14 +21,15 @@ const PLAIN: ModeRules = {
   isCourse: false,
   hasTransitions: false,
   hasSheets: false,
+  hasOwnPace: false,
   mostRounds: 1,
   usualRounds: 1,
 };
 
 const RULES: Record<Mode, ModeRules> = {
-  station: { ...PLAIN, hasTransitions: true, mostRounds: LIMITS.rounds.station },
+  station: { ...PLAIN, hasTransitions: true, hasOwnPace: true, mostRounds: LIMITS.rounds.station },
   circuit: { ...PLAIN, hasSheets: true, mostRounds: LIMITS.rounds.circuit, usualRounds: 3 },
-  race: { ...PLAIN, hasTransitions: true, isCourse: true },
+  race: { ...PLAIN, hasTransitions: true, hasOwnPace: true, isCourse: true },
   interval: { ...PLAIN, isCountdown: true, mostRounds: LIMITS.rounds.interval, usualRounds: 3 },
 };
 

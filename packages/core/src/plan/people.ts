@@ -1,11 +1,12 @@
-import type { Participant } from '../formats/schemas';
+import type { Person } from '../formats/schemas';
 import { nameKey } from '../input/text';
 
-export type Person = Omit<Participant, 'id'>;
+/** No name is blank, so that is left for the owner. */
+export const OWNER_KEY = '';
 
-/** Equal for one person across workouts. No name is blank, so that is left for the owner. */
-export function personKey({ name, isOwner }: Person): string {
-  return isOwner ? '' : nameKey(name);
+/** Equal for one person across workouts. */
+export function personKey({ name, isOwner, key }: Person): string {
+  return isOwner ? OWNER_KEY : (key ?? nameKey(name));
 }
 
 /** Equal for the same people in any order. */

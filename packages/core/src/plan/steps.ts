@@ -72,6 +72,8 @@ export const stepsOf = derivedFrom((routine: Routine): readonly Step[] => {
   return steps;
 });
 
+export const stepsToDo = (routine: Routine) => stepsOf(routine).filter(step => !step.skipped);
+
 /** The first step to do after `step`, or the first of all without one. */
 export function stepAfter(routine: Routine, step?: Step): Step | undefined {
   const steps = stepsOf(routine);

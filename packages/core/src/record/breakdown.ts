@@ -9,7 +9,8 @@ const LONGEST_ACTIVE_TRANSITION_MS = 10_000;
 
 /** A phase or transition in its place. `ms` leaves out manual pauses; `seconds` is what screens show. */
 export type Part = TimeRange & {
-  kind: Step['kind'] | 'transition';
+  /** `unsplit` is time that belongs to no one step. */
+  kind: Step['kind'] | 'transition' | 'unsplit';
   ms: number;
   seconds: number;
   /** What the Live clock showed at its start. */
@@ -40,6 +41,8 @@ export type Breakdown = Extent & {
   ms: Totals;
   seconds: Totals & Record<Part['kind'], number>;
   splits: Split[];
+  /** Where only the finish was timed. No step then has a time. */
+  whole?: Split;
   /** The last round that was begun. */
   rounds: number;
 };
@@ -59,7 +62,7 @@ function shareSeconds(seconds: number, parts: Part[], [grouping, ...finer]: Grou
 }
 
 /** Lays the phases end to end, in the order of their steps. */
-function layOut(routine: Routine, { phases }: Timeline) {
+function layOut(routine: Routine, { phases, isUnsplit }: Timeline, wait: Stretch | undefined) {
   const byStep = new Map(phases.map(phase => [phase.stepId, phase]));
   const { hasSheets, isCountdown } = rulesOf(routine);
   const parts: Part[] = [];
@@ -81,20 +84,34 @@ function layOut(routine: Routine, { phases }: Timeline) {
     return part;
   }
 
+  const untimed = (step: Step): Split => ({
+    step,
+    status: step.skipped ? 'skipped' : 'notReached',
+    ms: 0,
+    seconds: 0,
+  });
+
+  if (wait) place(wait, 'unsplit');
   const splits = stepsOf(routine).map((step): Split => {
     const phase = byStep.get(step.id);
-    if (!phase) return { step, status: step.skipped ? 'skipped' : 'notReached', ms: 0, seconds: 0 };
+    if (!phase) return untimed(step);
     return {
       step,
       status: phase.cut ? 'cut' : 'done',
       ms: phase.ms,
       seconds: 0,
       marks: phase.marks,
-      part: place(phase, step.kind),
+      part: place(phase, isUnsplit ? 'unsplit' : step.kind),
       transition: phase.transition && place(phase.transition, isCountdown ? 'rest' : 'transition'),
     };
   });
-  return { parts, splits, totalMs: endMs };
+  const whole = isUnsplit && splits.find(split => split.part);
+  return {
+    parts,
+    whole,
+    splits: whole ? splits.map(({ step }) => untimed(step)) : splits,
+    totalMs: endMs,
+  };
 }
 
 /** The exercise phases begun; or, if all were, those finished. */
@@ -105,11 +122,12 @@ function reachedOf(splits: readonly Split[], planned: number): number {
     : begun.filter(({ status }) => status === 'done').length;
 }
 
-export function breakDown(routine: Routine, timeline: Timeline): Breakdown {
-  const { parts, splits, totalMs } = layOut(routine, timeline);
+/** From the timeline's own start, or with its `wait` from the first person's. */
+export function breakDown(routine: Routine, timeline: Timeline, wait?: Stretch): Breakdown {
+  const { parts, splits, whole, totalMs } = layOut(routine, timeline, wait);
   const netMs = msOf(parts);
   shareSeconds(wholeSeconds(netMs), parts, GROUPINGS);
-  splits.forEach(split => (split.seconds = split.part?.seconds ?? 0));
+  (whole ? [whole] : splits).forEach(split => (split.seconds = split.part?.seconds ?? 0));
 
   const detectedParts = parts.filter(part => part.isDetectedPause);
   const totals = (total: number, net: number, detected: number): Totals => ({
@@ -130,17 +148,30 @@ export function breakDown(routine: Routine, timeline: Timeline): Breakdown {
       work: ofKind('work'),
       rest: ofKind('rest'),
       transition: ofKind('transition'),
+      unsplit: ofKind('unsplit'),
     },
     splits,
+    whole,
     rounds: splits.findLast(split => split.part)?.step.round ?? 0,
-    reached: reachedOf(splits, planned),
+    reached: whole?.status === 'done' ? planned : reachedOf(splits, planned),
     planned,
   };
 }
 
-export const breakdownOf = derivedFrom((workout: Workout) =>
-  breakDown(workout.routine, resultOf(workout).timelines[0]),
-);
+/** A class at their own pace lasts from the first start to the last finish, and got as far as its furthest. */
+export const breakdownOf = derivedFrom((workout: Workout): Breakdown => {
+  const all = resultOf(workout).timelines.map(timeline =>
+    breakDown(workout.routine, timeline, timeline.wait),
+  );
+  const last = all.reduce((latest, other) => (other.ms.total > latest.ms.total ? other : latest));
+  return { ...last, reached: Math.max(...all.map(({ reached }) => reached)) };
+});
+
+/** What the correction of a step acts on. */
+export function splitAt(workout: Workout, step: Step): Split | undefined {
+  const { whole, splits } = breakdownOf(workout);
+  return whole?.step === step ? whole : splits[step.index];
+}
 
 export function endedEarly({ reached, planned }: Extent): boolean {
   return reached < planned;

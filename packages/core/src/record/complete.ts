@@ -1,9 +1,12 @@
-import type { Phase, Session, Stretch, Workout } from '../formats/schemas';
-import type { ClosedSpan, Progress } from '../live/progress';
+import type { Phase, Result, Session, Stretch, Timeline, Workout } from '../formats/schemas';
+import type { ClosedSpan, Progress } from '../live/spans';
 import { roundValuesOf } from '../live/roundValues';
 import type { TimeRange } from '../seconds';
 
-function stretchOf({ start, end }: ClosedSpan, allPauses: readonly TimeRange[]): Stretch {
+function stretchOf(
+  { start, end }: Pick<ClosedSpan, 'start' | 'end'>,
+  allPauses: readonly TimeRange[],
+): Stretch {
   let pausedMs = 0;
   const pauses = allPauses
     .filter(({ startMs, endMs }) => start.at <= startMs && startMs < endMs && endMs <= end.at)
@@ -33,9 +36,23 @@ function phasesOf({ closed, pauses }: Progress): Phase[] {
   return phases;
 }
 
+function timelinesOf({ participants, ownPace }: Session, progress: Progress): Result['timelines'] {
+  const ids = participants.map(({ id }) => id);
+  const [first, ...others] = (progress.lanes ?? []).map((lane, place): Timeline => {
+    const [start, end] = [progress.origin, lane.origin ?? lane.closed.at(-1)?.end];
+    return {
+      participantIds: ids.slice(place, place + 1),
+      ...(start && end && end.at > start.at && { wait: stretchOf({ start, end }, lane.pauses) }),
+      phases: phasesOf(lane),
+      ...(ownPace?.isFinishOnly && { isUnsplit: true }),
+    };
+  });
+  return first ? [first, ...others] : [{ participantIds: ids, phases: phasesOf(progress) }];
+}
+
 /** The record of a session whose progress has no open span left. */
 export function completeSession(session: Session, progress: Progress): Workout {
-  const { id, templateId, routine, participants, splitPlan, utcOffsetMin } = session;
+  const { id, templateId, routine, participants, splitPlan, ownPace, utcOffsetMin } = session;
   const last = progress.closed.at(-1);
   const instant = (at = 0) => new Date(Date.parse(session.startedAt) + at).toISOString();
   return {
@@ -44,13 +61,12 @@ export function completeSession(session: Session, progress: Progress): Workout {
     routine,
     participants,
     ...(splitPlan && { splitPlan }),
+    ...(ownPace && { ownPace }),
     recorded: {
       name: routine.name,
       startedAt: instant(progress.origin?.at),
       utcOffsetMin,
-      timelines: [
-        { participantIds: participants.map(person => person.id), phases: phasesOf(progress) },
-      ],
+      timelines: timelinesOf(session, progress),
       values: roundValuesOf(session, last?.step.round ?? 0),
     },
     revisedAt: instant(last?.end.at),

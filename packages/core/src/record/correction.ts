@@ -5,9 +5,9 @@ import { isBlank, readName } from '../input/text';
 import { readDate, readTime, readTimeOfDay, readTimeOrZero } from '../input/time';
 import { LIMITS } from '../limits';
 import { readRoundValue, rowKey } from '../live/roundValues';
-import { isFinalStep, stepAfter, stepsOf, type Place, type Step } from '../plan/steps';
+import { isFinalStep, stepAfter, stepsOf, stepsToDo, type Place, type Step } from '../plan/steps';
 import { DAY_MS, MINUTE_MS, wholeSeconds } from '../seconds';
-import { breakdownOf } from './breakdown';
+import { splitAt } from './breakdown';
 import { localMsOf, resultOf } from './revision';
 import { pausedMsOf, withBoundaryAt, withLength, withPausedMs } from './stretches';
 
@@ -43,8 +43,15 @@ export function startCorrection(workout: Workout, wallMs: number): CorrectionDra
   return { workout, typed: {}, cuts: {}, wallMs };
 }
 
+/** A class at their own pace has its times corrected person by person. */
+export function stepsToCorrect({ routine, recorded, ownPace }: Workout): Step[] {
+  return ownPace
+    ? []
+    : stepsToDo(routine).slice(0, recorded.timelines[0].isUnsplit ? 1 : undefined);
+}
+
 function partAt(workout: Workout, { step, of }: Place) {
-  return breakdownOf(workout).splits[step.index]?.[of === 'phase' ? 'part' : 'transition'];
+  return splitAt(workout, step)?.[of === 'phase' ? 'part' : 'transition'];
 }
 
 export const shownSeconds = (workout: Workout, place: Place) => partAt(workout, place)?.seconds;

@@ -3,7 +3,7 @@ import type { LocalStart, Participant, Phase, Routine, Workout } from '../format
 import { createForm, type Form, type FormReading } from '../input/form';
 import { readDate, readPositiveTime, readTimeOrZero } from '../input/time';
 import { segmentsOf } from '../plan/goal';
-import { stepsOf, type Step } from '../plan/steps';
+import { stepsToDo, type Step } from '../plan/steps';
 import { apportion, DAY_MS, MINUTE_MS } from '../seconds';
 import { localMsOf } from './revision';
 
@@ -19,8 +19,6 @@ export type EntryDraft = {
 
 export const entryField = (step: Step) => `split ${step.index}`;
 
-export const stepsToEnter = (routine: Routine) => stepsOf(routine).filter(step => !step.skipped);
-
 /** At noon, or now if that is earlier. */
 function readStart(form: Form, { typed, now }: EntryDraft): LocalStart {
   const nowMs = localMsOf(now);
@@ -35,8 +33,7 @@ function readStart(form: Form, { typed, now }: EntryDraft): LocalStart {
 /** Only their total is known, so they share it evenly. */
 function transitionsOf(routine: Routine, seconds: number): Map<Step, number> {
   const taken = segmentsOf(routine).filter(({ of, scale }) => of === 'transition' && scale > 0);
-  const steps =
-    taken.length > 0 ? taken.map(({ step }) => step) : stepsToEnter(routine).slice(0, -1);
+  const steps = taken.length > 0 ? taken.map(({ step }) => step) : stepsToDo(routine).slice(0, -1);
   const shares = apportion(
     seconds,
     steps.map(() => (seconds * 1000) / steps.length),
@@ -49,7 +46,7 @@ export const readEntry = derivedFrom((draft: EntryDraft): FormReading<Workout> =
   const { id, routine, participants, typed, now } = draft;
   const form = createForm();
   const start = readStart(form, draft);
-  const steps = stepsToEnter(routine);
+  const steps = stepsToDo(routine);
   if (steps.length === 0) form.refuse('scaling', { code: 'nothingToDo' });
   const seconds = steps.map(step =>
     form.take(entryField(step), readPositiveTime(typed[entryField(step)] ?? '')),

@@ -2,9 +2,9 @@ import { RACE_STATIONS, type RaceStation, type Routine } from '../formats/schema
 import { nameKey, plainForm, type Reading } from '../input/text';
 import { readTime } from '../input/time';
 import { LIMITS } from '../limits';
-import { stepsOf } from '../plan/steps';
+import { stepsOf, stepsToDo } from '../plan/steps';
 import { formatSeconds } from '../seconds';
-import { entryField, stepsToEnter } from './entry';
+import { entryField } from './entry';
 
 /** In this order, since "Run total" is no run and "Transitions total" no total to pass over. */
 const LABEL_KINDS = ['transitions', 'total', ...RACE_STATIONS, 'run'] as const;
@@ -82,7 +82,7 @@ function splitsIn(
 
 /** Splits that all have labels may come in any order; otherwise their places count. */
 function assign(splits: readonly Split[], routine: Routine): Reading<Record<string, string>> {
-  const fields = stepsToEnter(routine).map(entryField);
+  const fields = stepsToDo(routine).map(entryField);
   const isLabelled = splits.every(({ field }) => field !== undefined);
   const found = splits.filter(({ field }) => field !== 'transitions').length;
   const hasBareTransitions = !isLabelled && found === splits.length && found === fields.length + 1;

@@ -12,7 +12,7 @@ export function localMsOf({ startedAt, utcOffsetMin }: LocalStart): number {
 }
 
 /** The schema puts the fields in one order. */
-function isSame(a: Result, b: Result, part: (result: Result) => unknown = result => result) {
+export function isSame(a: Result, b: Result, part: (result: Result) => unknown = result => result) {
   const [textA, textB] = [a, b].map(result => JSON.stringify(part(resultSchema.parse(result))));
   return textA === textB;
 }
@@ -24,13 +24,14 @@ function revised(workout: Workout, wallMs: number): Workout {
 
 /** The plan and what was recorded stay. Giving `workout.recorded` takes every correction back. */
 export function correctWorkout(workout: Workout, result: Result, wallMs: number): Workout {
-  const { correction: _, isConfirmed, ...uncorrected } = workout;
+  const { correction: _, isConfirmed, confirmedIds, ...uncorrected } = workout;
   const keepsTimes = isSame(result, resultOf(workout), ({ timelines }) => timelines);
   return revised(
     {
       ...uncorrected,
       ...(!isSame(result, workout.recorded) && { correction: result }),
       ...(isConfirmed && keepsTimes && { isConfirmed }),
+      ...(confirmedIds && keepsTimes && { confirmedIds }),
     },
     wallMs,
   );

@@ -124,7 +124,7 @@ describe('a doubtful result', () => {
       onDay(2, two, splitsScript([seconds, 60])),
     ];
     const standing = standingOf('day-2', historyOf([best, next]));
-    expect([standing.isDoubtful, doubtsOf(next, standing.best.splitsMs).length > 0]).toEqual([
+    expect([standing.isDoubtful, doubtsOf(next, standing.best).length > 0]).toEqual([
       isDoubtful,
       isDoubtful,
     ]);

@@ -4,7 +4,7 @@ import { rulesOf } from '../plan/modes';
 import { peopleKey } from '../plan/people';
 import { signatureOf } from '../plan/signature';
 import { breakdownOf, endedEarly, type Split } from '../record/breakdown';
-import type { Digest } from './digest';
+import { resultsIn, type Digest } from './digest';
 import { isOutOfLine } from './doubts';
 
 /** What one person had achieved at one piece of work, up to some day. */
@@ -26,21 +26,22 @@ function canBeBest(digest: Digest): boolean {
   return digest.people.length === 1 && !rulesOf(digest).isCountdown && !endedEarly(digest);
 }
 
-function isDoubtful({ isImplausible, isConfirmed, splitsMs }: Digest, best: Digest | undefined) {
-  return (
-    isImplausible ||
-    (!isConfirmed && splitsMs.some((ms, step) => isOutOfLine(ms, best?.splitsMs[step])))
-  );
+function isDoubtful(digest: Digest, best: Digest | undefined) {
+  const isOff = digest.isUnsplit
+    ? !endedEarly(digest) && isOutOfLine(digest.netMs, best?.netMs)
+    : digest.splitsMs.some((ms, step) => isOutOfLine(ms, best?.splitsMs[step]));
+  return digest.isImplausible || (isOff && !digest.isConfirmed);
 }
 
+/** A time of 0 stands for none. */
+const faster = (a: number, b = 0) => (a > 0 && b > 0 ? Math.min(a, b) : a || b);
+
 function improved(bests: Bests | undefined, digest: Digest): Bests {
+  const transitionsMs = digest.isUnsplit ? 0 : digest.netMs - sum(digest.splitsMs);
   return {
     best: bests && bests.best.netMs <= digest.netMs ? bests.best : digest,
-    bestSplitsMs: digest.splitsMs.map((ms, step) => Math.min(ms, bests?.bestSplitsMs[step] ?? ms)),
-    bestTransitionsMs: Math.min(
-      digest.netMs - sum(digest.splitsMs),
-      bests?.bestTransitionsMs ?? Infinity,
-    ),
+    bestSplitsMs: digest.splitsMs.map((ms, step) => faster(ms, bests?.bestSplitsMs[step])),
+    bestTransitionsMs: faster(transitionsMs, bests?.bestTransitionsMs),
     count: (bests?.count ?? 0) + 1,
   };
 }
@@ -49,7 +50,7 @@ function improved(bests: Bests | undefined, digest: Digest): Bests {
 const rank = derivedFrom((history: readonly Digest[]) => {
   const contests = new Map<string, Bests>();
   const standings = new Map<string, Standing>();
-  for (const digest of [...history].reverse()) {
+  for (const digest of [...resultsIn(history)].reverse()) {
     const contest = contestOf(digest);
     const bests = contests.get(contest);
     const standing = { ...bests, isDoubtful: isDoubtful(digest, bests?.best) };
@@ -89,11 +90,12 @@ export function isBest(digest: Digest, history: readonly Digest[]): boolean {
 
 /** The last time before a workout that the same people did the same work, in full and beyond doubt. */
 export function previousLike(workoutId: string, history: readonly Digest[]): Digest | undefined {
-  const place = history.findIndex(({ id }) => id === workoutId);
-  const own = history[place];
+  const results = resultsIn(history);
+  const place = results.findIndex(({ id }) => id === workoutId);
+  const own = results[place];
   return (
     own &&
-    history.find(
+    results.find(
       (other, index) =>
         index > place &&
         contestOf(other) === contestOf(own) &&

@@ -110,7 +110,9 @@ export function compareWorkouts(
   const exercises = matchExercises(workouts);
   const signatures = workouts.map(workout => signatureOf(workout.routine));
   const differs = signatures.map(signature => signature !== signatures[0]);
-  const transitions = workouts.some(({ routine }) => rulesOf(routine).isCountdown)
+  const transitions = workouts.some(
+    workout => rulesOf(workout.routine).isCountdown || breakdownOf(workout).whole,
+  )
     ? undefined
     : compareTotal(workouts, 'transition');
   const swings: Swing[] = [

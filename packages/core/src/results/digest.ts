@@ -1,11 +1,14 @@
-import type { LocalStart, Mode, Scaling, Workout } from '../formats/schemas';
+import { derivedFrom, groupBy } from '../collections';
+import type { LocalStart, Mode, Person, Scaling, Workout } from '../formats/schemas';
 import { rulesOf } from '../plan/modes';
-import { peopleKey, type Person } from '../plan/people';
+import { peopleKey, personKey } from '../plan/people';
 import { signatureOf } from '../plan/signature';
 import { runMetersOf } from '../plan/steps';
 import { breakdownOf, type Extent } from '../record/breakdown';
+import { personalWorkouts } from '../record/personal';
 import { resultOf } from '../record/revision';
 import { doubtsOf } from './doubts';
+import { personResults } from './group';
 
 /** Raise it when a digest's fields or their meaning change; stored ones are then made anew. */
 export const DIGEST_VERSION = 3;
@@ -29,6 +32,12 @@ export type Digest = LocalStart &
     runMeters: number;
     /** By step; 0 where it was not finished. None for a countdown. */
     splitsMs: number[];
+    /** By person, in a group with shared phases. */
+    finishesMs?: (number | null)[];
+    /** Only the finish was timed. */
+    isUnsplit?: true;
+    /** Of a class at their own pace, each person's result. */
+    personal?: Digest[];
     isCorrected: boolean;
     isConfirmed: boolean;
     isEntered?: true;
@@ -37,10 +46,10 @@ export type Digest = LocalStart &
   };
 
 export function digestOf(workout: Workout): Digest {
-  const { id, templateId, routine, participants } = workout;
+  const { id, templateId, routine, participants, ownPace } = workout;
   const { name, note, startedAt, utcOffsetMin } = resultOf(workout);
   const { mode, stationPct, runPct } = routine;
-  const { ms, splits, reached, planned } = breakdownOf(workout);
+  const { ms, splits, whole, reached, planned } = breakdownOf(workout);
   return {
     id,
     ...(templateId && { templateId }),
@@ -57,17 +66,48 @@ export function digestOf(workout: Workout): Digest {
     signature: signatureOf(routine),
     totalMs: ms.total,
     netMs: ms.net,
-    runMeters: runMetersOf(splits.flatMap(({ step, status }) => (status === 'done' ? step : []))),
+    runMeters: runMetersOf(
+      splits.flatMap(({ step, status }) => ((whole?.status ?? status) === 'done' ? step : [])),
+    ),
     reached,
     planned,
-    splitsMs: rulesOf(routine).isCountdown
-      ? []
-      : splits.map(split => (split.status === 'done' ? split.ms : 0)),
+    splitsMs:
+      rulesOf(routine).isCountdown || ownPace
+        ? []
+        : splits.map(split => (split.status === 'done' ? split.ms : 0)),
+    ...(whole && { isUnsplit: true }),
+    ...(ownPace
+      ? { personal: personalWorkouts(workout).map(digestOf) }
+      : participants.length > 1 && {
+          finishesMs: personResults(workout).map(({ finishMs }) => finishMs ?? null),
+        }),
     isCorrected: workout.correction !== undefined,
     isConfirmed: workout.isConfirmed === true,
     ...(workout.isEntered && { isEntered: true }),
     isImplausible: doubtsOf(workout).length > 0,
   };
+}
+
+/** The history with each class at their own pace replaced by its people's results. */
+export const resultsIn = derivedFrom((history: readonly Digest[]) =>
+  history.flatMap(digest => digest.personal ?? digest),
+);
+
+/** Everybody in the history under their latest name, those who trained last first. */
+export const peopleIn = derivedFrom((history: readonly Digest[]): Person[] =>
+  [
+    ...groupBy(
+      history.flatMap(({ people }) => people),
+      personKey,
+    ).values(),
+  ].flatMap(same => same.slice(0, 1)),
+);
+
+/** One person's own results, and the groups that they were in. */
+export function historyOfPerson(history: readonly Digest[], key: string): Digest[] {
+  return resultsIn(history).filter(({ people }) =>
+    people.some(person => personKey(person) === key),
+  );
 }
 
 type Dated = Pick<Digest, 'startedAt' | 'id'>;

@@ -23,7 +23,10 @@ export function distributionOf(workout: Workout): Share[] {
     .sort((a, b) => b.seconds - a.seconds);
   const shares: Share[] = [
     ...exercises.slice(0, MOST_EXERCISES),
-    { of: 'other', seconds: sum(exercises.slice(MOST_EXERCISES).map(share => share.seconds)) },
+    {
+      of: 'other',
+      seconds: seconds.unsplit + sum(exercises.slice(MOST_EXERCISES).map(share => share.seconds)),
+    },
     { of: 'rest', seconds: seconds.rest },
     { of: 'transition', seconds: seconds.transition },
     { of: 'manual', seconds: seconds.manual },

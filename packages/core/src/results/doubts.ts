@@ -21,14 +21,24 @@ function isImplausible({ step, status, ms }: Split): boolean {
   return ms > longestMs || (status === 'done' && ms < SHORTEST_MS);
 }
 
+type Best = { splitsMs: readonly number[]; netMs: number };
+
+/** Where only the finish was timed, the limits of a phase hold for each of those that it stands for. */
+function doubtOfWhole(split: Split, planned: number, bestMs: number | undefined): Doubt[] {
+  if (isImplausible({ ...split, ms: split.ms / planned })) return [{ split }];
+  return split.status === 'done' && isOutOfLine(split.ms, bestMs) ? [{ split, bestMs }] : [];
+}
+
 /** The phases whose time looks like a missed or stray tap, by itself or beside the splits of the best. */
-export function doubtsOf(workout: Workout, bestSplitsMs: readonly number[] = []): Doubt[] {
-  if (workout.isConfirmed || rulesOf(workout.routine).isCountdown) return [];
-  return breakdownOf(workout).splits.flatMap((split): Doubt | Doubt[] => {
+export function doubtsOf(workout: Workout, best?: Best): Doubt[] {
+  if (workout.isConfirmed || workout.ownPace || rulesOf(workout.routine).isCountdown) return [];
+  const { splits, whole, planned } = breakdownOf(workout);
+  if (whole) return doubtOfWhole(whole, planned, best?.netMs);
+  return splits.flatMap((split): Doubt | Doubt[] => {
     if (isImplausible(split)) return { split };
     // A last sheet left open is a forgotten Finish too.
     if ((split.transition?.ms ?? 0) > LONGEST_MS.other) return { split, isTransition: true };
-    const bestMs = bestSplitsMs[split.step.index];
+    const bestMs = best?.splitsMs[split.step.index];
     return split.status === 'done' && isOutOfLine(split.ms, bestMs) ? { split, bestMs } : [];
   });
 }

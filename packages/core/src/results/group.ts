@@ -14,15 +14,14 @@ export type PersonResult = {
 export function personResults(workout: Workout): PersonResult[] {
   const { routine, participants } = workout;
   return resultOf(workout).timelines.flatMap(timeline => {
-    const timed = breakDown(routine, timeline).splits.filter(
-      ({ part }) => part && part.kind !== 'rest',
-    );
+    const { splits, whole } = breakDown(routine, timeline);
+    const timed = splits.filter(({ part }) => part && part.kind !== 'rest');
     const members = participants.filter(({ id }) => timeline.participantIds.includes(id));
     return members.map(participant => {
       // Someone who moves on alone needs no marks.
       const splitMs = ({ status, ms, marks }: Split) =>
         members.length === 1 && status === 'done' ? ms : marks?.[participant.id];
-      const last = timed.find(({ step }) => isFinalStep(routine, step));
+      const last = whole ?? timed.find(({ step }) => isFinalStep(routine, step));
       const lastMs = last?.status === 'done' ? splitMs(last) : undefined;
       return {
         participant,

@@ -74,7 +74,7 @@ function ownerOf(splits: readonly Split[], ms: number): Part | 'pause' | 'transi
   const split = splits.findLast(({ part }) => part && part.startMs <= ms);
   const part = split?.transition && holds(split.transition, ms) ? split.transition : split?.part;
   if (part?.isDetectedPause || part?.manualPauses.some(pause => holds(pause, ms))) return 'pause';
-  return part === split?.transition ? 'transition' : part;
+  return part && part === split?.transition ? 'transition' : part;
 }
 
 /** `recorded` is oldest first. Undefined when no sample falls within the workout. */

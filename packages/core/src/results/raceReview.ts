@@ -17,7 +17,8 @@ export type Loss = { split: Split; seconds: number };
 export function fullDistanceSeconds(workout: Workout): number | undefined {
   const breakdown = breakdownOf(workout);
   const phases = segmentsOf(workout.routine).filter(({ of }) => of === 'phase');
-  if (endedEarly(breakdown) || phases.some(({ scale }) => scale === 0)) return undefined;
+  if (endedEarly(breakdown) || breakdown.whole || phases.some(({ scale }) => scale === 0))
+    return undefined;
   if (phases.every(({ scale }) => scale === 1)) return undefined;
   const fullMs = sum(
     phases.map(({ step, scale }) => (breakdown.splits[step.index]?.ms ?? 0) / scale),

@@ -1,6 +1,6 @@
 import { derivedFrom } from '../collections';
 import type { SplitPlan, Workout } from '../formats/schemas';
-import type { ClosedSpan, Progress } from '../live/progress';
+import type { ClosedSpan, Progress } from '../live/spans';
 import { breakdownOf, type Split } from '../record/breakdown';
 import { wholeSeconds } from '../seconds';
 
@@ -12,11 +12,11 @@ export type Reference = {
 };
 
 const referenceToBest = derivedFrom((best: Workout): Reference => {
-  const { splits, seconds } = breakdownOf(best);
+  const { splits, whole, seconds } = breakdownOf(best);
   return {
     kind: 'best',
     totalSeconds: seconds.net,
-    splits: splits.map(({ part, transition, seconds: own }) => ({
+    splits: (whole ? [] : splits).map(({ part, transition, seconds: own }) => ({
       seconds: own,
       transition: transition?.seconds,
       endSeconds: part ? wholeSeconds(part.clockMs + part.ms) : 0,
@@ -49,10 +49,9 @@ export function gapAtSplit(
   { step, end }: ClosedSpan,
   origin: Origin,
   reference: Reference,
-): number {
-  return (
-    wholeSeconds(end.clock - (origin?.clock ?? 0)) - (reference.splits[step.index]?.endSeconds ?? 0)
-  );
+): number | undefined {
+  const other = reference.splits[step.index];
+  return other && wholeSeconds(end.clock - (origin?.clock ?? 0)) - other.endSeconds;
 }
 
 /**
@@ -62,8 +61,8 @@ export function gapAtSplit(
 export function outlookOf({ closed, origin }: Progress, reference: Reference) {
   const { totalSeconds, splits } = reference;
   const latest = closed.findLast(span => span.kind === 'phase');
-  if (!latest) return { gap: undefined, finishSeconds: totalSeconds };
-  const gap = gapAtSplit(latest, origin, reference);
+  const gap = latest && gapAtSplit(latest, origin, reference);
+  if (!latest || gap === undefined) return { gap, finishSeconds: totalSeconds };
   const shareLeft = 1 - (splits[latest.step.index]?.endSeconds ?? 0) / (totalSeconds || 1);
   return { gap, finishSeconds: Math.round(totalSeconds + gap * (1 + shareLeft)) };
 }

@@ -1,11 +1,11 @@
 import { groupBy, minBy } from '../collections';
-import type { Routine, Workout } from '../formats/schemas';
+import type { Person, Routine, Workout } from '../formats/schemas';
 import { rulesOf } from '../plan/modes';
-import { personKey, type Person } from '../plan/people';
+import { personKey } from '../plan/people';
 import { scalingKey } from '../plan/race';
 import { demandKey, stepsOf, type Step } from '../plan/steps';
 import { standingOf } from './bests';
-import { newestFirst, type Digest } from './digest';
+import { historyOfPerson, newestFirst, type Digest } from './digest';
 import { personResults } from './group';
 
 /** One time that a person finished an exercise. */
@@ -36,11 +36,8 @@ export function exerciseTrend(
   open: Open,
 ) {
   const [key, demand] = [personKey(person), demandKey(step)];
-  const candidates = history.filter(
-    digest =>
-      digest.splitsMs.length > 0 &&
-      leagueOf(digest) === leagueOf(routine) &&
-      digest.people.some(other => personKey(other) === key),
+  const candidates = historyOfPerson(history, key).filter(
+    digest => digest.splitsMs.length > 0 && leagueOf(digest) === leagueOf(routine),
   );
   // Workouts with one signature have the same steps, so only one of them is opened.
   const efforts = [...groupBy(candidates, ({ signature }) => signature).values()]

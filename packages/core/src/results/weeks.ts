@@ -1,8 +1,9 @@
 import { sum } from '../collections';
 import type { LocalStart } from '../formats/schemas';
+import { OWNER_KEY } from '../plan/people';
 import { localMsOf } from '../record/revision';
 import { DAY_MS } from '../seconds';
-import type { Digest } from './digest';
+import { historyOfPerson, type Digest } from './digest';
 
 const WEEKS = 8;
 /** 1 January 1970 was a Thursday. */
@@ -23,7 +24,7 @@ export function recentWeeks(history: readonly Digest[], thisWeek: number): Week[
   // A spare week, since the history is in order of instants and not of local dates.
   const end = history.findIndex(digest => weekOf(digest) < thisWeek - WEEKS);
   const recent = end < 0 ? history : history.slice(0, end);
-  const own = recent.filter(({ people }) => people.some(({ isOwner }) => isOwner));
+  const own = historyOfPerson(recent, OWNER_KEY);
   const counted = own.length > 0 ? own : recent;
   return Array.from({ length: WEEKS }, (_, index) => {
     const digests = counted.filter(digest => weekOf(digest) === thisWeek - WEEKS + 1 + index);

@@ -69,9 +69,14 @@ export function expectSoundTimes(workout) {
   ).toEqual([]);
 
   expect(sum(parts.map(part => part.seconds)) + seconds.manual).toBe(seconds.total);
-  expect(seconds.run + seconds.station + seconds.work + seconds.rest + seconds.transition).toBe(
-    seconds.net,
-  );
+  expect(
+    seconds.unsplit +
+      seconds.run +
+      seconds.station +
+      seconds.work +
+      seconds.rest +
+      seconds.transition,
+  ).toBe(seconds.net);
   expect(sum(distributionOf(workout).map(share => share.seconds))).toBe(seconds.total);
   expect(parts.filter(part => Math.abs(part.seconds * 1000 - part.ms) >= 1000)).toEqual([]);
 }

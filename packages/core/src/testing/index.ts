@@ -53,6 +53,7 @@ export function play(
     utcOffsetMin = 60,
     hasLongPreStart,
     splitPlan,
+    ownPace,
   } = {},
 ) {
   let session = {
@@ -61,6 +62,7 @@ export function play(
         routine,
         participants,
         ...(templateId && { templateId }),
+        ...(ownPace && { ownPace }),
         ...(splitPlan && { splitPlan }),
         ...(hasLongPreStart && { hasLongPreStart }),
       },

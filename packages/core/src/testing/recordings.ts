@@ -35,3 +35,22 @@ export function recordedRaces() {
     };
   });
 }
+
+/** The races as one class: each transition is added to the run after it, and the taps are in order of time. */
+export function classOfRaces(gapSec) {
+  const splits = readRecording('race-splits').map(row =>
+    Array.from({ length: 8 }, (_, leg) => [
+      row[leg * 3] + (row[leg * 3 - 1] ?? 0),
+      row[leg * 3 + 1],
+    ]).flat(),
+  );
+  const names = splits.map((_, place) => `P${place + 1}`);
+  const taps = splits
+    .flatMap((own, place) => {
+      let at = place * gapSec;
+      return own.map(seconds => ({ at: (at += seconds), mark: names[place] }));
+    })
+    .sort((a, b) => a.at - b.at);
+  const script = taps.flatMap(({ at, mark }, index) => [at - (taps[index - 1]?.at ?? 0), { mark }]);
+  return { names, script, splits };
+}

@@ -2,7 +2,11 @@ import type { RouteProp } from '@react-navigation/native';
 import {
   COMPARE_COUNT,
   compareRefusal,
+  historyOfPerson,
+  peopleIn,
   raceCombinations,
+  recordIdOf,
+  resultsIn,
   rulesOf,
   scalingKey,
   withFirst,
@@ -15,6 +19,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { ModeChoice } from '@/components/workout/ModeChoice';
 import { LONG_LIST_PROPS, TabScreen } from '@/components/layout/Screen';
+import { PersonChoice, usePersonFilter } from '@/components/people/PersonChoice';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
@@ -87,12 +92,19 @@ function Combinations({
 }
 
 /** "Compare" on a workout arrives as new params, and starts a selection from that workout. */
-function useSelection(digests: readonly Digest[], params: TabRoutes['Analysis']) {
+function useSelection(
+  history: readonly Digest[],
+  params: TabRoutes['Analysis'],
+  onArrival: () => void,
+) {
   const [selection, setSelection] = useState<Selection>({ ids: [] });
   const [seenParams, setSeenParams] = useState<typeof params>();
   if (params !== seenParams) {
     setSeenParams(params);
-    const first = digests.find(({ id }) => id === params?.workoutId);
+    onArrival();
+    const first = resultsIn(history).find(({ id }) =>
+      [id, recordIdOf(id)].includes(params?.workoutId ?? ''),
+    );
     if (first)
       setSelection({
         mode: first.mode,
@@ -107,8 +119,11 @@ function useSelection(digests: readonly Digest[], params: TabRoutes['Analysis'])
 export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysis'> }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const digests = useDigests();
-  const [selection, setSelection] = useSelection(digests, route.params);
+  const history = useDigests();
+  const people = peopleIn(history);
+  const [person, setPerson] = usePersonFilter(people);
+  const digests = person === undefined ? resultsIn(history) : historyOfPerson(history, person);
+  const [selection, setSelection] = useSelection(history, route.params, () => setPerson(undefined));
   const { combination, ids, firstId } = selection;
   const list = useRef<FlatList<Digest>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [route.params]);
@@ -137,6 +152,13 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
         value={mode}
         onChange={next => setSelection({ mode: next, ids: [] })}
         testID="analysis-mode"
+      />
+      <PersonChoice
+        offersEverybody
+        isOnGround
+        people={people}
+        value={person}
+        onChange={setPerson}
       />
       {isCourse && (
         <Combinations

@@ -4,6 +4,7 @@ import {
   formatDifference,
   isOwnerAlone,
   resultOf,
+  resultsIn,
   rulesOf,
   standingOf,
   stationsUnlike,
@@ -21,7 +22,7 @@ import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { dotted, useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { openWorkout, useDigests } from '@/stores/history';
-import { dateLabels, inOneLine } from './dateLabels';
+import { columnLabels, inOneLine } from './columnLabels';
 import { DistributionPie } from './DistributionPie';
 import { RepeatTable, SplitTable } from './SplitTable';
 
@@ -140,7 +141,7 @@ function Charts({ comparison }: { comparison: Comparison }) {
   const words = useWords();
   const { t } = words;
   const { workouts } = comparison;
-  const labels = dateLabels(words, workouts);
+  const labels = columnLabels(words, workouts);
   const props = { comparison, labels };
   const newest = workouts.at(-1);
   const totals = workouts.map(workout => breakdownOf(workout).seconds);
@@ -176,7 +177,7 @@ function Charts({ comparison }: { comparison: Comparison }) {
 export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
   const { t } = useTranslation();
   const { workoutIds } = route.params;
-  const chosen = useDigests().filter(({ id }) => workoutIds.includes(id));
+  const chosen = resultsIn(useDigests()).filter(({ id }) => workoutIds.includes(id));
   const { comparison, refusal } = compareWorkouts(
     chosen.flatMap(digest => openWorkout(digest) ?? []),
   );

@@ -2,15 +2,14 @@ import {
   formatDifference,
   formatMs,
   formatSeconds,
-  groupBy,
+  isOwnerAlone,
   plannedTotal,
   raceProgress,
   splitPlanOf,
   wholeSeconds,
   type Digest,
 } from '@tracker/core';
-import { Choice, Disclosure, ValueRow } from '@tracker/ui';
-import { useState } from 'react';
+import { Disclosure, ValueRow } from '@tracker/ui';
 import { TimeTrend } from '@/components/charts/TimeTrend';
 import { useWords } from '@/i18n/words';
 import { openWorkout, useDigests } from '@/stores/history';
@@ -74,7 +73,7 @@ function Figures({ races }: { races: readonly Digest[] }) {
   );
 }
 
-/** `races` are those of one combination, newest first. */
+/** `races` are those of one combination, newest first. It follows whoever did the latest. */
 export function RaceProgress({
   races,
   startsOpen,
@@ -83,28 +82,17 @@ export function RaceProgress({
   startsOpen: boolean;
 }) {
   const { t, people } = useWords();
-  const byPeople = groupBy(races, ({ peopleKey }) => peopleKey);
-  const [chosenKey, setChosenKey] = useState(races[0]?.peopleKey);
-  const options = [...byPeople].map(([value, [race]]) => ({
-    value,
-    label: people(race?.people ?? []),
-  }));
+  const [latest] = races;
+  if (!latest) return null;
   return (
     <Disclosure
       icon="goal"
       title={t('goal.progress')}
+      caption={isOwnerAlone(latest.people) ? undefined : people(latest.people)}
       startsOpen={startsOpen}
       testID="race-progress"
     >
-      {options.length > 1 && (
-        <Choice
-          label={t('trend.whose')}
-          options={options}
-          value={chosenKey}
-          onChange={setChosenKey}
-        />
-      )}
-      <Figures races={byPeople.get(chosenKey ?? '') ?? []} />
+      <Figures races={races.filter(({ peopleKey }) => peopleKey === latest.peopleKey)} />
     </Disclosure>
   );
 }

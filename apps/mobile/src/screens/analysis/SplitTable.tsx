@@ -13,7 +13,7 @@ import { TimeBars } from '@/components/charts/TimeBars';
 import { Difference } from '@/components/workout/Difference';
 import { useGrowingList } from '@/hooks/useGrowingList';
 import { DASH, dotted, useWords } from '@/i18n/words';
-import { inOneLine } from './dateLabels';
+import { inOneLine } from './columnLabels';
 
 const ROWS_PER_HEADER = 8;
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { PushedScreen } from '@/components/layout/Screen';
+import { LineUpEditor } from '@/components/people/LineUpEditor';
 import { ModeChoice } from '@/components/workout/ModeChoice';
-import { ParticipantsEditor } from '@/components/workout/Participants';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { problemsOf, useFieldError, type DraftStore } from './draftStore';
@@ -77,7 +77,7 @@ export function BuilderScreen(props: ScreenProps<'Builder'>) {
   const { t } = useTranslation();
   const { store, people, isTemplate, start, save } = useBuilder(props);
   const mode = useStore(store, ({ draft }) => draft.mode);
-  const { isCourse, isCountdown, mostRounds } = rulesOf({ mode });
+  const { isCourse, isCountdown, hasOwnPace, mostRounds } = rulesOf({ mode });
 
   const footer = (
     <>
@@ -111,7 +111,7 @@ export function BuilderScreen(props: ScreenProps<'Builder'>) {
         <NameAndRounds store={store} hasRounds={mostRounds > 1} />
         {isCountdown && <IntervalTiming store={store} />}
       </Card>
-      <ParticipantsEditor state={people} />
+      <LineUpEditor state={people} offersOwnPace={hasOwnPace} />
     </>
   );
   return (

@@ -2,7 +2,7 @@ import { followsTemplate, goalDraftFrom, type Routine, type Template } from '@tr
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useParticipants } from '@/components/workout/Participants';
+import { useLineUp } from '@/components/people/useLineUp';
 import { useInputs } from '@/hooks/useInputs';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
@@ -31,7 +31,7 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
       defaultName: name => t(`workout.${name}Name`),
     }),
   );
-  const people = useParticipants(kept?.people);
+  const people = useLineUp(kept?.people);
   const { edited: editedPeople } = people;
   const hasEdits = useStore(store, state => state.isEdited) || editedPeople !== undefined;
   const leave = useLeaveGuard(hasEdits, t('builder.leaveBody'), forgetBuilder);
@@ -74,11 +74,11 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
 
   function start() {
     const routine = store.read();
-    const participants = routine && people.read();
-    if (!routine || !participants) return;
+    const who = routine && people.read();
+    if (!routine || !who) return;
     keepGoal();
     const startAs = (attemptedId?: string) =>
-      startWorkout({ routine, participants, templateId: attemptedId }, () =>
+      startWorkout({ routine, ...who, templateId: attemptedId }, () =>
         leave(() => navigation.replace('Live')),
       );
     if (!template || useLive.getState().live) return startAs();

@@ -3,7 +3,7 @@ import {
   inPages,
   isFieldOf,
   resultOf,
-  stepsOf,
+  stepsToCorrect,
   type Step,
   type Workout,
 } from '@tracker/core';
@@ -31,7 +31,7 @@ const LEAD = 240;
 function Correction({ workout, stepId }: { workout: Workout; stepId: string | undefined }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const steps = stepsOf(workout.routine).filter(step => !step.skipped);
+  const steps = stepsToCorrect(workout);
   const pages = inPages(steps, ROWS_PER_PAGE / workout.participants.length);
   const pageWith = (matches: (step: Step) => boolean) =>
     Math.max(
@@ -78,7 +78,9 @@ function Correction({ workout, stepId }: { workout: Workout; stepId: string | un
       )}
       <ScrollBody key={page} ref={scroll}>
         {page === 0 && <Details store={store} />}
-        <Note icon="interval">{t('correction.timeHint')}</Note>
+        <Note icon="interval">
+          {t(workout.ownPace ? 'people.correctHint' : 'correction.timeHint')}
+        </Note>
         {pages[page]?.map(step => (
           <PhaseCard
             key={step.id}

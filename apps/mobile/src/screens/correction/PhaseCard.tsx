@@ -8,6 +8,7 @@ import {
   rowKey,
   rulesOf,
   shownSeconds,
+  splitAt,
   stepAfter,
   type Place,
   type Step,
@@ -23,8 +24,6 @@ import type { CorrectionStore } from './correctionStore';
 import { MissedTap } from './MissedTap';
 
 type StepProps = { store: CorrectionStore; step: Step; name: string };
-
-const splitIn = (workout: Workout, step: Step) => breakdownOf(workout).splits[step.index];
 
 const timeText = (place: Place) => (workout: Workout) => {
   const seconds = shownSeconds(workout, place);
@@ -56,7 +55,7 @@ function Splits({ store, step, name }: StepProps) {
       store={store}
       field={FIELDS.split(step, participant.id)}
       textOf={workout => {
-        const ms = splitIn(workout, step)?.marks?.[participant.id];
+        const ms = splitAt(workout, step)?.marks?.[participant.id];
         return ms === undefined ? '' : formatMs(ms);
       }}
       owner={name}
@@ -91,7 +90,7 @@ function Values({ store, step, name }: StepProps) {
 
 function Unfinished({ store, step }: StepProps) {
   const { t } = useWords();
-  const isOn = usePreview(store, workout => splitIn(workout, step)?.status === 'cut');
+  const isOn = usePreview(store, workout => splitAt(workout, step)?.status === 'cut');
   return (
     <Chip
       className="self-start px-3.5"
@@ -108,7 +107,7 @@ function Transition({ store, step, name }: StepProps) {
   const { routine } = store.workout;
   const place: Place = { step, of: 'transition' };
   const title = between(routine, 'transition');
-  const wasTaken = splitIn(store.workout, step)?.transition !== undefined;
+  const wasTaken = splitAt(store.workout, step)?.transition !== undefined;
   if (!wasTaken && !(rulesOf(routine).hasTransitions && stepAfter(routine, step))) return null;
   return (
     <View className="gap-2 border-t border-line pt-3">
@@ -136,8 +135,13 @@ export function PhaseCard({ store, step, previous, onFound }: PhaseCardProps) {
   const { t, stepLabel, stepDemand } = useWords();
   const { routine, participants } = store.workout;
   const place: Place = { step, of: 'phase' };
-  const props = { store, step, name: stepLabel(step, routine) };
-  const isTimed = usePreview(store, workout => splitIn(workout, step)?.part !== undefined);
+  const { isUnsplit } = store.workout.recorded.timelines[0];
+  const props = {
+    store,
+    step,
+    name: isUnsplit ? t('summary.finishTime') : stepLabel(step, routine),
+  };
+  const isTimed = usePreview(store, workout => splitAt(workout, step)?.part !== undefined);
   const isRoundBegun = usePreview(store, workout => step.round <= breakdownOf(workout).rounds);
   const isExercise = step.kind !== 'rest';
   const isFound = useRef(false);
@@ -162,7 +166,7 @@ export function PhaseCard({ store, step, previous, onFound }: PhaseCardProps) {
           field={FIELDS.time(place)}
           textOf={timeText(place)}
           title={props.name}
-          detail={dotted(stepDemand(step), !isTimed && t('workout.notReached'))}
+          detail={dotted(!isUnsplit && stepDemand(step), !isTimed && t('workout.notReached'))}
           testID={isExercise ? 'edit-time' : 'edit-rest'}
         />
         {isTimed && (
@@ -173,7 +177,7 @@ export function PhaseCard({ store, step, previous, onFound }: PhaseCardProps) {
           </>
         )}
         {isRoundBegun && rulesOf(routine).hasSheets && <Values {...props} />}
-        {isTimed && <Transition {...props} />}
+        {isTimed && !isUnsplit && <Transition {...props} />}
       </Card>
     </>
   );

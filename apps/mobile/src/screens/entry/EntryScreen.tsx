@@ -1,4 +1,4 @@
-import { entryField, LOAD_PRESETS, stepsToEnter, withDivision } from '@tracker/core';
+import { entryField, LOAD_PRESETS, stepsToDo, withDivision } from '@tracker/core';
 import { Card, Choice, Disclosure, Field, Note } from '@tracker/ui';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -79,7 +79,7 @@ function PasteBox({ store }: Props) {
 function Times({ store }: Props) {
   const { t, stepLabel, stepDemand } = useWords();
   const routine = useRoutine(store);
-  const steps = stepsToEnter(routine);
+  const steps = stepsToDo(routine);
   return (
     <Card title={t('live.splits')} caption={t('correction.timeHint')}>
       {steps.map((step, index) => {

@@ -1,4 +1,4 @@
-import type { Digest } from '@tracker/core';
+import { isPersonal, type Digest } from '@tracker/core';
 import { Icon, PressableCard } from '@tracker/ui';
 import { useRef } from 'react';
 import { View } from 'react-native';
@@ -21,6 +21,8 @@ export function HistoryRow({ digest }: { digest: Digest }) {
   const wasSwiped = useRef(false);
   return (
     <ReanimatedSwipeable
+      // One person's result goes to the trash only with its class.
+      enabled={!isPersonal(digest.id)}
       rightThreshold={SWIPE_DISTANCE}
       renderRightActions={renderTrashSign}
       onSwipeableOpenStartDrag={() => (wasSwiped.current = true)}

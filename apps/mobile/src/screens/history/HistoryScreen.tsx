@@ -1,9 +1,17 @@
-import { RACE_STATIONS, searchHistory, type Digest, type Mode } from '@tracker/core';
+import {
+  historyOfPerson,
+  peopleIn,
+  RACE_STATIONS,
+  searchHistory,
+  type Digest,
+  type Mode,
+} from '@tracker/core';
 import { Button, EmptyBox, Field, Overline } from '@tracker/ui';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { ModeChoice } from '@/components/workout/ModeChoice';
 import { LONG_LIST_PROPS, TabScreen } from '@/components/layout/Screen';
+import { PersonChoice, usePersonFilter } from '@/components/people/PersonChoice';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { useDigests } from '@/stores/history';
@@ -14,11 +22,17 @@ export function HistoryScreen() {
   const navigation = useAppNavigation();
   const digests = useDigests();
   const [filter, setFilter] = useState<Mode | 'all'>('all');
+  const people = peopleIn(digests);
+  const [person, setPerson] = usePersonFilter(people);
   const [query, setQuery] = useState('');
-  const found = searchHistory(digests, query, {
-    owner: t('common.me'),
-    raceExercises: (['run', ...RACE_STATIONS] as const).map(slot => t(`exercises.${slot}`)),
-  });
+  const found = searchHistory(
+    person === undefined ? digests : historyOfPerson(digests, person),
+    query,
+    {
+      owner: t('common.me'),
+      raceExercises: (['run', ...RACE_STATIONS] as const).map(slot => t(`exercises.${slot}`)),
+    },
+  );
   const shown = filter === 'all' ? found : found.filter(({ mode }) => mode === filter);
 
   const addResult = () => navigation.navigate('Entry');
@@ -83,6 +97,13 @@ export function HistoryScreen() {
               value={filter}
               onChange={setFilter}
               testID="history-filter"
+            />
+            <PersonChoice
+              offersEverybody
+              isOnGround
+              people={people}
+              value={person}
+              onChange={setPerson}
             />
           </View>
         }

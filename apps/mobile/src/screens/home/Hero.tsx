@@ -3,7 +3,7 @@ import { Button, Figure, HeroCard, Icon, PRESS_CLASS, Text, Touchable } from '@t
 import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { onForegroundChange } from '@/device/clock';
-import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useRepeatWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { openWorkout, useDigests } from '@/stores/history';
@@ -61,11 +61,11 @@ function Weeks({ digests }: { digests: readonly Digest[] }) {
 function LastWorkout({ digest }: { digest: Digest }) {
   const { t } = useWords();
   const navigation = useAppNavigation();
-  const startWorkout = useStartWorkout();
+  const repeatWorkout = useRepeatWorkout();
 
   function start() {
     const workout = openWorkout(digest);
-    if (workout) startWorkout(workout, () => navigation.navigate('Live'));
+    if (workout) repeatWorkout(workout, () => navigation.navigate('Live'));
   }
 
   return (

@@ -7,7 +7,7 @@ import { useShown } from './useShown';
 
 type CommandType = Exclude<Command['type'], 'mark'>;
 
-function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
+export function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
   const isAllowed = useShown(({ session, progress }) => allows(session, progress, type));
   return (
     <Button
@@ -22,7 +22,7 @@ function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
   );
 }
 
-function PauseOrResume() {
+export function PauseOrResume() {
   const { t } = useTranslation();
   return useShown(({ progress }) => progress.pause !== undefined) ? (
     <Control type="resume" look="light" icon="play" label={t('live.resume')} testID="live-resume" />

@@ -1,6 +1,6 @@
 import { bestFor, isExercise, referenceOf, rulesOf } from '@tracker/core';
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { withdrawQuestion } from '@/stores/question';
@@ -9,14 +9,16 @@ import { UnsavedNotice } from '@/components/layout/UnsavedNotice';
 import type { ScreenProps } from '@/navigation/routes';
 import { openWorkout, useHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
-import { Chips } from './Chips';
+import { ChipGrid } from './ChipGrid';
+import { ClassBoard, ClassControls } from './ClassBoard';
 import { Controls } from './Controls';
 import { GoalTime } from './GoalTime';
 import { LockHint, RecoveryOffer, SoundHint } from './Hints';
 import { useLiveLayout } from './layout';
+import { MarkChip } from './MarkChip';
 import { MuteButton } from './MuteButton';
 import { PhaseClock } from './PhaseClock';
-import { PhaseHeading, UpNext } from './PhaseHeading';
+import { PhaseHeading, UpNext, type Room } from './PhaseHeading';
 import { RoundsSoFar } from './RoundsSoFar';
 import { RunningTotals } from './RunningTotals';
 import { ValueSheet } from './sheet/ValueSheet';
@@ -27,6 +29,7 @@ import { TouchLock } from './TouchLock';
 import { useShown } from './useShown';
 
 const ROOMY_HEIGHT = 720;
+const MOST_UNCROWDED = 4;
 const SCROLL_PROPS = { tabIndex: 0, contentContainerClassName: 'gap-2 px-4 pb-3' } as const;
 
 /** Work, rest and pause can be told apart from across a gym. */
@@ -37,33 +40,19 @@ function Backdrop() {
   return <View testID="live-backdrop" className={`absolute inset-0 ${colour}`} />;
 }
 
-function LiveWorkout() {
+type FrameProps = {
+  onLock?: () => void;
+  controls: ReactNode;
+  /** Above the controls when the screen is on its side. */
+  aside?: ReactNode;
+  /** Over everything else. */
+  overlay?: ReactNode;
+  children: ReactNode;
+};
+
+function Frame({ onLock, controls, aside, overlay, children }: FrameProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const { isOnSide, sideWidth, height } = useLiveLayout();
-  const [isLocked, setIsLocked] = useState(false);
-  const [isChangingValues, setIsChangingValues] = useState(false);
-  const routine = useShown(({ session }) => session.routine);
-  const participants = useShown(({ session }) => session.participants);
-  const best = openWorkout(
-    useHistory(({ digests }) => bestFor({ routine, participants }, digests)),
-  );
-  const reference = referenceOf(
-    useShown(({ session }) => session.splitPlan),
-    best,
-  );
-  const { isCountdown, hasSheets } = rulesOf(routine);
-  const isGroup = participants.length > 1;
-  // A group's chips get the room that large type would take.
-  const isRoomy = height >= ROOMY_HEIGHT && !isGroup;
-  const outlook = (
-    <>
-      <RunningTotals routine={routine} reference={reference} isCompact={!isRoomy} />
-      <View className="flex-row items-center gap-2">
-        <UpNext />
-        <MuteButton />
-      </View>
-    </>
-  );
+  const { isOnSide, sideWidth } = useLiveLayout();
   return (
     <View className="flex-1">
       <Backdrop />
@@ -72,42 +61,101 @@ function LiveWorkout() {
         className={`flex-1 ${isOnSide ? '' : PAGE_CLASS}`}
         style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
       >
-        <TopBar onLock={() => setIsLocked(true)} />
+        <TopBar onLock={onLock} />
         <View className={`flex-1 ${isOnSide ? 'flex-row' : ''}`}>
           <View className="flex-1">
-            <ScrollView {...SCROLL_PROPS}>
-              <Ticks routine={routine} />
-              <UnsavedNotice />
-              <PhaseHeading isRoomy={isRoomy} />
-              <PhaseClock />
-              <RecoveryOffer />
-              {reference?.kind === 'goal' && <GoalTime reference={reference} />}
-              {isGroup && <Chips participants={participants} />}
-              {!isOnSide && outlook}
-              {isCountdown && <SoundHint />}
-              <LockHint />
-              {hasSheets && !isChangingValues && (
-                <RoundsSoFar onChangeValues={() => setIsChangingValues(true)} />
-              )}
-              <SplitsSoFar routine={routine} reference={reference} />
-            </ScrollView>
+            <ScrollView {...SCROLL_PROPS}>{children}</ScrollView>
           </View>
           <View style={{ width: sideWidth }}>
-            {isOnSide && <ScrollView {...SCROLL_PROPS}>{outlook}</ScrollView>}
-            <Controls routine={routine} isLocked={isLocked} />
+            {isOnSide && <ScrollView {...SCROLL_PROPS}>{aside}</ScrollView>}
+            {controls}
           </View>
         </View>
       </View>
-      {hasSheets && !isLocked && (
-        <ValueSheet isChanging={isChangingValues} onChanged={() => setIsChangingValues(false)} />
-      )}
-      {isLocked && <TouchLock onUnlock={() => setIsLocked(false)} />}
+      {overlay}
     </View>
+  );
+}
+
+/** A group's chips get the room that large type would take. */
+function roomFor(people: number, height: number): Room {
+  if (height >= ROOMY_HEIGHT) return people > 1 ? 'tight' : 'roomy';
+  return people > MOST_UNCROWDED ? 'crowded' : 'tight';
+}
+
+function SharedPhases() {
+  const { isOnSide, height } = useLiveLayout();
+  const [isLocked, setIsLocked] = useState(false);
+  const [isChangingValues, setIsChangingValues] = useState(false);
+  const routine = useShown(({ session }) => session.routine);
+  const participants = useShown(({ session }) => session.participants);
+  const splitPlan = useShown(({ session }) => session.splitPlan);
+  const best = openWorkout(
+    useHistory(({ digests }) => bestFor({ routine, participants }, digests)),
+  );
+  const reference = referenceOf(splitPlan, best);
+  const { isCountdown, hasSheets } = rulesOf(routine);
+  const room = roomFor(participants.length, height);
+  const isCrowded = room === 'crowded';
+  const outlook = (
+    <>
+      <RunningTotals routine={routine} reference={reference} isCompact={room !== 'roomy'} />
+      <View className="flex-row items-center gap-2">
+        <UpNext />
+        <MuteButton />
+      </View>
+    </>
+  );
+  const overlay = isLocked ? (
+    <TouchLock onUnlock={() => setIsLocked(false)} />
+  ) : (
+    hasSheets && (
+      <ValueSheet isChanging={isChangingValues} onChanged={() => setIsChangingValues(false)} />
+    )
+  );
+  return (
+    <Frame
+      onLock={() => setIsLocked(true)}
+      controls={<Controls routine={routine} isLocked={isLocked} />}
+      aside={outlook}
+      overlay={overlay}
+    >
+      <Ticks routine={routine} />
+      <UnsavedNotice />
+      <PhaseHeading room={room} />
+      <PhaseClock isCompact={participants.length > MOST_UNCROWDED} />
+      <RecoveryOffer />
+      {participants.length > 1 && (
+        <ChipGrid
+          participants={participants}
+          mostColumns={isCrowded && participants.length > 6 ? 4 : 3}
+          Chip={MarkChip}
+        />
+      )}
+      {reference?.kind === 'goal' && <GoalTime reference={reference} />}
+      {!isOnSide && outlook}
+      {isCountdown && <SoundHint />}
+      <LockHint />
+      {hasSheets && !isChangingValues && (
+        <RoundsSoFar onChangeValues={() => setIsChangingValues(true)} />
+      )}
+      <SplitsSoFar routine={routine} reference={reference} />
+    </Frame>
+  );
+}
+
+function OwnPace() {
+  return (
+    <Frame controls={<ClassControls />}>
+      <UnsavedNotice />
+      <ClassBoard />
+    </Frame>
   );
 }
 
 export function LiveScreen({ navigation }: ScreenProps<'Live'>) {
   const isOver = useLive(state => state.live === undefined);
+  const isOwnPace = useLive(state => state.live?.session.ownPace !== undefined);
   const workoutId = useLive(state => state.completion?.workoutId);
   useLayoutEffect(() => {
     if (!isOver) return;
@@ -116,5 +164,5 @@ export function LiveScreen({ navigation }: ScreenProps<'Live'>) {
     if (workoutId) navigation.replace('Summary', { workoutId, isFresh: true });
     else navigation.goBack();
   }, [isOver, workoutId, navigation]);
-  return !isOver && <LiveWorkout />;
+  return !isOver && (isOwnPace ? <OwnPace /> : <SharedPhases />);
 }

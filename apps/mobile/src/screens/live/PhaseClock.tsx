@@ -11,16 +11,38 @@ const CLOCK_SIZE = { least: 80, shareUpright: 0.155, shareOnSide: 0.36 };
 
 function fontSizeFor(
   length: number,
+  isCompact: boolean,
   { clockWidth, height, isOnSide }: ReturnType<typeof useLiveLayout>,
 ): number {
   const share = isOnSide ? CLOCK_SIZE.shareOnSide : CLOCK_SIZE.shareUpright;
   // Sized for at least mm:ss, so that it does not change at ten minutes.
   const ems = length > 5 ? (length - 2) * DIGIT_EM + 2 * COLON_EM : 4 * DIGIT_EM + COLON_EM;
   const widest = (clockWidth - GUTTERS) / ems;
-  return Math.floor(Math.min(Math.max(CLOCK_SIZE.least, height * share), widest));
+  return Math.floor(Math.min(Math.max(CLOCK_SIZE.least, isCompact ? 0 : height * share), widest));
 }
 
-export function PhaseClock() {
+type BigClockProps = { text: string; isPaused: boolean; isCompact: boolean; testID: string };
+
+export function BigClock({ text, isPaused, isCompact, testID }: BigClockProps) {
+  const fontSize = fontSizeFor(text.length, isCompact, useLiveLayout());
+  const tone = isPaused ? 'chalk-soft' : text.startsWith('+') ? 'flame-bright' : 'chalk';
+  const lineHeight = Math.round(fontSize * (isCompact ? 1 : 1.1));
+  return (
+    <Text
+      variant="display"
+      tone={tone}
+      role="timer"
+      testID={testID}
+      allowFontScaling={false}
+      className="-mx-3 text-center"
+      style={{ fontSize, lineHeight, letterSpacing: -0.03 * fontSize }}
+    >
+      {text}
+    </Text>
+  );
+}
+
+export function PhaseClock({ isCompact }: { isCompact: boolean }) {
   const progress = useShown(live => live.progress);
   const open = useShown(live => live.open);
   const text = useClockText({
@@ -29,19 +51,12 @@ export function PhaseClock() {
     countdownMs: countdownOf(open),
     showsOvertime: durationOf(open) === undefined,
   });
-  const fontSize = fontSizeFor(text.length, useLiveLayout());
-  const tone = progress.pause ? 'chalk-soft' : text.startsWith('+') ? 'flame-bright' : 'chalk';
   return (
-    <Text
-      variant="display"
-      tone={tone}
-      role="timer"
+    <BigClock
+      text={text}
+      isPaused={progress.pause !== undefined}
+      isCompact={isCompact}
       testID="live-phase-time"
-      allowFontScaling={false}
-      className="-mx-3 text-center"
-      style={{ fontSize, lineHeight: Math.round(fontSize * 1.1), letterSpacing: -0.03 * fontSize }}
-    >
-      {text}
-    </Text>
+    />
   );
 }

@@ -32,37 +32,46 @@ function Status({ status, position, announcement }: StatusProps) {
   );
 }
 
+const TYPE = {
+  roomy: { name: 'display', longName: 'title', longest: 13, demand: 'figure', height: 'min-h-9' },
+  tight: { name: 'title', longName: 'dialog', longest: 15, demand: 'dialog', height: 'min-h-7' },
+  crowded: { name: 'dialog', longName: 'heading', longest: 15, demand: 'heading', height: '' },
+} as const;
+
+export type Room = keyof typeof TYPE;
+
 /** The name is as large as its length and the screen allow, to be read from across the floor. */
-export function PhaseHeading({ isRoomy }: { isRoomy: boolean }) {
+export function PhaseHeading({ room }: { room: Room }) {
   const routine = useShown(({ session }) => session.routine);
   const { status, position, name, target, load } = describeSpan(useWords(), routine, useStage());
-  const [large, small, longest] = isRoomy
-    ? (['display', 'title', 13] as const)
-    : (['title', 'dialog', 15] as const);
-  const demand = isRoomy ? 'figure' : 'dialog';
+  const type = TYPE[room];
+  const isOneLine = room === 'crowded';
   return (
     <View className="items-center" aria-live="polite">
       <Status status={status} position={position} announcement={dotted(name, target, position)} />
-      <Text
-        variant={name.length > longest ? small : large}
-        tone="chalk"
-        role="heading"
-        testID="live-phase-name"
-        className="max-w-full text-center"
-      >
-        {name}
-      </Text>
-      <View
-        className={`flex-row flex-wrap justify-center gap-x-3 ${isRoomy ? 'min-h-9' : 'min-h-7'}`}
-      >
-        <Text variant={demand} tone="flame-bright" tabular testID="live-phase-target">
-          {target}
+      <View className={`max-w-full items-center ${isOneLine ? 'h-7 flex-row gap-2' : ''}`}>
+        <Text
+          variant={name.length > type.longest ? type.longName : type.name}
+          tone="chalk"
+          role="heading"
+          numberOfLines={isOneLine ? 1 : undefined}
+          testID="live-phase-name"
+          className="max-w-full shrink text-center"
+        >
+          {name}
         </Text>
-        {load !== undefined && (
-          <Text variant={demand} tone="chalk-soft" tabular testID="live-phase-load">
-            {load}
+        <View
+          className={`flex-row justify-center gap-x-3 ${isOneLine ? '' : 'flex-wrap'} ${type.height}`}
+        >
+          <Text variant={type.demand} tone="flame-bright" tabular testID="live-phase-target">
+            {target}
           </Text>
-        )}
+          {load !== undefined && (
+            <Text variant={type.demand} tone="chalk-soft" tabular testID="live-phase-load">
+              {load}
+            </Text>
+          )}
+        </View>
       </View>
     </View>
   );

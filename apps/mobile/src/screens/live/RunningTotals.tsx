@@ -18,7 +18,7 @@ type Size = Pick<TextProps, 'variant'>;
 
 function Labelled({ label, children }: { label: string; children: ReactNode }) {
   return (
-    <View className="grow items-center">
+    <View className="grow items-center justify-between">
       <Text variant="overline" tone="chalk-soft" className="text-center">
         {label}
       </Text>
@@ -118,7 +118,9 @@ export function RunningTotals({ routine, reference, isCompact }: RunningTotalsPr
         </Labelled>
       )}
       <Labelled label={t('workout.total')}>
-        <TotalClock variant={isCountdown ? 'dialog' : 'figure'} />
+        <TotalClock
+          variant={isCountdown || (isCompact && reference?.kind === 'goal') ? 'dialog' : 'figure'}
+        />
       </Labelled>
       {reference && <Outlook reference={reference} />}
     </View>

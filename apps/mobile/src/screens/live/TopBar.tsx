@@ -6,9 +6,11 @@ import { askFirst } from '@/stores/question';
 import { useAppNavigation } from '@/navigation/routes';
 import { abortWorkout } from '@/services/liveRunner';
 import { finishWorkout } from './finish';
+import { MuteButton } from './MuteButton';
 import { useShown } from './useShown';
 
-export function TopBar({ onLock }: { onLock: () => void }) {
+/** Without the lock, whose one gesture could move no single person on, it has room for Mute. */
+export function TopBar({ onLock }: { onLock?: () => void }) {
   const canFinish = useShown(({ session, progress }) => allows(session, progress, 'finish'));
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -41,14 +43,18 @@ export function TopBar({ onLock }: { onLock: () => void }) {
         onPress={abort}
       />
       <View className="flex-1" />
-      <Button
-        size="icon"
-        look="onDark"
-        icon="lock"
-        label={t('live.lock')}
-        testID="live-lock"
-        onPress={onLock}
-      />
+      {onLock ? (
+        <Button
+          size="icon"
+          look="onDark"
+          icon="lock"
+          label={t('live.lock')}
+          testID="live-lock"
+          onPress={onLock}
+        />
+      ) : (
+        <MuteButton />
+      )}
       <Button
         size="small"
         look="onDark"

@@ -6,7 +6,11 @@ import { useLive } from '@/stores/live';
 import { askFirst } from '@/stores/question';
 import { checkValues } from './sheet/refusedValue';
 
-const QUESTIONS = { exercises: 'finishEarly', people: 'finishUnmarked' } as const;
+const QUESTIONS = {
+  exercises: 'finishEarly',
+  people: 'finishUnmarked',
+  finishers: 'finishUnderWay',
+} as const;
 
 function confirmAndFinish(t: TFunction, tappedAt: number) {
   const { live } = useLive.getState();

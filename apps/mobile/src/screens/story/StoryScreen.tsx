@@ -1,11 +1,12 @@
-import type { Workout } from '@tracker/core';
+import { personalWorkouts, personKey, personResults, type Workout } from '@tracker/core';
 import { Button, Text } from '@tracker/ui';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { toast } from 'sonner-native';
 import { useHeart } from '@/hooks/useHeart';
-import { PushedScreen } from '@/components/layout/Screen';
+import { PAGE_CLASS, PushedScreen } from '@/components/layout/Screen';
+import { PersonChoice } from '@/components/people/PersonChoice';
 import { photos } from '@/device/photos';
 import { pickPhoto } from '@/device/photos/pickPhoto';
 import { useWords } from '@/i18n/words';
@@ -27,7 +28,12 @@ const NUDGES = [
 function StoryEditor({ workout }: { workout: Workout }) {
   const words = useWords();
   const { t } = words;
-  const content = storyContent(words, workout, useHeart(workout)?.report?.overall.maxBpm);
+  const [key, setKey] = useState<string>();
+  const place = workout.participants.findIndex(person => personKey(person) === key);
+  const personal = personalWorkouts(workout)[place];
+  const member = personal ? undefined : personResults(workout)[place];
+  const maxBpm = useHeart(personal ?? workout)?.report?.overall.maxBpm;
+  const content = storyContent(words, personal ?? workout, maxBpm, member);
   const canvas = useRef<View>(null);
   const [photo, setPhoto] = useState<{ uri: string; isLoaded: boolean }>();
   const [isBusy, setIsBusy] = useState(false);
@@ -112,6 +118,17 @@ function StoryEditor({ workout }: { workout: Workout }) {
           onError={rejectPhoto}
         />
       </View>
+      {workout.participants.length > 1 && (
+        <View className={`${PAGE_CLASS} px-5 pt-3`}>
+          <PersonChoice
+            offersEverybody
+            isOnGround
+            people={workout.participants}
+            value={key}
+            onChange={setKey}
+          />
+        </View>
+      )}
       <View
         className="mx-5 mt-3 flex-1 items-center justify-center"
         onLayout={({ nativeEvent: { layout } }) =>

@@ -1,6 +1,11 @@
 import {
   breakdownOf,
+  formatMs,
   formatSeconds,
+  isOwnerAlone,
+  rankingOf,
+  wholeSeconds,
+  type PersonResult,
   intervalFigures,
   minBy,
   resultOf,
@@ -8,7 +13,7 @@ import {
   type Split,
   type Workout,
 } from '@tracker/core';
-import type { Words } from '@/i18n/words';
+import { DASH, type Words } from '@/i18n/words';
 
 export type StoryContent = {
   mode: string;
@@ -19,13 +24,13 @@ export type StoryContent = {
   lines: [label: string, value: string][];
 };
 
-const MOST_SPLITS = 5;
+const MOST_LINES = 5;
 
 /** The longest few, in the order they were done. */
 function keySplits(splits: readonly Split[]): Split[] {
   return [...splits]
     .sort((a, b) => b.ms - a.ms)
-    .slice(0, MOST_SPLITS)
+    .slice(0, MOST_LINES)
     .sort((a, b) => a.step.index - b.step.index);
 }
 
@@ -53,36 +58,68 @@ function intervalTimes({ t }: Words, workout: Workout): Time[] {
   ];
 }
 
-function splitTimes({ stepLabel }: Words, workout: Workout): Time[] {
-  return keySplits(finished(workout)).map(({ step, seconds }) => [
-    stepLabel(step, workout.routine),
-    seconds,
-  ]);
+const splitTimes = ({ stepLabel }: Words, { routine }: Workout, splits: readonly Split[]) =>
+  keySplits(splits).map(({ step, seconds }): Time => [stepLabel(step, routine), seconds]);
+
+/** One person's marks in a group with shared phases. */
+function markedSplits({ splits }: PersonResult): Split[] {
+  return splits.flatMap(({ split, ms }) =>
+    ms === undefined ? [] : { ...split, ms, seconds: wholeSeconds(ms) },
+  );
 }
 
+function timesOf(words: Words, workout: Workout, member: PersonResult | undefined): Time[] {
+  const { isCourse, isCountdown } = rulesOf(workout.routine);
+  if (isCountdown) return intervalTimes(words, workout);
+  if (member) return splitTimes(words, workout, markedSplits(member));
+  if (workout.ownPace)
+    return rankingOf(workout, [])
+      .slice(0, MOST_LINES)
+      .map(({ place, participant, finishMs = 0 }) => [
+        `${place}. ${words.person(participant)}`,
+        wholeSeconds(finishMs),
+      ]);
+  return isCourse ? raceTimes(words, workout) : splitTimes(words, workout, finished(workout));
+}
+
+/** `member` is one person of a group with shared phases. */
 export function storyContent(
   words: Words,
   workout: Workout,
   maxBpm: number | undefined,
+  member?: PersonResult,
 ): StoryContent {
   const { t, day, scaling, earlyEnd } = words;
   const { routine } = workout;
   const result = resultOf(workout);
   const breakdown = breakdownOf(workout);
   const { isCourse, isCountdown } = rulesOf(routine);
-  const lines = (isCourse ? raceTimes : isCountdown ? intervalTimes : splitTimes)(words, workout)
+  const lines = timesOf(words, workout, member)
     .filter(([, time]) => time > 0)
     .map(([label, time]): [string, string] => [label, formatSeconds(time)]);
   if (isCountdown) lines.unshift([t('builder.rounds'), String(intervalFigures(workout).rounds)]);
-  if (maxBpm !== undefined) lines.push([t('story.maxHeart'), t('heart.bpm', { bpm: maxBpm })]);
+  const people = member ? [member.participant] : workout.participants;
+  if (maxBpm !== undefined && (!member || isOwnerAlone(people)))
+    lines.push([t('story.maxHeart'), t('heart.bpm', { bpm: maxBpm })]);
 
   return {
     mode: t(`workout.${routine.mode}`),
     date: day(result),
     name: result.name,
     note:
-      [isCourse && scaling(routine), earlyEnd(breakdown)].filter(Boolean).join('\n') || undefined,
-    total: formatSeconds(breakdown.seconds.total),
+      [
+        people.length === 1 && !isOwnerAlone(people) && words.people(people),
+        isCourse && scaling(routine),
+        earlyEnd(breakdown),
+      ]
+        .filter(Boolean)
+        .join('\n') || undefined,
+    total:
+      member && !isCountdown
+        ? member.finishMs === undefined
+          ? DASH
+          : formatMs(member.finishMs)
+        : formatSeconds(breakdown.seconds.total),
     lines,
   };
 }

@@ -1,7 +1,7 @@
 import { followsTemplate, previousLike, resultOf, type Workout } from '@tracker/core';
 import { Button } from '@tracker/ui';
 import { View } from 'react-native';
-import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useRepeatWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { useHistory } from '@/stores/history';
@@ -54,7 +54,7 @@ function SaveAsTemplate({ workout }: { workout: Workout }) {
 export function Actions({ workout }: { workout: Workout }) {
   const { t } = useWords();
   const navigation = useAppNavigation();
-  const startWorkout = useStartWorkout();
+  const repeatWorkout = useRepeatWorkout();
   const workoutId = workout.id;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -80,7 +80,7 @@ export function Actions({ workout }: { workout: Workout }) {
         icon="again"
         label={t('summary.again')}
         testID="summary-again"
-        onPress={() => startWorkout(workout, () => navigation.replace('Live'))}
+        onPress={() => repeatWorkout(workout, () => navigation.replace('Live'))}
       />
     </View>
   );

@@ -3,6 +3,7 @@ import {
   correctWorkout,
   formatMs,
   formatSeconds,
+  resultOf,
   type Doubt,
   type Workout,
 } from '@tracker/core';
@@ -28,7 +29,9 @@ function Doubts({ workout, doubts }: { workout: Workout; doubts: readonly Doubt[
   const lines = doubts.slice(0, MOST_NAMED).map(({ split, bestMs, isTransition }) =>
     t(bestMs === undefined ? 'summary.doubt' : 'summary.doubtAgainstBest', {
       name: dotted(
-        stepLabel(split.step, workout.routine),
+        split.part?.kind === 'unsplit'
+          ? resultOf(workout).name
+          : stepLabel(split.step, workout.routine),
         isTransition && between(workout.routine, 'transition'),
       ),
       time: formatSeconds((isTransition && split.transition?.seconds) || split.seconds),

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Difference } from '@/components/workout/Difference';
 import { useGrowingList } from '@/hooks/useGrowingList';
-import { DASH, dotted, useWords } from '@/i18n/words';
+import { DASH, dotted, useWords, type Words } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 
 type PhaseRowProps = {
@@ -70,21 +70,29 @@ function TransitionRow({
   );
 }
 
+function describeSplit({ t, stepDemand }: Words, split: Split, { splitPlan }: Workout): string {
+  const { step, status } = split;
+  const pace = paceOf(split);
+  const [planned = 0] = splitPlan?.splits[step.index] ?? [];
+  return dotted(
+    status !== 'done' && t(`workout.${status}`),
+    status !== 'skipped' && stepDemand(step),
+    pace !== undefined && t('summary.pace', { pace: formatSeconds(pace) }),
+    planned > 0 && `${t('goal.short')} ${formatSeconds(planned)}`,
+  );
+}
+
 function PhaseRow({ split, workout, longestMs, reference, isBestSplit }: PhaseRowProps) {
-  const { t, stepLabel, stepDemand } = useWords();
+  const words = useWords();
+  const { t, stepLabel } = words;
   const navigation = useAppNavigation();
   const { routine } = workout;
   const { step, status, seconds } = split;
   if (step.kind === 'rest')
     return <FollowUp kind="rest" label={t('workout.rest')} seconds={seconds} />;
   const differences = reference ? differencesOf(split, reference) : {};
-  const pace = paceOf(split);
-  const [planned = 0] = workout.splitPlan?.splits[step.index] ?? [];
   const detail = dotted(
-    status !== 'done' && t(`workout.${status}`),
-    status !== 'skipped' && stepDemand(step),
-    pace !== undefined && t('summary.pace', { pace: formatSeconds(pace) }),
-    planned > 0 && `${t('goal.short')} ${formatSeconds(planned)}`,
+    describeSplit(words, split, workout),
     isBestSplit && t('summary.bestSplit'),
   );
   const tone = split.part ? 'ink' : 'ink-faint';

@@ -1,10 +1,13 @@
 import {
   doubtsOf,
+  isPersonal,
   newBestSplits,
+  personResults,
   referenceOf,
   resultOf,
   rulesOf,
   standingOf,
+  type Standing,
   type Workout,
 } from '@tracker/core';
 import { Button, Card, EmptyBox, Note, Text } from '@tracker/ui';
@@ -17,13 +20,44 @@ import { useLive } from '@/stores/live';
 import { Actions } from './Actions';
 import { Amendments } from './Amendments';
 import { IntervalFigures } from './IntervalFigures';
-import { PeopleResults } from './PeopleResults';
 import { PhaseTable } from './PhaseTable';
 import { RaceFigures } from './RaceFigures';
 import { RaceReview } from './RaceReview';
+import { PersonValues, Ranking } from './Ranking';
 import { Repeats } from './Repeats';
 import { TemplateTrend } from './TemplateTrend';
 import { Totals } from './Totals';
+
+type StepFiguresProps = { workout: Workout; best: Workout | undefined; standing: Standing };
+
+/** All that needs one timeline with a time for each step. */
+function StepFigures({ workout, best, standing }: StepFiguresProps) {
+  const { t } = useTranslation();
+  const { isCourse, isCountdown, hasSheets } = rulesOf(workout.routine);
+  const bestSplits = newBestSplits(workout, standing);
+  const [first, second] = workout.participants;
+  return (
+    <>
+      {isCourse ? (
+        <RaceFigures workout={workout} bestSplits={bestSplits} />
+      ) : (
+        <Repeats workout={workout} />
+      )}
+      {isCourse && !standing.isDoubtful && <RaceReview workout={workout} />}
+      {isCountdown && <IntervalFigures workout={workout} />}
+      <PhaseTable
+        workout={workout}
+        reference={referenceOf(workout.splitPlan, best)}
+        bestSplits={bestSplits}
+      />
+      {hasSheets && first && !second && (
+        <Card title={t('summary.values')}>
+          <PersonValues workout={workout} participantId={first.id} />
+        </Card>
+      )}
+    </>
+  );
+}
 
 function Report({ workout }: { workout: Workout }) {
   const { t } = useTranslation();
@@ -34,12 +68,16 @@ function Report({ workout }: { workout: Workout }) {
   const standing = standingOf(workout.id, digests);
   // A doubtful time is not worth setting against the best.
   const best = openWorkout(standing.isDoubtful ? undefined : standing.best);
-  const bestSplits = newBestSplits(workout, standing);
-  const { note } = resultOf(workout);
+  const { note, timelines } = resultOf(workout);
+  const ranking = workout.participants.length > 1 && <Ranking workout={workout} />;
+  // A table of dashes is nothing to open with.
+  const ranksFirst =
+    ranking && personResults(workout).some(({ finishMs }) => finishMs !== undefined);
   return (
     <>
+      {ranksFirst && ranking}
       <Totals workout={workout} best={best} />
-      <Amendments workout={workout} doubts={doubtsOf(workout, standing.best?.splitsMs)} />
+      <Amendments workout={workout} doubts={doubtsOf(workout, standing.best)} />
       {note !== undefined && (
         <Card title={t('correction.note')}>
           <Text tone="ink-soft" testID="summary-note">
@@ -47,25 +85,15 @@ function Report({ workout }: { workout: Workout }) {
           </Text>
         </Card>
       )}
+      {!ranksFirst && ranking}
       {frozeTemplate && (
         <Note icon="lock" look="accent" testID="summary-locked">
           {t('summary.locked')}
         </Note>
       )}
-      {rulesOf(workout.routine).isCourse && (
-        <>
-          <RaceFigures workout={workout} bestSplits={bestSplits} />
-          {!standing.isDoubtful && <RaceReview workout={workout} />}
-        </>
+      {!workout.ownPace && !timelines[0].isUnsplit && (
+        <StepFigures workout={workout} best={best} standing={standing} />
       )}
-      {rulesOf(workout.routine).isCountdown && <IntervalFigures workout={workout} />}
-      {!rulesOf(workout.routine).isCourse && <Repeats workout={workout} />}
-      <PhaseTable
-        workout={workout}
-        reference={referenceOf(workout.splitPlan, best)}
-        bestSplits={bestSplits}
-      />
-      <PeopleResults workout={workout} />
       <HeartPanel workout={workout} />
       <TemplateTrend workout={workout} history={digests} />
       <Actions workout={workout} />
@@ -85,7 +113,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
 
   const action = (
     <>
-      {!isFresh && (
+      {!isFresh && !isPersonal(workoutId) && (
         <Button
           size="icon"
           look="plain"

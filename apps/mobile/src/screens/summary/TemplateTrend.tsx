@@ -1,4 +1,12 @@
-import { bestFor, formatMs, peopleKey, standingOf, type Digest, type Workout } from '@tracker/core';
+import {
+  bestFor,
+  formatMs,
+  peopleKey,
+  resultsIn,
+  standingOf,
+  type Digest,
+  type Workout,
+} from '@tracker/core';
 import { Card, Meter, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { dotted, useWords } from '@/i18n/words';
@@ -16,11 +24,11 @@ export function TemplateTrend({
   const { t, day, earlyEnd } = useWords();
   const { templateId } = workout;
   const people = peopleKey(workout.participants);
-  const all = history.filter(
+  const all = resultsIn(history).filter(
     digest => templateId && digest.templateId === templateId && digest.peopleKey === people,
   );
   const attempts = all.slice(all.findIndex(({ id }) => id === workout.id));
-  if (attempts.length < 2) return null;
+  if (workout.ownPace || attempts.length < 2) return null;
   const shown = attempts
     .slice(0, MOST_ATTEMPTS)
     .map((digest, age) => ({ digest, number: attempts.length - age }))

@@ -37,7 +37,7 @@ function AgainstBest({ workout, best }: { workout: Workout; best: Workout }) {
 
 function AgainstGoal({ workout }: { workout: Workout }) {
   const { t } = useTranslation();
-  if (!workout.splitPlan) return null;
+  if (!workout.splitPlan || workout.ownPace) return null;
   const goal = plannedTotal(workout.splitPlan);
   const difference = breakdownOf(workout).seconds.net - goal;
   return (
@@ -64,9 +64,13 @@ export function Totals({ workout, best }: { workout: Workout; best: Workout | un
           {result.name}
         </Text>
         <Text variant="caption" tone="chalk-soft">
-          {dotted(t(`workout.${routine.mode}`), moment(result, workout))}
+          {dotted(
+            t(`workout.${routine.mode}`),
+            workout.ownPace && t('people.ownPace'),
+            moment(result, workout),
+          )}
         </Text>
-        {!isOwnerAlone(participants) && (
+        {participants.length === 1 && !isOwnerAlone(participants) && (
           <Text variant="caption" tone="chalk" numberOfLines={2}>
             {people(participants)}
           </Text>

@@ -3,6 +3,7 @@ import {
   editRefusal,
   formatMs,
   peopleKey,
+  resultsIn,
   standingOf,
   type Participant,
   type Template,
@@ -32,7 +33,9 @@ function TrackRecord({ template, participants }: TrackRecordProps) {
   const digests = useDigests();
   const attempts = digests.filter(digest => digest.templateId === template.id);
   const people = peopleKey(participants);
-  const last = attempts.find(digest => digest.peopleKey === people);
+  const last = (participants.length > 1 ? attempts : resultsIn(attempts)).find(
+    digest => digest.peopleKey === people,
+  );
   const best = bestFor({ routine: template.routine, participants }, digests);
   if (attempts.length === 0 && !best) return <Badge>{t('templates.neverDone')}</Badge>;
   return (

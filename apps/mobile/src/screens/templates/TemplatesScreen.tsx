@@ -4,7 +4,8 @@ import { Button, EmptyBox } from '@tracker/ui';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { ParticipantsEditor, useParticipants } from '@/components/workout/Participants';
+import { LineUpEditor } from '@/components/people/LineUpEditor';
+import { useLineUp } from '@/components/people/useLineUp';
 import { renderFormScroller, SCROLL_PROPS, TabScreen } from '@/components/layout/Screen';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
@@ -25,13 +26,12 @@ export function TemplatesScreen({
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [params]);
   const show = ({ id }: Template) =>
     navigation.navigate('Tabs', { screen: 'Templates', params: { shownId: id } });
-  const people = useParticipants();
+  const people = useLineUp();
   const startWorkout = useStartWorkout();
 
   function start({ id: templateId, routine }: Template) {
-    const participants = people.read();
-    if (participants)
-      startWorkout({ templateId, routine, participants }, () => navigation.navigate('Live'));
+    const who = people.read();
+    if (who) startWorkout({ templateId, routine, ...who }, () => navigation.navigate('Live'));
   }
 
   return (
@@ -50,7 +50,9 @@ export function TemplatesScreen({
             onDuplicate={() => show(addTemplateCopy(item.routine))}
           />
         )}
-        ListHeaderComponent={templates.length > 0 ? <ParticipantsEditor state={people} /> : null}
+        ListHeaderComponent={
+          templates.length > 0 ? <LineUpEditor state={people} offersOwnPace /> : null
+        }
         ListEmptyComponent={
           <View className="gap-2">
             <EmptyBox icon="templates" title={t('templates.empty')}>

@@ -3,6 +3,7 @@ import {
   exerciseTrend,
   formatSeconds,
   isOwnerAlone,
+  personKey,
   rulesOf,
   stepsOf,
   wholeSeconds,
@@ -10,11 +11,12 @@ import {
   type Step,
   type Workout,
 } from '@tracker/core';
-import { Card, Choice, EmptyBox, Text, ValueRow } from '@tracker/ui';
+import { Card, EmptyBox, Text, ValueRow } from '@tracker/ui';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { TimeTrend } from '@/components/charts/TimeTrend';
 import { LONG_LIST_PROPS, PushedScreen } from '@/components/layout/Screen';
+import { PersonChoice } from '@/components/people/PersonChoice';
 import { BestMark } from '@/components/workout/WorkoutLine';
 import { dotted, useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
@@ -63,8 +65,8 @@ function Trend({ workout, step }: { workout: Workout; step: Step }) {
   const { t, day, person: nameOf, scaling, stepName, stepDemand } = useWords();
   const { routine, participants } = workout;
   const history = useDigests();
-  const [personId, setPersonId] = useState<string>();
-  const person = participants.find(({ id }) => id === personId) ?? participants[0];
+  const [key, setKey] = useState<string>();
+  const person = participants.find(member => personKey(member) === key) ?? participants[0];
   if (!person) return null;
   const { efforts, best } = exerciseTrend({ routine, step, person }, history, openWorkout);
   const charted = efforts.filter(({ isDoubtful }) => !isDoubtful).reverse();
@@ -79,14 +81,7 @@ function Trend({ workout, step }: { workout: Workout; step: Step }) {
         rulesOf(routine).isCourse && scaling(routine),
       )}
     >
-      {participants.length > 1 && (
-        <Choice
-          label={t('trend.whose')}
-          options={participants.map(member => ({ value: member.id, label: nameOf(member) }))}
-          value={person.id}
-          onChange={setPersonId}
-        />
-      )}
+      <PersonChoice people={participants} value={personKey(person)} onChange={setKey} />
       {first && last && first !== last && (
         <TimeTrend
           points={charted.map(effort => ({ seconds: effort.ms / 1000, isBest: effort === best }))}

@@ -12,6 +12,7 @@ import home from './home.json';
 import language from './language.json';
 import live from './live.json';
 import pasteWords from './pasteWords.json';
+import people from './people.json';
 import problems from './problems.json';
 import race from './race.json';
 import settings from './settings.json';
@@ -38,6 +39,7 @@ export const de = {
   language,
   live,
   pasteWords,
+  people,
   problems,
   race,
   settings,

@@ -1,7 +1,7 @@
 import { inPages, withTargetsFilledIn } from '@tracker/core';
-import { Button, Pager } from '@tracker/ui';
+import { Button, Pager, Text } from '@tracker/ui';
 import { useEffect, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { UnsavedNotice } from '@/components/layout/UnsavedNotice';
@@ -10,10 +10,13 @@ import { useInputs } from '@/hooks/useInputs';
 import { useWords } from '@/i18n/words';
 import { typeRoundValues } from '@/services/liveRunner';
 import { useShown } from '../useShown';
-import { inputName, PersonValues } from './PersonValues';
 import { checkValues, refusedCell } from './refusedValue';
+import { inputName } from './useValueField';
+import { GridHead, ValueGrid } from './ValueGrid';
 
-const MOST_FIELDS = 100;
+const GUTTERS = 40;
+const LEAST_CELL_WIDTH = 46.5;
+const MOST_COLUMNS = 8;
 
 type SheetAction = { label: string; onPress: () => void };
 
@@ -26,12 +29,17 @@ export type SheetContentProps = {
 };
 
 export function SheetContent({ lastRound, done, back }: SheetContentProps) {
-  const { t, people } = useWords();
+  const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
   const inputs = useInputs();
   const exercises = useShown(({ session }) => session.routine.exercises);
   const participants = useShown(({ session }) => session.participants);
-  const pages = inPages(participants, MOST_FIELDS / exercises.length);
+  const { width } = useWindowDimensions();
+  const isGroup = participants.length > 1;
+  const pages = inPages(
+    exercises.map((exercise, column) => ({ exercise, column })),
+    isGroup ? Math.min(MOST_COLUMNS, (width - GUTTERS) / LEAST_CELL_WIDTH) : exercises.length,
+  );
   const [round, setRound] = useState(lastRound);
   const [page, setPage] = useState(0);
   // The fields hold their own text, so after "Fill in targets" they start afresh under a new key.
@@ -43,7 +51,7 @@ export function SheetContent({ lastRound, done, back }: SheetContentProps) {
       refusedCell.subscribe(cell => {
         if (!cell) return;
         setRound(cell.round);
-        setPage(pages.findIndex(members => members.some(({ id }) => id === cell.participantId)));
+        setPage(pages.findIndex(columns => columns.some(({ column }) => column === cell.column)));
         inputs.focus(inputName(cell));
       }),
     [pages, inputs],
@@ -86,32 +94,35 @@ export function SheetContent({ lastRound, done, back }: SheetContentProps) {
           <Button className="flex-1" testID="sheet-done" {...done} onPress={close} />
         </View>
         <UnsavedNotice />
+        {pages.length > 1 && (
+          <Pager
+            labels={{
+              current: t('correction.page', { page: page + 1, count: pages.length }),
+              previous: t('common.previous'),
+              next: t('common.next'),
+            }}
+            page={page}
+            count={pages.length}
+            onChange={setPage}
+            testID="sheet-page"
+          />
+        )}
+        {isGroup && <GridHead columns={shown} />}
       </View>
       <KeyboardScrollView keyboardShouldPersistTaps="handled">
-        <View className={`${PAGE_CLASS} gap-5 px-5 pt-2`} style={{ paddingBottom: bottom + 24 }}>
-          {pages.length > 1 && (
-            <Pager
-              labels={{
-                current: people(shown),
-                previous: t('common.previous'),
-                next: t('common.next'),
-              }}
-              page={page}
-              count={pages.length}
-              onChange={setPage}
-              testID="sheet-people"
-            />
+        <View className={`${PAGE_CLASS} gap-2 px-5`} style={{ paddingBottom: bottom + 24 }}>
+          <ValueGrid
+            key={`${round}/${fills}`}
+            round={round}
+            participants={participants}
+            columns={shown}
+            inputs={inputs}
+          />
+          {isGroup && round > 1 && (
+            <Text variant="caption" tone="ink-faint">
+              {t('live.lastRoundHint')}
+            </Text>
           )}
-          {shown.map((participant, index) => (
-            <PersonValues
-              key={`${round}/${participant.id}/${fills}`}
-              round={round}
-              participant={participant}
-              next={shown[index + 1]}
-              exercises={exercises}
-              inputs={inputs}
-            />
-          ))}
           {back && <Button size="small" look="plain" icon="undo" testID="sheet-undo" {...back} />}
         </View>
       </KeyboardScrollView>

@@ -1,0 +1,34 @@
+import { groupBy, resultOf, shortNames, type Workout } from '@tracker/core';
+import type { Words } from '@/i18n/words';
+
+const NAME_LETTERS = 7;
+
+/** A short name for each workout: its date, and below that as much as it takes to tell them apart. */
+export function columnLabels(
+  { day, shortDay, year, timeOfDay, people }: Words,
+  workouts: readonly Workout[],
+) {
+  const starts = workouts.map(resultOf);
+  const spansYears = groupBy(starts, year).size > 1;
+  const names = workouts.map(({ participants }) => people(participants));
+  const distinctNames = [...new Set(names)];
+  const short = shortNames(distinctNames, NAME_LETTERS);
+  const sharesDay =
+    new Set(starts.map((start, column) => day(start) + names[column])).size < starts.length;
+  const labels = starts.map((start, column) =>
+    [
+      shortDay(start),
+      spansYears && year(start),
+      sharesDay && timeOfDay(start),
+      short.length > 1 && short[distinctNames.indexOf(names[column] ?? '')],
+    ]
+      .filter(Boolean)
+      .join('\n'),
+  );
+  return labels.map((label, column) => {
+    const earlier = labels.slice(0, column).filter(other => other === label).length;
+    return earlier > 0 ? `${label}\n(${earlier + 1})` : label;
+  });
+}
+
+export const inOneLine = (label = '') => label.replaceAll('\n', ' ');

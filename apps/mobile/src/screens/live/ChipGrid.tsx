@@ -1,0 +1,78 @@
+import { shortNames, type Participant } from '@tracker/core';
+import { PRESS_CLASS, Text, Touchable } from '@tracker/ui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
+import { send } from '@/services/liveRunner';
+import { useLiveLayout } from './layout';
+
+const GUTTERS = 32;
+const GAP = 4;
+const PADDING = 4;
+const LETTER_WIDTH = 7.6;
+
+export type ChipPlace = { participant: Participant; shortName: string };
+
+type ChipGridProps = {
+  participants: readonly Participant[];
+  mostColumns: number;
+  Chip: (place: ChipPlace) => ReactNode;
+};
+
+/** Chips of equal width that keep their places, with names cut so that they stay distinct. */
+export function ChipGrid({ participants, mostColumns, Chip }: ChipGridProps) {
+  const { person } = useWords();
+  const { clockWidth } = useLiveLayout();
+  const columns = participants.length <= 2 || participants.length === 4 ? 2 : mostColumns;
+  const width = Math.floor((clockWidth - GUTTERS - GAP * (columns - 1)) / columns);
+  const names = shortNames(participants.map(person), Math.floor((width - PADDING) / LETTER_WIDTH));
+  return (
+    <View className="flex-row flex-wrap gap-1">
+      {participants.map((participant, index) => (
+        <View key={participant.id} style={{ width }}>
+          <Chip participant={participant} shortName={names[index] ?? ''} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+type PersonChipProps = ChipPlace & {
+  role: 'checkbox' | 'button';
+  isDone: boolean;
+  /** Rather than disabled, since a tap just too late may still count. */
+  isDimmed: boolean;
+  children: ReactNode;
+};
+
+export function PersonChip({
+  participant,
+  shortName,
+  role,
+  isDone,
+  isDimmed,
+  children,
+}: PersonChipProps) {
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'checkbox' ? isDone : undefined}
+      testID="participant-chip"
+      onPress={() => send({ type: 'mark', participantId: participant.id })}
+      className={`min-h-11 items-center justify-center rounded-tile px-0.5 py-1 ${isDone ? 'bg-chalk' : 'bg-charcoal-raised'} ${isDimmed ? 'opacity-60' : PRESS_CLASS}`}
+    >
+      <Text
+        variant="label"
+        tone={isDone ? 'ink' : 'chalk'}
+        aria-label={useWords().person(participant)}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        testID="chip-name"
+        className="max-w-full"
+      >
+        {shortName}
+      </Text>
+      {children}
+    </Touchable>
+  );
+}

@@ -1,0 +1,73 @@
+import { lastTapperOf } from '@tracker/core';
+import { Text } from '@tracker/ui';
+import { View } from 'react-native';
+import { useTotalText } from '@/hooks/useClockText';
+import { dotted, useWords } from '@/i18n/words';
+import { ChipGrid } from './ChipGrid';
+import { Control, PauseOrResume } from './Controls';
+import { LaneChip } from './LaneChip';
+import { RecoveryOffer } from './Hints';
+import { BigClock } from './PhaseClock';
+import { useShown } from './useShown';
+
+function ClassClock() {
+  const progress = useShown(live => live.progress);
+  return (
+    <BigClock
+      text={useTotalText(progress)}
+      isPaused={progress.pause !== undefined}
+      isCompact
+      testID="live-total-time"
+    />
+  );
+}
+
+function Standing() {
+  const { t } = useWords();
+  const isPaused = useShown(({ progress }) => progress.pause !== undefined);
+  const count = useShown(({ session }) => session.participants.length);
+  const done = useShown(({ progress }) => progress.lanes?.filter(lane => !lane.open).length);
+  return (
+    <Text
+      variant="overline"
+      tone="chalk-soft"
+      testID="live-status"
+      className="text-center"
+      aria-live="polite"
+    >
+      {dotted(isPaused && t('live.paused'), t('people.finishedOf', { done, count }))}
+    </Text>
+  );
+}
+
+/** Live for people who each go at their own pace: their chips take the place of Next. */
+export function ClassBoard() {
+  const participants = useShown(({ session }) => session.participants);
+  return (
+    <>
+      <View>
+        <Standing />
+        <ClassClock />
+      </View>
+      <RecoveryOffer />
+      <ChipGrid participants={participants} mostColumns={3} Chip={LaneChip} />
+    </>
+  );
+}
+
+export function ClassControls() {
+  const { t, person } = useWords();
+  const tapper = useShown(({ session }) => lastTapperOf(session));
+  return (
+    <View className="flex-row gap-2 px-4 pb-3 pt-2 web:touch-none">
+      <Control
+        type="undo"
+        icon="undo"
+        className="flex-2"
+        label={tapper ? t('people.undo', { name: person(tapper) }) : t('common.undo')}
+        testID="live-undo"
+      />
+      <PauseOrResume />
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { allows, formatMs } from '@tracker/core';
+import { Text } from '@tracker/ui';
+import { DASH } from '@/i18n/words';
+import { PersonChip, type ChipPlace } from './ChipGrid';
+import { useShown } from './useShown';
+
+/** With shared phases, a tap marks the person as done with this one. */
+export function MarkChip(place: ChipPlace) {
+  const splitMs = useShown(({ open }) => open.marks[place.participant.id]);
+  const isDimmed = useShown(({ session, progress }) => !allows(session, progress, 'mark'));
+  const isMarked = splitMs !== undefined;
+  return (
+    <PersonChip {...place} role="checkbox" isDone={isMarked} isDimmed={isDimmed}>
+      <Text
+        variant="caption"
+        tone={isMarked ? 'ink-soft' : 'chalk-soft'}
+        tabular
+        maxFontSizeMultiplier={1.2}
+      >
+        {isMarked ? `✓ ${formatMs(splitMs)}` : DASH}
+      </Text>
+    </PersonChip>
+  );
+}

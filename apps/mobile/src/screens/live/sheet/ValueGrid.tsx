@@ -1,0 +1,142 @@
+import {
+  readRoundValue,
+  rowKey,
+  type Exercise,
+  type Participant,
+  type ValueCell,
+} from '@tracker/core';
+import { Field, FieldError, Text } from '@tracker/ui';
+import { View } from 'react-native';
+import { FieldRow } from '@/components/form/FieldRow';
+import type { Inputs } from '@/hooks/useInputs';
+import { DASH, dotted, useWords } from '@/i18n/words';
+import { useShown } from '../useShown';
+import { useValueField, type ValueFieldProps } from './useValueField';
+
+/** An exercise and its place in the routine. */
+export type Column = { exercise: Exercise; column: number };
+
+type GridProps = {
+  round: number;
+  participants: readonly Participant[];
+  columns: readonly Column[];
+  inputs: Inputs;
+};
+
+/** With more, a name takes a line of its own. */
+const MOST_BESIDE_NAME = 3;
+const NAME_CLASS = 'w-[30%]';
+
+function ValueRow({ exercise, ...field }: ValueFieldProps & { exercise: Exercise }) {
+  const { t, target } = useWords();
+  const { lastRound, error, input } = useValueField(field);
+  return (
+    <FieldRow
+      title={exercise.name}
+      detail={dotted(
+        exercise.target && target(exercise.target),
+        lastRound && t('live.lastRound', { value: lastRound }),
+      )}
+      error={error}
+      {...input}
+    />
+  );
+}
+
+function GridCell({ label, ...field }: ValueFieldProps & { label: string }) {
+  const { lastRound, error, input } = useValueField(field);
+  return (
+    <View className="flex-1">
+      <Field isNarrow label={label} isInvalid={error !== undefined} {...input} />
+      {field.cell.round > 1 && (
+        <Text
+          variant="small"
+          tone="ink-faint"
+          tabular
+          numberOfLines={1}
+          testID="last-round-value"
+          className="text-center"
+        >
+          {lastRound ?? DASH}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function RowProblem({ row }: { row: Omit<ValueCell, 'column'> }) {
+  const { problem } = useWords();
+  const typed = useShown(({ session }) => session.typed[rowKey(row)]);
+  return (
+    <FieldError>
+      {problem(typed?.map(text => readRoundValue(text).problem).find(Boolean))}
+    </FieldError>
+  );
+}
+
+/** Stays above a group's rows as they scroll. */
+export function GridHead({ columns }: Pick<GridProps, 'columns'>) {
+  const { target } = useWords();
+  return (
+    <View className="flex-row items-end gap-0.5">
+      {columns.length <= MOST_BESIDE_NAME && <View className={NAME_CLASS} />}
+      {columns.map(({ exercise }) => (
+        <View key={exercise.id} className="flex-1">
+          <Text variant="small" numberOfLines={2} className="text-center">
+            {exercise.name}
+          </Text>
+          {exercise.target && (
+            <Text variant="small" tone="ink-faint" numberOfLines={1} className="text-center">
+              {target(exercise.target)}
+            </Text>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** For one person a row for each exercise; for a group a row for each person. */
+export function ValueGrid({ round, participants, columns, inputs }: GridProps) {
+  const { person } = useWords();
+  const cellAt = (index: number): ValueCell | undefined => {
+    const [participant, place] = [
+      participants[Math.floor(index / columns.length)],
+      columns[index % columns.length],
+    ];
+    return participant && place && { round, participantId: participant.id, column: place.column };
+  };
+  const isBeside = columns.length <= MOST_BESIDE_NAME;
+  return participants.map((participant, row) => {
+    const participantId = participant.id;
+    const name = person(participant);
+    const fields = columns.map(({ exercise, column }, index) => {
+      const field = {
+        cell: { round, participantId, column },
+        nextCell: cellAt(row * columns.length + index + 1),
+        inputs,
+      };
+      return participants.length > 1 ? (
+        <GridCell key={exercise.id} label={dotted(name, exercise.name)} {...field} />
+      ) : (
+        <ValueRow key={exercise.id} exercise={exercise} {...field} />
+      );
+    });
+    if (participants.length === 1) return fields;
+    return (
+      <View key={participantId} className="gap-0.5">
+        <View className={isBeside ? 'flex-row gap-0.5' : 'gap-0.5'}>
+          <Text
+            variant="label"
+            role="heading"
+            className={isBeside ? `${NAME_CLASS} pr-1 pt-3` : ''}
+          >
+            {name}
+          </Text>
+          <View className={`flex-row gap-0.5 ${isBeside ? 'flex-1' : ''}`}>{fields}</View>
+        </View>
+        <RowProblem row={{ round, participantId }} />
+      </View>
+    );
+  });
+}

@@ -1,0 +1,45 @@
+import { lineUpOf, resultOf, rulesOf, type Workout } from '@tracker/core';
+import { Button } from '@tracker/ui';
+import { useTranslation } from 'react-i18next';
+import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
+import { LineUpEditor } from '@/components/people/LineUpEditor';
+import { useLineUp, useRoster } from '@/components/people/useLineUp';
+import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
+import { useWorkout } from '@/stores/history';
+
+function Again({ workout }: { workout: Workout }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const startWorkout = useStartWorkout();
+  const people = useLineUp(lineUpOf(workout, useRoster()));
+  const { templateId, routine } = workout;
+
+  function start() {
+    const who = people.read();
+    if (!who) return;
+    startWorkout({ templateId, routine, ...who }, () => {
+      navigation.popToTop();
+      navigation.navigate('Live');
+    });
+  }
+
+  return (
+    <PushedScreen
+      title={resultOf(workout).name}
+      footer={
+        <Button icon="play" label={t('builder.start')} testID="line-up-start" onPress={start} />
+      }
+    >
+      <ScrollBody>
+        <LineUpEditor startsOpen state={people} offersOwnPace={rulesOf(routine).hasOwnPace} />
+      </ScrollBody>
+    </PushedScreen>
+  );
+}
+
+/** Before a group does a workout again, so that absentees can be dropped. */
+export function LineUpScreen({ route }: ScreenProps<'LineUp'>) {
+  const workout = useWorkout(route.params.workoutId);
+  return workout ? <Again workout={workout} /> : null;
+}

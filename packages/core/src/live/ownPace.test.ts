@@ -1,0 +1,224 @@
+import fc from 'fast-check';
+import {
+  bestFor,
+  breakdownOf,
+  confirmWorkout,
+  correctWorkout,
+  cueDue,
+  digestOf,
+  doubtsOf,
+  FIELDS,
+  lastTapperOf,
+  personalWorkouts,
+  progressOf,
+  rankingOf,
+  recoverSession,
+  resultOf,
+  stepsToCorrect,
+  withPersonal,
+  workoutSchema,
+} from '..';
+import {
+  corrected,
+  people,
+  play,
+  raceOf,
+  routineOf,
+  splitsScript,
+  START_MS,
+  workoutOf,
+} from '../testing';
+import { expectSoundTimes } from '../testing/arbitraries';
+import { historyOf, onDay, two } from '../testing/days';
+import { classOfRaces, hasRecordings, recordedRaces } from '../testing/recordings';
+
+const NAMES = ['Ann', 'Ben', 'Cleo'];
+const classOf = (gapSec = 0, more = {}) => ({
+  participants: people(...NAMES),
+  ownPace: { gapSec, ...more },
+});
+const [ann, ben, cleo] = NAMES.map(mark => ({ mark }));
+const splitsOf = workout =>
+  personalWorkouts(workout).map(own =>
+    breakdownOf(own).splits.map(({ status, seconds }) => (status === 'done' ? seconds : status)),
+  );
+const table = (workout, history = [workout]) =>
+  rankingOf(workout, historyOf(history)).map(({ place, participant, finishMs, change }) => [
+    place,
+    participant.name,
+    finishMs && finishMs / 1000,
+    change,
+  ]);
+
+(hasRecordings ? test : test.skip)(
+  'ten real races, run as one class 30 s apart, give every split and total',
+  () => {
+    const { names, script, splits } = classOfRaces(30);
+    const workout = workoutOf(raceOf(), script, {
+      participants: people(...names),
+      ownPace: { gapSec: 30 },
+    });
+    expect(splitsOf(workout)).toEqual(splits);
+    expect(personalWorkouts(workout).map(own => breakdownOf(own).seconds.total)).toEqual(
+      recordedRaces().map(({ total }) => total),
+    );
+  },
+);
+
+describe('whatever is tapped', () => {
+  const routine = routineOf('station', ['A', 'B'], { rounds: 2 });
+  const entries = fc.tuple(
+    fc.nat(20_000).map(ms => ms / 1000),
+    fc.constantFrom(ann, ann, ben, ben, cleo, 'pause', 'resume', 'resume', 'next'),
+  );
+  const scripts = fc.array(entries, { maxLength: 40, size: 'max' });
+  const classes = fc
+    .tuple(fc.constantFrom(0, 7, 30), fc.constantFrom({}, { isFinishOnly: true }))
+    .map(args => classOf(...args));
+  const completed = (script, options) =>
+    workoutOf(routine, [...script.flat(), 'resume', 1, 'finish'], options);
+
+  test('one person’s taps never change another’s times', () => {
+    fc.assert(
+      fc.property(scripts, classes, fc.nat(2), (script, options, place) => {
+        const alone = script.map(([wait, tap]) =>
+          tap.mark && tap.mark !== NAMES[place] ? [wait] : [wait, tap],
+        );
+        const [withOthers, without] = [script, alone].map(
+          taps => completed(taps, options).recorded.timelines[place],
+        );
+        expect(withOthers).toEqual(without);
+      }),
+    );
+  });
+
+  test('the rules of time hold for each person, and the class lasts until its last tap', () => {
+    fc.assert(
+      fc.property(scripts, classes, (script, options) => {
+        const workout = workoutSchema.parse(completed(script, options));
+        if (!options.ownPace.isFinishOnly) personalWorkouts(workout).forEach(expectSoundTimes);
+        expect(breakdownOf(workout).ms.total).toBe(Date.parse(workout.revisedAt) - START_MS);
+      }),
+    );
+  });
+
+  test('a tap that is undone leaves no trace, and a kill restores every person', () => {
+    fc.assert(
+      fc.property(scripts, classes, fc.constantFrom(ann, ben, cleo), (script, options, tap) => {
+        const before = play(routine, [...script.flat(), 1], options);
+        const tapped = play(routine, [...script.flat(), 1, tap], options);
+        fc.pre(
+          tapped.progress.open !== undefined &&
+            tapped.session.events.length > before.session.events.length,
+        );
+        expect(lastTapperOf(tapped.session).name).toBe(tap.mark);
+        expect(play(routine, [...script.flat(), 1, tap, 'undo'], options).progress).toEqual(
+          before.progress,
+        );
+        const spansOf = ({ lanes }) => lanes.map(({ open, closed }) => [open, closed]);
+        expect(spansOf(progressOf(recoverSession(tapped.session), tapped.at + 60_000))).toEqual(
+          spansOf(tapped.progress),
+        );
+      }),
+    );
+  });
+});
+
+test('each is signalled off in turn; a pause stops everybody, also those who wait', () => {
+  const { session } = play(two, [10, 'pause', 100, 'resume'], classOf(30));
+  const starts = [];
+  for (let [at, doneAt] = [110_000, 110_000]; at < 200_000; at += 250) {
+    const due = cueDue(session, doneAt, at);
+    doneAt = due.doneAt;
+    if (due.cue?.kind === 'work') starts.push([due.cue.at / 1000, due.cue.lane]);
+  }
+  expect(starts).toEqual([
+    [130, 1],
+    [160, 2],
+  ]);
+});
+
+test('Finish gives no time to those under way, even in their last phase, or still waiting', () => {
+  const workout = workoutOf(two, [20, ann, ben, 20, ann, 5, ben, 10, 'finish'], classOf(30));
+  expect(splitsOf(workout)).toEqual([
+    [20, 20],
+    [15, 'cut'],
+    ['notReached', 'notReached'],
+  ]);
+  expect(table(workout)).toEqual([
+    [1, 'Ann', 40, undefined],
+    [undefined, 'Ben', undefined, undefined],
+    [undefined, 'Cleo', undefined, undefined],
+  ]);
+});
+
+describe('a result at one’s own pace', () => {
+  const script = [50, ben, 10, ann, cleo, 40, ben, 20, ann, cleo];
+  const workout = onDay(2, two, script, classOf());
+  const solo = onDay(1, two, splitsScript([70, 60]), { participants: people('ANN') });
+
+  test('is that person’s, like a solo one', () => {
+    expect(table(workout, [solo, workout])).toEqual([
+      [1, 'Ben', 100, undefined],
+      [2, 'Ann', 120, -10],
+      [2, 'Cleo', 120, undefined],
+    ]);
+    expect(bestFor(solo, historyOf([solo, workout])).netMs).toBe(120_000);
+  });
+
+  test('is corrected and confirmed without touching the others', () => {
+    const slipped = onDay(2, two, [1, ann, 30, ben, 59, ann, ben, cleo, 60, cleo], classOf(30));
+    const [own, other] = personalWorkouts(slipped);
+    const doubtful = record => digestOf(record).personal.map(({ isImplausible }) => isImplausible);
+    const confirmed = withPersonal(slipped, confirmWorkout(own, START_MS));
+    expect([slipped, confirmed].map(doubtful)).toEqual([
+      [true, true, false],
+      [false, true, false],
+    ]);
+
+    const field = FIELDS.time({ step: stepsToCorrect(other)[0], of: 'phase' });
+    const mended = withPersonal(confirmed, corrected(other, { [field]: '45' }));
+    expect(splitsOf(mended)).toEqual([
+      [1, 89],
+      [45, 59],
+      [30, 60],
+    ]);
+    expect(doubtful(mended)).toEqual([false, false, false]);
+    expect(resultOf(mended).startedAt).toBe(slipped.recorded.startedAt);
+    const [, again] = personalWorkouts(mended);
+    expect(
+      withPersonal(mended, correctWorkout(again, again.recorded, START_MS)).correction,
+    ).toBeUndefined();
+  });
+
+  test('with finish times only has a total, no splits, and is doubted against the best', () => {
+    const finishes = onDay(
+      3,
+      two,
+      [30, ann, 90, ben, 10, cleo],
+      classOf(0, { isFinishOnly: true }),
+    );
+    expect(table(finishes, [solo, workout, finishes])).toEqual([
+      [1, 'Ann', 30, -90],
+      [2, 'Ben', 120, 20],
+      [3, 'Cleo', 130, 10],
+    ]);
+    expect(splitsOf(finishes)[0]).toEqual(['notReached', 'notReached']);
+    const history = historyOf([solo, finishes]);
+    expect(bestFor(solo, history).netMs).toBe(130_000);
+    expect(doubtsOf(personalWorkouts(finishes)[0], digestOf(solo))).toMatchObject([
+      { bestMs: 130_000 },
+    ]);
+  });
+});
+
+test('with shared phases, the change is against the same person’s last such finish', () => {
+  const shared = (day, names, last) =>
+    onDay(day, two, [60, 'next', last, ann, 5, 'next'], { participants: people(...names) });
+  const workouts = [
+    shared(1, ['Ben', 'Ann'], 50),
+    onDay(2, two, splitsScript([30, 30]), { participants: people('Ann') }),
+    shared(3, NAMES, 40),
+  ];
+  expect(table(workouts[2], workouts)[0]).toEqual([1, 'Ann', 100, -10]);
+});
