@@ -113,7 +113,7 @@ test.describe('acceptance', () => {
       'analysis-row': [],
     });
     await app.id('race-combination').first().click();
-    await app.shows({ 'analysis-row': [/Total 14:40/, /Total 16:00/] });
+    await app.shows({ 'analysis-row': [/14:40/, /16:00/] });
     for (const row of await app.id('analysis-row').all()) await row.click();
     await app.tap('analysis-compare');
     await expect(app.id('chart-total').getByTestId('bar-time')).toHaveText(['16:00', '14:40']);

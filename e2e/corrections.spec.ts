@@ -28,7 +28,7 @@ test('a forgotten Finish is mended with three taps and one time, lasts, and can 
   await app.untilInView('story-preview');
   await expect(app.id('story-preview')).toContainText('3:30');
   await app.killAndRelaunch();
-  await app.shows({ 'recent-row': /Total 3:30.*Corrected/ });
+  await app.shows({ 'recent-row': /Corrected3:30$/ });
   await app.tap('recent-row', 'summary-revert');
   await app.tapAgain('dialog-confirm');
   await app.shows({ 'summary-total': '35:02:00', 'summary-revert': [] });
@@ -69,7 +69,7 @@ test("a stored doubtful result is no reference until It's right", async ({ app }
     record(database, two, splitsScript([120, 60]), 3);
     record(database, two, splitsScript([120, 15]), 2);
   });
-  await app.shows({ 'recent-row': [/Check the times/, /Station$/] });
+  await app.shows({ 'recent-row': [/Check the times/, /20273:00$/] });
   await app.id('recent-row').first().click();
   await app.shows({ 'summary-doubt': 'Push-ups took 0:15, and 1:00 in the best so far.' });
   await app.tapAgain(app.button("It's right"));
@@ -125,7 +125,7 @@ test('a name, date, note, value, split and unfinished phase reach every screen',
   for (const row of await app.id('analysis-row').all()) await app.tapAgain(row);
   await app.tap('analysis-compare');
   await app.shows({
-    'compared-workout': [/^A<b>Legs.*Ann, Ben.*Corrected/, /^BTest/],
+    'compared-workout': [/^14 Feb<b>Legs.*Ann, Ben.*Corrected/, /^5 MarTest/],
     'split-cell': ['(1:00)', '1:00', '0:05', '0:05', '1:05', '1:05'],
   });
 });

@@ -42,14 +42,15 @@ test.describe('on Live', () => {
     await app.shows({ 'live-phase-name': 'C' });
   });
 
-  test('Finish does not press Home, and "Do it again" does not press Pause', async ({ app }) => {
-    const pause = await app.id('live-pause').boundingBox();
+  test('Finish does not press Home, and "Do it again" does not press Start', async ({ app }) => {
+    const next = await app.id('live-next').boundingBox();
     await app.doubleTap('live-finish');
     await app.shows({ 'summary-total': '0:30' });
     await app.id('summary-again').evaluate((button, { y, height }) => {
       button.style.cssText += `;position:fixed;z-index:9;left:0;top:${y}px;height:${height}px`;
-    }, pause);
-    await app.doubleTap('summary-again');
+    }, next);
+    await app.doubleTap('summary-again', [0.5, 0.8]);
+    await app.doubleTap('line-up-start');
     await app.shows({ 'live-status': /Under way · 1 of 3/ });
   });
 });

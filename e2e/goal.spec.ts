@@ -48,7 +48,7 @@ test('a goal gives splits that follow the sliders, and leads on Live and in the 
   });
   await expect(app.id('phase-row').first()).toContainText('Plan 2:14');
   await expect(app.id('phase-difference').first()).toHaveText('+0:06');
-  await app.shows({ 'summary-losses': /Against men.*Farmers carry.*Sled push.*Sandbag lunges/ });
+  await app.shows({ 'summary-losses': /Against men.*Farmers carry.*Sled push.*Run 2/ });
 });
 
 test('a goal is remembered for its person, and changes no frozen template', async ({ app }) => {

@@ -50,7 +50,7 @@ test('Summary, Analysis and the story show heart rate, and storage holds none of
   await app.id('analysis-row').last().click();
   await app.tap('analysis-compare');
   await expect(app.page.getByRole('img', { name: /Heart-rate curve/ })).toBeAttached();
-  await app.page.getByRole('radio', { name: 'A', exact: true }).click();
+  await app.page.getByRole('radio').first().click();
   await app.shows({ 'heart-panel': /No heart-rate data\./ });
   expect(JSON.stringify(await app.stored())).not.toMatch(/\b(141|145|149|173|180|187)\b/);
 });

@@ -175,7 +175,7 @@ test.describe('an interval', () => {
     await app.play('leave');
     await app.wait(240);
     await expect(app.text('Workout complete')).toBeVisible();
-    await app.shows({ 'recent-row': /Total 4:00/ });
+    await app.shows({ 'recent-row': /4:00$/ });
     expect(await app.beeps()).toEqual([]);
   });
 });

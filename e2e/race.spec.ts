@@ -93,7 +93,7 @@ test('a comparison keeps to one scaling, leaves out the trash, labels odd races 
   await app.shows({
     'compared-workout': [
       /10:00$/,
-      /Other base targets or loads than A: Sled push · 50 m · 202 kg/,
+      /Other base targets or loads than on 1 Mar: Sled push · 50 m · 202 kg/,
       /Ended early, 3 of 16/,
     ],
     'time-lost': 'Ski erg +0:50',

@@ -74,7 +74,7 @@ test.describe('a live workout', () => {
     await app.wait(2);
     await app.shows({ 'unsaved-notice': [] });
     await app.killAndRelaunch();
-    await app.shows({ 'recent-row': [/Total 0:30/] });
+    await app.shows({ 'recent-row': [/0:30$/] });
   });
 
   test.describe('under a render error', () => {

@@ -235,6 +235,7 @@ for (const view of VIEWS) {
       await inspect('trend');
       await goBack(app);
       await app.tapAgain('summary-compare');
+      await app.untilInView(app.page.getByRole('checkbox', { checked: true }));
       for (const row of [1, 2, 3, 4]) await app.tapAgain(app.id('analysis-row').nth(row));
       await inspect('analysis');
       await app.tap('analysis-compare');

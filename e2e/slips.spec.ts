@@ -125,7 +125,7 @@ test('the largest circuit keeps Live small and is saved', async ({ app }) => {
   expect(await nodes()).toBeLessThan(1200);
   await app.tap('sheet-done');
   await app.killAndRelaunch();
-  await app.shows({ 'recent-row': /Circuit/, 'unsaved-notice': [] });
+  await app.shows({ 'recent-row': /A, B, C/, 'unsaved-notice': [] });
 });
 
 test("other people's times are not my best, and lists say whose they are", async ({ app }) => {
@@ -134,7 +134,7 @@ test("other people's times are not my best, and lists say whose they are", async
     record(database, two, splitsScript([45, 45]), 2, { participants: people('Ann') });
     record(database, two, splitsScript([40, 40]), 1, { participants: people('Ann', 'Ben') });
   });
-  await app.shows({ 'recent-row': [/Ann, Ben/, /Ann/, /10:00Total/] });
+  await app.shows({ 'recent-row': [/Ann, Ben/, /Ann/, /20272:00$/] });
   await app.id('recent-row').first().click();
   await app.shows({ 'summary-total': '1:20', 'summary-best': [] });
   await app.tap('summary-home');
@@ -252,5 +252,5 @@ test('a second tab says that the data is elsewhere, and can take it over', async
   await second.getByTestId('dialog-confirm').click();
   await expect(second.getByTestId('summary-total')).toBeVisible();
   await second.close();
-  await app.shows({ 'recent-row': [/Total 0:16/], 'live-bar': [] });
+  await app.shows({ 'recent-row': [/0:16$/], 'live-bar': [] });
 });

@@ -17,7 +17,8 @@ export const VIEWS = [
 function layoutFaults() {
   const isShown = element =>
     element.checkVisibility() && !element.closest('[aria-hidden=true],[role=img]');
-  const isInStrip = element => element.closest('[data-testid=suggestion]');
+  const isInStrip = element =>
+    element.closest('[data-testid=suggestion],[data-testid=person-choice]');
   const texts = [...document.querySelectorAll('[dir=auto]:not(input)')].filter(
     element => isShown(element) && !isInStrip(element),
   );

@@ -68,7 +68,7 @@ export function Field({
           maxFontSizeMultiplier={1.6}
           placeholderTextColor={palette['ink-faint']}
           // The margin is room for the message when a browser scrolls to the field.
-          className={`${FONT_CLASS} min-h-11 w-full border bg-shade py-2.5 text-body font-medium text-ink web:scroll-mb-24 ${isNarrow ? 'rounded-tile px-0 text-center' : `rounded-input pl-3 ${unit ? 'pr-7' : 'pr-3'}`} ${wraps ? 'web:field-sizing-content web:resize-none' : ''} ${isInvalid ? 'border-flame-text' : 'border-line'}`}
+          className={`${FONT_CLASS} min-h-11 w-full border bg-shade py-2.5 text-body font-medium text-ink web:scroll-mb-32 ${isNarrow ? 'rounded-tile px-0 text-center' : `rounded-input pl-3 ${unit ? 'pr-7' : 'pr-3'}`} ${wraps ? 'web:field-sizing-content web:resize-none' : ''} ${isInvalid ? 'border-flame-text' : 'border-line'}`}
           {...props}
           {...(wraps && wrappingProps(props))}
         />

@@ -7,8 +7,8 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-/** Below the caret: the rest of its field, and three lines for the field's error. */
-const FIELD_CLEARANCE = 84;
+/** Below the caret: the rest of its field, and the field's error. */
+const FIELD_CLEARANCE = 112;
 
 const Area = createContext({ bottomGap: 0, barsHeight: 0 });
 const SetBarsHeight = createContext<(change: (height: number) => number) => void>(() => {});

@@ -73,11 +73,11 @@ describe('short names', () => {
     ],
     [
       ['Alexandra Meier', 'Alexandra Müller', 'Alexander Meier'],
-      ['Alexan… Me', 'Alexan… Mü', 'Alexander'],
+      ['Alexan. Me', 'Alexan. Mü', 'Alexander'],
     ],
     [
       ['Participant 1', 'Participant 2'],
-      ['Partici… 1', 'Partici… 2'],
+      ['Partici. 1', 'Partici. 2'],
     ],
     [
       ['Maximiliane-Sophie', 'Maximiliane-Marie'],

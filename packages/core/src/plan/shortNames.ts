@@ -12,7 +12,7 @@ function shortName(name: string, others: readonly string[], most: number): strin
   if (letters.length <= most) return name;
   const first = lettersOf(name.split(' ')[0] ?? '');
   const head = (length: number) =>
-    first.length <= length ? first.join('') : `${first.slice(0, length - 1).join('')}…`;
+    first.length <= length ? first.join('') : `${first.slice(0, length - 1).join('')}.`;
   const shared = Math.max(0, ...others.map(other => sharedLength(letters, lettersOf(other))));
   if (shared < Math.min(first.length, most - 1)) return head(most);
 
@@ -22,7 +22,7 @@ function shortName(name: string, others: readonly string[], most: number): strin
   const from = telling - wordStart < most / 2 - 1 && wordStart > 0 ? wordStart : telling;
   const tail = letters.slice(from, Math.max(telling + 1, from + 2)).join('');
   const start = head(most - lettersOf(tail).length - 1);
-  return from === wordStart ? `${start} ${tail}` : `${start.replace('…', '')}…${tail}`;
+  return from === wordStart ? `${start} ${tail}` : `${start.replace(/\.$/, '')}…${tail}`;
 }
 
 /** Names of at most `most` characters that still tell these people apart. */

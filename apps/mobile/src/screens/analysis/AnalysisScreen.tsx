@@ -14,9 +14,9 @@ import {
   type Mode,
 } from '@tracker/core';
 import { Button, Choice, EmptyBox, Icon, Overline, PressableCard, Text } from '@tracker/ui';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, View, type LayoutChangeEvent } from 'react-native';
 import { ModeChoice } from '@/components/workout/ModeChoice';
 import { LONG_LIST_PROPS, TabScreen } from '@/components/layout/Screen';
 import { PersonChoice, usePersonFilter } from '@/components/people/PersonChoice';
@@ -28,6 +28,9 @@ import { RaceProgress } from './RaceProgress';
 
 /** Without a mode, that of the latest workout is shown. `firstId` leads the list, to be in view. */
 type Selection = { mode?: Mode; combination?: string; ids: string[]; firstId?: string };
+
+/** How much of the header stays in view above a preselected workout. */
+const ABOVE_FIRST = 160;
 
 type CandidateProps = {
   digest: Digest;
@@ -126,7 +129,7 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
   const [selection, setSelection] = useSelection(history, route.params, () => setPerson(undefined));
   const { combination, ids, firstId } = selection;
   const list = useRef<FlatList<Digest>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [route.params]);
+  const revealedId = useRef<string>(undefined);
   const mode = selection.mode ?? digests[0]?.mode ?? 'station';
 
   const { isCourse } = rulesOf({ mode });
@@ -146,8 +149,17 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
     setSelection({ ...selection, mode, ids: next.map(({ id }) => id) });
   }
 
+  function revealFirst({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (firstId && firstId !== revealedId.current)
+      list.current?.scrollToOffset({
+        offset: Math.max(0, layout.height - ABOVE_FIRST),
+        animated: false,
+      });
+    revealedId.current = firstId;
+  }
+
   const header = (
-    <View className="gap-2 pb-1.5">
+    <View key={firstId} className="gap-2 pb-1.5" onLayout={revealFirst}>
       <ModeChoice
         value={mode}
         onChange={next => setSelection({ mode: next, ids: [] })}
@@ -168,7 +180,7 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
         />
       )}
       {isCourse && candidates.length > 0 && (
-        <RaceProgress key={`${combination} ${firstId}`} races={candidates} startsOpen={!firstId} />
+        <RaceProgress key={combination} races={candidates} startsOpen={!firstId} />
       )}
     </View>
   );

@@ -108,6 +108,7 @@ function Transition({ store, step, name }: StepProps) {
   const place: Place = { step, of: 'transition' };
   const title = between(routine, 'transition');
   const wasTaken = splitAt(store.workout, step)?.transition !== undefined;
+  if (store.workout.recorded.timelines[0].isUnsplit) return null;
   if (!wasTaken && !(rulesOf(routine).hasTransitions && stepAfter(routine, step))) return null;
   return (
     <View className="gap-2 border-t border-line pt-3">
@@ -177,7 +178,7 @@ export function PhaseCard({ store, step, previous, onFound }: PhaseCardProps) {
           </>
         )}
         {isRoundBegun && rulesOf(routine).hasSheets && <Values {...props} />}
-        {isTimed && !isUnsplit && <Transition {...props} />}
+        {isTimed && <Transition {...props} />}
       </Card>
     </>
   );

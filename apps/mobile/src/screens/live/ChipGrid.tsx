@@ -1,4 +1,4 @@
-import { shortNames, type Participant } from '@tracker/core';
+import { clamp, shortNames, type Participant } from '@tracker/core';
 import { PRESS_CLASS, Text, Touchable } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,28 +9,33 @@ import { useLiveLayout } from './layout';
 const GUTTERS = 32;
 const GAP = 4;
 const PADDING = 4;
-const LETTER_WIDTH = 7.6;
+const CHIP_HEIGHT = { least: 44, most: 128 };
+const LETTER_WIDTH = 8.2;
 
-export type ChipPlace = { participant: Participant; shortName: string };
+export type ChipPlace = { participant: Participant; shortName: string; minHeight: number };
 
 type ChipGridProps = {
   participants: readonly Participant[];
   mostColumns: number;
+  /** The height that the chips may fill. */
+  height?: number;
   Chip: (place: ChipPlace) => ReactNode;
 };
 
 /** Chips of equal width that keep their places, with names cut so that they stay distinct. */
-export function ChipGrid({ participants, mostColumns, Chip }: ChipGridProps) {
+export function ChipGrid({ participants, mostColumns, height = 0, Chip }: ChipGridProps) {
   const { person } = useWords();
   const { clockWidth } = useLiveLayout();
   const columns = participants.length <= 2 || participants.length === 4 ? 2 : mostColumns;
   const width = Math.floor((clockWidth - GUTTERS - GAP * (columns - 1)) / columns);
+  const rows = Math.ceil(participants.length / columns);
+  const minHeight = clamp(height / rows - GAP, CHIP_HEIGHT.least, CHIP_HEIGHT.most);
   const names = shortNames(participants.map(person), Math.floor((width - PADDING) / LETTER_WIDTH));
   return (
     <View className="flex-row flex-wrap gap-1">
       {participants.map((participant, index) => (
         <View key={participant.id} style={{ width }}>
-          <Chip participant={participant} shortName={names[index] ?? ''} />
+          <Chip participant={participant} shortName={names[index] ?? ''} minHeight={minHeight} />
         </View>
       ))}
     </View>
@@ -48,6 +53,7 @@ type PersonChipProps = ChipPlace & {
 export function PersonChip({
   participant,
   shortName,
+  minHeight,
   role,
   isDone,
   isDimmed,
@@ -59,7 +65,8 @@ export function PersonChip({
       aria-checked={role === 'checkbox' ? isDone : undefined}
       testID="participant-chip"
       onPress={() => send({ type: 'mark', participantId: participant.id })}
-      className={`min-h-11 items-center justify-center rounded-tile px-0.5 py-1 ${isDone ? 'bg-chalk' : 'bg-charcoal-raised'} ${isDimmed ? 'opacity-60' : PRESS_CLASS}`}
+      className={`items-center justify-center rounded-tile border border-charcoal-raised px-0.5 ${isDone ? 'bg-chalk' : isDimmed ? '' : 'bg-charcoal-raised'} ${isDimmed ? '' : PRESS_CLASS}`}
+      style={{ minHeight }}
     >
       <Text
         variant="label"

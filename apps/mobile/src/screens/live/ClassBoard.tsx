@@ -1,14 +1,20 @@
-import { lastTapperOf } from '@tracker/core';
+import { lastTapperOf, shortNames } from '@tracker/core';
 import { Text } from '@tracker/ui';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTotalText } from '@/hooks/useClockText';
 import { dotted, useWords } from '@/i18n/words';
 import { ChipGrid } from './ChipGrid';
 import { Control, PauseOrResume } from './Controls';
 import { LaneChip } from './LaneChip';
 import { RecoveryOffer } from './Hints';
+import { useLiveLayout } from './layout';
 import { BigClock } from './PhaseClock';
 import { useShown } from './useShown';
+
+const ABOVE_CHIPS = 176;
+const CONTROLS = 84;
+const UNDO_NAME_LETTERS = 12;
 
 function ClassClock() {
   const progress = useShown(live => live.progress);
@@ -43,6 +49,8 @@ function Standing() {
 /** Live for people who each go at their own pace: their chips take the place of Next. */
 export function ClassBoard() {
   const participants = useShown(({ session }) => session.participants);
+  const { height, isOnSide } = useLiveLayout();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <>
       <View>
@@ -50,21 +58,29 @@ export function ClassBoard() {
         <ClassClock />
       </View>
       <RecoveryOffer />
-      <ChipGrid participants={participants} mostColumns={3} Chip={LaneChip} />
+      <ChipGrid
+        participants={participants}
+        mostColumns={3}
+        height={height - top - bottom - (isOnSide ? ABOVE_CHIPS : ABOVE_CHIPS + CONTROLS)}
+        Chip={LaneChip}
+      />
     </>
   );
 }
 
 export function ClassControls() {
   const { t, person } = useWords();
+  const participants = useShown(({ session }) => session.participants);
   const tapper = useShown(({ session }) => lastTapperOf(session));
+  const name =
+    tapper && shortNames(participants.map(person), UNDO_NAME_LETTERS)[participants.indexOf(tapper)];
   return (
     <View className="flex-row gap-2 px-4 pb-3 pt-2 web:touch-none">
       <Control
         type="undo"
         icon="undo"
         className="flex-2"
-        label={tapper ? t('people.undo', { name: person(tapper) }) : t('common.undo')}
+        label={tapper ? t('people.undo', { name }) : t('common.undo')}
         testID="live-undo"
       />
       <PauseOrResume />

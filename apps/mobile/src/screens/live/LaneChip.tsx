@@ -1,9 +1,11 @@
 import { isUnderWay, laneOf, netMsOf, formatMs, type Progress } from '@tracker/core';
-import { Text } from '@tracker/ui';
+import { Text, type TextProps } from '@tracker/ui';
 import { useClockText } from '@/hooks/useClockText';
 import { useWords } from '@/i18n/words';
 import { PersonChip, type ChipPlace } from './ChipGrid';
 import { useShown } from './useShown';
+
+const TALL_CHIP = 80;
 
 /** Only plain values, so that another person's tap renders nothing here. */
 function useLane<Part>(id: string, select: (lane: Progress) => Part): Part {
@@ -11,7 +13,7 @@ function useLane<Part>(id: string, select: (lane: Progress) => Part): Part {
 }
 
 /** Counts down to the person's start, then up from it. */
-function LaneClock({ id }: { id: string }) {
+function LaneClock({ id, variant }: Pick<TextProps, 'variant'> & { id: string }) {
   const pausedAt = useLane(id, ({ pause }) => pause?.at);
   const pausedMs = useLane(id, lane => lane.pausedMs);
   const text = useClockText({
@@ -20,7 +22,7 @@ function LaneClock({ id }: { id: string }) {
     countdownMs: useLane(id, ({ open }) => open?.lengthMs),
   });
   return (
-    <Text variant="heading" tone="chalk" tabular maxFontSizeMultiplier={1.1} testID="chip-time">
+    <Text variant={variant} tone="chalk" tabular maxFontSizeMultiplier={1.1} testID="chip-time">
       {text}
     </Text>
   );
@@ -34,6 +36,7 @@ export function LaneChip(place: ChipPlace) {
   const isFinishOnly = useShown(({ session }) => session.ownPace?.isFinishOnly);
   const step = useLane(id, ({ open }) => (open?.kind === 'phase' ? open.step : undefined));
   const finishMs = useLane(id, lane => (lane.open ? undefined : netMsOf(lane)));
+  const variant = place.minHeight >= TALL_CHIP ? 'dialog' : 'heading';
   const isDone = finishMs !== undefined;
   const isDimmed = useLane(id, lane => !isDone && !isUnderWay(lane));
   const phase = step && (isFinishOnly ? t('live.running') : stepLabel(step, routine));
@@ -50,11 +53,11 @@ export function LaneChip(place: ChipPlace) {
         {phase ?? t(isDone ? 'people.finished' : 'live.preStart')}
       </Text>
       {isDone ? (
-        <Text variant="heading" tabular maxFontSizeMultiplier={1.1} testID="chip-time">
+        <Text variant={variant} tabular maxFontSizeMultiplier={1.1} testID="chip-time">
           {formatMs(finishMs)}
         </Text>
       ) : (
-        <LaneClock id={id} />
+        <LaneClock id={id} variant={variant} />
       )}
     </PersonChip>
   );

@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useWorkout } from '@/stores/history';
 import { CANVAS, StoryCanvas } from './StoryCanvas';
 import { storyContent } from './storyContent';
-import { usePlacement } from './usePlacement';
+import { usePlacement, type Placement } from './usePlacement';
 
 const NUDGES = [
   ['left', { x: -0.05 }],
@@ -25,15 +25,38 @@ const NUDGES = [
   ['add', { scale: 1.1 }],
 ] as const;
 
-function StoryEditor({ workout }: { workout: Workout }) {
-  const words = useWords();
-  const { t } = words;
-  const [key, setKey] = useState<string>();
+function Nudges({ onNudge }: { onNudge: (change: Partial<Placement>) => void }) {
+  const { t } = useWords();
+  return (
+    <View className="flex-row justify-center gap-1 pb-2">
+      {NUDGES.map(([name, change]) => (
+        <Button
+          key={name}
+          repeats
+          size="icon"
+          look="light"
+          icon={name}
+          label={t(`story.${name}`)}
+          onPress={() => onNudge(change)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** For everybody, or for the person with this key. */
+function useStoryContent(workout: Workout, key: string | undefined) {
   const place = workout.participants.findIndex(person => personKey(person) === key);
   const personal = personalWorkouts(workout)[place];
   const member = personal ? undefined : personResults(workout)[place];
   const maxBpm = useHeart(personal ?? workout)?.report?.overall.maxBpm;
-  const content = storyContent(words, personal ?? workout, maxBpm, member);
+  return storyContent(useWords(), personal ?? workout, maxBpm, member);
+}
+
+function StoryEditor({ workout }: { workout: Workout }) {
+  const { t } = useWords();
+  const [key, setKey] = useState<string>();
+  const content = useStoryContent(workout, key);
   const canvas = useRef<View>(null);
   const [photo, setPhoto] = useState<{ uri: string; isLoaded: boolean }>();
   const [isBusy, setIsBusy] = useState(false);
@@ -157,21 +180,7 @@ function StoryEditor({ workout }: { workout: Workout }) {
       <Text variant="caption" tone="ink-soft" className="px-5 py-2 text-center">
         {t(photo ? 'story.placeHint' : 'story.transparent')}
       </Text>
-      {photo && (
-        <View className="flex-row justify-center gap-1 pb-2">
-          {NUDGES.map(([name, change]) => (
-            <Button
-              key={name}
-              repeats
-              size="icon"
-              look="light"
-              icon={name}
-              label={t(`story.${name}`)}
-              onPress={() => nudge(change)}
-            />
-          ))}
-        </View>
-      )}
+      {photo && <Nudges onNudge={nudge} />}
     </PushedScreen>
   );
 }

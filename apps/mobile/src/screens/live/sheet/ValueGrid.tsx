@@ -1,6 +1,7 @@
 import {
   readRoundValue,
   rowKey,
+  shortNames,
   type Exercise,
   type Participant,
   type ValueCell,
@@ -25,6 +26,7 @@ type GridProps = {
 
 /** With more, a name takes a line of its own. */
 const MOST_BESIDE_NAME = 3;
+const NAME_LETTERS = 10;
 const NAME_CLASS = 'w-[30%]';
 
 function ValueRow({ exercise, ...field }: ValueFieldProps & { exercise: Exercise }) {
@@ -107,6 +109,7 @@ export function ValueGrid({ round, participants, columns, inputs }: GridProps) {
     return participant && place && { round, participantId: participant.id, column: place.column };
   };
   const isBeside = columns.length <= MOST_BESIDE_NAME;
+  const shortened = shortNames(participants.map(person), NAME_LETTERS);
   return participants.map((participant, row) => {
     const participantId = participant.id;
     const name = person(participant);
@@ -131,7 +134,7 @@ export function ValueGrid({ round, participants, columns, inputs }: GridProps) {
             role="heading"
             className={isBeside ? `${NAME_CLASS} pr-1 pt-3` : ''}
           >
-            {name}
+            {isBeside ? shortened[row] : name}
           </Text>
           <View className={`flex-row gap-0.5 ${isBeside ? 'flex-1' : ''}`}>{fields}</View>
         </View>
