@@ -114,7 +114,7 @@ test.describe('acceptance', () => {
     });
     await app.id('race-combination').first().click();
     await app.shows({ 'analysis-row': [/14:40/, /16:00/] });
-    for (const row of await app.id('analysis-row').all()) await row.click();
+    for (const row of await app.id('analysis-row').all()) await app.tapAgain(row);
     await app.tap('analysis-compare');
     await expect(app.id('chart-total').getByTestId('bar-time')).toHaveText(['16:00', '14:40']);
   });
