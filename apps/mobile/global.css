@@ -1,6 +1,5 @@
 @import 'tailwindcss';
 @import 'uniwind';
-@import 'heroui-native/styles';
 
 @config '../../packages/ui/src/theme/tailwind.config.cjs';
 

@@ -1,5 +1,6 @@
-import { Slider } from 'heroui-native/slider';
+import { useState } from 'react';
 import { Platform, View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -24,6 +25,9 @@ const KEY_STEPS: Record<string, number> = {
   End: Infinity,
 };
 
+const THUMB = 44;
+const SLOP = 6;
+
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A slider that also works by button, keyboard and screen reader. */
@@ -37,6 +41,18 @@ export function StepSlider({
   const { name } = labels;
   const move = (steps: number) =>
     onChange(current => Math.min(max, Math.max(min, current + steps * step)));
+  const [width, setWidth] = useState(0);
+
+  function moveTo({ x }: { x: number }) {
+    const share = Math.min(1, Math.max(0, (x - THUMB / 2) / (width - THUMB)));
+    if (width > THUMB) onChange(() => min + Math.round((share * (max - min)) / step) * step);
+  }
+
+  // Sideways only, so that a scroll which starts on the slider changes nothing.
+  const gesture = Gesture.Race(
+    Gesture.Pan().runOnJS(true).activeOffsetX([-SLOP, SLOP]).failOffsetY([-2 * SLOP, 2 * SLOP]).onStart(moveTo).onUpdate(moveTo),
+    Gesture.Tap().runOnJS(true).maxDistance(SLOP).onStart(moveTo),
+  );
   const assistiveProps =
     Platform.OS === 'web'
       ? {
@@ -75,33 +91,30 @@ export function StepSlider({
           testID={`${testID}-minus`}
           onPress={() => move(-1)}
         />
-        <View className="flex-1">
-          <Slider
-            value={value}
-            minValue={min}
-            maxValue={max}
-            step={step}
-            animation="disable-all"
-            onChange={next => onChange(() => Number(next))}
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View
+            collapsable={false}
+            className="h-11 flex-1 px-5.5"
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           >
-            <Slider.Track className="h-11 bg-transparent">
-              <View className="h-2 rounded-full bg-recessed" />
-              <Slider.Fill className="top-4.5 bottom-4.5 rounded-full bg-flame" />
-              <Slider.Thumb
+            <View className="flex-1 flex-row items-center">
+              <View className="absolute inset-x-0 h-2 rounded-full bg-recessed" />
+              <View className="h-2 rounded-full bg-flame" style={{ width: `${((value - min) / (max - min)) * 100}%` }} />
+              <View
+                role="slider"
                 aria-label={name}
                 aria-valuemin={min}
                 aria-valuemax={max}
                 aria-valuenow={value}
                 aria-valuetext={labels.value}
-                classNames={{
-                  thumbContainer: 'size-11 rounded-full bg-card p-1.5',
-                  thumbKnob: 'rounded-full border-4 border-flame bg-card',
-                }}
+                className="-ml-5.5 size-11 shrink-0 rounded-full p-1.5"
                 {...assistiveProps}
-              />
-            </Slider.Track>
-          </Slider>
-        </View>
+              >
+                <View className="flex-1 rounded-full border-4 border-flame bg-card" />
+              </View>
+            </View>
+          </View>
+        </GestureDetector>
         <Button
           repeats
           size="icon"

@@ -1,4 +1,3 @@
-import { Switch } from 'heroui-native/switch';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,22 +30,10 @@ export function Toggle({ label, caption, isOn, isDisabled, onChange, testID }: T
           </Text>
         )}
       </View>
-      <View aria-hidden className="pointer-events-none">
-        {/* The library's animated thumb does not move in a browser. */}
-        <Switch
-          role="none"
-          aria-checked={undefined}
-          tabIndex={-1}
-          isSelected={isOn}
-          isDisabled={isDisabled}
-          isAnimatedStyleActive={false}
-          className={isOn ? 'bg-flame-fill' : 'bg-stone'}
-        >
-          <Switch.Thumb
-            isAnimatedStyleActive={false}
-            className={`bg-card ${isOn ? 'right-0.5' : 'left-0.5'}`}
-          />
-        </Switch>
+      <View
+        className={`h-7 w-12 rounded-full p-0.5 ${isOn ? 'items-end bg-flame-fill' : 'items-start bg-ink-faint'} ${isDisabled ? 'opacity-40' : ''}`}
+      >
+        <View className="size-6 rounded-full bg-card" />
       </View>
     </Touchable>
   );

@@ -1,4 +1,3 @@
-import { UiProvider } from '@tracker/ui';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -19,7 +18,7 @@ export function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
         <KeyboardRoot>
-          <UiProvider>
+          
             <WordsProvider>
               <CrashBoundary>
                 {stage === 'ready' && <Navigator />}
@@ -27,7 +26,7 @@ export function App() {
                 <ConfirmHost />
               </CrashBoundary>
             </WordsProvider>
-          </UiProvider>
+          
         </KeyboardRoot>
         <Toasts />
       </SafeAreaProvider>
