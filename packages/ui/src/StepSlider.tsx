@@ -50,7 +50,12 @@ export function StepSlider({
 
   // Sideways only, so that a scroll which starts on the slider changes nothing.
   const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-SLOP, SLOP]).failOffsetY([-2 * SLOP, 2 * SLOP]).onStart(moveTo).onUpdate(moveTo),
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-SLOP, SLOP])
+      .failOffsetY([-2 * SLOP, 2 * SLOP])
+      .onStart(moveTo)
+      .onUpdate(moveTo),
     Gesture.Tap().runOnJS(true).maxDistance(SLOP).onStart(moveTo),
   );
   const assistiveProps =
@@ -99,7 +104,10 @@ export function StepSlider({
           >
             <View className="flex-1 flex-row items-center">
               <View className="absolute inset-x-0 h-2 rounded-full bg-recessed" />
-              <View className="h-2 rounded-full bg-flame" style={{ width: `${((value - min) / (max - min)) * 100}%` }} />
+              <View
+                className="h-2 rounded-full bg-flame"
+                style={{ width: `${((value - min) / (max - min)) * 100}%` }}
+              />
               <View
                 role="slider"
                 aria-label={name}

@@ -18,15 +18,13 @@ export function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
         <KeyboardRoot>
-          
-            <WordsProvider>
-              <CrashBoundary>
-                {stage === 'ready' && <Navigator />}
-                {stage === 'elsewhere' && <OpenElsewhere />}
-                <ConfirmHost />
-              </CrashBoundary>
-            </WordsProvider>
-          
+          <WordsProvider>
+            <CrashBoundary>
+              {stage === 'ready' && <Navigator />}
+              {stage === 'elsewhere' && <OpenElsewhere />}
+              <ConfirmHost />
+            </CrashBoundary>
+          </WordsProvider>
         </KeyboardRoot>
         <Toasts />
       </SafeAreaProvider>

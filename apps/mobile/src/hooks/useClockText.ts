@@ -38,14 +38,18 @@ function everySecond(elapsedMs: () => number, repaint: () => void): () => void {
 
 /** Wakes only when the shown second changes. For leaf components, so that a tick renders nothing else. */
 export function useClockText({ progress, fromMs, countdownMs, showsOvertime }: ClockSpec): string {
-  const elapsedMs = () => (fromMs === undefined ? 0 : clockAt(progress, liveNow()) - fromMs);
+  // A countdown turns on the whole seconds before its end, wherever it began.
+  const fullSeconds = Math.ceil((countdownMs ?? 0) / 1000);
+  const leadMs = fullSeconds * 1000 - (countdownMs ?? 0);
+  const elapsedMs = () =>
+    leadMs + (fromMs === undefined ? 0 : clockAt(progress, liveNow()) - fromMs);
 
   const subscribe = (repaint: () => void) =>
     progress.pause || fromMs === undefined ? () => {} : everySecond(elapsedMs, repaint);
 
   const seconds = useSyncExternalStore(subscribe, () => wholeSeconds(elapsedMs()));
   if (countdownMs === undefined) return formatSeconds(seconds);
-  const left = countdownMs / 1000 - seconds;
+  const left = fullSeconds - seconds;
   return left < 0 && showsOvertime ? formatDifference(-left) : formatSeconds(Math.max(0, left));
 }
 

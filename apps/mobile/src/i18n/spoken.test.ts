@@ -1,5 +1,12 @@
 import { cueForTap, progressOf, referenceOf } from '@tracker/core';
-import { play, raceOf, routineOf, splitsScript, workoutOf } from '@tracker/core/src/testing';
+import {
+  people,
+  play,
+  raceOf,
+  routineOf,
+  splitsScript,
+  workoutOf,
+} from '@tracker/core/src/testing';
 import { createInstance } from 'i18next';
 import { LANGUAGES } from './languages';
 import { spokenCue, spokenTime } from './spoken';
@@ -82,4 +89,21 @@ test('rounds are announced, and no German number reads as an ordinal', () => {
     ['Round 2, Plank, one minute', 'Runde 2, Plank, eine Minute'],
     ['Last round. Plank, one minute', 'Letzte Runde. Plank, eine Minute'],
   ]);
+});
+
+test('a class hears each finisher’s name and time, the last one’s too', () => {
+  const options = { participants: people('Ann', 'Ben'), ownPace: { gapSec: 10 } };
+  const script = [65, { mark: 'Ann' }, 25, { mark: 'Ben' }];
+  const said = [2, 4].map(
+    taps => saidAfter(routineOf('station', ['Row']), script.slice(0, taps), undefined, options)[0],
+  );
+  expect(said).toEqual(['Ann, one oh five', 'Ben, one twenty. Finished']);
+});
+
+test('done early in an EMOM, what comes next is the next exercise', () => {
+  const emom = routineOf('interval', [{ name: 'Row', workSec: 45, restSec: 15 }], {
+    rounds: 2,
+    isEmom: true,
+  });
+  expect(saidAfter(emom, [35, 'next'])[0]).toBe('Rest. Next: Row');
 });

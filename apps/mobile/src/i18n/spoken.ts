@@ -5,6 +5,7 @@ import {
   isLoadPerHand,
   netMsOf,
   rulesOf,
+  stepAfter,
   upcomingStep,
   wholeSeconds,
   type Cue,
@@ -101,7 +102,8 @@ function whatToDo(words: Words, routine: Routine, open: Span): string {
   if (isExercise(open))
     return sentences(spokenRound(words, routine, open.step), spokenStep(words, open.step));
   if (open.kind === 'sheet') return t('spoken.enterValues');
-  const next = upcomingStep(routine, open);
+  const upcoming = upcomingStep(routine, open);
+  const next = upcoming?.kind === 'rest' ? stepAfter(routine, upcoming) : upcoming;
   return sentences(
     open.kind === 'preStart' && t('live.getReady'),
     open.kind !== 'preStart' && durationOf(open) !== undefined && t('workout.rest'),
@@ -158,8 +160,10 @@ export function spokenCue(
   const { kind, progress } = cue;
   const { open } = progress;
   if (progress.lanes) {
-    const startsAll = open && whatToDo(words, routine, open);
-    return spokenForLane(words, plan, cue) || startsAll || t('spoken.finished');
+    const forLane = spokenForLane(words, plan, cue);
+    return open
+      ? forLane || whatToDo(words, routine, open)
+      : sentences(forLane, t('spoken.finished'));
   }
   if (kind === 'halfway' || kind === 'zero') return t(`spoken.${kind}`);
   const { split, gap } = kind === 'begin' ? {} : splitIn(words, progress, reference);

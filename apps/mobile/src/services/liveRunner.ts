@@ -6,9 +6,8 @@ import {
   recoverSession,
   REOPENING_MS,
   reopenSession,
-  rulesOf,
-  splitPlanOf,
   startSession,
+  withGoals,
   type Command,
   type Plan,
   type Progress,
@@ -94,21 +93,16 @@ function tick() {
 }
 
 /** False if another workout is live. */
-export function startWorkout({ templateId, routine, participants, ownPace: pace }: Plan): boolean {
+export function startWorkout(wanted: Plan): boolean {
   if (useLive.getState().live) return false;
   startLiveClock();
   const preferences = usePreferences.getState();
+  const plan = withGoals(wanted, people => goalIn(preferences, people));
   const hasLongPreStart = preferences.longPreStart || undefined;
-  const ownPace = rulesOf(routine).hasOwnPace ? pace : undefined;
-  const splitPlan = splitPlanOf(routine, goalIn(preferences, participants));
-  const session = startSession(
-    { templateId, routine, participants, splitPlan, ownPace, hasLongPreStart },
-    newId(),
-    new Date(),
-  );
+  const session = startSession({ ...plan, hasLongPreStart }, newId(), new Date());
   database.sessions.begin({ ...session, checkpoint: checkpointNow() });
-  rememberRoutine(routine);
-  rememberPeople(participants);
+  rememberRoutine(plan.routine);
+  rememberPeople(plan.participants);
   useIsMuted.setState(false);
   begin(session, 0);
   return true;

@@ -63,7 +63,7 @@ export function readLineUp(lineUp: LineUp, roster: Roster): FormReading<Who> {
   });
 }
 
-/** Switches a remembered person on or off. */
+/** Switches a remembered person on or off. The line-up takes the order of the chips. */
 export function withPersonToggled(
   lineUp: LineUp,
   person: Person,
@@ -75,5 +75,14 @@ export function withPersonToggled(
     return !own || personKey(own) !== personKey(person);
   });
   const isOn = others.length < lineUp.rows.length;
-  return { ...lineUp, rows: isOn ? others : [...others, { ...person, id, isPicked: true }] };
+  if (isOn) return { ...lineUp, rows: others };
+  const order = [OWNER_KEY, ...roster.people.map(personKey)];
+  const placeOf = (row: LineUp['rows'][number]) => {
+    const own = personIn(row, roster);
+    return own && order.includes(personKey(own)) ? order.indexOf(personKey(own)) : order.length;
+  };
+  return {
+    ...lineUp,
+    rows: [...others, { ...person, id, isPicked: true }].sort((a, b) => placeOf(a) - placeOf(b)),
+  };
 }

@@ -55,6 +55,14 @@ test('a chip switches a person on or off, also one who was typed; one who is for
   expect([namesIn(changed), namesIn(changed, rosterOf([ana]))]).toEqual([['Me', 'Ben'], ['Me']]);
 });
 
+test('whoever is switched on takes their chip’s place', () => {
+  expect(namesIn(withPersonToggled({ rows: people('Dev', 'Ben') }, ana, 'new', roster))).toEqual([
+    'Ana',
+    'Ben',
+    'Dev',
+  ]);
+});
+
 test('own pace needs two people and a gap that can be read', () => {
   const read = (names, gap) => readLineUp({ rows: people(...names), isOwnPace: true, gap }, roster);
   expect(read(['Me'], 'x').value.ownPace).toBeUndefined();

@@ -87,6 +87,8 @@ const ownPaceSchema = z.object({
   gapSec: count,
   /** A person's one tap is their finish. */
   isFinishOnly: flag,
+  /** By participant id, for those with a goal of their own. */
+  splitPlans: z.optional(z.record(z.string(), splitPlanSchema)),
 });
 
 const planShape = {

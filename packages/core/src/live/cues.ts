@@ -70,14 +70,9 @@ function cueForLaneTap(
   at: number,
 ): Cue | undefined {
   const tap = events.at(-1);
-  if (!progress.open) return { at, kind: 'end', progress };
-  if (tap?.type !== 'mark') return undefined;
-  return {
-    at,
-    kind: 'next',
-    progress,
-    lane: participants.findIndex(({ id }) => id === tap.participantId),
-  };
+  const kind = progress.open ? 'next' : 'end';
+  if (tap?.type !== 'mark') return progress.open ? undefined : { at, kind, progress };
+  return { at, kind, progress, lane: participants.findIndex(({ id }) => id === tap.participantId) };
 }
 
 /** What answers the session's latest tap, or Start. Only a tap that changes the phase has one. */

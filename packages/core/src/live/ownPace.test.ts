@@ -13,8 +13,10 @@ import {
   progressOf,
   rankingOf,
   recoverSession,
+  reopenSession,
   resultOf,
   stepsToCorrect,
+  withGoals,
   withPersonal,
   workoutSchema,
 } from '..';
@@ -189,6 +191,33 @@ describe('a result at one’s own pace', () => {
     expect(
       withPersonal(mended, correctWorkout(again, again.recorded, START_MS)).correction,
     ).toBeUndefined();
+  });
+
+  test('has its own goal, and no correction of it touches the class’s name or note', () => {
+    const goalOf = ([first, second]) =>
+      first.name === 'Ben' && !second ? { seconds: 5100, ownSplits: {} } : undefined;
+    const { ownPace } = withGoals({ routine: raceOf(), ...classOf() }, goalOf);
+    const race = workoutOf(raceOf(), [300, ben, 5, 'finish'], { ...classOf(), ownPace });
+    const named = corrected(race, { name: 'Monday', note: 'Hot' });
+    const parts = personalWorkouts(named);
+    expect(parts.map(({ splitPlan, correction }) => [splitPlan?.goalSeconds, correction])).toEqual([
+      [undefined, undefined],
+      [5100, undefined],
+      [undefined, undefined],
+    ]);
+    const reverted = withPersonal(named, correctWorkout(parts[1], parts[1].recorded, START_MS));
+    expect(resultOf(reverted)).toMatchObject({ name: 'Monday', note: 'Hot' });
+  });
+
+  test('goes on running after Back to workout, though somebody was due to start', () => {
+    const { session } = play(two, [50, 'finish'], classOf(30));
+    const { pause, lanes } = progressOf(reopenSession(session, 70_000), 70_000);
+    expect([pause, ...lanes.map(({ origin }) => origin.at)]).toEqual([
+      undefined,
+      0,
+      30_000,
+      60_000,
+    ]);
   });
 
   test('with finish times only has a total, no splits, and is doubted against the best', () => {

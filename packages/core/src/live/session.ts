@@ -113,6 +113,7 @@ export function applyCommand(session: Session, command: Command, at: number): Se
  */
 export function reopenSession(completed: Session, at: number): Session {
   const session = withEvent(completed, { type: 'undo', at });
+  if (session.ownPace) return session;
   const endedAt = progressOf(completed, at).closed.at(-1)?.end.at ?? at;
   const deadline = deadlineOf(progressOf(session, endedAt)) ?? Infinity;
   return deadline <= at ? withEvent(session, { type: 'pause', at: endedAt }) : session;

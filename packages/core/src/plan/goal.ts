@@ -1,5 +1,5 @@
 import { derivedFrom, sum } from '../collections';
-import type { Goal, RaceField, Routine, SplitPlan } from '../formats/schemas';
+import type { Goal, Person, Plan, RaceField, Routine, SplitPlan } from '../formats/schemas';
 import { apportion } from '../seconds';
 import { rulesOf } from './modes';
 import { RUN_TARGET, standardOf } from './race';
@@ -74,6 +74,25 @@ export function splitPlanOf(routine: Routine, goal: Goal | undefined): SplitPlan
     field: goal.field,
     splits: stepsOf(routine).map(({ index }) => [secondsOf(`${index}`), secondsOf(`${index}t`)]),
   };
+}
+
+/** A plan as it starts: with the goals that its people have now, and at their own pace only if its mode allows. */
+export function withGoals(
+  { templateId, routine, participants, ownPace }: Plan,
+  goalOf: (people: readonly Person[]) => Goal | undefined,
+): Plan {
+  const plan = {
+    templateId,
+    routine,
+    participants,
+    splitPlan: splitPlanOf(routine, goalOf(participants)),
+  };
+  if (!ownPace || !rulesOf(routine).hasOwnPace) return plan;
+  const own = participants.flatMap(person => {
+    const splitPlan = splitPlanOf(routine, goalOf([person]));
+    return splitPlan ? [[person.id, splitPlan] as const] : [];
+  });
+  return { ...plan, ownPace: { ...ownPace, splitPlans: Object.fromEntries(own) } };
 }
 
 export const plannedTotal = ({ splits }: SplitPlan) => sum(splits.flat());

@@ -1,3 +1,4 @@
+import { sum } from '../collections';
 import { RACE_STATIONS, type RaceStation, type Routine } from '../formats/schemas';
 import { nameKey, plainForm, type Reading } from '../input/text';
 import { readTime } from '../input/time';
@@ -19,14 +20,21 @@ type Split = { line: number; seconds: number; field?: string };
 
 /** Also what only looks like one, such as 4.28, so that it is refused and not taken for a label. */
 const TIME = /\d+(?::\d+)+(?:[.,]\d+)?|(?<![\d.,])\d\d?[.,]\d\d(?![\d.,])/g;
-const DIGITS_AT_END = /\d+\s*$/g;
+const DIGITS_AT_END = /^\s*\d+\s*$|(?<=\p{L}.*\s)\d{3,6}\s*$/gu;
+/** `Run 1:4:28` is no hour. */
+const ODD_HOURS = /:\d:/;
+const FEWEST_FOR_TOTAL = 8;
+/** Published splits are rounded one by one. */
+const ROUNDING_SECONDS = 20;
+const UNIT = /^\s*(min|h)\b/i;
+const LETTER = /\p{L}/u;
 
 /** A field of one line turns the line breaks of a paste into spaces. */
 export function looksLikeSplits(typed: string): boolean {
   return typed.trim().includes('\n') || (typed.slice(0, 200).match(TIME)?.length ?? 0) > 1;
 }
 
-/** A label stands before its time, on the same line or alone on the one above. */
+/** A label stands before its time, after it, or alone on the line above. */
 function entriesIn(text: string): Entry[] {
   const pattern = text.includes(':') || text.match(TIME) ? TIME : DIGITS_AT_END;
   let above = '';
@@ -36,7 +44,9 @@ function entriesIn(text: string): Entry[] {
     const entries = [...content.matchAll(pattern)].map(({ 0: time, index: at }): Entry => {
       const own = content.slice(from, at);
       from = at + time.length;
-      return { line: index + 1, label: /\p{L}/u.test(own) ? own : above, time };
+      const label =
+        [own, content.slice(from).replace(UNIT, ''), above].find(text => LETTER.test(text)) ?? '';
+      return { line: index + 1, label, time };
     });
     if (content.trim() !== '') above = entries.length > 0 ? '' : content;
     return entries;
@@ -64,10 +74,12 @@ function splitsIn(
   let lastRun = -2;
   for (const { line, label, time } of entries) {
     const kind = kindOf(label, wordsFor);
-    if (kind === 'total') continue;
-    const seconds = readTime(time).value;
-    if (seconds === undefined) return { problem: { code: 'pastedNoTime', line } };
-    if (kind === undefined || kind === 'transitions') {
+    const seconds = ODD_HOURS.test(time) ? undefined : readTime(time).value;
+    if (seconds === undefined) {
+      if (kind === 'total') continue;
+      return { problem: { code: 'pastedNoTime', line } };
+    }
+    if (kind === undefined || kind === 'transitions' || kind === 'total') {
       splits.push({ line, seconds, field: kind });
       continue;
     }
@@ -101,7 +113,21 @@ function assign(splits: readonly Split[], routine: Routine): Reading<Record<stri
   return { value: typed };
 }
 
-/** The texts for the fields of a past race, from its splits as pasted. Totals among them are passed over. */
+/** Sets the totals aside. A time without a label that is as long as all the others together is one too. */
+function withoutTotals(all: readonly Split[]): { splits: Split[]; totalSeconds: number } {
+  const allSeconds = sum(all.map(({ field, seconds }) => (field === 'total' ? 0 : seconds)));
+  const isTotal = ({ field, seconds }: Split) =>
+    field === 'total' ||
+    (field === undefined &&
+      all.length > FEWEST_FOR_TOTAL &&
+      seconds * 2 >= allSeconds - ROUNDING_SECONDS);
+  return {
+    splits: all.filter(split => !isTotal(split)),
+    totalSeconds: Math.max(0, ...all.filter(isTotal).map(({ seconds }) => seconds)),
+  };
+}
+
+/** The texts for the fields of a past race, from its splits as pasted. A finish time among them gives the transitions. */
 export function readPastedSplits(
   text: string,
   routine: Routine,
@@ -114,5 +140,11 @@ export function readPastedSplits(
   const crowded = entries.find(({ line }, index) => line === entries[index + 1]?.line);
   if (crowded && !isOneLine) return { problem: { code: 'pastedTwoTimes', line: crowded.line } };
   const { value, problem } = splitsIn(entries, routine, wordsFor);
-  return problem ? { problem } : assign(value, routine);
+  if (problem) return { problem };
+  const { splits, totalSeconds } = withoutTotals(value);
+  const assigned = assign(splits, routine);
+  const restSeconds = totalSeconds - sum(splits.map(({ seconds }) => seconds));
+  return assigned.value && restSeconds >= 0
+    ? { value: { transitions: formatSeconds(restSeconds), ...assigned.value } }
+    : assigned;
 }

@@ -31,12 +31,15 @@ function personalResult(result: Result, place: number): Result {
 export const personalWorkouts = derivedFrom(
   ({ ownPace, correction, confirmedIds, ...workout }: Workout): Workout[] =>
     (ownPace ? workout.participants : []).map((participant, place) => {
-      const recorded = personalResult(workout.recorded, place);
+      // The name and the note are the class's, and no correction of this person's.
+      const { name, note } = correction ?? workout.recorded;
+      const recorded = personalResult({ ...workout.recorded, name, note }, place);
       const corrected = correction && personalResult(correction, place);
       return {
         ...workout,
         id: workout.id + SEPARATOR + participant.id,
         participants: [participant],
+        splitPlan: ownPace?.splitPlans?.[participant.id] ?? workout.splitPlan,
         recorded,
         ...(confirmedIds?.includes(participant.id) && { isConfirmed: true }),
         ...(corrected && !isSame(corrected, recorded) && { correction: corrected }),
@@ -44,14 +47,14 @@ export const personalWorkouts = derivedFrom(
     }),
 );
 
-/** A class's record once one person's part of it has been corrected or confirmed. */
+/** A class's record once one person's times have been corrected or confirmed. */
 export function withPersonal(record: Workout, personal: Workout): Workout {
   const place = personalWorkouts(record).findIndex(({ id }) => id === personal.id);
   const timelines: Result['timelines'] = [...resultOf(record).timelines];
-  const [before, own] = [timelines[place], resultOf(personal)];
+  const before = timelines[place];
   if (!before) return record;
-  timelines[place] = { ...own.timelines[0], wait: before.wait };
-  const result = { ...own, startedAt: shifted(own.startedAt, -waitMsOf(before)), timelines };
+  timelines[place] = { ...resultOf(personal).timelines[0], wait: before.wait };
+  const result = { ...resultOf(record), timelines };
   const others = (record.confirmedIds ?? []).filter(id => !before.participantIds.includes(id));
   return {
     ...correctWorkout(record, result, Date.parse(personal.revisedAt)),

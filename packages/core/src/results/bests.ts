@@ -1,4 +1,4 @@
-import { derivedFrom, sum } from '../collections';
+import { derivedFrom } from '../collections';
 import type { Plan, Workout } from '../formats/schemas';
 import { rulesOf } from '../plan/modes';
 import { peopleKey } from '../plan/people';
@@ -11,7 +11,6 @@ import { isOutOfLine } from './doubts';
 type Bests = {
   best: Digest;
   bestSplitsMs: readonly number[];
-  bestTransitionsMs: number;
   count: number;
 };
 
@@ -37,11 +36,9 @@ function isDoubtful(digest: Digest, best: Digest | undefined) {
 const faster = (a: number, b = 0) => (a > 0 && b > 0 ? Math.min(a, b) : a || b);
 
 function improved(bests: Bests | undefined, digest: Digest): Bests {
-  const transitionsMs = digest.isUnsplit ? 0 : digest.netMs - sum(digest.splitsMs);
   return {
     best: bests && bests.best.netMs <= digest.netMs ? bests.best : digest,
     bestSplitsMs: digest.splitsMs.map((ms, step) => faster(ms, bests?.bestSplitsMs[step])),
-    bestTransitionsMs: faster(transitionsMs, bests?.bestTransitionsMs),
     count: (bests?.count ?? 0) + 1,
   };
 }
@@ -77,14 +74,9 @@ export function bestFor(
   return rank(history).contests.get(contest)?.best;
 }
 
-/** What has been achieved so far by the same people at the same work as in `digest`. */
-export function bestsLike(digest: Digest, history: readonly Digest[]): Bests | undefined {
-  return rank(history).contests.get(contestOf(digest));
-}
-
 /** An only result has beaten nothing. */
 export function isBest(digest: Digest, history: readonly Digest[]): boolean {
-  const bests = bestsLike(digest, history);
+  const bests = rank(history).contests.get(contestOf(digest));
   return bests?.best === digest && bests.count > 1;
 }
 

@@ -107,7 +107,9 @@ export function compareWorkouts(
   if (refusal) return { refusal };
   const dated = (workout: Workout) => ({ id: workout.id, startedAt: resultOf(workout).startedAt });
   const workouts = [...chosen].sort((a, b) => newestFirst(dated(b), dated(a)));
-  const exercises = matchExercises(workouts);
+  const exercises = workouts.every(workout => breakdownOf(workout).whole)
+    ? []
+    : matchExercises(workouts);
   const signatures = workouts.map(workout => signatureOf(workout.routine));
   const differs = signatures.map(signature => signature !== signatures[0]);
   const transitions = workouts.some(

@@ -50,6 +50,8 @@ export function digestOf(workout: Workout): Digest {
   const { name, note, startedAt, utcOffsetMin } = resultOf(workout);
   const { mode, stationPct, runPct } = routine;
   const { ms, splits, whole, reached, planned } = breakdownOf(workout);
+  const done = splits.filter(({ status }) => (whole?.status ?? status) === 'done');
+  const personal = personalWorkouts(workout).map(digestOf);
   return {
     id,
     ...(templateId && { templateId }),
@@ -66,8 +68,9 @@ export function digestOf(workout: Workout): Digest {
     signature: signatureOf(routine),
     totalMs: ms.total,
     netMs: ms.net,
-    runMeters: runMetersOf(
-      splits.flatMap(({ step, status }) => ((whole?.status ?? status) === 'done' ? step : [])),
+    runMeters: Math.max(
+      runMetersOf(done.map(({ step }) => step)),
+      ...personal.map(own => own.runMeters),
     ),
     reached,
     planned,
@@ -77,7 +80,7 @@ export function digestOf(workout: Workout): Digest {
         : splits.map(split => (split.status === 'done' ? split.ms : 0)),
     ...(whole && { isUnsplit: true }),
     ...(ownPace
-      ? { personal: personalWorkouts(workout).map(digestOf) }
+      ? { personal }
       : participants.length > 1 && {
           finishesMs: personResults(workout).map(({ finishMs }) => finishMs ?? null),
         }),

@@ -126,7 +126,10 @@ test.each([
     timed(1, two, [60, 60], { participants: people('José') }),
     raceOn(2, 100, 100),
   ]);
-  const names = { owner: 'Ich', raceExercises: ['Schlitten ziehen', 'Wall Balls'] };
+  const names = {
+    people: [{ name: 'Ich', isOwner: true }],
+    raceExercises: ['Schlitten ziehen', 'Wall Balls'],
+  };
   expect(searchHistory(history, typed, names).map(({ id }) => id)).toEqual(ids);
 });
 

@@ -10,6 +10,7 @@ import {
   referenceOf,
   splitPlanOf,
   sum,
+  withDivision,
 } from '..';
 import { play, raceOf, splitsScript, workoutOf } from '../testing';
 import { historyOf, onDay } from '../testing/days';
@@ -48,15 +49,30 @@ test('the three largest losses are against finishers with the same time', () => 
 });
 
 test.each([
-  [50, 50, 16 * 200 + 30],
-  [100, 50, 8 * 300 + 30],
-  [200, 200, 16 * 50 + 30],
+  [50, 50, 16 * 200 + 210],
+  [100, 50, 8 * 300 + 210],
+  [200, 200, 16 * 50 + 210],
   [100, 100, undefined],
   [0, 50, undefined],
   [50, 0, undefined],
 ])('at %i/%i the full distance is estimated as %s s', (stationPct, runPct, seconds) => {
-  const script = [100, 'endPhase', 30, 'next', ...splitsScript(Array(15).fill(100))];
-  expect(fullDistanceSeconds(workoutOf(raceOf(stationPct, runPct), script))).toBe(seconds);
+  const script = Array.from({ length: 16 }, (_, step) => [
+    100,
+    ...(step % 2 ? ['endPhase', 30] : []),
+    'next',
+  ]).flat();
+  const workout = workoutOf(raceOf(stationPct, runPct), script);
+  expect(fullDistanceSeconds(workout, 'men')).toBe(seconds);
+});
+
+test('transitions that lie in the runs are not scaled, and those left out are no loss', () => {
+  const half = raceOf(50, 50);
+  const estimates = [true, false].map(isTimed =>
+    fullDistanceSeconds(workoutOf(half, scriptOf(half, {}, isTimed)), 'men'),
+  );
+  expect(estimates.map(seconds => Math.round(seconds / 10))).toEqual([540, 540]);
+  const bare = workoutOf(raceOf(), splitsScript(planOf(raceOf()).splits.map(([phase]) => phase)));
+  expect(lossesOf({ ...bare, isEntered: true })).toEqual([]);
 });
 
 describe('with a goal', () => {
@@ -87,9 +103,11 @@ describe('with a goal', () => {
   });
 
   test('progress sums the best splits of the races that were finished', () => {
-    const history = historyOf([plain, workout, onDay(3, raceOf(), [100, 'finish'])]);
+    const loaded = onDay(4, withDivision(raceOf(), 'proMen'), scriptOf(raceOf(), { 3: 200 }));
+    const history = historyOf([plain, workout, loaded, onDay(3, raceOf(), [100, 'finish'])]);
     expect(raceProgress(history, history)).toMatchObject({
-      finished: [{ id: 'day-2' }, { id: 'day-1' }],
+      isMixed: true,
+      finished: [{ id: 'day-4' }, { id: 'day-2' }, { id: 'day-1' }],
       best: { id: 'day-1' },
       bestSplitsMs: (5400 - 428 - 10) * 1000,
       bestTransitionsMs: 428_000,

@@ -1,9 +1,9 @@
-import { sum } from '../collections';
+import { groupBy, minBy, sum } from '../collections';
 import type { Division, RaceField, Workout } from '../formats/schemas';
 import { segmentsOf, typicalSeconds } from '../plan/goal';
 import { stepAfter } from '../plan/steps';
 import { breakdownOf, endedEarly, type Split } from '../record/breakdown';
-import { standingOf, bestsLike } from './bests';
+import { standingOf } from './bests';
 import type { Digest } from './digest';
 
 const MOST_LOSSES = 3;
@@ -12,19 +12,6 @@ const REFINEMENTS = 4;
 
 /** `seconds` more than is typical. */
 export type Loss = { split: Split; seconds: number };
-
-/** The full race's time at this pace. None for a full race, or where anything was left out. */
-export function fullDistanceSeconds(workout: Workout): number | undefined {
-  const breakdown = breakdownOf(workout);
-  const phases = segmentsOf(workout.routine).filter(({ of }) => of === 'phase');
-  if (endedEarly(breakdown) || breakdown.whole || phases.some(({ scale }) => scale === 0))
-    return undefined;
-  if (phases.every(({ scale }) => scale === 1)) return undefined;
-  const fullMs = sum(
-    phases.map(({ step, scale }) => (breakdown.splits[step.index]?.ms ?? 0) / scale),
-  );
-  return Math.round(fullMs / 1000) + breakdown.seconds.transition;
-}
 
 const DIVISION_FIELDS: Record<Division, RaceField> = {
   openWomen: 'women',
@@ -45,47 +32,92 @@ export function fieldOfRace(
 
 /** By segment, what those take who would finish this very race in the same time. */
 function peersOf(workout: Workout, field: RaceField | undefined): number[] {
-  const netSeconds = breakdownOf(workout).seconds.net;
-  let fullSeconds = netSeconds;
+  const { seconds } = breakdownOf(workout);
+  const segments = segmentsOf(workout.routine);
+  // Splits that were entered without transitions do not hold them either.
+  const isLeftOut = (index: number) =>
+    workout.isEntered && seconds.transition === 0 && segments[index]?.of === 'transition';
+  const typicalFor = (fullSeconds: number) =>
+    typicalSeconds(workout.routine, field, fullSeconds).map((own, index) =>
+      isLeftOut(index) ? 0 : own,
+    );
+  let fullSeconds = seconds.net;
   for (let pass = 0; pass < REFINEMENTS; pass++)
-    fullSeconds *= netSeconds / sum(typicalSeconds(workout.routine, field, fullSeconds));
-  return typicalSeconds(workout.routine, field, fullSeconds);
+    fullSeconds *= seconds.net / sum(typicalFor(fullSeconds));
+  return typicalFor(fullSeconds);
+}
+
+/** Each phase beside its peers' time. A transition that was not timed by itself lies in the phase after it. */
+function phasesOf(workout: Workout, field: RaceField | undefined) {
+  const { routine } = workout;
+  const { splits } = breakdownOf(workout);
+  const peers = peersOf(workout, field);
+  const segments = segmentsOf(routine).map((segment, index) => ({
+    ...segment,
+    typical: peers[index] ?? 0,
+  }));
+  const untimed = segments.filter(
+    ({ of, step }) => of === 'transition' && !splits[step.index]?.transition,
+  );
+  return segments.flatMap(({ step, of, scale, typical }) => {
+    const split = splits[step.index];
+    const within = untimed.filter(other => stepAfter(routine, other.step) === step);
+    return of === 'phase' && split
+      ? { split, scale, typical, transition: sum(within.map(other => other.typical)) }
+      : [];
+  });
+}
+
+/** The full race's time at this pace. None for a full race, or where anything was left out. */
+export function fullDistanceSeconds(
+  workout: Workout,
+  field: RaceField | undefined,
+): number | undefined {
+  const breakdown = breakdownOf(workout);
+  const phases = phasesOf(workout, field);
+  if (endedEarly(breakdown) || phases.some(({ scale }) => scale === 0)) return undefined;
+  if (phases.every(({ scale }) => scale === 1)) return undefined;
+  const full = phases.map(
+    ({ split, scale, transition }) =>
+      Math.max(0, split.ms / 1000 - transition) / scale + transition,
+  );
+  return Math.round(sum(full)) + breakdown.seconds.transition;
 }
 
 /** The phases where most time went against finishers with the same overall time, worst first. */
 export function largestLosses(workout: Workout, field: RaceField | undefined): Loss[] {
-  const { routine } = workout;
-  const breakdown = breakdownOf(workout);
-  if (endedEarly(breakdown)) return [];
-  const peers = peersOf(workout, field);
-  const typical = new Map<number | undefined, number>();
-  segmentsOf(routine).forEach(({ step, of }, index) => {
-    if (of === 'transition' && breakdown.splits[step.index]?.transition) return;
-    // A transition that was not timed by itself lies in the phase after it.
-    const owner = (of === 'phase' ? step : stepAfter(routine, step))?.index;
-    typical.set(owner, (typical.get(owner) ?? 0) + (peers[index] ?? 0));
-  });
-  return breakdown.splits
-    .map(split => ({
+  if (endedEarly(breakdownOf(workout))) return [];
+  return phasesOf(workout, field)
+    .map(({ split, typical, transition }) => ({
       split,
-      seconds: split.seconds - Math.round(typical.get(split.step.index) ?? 0),
+      seconds: split.seconds - Math.round(typical + transition),
     }))
     .filter(({ seconds }) => seconds > 0)
     .sort((a, b) => b.seconds - a.seconds)
     .slice(0, MOST_LOSSES);
 }
 
-/** Of races by the same people at one scaling, newest first: those with a result, and the bests like the latest. */
+const fastest = (times: readonly number[]) =>
+  minBy(
+    times.filter(ms => ms > 0),
+    ms => ms,
+  ) ?? 0;
+
+/** Of races by the same people at one scaling, newest first: those with a result, and the best in them. 0 stands for none. */
 export function raceProgress(races: readonly Digest[], history: readonly Digest[]) {
   const finished = races.filter(
     race => !endedEarly(race) && !standingOf(race.id, history).isDoubtful,
   );
-  const [latest] = finished;
-  const bests = latest && bestsLike(latest, history);
+  const split = finished.filter(({ isUnsplit }) => !isUnsplit);
+  const bestSplits = (split[0]?.splitsMs ?? []).map((_, step) =>
+    fastest(split.map(({ splitsMs }) => splitsMs[step] ?? 0)),
+  );
   return {
     finished,
-    best: bests?.best,
-    bestSplitsMs: bests && sum(bests.bestSplitsMs),
-    bestTransitionsMs: bests?.bestTransitionsMs,
+    best: minBy(finished, ({ netMs }) => netMs),
+    bestSplitsMs: sum(bestSplits),
+    bestTransitionsMs: fastest(split.map(({ netMs, splitsMs }) => netMs - sum(splitsMs))),
+    /** Their loads or base targets are not all the same. */
+    isMixed: groupBy(finished, ({ signature }) => signature).size > 1,
   };
 }

@@ -1,6 +1,8 @@
 import { derivedFrom } from '../collections';
+import type { Person } from '../formats/schemas';
 import { nameKey } from '../input/text';
 import { rulesOf } from '../plan/modes';
+import { personKey } from '../plan/people';
 import type { Digest } from './digest';
 
 /** "Wallballs" finds "Wall balls", and "jose" finds "José". */
@@ -13,8 +15,8 @@ const textOf = derivedFrom(({ name, note = '', exercises, people }: Digest) =>
   [name, note, ...exercises, ...people.map(person => person.name)].map(folded).join('\n'),
 );
 
-/** What the screens call things that a digest holds no word for. */
-type Names = { owner: string; raceExercises: readonly string[] };
+/** What things are called now, which a digest cannot know. */
+type Names = { people: readonly Person[]; raceExercises: readonly string[] };
 
 /** The workouts in whose name, exercises, people or note every typed word occurs. */
 export function searchHistory(history: readonly Digest[], typed: string, names: Names) {
@@ -24,15 +26,15 @@ export function searchHistory(history: readonly Digest[], typed: string, names: 
     .filter(Boolean)
     .map(word => ({
       word,
-      isOwner: folded(names.owner) === word,
+      keys: names.people.filter(({ name }) => folded(name).startsWith(word)).map(personKey),
       isInRaces: names.raceExercises.some(name => folded(name).includes(word)),
     }));
   return history.filter(digest =>
     words.every(
-      ({ word, isOwner, isInRaces }) =>
+      ({ word, keys, isInRaces }) =>
         textOf(digest).includes(word) ||
         (isInRaces && rulesOf(digest).isCourse) ||
-        (isOwner && digest.people.some(person => person.isOwner)),
+        (keys.length > 0 && digest.people.some(person => keys.includes(personKey(person)))),
     ),
   );
 }

@@ -1,4 +1,4 @@
-import { LIMITS, peopleKey, personKey, withPersonToggled, type Person } from '@tracker/core';
+import { LIMITS, peopleKey, personKey, withPersonToggled } from '@tracker/core';
 import { Button, Chip, Disclosure, Divider, Field, FieldError, Note, Toggle } from '@tracker/ui';
 import { View } from 'react-native';
 import { FieldRow } from '@/components/form/FieldRow';
@@ -6,18 +6,13 @@ import { newId } from '@/device/ids';
 import { dotted, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { usePreferences } from '@/stores/preferences';
-import type { LineUpState } from './useLineUp';
+import { useEverybody, type LineUpState } from './useLineUp';
 
 type Props = { state: LineUpState };
 
-function useEverybody({ roster }: LineUpState): Person[] {
-  const { t } = useWords();
-  return [{ name: t('common.me'), isOwner: true }, ...roster.people];
-}
-
 function LastGroup({ state }: Props) {
   const { t } = useWords();
-  const everybody = useEverybody(state);
+  const everybody = useEverybody();
   const group = usePreferences(preferences => preferences.lastGroup).flatMap(
     key => everybody.find(person => personKey(person) === key) ?? [],
   );
@@ -44,7 +39,7 @@ function PersonChips({ state }: Props) {
   const chosen = participants.map(personKey);
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      {useEverybody(state).map(person => (
+      {useEverybody().map(person => (
         <Chip
           key={personKey(person)}
           label={person.name}
@@ -175,11 +170,11 @@ function Pace({ state: { lineUp, problems, inputs, change } }: Props) {
   );
 }
 
-type LineUpEditorProps = Props & { offersOwnPace: boolean; startsOpen?: boolean };
+type LineUpEditorProps = Props & { startsOpen?: boolean };
 
-export function LineUpEditor({ state, offersOwnPace, startsOpen }: LineUpEditorProps) {
+export function LineUpEditor({ state, startsOpen }: LineUpEditorProps) {
   const { t, people } = useWords();
-  const { lineUp, roster, participants, problems } = state;
+  const { lineUp, roster, participants, offersOwnPace, problems } = state;
   const showsPace = offersOwnPace && participants.length > 1;
   const hasChips = roster.people.length > 0 || lineUp.rows.some(row => row.isPicked);
   return (

@@ -3,6 +3,7 @@ import { Chip } from '@tracker/ui';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useWords } from '@/i18n/words';
+import { usePreferences } from '@/stores/preferences';
 
 /** Falls back to everybody when the chosen person's last workout is deleted. */
 export function usePersonFilter(people: readonly Person[]) {
@@ -28,10 +29,13 @@ export function PersonChoice({
   isOnGround,
 }: PersonChoiceProps) {
   const { t, person: nameOf } = useWords();
+  const remembered = usePreferences(preferences => preferences.people);
+  const asNamedNow = (person: Person) =>
+    remembered.find(other => personKey(other) === personKey(person)) ?? person;
   if (people.length < 2) return null;
   const options = [
     ...(offersEverybody ? [{ key: undefined, label: t('people.everybody') }] : []),
-    ...people.map(person => ({ key: personKey(person), label: nameOf(person) })),
+    ...people.map(person => ({ key: personKey(person), label: nameOf(asNamedNow(person)) })),
   ];
   return (
     <ScrollView

@@ -1,4 +1,4 @@
-import { lineUpOf, readLineUp, type LineUp, type Roster } from '@tracker/core';
+import { lineUpOf, readLineUp, type LineUp, type Person, type Roster } from '@tracker/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { newId } from '@/device/ids';
@@ -10,10 +10,16 @@ export function useRoster(): Roster {
   return { people: usePreferences(preferences => preferences.people), ownerNames: OWNER_NAMES };
 }
 
+/** The owner and the remembered people. */
+export function useEverybody(): Person[] {
+  const { t } = useTranslation();
+  return [{ name: t('common.me'), isOwner: true }, ...useRoster().people];
+}
+
 export type LineUpState = ReturnType<typeof useLineUp>;
 
 /** Who is about to train. Without `first` it is the owner. */
-export function useLineUp(first?: LineUp) {
+export function useLineUp(offersOwnPace: boolean, first?: LineUp) {
   const { t } = useTranslation();
   const roster = useRoster();
   const [myId] = useState(newId);
@@ -22,11 +28,15 @@ export function useLineUp(first?: LineUp) {
   const [showsProblems, setShowsProblems] = useState(false);
   const inputs = useInputs();
   const lineUp = edited ?? lineUpOf({ participants: [{ id: myId, name: t('common.me') }] }, roster);
-  const { value, preview, problems } = readLineUp(lineUp, roster);
+  const { value, preview, problems } = readLineUp(
+    { ...lineUp, isOwnPace: lineUp.isOwnPace && offersOwnPace },
+    roster,
+  );
   return {
     lineUp,
     roster,
     inputs,
+    offersOwnPace,
     edited,
     /** Those in the list so far, whatever is wrong with it. */
     participants: preview.participants,

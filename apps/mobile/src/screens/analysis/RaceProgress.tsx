@@ -9,7 +9,7 @@ import {
   wholeSeconds,
   type Digest,
 } from '@tracker/core';
-import { Disclosure, ValueRow } from '@tracker/ui';
+import { Disclosure, Note, ValueRow } from '@tracker/ui';
 import { TimeTrend } from '@/components/charts/TimeTrend';
 import { useWords } from '@/i18n/words';
 import { openWorkout, useDigests } from '@/stores/history';
@@ -18,7 +18,10 @@ import { goalIn, usePreferences } from '@/stores/preferences';
 /** Of one person's races at one scaling, newest first. */
 function Figures({ races }: { races: readonly Digest[] }) {
   const { t, day } = useWords();
-  const { finished, best, bestSplitsMs, bestTransitionsMs = 0 } = raceProgress(races, useDigests());
+  const { finished, best, bestSplitsMs, bestTransitionsMs, isMixed } = raceProgress(
+    races,
+    useDigests(),
+  );
   const [latest, first] = [finished[0], finished.at(-1)];
   const goal = usePreferences(preferences => latest && goalIn(preferences, latest.people));
   const routine = goal && openWorkout(latest)?.routine;
@@ -52,9 +55,11 @@ function Figures({ races }: { races: readonly Digest[] }) {
           />
         </>
       )}
-      {best && bestSplitsMs !== undefined && (
+      {best && (
+        <ValueRow label={t('workout.best')} value={formatMs(best.netMs)} testID="progress-best" />
+      )}
+      {bestSplitsMs > 0 && (
         <>
-          <ValueRow label={t('workout.best')} value={formatMs(best.netMs)} testID="progress-best" />
           <ValueRow
             label={t('goal.bestSplits')}
             value={formatMs(bestSplitsMs)}
@@ -69,6 +74,7 @@ function Figures({ races }: { races: readonly Digest[] }) {
           )}
         </>
       )}
+      {isMixed && <Note icon="station">{t('goal.mixed')}</Note>}
     </>
   );
 }

@@ -77,7 +77,7 @@ export function BuilderScreen(props: ScreenProps<'Builder'>) {
   const { t } = useTranslation();
   const { store, people, isTemplate, start, save } = useBuilder(props);
   const mode = useStore(store, ({ draft }) => draft.mode);
-  const { isCourse, isCountdown, hasOwnPace, mostRounds } = rulesOf({ mode });
+  const { isCourse, isCountdown, mostRounds } = rulesOf({ mode });
 
   const footer = (
     <>
@@ -111,7 +111,7 @@ export function BuilderScreen(props: ScreenProps<'Builder'>) {
         <NameAndRounds store={store} hasRounds={mostRounds > 1} />
         {isCountdown && <IntervalTiming store={store} />}
       </Card>
-      <LineUpEditor state={people} offersOwnPace={hasOwnPace} />
+      <LineUpEditor state={people} />
     </>
   );
   return (

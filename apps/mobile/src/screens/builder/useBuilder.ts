@@ -1,4 +1,10 @@
-import { followsTemplate, goalDraftFrom, type Routine, type Template } from '@tracker/core';
+import {
+  followsTemplate,
+  goalDraftFrom,
+  rulesOf,
+  type Routine,
+  type Template,
+} from '@tracker/core';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -31,7 +37,10 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
       defaultName: name => t(`workout.${name}Name`),
     }),
   );
-  const people = useLineUp(kept?.people);
+  const people = useLineUp(
+    useStore(store, ({ draft }) => rulesOf(draft).hasOwnPace),
+    kept?.people,
+  );
   const { edited: editedPeople } = people;
   const hasEdits = useStore(store, state => state.isEdited) || editedPeople !== undefined;
   const leave = useLeaveGuard(hasEdits, t('builder.leaveBody'), forgetBuilder);

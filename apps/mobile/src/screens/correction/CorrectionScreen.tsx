@@ -2,6 +2,7 @@ import {
   correctWorkout,
   inPages,
   isFieldOf,
+  isPersonal,
   resultOf,
   stepsToCorrect,
   type Step,
@@ -77,7 +78,7 @@ function Correction({ workout, stepId }: { workout: Workout; stepId: string | un
         </View>
       )}
       <ScrollBody key={page} ref={scroll}>
-        {page === 0 && <Details store={store} />}
+        {page === 0 && !isPersonal(workout.id) && <Details store={store} />}
         <Note icon="interval">
           {t(workout.ownPace ? 'people.correctHint' : 'correction.timeHint')}
         </Note>

@@ -95,6 +95,10 @@ describe('pasted splits', () => {
       'with labels on lines of their own',
       lines(english, (label, time) => `${label}\n${time}\n17`).join('\n'),
     ],
+    [
+      'with labels after the times',
+      runsFirst(lines(english, (label, time) => `${time} ${label}`)).join('\n'),
+    ],
     ['runs first', runsFirst(lines(english)).join('\n')],
     [
       'in German, with a colon after each label',
@@ -108,6 +112,9 @@ describe('pasted splits', () => {
     [[...times, '6:37']],
     [['Transitions total 6:37', ...times]],
     [[...lines(english), 'Wechselzone 6:37']],
+    [[...times, '1:24:37']],
+    [[...times, '6:37', 'Endzeit: 1:24:37']],
+    [[...lines(english), 'Run total 38:32', 'Overall 1:24:37']],
   ])('may hold the transitions', list =>
     expect(paste(list.join('\n')).value).toEqual({ ...fields, transitions: '6:37' }),
   );
@@ -116,6 +123,9 @@ describe('pasted splits', () => {
     [times.slice(1), { code: 'pastedCount', found: 15, wanted: 16 }],
     [['Hello'], { code: 'pastedCount', found: 0, wanted: 16 }],
     [times.with(2, '4.28'), { code: 'pastedNoTime', line: 3 }],
+    [times.map(time => time.replace(':', "'")), { code: 'pastedCount', found: 0, wanted: 16 }],
+    [times.map(time => time.replace(':', ' min ')), { code: 'pastedCount', found: 0, wanted: 16 }],
+    [lines(english).with(0, 'Running 1:4:00'), { code: 'pastedNoTime', line: 1 }],
     [times.with(2, '4:75'), { code: 'pastedNoTime', line: 3 }],
     [times.with(4, '4:28 22:10'), { code: 'pastedTwoTimes', line: 5 }],
     [lines(english.with(2, 'Run 1')), { code: 'pastedTwice', line: 3 }],

@@ -12,6 +12,7 @@ import { FlatList, View } from 'react-native';
 import { ModeChoice } from '@/components/workout/ModeChoice';
 import { LONG_LIST_PROPS, TabScreen } from '@/components/layout/Screen';
 import { PersonChoice, usePersonFilter } from '@/components/people/PersonChoice';
+import { useEverybody } from '@/components/people/useLineUp';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { useDigests } from '@/stores/history';
@@ -24,12 +25,13 @@ export function HistoryScreen() {
   const [filter, setFilter] = useState<Mode | 'all'>('all');
   const people = peopleIn(digests);
   const [person, setPerson] = usePersonFilter(people);
+  const everybody = useEverybody();
   const [query, setQuery] = useState('');
   const found = searchHistory(
     person === undefined ? digests : historyOfPerson(digests, person),
     query,
     {
-      owner: t('common.me'),
+      people: everybody,
       raceExercises: (['run', ...RACE_STATIONS] as const).map(slot => t(`exercises.${slot}`)),
     },
   );

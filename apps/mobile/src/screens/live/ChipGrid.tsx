@@ -12,7 +12,12 @@ const PADDING = 4;
 const CHIP_HEIGHT = { least: 44, most: 128 };
 const LETTER_WIDTH = 8.2;
 
-export type ChipPlace = { participant: Participant; shortName: string; minHeight: number };
+export type ChipPlace = {
+  participant: Participant;
+  shortName: string;
+  letters: number;
+  minHeight: number;
+};
 
 type ChipGridProps = {
   participants: readonly Participant[];
@@ -30,12 +35,18 @@ export function ChipGrid({ participants, mostColumns, height = 0, Chip }: ChipGr
   const width = Math.floor((clockWidth - GUTTERS - GAP * (columns - 1)) / columns);
   const rows = Math.ceil(participants.length / columns);
   const minHeight = clamp(height / rows - GAP, CHIP_HEIGHT.least, CHIP_HEIGHT.most);
-  const names = shortNames(participants.map(person), Math.floor((width - PADDING) / LETTER_WIDTH));
+  const letters = Math.floor((width - PADDING) / LETTER_WIDTH);
+  const names = shortNames(participants.map(person), letters);
   return (
     <View className="flex-row flex-wrap gap-1">
       {participants.map((participant, index) => (
         <View key={participant.id} style={{ width }}>
-          <Chip participant={participant} shortName={names[index] ?? ''} minHeight={minHeight} />
+          <Chip
+            participant={participant}
+            shortName={names[index] ?? ''}
+            letters={letters}
+            minHeight={minHeight}
+          />
         </View>
       ))}
     </View>

@@ -60,7 +60,7 @@ export function ClassBoard() {
       <RecoveryOffer />
       <ChipGrid
         participants={participants}
-        mostColumns={3}
+        mostColumns={isOnSide ? 4 : 3}
         height={height - top - bottom - (isOnSide ? ABOVE_CHIPS : ABOVE_CHIPS + CONTROLS)}
         Chip={LaneChip}
       />

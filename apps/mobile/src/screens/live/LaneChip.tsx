@@ -1,4 +1,12 @@
-import { isUnderWay, laneOf, netMsOf, formatMs, type Progress } from '@tracker/core';
+import {
+  isUnderWay,
+  laneOf,
+  netMsOf,
+  shortNames,
+  stepsOf,
+  formatMs,
+  type Progress,
+} from '@tracker/core';
 import { Text, type TextProps } from '@tracker/ui';
 import { useClockText } from '@/hooks/useClockText';
 import { useWords } from '@/i18n/words';
@@ -30,7 +38,7 @@ function LaneClock({ id, variant }: Pick<TextProps, 'variant'> & { id: string })
 
 /** At their own pace, a tap moves the person on. */
 export function LaneChip(place: ChipPlace) {
-  const { t, stepLabel } = useWords();
+  const { t, numberedName } = useWords();
   const { id } = place.participant;
   const routine = useShown(({ session }) => session.routine);
   const isFinishOnly = useShown(({ session }) => session.ownPace?.isFinishOnly);
@@ -39,7 +47,14 @@ export function LaneChip(place: ChipPlace) {
   const variant = place.minHeight >= TALL_CHIP ? 'dialog' : 'heading';
   const isDone = finishMs !== undefined;
   const isDimmed = useLane(id, lane => !isDone && !isUnderWay(lane));
-  const phase = step && (isFinishOnly ? t('live.running') : stepLabel(step, routine));
+  const { exercises, rounds } = routine;
+  const names = shortNames(
+    stepsOf(routine).slice(0, exercises.length).map(numberedName),
+    place.letters + (rounds > 1 ? -1 : 2),
+  );
+  const round = step && rounds > 1 ? `${t('workout.roundShort', { round: step.round })} ` : '';
+  const phase =
+    step && (isFinishOnly ? t('live.running') : round + names[step.index % exercises.length]);
   return (
     <PersonChip {...place} role="button" isDone={isDone} isDimmed={isDimmed}>
       <Text

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const SIDE_WIDTH = { least: 290, share: 0.36 };
-const WIDEST_PAGE = 680;
+export const WIDEST_PAGE = 680;
 
 /** On its side, Live has the clock on the left and the controls in a column on the right. */
 export function useLiveLayout() {

@@ -12,7 +12,7 @@ function Again({ workout }: { workout: Workout }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const startWorkout = useStartWorkout();
-  const people = useLineUp(lineUpOf(workout, useRoster()));
+  const people = useLineUp(rulesOf(workout.routine).hasOwnPace, lineUpOf(workout, useRoster()));
   const { templateId, routine } = workout;
 
   function start() {
@@ -32,7 +32,7 @@ function Again({ workout }: { workout: Workout }) {
       }
     >
       <ScrollBody>
-        <LineUpEditor startsOpen state={people} offersOwnPace={rulesOf(routine).hasOwnPace} />
+        <LineUpEditor startsOpen state={people} />
       </ScrollBody>
     </PushedScreen>
   );

@@ -8,10 +8,11 @@ import { useWords } from '@/i18n/words';
 import { setPreferences } from '@/stores/preferences';
 import { askFirst } from '@/stores/question';
 
-/** A name is saved as it is typed, whenever it can be. */
+/** A name is saved as it is typed. While it is refused, the one from before stands. */
 function PersonRow({ person }: { person: Person }) {
   const { t, problem } = useWords();
   const roster = useRoster();
+  const [original] = useState(person);
   const [text, setText] = useState(person.name);
   const replace = (...replacement: Person[]) =>
     setPreferences({
@@ -20,8 +21,7 @@ function PersonRow({ person }: { person: Person }) {
 
   function type(typed: string) {
     setText(typed);
-    const { value } = renamed(person, typed, roster);
-    if (value) replace(value);
+    replace(renamed(person, typed, roster).value ?? original);
   }
 
   const forget = () =>

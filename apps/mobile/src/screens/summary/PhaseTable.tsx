@@ -176,7 +176,7 @@ export function PhaseTable(props: PhaseTableProps) {
   const isRepetitive =
     rulesOf(routine).isCountdown && routine.rounds > 1 && intervalFigures(workout).isAsPlanned;
   return isRepetitive ? (
-    <Disclosure title={t('summary.phases')} testID="summary-phases">
+    <Disclosure title={t('summary.everyPhase')} testID="summary-phases">
       <PhaseRows {...props} />
     </Disclosure>
   ) : (

@@ -16,7 +16,7 @@ export function RaceReview({ workout }: { workout: Workout }) {
   const chosen = usePreferences(preferences => goalIn(preferences, workout.participants)?.field);
   const field = fieldOfRace(workout, chosen);
   const losses = largestLosses(workout, field);
-  const estimate = fullDistanceSeconds(workout);
+  const estimate = fullDistanceSeconds(workout, field);
   return (
     <>
       {losses.length > 0 && (

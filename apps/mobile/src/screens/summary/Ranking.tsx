@@ -88,10 +88,12 @@ function RankRow({ workout, ranked, startsOpen }: Props & { ranked: Ranked; star
             </Text>
           )}
         </View>
-        <Difference seconds={change} testID="person-change" />
-        <Text variant="heading" tabular testID="person-finish">
-          {timeOrDash(finishMs)}
-        </Text>
+        <View className="items-end">
+          <Text variant="heading" tabular testID="person-finish">
+            {timeOrDash(finishMs)}
+          </Text>
+          <Difference variant="caption" seconds={change} testID="person-change" />
+        </View>
         <Icon
           name={personalId ? 'forward' : isOpen ? 'collapse' : 'expand'}
           colour="ink-faint"

@@ -26,7 +26,7 @@ export function TemplatesScreen({
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [params]);
   const show = ({ id }: Template) =>
     navigation.navigate('Tabs', { screen: 'Templates', params: { shownId: id } });
-  const people = useLineUp();
+  const people = useLineUp(true);
   const startWorkout = useStartWorkout();
 
   function start({ id: templateId, routine }: Template) {
@@ -50,9 +50,7 @@ export function TemplatesScreen({
             onDuplicate={() => show(addTemplateCopy(item.routine))}
           />
         )}
-        ListHeaderComponent={
-          templates.length > 0 ? <LineUpEditor state={people} offersOwnPace /> : null
-        }
+        ListHeaderComponent={templates.length > 0 ? <LineUpEditor state={people} /> : null}
         ListEmptyComponent={
           <View className="gap-2">
             <EmptyBox icon="templates" title={t('templates.empty')}>

@@ -9,6 +9,7 @@ import { KeyboardScrollView } from '@/device/keyboard';
 import { useInputs } from '@/hooks/useInputs';
 import { useWords } from '@/i18n/words';
 import { typeRoundValues } from '@/services/liveRunner';
+import { WIDEST_PAGE } from '../layout';
 import { useShown } from '../useShown';
 import { checkValues, refusedCell } from './refusedValue';
 import { inputName } from './useValueField';
@@ -34,11 +35,11 @@ export function SheetContent({ lastRound, done, back }: SheetContentProps) {
   const inputs = useInputs();
   const exercises = useShown(({ session }) => session.routine.exercises);
   const participants = useShown(({ session }) => session.participants);
-  const { width } = useWindowDimensions();
+  const width = Math.min(useWindowDimensions().width, WIDEST_PAGE) - GUTTERS;
   const isGroup = participants.length > 1;
   const pages = inPages(
     exercises.map((exercise, column) => ({ exercise, column })),
-    isGroup ? Math.min(MOST_COLUMNS, (width - GUTTERS) / LEAST_CELL_WIDTH) : exercises.length,
+    isGroup ? Math.min(MOST_COLUMNS, width / LEAST_CELL_WIDTH) : exercises.length,
   );
   const [round, setRound] = useState(lastRound);
   const [page, setPage] = useState(0);
@@ -107,7 +108,7 @@ export function SheetContent({ lastRound, done, back }: SheetContentProps) {
             testID="sheet-page"
           />
         )}
-        {isGroup && <GridHead columns={shown} />}
+        {isGroup && <GridHead columns={shown} width={width} />}
       </View>
       <KeyboardScrollView keyboardShouldPersistTaps="handled">
         <View className={`${PAGE_CLASS} gap-2 px-5`} style={{ paddingBottom: bottom + 24 }}>

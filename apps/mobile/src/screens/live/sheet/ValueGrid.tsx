@@ -27,6 +27,8 @@ type GridProps = {
 /** With more, a name takes a line of its own. */
 const MOST_BESIDE_NAME = 3;
 const NAME_LETTERS = 10;
+const HEAD_LETTER_WIDTH = 6.4;
+const LEAST_HEAD_LETTERS = 7;
 const NAME_CLASS = 'w-[30%]';
 
 function ValueRow({ exercise, ...field }: ValueFieldProps & { exercise: Exercise }) {
@@ -77,15 +79,20 @@ function RowProblem({ row }: { row: Omit<ValueCell, 'column'> }) {
 }
 
 /** Stays above a group's rows as they scroll. */
-export function GridHead({ columns }: Pick<GridProps, 'columns'>) {
+export function GridHead({ columns, width }: Pick<GridProps, 'columns'> & { width: number }) {
   const { target } = useWords();
+  const cellWidth = width / (columns.length + (columns.length <= MOST_BESIDE_NAME ? 1.3 : 0));
+  const names = shortNames(
+    columns.map(({ exercise }) => exercise.name),
+    Math.max(LEAST_HEAD_LETTERS, Math.floor(cellWidth / HEAD_LETTER_WIDTH)),
+  );
   return (
     <View className="flex-row items-end gap-0.5">
       {columns.length <= MOST_BESIDE_NAME && <View className={NAME_CLASS} />}
-      {columns.map(({ exercise }) => (
+      {columns.map(({ exercise }, index) => (
         <View key={exercise.id} className="flex-1">
-          <Text variant="small" numberOfLines={2} className="text-center">
-            {exercise.name}
+          <Text variant="small" numberOfLines={1} className="text-center">
+            {names[index]}
           </Text>
           {exercise.target && (
             <Text variant="small" tone="ink-faint" numberOfLines={1} className="text-center">
