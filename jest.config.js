@@ -23,7 +23,7 @@ const unit = {
     ...shared.transform,
     '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
   },
-  transformIgnorePatterns: ['node_modules/(?!@noble|expo)'],
+  transformIgnorePatterns: ['node_modules/(?!@noble|@exodus|expo)'],
   setupFiles: ['<rootDir>/packages/core/src/testing/seed.ts'],
 };
 

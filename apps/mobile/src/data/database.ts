@@ -10,7 +10,7 @@ import { createSavedBuilder } from './builder';
 import type { KeyValue } from './keyValue';
 import { createPreferences } from './preferences';
 import { createSessions } from './sessions';
-import { aboutWorkout } from './table';
+import { aboutWorkout, type Storage } from './table';
 import { createTemplates } from './templates';
 import { createTrash } from './trash';
 import { createWorkouts } from './workouts';
@@ -20,10 +20,13 @@ type Options = {
   disk: KeyValue;
   newId: () => string;
   onBlockedChange: (isBlocked: boolean) => void;
-  onUnreadable: (key: string) => void;
+  onUnreadable: Storage['onUnreadable'];
+  onReplaced?: Storage['onReplaced'];
   /** Removes what is stored elsewhere for a workout, and throws if it cannot. */
   eraseAttachments: (workoutId: string) => void;
 };
+
+export type Database = ReturnType<typeof createDatabase>;
 
 /**
  * The changes that take several writes. A session on disk is always the truth
@@ -35,10 +38,11 @@ export function createDatabase({
   newId,
   onBlockedChange,
   onUnreadable,
+  onReplaced,
   eraseAttachments,
 }: Options) {
   const queue = createWriteQueue(disk, onBlockedChange);
-  const storage = { queue, onUnreadable };
+  const storage = { queue, onUnreadable, onReplaced };
   const sessions = createSessions(storage);
   const workouts = createWorkouts(storage);
   const trash = createTrash(storage);

@@ -9,5 +9,6 @@ export function createPreferences(storage: Storage) {
       table.keepIfUnreadable('all');
       table.write('all', preferences);
     },
+    adopt: (preferences: Preferences) => table.adopt('all', preferences),
   };
 }

@@ -1,4 +1,4 @@
-import { decode, encode, type Format } from '@tracker/core';
+import { decode, encode, isFromNewerVersion, type Format } from '@tracker/core';
 import type { Area } from './keyValue';
 import type { WriteOrder, WriteQueue } from './writeQueue';
 
@@ -6,13 +6,15 @@ export type Storage = {
   queue: WriteQueue;
   /** Hears of each record that is damaged or from a newer version. */
   onUnreadable: (key: string) => void;
+  /** Hears of each record that a backup's copy was written to, which is readable from then on. */
+  onReplaced?: (key: string) => void;
 };
 
 export type Table<Row> = ReturnType<typeof createTable<Row>>;
 
 /** Versioned, validated records under the keys `<name>/<id>`. */
 export function createTable<Row>(
-  { queue, onUnreadable }: Storage,
+  { queue, onUnreadable, onReplaced }: Storage,
   area: Area,
   name: string,
   format: Format<Row>,
@@ -38,6 +40,13 @@ export function createTable<Row>(
       .filter(key => key.startsWith(keyOf(prefix)))
       .map(key => key.slice(name.length + 1));
 
+  /** Copies a record aside if it is unreadable, so that a write in its place loses nothing. */
+  function keepIfUnreadable(id: string, order?: WriteOrder) {
+    const text = textOf(id);
+    if (text !== undefined && !decode(format, text))
+      queue.put(area, `kept/${keyOf(id)}/${Date.now()}`, text, { ...order, subject: keyOf(id) });
+  }
+
   return {
     keyOf,
     textOf,
@@ -52,11 +61,13 @@ export function createTable<Row>(
       ),
     write,
     remove: (id: string, order?: WriteOrder) => queue.put(area, keyOf(id), undefined, order),
-    /** For a record with a fixed id: copies it aside if it is unreadable, so that a write loses nothing. */
-    keepIfUnreadable(id: string) {
-      const text = textOf(id);
-      if (text !== undefined && !decode(format, text))
-        queue.put(area, `kept/${keyOf(id)}/${Date.now()}`, text, { subject: keyOf(id) });
+    keepIfUnreadable,
+    isFromNewerVersion: (id: string) => isFromNewerVersion(format, textOf(id) ?? ''),
+    /** Writes a record from a backup at once, or throws `StorageFull`. */
+    adopt(id: string, row: Row, order?: WriteOrder) {
+      keepIfUnreadable(id, { cannotWait: true });
+      write(id, row, { ...order, cannotWait: true });
+      onReplaced?.(keyOf(id));
     },
   };
 }

@@ -32,7 +32,9 @@ export function createTemplates(storage: Storage, newId: () => string) {
 
   return {
     keyOf: table.keyOf,
+    ids: table.ids,
     read: table.read,
+    isFromNewerVersion: table.isFromNewerVersion,
     list,
     create,
     createCopy(routine: Routine): Template {
@@ -51,6 +53,12 @@ export function createTemplates(storage: Storage, newId: () => string) {
       if (!template || template.frozen) return false;
       write({ ...template, frozen: true });
       return true;
+    },
+    /** Takes a template from a backup, or throws `StorageFull`. */
+    adopt(template: Template) {
+      if (table.read(template.id)?.frozen || table.isFromNewerVersion(template.id)) return;
+      table.adopt(template.id, template);
+      listed = undefined;
     },
     remove(id: string) {
       listed = undefined;

@@ -31,6 +31,17 @@ export function createTrash(storage: Storage) {
     restore(id: string) {
       if (deletions.delete(id)) table.remove(id);
     },
+    /** Sets what a backup says of a workout that is about to arrive, or throws `StorageFull`. */
+    adopt(id: string, deletion: Deletion | undefined) {
+      if (deletion) {
+        table.adopt(id, deletion);
+        deletions.set(id, deletion);
+      } else if (table.textOf(id) !== undefined) {
+        // A kill has left it behind, and it would have the workout purged.
+        table.remove(id, { cannotWait: true });
+        deletions.delete(id);
+      }
+    },
     /** Only once the workout is gone, so that whatever a kill leaves is purged at a later launch. */
     forget(id: string) {
       deletions.delete(id);

@@ -1,5 +1,6 @@
 import { DIGEST_VERSION, digestOf, newestFirst, type Digest, type Workout } from '@tracker/core';
 import { aboutWorkout, type Storage, type Table } from './table';
+import type { WriteOrder } from './writeQueue';
 
 /** `size` is the length of the record that the digest was made from. */
 type Entry = { version: number; size: number | undefined; digest: Digest };
@@ -9,6 +10,22 @@ const keyOf = (id: string) => `digest/${id}`;
 /** A digest of each workout. It is only a cache: whatever is missing or off is made anew from the record. */
 export function createWorkoutIndex({ queue }: Storage, records: Table<Workout>) {
   let digests: readonly Digest[] = [];
+  /** Sorted in together when the list is next asked for, so that a restore does not copy it for each. */
+  const arrivals = new Map<string, Digest>();
+
+  function list(): readonly Digest[] {
+    if (arrivals.size === 0) return digests;
+    const staying = digests.filter(({ id }) => !arrivals.has(id));
+    digests = staying.concat([...arrivals.values()]).sort(newestFirst);
+    arrivals.clear();
+    return digests;
+  }
+
+  /** Before the record changes, so that no kill leaves an old digest beside a new record. */
+  function forgetEntry(id: string, order?: WriteOrder) {
+    if (queue.get('index', keyOf(id)) !== undefined)
+      queue.put('index', keyOf(id), undefined, { ...order, ...aboutWorkout(id) });
+  }
 
   function readEntry(id: string): Digest | undefined {
     try {
@@ -45,20 +62,23 @@ export function createWorkoutIndex({ queue }: Storage, records: Table<Workout>) 
       digests = ids.flatMap(id => readEntry(id) ?? rebuildEntry(id) ?? []).sort(newestFirst);
     },
     /** Newest first; a new list after each change. */
-    list: () => digests,
+    list,
     /** After the record is written. */
     add(workout: Workout): Digest {
       const digest = writeEntry(workout);
-      const place = digests.findIndex(other => newestFirst(digest, other) < 0);
+      const place = list().findIndex(other => newestFirst(digest, other) < 0);
       const newer = digests.slice(0, place < 0 ? digests.length : place);
       digests = newer.concat(digest, digests.slice(newer.length));
       return digest;
     },
-    /** Before the record changes, so that no kill leaves an old digest beside a new record. */
+    /** After the record is written. It takes the place of the digest with its id. */
+    addOneOfMany(workout: Workout) {
+      arrivals.set(workout.id, writeEntry(workout));
+    },
+    forgetEntry,
     remove(id: string) {
-      if (queue.get('index', keyOf(id)) !== undefined)
-        queue.put('index', keyOf(id), undefined, aboutWorkout(id));
-      digests = digests.filter(digest => digest.id !== id);
+      forgetEntry(id);
+      digests = list().filter(digest => digest.id !== id);
     },
   };
 }

@@ -19,6 +19,18 @@ export function createWorkouts(storage: Storage) {
       else index.remove(digest.id);
       return workout;
     },
+    /** Of all records, readable or not. */
+    ids: records.ids,
+    /** For a pass over many: unlike `open`, it keeps nothing in memory. */
+    read: records.read,
+    has: (id: string) => records.textOf(id) !== undefined,
+    isFromNewerVersion: records.isFromNewerVersion,
+    /** Takes a workout from a backup, or throws `StorageFull`. */
+    adopt(workout: Workout, after?: string) {
+      index.forgetEntry(workout.id, { cannotWait: true });
+      records.adopt(workout.id, workout, { ...aboutWorkout(workout.id), after });
+      index.addOneOfMany(workout);
+    },
     save(workout: Workout, after?: string) {
       index.remove(workout.id);
       records.write(workout.id, workout, { ...aboutWorkout(workout.id), after });

@@ -9,16 +9,20 @@ export type WriteOrder = {
   after?: string;
   /** Nothing is lost without it, so it gets one try. */
   isOptional?: boolean;
+  /** Its source can be read again, so instead of waiting it throws `StorageFull`. */
+  cannotWait?: boolean;
 };
+
+export class StorageFull extends Error {}
 
 type Write = WriteOrder & { area: Area; key: string; value: string | undefined; subject: string };
 
 export type WriteQueue = ReturnType<typeof createWriteQueue>;
 
 /**
- * Storage that never throws on a write. What fails waits in memory, where reads
- * see it, and is retried. It holds up only later writes about the same subject,
- * so a failure leaves nothing of a subject on disk that a kill could not.
+ * Storage in which a write that fails waits in memory, where reads see it, and
+ * is retried. It holds up only later writes about the same subject, so a
+ * failure leaves nothing of a subject on disk that a kill could not.
  */
 export function createWriteQueue(disk: KeyValue, onBlockedChange: (isBlocked: boolean) => void) {
   let waiting: Write[] = [];
@@ -38,7 +42,9 @@ export function createWriteQueue(disk: KeyValue, onBlockedChange: (isBlocked: bo
     const isHeldUp = waiting.some(
       ({ subject }) => subject === write.subject || subject === write.after,
     );
-    if (isHeldUp || !land(write)) waiting.push(write);
+    if (!isHeldUp && land(write)) return;
+    if (write.cannotWait) throw new StorageFull();
+    waiting.push(write);
   }
 
   function report() {
@@ -63,7 +69,8 @@ export function createWriteQueue(disk: KeyValue, onBlockedChange: (isBlocked: bo
     const latest = waiting.findLast(
       other => other.subject === write.subject && (other.value === undefined || other.key === key),
     );
-    if (latest && isFor(area, key)(latest) && value !== undefined) latest.value = value;
+    if (latest && isFor(area, key)(latest) && value !== undefined && !order.cannotWait)
+      latest.value = value;
     else landOrWait(write);
     report();
   }

@@ -15,6 +15,12 @@ function noteUnreadable(key: string) {
   if (!unreadable.includes(key)) useStorageHealth.setState({ unreadable: [...unreadable, key] });
 }
 
+function noteReadable(key: string) {
+  const { unreadable } = useStorageHealth.getState();
+  if (unreadable.includes(key))
+    useStorageHealth.setState({ unreadable: unreadable.filter(other => other !== key) });
+}
+
 export const database = createDatabase({
   // A tab that has just lost the data to another must not write on its way out.
   disk: {
@@ -29,5 +35,6 @@ export const database = createDatabase({
   },
   // Records are read while screens render, when no store may change.
   onUnreadable: key => queueMicrotask(() => noteUnreadable(key)),
+  onReplaced: key => queueMicrotask(() => noteReadable(key)),
   eraseAttachments: id => heartFiles.erase(id),
 });

@@ -1,1 +1,7 @@
-export {};
+export * from './backupFile';
+export * from './csv';
+export * from './mergePreferences';
+export * from './mergeTemplates';
+export * from './mergeWorkouts';
+export * from './readBackup';
+export * from './work';

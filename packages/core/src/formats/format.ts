@@ -6,23 +6,41 @@ export type Migration = (data: never) => unknown;
 /** One kind of record. Its version is 1 plus the number of its migrations. */
 export type Format<Row> = { schema: z.ZodMiniType<Row>; migrations: readonly Migration[] };
 
-export function encode<Row>({ migrations }: Format<Row>, data: Row): string {
-  return JSON.stringify({ version: migrations.length + 1, data });
+/** A record as it is stored, and as a backup carries it. */
+export type Versioned = { version: number; data: unknown };
+
+type Decoded<Row> = { row: Row; isMigrated: boolean };
+
+export const versionOf = ({ migrations }: Format<unknown>) => migrations.length + 1;
+
+export function encode<Row>(format: Format<Row>, data: Row): string {
+  return JSON.stringify({ version: versionOf(format), data });
+}
+
+/** Undefined for text that is not JSON. */
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
 }
 
 /** Undefined for a record that is damaged or from a newer version. */
-export function decode<Row>(
-  { schema, migrations }: Format<Row>,
-  text: string,
-): { row: Row; isMigrated: boolean } | undefined {
+export function upgrade<Row>(format: Format<Row>, record: unknown): Decoded<Row> | undefined {
   try {
-    const { version, data } = JSON.parse(text) as { version: number; data: unknown };
-    if (!Number.isInteger(version) || version < 1 || version > migrations.length + 1)
-      return undefined;
-    const due = migrations.slice(version - 1);
-    const row = schema.parse(due.reduce((older, migrate) => migrate(older as never), data));
+    const { version, data } = record as Versioned;
+    if (!Number.isInteger(version) || version < 1 || version > versionOf(format)) return undefined;
+    const due = format.migrations.slice(version - 1);
+    const row = format.schema.parse(due.reduce((older, migrate) => migrate(older as never), data));
     return { row, isMigrated: due.length > 0 };
   } catch {
     return undefined;
   }
+}
+
+export const decode = <Row>(format: Format<Row>, text: string) => upgrade(format, parseJson(text));
+
+export function isFromNewerVersion(format: Format<unknown>, text: string): boolean {
+  return Number((parseJson(text) as Versioned | undefined)?.version) > versionOf(format);
 }

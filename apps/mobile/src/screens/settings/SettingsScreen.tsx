@@ -5,6 +5,7 @@ import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { LANGUAGES } from '@/i18n/languages';
 import { useStorageHealth } from '@/stores/database';
 import { setPreferences, usePreferences } from '@/stores/preferences';
+import { BackupSettings } from './BackupSettings';
 import { HeartSetting } from './HeartSetting';
 import { SoundSettings } from './SoundSettings';
 
@@ -31,6 +32,7 @@ export function SettingsScreen() {
           <SoundSettings />
           <HeartSetting />
         </Card>
+        <BackupSettings />
         <Card title={t('settings.language')}>
           <Choice
             layout="track"

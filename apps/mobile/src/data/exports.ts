@@ -1,0 +1,59 @@
+import {
+  backupRecord,
+  backupText,
+  csvHeading,
+  csvLines,
+  portablePreferences,
+  stepThrough,
+  type CsvLanguage,
+  type Work,
+} from '@tracker/core';
+import type { Database } from './database';
+
+export type Export = {
+  text: string;
+  workouts: number;
+  /** How many stored records could not be read, and so are not in it. */
+  leftOut: number;
+};
+
+/** Everything but the live workout, the half-built one and heart rate. */
+export function* exportBackup(database: Database, madeMs: number): Work<Export> {
+  const { workouts, trash, templates, preferences } = database;
+  const records: string[] = [];
+  const counts = { workouts: 0, leftOut: 0 };
+
+  yield* stepThrough(workouts.ids(), id => {
+    const [workout, deletion] = [workouts.read(id), trash.deletionOf(id)];
+    if (!workout) return void (counts.leftOut += Number(workouts.has(id)));
+    counts.workouts++;
+    records.push(backupRecord('workout', id, workout));
+    if (deletion) records.push(backupRecord('trash', id, deletion));
+  });
+  // After the workouts, since one that ends meanwhile freezes its template.
+  for (const id of templates.ids()) {
+    const template = templates.read(id);
+    if (template) records.push(backupRecord('template', id, template));
+    else counts.leftOut++;
+  }
+  records.push(backupRecord('preferences', 'all', portablePreferences(preferences.read())));
+  return { ...counts, text: backupText(records, madeMs) };
+}
+
+/** The workouts with these ids, in that order. */
+export function* exportCsv(
+  { workouts }: Database,
+  ids: readonly string[],
+  language: CsvLanguage,
+): Work<Export> {
+  const tables: string[] = [];
+  yield* stepThrough(ids, id => {
+    const workout = workouts.read(id);
+    if (workout) tables.push(csvLines(workout, language));
+  });
+  return {
+    text: csvHeading(language) + tables.join(''),
+    workouts: tables.length,
+    leftOut: ids.length - tables.length,
+  };
+}

@@ -1,0 +1,24 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { pickDocument } from './pickDocument';
+import { MIME_TYPES, type OutgoingFile, type PickedFile } from './types';
+
+const APPLE_TYPES = { json: 'public.json', csv: 'public.comma-separated-values-text' } as const;
+
+/** Opens the share sheet. It resolves also when the user cancels, which neither system tells apart. */
+export async function handOver({ name, kind, text }: OutgoingFile): Promise<void> {
+  // The receiver may read the file long after the sheet has closed, so it stays until the next of its kind.
+  const folder = new Directory(Paths.cache, `export-${kind}`);
+  if (folder.exists) folder.delete();
+  folder.create();
+  const file = new File(folder, name);
+  // In one piece, because on iOS an append to a full disk raises an exception that ends the app.
+  file.write(new TextEncoder().encode(text));
+  await shareAsync(file.uri, { mimeType: MIME_TYPES[kind], UTI: APPLE_TYPES[kind] });
+}
+
+/** Undefined if the user cancels. */
+export async function pickFile(): Promise<PickedFile | undefined> {
+  const picked = await pickDocument();
+  return picked && { size: picked.size, read: () => new File(picked.uri).bytes() };
+}

@@ -1,0 +1,9 @@
+export type OutgoingFile = { name: string; kind: 'json' | 'csv'; text: string };
+
+export type PickedFile = {
+  /** In bytes. Some of Android's providers do not tell. */
+  size: number | undefined;
+  read(): Promise<Uint8Array>;
+};
+
+export const MIME_TYPES = { json: 'application/json', csv: 'text/csv' } as const;

@@ -1,0 +1,52 @@
+import { MOST_BACKUP_BYTES, readBackup, type Backup, type BackupRefusal } from '@tracker/core';
+import { format } from 'date-fns/format';
+import { exportBackup, type Export } from '@/data/exports';
+import { restore, type RestoreOptions, type RestoreTally } from '@/data/restore';
+import { handOver, pickFile } from '@/device/documents';
+import { database } from '@/stores/database';
+import { refreshHistory } from '@/stores/history';
+import { useLive } from '@/stores/live';
+import { reloadPreferences, setPreferences } from '@/stores/preferences';
+import { refreshTemplates } from '@/stores/templates';
+import { runInSlices, waitShowing } from './longWork';
+
+export type OpenedBackup = { backup: Backup; trial: RestoreTally };
+
+const live = () => useLive.getState().live?.session;
+
+/** Rejects if the file cannot be written or handed over. */
+export async function saveBackup(): Promise<Export> {
+  const now = new Date();
+  const saved = await runInSlices('saving', exportBackup(database, now.getTime()));
+  const name = `workout-backup-${format(now, 'yyyy-MM-dd-HHmm')}.json`;
+  await handOver({ name, kind: 'json', text: saved.text });
+  setPreferences({ lastBackupAt: now.toISOString() });
+  return saved;
+}
+
+/** Has the user pick a file, and changes nothing. Undefined if they cancel; rejects if it cannot be read. */
+export async function openBackup(): Promise<OpenedBackup | BackupRefusal | undefined> {
+  const file = await pickFile();
+  if (!file) return undefined;
+  if ((file.size ?? 0) > MOST_BACKUP_BYTES) return 'tooLarge';
+  const bytes = await waitShowing('reading', file.read());
+  const backup = await runInSlices('reading', readBackup(bytes));
+  if (typeof backup === 'string') return backup;
+  const trial = await runInSlices('comparing', restore(database, backup, { live, isTrial: true }));
+  return { backup, trial };
+}
+
+export async function restoreBackup(
+  backup: Backup,
+  options: Pick<RestoreOptions, 'keepsPreferences'>,
+): Promise<RestoreTally> {
+  const restoring = runInSlices('restoring', restore(database, backup, { ...options, live }));
+  // The first step has written them, and a switch that is set meanwhile must build on that.
+  reloadPreferences();
+  try {
+    return await restoring;
+  } finally {
+    refreshHistory();
+    refreshTemplates();
+  }
+}

@@ -1,0 +1,104 @@
+import { sum } from '../collections';
+import type { Participant, Timeline, Workout } from '../formats/schemas';
+import { rowKey } from '../live/roundValues';
+import { breakDown, type Part, type Split } from '../record/breakdown';
+import { resultOf } from '../record/revision';
+import { personResults } from '../results/group';
+import { isFinalStep, type Step } from '../plan/steps';
+import { apportion, wholeSeconds } from '../seconds';
+
+/** One line of the Summary's table, in the seconds that it shows. */
+type Line = {
+  step: Step;
+  status: Split['status'];
+  part?: Part;
+  transition?: Part;
+};
+
+export type CsvRow = Pick<Line, 'step' | 'status'> & {
+  person: Participant;
+  /** Missing where the phase was not reached. */
+  seconds?: number;
+  /** These three with `seconds` are `total`. A transition that was a detected pause counts as that only. */
+  transition: number;
+  detected: number;
+  manual: number;
+  total: number;
+  value?: number;
+  /** In a group: when this person was done with the phase, and with the workout. */
+  ownSeconds?: number;
+  finishSeconds?: number;
+};
+
+function linesOf(split: Split): Line[] {
+  const { step, part, transition } = split;
+  if (step.kind === 'rest' && !part) return [];
+  if (transition?.kind !== 'rest') return [split];
+  // What was left of an EMOM's minute is a rest like any other.
+  const rest: Step = { ...step, kind: 'rest', target: undefined, durationMs: undefined };
+  return [
+    { ...split, transition: undefined },
+    { step: rest, status: 'done', part: transition },
+  ];
+}
+
+const manualMsOf = ({ part, transition }: Line) =>
+  sum(
+    [part, transition]
+      .flatMap(stretch => stretch?.manualPauses ?? [])
+      .map(({ startMs, endMs }) => endMs - startMs),
+  );
+
+function timesOf(line: Line, manual: number) {
+  const { step, status, part, transition } = line;
+  const [seconds, after] = [part?.seconds ?? 0, transition?.seconds ?? 0];
+  const detected = transition?.isDetectedPause ? after : 0;
+  return {
+    step,
+    status,
+    seconds: status === 'notReached' ? undefined : seconds,
+    transition: after - detected,
+    detected,
+    manual,
+    total: seconds + after + manual,
+  };
+}
+
+function sharedTimes({ routine }: Workout, timeline: Timeline) {
+  const { splits, seconds } = breakDown(routine, timeline);
+  const lines = splits.flatMap(linesOf);
+  const manual = apportion(seconds.manual, lines.map(manualMsOf));
+  return lines.map((line, index) => timesOf(line, manual[index] ?? 0));
+}
+
+const shownSeconds = (ms: number | undefined) => (ms === undefined ? undefined : wholeSeconds(ms));
+
+/** Each person's rows add up to the totals of their timeline. */
+export function csvRowsOf(workout: Workout): CsvRow[] {
+  const { routine, participants } = workout;
+  const { timelines, values } = resultOf(workout);
+  const groupResults = participants.length > 1 ? personResults(workout) : [];
+  const columns = new Map(routine.exercises.map((exercise, column) => [exercise, column]));
+
+  return timelines.flatMap(timeline => {
+    const shared = sharedTimes(workout, timeline);
+    const members = participants.filter(({ id }) => timeline.participantIds.includes(id));
+    return members.flatMap(person => {
+      const own = groupResults.find(({ participant }) => participant === person);
+      const ownMs = new Map(own?.splits.map(({ split, ms }) => [split.step, ms]));
+      return shared.map((times): CsvRow => {
+        const { step } = times;
+        if (step.kind === 'rest') return { ...times, person };
+        const row = values[rowKey({ round: step.round, participantId: person.id })];
+        const isLast = !step.skipped && isFinalStep(routine, step);
+        return {
+          ...times,
+          person,
+          value: row?.[columns.get(step.exercise) ?? -1] ?? undefined,
+          ownSeconds: shownSeconds(ownMs.get(step)),
+          finishSeconds: isLast ? shownSeconds(own?.finishMs) : undefined,
+        };
+      });
+    });
+  });
+}
