@@ -12,8 +12,7 @@ const DEVICE_ONLY: readonly Key[] = ['heartRateEnabled', 'healthPermission', 'la
 const OWN_RULES: { [Name in Key]?: (own: Preferences, copy: Preferences) => Preferences[Name] } = {
   usedExercises: (own, copy) => rememberExercises(own.usedExercises, copy.usedExercises),
   // It says whose loads the stations have, so it comes from where they do.
-  raceDivision: (own, copy) =>
-    (own.raceStations.length === 0 && copy.raceStations.length > 0 ? copy : own).raceDivision,
+  raceDivision: (own, copy) => (own.raceStations.length > 0 ? own : copy).raceDivision,
 };
 
 const defaults = () => FORMATS.preferences.schema.parse({});

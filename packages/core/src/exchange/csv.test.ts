@@ -1,0 +1,130 @@
+import fc from 'fast-check';
+import { breakDown, breakdownOf, csvHeading, csvLines, personResults, sum, wholeSeconds } from '..';
+import { corrected, people, raceOf, routineOf, splitsScript, workoutOf } from '../testing';
+import { options, routines, scripts } from '../testing/arbitraries';
+import { PLAIN_CSV, rowsIn } from '../testing/exchange';
+
+const csvOf = (workout, language = PLAIN_CSV) => csvHeading(language) + csvLines(workout, language);
+const rowsOf = workout => rowsIn(csvOf(workout));
+const cells = (workout, ...columns) => rowsOf(workout).map(row => columns.map(key => row[key]));
+const total = (rows, ...columns) => sum(rows.flatMap(row => columns.map(key => Number(row[key]))));
+
+function expectToAddUp(rows, { seconds, splits }) {
+  expect({
+    total: total(rows, 'total'),
+    active: total(rows, 'seconds', 'transition'),
+    detected: total(rows, 'detected'),
+    manual: total(rows, 'manual'),
+  }).toEqual({
+    total: seconds.total,
+    active: seconds.active,
+    detected: seconds.detected,
+    manual: seconds.manual,
+  });
+  expect(rows.filter(({ kind }) => kind !== 'rest').map(row => row.seconds)).toEqual(
+    splits
+      .filter(({ step }) => step.kind !== 'rest')
+      .map(split => (split.status === 'notReached' ? '' : String(split.seconds))),
+  );
+}
+
+test('each person’s rows add up to the Summary', () => {
+  fc.assert(
+    fc.property(routines, scripts, (routine, script) => {
+      const ending = ['resume', 6, 'finish', 'finish'];
+      const workout = workoutOf(routine, [...script.flat(), ...ending], options);
+      for (const { participant, splits, finishMs } of personResults(workout)) {
+        const rows = rowsOf(workout).filter(row => row.person === participant.name);
+        expectToAddUp(rows, breakdownOf(workout));
+        const filled = column => rows.map(row => row[column]).filter(Boolean);
+        const shown = times =>
+          times.filter(ms => ms !== undefined).map(ms => String(wholeSeconds(ms)));
+        expect(filled('ownSeconds')).toEqual(shown(splits.map(({ ms }) => ms)));
+        expect(filled('finishSeconds')).toEqual(shown([finishMs]));
+      }
+    }),
+  );
+});
+
+test('a row holds the local date, names, percentages, target, load, seconds and pauses', () => {
+  const race = raceOf(50, 0);
+  race.exercises[3] = { ...race.exercises[3], loadKg: 102.5 };
+  const script = [100, 'next', 40, 'pause', 30, 'resume', 5, 'endPhase', 15, 'next', 9, 'finish'];
+  const rows = rowsOf(workoutOf(race, script, { utcOffsetMin: -600 }));
+  expect(rows[3]).toEqual({
+    ...{ date: '2027-02-28', time: '23:00', workout: 'Test', mode: 'race', id: 'w' },
+    ...{ stationPct: '50', runPct: '0', person: 'Me', round: '1', phase: 'Sled push' },
+    ...{ kind: 'station', status: 'done', target: '25', unit: 'meters', load: '102.5' },
+    ...{ seconds: '45', transition: '0', detected: '15', manual: '30', total: '90' },
+    ...{ value: '', ownSeconds: '', finishSeconds: '', corrected: '', note: '' },
+  });
+  expect(rows.slice(4, 8).map(({ status, seconds }) => [status, seconds])).toEqual([
+    ['skipped', '0'],
+    ['cut', '9'],
+    ['skipped', '0'],
+    ['notReached', ''],
+  ]);
+});
+
+test('values are each person’s own, blank differs from 0, and a correction counts', () => {
+  const circuit = workoutOf(
+    routineOf('circuit', ['A', 'B'], { rounds: 2 }),
+    splitsScript([10, 10, 5, 10, 10, 5]),
+    { participants: people('Ann', 'Ben'), typed: { '1/Ann': ['0', '7'], '2/Ben': ['', '12,5'] } },
+  );
+  expect(cells(circuit, 'value').flat()).toEqual(['0', '7', '', '', '', '', '', '12.5']);
+  const changed = corrected(circuit, { name: 'Other', '1/e0 phase': '25' });
+  expect(rowsOf(changed)[0]).toMatchObject({
+    workout: 'Other',
+    seconds: '25',
+    corrected: 'corrected',
+  });
+});
+
+test('what is left of an EMOM’s minute is a rest, and an entered result has no time of day', () => {
+  const emom = routineOf('interval', [{ name: 'A', workSec: 60, restSec: 0 }], { isEmom: true });
+  const timed = workoutOf(emom, [70]);
+  const phases = [{ stepId: '1/e0', ms: 41_000, transition: { ms: 19_000 } }];
+  const recorded = { ...timed.recorded, timelines: [{ participantIds: ['Me'], phases }] };
+  expect(cells({ ...timed, recorded }, 'kind', 'seconds', 'transition', 'target')).toEqual([
+    ['work', '41', '0', '60'],
+    ['rest', '19', '0', ''],
+  ]);
+  expect(cells({ ...timed, isEntered: true }, 'date', 'time')).toEqual([['2027-03-01', '']]);
+});
+
+test('people at their own pace have the rows of their own timeline', () => {
+  const routine = routineOf('station', ['A', 'B']);
+  const [ann, ben] = [
+    ['Ann', splitsScript([10, 20])],
+    ['Ben', [30, 'endPhase', 12, 'next', 40, 'next']],
+  ].map(([name, script]) => workoutOf(routine, script, { participants: people(name) }));
+  const timelines = [ben, ann].flatMap(({ recorded }) => recorded.timelines);
+  const both = { ...ben, ...options, recorded: { ...ben.recorded, timelines } };
+  for (const timeline of timelines)
+    expectToAddUp(
+      rowsOf(both).filter(row => timeline.participantIds.includes(row.person)),
+      breakDown(routine, timeline),
+    );
+  expect(cells(both, 'finishSeconds').flat()).toEqual(['', '82', '', '30']);
+});
+
+test.each([
+  ...['=1+1', '+49', '-2', '@SUM(A1)', '=A1\n+1', '＝1', '21-15-9', '007', '1e3', 'TRUE'].map(
+    name => [name, `'${name}`],
+  ),
+  ...['a,b;c', 'say "hi"', 'two\nlines', 'Übung 🏃', '5k', 'e'].map(name => [name, name]),
+])('the name %j is written as the text %j', (name, cell) => {
+  const routine = routineOf('station', [name], { name });
+  const workout = workoutOf(routine, [5, 'next'], { participants: people(name) });
+  const noted = { ...workout, recorded: { ...workout.recorded, note: name } };
+  expect(cells(noted, 'workout', 'person', 'phase', 'note')).toEqual([Array(4).fill(cell)]);
+});
+
+test('German gets semicolons, and decimal commas that no spreadsheet splits at', () => {
+  const german = { ...PLAIN_CSV, separator: ';', number: value => `${value}`.replace('.', ',') };
+  const routine = routineOf('station', [{ name: 'A', loadKg: 12.5 }]);
+  expect(csvOf(workoutOf(routine, [5, 'next']), german)).toMatch(
+    /^\ufeffdate;time;.*\r\n2027-03-01;10:00;.*;"12,5";5;.*\r\n$/,
+  );
+});
