@@ -14,9 +14,9 @@ test('backup 1 restores whole', () => {
   restoreInto(database, file);
   expect(backupIn(file).damaged).toBe(0);
   expect(database.listed().map(({ name }) => name)).toEqual([
+    'Frühsport 🏃',
     'Circuit',
     'Race',
-    'Frühsport 🏃',
     'Renamed',
   ]);
   const [station, race, circuit, emom] = ['station', 'race', 'circuit', 'emom'].map(database.read);

@@ -16,6 +16,9 @@ export function resetHandset(settings = {}) {
     isDiskFull: false,
     allowsPhotos: true,
     photoToPick: undefined,
+    /** `{ bytes, size }`; without one, the picker is cancelled. */
+    documentToPick: undefined,
+    sharedFiles: [],
     disk: new Map(),
     rewrittenFiles: [],
     heard: [],

@@ -47,7 +47,7 @@ export const secureStore = {
 
 class Entry {
   constructor(parent, name) {
-    this.uri = `${parent.uri}/${name}`;
+    this.uri = name === undefined ? parent : `${parent.uri}/${name}`;
   }
 }
 
@@ -63,6 +63,7 @@ class File extends Entry {
     phone.files.set(this.uri, bytes);
   }
   async bytes() {
+    if (!this.exists) throw new Error('Does not exist');
     return phone.files.get(this.uri);
   }
   delete() {
@@ -75,10 +76,25 @@ class File extends Entry {
   }
 }
 
+/** It exists while it holds a file. */
+class Directory extends Entry {
+  contents() {
+    return [...phone.files.keys()].filter(uri => uri.startsWith(`${this.uri}/`));
+  }
+  get exists() {
+    return this.contents().length > 0;
+  }
+  create({ idempotent } = {}) {
+    if (this.exists && !idempotent) throw new Error('Already exists');
+  }
+  delete() {
+    if (!this.exists) throw new Error('Does not exist');
+    this.contents().forEach(uri => phone.files.delete(uri));
+  }
+}
+
 export const fileSystem = {
   File,
-  Directory: class extends Entry {
-    create() {}
-  },
-  Paths: { document: { uri: 'files' } },
+  Directory,
+  Paths: { document: { uri: 'files' }, cache: { uri: 'file:///cache' } },
 };

@@ -1,4 +1,4 @@
-import { nativeCalls } from '../handset';
+import { handset, nativeCalls } from '../handset';
 import { fileSystem } from '../secureDevice';
 
 const { sync, promised } = nativeCalls('expo-file-system');
@@ -7,6 +7,9 @@ export const { Directory, Paths } = fileSystem;
 
 export class File extends fileSystem.File {
   bytes = promised(() => super.bytes());
-  write = sync(bytes => super.write(bytes));
+  write = sync(bytes => {
+    if (handset.isDiskFull) throw new Error('No space left on device');
+    super.write(bytes);
+  });
   delete = sync(() => super.delete());
 }
