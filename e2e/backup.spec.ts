@@ -181,7 +181,9 @@ test('full storage stops a restore part-way, and after a kill a second try compl
   expect(Object.keys(await app.stored()).filter(key => key.includes('workout/'))).toHaveLength(10);
 });
 
-test('a long restore shows its progress while a live workout goes on', async ({ app }) => {
+test('a long restore shows its progress, and goes on behind other screens and a live workout', async ({
+  app,
+}) => {
   const text = backupAfter(seasonOf());
   await app.open();
   await app.startStations('Row', 'Ski');
@@ -207,8 +209,10 @@ test('a long restore shows its progress while a live workout goes on', async ({ 
   await expect(app.id('backup-save')).toBeDisabled();
   await app.wait(0.35);
   await app.shows({ 'backup-progress': 'Restoring50 %' });
+  await back(app);
   await app.wait(2);
-  await app.shows({ 'backup-outcome': /New: 10 workouts/ });
+  await expect(app.text(/New: 10 workouts/)).toBeVisible();
+  await expect(app.id('recent-row')).toHaveCount(3);
   await app.tap('live-bar');
   await app.play(5, 'next');
   await app.shows({ 'phase-time': ['0:20', /^0:1\d$/] });

@@ -38,7 +38,7 @@ test('a backup goes to the share sheet, and restores on a new phone once it has 
   // As Windows saves "Unicode", which a phone's own decoder cannot read.
   pick(Buffer.from(`\ufeff${file.bytes}`, 'utf16le'));
   await app.tap('backup-restore', 'dialog-confirm');
-  app.shows({ 'backup-outcome': /restored\.\nNew: 1 workout\./ });
+  app.shows({ 'backup-outcome': /restored\.\n• New: 1 workout\./ });
   await app.killAndRelaunch();
   await app.tap('recent-row');
   app.shows({ 'phase-time': ['0:10', '0:05'] });

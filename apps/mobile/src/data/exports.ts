@@ -12,7 +12,6 @@ import type { Database } from './database';
 
 export type Export = {
   text: string;
-  workouts: number;
   /** How many stored records could not be read, and so are not in it. */
   leftOut: number;
 };
@@ -21,23 +20,23 @@ export type Export = {
 export function* exportBackup(database: Database, madeMs: number): Work<Export> {
   const { workouts, trash, templates, preferences } = database;
   const records: string[] = [];
-  const counts = { workouts: 0, leftOut: 0 };
+  let leftOut = 0;
 
   yield* stepThrough(workouts.ids(), id => {
     const [workout, deletion] = [workouts.read(id), trash.deletionOf(id)];
-    if (!workout) return void (counts.leftOut += Number(workouts.has(id)));
-    counts.workouts++;
-    records.push(backupRecord('workout', id, workout));
-    if (deletion) records.push(backupRecord('trash', id, deletion));
+    if (workout) records.push(backupRecord('workout', id, workout));
+    // Otherwise it was purged meanwhile.
+    else if (workouts.has(id)) leftOut++;
+    if (workout && deletion) records.push(backupRecord('trash', id, deletion));
   });
   // After the workouts, since one that ends meanwhile freezes its template.
   for (const id of templates.ids()) {
     const template = templates.read(id);
     if (template) records.push(backupRecord('template', id, template));
-    else counts.leftOut++;
+    else leftOut++;
   }
   records.push(backupRecord('preferences', 'all', portablePreferences(preferences.read())));
-  return { ...counts, text: backupText(records, madeMs) };
+  return { text: backupText(records, madeMs), leftOut };
 }
 
 /** The workouts with these ids, in that order. */
@@ -53,7 +52,6 @@ export function* exportCsv(
   });
   return {
     text: csvHeading(language) + tables.join(''),
-    workouts: tables.length,
     leftOut: ids.length - tables.length,
   };
 }

@@ -3,8 +3,9 @@ import type { Mode, Target, Unit, Workout } from '../formats/schemas';
 import { rulesOf } from '../plan/modes';
 import type { Person } from '../plan/people';
 import type { Step } from '../plan/steps';
+import type { Split } from '../record/breakdown';
 import { localMsOf, resultOf } from '../record/revision';
-import { csvRowsOf, type CsvRow } from './csvRows';
+import { csvRowsOf } from './csvRows';
 
 const COLUMNS = [
   'date',
@@ -41,7 +42,7 @@ export type CsvLanguage = {
   separator: string;
   number(value: number): string;
   heading(column: CsvColumn): string;
-  term(term: Mode | Unit | Step['kind'] | CsvRow['status'] | 'corrected'): string;
+  term(term: Mode | Unit | Step['kind'] | Split['status'] | 'corrected'): string;
   person(person: Person): string;
   phase(step: Step): string;
 };
@@ -95,25 +96,31 @@ export function csvHeading(language: CsvLanguage): string {
 
 /** A line for each person and phase. */
 export function csvLines(workout: Workout, language: CsvLanguage): string {
-  const common = workoutCells(workout, language);
+  const common: Cells = workoutCells(workout, language);
   const number = (value: number | undefined) =>
     value === undefined ? undefined : language.number(value);
-  const rows = csvRowsOf(workout).map(({ step, ...row }) => {
+  const rows = csvRowsOf(workout).map(({ line, person, value, ownSeconds, finishSeconds }) => {
+    const { step } = line;
     const target = targetOf(step);
     const cells: Cells = {
-      ...common,
-      ...row,
-      person: asText(language.person(row.person)),
+      person: asText(language.person(person)),
       round: step.round,
       phase: asText(language.phase(step)),
       kind: language.term(step.kind),
-      status: language.term(row.status),
+      status: language.term(line.status),
       target: number(target?.value),
       unit: target && language.term(target.unit),
       load: step.kind === 'rest' ? undefined : number(step.exercise.loadKg),
-      value: number(row.value),
+      seconds: line.seconds,
+      transition: line.transition,
+      detected: line.detected,
+      manual: line.manual,
+      total: line.total,
+      value: number(value),
+      ownSeconds,
+      finishSeconds,
     };
-    return COLUMNS.map(column => cells[column]);
+    return COLUMNS.map(column => cells[column] ?? common[column]);
   });
   return linesOf(rows, language);
 }

@@ -1,29 +1,29 @@
 import { sum } from '../collections';
 import type { Participant, Timeline, Workout } from '../formats/schemas';
 import { rowKey } from '../live/roundValues';
-import { breakDown, type Part, type Split } from '../record/breakdown';
+import { breakDown, type Split } from '../record/breakdown';
 import { resultOf } from '../record/revision';
 import { personResults } from '../results/group';
 import { isFinalStep, type Step } from '../plan/steps';
 import { apportion, wholeSeconds } from '../seconds';
 
-/** One line of the Summary's table, in the seconds that it shows. */
-type Line = {
-  step: Step;
-  status: Split['status'];
-  part?: Part;
-  transition?: Part;
-};
+/** A line of the Summary's table, with the transition under it. */
+type Line = Pick<Split, 'step' | 'status' | 'part' | 'transition'>;
 
-export type CsvRow = Pick<Line, 'step' | 'status'> & {
-  person: Participant;
+/** In the seconds that the Summary shows. `total` is the sum of the four others. */
+type TimedLine = Pick<Line, 'step' | 'status'> & {
   /** Missing where the phase was not reached. */
   seconds?: number;
-  /** These three with `seconds` are `total`. A transition that was a detected pause counts as that only. */
+  /** One that was a detected pause counts as that only. */
   transition: number;
   detected: number;
   manual: number;
   total: number;
+};
+
+type CsvRow = {
+  line: TimedLine;
+  person: Participant;
   value?: number;
   /** In a group: when this person was done with the phase, and with the workout. */
   ownSeconds?: number;
@@ -49,7 +49,7 @@ const manualMsOf = ({ part, transition }: Line) =>
       .map(({ startMs, endMs }) => endMs - startMs),
   );
 
-function timesOf(line: Line, manual: number) {
+function timesOf(line: Line, manual: number): TimedLine {
   const { step, status, part, transition } = line;
   const [seconds, after] = [part?.seconds ?? 0, transition?.seconds ?? 0];
   const detected = transition?.isDetectedPause ? after : 0;
@@ -86,13 +86,13 @@ export function csvRowsOf(workout: Workout): CsvRow[] {
     return members.flatMap(person => {
       const own = groupResults.find(({ participant }) => participant === person);
       const ownMs = new Map(own?.splits.map(({ split, ms }) => [split.step, ms]));
-      return shared.map((times): CsvRow => {
-        const { step } = times;
-        if (step.kind === 'rest') return { ...times, person };
+      return shared.map((line): CsvRow => {
+        const { step } = line;
+        if (step.kind === 'rest') return { line, person };
         const row = values[rowKey({ round: step.round, participantId: person.id })];
         const isLast = !step.skipped && isFinalStep(routine, step);
         return {
-          ...times,
+          line,
           person,
           value: row?.[columns.get(step.exercise) ?? -1] ?? undefined,
           ownSeconds: shownSeconds(ownMs.get(step)),

@@ -6,7 +6,7 @@ import { useWords } from '@/i18n/words';
 import { useLongWork } from '@/services/longWork';
 import { useHistory } from '@/stores/history';
 import { usePreferences } from '@/stores/preferences';
-import { chooseBackup, clearOutcome, exportHistory, save, useOutcome } from './backupActions';
+import { chooseBackup, exportHistory, save, useOutcome, watchOutcome } from './backupActions';
 import { momentOf } from './backupTexts';
 
 function Progress() {
@@ -40,7 +40,7 @@ function OutcomeNote() {
   useEffect(() => {
     if (text) announce(text);
   }, [text]);
-  useEffect(() => clearOutcome, []);
+  useEffect(() => watchOutcome(), []);
   // A live region speaks only of what arrives after it.
   return (
     <View aria-live="polite">

@@ -1,4 +1,5 @@
 import type { Backup } from '@tracker/core';
+import { toast } from 'sonner-native';
 import { create } from 'zustand';
 import type { Words } from '@/i18n/words';
 import { openBackup, restoreBackup, saveBackup, type OpenedBackup } from '@/services/backup';
@@ -12,70 +13,87 @@ import {
   tallyLines,
 } from './backupTexts';
 
-/** Worded when it is shown, since a restore can change the language. */
-export type Outcome = { isProblem: boolean; linesIn: (words: Words) => string[] };
+/** Settings words it when it draws, since a restore can change the language. */
+type Outcome = { isProblem: boolean; linesIn: (words: Words) => string[] };
 
-/** It outlasts the screen, which may be left while a restore runs. */
-export const useOutcome = create<{ outcome?: Outcome }>(() => ({}));
+type Failure = 'notHandedOver' | 'notRead' | 'notRestored';
 
-export const clearOutcome = () => useOutcome.setState({ outcome: undefined });
+export const useOutcome = create<{ outcome?: Outcome; isWatched?: boolean }>(() => ({}));
 
-const tell = (isProblem: boolean, linesIn: Outcome['linesIn']) =>
-  useOutcome.setState({ outcome: { isProblem, linesIn } });
+/** For as long as Settings is open. Gives the way to stop. */
+export function watchOutcome() {
+  useOutcome.setState({ isWatched: true });
+  return () => useOutcome.setState({}, true);
+}
 
-function attempt(
-  action: () => Promise<void>,
-  failure: 'notHandedOver' | 'notRead' | 'notRestored',
-) {
-  clearOutcome();
-  action().catch(() => tell(true, ({ t }) => [t(`backup.${failure}`)]));
+/** Whoever has left Settings meanwhile gets a toast. */
+function tell(outcome: Outcome | undefined, words: Words) {
+  if (!outcome || useOutcome.getState().isWatched) return useOutcome.setState({ outcome });
+  const [title = '', ...rest] = outcome.linesIn(words);
+  toast[outcome.isProblem ? 'error' : 'success'](title, { description: rest.join('\n') });
+}
+
+function attempt(words: Words, failure: Failure, action: () => Promise<Outcome | undefined>) {
+  tell(undefined, words);
+  void action()
+    .catch((): Outcome => ({ isProblem: true, linesIn: ({ t }) => [t(`backup.${failure}`)] }))
+    .then(outcome => tell(outcome, words));
 }
 
 export const save = (words: Words) =>
-  attempt(async () => {
-    const saved = await saveBackup();
-    const warnings = exportWarnings(words, saved, 'backup');
-    tell(warnings.length > 0, ({ t }) => [t('backup.saved'), ...warnings]);
-  }, 'notHandedOver');
+  attempt(words, 'notHandedOver', async () => {
+    const warnings = exportWarnings(words, await saveBackup(), 'backup');
+    return { isProblem: warnings.length > 0, linesIn: ({ t }) => [t('backup.saved'), ...warnings] };
+  });
 
 export const exportHistory = (words: Words) =>
-  attempt(async () => {
+  attempt(words, 'notHandedOver', async () => {
     const warnings = exportWarnings(words, await shareHistoryCsv(words), 'csv');
-    if (warnings.length > 0) tell(true, () => warnings);
-  }, 'notHandedOver');
+    return warnings.length > 0 ? { isProblem: true, linesIn: () => warnings } : undefined;
+  });
 
-const merge = (backup: Backup, keepsPreferences: boolean) =>
-  attempt(async () => {
+const merge = (words: Words, backup: Backup, keepsPreferences: boolean) =>
+  attempt(words, 'notRestored', async () => {
     const tally = await restoreBackup(backup, { keepsPreferences });
-    tell(tally.isIncomplete || backup.damaged > 0, words => [
-      words.t(tally.isIncomplete ? 'backup.incomplete' : 'backup.restored'),
-      ...tallyLines(words, tally, backup),
-    ]);
-  }, 'notRestored');
+    return {
+      isProblem: tally.isIncomplete || backup.damaged > 0,
+      linesIn: now => [
+        now.t(tally.isIncomplete ? 'backup.incomplete' : 'backup.restored'),
+        ...tallyLines(now, tally, backup),
+      ],
+    };
+  });
 
-function offer({ backup, trial }: OpenedBackup, words: Words) {
+/** Asks only if there is something to restore. */
+function offer(words: Words, { backup, trial }: OpenedBackup): Outcome | undefined {
   const describe = (now: Words) => [contentLine(now, backup), ...tallyLines(now, trial, backup)];
   const [hasRecords, hasSettings] = [changesRecords(trial), trial.preferences.length > 0];
   if (!hasRecords && !hasSettings)
-    return tell(backup.damaged > 0, now => [now.t('backup.nothingNew'), ...describe(now)]);
+    return {
+      isProblem: backup.damaged > 0,
+      linesIn: now => [now.t('backup.nothingNew'), ...describe(now)],
+    };
   const { t } = words;
   askFirst({
     title: t('backup.restoreQuestion'),
     body: [...describe(words), t('backup.neverDeletes')].join('\n'),
     confirmLabel: t('backup.restore'),
-    onConfirm: () => merge(backup, false),
+    onConfirm: () => merge(words, backup, false),
     otherLabel: hasRecords && hasSettings ? t('backup.withoutSettings') : undefined,
-    onOther: () => merge(backup, true),
+    onOther: () => merge(words, backup, true),
   });
+  return undefined;
 }
 
 export const chooseBackup = (words: Words) =>
-  attempt(async () => {
+  attempt(words, 'notRead', async () => {
     const opened = await openBackup();
-    if (typeof opened === 'object') offer(opened, words);
-    else if (opened)
-      tell(true, ({ t }) => [
+    if (typeof opened !== 'string') return opened && offer(words, opened);
+    return {
+      isProblem: true,
+      linesIn: ({ t }) => [
         t(`backup.refused.${opened}`, { megabytes: MOST_MEGABYTES }),
         t('backup.unchanged'),
-      ]);
-  }, 'notRead');
+      ],
+    };
+  });

@@ -58,7 +58,7 @@ export function tallyLines(words: Words, tally: RestoreTally, { damaged }: Backu
     counted(words, 'leftInTrash', tally.leftInTrash),
     counted(words, 'expired', workouts.expired),
     counted(words, 'damaged', damaged),
-  );
+  ).map(line => `• ${line}`);
 }
 
 export function exportWarnings(words: Words, { text, leftOut }: Export, kind: 'backup' | 'csv') {
