@@ -1,6 +1,6 @@
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { formatSeconds, sum } from '@tracker/core';
-import { routineOf, splitsScript } from '@tracker/core/src/testing';
+import { people, routineOf, splitsScript } from '@tracker/core/src/testing';
 import { rowsIn } from '@tracker/core/src/testing/exchange';
 import { backupOf } from '../apps/mobile/src/data/testing/backups';
 import { launchOn, memoryDisk } from '../apps/mobile/src/data/testing/memoryDisk';
@@ -147,6 +147,26 @@ test('damaged records are counted, Cancel changes nothing, and settings can be l
   await app.shows({ 'backup-outcome': /Einstellungen aus der Datei: Sprache/ });
 });
 
+test('a backup says what it cannot hold, and an earlier one repairs it', async ({ app }) => {
+  await openSettings(app, seasonOf());
+  const { text } = await download(app, 'backup-save');
+  await app.page.evaluate(() => {
+    const key = Object.keys(localStorage).find(name => name.includes('workout/'));
+    localStorage.setItem(key, '{"version":2,"da');
+  });
+  await app.page.reload();
+  await app.tap('link-settings');
+  await download(app, 'backup-save');
+  await app.shows({
+    'unreadable-notice': /1 stored item/,
+    'backup-outcome': /1 stored item cannot be read and is not in the file/,
+  });
+  await pick(app, text);
+  await app.tapAgain('dialog-confirm');
+  await app.shows({ 'backup-outcome': /New: 1 workout\./ });
+  await expect(app.id('unreadable-notice')).toHaveCount(0);
+});
+
 test('full storage stops a restore part-way, and after a kill a second try completes it', async ({
   app,
 }) => {
@@ -239,6 +259,18 @@ test('the CSV of a workout adds up to its Summary, and that of Settings holds al
   const all = rowsIn((await download(app, 'csv-export')).text);
   expect(new Set(all.map(row => row['Workout ID'])).size).toBe(9);
   expect(all.slice(-rows.length)).toEqual(rows);
+});
+
+test('the Summary of one person in a class exports that person', async ({ app }) => {
+  const script = [40, { mark: 'Ann' }, 20, { mark: 'Ben' }];
+  const group = { participants: people('Ann', 'Ben'), ownPace: { gapSec: 10 } };
+  await app.open(database => record(database, routineOf('station', ['Row']), script, 1, group));
+  await app.tap('recent-row');
+  await app.tapAgain(app.id('person-result').last());
+  await app.shows({ 'summary-total': '0:50' });
+  expect(rowsIn((await download(app, 'summary-csv')).text)).toMatchObject([
+    { Person: 'Ben', Phase: 'Row', 'Total (s)': '50' },
+  ]);
 });
 
 test.describe('in German', () => {

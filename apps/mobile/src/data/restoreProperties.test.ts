@@ -1,4 +1,4 @@
-import { followsTemplate, resultOf, standingOf } from '@tracker/core';
+import { correctWorkout, followsTemplate, resultOf, rulesOf, standingOf } from '@tracker/core';
 import { corrected, play, routineOf, START_MS } from '@tracker/core/src/testing';
 import { options, routines, scripts } from '@tracker/core/src/testing/arbitraries';
 import fc from 'fast-check';
@@ -14,7 +14,7 @@ test('backup and restore into an empty app give the same screens’ figures', ()
     routine: routines,
     script: scripts,
     name: fc.string({ unit: 'binary', minLength: 1 }),
-    isGroup: fc.boolean(),
+    group: fc.constantFrom({}, options, { ...options, ownPace: { gapSec: 5 } }),
     hasTemplate: fc.boolean(),
     fate: fc.constantFrom('kept', 'corrected', 'trashed', 'repeated'),
   });
@@ -22,17 +22,19 @@ test('backup and restore into an empty app give the same screens’ figures', ()
     fc.property(fc.array(entries, { maxLength: 5 }), fc.boolean(), (history, soundOn) => {
       startClock();
       const [there, disk] = [launchOn(memoryDisk()), memoryDisk()];
-      there.preferences.write({ ...there.preferences.read(), soundOn });
-      history.forEach(({ script, name, isGroup, hasTemplate, fate, ...entry }, index) => {
+      there.preferences.write({ ...there.preferences.read(), soundOn, people: [{ name: 'Ann' }] });
+      history.forEach(({ script, name, group, hasTemplate, fate, ...entry }, index) => {
         const routine = { ...entry.routine, name };
         const templateId = hasTemplate ? there.templates.create(routine).id : undefined;
-        const plan = { ...(isGroup && options), templateId, typed: { '1/Me': ['12,5'] } };
+        const ownPace = rulesOf(routine).hasTransitions ? group.ownPace : undefined;
+        const plan = { ...group, ownPace, templateId, typed: { '1/Me': ['12,5'] } };
         const run = (id, taps) =>
           there.run(play(routine, [...taps, ...ENDING], { ...plan, id }).session);
         const workout = run(`w${index}`, script.flat());
         if (fate === 'repeated') run(`again${index}`, [1, ...script.flat()]);
         if (fate === 'trashed') there.trash.add(workout.id, Date.now());
-        if (fate === 'corrected') there.workouts.save(corrected(workout, { note: 'Windy' }));
+        if (fate === 'corrected')
+          there.workouts.save(correctWorkout(workout, { ...workout.recorded, note: 'Windy' }, 0));
       });
       const figuresOn = phone => ({
         ...contentOf(phone),

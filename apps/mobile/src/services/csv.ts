@@ -1,4 +1,11 @@
-import { localMsOf, resultOf, type CsvLanguage, type Workout } from '@tracker/core';
+import {
+  csvHeading,
+  csvLines,
+  localMsOf,
+  resultOf,
+  type CsvLanguage,
+  type Workout,
+} from '@tracker/core';
 import { format } from 'date-fns/format';
 import { exportCsv, type Export } from '@/data/exports';
 import { handOver } from '@/device/documents';
@@ -13,7 +20,7 @@ function remembering<Key>(wordFor: (key: Key) => string) {
   return (key: Key) => words.get(key) ?? words.set(key, wordFor(key)).get(key) ?? '';
 }
 
-export function csvLanguageOf({ t, number, person, numberedName }: Words): CsvLanguage {
+function csvLanguageOf({ t, number, person, numberedName }: Words): CsvLanguage {
   return {
     separator: t('backup.csv.separator'),
     number: remembering(number),
@@ -21,22 +28,24 @@ export function csvLanguageOf({ t, number, person, numberedName }: Words): CsvLa
     term: remembering(term => t(term === 'done' ? 'backup.csv.done' : `workout.${term}`)),
     person,
     phase: numberedName,
+    whole: t('backup.csv.whole'),
   };
 }
 
-async function shareCsv(ids: readonly string[], name: string, words: Words): Promise<Export> {
-  const table = await runInSlices('exporting', exportCsv(database, ids, csvLanguageOf(words)));
-  await handOver({ name: `${name}.csv`, kind: 'csv', text: table.text });
+/** Oldest first, without the trash. Rejects if the file cannot be written or handed over. */
+export async function shareHistoryCsv(words: Words): Promise<Export> {
+  const ids = useHistory.getState().digests.map(({ id }) => id);
+  const work = exportCsv(database, ids.reverse(), csvLanguageOf(words));
+  const table = await runInSlices('exporting', work);
+  const name = `workouts-${format(new Date(), 'yyyy-MM-dd')}.csv`;
+  await handOver({ name, kind: 'csv', text: table.text });
   return table;
 }
 
-/** Oldest first, without the trash. Rejects if the file cannot be written or handed over. */
-export function shareHistoryCsv(words: Words): Promise<Export> {
-  const ids = useHistory.getState().digests.map(({ id }) => id);
-  return shareCsv(ids.reverse(), `workouts-${format(new Date(), 'yyyy-MM-dd')}`, words);
-}
-
-export function shareWorkoutCsv(workout: Workout, words: Words): Promise<Export> {
+/** Also for one person's part of a class, which is not stored by itself. */
+export async function shareWorkoutCsv(workout: Workout, words: Words): Promise<void> {
+  const language = csvLanguageOf(words);
   const start = new Date(localMsOf(resultOf(workout))).toISOString().slice(0, 16);
-  return shareCsv([workout.id], `workout-${start.replace('T', '-').replace(':', '')}`, words);
+  const name = `workout-${start.replace('T', '-').replace(':', '')}.csv`;
+  await handOver({ name, kind: 'csv', text: csvHeading(language) + csvLines(workout, language) });
 }

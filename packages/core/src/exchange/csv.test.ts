@@ -1,15 +1,28 @@
 import fc from 'fast-check';
-import { breakDown, breakdownOf, csvHeading, csvLines, personResults, sum, wholeSeconds } from '..';
+import {
+  breakdownOf,
+  csvHeading,
+  csvLines,
+  personalWorkouts,
+  personResults,
+  sum,
+  wholeSeconds,
+} from '..';
 import { corrected, people, raceOf, routineOf, splitsScript, workoutOf } from '../testing';
 import { options, routines, scripts } from '../testing/arbitraries';
 import { PLAIN_CSV, rowsIn } from '../testing/exchange';
+
+const ENDING = ['resume', 6, 'finish', 'finish'];
 
 const csvOf = (workout, language = PLAIN_CSV) => csvHeading(language) + csvLines(workout, language);
 const rowsOf = workout => rowsIn(csvOf(workout));
 const cells = (workout, ...columns) => rowsOf(workout).map(row => columns.map(key => row[key]));
 const total = (rows, ...columns) => sum(rows.flatMap(row => columns.map(key => Number(row[key]))));
 
-function expectToAddUp(rows, { seconds, splits }) {
+const filled = (rows, column) => rows.map(row => row[column]).filter(Boolean);
+const shown = times => times.filter(ms => ms !== undefined).map(ms => String(wholeSeconds(ms)));
+
+function expectToAddUp(rows, { seconds, splits, whole }) {
   expect({
     total: total(rows, 'total'),
     active: total(rows, 'seconds', 'transition'),
@@ -22,7 +35,7 @@ function expectToAddUp(rows, { seconds, splits }) {
     manual: seconds.manual,
   });
   expect(rows.filter(({ kind }) => kind !== 'rest').map(row => row.seconds)).toEqual(
-    splits
+    (whole ? [whole] : splits)
       .filter(({ step }) => step.kind !== 'rest')
       .map(split => (split.status === 'notReached' ? '' : String(split.seconds))),
   );
@@ -31,16 +44,12 @@ function expectToAddUp(rows, { seconds, splits }) {
 test('each person’s rows add up to the Summary', () => {
   fc.assert(
     fc.property(routines, scripts, (routine, script) => {
-      const ending = ['resume', 6, 'finish', 'finish'];
-      const workout = workoutOf(routine, [...script.flat(), ...ending], options);
+      const workout = workoutOf(routine, [...script.flat(), ...ENDING], options);
       for (const { participant, splits, finishMs } of personResults(workout)) {
         const rows = rowsOf(workout).filter(row => row.person === participant.name);
         expectToAddUp(rows, breakdownOf(workout));
-        const filled = column => rows.map(row => row[column]).filter(Boolean);
-        const shown = times =>
-          times.filter(ms => ms !== undefined).map(ms => String(wholeSeconds(ms)));
-        expect(filled('ownSeconds')).toEqual(shown(splits.map(({ ms }) => ms)));
-        expect(filled('finishSeconds')).toEqual(shown([finishMs]));
+        expect(filled(rows, 'ownSeconds')).toEqual(shown(splits.map(({ ms }) => ms)));
+        expect(filled(rows, 'finishSeconds')).toEqual(shown([finishMs]));
       }
     }),
   );
@@ -93,20 +102,33 @@ test('what is left of an EMOM’s minute is a rest, and an entered result has no
   expect(cells({ ...timed, isEntered: true }, 'date', 'time')).toEqual([['2027-03-01', '']]);
 });
 
-test('people at their own pace have the rows of their own timeline', () => {
-  const routine = routineOf('station', ['A', 'B']);
-  const [ann, ben] = [
-    ['Ann', splitsScript([10, 20])],
-    ['Ben', [30, 'endPhase', 12, 'next', 40, 'next']],
-  ].map(([name, script]) => workoutOf(routine, script, { participants: people(name) }));
-  const timelines = [ben, ann].flatMap(({ recorded }) => recorded.timelines);
-  const both = { ...ben, ...options, recorded: { ...ben.recorded, timelines } };
-  for (const timeline of timelines)
-    expectToAddUp(
-      rowsOf(both).filter(row => timeline.participantIds.includes(row.person)),
-      breakDown(routine, timeline),
-    );
-  expect(cells(both, 'finishSeconds').flat()).toEqual(['', '82', '', '30']);
+test('at their own pace, each person’s rows add up to their own Summary', () => {
+  const paces = fc.record({ gapSec: fc.constantFrom(0, 30), isFinishOnly: fc.boolean() });
+  const courses = fc.constantFrom(routineOf('station', ['A', 'B', 'C']), raceOf(0, 50));
+  fc.assert(
+    fc.property(courses, paces, scripts, (routine, { gapSec, isFinishOnly }, script) => {
+      const ownPace = { gapSec, ...(isFinishOnly && { isFinishOnly }) };
+      const workout = workoutOf(routine, [...script.flat(), ...ENDING], { ...options, ownPace });
+      personalWorkouts(workout).forEach((personal, place) => {
+        const { participant, finishMs } = personResults(workout)[place];
+        const rows = rowsOf(workout).filter(row => row.person === participant.name);
+        for (const table of [rows, rowsOf(personal)]) expectToAddUp(table, breakdownOf(personal));
+        expect(filled(rows, 'finishSeconds')).toEqual(shown([finishMs]));
+      });
+    }),
+    { numRuns: 100 },
+  );
+});
+
+test('where only the finish was timed, each person has one row', () => {
+  const workout = workoutOf(raceOf(), [100, { mark: 'Ann' }, 50, { mark: 'Ben' }], {
+    ...options,
+    ownPace: { gapSec: 30, isFinishOnly: true },
+  });
+  expect(cells(workout, 'person', 'phase', 'target', 'seconds')).toEqual([
+    ['Ann', 'Whole', '', '100'],
+    ['Ben', 'Whole', '', '120'],
+  ]);
 });
 
 test.each([

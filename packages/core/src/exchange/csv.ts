@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
-import type { Mode, Target, Unit, Workout } from '../formats/schemas';
+import type { Mode, Person, Target, Unit, Workout } from '../formats/schemas';
 import { rulesOf } from '../plan/modes';
-import type { Person } from '../plan/people';
 import type { Step } from '../plan/steps';
 import type { Split } from '../record/breakdown';
+import { recordIdOf } from '../record/personal';
 import { localMsOf, resultOf } from '../record/revision';
 import { csvRowsOf } from './csvRows';
 
@@ -45,6 +45,8 @@ export type CsvLanguage = {
   term(term: Mode | Unit | Step['kind'] | Split['status'] | 'corrected'): string;
   person(person: Person): string;
   phase(step: Step): string;
+  /** In place of a phase, where only the finish was timed. */
+  whole: string;
 };
 
 type Cells = Partial<Record<CsvColumn, string | number>>;
@@ -86,7 +88,20 @@ function workoutCells(workout: Workout, language: CsvLanguage) {
     runPct: isCourse ? routine.runPct : undefined,
     corrected: correction && language.term('corrected'),
     note: result.note && asText(result.note),
-    id,
+    id: recordIdOf(id),
+  };
+}
+
+function stepCells(step: Step, language: CsvLanguage): Cells {
+  const target = targetOf(step);
+  const { loadKg } = step.exercise;
+  return {
+    round: step.round,
+    phase: asText(language.phase(step)),
+    kind: language.term(step.kind),
+    target: target && language.number(target.value),
+    unit: target && language.term(target.unit),
+    load: loadKg === undefined || step.kind === 'rest' ? undefined : language.number(loadKg),
   };
 }
 
@@ -97,30 +112,21 @@ export function csvHeading(language: CsvLanguage): string {
 /** A line for each person and phase. */
 export function csvLines(workout: Workout, language: CsvLanguage): string {
   const common: Cells = workoutCells(workout, language);
-  const number = (value: number | undefined) =>
-    value === undefined ? undefined : language.number(value);
   const rows = csvRowsOf(workout).map(({ line, person, value, ownSeconds, finishSeconds }) => {
-    const { step } = line;
-    const target = targetOf(step);
+    const step: Cells = line.step ? stepCells(line.step, language) : { phase: language.whole };
     const cells: Cells = {
       person: asText(language.person(person)),
-      round: step.round,
-      phase: asText(language.phase(step)),
-      kind: language.term(step.kind),
       status: language.term(line.status),
-      target: number(target?.value),
-      unit: target && language.term(target.unit),
-      load: step.kind === 'rest' ? undefined : number(step.exercise.loadKg),
       seconds: line.seconds,
       transition: line.transition,
       detected: line.detected,
       manual: line.manual,
       total: line.total,
-      value: number(value),
+      value: value === undefined ? undefined : language.number(value),
       ownSeconds,
       finishSeconds,
     };
-    return COLUMNS.map(column => cells[column] ?? common[column]);
+    return COLUMNS.map(column => cells[column] ?? step[column] ?? common[column]);
   });
   return linesOf(rows, language);
 }

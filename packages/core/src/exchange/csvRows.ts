@@ -11,7 +11,10 @@ import { apportion, wholeSeconds } from '../seconds';
 type Line = Pick<Split, 'step' | 'status' | 'part' | 'transition'>;
 
 /** In the seconds that the Summary shows. `total` is the sum of the four others. */
-type TimedLine = Pick<Line, 'step' | 'status'> & {
+type TimedLine = {
+  /** Missing where only the finish was timed. */
+  step?: Step;
+  status: Split['status'];
   /** Missing where the phase was not reached. */
   seconds?: number;
   /** One that was a detected pause counts as that only. */
@@ -25,8 +28,9 @@ type CsvRow = {
   line: TimedLine;
   person: Participant;
   value?: number;
-  /** In a group: when this person was done with the phase, and with the workout. */
+  /** When this person was done with a phase that they shared. */
   ownSeconds?: number;
+  /** In a group, on the row of the last phase. */
   finishSeconds?: number;
 };
 
@@ -54,7 +58,7 @@ function timesOf(line: Line, manual: number): TimedLine {
   const [seconds, after] = [part?.seconds ?? 0, transition?.seconds ?? 0];
   const detected = transition?.isDetectedPause ? after : 0;
   return {
-    step,
+    step: part?.kind === 'unsplit' ? undefined : step,
     status,
     seconds: status === 'notReached' ? undefined : seconds,
     transition: after - detected,
@@ -65,15 +69,15 @@ function timesOf(line: Line, manual: number): TimedLine {
 }
 
 function sharedTimes({ routine }: Workout, timeline: Timeline) {
-  const { splits, seconds } = breakDown(routine, timeline);
-  const lines = splits.flatMap(linesOf);
+  const { splits, whole, seconds } = breakDown(routine, timeline);
+  const lines = whole ? [whole] : splits.flatMap(linesOf);
   const manual = apportion(seconds.manual, lines.map(manualMsOf));
   return lines.map((line, index) => timesOf(line, manual[index] ?? 0));
 }
 
 const shownSeconds = (ms: number | undefined) => (ms === undefined ? undefined : wholeSeconds(ms));
 
-/** Each person's rows add up to the totals of their timeline. */
+/** Each person's rows add up to the totals of their timeline, from their own start. */
 export function csvRowsOf(workout: Workout): CsvRow[] {
   const { routine, participants } = workout;
   const { timelines, values } = resultOf(workout);
@@ -88,6 +92,8 @@ export function csvRowsOf(workout: Workout): CsvRow[] {
       const ownMs = new Map(own?.splits.map(({ split, ms }) => [split.step, ms]));
       return shared.map((line): CsvRow => {
         const { step } = line;
+        const finishSeconds = shownSeconds(own?.finishMs);
+        if (!step) return { line, person, finishSeconds };
         if (step.kind === 'rest') return { line, person };
         const row = values[rowKey({ round: step.round, participantId: person.id })];
         const isLast = !step.skipped && isFinalStep(routine, step);
@@ -95,8 +101,8 @@ export function csvRowsOf(workout: Workout): CsvRow[] {
           line,
           person,
           value: row?.[columns.get(step.exercise) ?? -1] ?? undefined,
-          ownSeconds: shownSeconds(ownMs.get(step)),
-          finishSeconds: isLast ? shownSeconds(own?.finishMs) : undefined,
+          ownSeconds: members.length > 1 ? shownSeconds(ownMs.get(step)) : undefined,
+          finishSeconds: isLast ? finishSeconds : undefined,
         };
       });
     });

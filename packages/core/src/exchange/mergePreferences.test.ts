@@ -1,4 +1,4 @@
-import { FORMATS, portablePreferences, preferenceChanges, raceExercises } from '..';
+import { FORMATS, LIMITS, portablePreferences, preferenceChanges, raceExercises } from '..';
 import { idSource, routineOf } from '../testing';
 
 const preferences = choices => FORMATS.preferences.schema.parse(choices);
@@ -30,6 +30,16 @@ test('lists and tables gain what they lack and keep what they have', () => {
   );
   expect(merged.usedExercises.map(({ name }) => name)).toEqual(['Row', 'Ski']);
   expect(merged.raceGoals).toEqual({ me: goal(1), ann: goal(3) });
+});
+
+test('people are added unless they are here, by whatever name, and the last group stays', () => {
+  const own = { people: [{ name: 'Anna', key: 'ann' }], lastGroup: ['', 'ann'] };
+  const people = [{ name: 'Ann' }, { name: 'ANNA' }, { name: 'Ben' }];
+  const copy = { people, lastGroup: ['ann', 'ben'] };
+  expect(changes(own, copy)).toEqual({ people: [...own.people, { name: 'Ben' }] });
+  expect(changes({}, copy)).toEqual(copy);
+  const full = Array.from({ length: LIMITS.rememberedPeople }, (_, at) => ({ name: `P${at}` }));
+  expect(changes({ people: full }, { people })).toEqual({});
 });
 
 test('a list that is added later merges by name without a rule of its own', () => {

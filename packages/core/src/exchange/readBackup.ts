@@ -23,8 +23,8 @@ export type Backup = {
   damaged: number;
 };
 
-/** Ids become storage keys and file names. */
-const labelSchema = z.object({ kind: z.string(), id: z.string().check(z.regex(/^[^/\\]+$/)) });
+/** Ids become storage keys and file names, and `#` marks one person's part of a workout. */
+const labelSchema = z.object({ kind: z.string(), id: z.string().check(z.regex(/^[^/\\#]+$/)) });
 
 /** The parts refer to each other as they should, which the schema does not check. */
 function isCoherent({ routine, participants, recorded, correction = recorded }: Workout): boolean {

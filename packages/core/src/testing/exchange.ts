@@ -19,6 +19,7 @@ export const PLAIN_CSV = {
   number: String,
   heading: column => column,
   term: term => term,
+  whole: 'Whole',
   person: ({ name }) => name,
   phase: ({ kind, exercise }) => (kind === 'rest' ? 'Rest' : exercise.name),
 };

@@ -3,12 +3,10 @@ import { Button } from '@tracker/ui';
 import { toast } from 'sonner-native';
 import { useWords } from '@/i18n/words';
 import { shareWorkoutCsv } from '@/services/csv';
-import { useLongWork } from '@/services/longWork';
 
 export function ExportCsv({ workout }: { workout: Workout }) {
   const words = useWords();
   const { t } = words;
-  const isBusy = useLongWork(({ task }) => task !== undefined);
   const share = () =>
     void shareWorkoutCsv(workout, words).catch(() => toast.error(t('backup.notHandedOver')));
   return (
@@ -18,7 +16,6 @@ export function ExportCsv({ workout }: { workout: Workout }) {
       icon="spreadsheet"
       label={t('backup.exportCsv')}
       testID="summary-csv"
-      disabled={isBusy}
       onPress={share}
     />
   );
