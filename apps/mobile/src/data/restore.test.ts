@@ -36,6 +36,18 @@ test('a newer correction replaces an older one, and never the other way round', 
   expect(here.read('w1')).toEqual(there.read('w1'));
 });
 
+test.each([0, 1, 2, 3])('a kill after %i writes leaves no old name in the lists', writes => {
+  const disk = diskWith(1);
+  const [here, there] = [launchOn(disk), phoneWith(1)];
+  // Of one length, which is all that launch compares.
+  rename(here, 'w0', 'Old');
+  for (const name of ['Try', 'New']) rename(there, 'w0', name);
+  disk.writesLeft = writes;
+  restoreInto(here, backupOf(there));
+  const next = relaunch(disk);
+  expect(names(next)).toEqual([next.read('w0').correction.name]);
+});
+
 test('a workout that is here stays on its side of the trash', () => {
   const [here, there] = [phoneWith(2), phoneWith(2)];
   rename(there, 'w0', 'Newer');
