@@ -33,6 +33,10 @@ function aimAtSomething({ roll, avoided, favoured }) {
   return control.contains(document.elementFromPoint(x, y)) && { x, y, name: nameOf(control) };
 }
 
+/** Without the half-built workout, whose steppers repeat freely. */
+const storedResults = async app =>
+  Object.entries(await app.stored()).filter(([key]) => !key.includes('builder/'));
+
 const storedIds = async (app, pattern) =>
   Object.keys(await app.stored()).flatMap(key => key.match(pattern)?.[1] ?? []);
 
@@ -97,9 +101,9 @@ for (const seed of SEEDS) {
       await app.page.mouse.click(spot.x, spot.y);
       if (roll % 3 === 0) {
         await app.jump(0.2);
-        const afterOne = await app.stored();
+        const afterOne = await storedResults(app);
         await app.page.mouse.click(spot.x, spot.y);
-        expect(await app.stored(), `after ${spot.name}`).toEqual(afterOne);
+        expect(await storedResults(app), `after ${spot.name}`).toEqual(afterOne);
       }
       const [workouts, live] = [await workoutIds(), await liveIds()];
       [...workouts, ...live].forEach(id => seen.add(id));

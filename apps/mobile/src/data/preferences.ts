@@ -1,10 +1,10 @@
-import { FORMATS, type Preferences } from '@tracker/core';
+import { defaultPreferences, FORMATS, type Preferences } from '@tracker/core';
 import { createTable, type Storage } from './table';
 
 export function createPreferences(storage: Storage) {
   const table = createTable(storage, 'app', 'preferences', FORMATS.preferences);
   return {
-    read: () => table.read('all') ?? FORMATS.preferences.schema.parse({}),
+    read: () => table.read('all') ?? defaultPreferences(),
     write(preferences: Preferences) {
       table.keepIfUnreadable('all');
       table.write('all', preferences);

@@ -1,3 +1,4 @@
+import { parse } from 'valibot';
 import {
   asLastGiven,
   blankRow,
@@ -103,5 +104,5 @@ test('there are starters of every mode, and each passes the builder unchanged', 
   const routines = starterRoutines({ workout: String, exercise: String }, idSource());
   expect([...new Set(routines.map(({ mode }) => mode))]).toEqual(MODES);
   for (const routine of routines)
-    expect(readDraft(draftFrom(routineSchema.parse(routine))).value).toEqual(routine);
+    expect(readDraft(draftFrom(parse(routineSchema, routine))).value).toEqual(routine);
 });

@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import * as z from 'zod/mini';
-import { parseJson } from '../formats/format';
+import * as v from 'valibot';
+import { parsed, parseJson } from '../formats/format';
+import { count, instantSchema } from '../formats/schemas';
 import {
   BACKUP_APP,
   BACKUP_END,
@@ -13,20 +14,21 @@ import { looksLikeCsv } from './csv';
 export type BackupRefusal =
   'tooLarge' | 'empty' | 'cutShort' | 'csv' | 'foreign' | 'newer' | 'garbled' | 'wrongEncoding';
 
-const ownSchema = z.object({ app: z.literal(BACKUP_APP) });
+const ownSchema = v.object({ app: v.literal(BACKUP_APP) });
 
-const versionsSchema = z.object({
-  version: z.int().check(z.gte(1)),
-  formats: z.optional(z.record(z.string(), z.int())),
+const versionsSchema = v.object({
+  version: v.pipe(count, v.minValue(1)),
+  formats: v.optional(v.record(v.string(), count)),
 });
 
-const frameSchema = z.extend(versionsSchema, {
-  madeAt: z.iso.datetime(),
-  recordCount: z.int().check(z.gte(0)),
-  records: z.array(z.unknown()),
+const frameSchema = v.object({
+  ...versionsSchema.entries,
+  madeAt: instantSchema,
+  recordCount: count,
+  records: v.array(v.unknown()),
 });
 
-export type BackupFrame = z.infer<typeof frameSchema>;
+export type BackupFrame = v.InferOutput<typeof frameSchema>;
 
 const OPENING = `{"app":"${BACKUP_APP}"`;
 /** What decoding puts in place of bytes that are not text. The app writes the character itself escaped. */
@@ -56,7 +58,7 @@ function whyUnparsed(text: string): BackupRefusal {
   return text.includes(UNDECODABLE) ? 'wrongEncoding' : 'garbled';
 }
 
-function isNewer({ version, formats = {} }: z.infer<typeof versionsSchema>): boolean {
+function isNewer({ version, formats = {} }: v.InferOutput<typeof versionsSchema>): boolean {
   const known: Partial<Record<string, number>> = BACKUP_FORMATS;
   return (
     version > BACKUP_VERSION ||
@@ -70,8 +72,8 @@ export function readBackupFrame(bytes: Uint8Array): BackupFrame | BackupRefusal 
   const text = legacyHookDecode(bytes).trim();
   const json = (text.includes(UNDECODABLE) ? undefined : parseJson(text)) ?? salvage(text);
   if (json === undefined) return whyUnparsed(text);
-  if (!ownSchema.safeParse(json).success) return 'foreign';
-  const versions = versionsSchema.safeParse(json).data;
+  if (!v.is(ownSchema, json)) return 'foreign';
+  const versions = parsed(versionsSchema, json);
   if (versions && isNewer(versions)) return 'newer';
-  return frameSchema.safeParse(json).data ?? 'garbled';
+  return parsed(frameSchema, json) ?? 'garbled';
 }

@@ -1,7 +1,8 @@
+import { parse } from 'valibot';
 import { FORMATS, LIMITS, portablePreferences, preferenceChanges, raceExercises } from '..';
 import { idSource, routineOf } from '../testing';
 
-const preferences = choices => FORMATS.preferences.schema.parse(choices);
+const preferences = choices => parse(FORMATS.preferences.schema, choices);
 const changes = (own, copy) => preferenceChanges(preferences(own), preferences(copy));
 const exercises = (...names) => routineOf('station', names).exercises;
 

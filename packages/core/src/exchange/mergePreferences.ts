@@ -1,6 +1,6 @@
 import { rememberExercises } from '../draft/catalogue';
 import type { Versioned } from '../formats/format';
-import { FORMATS, type Preferences } from '../formats/records';
+import { defaultPreferences, type Preferences } from '../formats/records';
 import type { Person } from '../formats/schemas';
 import { nameKey } from '../input/text';
 import { LIMITS } from '../limits';
@@ -30,7 +30,6 @@ const OWN_RULES: { [Name in Key]?: (own: Preferences, copy: Preferences) => Pref
   raceDivision: (own, copy) => (own.raceStations.length > 0 ? own : copy).raceDivision,
 };
 
-const defaults = () => FORMATS.preferences.schema.parse({});
 const isEqual = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
 const portableKeys = (preferences: Preferences) =>
@@ -42,7 +41,7 @@ export function portablePreferences(preferences: Preferences): Partial<Preferenc
 
 /** Whether reading the record put a default in place of a damaged choice, as it does without a word. */
 export function hasFallenBack(preferences: Preferences, record: unknown): boolean {
-  const [given, unset] = [(record as Versioned).data as Partial<Preferences>, defaults()];
+  const [given, unset] = [(record as Versioned).data as Partial<Preferences>, defaultPreferences()];
   return portableKeys(preferences).some(
     key =>
       given[key] !== undefined &&
@@ -69,7 +68,7 @@ function merged(own: unknown, copy: unknown, unset: unknown): unknown {
 
 /** Only what the backup's copy would change. */
 export function preferenceChanges(own: Preferences, copy: Preferences): Partial<Preferences> {
-  const unset = defaults();
+  const unset = defaultPreferences();
   const values = portableKeys(copy).map(key => {
     const rule = OWN_RULES[key];
     return [key, rule ? rule(own, copy) : merged(own[key], copy[key], unset[key])] as const;

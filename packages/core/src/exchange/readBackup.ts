@@ -1,5 +1,5 @@
-import * as z from 'zod/mini';
-import { upgrade } from '../formats/format';
+import * as v from 'valibot';
+import { parsed, upgrade } from '../formats/format';
 import { FORMATS, type Preferences } from '../formats/records';
 import type { Deletion, Result, Template, Workout } from '../formats/schemas';
 import { stepsOf } from '../plan/steps';
@@ -24,7 +24,7 @@ export type Backup = {
 };
 
 /** Ids become storage keys and file names, and `#` marks one person's part of a workout. */
-const labelSchema = z.object({ kind: z.string(), id: z.string().check(z.regex(/^[^/\\#]+$/)) });
+const labelSchema = v.object({ kind: v.string(), id: v.pipe(v.string(), v.regex(/^[^/\\#]+$/)) });
 
 /** The parts refer to each other as they should, which the schema does not check. */
 function isCoherent({ routine, participants, recorded, correction = recorded }: Workout): boolean {
@@ -69,7 +69,7 @@ const READERS: Record<BackupKind, (backup: Backup, id: string, record: unknown) 
 };
 
 function take(backup: Backup, record: unknown): boolean {
-  const label = labelSchema.safeParse(record).data;
+  const label = parsed(labelSchema, record);
   return (
     label !== undefined &&
     Object.hasOwn(READERS, label.kind) &&

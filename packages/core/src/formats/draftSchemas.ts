@@ -1,52 +1,51 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { exerciseSchema, goalSchema, participantSchema, routineSchema, UNITS } from './schemas';
 
-const draftRowSchema = z.extend(
-  z.pick(exerciseSchema, { id: true, name: true, kind: true, slot: true }),
-  {
-    unit: z.enum(UNITS),
-    /** The unit was chosen, rather than following the kind. */
-    hasOwnUnit: z.boolean(),
-    target: z.string(),
-    load: z.string(),
-    work: z.string(),
-    rest: z.string(),
-  },
-);
+const draftRowSchema = v.object({
+  ...v.pick(exerciseSchema, ['id', 'name', 'kind', 'slot']).entries,
+  unit: v.picklist(UNITS),
+  /** The unit was chosen, rather than following the kind. */
+  hasOwnUnit: v.boolean(),
+  target: v.string(),
+  load: v.string(),
+  work: v.string(),
+  rest: v.string(),
+});
 
-const goalDraftSchema = z.object({
-  time: z.string(),
-  field: goalSchema.shape.field,
-  ownSplits: z.record(z.string(), z.object({ time: z.string(), scale: z.number() })),
+const goalDraftSchema = v.object({
+  time: v.string(),
+  field: goalSchema.entries.field,
+  ownSplits: v.record(v.string(), v.object({ time: v.string(), scale: v.number() })),
 });
 
 /** A builder's content, with every field as typed. */
-const draftSchema = z.extend(z.omit(routineSchema, { exercises: true, rounds: true }), {
-  rounds: z.string(),
-  rows: z.array(draftRowSchema),
+const draftSchema = v.object({
+  ...v.omit(routineSchema, ['exercises', 'rounds']).entries,
+  rounds: v.string(),
+  rows: v.array(draftRowSchema),
 });
 
 /** Who is training, and how, as typed. */
-const lineUpSchema = z.object({
+const lineUpSchema = v.object({
   /** A row that was picked from the remembered people has no field. */
-  rows: z.array(z.extend(participantSchema, { isPicked: z.optional(z.boolean()) })),
-  isOwnPace: z.boolean(),
-  gap: z.string(),
-  isFinishOnly: z.boolean(),
+  rows: v.array(v.object({ ...participantSchema.entries, isPicked: v.optional(v.boolean()) })),
+  isOwnPace: v.boolean(),
+  gap: v.string(),
+  isFinishOnly: v.boolean(),
 });
 
 /** All that the builder needs to go on after a kill. What was never touched is absent. */
-export const savedBuilderSchema = z.object({
-  templateId: z.optional(z.string()),
+export const savedBuilderSchema = v.object({
+  templateId: v.optional(v.string()),
   draft: draftSchema,
   /** A race and an exercise list share no rows, so one waits here while the other is shown. */
-  setAside: z.optional(draftSchema),
-  people: z.optional(lineUpSchema),
-  goal: z.optional(goalDraftSchema),
+  setAside: v.optional(draftSchema),
+  people: v.optional(lineUpSchema),
+  goal: v.optional(goalDraftSchema),
 });
 
-export type Draft = z.infer<typeof draftSchema>;
-export type DraftRow = z.infer<typeof draftRowSchema>;
-export type LineUp = z.infer<typeof lineUpSchema>;
-export type GoalDraft = z.infer<typeof goalDraftSchema>;
-export type SavedBuilder = z.infer<typeof savedBuilderSchema>;
+export type Draft = v.InferOutput<typeof draftSchema>;
+export type DraftRow = v.InferOutput<typeof draftRowSchema>;
+export type LineUp = v.InferOutput<typeof lineUpSchema>;
+export type GoalDraft = v.InferOutput<typeof goalDraftSchema>;
+export type SavedBuilder = v.InferOutput<typeof savedBuilderSchema>;

@@ -1,10 +1,13 @@
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 
 /** Takes a record of one version to the next. It may throw on a damaged one. */
 export type Migration = (data: never) => unknown;
 
 /** One kind of record. Its version is 1 plus the number of its migrations. */
-export type Format<Row> = { schema: z.ZodMiniType<Row>; migrations: readonly Migration[] };
+export type Format<Row> = {
+  schema: v.GenericSchema<unknown, Row>;
+  migrations: readonly Migration[];
+};
 
 /** A record as it is stored, and as a backup carries it. */
 export type Versioned = { version: number; data: unknown };
@@ -15,6 +18,12 @@ export const versionOf = ({ migrations }: Format<unknown>) => migrations.length 
 
 export function encode<Row>(format: Format<Row>, data: Row): string {
   return JSON.stringify({ version: versionOf(format), data });
+}
+
+/** Undefined for data that does not fit the schema. */
+export function parsed<Row>(schema: v.GenericSchema<unknown, Row>, data: unknown): Row | undefined {
+  const { success, output } = v.safeParse(schema, data, { abortEarly: true });
+  return success ? output : undefined;
 }
 
 /** Undefined for text that is not JSON. */
@@ -32,8 +41,11 @@ export function upgrade<Row>(format: Format<Row>, record: unknown): Decoded<Row>
     const { version, data } = record as Versioned;
     if (!Number.isInteger(version) || version < 1 || version > versionOf(format)) return undefined;
     const due = format.migrations.slice(version - 1);
-    const row = format.schema.parse(due.reduce((older, migrate) => migrate(older as never), data));
-    return { row, isMigrated: due.length > 0 };
+    const row = parsed(
+      format.schema,
+      due.reduce((older, migrate) => migrate(older as never), data),
+    );
+    return row === undefined ? undefined : { row, isMigrated: due.length > 0 };
   } catch {
     return undefined;
   }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { savedBuilderSchema } from './draftSchemas';
 import type { Format, Migration } from './format';
 import { deletionFrom1, sessionFrom1, workoutFrom1 } from './fromVersion1';
@@ -9,6 +9,7 @@ import {
   eventSchema,
   exerciseSchema,
   goalSchema,
+  instantSchema,
   personSchema,
   savedSessionSchema,
   templateSchema,
@@ -17,31 +18,36 @@ import {
 } from './schemas';
 
 /** Each choice falls back by itself, so that one that is missing or damaged costs no other. */
-const preferencesSchema = z.object({
-  soundOn: z.catch(z.boolean(), true),
-  voiceOn: z.catch(z.boolean(), true),
-  longPreStart: z.catch(z.boolean(), false),
+const preferencesSchema = v.object({
+  soundOn: v.fallback(v.boolean(), true),
+  voiceOn: v.fallback(v.boolean(), true),
+  longPreStart: v.fallback(v.boolean(), false),
   /** A language's code, or `system`. */
-  language: z.catch(z.string(), 'system'),
-  heartRateEnabled: z.catch(z.boolean(), false),
-  healthPermission: z.catch(z.enum(['notAsked', 'granted', 'denied']), 'notAsked'),
+  language: v.fallback(v.string(), 'system'),
+  heartRateEnabled: v.fallback(v.boolean(), false),
+  healthPermission: v.fallback(v.picklist(['notAsked', 'granted', 'denied']), 'notAsked'),
   /** For the builder's suggestions, latest first. */
-  usedExercises: z.catch(z.array(exerciseSchema), []),
+  usedExercises: v.fallback(v.array(exerciseSchema), []),
   /** The bases and loads of the latest race. */
-  raceStations: z.catch(z.array(exerciseSchema), []),
-  raceDivision: z.catch(z.optional(z.enum(DIVISIONS)), undefined),
+  raceStations: v.fallback(v.array(exerciseSchema), []),
+  raceDivision: v.fallback(v.optional(v.picklist(DIVISIONS)), undefined),
   /** By `peopleKey`. */
-  raceGoals: z.catch(z.record(z.string(), goalSchema), {}),
+  raceGoals: v.fallback(v.record(v.string(), goalSchema), {}),
   /** Those who have trained in a group, without the owner. */
-  people: z.catch(z.array(personSchema), []),
+  people: v.fallback(v.array(personSchema), []),
   /** By `personKey`, in their order. */
-  lastGroup: z.catch(z.array(z.string()), []),
-  lastBackupAt: z.catch(z.optional(z.iso.datetime()), undefined),
+  lastGroup: v.fallback(v.array(v.string()), []),
+  lastBackupAt: v.fallback(v.optional(instantSchema), undefined),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
-function format<Row>(schema: z.ZodMiniType<Row>, ...migrations: Migration[]): Format<Row> {
+export const defaultPreferences = (): Preferences => v.parse(preferencesSchema, {});
+
+function format<Row>(
+  schema: v.GenericSchema<unknown, Row>,
+  ...migrations: Migration[]
+): Format<Row> {
   return { schema, migrations };
 }
 
@@ -49,12 +55,12 @@ function format<Row>(schema: z.ZodMiniType<Row>, ...migrations: Migration[]): Fo
 export const FORMATS = {
   workout: format(workoutSchema, workoutFrom1),
   session: format(savedSessionSchema, sessionFrom1),
-  events: format(z.array(eventSchema)),
+  events: format(v.array(eventSchema)),
   typed: format(typedRowSchema),
   checkpoint: format(checkpointSchema),
   template: format(templateSchema),
   trash: format(deletionSchema, deletionFrom1),
   preferences: format(preferencesSchema),
   builder: format(savedBuilderSchema),
-  latestDate: format(z.number()),
+  latestDate: format(v.number()),
 };

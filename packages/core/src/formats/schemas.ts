@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { LIMITS } from '../limits';
 
 export const MODES = ['station', 'circuit', 'race', 'interval'] as const;
@@ -16,123 +16,132 @@ export const RACE_STATIONS = [
 export const DIVISIONS = ['openWomen', 'openMen', 'proWomen', 'proMen'] as const;
 export const RACE_FIELDS = ['women', 'men', 'doubles'] as const;
 
-const count = z.int().check(z.gte(0));
-const amount = z.number().check(z.gte(0));
-const flag = z.optional(z.literal(true));
-const instantSchema = z.iso.datetime();
+const finite = v.pipe(v.number(), v.finite());
+export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const amount = v.pipe(finite, v.minValue(0));
+const flag = v.optional(v.literal(true));
+/** In UTC and as `toISOString` writes it, so that instants sort as text. */
+export const instantSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check(text => text[10] === 'T' && text.endsWith('Z')),
+);
 
-export const exerciseSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  kind: z.enum(['station', 'run']),
-  target: z.optional(z.object({ value: amount, unit: z.enum(UNITS) })),
-  workSec: z.optional(count),
-  restSec: z.optional(count),
-  loadKg: z.optional(amount),
+export const exerciseSchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  kind: v.picklist(['station', 'run']),
+  target: v.optional(v.object({ value: amount, unit: v.picklist(UNITS) })),
+  workSec: v.optional(count),
+  restSec: v.optional(count),
+  loadKg: v.optional(amount),
   /** Names a race exercise in any language. */
-  slot: z.optional(z.enum(['run', ...RACE_STATIONS])),
+  slot: v.optional(v.picklist(['run', ...RACE_STATIONS])),
 });
 
 /** What to do, without who does it or when. */
-export const routineSchema = z.object({
-  name: z.string(),
-  mode: z.enum(MODES),
-  exercises: z.array(exerciseSchema).check(z.minLength(1), z.maxLength(LIMITS.exercises)),
-  rounds: z.int().check(z.gte(1), z.lte(LIMITS.rounds.interval)),
+export const routineSchema = v.object({
+  name: v.string(),
+  mode: v.picklist(MODES),
+  exercises: v.pipe(v.array(exerciseSchema), v.minLength(1), v.maxLength(LIMITS.exercises)),
+  rounds: v.pipe(count, v.minValue(1), v.maxValue(LIMITS.rounds.interval)),
   stationPct: count,
   runPct: count,
   /** Whose loads a race was given; two divisions share theirs. */
-  division: z.optional(z.enum(DIVISIONS)),
+  division: v.optional(v.picklist(DIVISIONS)),
   /** An interval whose work starts by the clock, however early the last was done. */
   isEmom: flag,
 });
 
 /** A time for the full race, as the user has set it. */
-export const goalSchema = z.object({
+export const goalSchema = v.object({
   /** Without it, only the field was chosen. */
-  seconds: z.optional(count),
-  field: z.optional(z.enum(RACE_FIELDS)),
+  seconds: v.optional(count),
+  field: v.optional(v.picklist(RACE_FIELDS)),
   /** By segment, the splits set by hand, and the share of the standard distance that they were set for. */
-  ownSplits: z.record(z.string(), z.object({ seconds: count, scale: z.number().check(z.gt(0)) })),
+  ownSplits: v.record(
+    v.string(),
+    v.object({ seconds: count, scale: v.pipe(finite, v.gtValue(0)) }),
+  ),
 });
 
 /** A goal as it stood at Start. */
-const splitPlanSchema = z.object({
+const splitPlanSchema = v.object({
   goalSeconds: count,
-  field: goalSchema.shape.field,
+  field: goalSchema.entries.field,
   /** Seconds for each step, and for the transition after it. */
-  splits: z.array(z.tuple([count, count])),
+  splits: v.array(v.tuple([count, count])),
 });
 
-export const templateSchema = z.object({
-  id: z.string(),
+export const templateSchema = v.object({
+  id: v.string(),
   routine: routineSchema,
-  frozen: z.boolean(),
+  frozen: v.boolean(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
 });
 
-export const personSchema = z.object({
-  name: z.string(),
+export const personSchema = v.object({
+  name: v.string(),
   isOwner: flag,
   /** Who this is, where the name no longer says so: they were renamed. */
-  key: z.optional(z.string()),
+  key: v.optional(v.string()),
 });
 
-export const participantSchema = z.extend(personSchema, { id: z.string() });
+export const participantSchema = v.object({ ...personSchema.entries, id: v.string() });
 
 /** Everybody moves through the steps by themselves. */
-const ownPaceSchema = z.object({
+const ownPaceSchema = v.object({
   /** Between one person's start and the next one's. */
   gapSec: count,
   /** A person's one tap is their finish. */
   isFinishOnly: flag,
   /** By participant id, for those with a goal of their own. */
-  splitPlans: z.optional(z.record(z.string(), splitPlanSchema)),
+  splitPlans: v.optional(v.record(v.string(), splitPlanSchema)),
 });
 
 const planShape = {
-  id: z.string(),
-  templateId: z.optional(z.string()),
+  id: v.string(),
+  templateId: v.optional(v.string()),
   routine: routineSchema,
-  participants: z.array(participantSchema).check(z.minLength(1)),
-  splitPlan: z.optional(splitPlanSchema),
-  ownPace: z.optional(ownPaceSchema),
+  participants: v.pipe(v.array(participantSchema), v.minLength(1)),
+  splitPlan: v.optional(splitPlanSchema),
+  ownPace: v.optional(ownPaceSchema),
 };
 
 /** The offset keeps the date and time of day that it was where the workout was done. */
-const startShape = { startedAt: instantSchema, utcOffsetMin: z.number() };
+const startShape = { startedAt: instantSchema, utcOffsetMin: finite };
 
 /** `at` is milliseconds since Start, pauses included. */
-export const eventSchema = z.union([
-  z.object({
-    type: z.enum(['next', 'endPhase', 'resume', 'lastSheet', 'finish', 'undo', 'keptGoing']),
+export const eventSchema = v.variant('type', [
+  v.object({
+    type: v.picklist(['next', 'endPhase', 'resume', 'lastSheet', 'finish', 'undo', 'keptGoing']),
     at: count,
   }),
-  z.object({ type: z.literal('pause'), at: count, recovered: flag }),
-  z.object({
-    type: z.enum(['mark', 'unmark']),
+  v.object({ type: v.literal('pause'), at: count, recovered: flag }),
+  v.object({
+    type: v.picklist(['mark', 'unmark']),
     at: count,
-    participantId: z.string(),
+    participantId: v.string(),
     /** It belongs to the phase that had just ended. */
     late: flag,
   }),
 ]);
 
-export const typedRowSchema = z.array(z.string());
+export const typedRowSchema = v.array(v.string());
 
 /** How far a session had got, by the wall clock, and how far the date had been moved by then. */
-export const checkpointSchema = z.object({ at: count, wallMs: z.number(), driftMs: z.number() });
+export const checkpointSchema = v.object({ at: count, wallMs: finite, driftMs: finite });
 
-export const savedSessionSchema = z.object({
+export const savedSessionSchema = v.object({
   ...planShape,
   ...startShape,
   /** It begins with time to stow the phone. A countdown mode has its own pre-start instead. */
   hasLongPreStart: flag,
   /** Only ever added to. */
-  events: z.array(eventSchema),
+  events: v.array(eventSchema),
   /** Round values as typed, so that a kill keeps half-typed text. Keyed by `rowKey`. */
-  typed: z.record(z.string(), typedRowSchema),
+  typed: v.record(v.string(), typedRowSchema),
   checkpoint: checkpointSchema,
 });
 
@@ -140,63 +149,63 @@ export const savedSessionSchema = z.object({
 const stretchShape = {
   /** Without manual pauses. */
   ms: count,
-  pauses: z.optional(z.array(z.object({ afterMs: count, ms: count }))),
+  pauses: v.optional(v.array(v.object({ afterMs: count, ms: count }))),
 };
 
-const stretchSchema = z.object(stretchShape);
+const stretchSchema = v.object(stretchShape);
 
-const phaseSchema = z.object({
-  stepId: z.string(),
+const phaseSchema = v.object({
+  stepId: v.string(),
   ...stretchShape,
   /** The split of each person who was marked. */
-  marks: z.optional(z.record(z.string(), count)),
+  marks: v.optional(v.record(v.string(), count)),
   /** It was not finished, so its time is no result. */
   cut: flag,
   /** The transition or value sheet that followed. */
-  transition: z.optional(stretchSchema),
+  transition: v.optional(stretchSchema),
 });
 
 /** The phases of people who moved on together. */
-const timelineSchema = z.object({
-  participantIds: z.array(z.string()),
+const timelineSchema = v.object({
+  participantIds: v.array(v.string()),
   /** From the first person's start to theirs, or to the end if they never started. */
-  wait: z.optional(stretchSchema),
+  wait: v.optional(stretchSchema),
   /** None for someone who never started. */
-  phases: z.array(phaseSchema),
+  phases: v.array(phaseSchema),
   /** Its one phase stands for all the steps. */
   isUnsplit: flag,
 });
 
 /** All that a correction can change. */
-export const resultSchema = z.object({
-  name: z.string(),
-  note: z.optional(z.string()),
+export const resultSchema = v.object({
+  name: v.string(),
+  note: v.optional(v.string()),
   ...startShape,
   /** One for all, or at their own pace one for each person. */
-  timelines: z.tuple([timelineSchema], timelineSchema),
+  timelines: v.tupleWithRest([timelineSchema], timelineSchema),
   /** Keyed by `rowKey`, with a value or null for each exercise. */
-  values: z.record(z.string(), z.array(z.nullable(amount))),
+  values: v.record(v.string(), v.array(v.nullable(amount))),
 });
 
-export const workoutSchema = z.object({
+export const workoutSchema = v.object({
   ...planShape,
   /** Never changes. */
   recorded: resultSchema,
-  correction: z.optional(resultSchema),
+  correction: v.optional(resultSchema),
   /** The user has said that its doubtful times are right. */
   isConfirmed: flag,
   /** The same, for single participants of a class at their own pace. */
-  confirmedIds: z.optional(z.array(z.string())),
+  confirmedIds: v.optional(v.array(v.string())),
   /** It was typed in rather than timed: its time of day and its single transitions are not known. */
   isEntered: flag,
   /** Grows with every change, so that of two copies the newer can be told. */
   revisedAt: instantSchema,
 });
 
-export const deletionSchema = z.object({
+export const deletionSchema = v.object({
   deletedAt: instantSchema,
   /** A later date that the device had already shown, so `deletedAt` may be wrong. */
-  dateSeen: z.optional(instantSchema),
+  dateSeen: v.optional(instantSchema),
 });
 
 export type Mode = (typeof MODES)[number];
@@ -204,28 +213,28 @@ export type Unit = (typeof UNITS)[number];
 export type RaceStation = (typeof RACE_STATIONS)[number];
 export type Division = (typeof DIVISIONS)[number];
 export type RaceField = (typeof RACE_FIELDS)[number];
-export type Goal = z.infer<typeof goalSchema>;
-export type SplitPlan = z.infer<typeof splitPlanSchema>;
-export type Exercise = z.infer<typeof exerciseSchema>;
+export type Goal = v.InferOutput<typeof goalSchema>;
+export type SplitPlan = v.InferOutput<typeof splitPlanSchema>;
+export type Exercise = v.InferOutput<typeof exerciseSchema>;
 export type Target = NonNullable<Exercise['target']>;
-export type Routine = z.infer<typeof routineSchema>;
+export type Routine = v.InferOutput<typeof routineSchema>;
 export type Scaling = Pick<Routine, 'stationPct' | 'runPct'>;
-export type Template = z.infer<typeof templateSchema>;
-export type Participant = z.infer<typeof participantSchema>;
-export type SessionEvent = z.infer<typeof eventSchema>;
-export type Checkpoint = z.infer<typeof checkpointSchema>;
-export type SavedSession = z.infer<typeof savedSessionSchema>;
+export type Template = v.InferOutput<typeof templateSchema>;
+export type Participant = v.InferOutput<typeof participantSchema>;
+export type SessionEvent = v.InferOutput<typeof eventSchema>;
+export type Checkpoint = v.InferOutput<typeof checkpointSchema>;
+export type SavedSession = v.InferOutput<typeof savedSessionSchema>;
 export type Session = Omit<SavedSession, 'checkpoint'>;
 export type Plan = Pick<
   Session,
   'templateId' | 'routine' | 'participants' | 'splitPlan' | 'ownPace'
 >;
-export type OwnPace = z.infer<typeof ownPaceSchema>;
-export type Person = z.infer<typeof personSchema>;
+export type OwnPace = v.InferOutput<typeof ownPaceSchema>;
+export type Person = v.InferOutput<typeof personSchema>;
 export type LocalStart = Pick<Session, 'startedAt' | 'utcOffsetMin'>;
-export type Stretch = z.infer<typeof stretchSchema>;
-export type Phase = z.infer<typeof phaseSchema>;
-export type Timeline = z.infer<typeof timelineSchema>;
-export type Result = z.infer<typeof resultSchema>;
-export type Workout = z.infer<typeof workoutSchema>;
-export type Deletion = z.infer<typeof deletionSchema>;
+export type Stretch = v.InferOutput<typeof stretchSchema>;
+export type Phase = v.InferOutput<typeof phaseSchema>;
+export type Timeline = v.InferOutput<typeof timelineSchema>;
+export type Result = v.InferOutput<typeof resultSchema>;
+export type Workout = v.InferOutput<typeof workoutSchema>;
+export type Deletion = v.InferOutput<typeof deletionSchema>;

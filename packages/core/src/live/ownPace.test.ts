@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { parse } from 'valibot';
 import {
   bestFor,
   breakdownOf,
@@ -97,7 +98,7 @@ describe('whatever is tapped', () => {
   test('the rules of time hold for each person, and the class lasts until its last tap', () => {
     fc.assert(
       fc.property(scripts, classes, (script, options) => {
-        const workout = workoutSchema.parse(completed(script, options));
+        const workout = parse(workoutSchema, completed(script, options));
         if (!options.ownPace.isFinishOnly) personalWorkouts(workout).forEach(expectSoundTimes);
         expect(breakdownOf(workout).ms.total).toBe(Date.parse(workout.revisedAt) - START_MS);
       }),

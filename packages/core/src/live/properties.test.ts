@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { parse } from 'valibot';
 import {
   applyCommand,
   breakdownOf,
@@ -43,7 +44,7 @@ test('saving and restoring at every event changes nothing', () => {
           command.mark ? { type: 'mark', participantId: command.mark } : { type: command },
           at,
         );
-        session = savedSessionSchema.parse(JSON.parse(JSON.stringify(session)));
+        session = parse(savedSessionSchema, JSON.parse(JSON.stringify(session)));
       }
       expect(progressOf(session, at)).toEqual(play(routine, script.flat(), options).progress);
     }),

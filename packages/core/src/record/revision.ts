@@ -1,3 +1,4 @@
+import { parse } from 'valibot';
 import { resultSchema, type LocalStart, type Result, type Workout } from '../formats/schemas';
 import { MINUTE_MS } from '../seconds';
 
@@ -13,7 +14,7 @@ export function localMsOf({ startedAt, utcOffsetMin }: LocalStart): number {
 
 /** The schema puts the fields in one order. */
 export function isSame(a: Result, b: Result, part: (result: Result) => unknown = result => result) {
-  const [textA, textB] = [a, b].map(result => JSON.stringify(part(resultSchema.parse(result))));
+  const [textA, textB] = [a, b].map(result => JSON.stringify(part(parse(resultSchema, result))));
   return textA === textB;
 }
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { parse } from 'valibot';
 import { breakdownOf, distributionOf, sum, workoutSchema } from '..';
 import { people, play, raceOf, routineOf } from '.';
 
@@ -41,7 +42,7 @@ const lengthOf = ranges => sum(ranges.map(({ startMs, endMs }) => endMs - startM
 
 /** The rules of time, which hold for every workout, corrected or not. */
 export function expectSoundTimes(workout) {
-  workoutSchema.parse(workout);
+  parse(workoutSchema, workout);
   const { ms, seconds, splits } = breakdownOf(workout);
   const parts = splits.flatMap(({ part, transition }) => [part ?? [], transition ?? []].flat());
   const manual = parts.flatMap(part => part.manualPauses);
