@@ -51,6 +51,24 @@ export function Field({
   ...props
 }: FieldProps) {
   const isInvalid = isMarkedInvalid || error !== undefined;
+  const shape = isNarrow
+    ? 'rounded-tile px-0 text-center'
+    : `rounded-input pl-3 ${unit ? 'pr-7' : 'pr-3'}`;
+  const input = (
+    <TextInput
+      aria-label={label}
+      onChange={noteTyping}
+      aria-invalid={isInvalid}
+      autoCorrect={false}
+      autoComplete="off"
+      maxFontSizeMultiplier={1.6}
+      placeholderTextColor={palette['ink-faint']}
+      // The margin is room for the message when a browser scrolls to the field.
+      className={`${FONT_CLASS} min-h-11 w-full border bg-shade py-2.5 text-body font-medium text-ink web:scroll-mb-32 web:resize-none ${shape} ${wraps ? 'web:field-sizing-content' : ''} ${isInvalid ? 'border-flame-text' : 'border-line'}`}
+      {...props}
+      {...(wraps && wrappingProps(props))}
+    />
+  );
   return (
     <View className={`min-w-0 gap-1 ${className}`}>
       {caption !== undefined && (
@@ -58,28 +76,22 @@ export function Field({
           {caption}
         </Text>
       )}
-      <View className="justify-center">
-        <TextInput
-          aria-label={label}
-          onChange={noteTyping}
-          aria-invalid={isInvalid}
-          autoCorrect={false}
-          autoComplete="off"
-          maxFontSizeMultiplier={1.6}
-          placeholderTextColor={palette['ink-faint']}
-          // The margin is room for the message when a browser scrolls to the field.
-          className={`${FONT_CLASS} min-h-11 w-full border bg-shade py-2.5 text-body font-medium text-ink web:scroll-mb-32 ${isNarrow ? 'rounded-tile px-0 text-center' : `rounded-input pl-3 ${unit ? 'pr-7' : 'pr-3'}`} ${wraps ? 'web:field-sizing-content web:resize-none' : ''} ${isInvalid ? 'border-flame-text' : 'border-line'}`}
-          {...props}
-          {...(wraps && wrappingProps(props))}
-        />
-        {unit !== undefined && (
-          <View aria-hidden className="pointer-events-none absolute right-2.5">
-            <Text variant="caption" tone="ink-faint" maxFontSizeMultiplier={1}>
-              {unit}
-            </Text>
-          </View>
-        )}
-      </View>
+      {unit === undefined ? (
+        input
+      ) : (
+        <View className="justify-center">
+          {input}
+          <Text
+            aria-hidden
+            variant="caption"
+            tone="ink-faint"
+            maxFontSizeMultiplier={1}
+            className="pointer-events-none absolute right-2.5"
+          >
+            {unit}
+          </Text>
+        </View>
+      )}
       <FieldError>{error}</FieldError>
     </View>
   );

@@ -17,16 +17,16 @@ export function App() {
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
-        <KeyboardRoot>
-          <WordsProvider>
+        <WordsProvider>
+          <KeyboardRoot>
             <CrashBoundary>
               {stage === 'ready' && <Navigator />}
               {stage === 'elsewhere' && <OpenElsewhere />}
               <ConfirmHost />
             </CrashBoundary>
-          </WordsProvider>
-        </KeyboardRoot>
-        <Toasts />
+          </KeyboardRoot>
+          <Toasts />
+        </WordsProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

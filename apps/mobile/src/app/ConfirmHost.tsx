@@ -1,9 +1,9 @@
 import { Dialog, type DialogAnswer } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '@/i18n/words';
 import { useQuestion, withdrawQuestion } from '@/stores/question';
 
 export function ConfirmHost() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { question } = useQuestion();
   if (!question) return null;
   const { onConfirm, onOther, cancelLabel = t('common.cancel'), ...content } = question;

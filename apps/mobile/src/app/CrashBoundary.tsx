@@ -1,11 +1,11 @@
 import { Button, EmptyBox } from '@tracker/ui';
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
 import { useLive } from '@/stores/live';
 
 function WayBack({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isLive = useLive(state => state.live !== undefined);
   return (
     <View className="flex-1 justify-center bg-ground p-5">

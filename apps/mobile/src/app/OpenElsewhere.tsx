@@ -1,11 +1,11 @@
 import { Button, EmptyBox } from '@tracker/ui';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dataLock } from '@/device/dataLock';
+import { useWords } from '@/i18n/words';
 
 export function OpenElsewhere() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [isRefused, setIsRefused] = useState(false);
   const takeOver = () => void dataLock.takeOver().then(isTaken => setIsRefused(!isTaken));
   return (

@@ -4,12 +4,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { Icon, Text, Touchable } from '@tracker/ui';
 import { use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
 import type { TabRoutes } from '@/navigation/routes';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
     <View

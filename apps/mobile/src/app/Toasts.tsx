@@ -1,8 +1,8 @@
 import { FONT_FAMILY, Icon, palette } from '@tracker/ui';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
+import { useWords } from '@/i18n/words';
 import { navigationRef } from '@/navigation/routes';
 import { useStorageHealth } from '@/stores/database';
 import { useLive } from '@/stores/live';
@@ -33,7 +33,7 @@ const DONE = <Icon name="check" />;
 const ICONS = { error: ALERT, warning: ALERT, success: DONE, info: DONE };
 
 function useStorageToasts() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isBlocked, unreadable } = useStorageHealth();
   // Said again on completion, when closing the app is the natural next step.
   const completedId = useLive(state => state.completion?.workoutId);
@@ -58,7 +58,7 @@ function useStorageToasts() {
 
 /** An interval can end while another screen is open. */
 function useCompletionToast() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   useEffect(() => {
     return useLive.subscribe(({ completion }, { live: wasLive }) => {
       const isOnLive = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Live';

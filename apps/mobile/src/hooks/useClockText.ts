@@ -8,8 +8,8 @@ import {
   type Progress,
 } from '@tracker/core';
 import { useSyncExternalStore } from 'react';
-import { onForegroundChange } from '@/device/clock';
 import { liveNow } from '@/services/liveClock';
+import { everySecond } from '@/services/secondTicker';
 
 type ClockSpec = {
   progress: Pausing;
@@ -20,21 +20,6 @@ type ClockSpec = {
   /** Past 0 it goes on as `+0:05`. */
   showsOvertime?: boolean;
 };
-
-function everySecond(elapsedMs: () => number, repaint: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout>;
-  const tick = () => {
-    clearTimeout(timer);
-    timer = setTimeout(tick, 1000 - (elapsedMs() % 1000));
-    repaint();
-  };
-  tick();
-  const stopListening = onForegroundChange(tick);
-  return () => {
-    clearTimeout(timer);
-    stopListening();
-  };
-}
 
 /** Wakes only when the shown second changes. For leaf components, so that a tick renders nothing else. */
 export function useClockText({ progress, fromMs, countdownMs, showsOvertime }: ClockSpec): string {

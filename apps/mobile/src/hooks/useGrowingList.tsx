@@ -1,12 +1,12 @@
 import { Button } from '@tracker/ui';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '@/i18n/words';
 
 const PAGE_ROWS = 200;
 
 /** For a table inside a scrolling page: a page of rows, and more on request. */
 export function useGrowingList<Row>(rows: readonly Row[]) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [limit, setLimit] = useState(PAGE_ROWS);
   const shown = rows.slice(0, limit);
   const more = rows.length > limit && (

@@ -1,12 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '@/i18n/words';
 import { askFirst } from '@/stores/question';
 import { useAppNavigation } from '@/navigation/routes';
 
 /** Asks before edits are lost. Returns a way to leave without the question, once they are used. */
 export function useLeaveGuard(hasEdits: boolean, whatIsLost: string, onLeave?: () => void) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   const isReleased = useRef(false);
 

@@ -1,13 +1,13 @@
 import type { Plan, Workout } from '@tracker/core';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { startWorkout } from '@/services/liveRunner';
 import { askFirst } from '@/stores/question';
 
 /** Starts a plan and calls `onStarted`, or offers the way back to the workout that is already live. */
 export function useStartWorkout() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   return (plan: Plan, onStarted: () => void) => {
     Keyboard.dismiss();

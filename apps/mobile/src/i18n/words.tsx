@@ -72,6 +72,7 @@ export function createWords(t: TFunction, language: Language) {
 
   return {
     t,
+    language,
     number,
     target,
     load,

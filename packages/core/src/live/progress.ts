@@ -184,8 +184,7 @@ export function lastTapperOf({ events, participants }: Session): Participant | u
   return participants.find(({ id }) => tap && 'participantId' in tap && tap.participantId === id);
 }
 
-/** Where a session stands `at` milliseconds after Start. */
-export function progressOf(session: Session, at: number): Progress {
+function replayAll(session: Session, at: number): Progress {
   const { routine, participants, ownPace, hasLongPreStart } = session;
   const events = standingEvents(session.events);
   const longMs = hasLongPreStart ? PRE_START_MS.long : 0;
@@ -198,4 +197,16 @@ export function progressOf(session: Session, at: number): Progress {
   const endOf = ({ open, closed }: Progress) => (open ? Infinity : (closed.at(-1)?.end.at ?? 0));
   const last = lanes.reduce((latest, lane) => (endOf(lane) > endOf(latest) ? lane : latest));
   return { ...last, origin: lanes[0]?.origin, canUndo: lanes.some(lane => lane.canUndo), lanes };
+}
+
+const latest = new WeakMap<Session, { fromAt: number; progress: Progress }>();
+
+/** Where a session stands `at` milliseconds after Start. Until its next deadline that is one and the same. */
+export function progressOf(session: Session, at: number): Progress {
+  const known = latest.get(session);
+  if (known && at >= known.fromAt && at < (deadlineOf(known.progress) ?? Infinity))
+    return known.progress;
+  const progress = replayAll(session, at);
+  latest.set(session, { fromAt: at, progress });
+  return progress;
 }

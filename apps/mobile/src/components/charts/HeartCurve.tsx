@@ -1,9 +1,9 @@
 import { breakdownOf, formatMs, type HeartReport, type Workout } from '@tracker/core';
 import { palette, Text } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Rect } from 'react-native-svg';
+import { useWords } from '@/i18n/words';
 import { AXIS_PROPS, CHART_HEIGHT, useChartWidth } from './layout';
 
 const AXIS_WIDTH = 32;
@@ -12,7 +12,7 @@ const BPM_STEP = 20;
 const TOP_MARGIN = CHART_HEIGHT / 20;
 
 export function HeartCurve({ workout, report }: { workout: Workout; report: HeartReport }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const width = useChartWidth() - AXIS_WIDTH;
   const { splits, ms } = breakdownOf(workout);
   const floor =

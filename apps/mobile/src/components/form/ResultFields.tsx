@@ -13,7 +13,7 @@ type Binding = {
   textOf?: (workout: Workout) => string;
 };
 
-function useBinding({ store, field, textOf }: Binding, tidy = (text: string) => text) {
+function useBinding({ store, field, textOf }: Binding, tidy: (text: string) => string = String) {
   const { problem } = useWords();
   const { hasFocus, ...focusEvents } = useTyping();
   const value = useStore(

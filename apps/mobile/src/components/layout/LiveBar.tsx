@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Progress } from '@tracker/core';
 import { Icon, Text, Touchable } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { useLive } from '@/stores/live';
 import { useTotalText } from '@/hooks/useClockText';
@@ -16,7 +16,7 @@ function TotalClock({ progress }: { progress: Progress }) {
 }
 
 export function LiveBar({ className }: { className: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   // A covered screen neither ticks nor renders for the workout's sake.

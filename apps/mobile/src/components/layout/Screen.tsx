@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { Button, Text } from '@tracker/ui';
 import { use, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardArea, KeyboardBar, KeyboardScrollView } from '@/device/keyboard';
+import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { LiveBar } from './LiveBar';
 import { TrashedBar } from './TrashedBar';
@@ -69,7 +69,7 @@ function Frame({ header, footer, bottomInset = 0, children }: FrameProps) {
 type ScreenProps = Pick<FrameProps, 'footer' | 'children'> & { title: string; action?: ReactNode };
 
 export function TabScreen({ title, caption, action, ...props }: ScreenProps & { caption: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   const header = (
     <View className={`${PAGE_CLASS} flex-row items-center gap-2 px-5 pb-2 pt-4`}>
@@ -95,7 +95,7 @@ export function TabScreen({ title, caption, action, ...props }: ScreenProps & { 
 }
 
 export function PushedScreen({ title, action, ...props }: ScreenProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   const header = (
     <View className="border-b border-line">

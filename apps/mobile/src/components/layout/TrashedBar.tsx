@@ -1,12 +1,12 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { Button, Text } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
 import { restoreWorkout, useHistory } from '@/stores/history';
 
 /** Takes room of its own, so that it covers no row, and goes once its workout has left the trash. */
 export function TrashedBar({ className }: { className: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isInTrash = useRoute().name === 'Trash';
   const isFocused = useIsFocused();
   const digest = useHistory(

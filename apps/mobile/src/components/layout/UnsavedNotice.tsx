@@ -1,11 +1,11 @@
 import { Note } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
 import { useStorageHealth } from '@/stores/database';
 
 /** Outlasts the toast: closing the app now would lose what is waiting to be saved. */
 export function UnsavedNotice({ className }: { className?: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (!useStorageHealth(health => health.isBlocked)) return null;
   return (
     <View className={className}>

@@ -1,9 +1,9 @@
 import { lineUpOf, readLineUp, type LineUp, type Person, type Roster } from '@tracker/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { newId } from '@/device/ids';
 import { useInputs } from '@/hooks/useInputs';
 import { OWNER_NAMES } from '@/i18n/languages';
+import { useWords } from '@/i18n/words';
 import { usePreferences } from '@/stores/preferences';
 
 export function useRoster(): Roster {
@@ -12,7 +12,7 @@ export function useRoster(): Roster {
 
 /** The owner and the remembered people. */
 export function useEverybody(): Person[] {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return [{ name: t('common.me'), isOwner: true }, ...useRoster().people];
 }
 
@@ -20,7 +20,7 @@ export type LineUpState = ReturnType<typeof useLineUp>;
 
 /** Who is about to train. Without `first` it is the owner. */
 export function useLineUp(offersOwnPace: boolean, first?: LineUp) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const roster = useRoster();
   const [myId] = useState(newId);
   // Until it is edited, the default follows the language.

@@ -1,6 +1,5 @@
 import type { HeartFigures, HeartReport, Workout } from '@tracker/core';
 import { Card, Divider, Figure, Note, Text, ValueRow } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DASH, useWords } from '@/i18n/words';
 import { HeartCurve } from '../charts/HeartCurve';
@@ -57,7 +56,7 @@ function HeartDetails({ workout, report }: { workout: Workout; report: HeartRepo
 }
 
 export function HeartPanel({ workout }: { workout: Workout }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const heart = useHeart(workout);
   if (!heart) return null;
   return (

@@ -1,6 +1,6 @@
 import { MODES, type Mode } from '@tracker/core';
 import { Choice } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '@/i18n/words';
 
 type ModeChoiceProps<Extra> = {
   value: Mode | NoInfer<Extra>;
@@ -15,7 +15,7 @@ export function ModeChoice<Extra extends string = never>({
   testID,
   ...props
 }: ModeChoiceProps<Extra>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const options = [
     ...(first ? [first] : []),
     ...MODES.map(value => ({ value, label: t(`workout.${value}`) })),

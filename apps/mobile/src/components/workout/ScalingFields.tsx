@@ -1,6 +1,6 @@
 import { LIMITS, SCALING_PRESETS, scalingKey, type Scaling } from '@tracker/core';
 import { Choice, StepSlider } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '@/i18n/words';
 
 type OnChange = (change: (current: Scaling) => Partial<Scaling>) => void;
 
@@ -13,7 +13,7 @@ function PercentSlider({
   value: number;
   onChange: OnChange;
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const field = `${kind}Pct` as const;
   const name = t(`workout.${kind}s`);
   return (
@@ -33,7 +33,7 @@ function PercentSlider({
 }
 
 function Shortcuts({ chosen, onChange }: { chosen: string | undefined; onChange: OnChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   function choose(name: string) {
     const shortcut = SCALING_PRESETS.find(other => other.name === name);
     if (shortcut) onChange(() => ({ stationPct: shortcut.stationPct, runPct: shortcut.runPct }));

@@ -15,7 +15,6 @@ import {
 } from '@tracker/core';
 import { Button, Choice, EmptyBox, Icon, Overline, PressableCard, Text } from '@tracker/ui';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View, type LayoutChangeEvent } from 'react-native';
 import { ModeChoice } from '@/components/workout/ModeChoice';
 import { LONG_LIST_PROPS, TabScreen } from '@/components/layout/Screen';
@@ -120,7 +119,7 @@ function useSelection(
 }
 
 export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysis'> }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   const history = useDigests();
   const people = peopleIn(history);

@@ -14,7 +14,6 @@ import {
 } from '@tracker/core';
 import { Card, Choice, EmptyBox, HeroCard, Text } from '@tracker/ui';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TimeBars } from '@/components/charts/TimeBars';
 import { HeartPanel } from '@/components/workout/HeartPanel';
@@ -114,7 +113,7 @@ function Swings({ comparison, labels, newest }: Props & { newest: Workout }) {
 }
 
 function OneWorkout({ comparison: { workouts }, labels }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [shownId, setShownId] = useState(workouts.at(-1)?.id);
   const shown = workouts.find(({ id }) => id === shownId);
   if (!shown) return null;
@@ -175,7 +174,7 @@ function Charts({ comparison }: { comparison: Comparison }) {
 }
 
 export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { workoutIds } = route.params;
   const chosen = resultsIn(useDigests()).filter(({ id }) => workoutIds.includes(id));
   const { comparison, refusal } = compareWorkouts(

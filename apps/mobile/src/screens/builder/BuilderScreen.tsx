@@ -1,6 +1,5 @@
 import { readDraft, rulesOf } from '@tracker/core';
 import { Button, Card, Field, FieldError, Note, type FieldProps } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { PushedScreen } from '@/components/layout/Screen';
@@ -19,7 +18,7 @@ function DraftInput({
   field,
   ...props
 }: Partial<FieldProps> & { store: DraftStore; field: 'name' | 'rounds' }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const value = useStore(store, ({ draft }) => draft[field]);
   const error = useFieldError(store, field);
   const label = t(`builder.${field}`);
@@ -74,7 +73,7 @@ function NameAndRounds({ store, hasRounds }: { store: DraftStore; hasRounds: boo
 }
 
 export function BuilderScreen(props: ScreenProps<'Builder'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { store, people, isTemplate, start, save } = useBuilder(props);
   const mode = useStore(store, ({ draft }) => draft.mode);
   const { isCourse, isCountdown, mostRounds } = rulesOf({ mode });

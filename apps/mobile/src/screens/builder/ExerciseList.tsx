@@ -1,20 +1,20 @@
 import { LIMITS, moveRow, type Exercise } from '@tracker/core';
 import { Button, Note, Overline } from '@tracker/ui';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { PAGE_CLASS, renderFormScroller } from '@/components/layout/Screen';
+import { useWords } from '@/i18n/words';
 import type { DraftStore } from './draftStore';
 import { ExerciseRow } from './ExerciseRow';
 import { addRow, applySuggestion } from './rowActions';
 import { Suggestions } from './Suggestions';
 
 export function ExerciseList({ store, header }: { store: DraftStore; header: ReactElement }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const ids = useStore(
     store,
     useShallow(({ draft }) => draft.rows.map(row => row.id)),

@@ -10,13 +10,12 @@ import {
 } from '@tracker/core';
 import { Button, FieldError, Icon, Text, Touchable } from '@tracker/ui';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { newId } from '@/device/ids';
-import { DASH } from '@/i18n/words';
+import { useWords, DASH } from '@/i18n/words';
 import { useFieldError, type DraftStore } from './draftStore';
 import { editRow, submitName } from './rowActions';
 import { RowInput } from './RowInput';
@@ -32,7 +31,7 @@ const useUnit = ({ store, index }: RowProps) =>
   useStore(store, ({ draft }) => draft.rows[index]?.unit ?? 'reps');
 
 function Timing(props: RowProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { store, rowId } = props;
   const unit = t(`workout.${useUnit(props)}`);
   const fields = [
@@ -68,7 +67,7 @@ function Timing(props: RowProps) {
 }
 
 function Demand(props: RowProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { store, rowId, index } = props;
   const kind = useStore(store, ({ draft }) => draft.rows[index]?.kind ?? 'station');
   const unit = useUnit(props);
@@ -135,7 +134,7 @@ function Demand(props: RowProps) {
 const TOOL = { size: 'small', look: 'soft', className: 'grow basis-2/5' } as const;
 
 function Tools({ store, rowId, index }: RowProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const rows = useStore(store, ({ draft }) => draft.rows);
   const moveBy = (places: number) => store.edit({ rows: moveRow(rows, index, index + places) });
   return (
@@ -191,14 +190,14 @@ function Grip({ number }: { number: number }) {
 }
 
 export function ExerciseRow(props: RowProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { store, rowId, index } = props;
   const number = index + 1;
   const name = t('builder.exercise', { number });
   const isTimed = useStore(store, ({ draft }) => rulesOf(draft).isCountdown);
   const [showsTools, setShowsTools] = useState(false);
   return (
-    <View className={`${PAGE_CLASS} px-5 pb-3`}>
+    <View className={`${PAGE_CLASS} px-5 pb-3 web:contain-content`}>
       <View className="gap-2 rounded-card bg-card p-2.5">
         <View className="flex-row items-start">
           <View className="web:touch-none">

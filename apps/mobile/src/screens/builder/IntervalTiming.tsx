@@ -1,15 +1,14 @@
 import { formatMs, plannedMs, readDraft, timingPresetOf, withTimingPreset } from '@tracker/core';
 import { Choice, Text, ValueRow } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { DASH } from '@/i18n/words';
+import { useWords, DASH } from '@/i18n/words';
 import type { DraftStore } from './draftStore';
 
 const PRESETS = ['ownTiming', 'tabata', 'emom'] as const;
 
 /** The presets, and how long the workout will take. */
 export function IntervalTiming({ store }: { store: DraftStore }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const preset = useStore(store, ({ draft }) => timingPresetOf(draft));
   const length = useStore(store, ({ draft }) => {
     const { preview, problems = {} } = readDraft(draft);

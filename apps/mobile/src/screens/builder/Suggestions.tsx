@@ -1,11 +1,11 @@
 import { catalogueOf, completionsOf, withOwnNames, type Exercise } from '@tracker/core';
 import { Button } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { KeyboardBar } from '@/device/keyboard';
+import { useWords } from '@/i18n/words';
 import { usePreferences } from '@/stores/preferences';
 import type { DraftStore } from './draftStore';
 
@@ -18,7 +18,7 @@ type SuggestionsProps = {
 
 /** Earlier exercises, then common ones and this draft's; narrowed to those that would complete the name being typed. */
 export function Suggestions({ store, onPick }: SuggestionsProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const used = usePreferences(preferences => preferences.usedExercises);
   const ownNames = useStore(
     store,

@@ -6,12 +6,12 @@ import {
   type Template,
 } from '@tracker/core';
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useLineUp } from '@/components/people/useLineUp';
 import { useInputs } from '@/hooks/useInputs';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { forgetBuilder, keepBuilder } from '@/stores/builder';
 import { useLive } from '@/stores/live';
@@ -22,7 +22,7 @@ import { createDraftStore, goalOf } from './draftStore';
 
 /** The builder's content, kept through a kill, and the two ways to use it. */
 export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { mode, templateId, kept } = route.params;
   const [template] = useState(() =>
     templateId === undefined ? undefined : readTemplate(templateId),

@@ -10,13 +10,13 @@ import {
 } from '@tracker/core';
 import { Note, Pager } from '@tracker/ui';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { SaveBar } from '@/components/form/ResultFields';
 import { PAGE_CLASS, PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { useInputs } from '@/hooks/useInputs';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useWords } from '@/i18n/words';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { saveWorkout, useWorkout } from '@/stores/history';
 import { createCorrectionStore } from './correctionStore';
@@ -30,7 +30,7 @@ const ROWS_PER_PAGE = 32;
 const LEAD = 240;
 
 function Correction({ workout, stepId }: { workout: Workout; stepId: string | undefined }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   const steps = stepsToCorrect(workout);
   const pages = inPages(steps, ROWS_PER_PAGE / workout.participants.length);

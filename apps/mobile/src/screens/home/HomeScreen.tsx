@@ -11,10 +11,10 @@ import {
   Touchable,
 } from '@tracker/ui';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollBody, TabScreen } from '@/components/layout/Screen';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
+import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { useDigests } from '@/stores/history';
 import { Hero } from './Hero';
@@ -22,7 +22,7 @@ import { Hero } from './Hero';
 const RECENT_COUNT = 3;
 
 function ModeCard({ mode }: { mode: Mode }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   return (
     <PressableCard
@@ -45,7 +45,7 @@ function ModeCard({ mode }: { mode: Mode }) {
 }
 
 function RecentWorkouts() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   const recent = useDigests().slice(0, RECENT_COUNT);
   if (recent.length === 0)
@@ -63,7 +63,7 @@ function RecentWorkouts() {
 }
 
 function Links() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   const links = [
     ['templates', () => navigation.navigate('Tabs', { screen: 'Templates' })],
@@ -96,7 +96,7 @@ function Links() {
 }
 
 export function HomeScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <TabScreen title={t('home.title')} caption={t('home.caption')}>
       <ScrollBody>

@@ -40,7 +40,7 @@ export function ChipGrid({ participants, mostColumns, height = 0, Chip }: ChipGr
   return (
     <View className="flex-row flex-wrap gap-1">
       {participants.map((participant, index) => (
-        <View key={participant.id} style={{ width }}>
+        <View key={participant.id} className="web:contain-content" style={{ width, minHeight }}>
           <Chip
             participant={participant}
             shortName={names[index] ?? ''}

@@ -2,7 +2,6 @@ import { lastTapperOf, shortNames } from '@tracker/core';
 import { Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTotalText } from '@/hooks/useClockText';
 import { dotted, useWords } from '@/i18n/words';
 import { ChipGrid } from './ChipGrid';
 import { Control, PauseOrResume } from './Controls';
@@ -10,6 +9,7 @@ import { LaneChip } from './LaneChip';
 import { RecoveryOffer } from './Hints';
 import { useLiveLayout } from './layout';
 import { BigClock } from './PhaseClock';
+import { useLaneClock } from './useLane';
 import { useShown } from './useShown';
 
 const ABOVE_CHIPS = 176;
@@ -17,15 +17,8 @@ const CONTROLS = 84;
 const UNDO_NAME_LETTERS = 12;
 
 function ClassClock() {
-  const progress = useShown(live => live.progress);
-  return (
-    <BigClock
-      text={useTotalText(progress)}
-      isPaused={progress.pause !== undefined}
-      isCompact
-      testID="live-total-time"
-    />
-  );
+  const isPaused = useShown(({ progress }) => progress.pause !== undefined);
+  return <BigClock text={useLaneClock()} isPaused={isPaused} isCompact testID="live-total-time" />;
 }
 
 function Standing() {
@@ -68,21 +61,27 @@ export function ClassBoard() {
   );
 }
 
-export function ClassControls() {
+function UndoControl() {
   const { t, person } = useWords();
   const participants = useShown(({ session }) => session.participants);
   const tapper = useShown(({ session }) => lastTapperOf(session));
-  const name =
-    tapper && shortNames(participants.map(person), UNDO_NAME_LETTERS)[participants.indexOf(tapper)];
+  const names = shortNames(participants.map(person), UNDO_NAME_LETTERS);
+  const name = tapper && names[participants.indexOf(tapper)];
   return (
-    <View className="flex-row gap-2 px-4 pb-3 pt-2 web:touch-none">
-      <Control
-        type="undo"
-        icon="undo"
-        className="flex-2"
-        label={tapper ? t('people.undo', { name }) : t('common.undo')}
-        testID="live-undo"
-      />
+    <Control
+      type="undo"
+      icon="undo"
+      className="flex-2"
+      label={tapper ? t('people.undo', { name }) : t('common.undo')}
+      testID="live-undo"
+    />
+  );
+}
+
+export function ClassControls() {
+  return (
+    <View className="flex-row gap-2 px-4 pb-3 pt-2 web:touch-none web:contain-content">
+      <UndoControl />
       <PauseOrResume />
     </View>
   );

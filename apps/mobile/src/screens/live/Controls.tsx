@@ -1,7 +1,7 @@
 import { allows, rulesOf, upcomingStep, type Command, type Routine } from '@tracker/core';
 import { Button, type ButtonProps } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
 import { useShown } from './useShown';
 
@@ -23,7 +23,7 @@ export function Control({ type, ...props }: ButtonProps & { type: CommandType })
 }
 
 export function PauseOrResume() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return useShown(({ progress }) => progress.pause !== undefined) ? (
     <Control type="resume" look="light" icon="play" label={t('live.resume')} testID="live-resume" />
   ) : (
@@ -32,7 +32,7 @@ export function PauseOrResume() {
 }
 
 function Next({ routine }: { routine: Routine }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const completes = useShown(
     ({ open }) => !rulesOf(routine).hasSheets && !upcomingStep(routine, open),
   );
@@ -50,7 +50,7 @@ function Next({ routine }: { routine: Routine }) {
 
 /** Each control keeps its place in every state: what cannot be used is dimmed, never removed. */
 export function Controls({ routine, isLocked }: { routine: Routine; isLocked: boolean }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View
       aria-hidden={isLocked}

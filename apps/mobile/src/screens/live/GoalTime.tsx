@@ -1,12 +1,12 @@
 import { formatSeconds, paceOf, type Reference } from '@tracker/core';
 import { Text } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
 import { useShown } from './useShown';
 
 /** The plan's time for this phase or transition; before the start, for the first phase. */
 export function GoalTime({ reference }: { reference: Reference }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const step = useShown(({ open }) => open.step);
   const isTransition = useShown(({ open }) => open.kind === 'transition');
   const seconds = reference.splits[step.index]?.[isTransition ? 'transition' : 'seconds'] ?? 0;

@@ -1,16 +1,16 @@
 import { Button, Note, Text } from '@tracker/ui';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { watchSilence } from '@/device/sound/silence';
 import { useTextSince } from '@/hooks/useClockText';
+import { useWords } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
 import { usePreferences } from '@/stores/preferences';
 import { readTemplate } from '@/stores/templates';
 import { useShown } from './useShown';
 
 function KeptGoingQuestion({ pausedAt }: { pausedAt: number }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const gap = useTextSince(pausedAt);
   return (
     <View className="gap-1.5 rounded-card bg-charcoal-raised p-2">
@@ -33,7 +33,7 @@ export function RecoveryOffer() {
 }
 
 export function SoundHint() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isSoundOn = usePreferences(preferences => preferences.soundOn);
   const [isSilenced, setIsSilenced] = useState(false);
   useEffect(() => (isSoundOn ? watchSilence(setIsSilenced) : undefined), [isSoundOn]);
@@ -46,7 +46,7 @@ export function SoundHint() {
 }
 
 export function LockHint() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const templateId = useShown(({ session }) => session.templateId);
   const [willLock] = useState(
     () => templateId !== undefined && readTemplate(templateId)?.frozen === false,

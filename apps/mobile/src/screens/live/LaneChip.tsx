@@ -1,34 +1,14 @@
-import {
-  isUnderWay,
-  laneOf,
-  netMsOf,
-  shortNames,
-  stepsOf,
-  formatMs,
-  type Progress,
-} from '@tracker/core';
+import { isUnderWay, netMsOf, shortNames, stepsOf, formatMs } from '@tracker/core';
 import { Text, type TextProps } from '@tracker/ui';
-import { useClockText } from '@/hooks/useClockText';
 import { useWords } from '@/i18n/words';
 import { PersonChip, type ChipPlace } from './ChipGrid';
+import { useLane, useLaneClock } from './useLane';
 import { useShown } from './useShown';
 
 const TALL_CHIP = 80;
 
-/** Only plain values, so that another person's tap renders nothing here. */
-function useLane<Part>(id: string, select: (lane: Progress) => Part): Part {
-  return useShown(({ session, progress }) => select(laneOf(session, progress, id) ?? progress));
-}
-
-/** Counts down to the person's start, then up from it. */
 function LaneClock({ id, variant }: Pick<TextProps, 'variant'> & { id: string }) {
-  const pausedAt = useLane(id, ({ pause }) => pause?.at);
-  const pausedMs = useLane(id, lane => lane.pausedMs);
-  const text = useClockText({
-    progress: { pausedMs, pause: pausedAt === undefined ? undefined : { at: pausedAt } },
-    fromMs: useLane(id, ({ origin }) => origin?.clock ?? 0),
-    countdownMs: useLane(id, ({ open }) => open?.lengthMs),
-  });
+  const text = useLaneClock(id);
   return (
     <Text variant={variant} tone="chalk" tabular maxFontSizeMultiplier={1.1} testID="chip-time">
       {text}
@@ -42,11 +22,13 @@ export function LaneChip(place: ChipPlace) {
   const { id } = place.participant;
   const routine = useShown(({ session }) => session.routine);
   const isFinishOnly = useShown(({ session }) => session.ownPace?.isFinishOnly);
-  const step = useLane(id, ({ open }) => (open?.kind === 'phase' ? open.step : undefined));
-  const finishMs = useLane(id, lane => (lane.open ? undefined : netMsOf(lane)));
+  const { step, finishMs, canMove } = useLane(id, lane => ({
+    step: lane.open?.kind === 'phase' ? lane.open.step : undefined,
+    finishMs: lane.open ? undefined : netMsOf(lane),
+    canMove: isUnderWay(lane),
+  }));
   const variant = place.minHeight >= TALL_CHIP ? 'dialog' : 'heading';
   const isDone = finishMs !== undefined;
-  const isDimmed = useLane(id, lane => !isDone && !isUnderWay(lane));
   const { exercises, rounds } = routine;
   const names = shortNames(
     stepsOf(routine).slice(0, exercises.length).map(numberedName),
@@ -56,7 +38,7 @@ export function LaneChip(place: ChipPlace) {
   const phase =
     step && (isFinishOnly ? t('live.running') : round + names[step.index % exercises.length]);
   return (
-    <PersonChip {...place} role="button" isDone={isDone} isDimmed={isDimmed}>
+    <PersonChip {...place} role="button" isDone={isDone} isDimmed={!isDone && !canMove}>
       <Text
         variant="caption"
         tone={isDone ? 'ink-soft' : 'chalk-soft'}

@@ -1,10 +1,10 @@
 import { Button } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '@/i18n/words';
 import { useIsMuted } from '@/stores/mute';
 import { usePreferences } from '@/stores/preferences';
 
 export function MuteButton() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isMuted = useIsMuted();
   if (!usePreferences(preferences => preferences.soundOn)) return null;
   return (

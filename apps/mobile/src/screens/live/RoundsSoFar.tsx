@@ -1,6 +1,5 @@
 import { roundsEntered, roundValuesOf, showsSheet } from '@tracker/core';
 import { Button, Disclosure } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { RoundValues } from '@/components/workout/RoundValues';
 import { useWords } from '@/i18n/words';
 import { useShown } from './useShown';
@@ -34,7 +33,7 @@ function People({ rounds }: { rounds: number }) {
 }
 
 export function RoundsSoFar({ onChangeValues }: { onChangeValues: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   // Beneath the sheet it would render for every key.
   const rounds = useShown(({ progress }) => (showsSheet(progress) ? 0 : roundsEntered(progress)));
   if (rounds === 0) return null;

@@ -9,9 +9,10 @@ import {
 } from '@tracker/core';
 import { Text, type TextProps } from '@tracker/ui';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useClockText, useTotalText } from '@/hooks/useClockText';
+import { useClockText } from '@/hooks/useClockText';
+import { useWords } from '@/i18n/words';
+import { useLaneClock } from './useLane';
 import { useShown } from './useShown';
 
 type Size = Pick<TextProps, 'variant'>;
@@ -28,7 +29,7 @@ function Labelled({ label, children }: { label: string; children: ReactNode }) {
 }
 
 function TotalClock({ variant }: Size) {
-  const text = useTotalText(useShown(live => live.progress));
+  const text = useLaneClock();
   return (
     <Text
       variant={variant}
@@ -67,7 +68,7 @@ function Round({ rounds, variant }: Size & { rounds: number }) {
 }
 
 function Outlook({ reference }: { reference: Reference }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const gap = useShown(({ progress }) => outlookOf(progress, reference).gap);
   const finish = useShown(({ progress }) => outlookOf(progress, reference).finishSeconds);
   const { kind, totalSeconds } = reference;
@@ -102,7 +103,7 @@ type RunningTotalsProps = {
 
 /** A countdown leads with its round and the time left, to be read from across a gym. */
 export function RunningTotals({ routine, reference, isCompact }: RunningTotalsProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isCountdown } = rulesOf(routine);
   const variant = isCountdown && !isCompact ? 'display' : 'figure';
   return (

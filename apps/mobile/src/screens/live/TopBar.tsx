@@ -1,7 +1,7 @@
 import { allows } from '@tracker/core';
 import { Button } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '@/i18n/words';
 import { askFirst } from '@/stores/question';
 import { useAppNavigation } from '@/navigation/routes';
 import { abortWorkout } from '@/services/liveRunner';
@@ -12,7 +12,7 @@ import { useShown } from './useShown';
 /** Without the lock, whose one gesture could move no single person on, it has room for Mute. */
 export function TopBar({ onLock }: { onLock?: () => void }) {
   const canFinish = useShown(({ session, progress }) => allows(session, progress, 'finish'));
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
 
   const abort = () =>

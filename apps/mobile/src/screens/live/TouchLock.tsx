@@ -1,10 +1,10 @@
 import { SlideToAct, Text, Touchable } from '@tracker/ui';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { buzz } from '@/device/haptics';
+import { useWords } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
 import { useLiveLayout } from './layout';
 
@@ -15,7 +15,7 @@ const next = () => send({ type: 'next' });
 
 /** Takes every touch, and Android's Back, while the clocks stay in view. A long hold is Next. */
 export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { bottom, right } = useSafeAreaInsets();
   const { sideWidth } = useLiveLayout();
   useEffect(() => {

@@ -1,15 +1,15 @@
 import { lineUpOf, resultOf, rulesOf, type Workout } from '@tracker/core';
 import { Button } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { LineUpEditor } from '@/components/people/LineUpEditor';
 import { useLineUp, useRoster } from '@/components/people/useLineUp';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useWords } from '@/i18n/words';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 import { useWorkout } from '@/stores/history';
 
 function Again({ workout }: { workout: Workout }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   const startWorkout = useStartWorkout();
   const people = useLineUp(rulesOf(workout.routine).hasOwnPace, lineUpOf(workout, useRoster()));

@@ -1,12 +1,12 @@
 import { Button, Divider, Text, Toggle } from '@tracker/ui';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { onForegroundChange } from '@/device/clock';
+import { useWords } from '@/i18n/words';
 import { checkHeartAccess, enableHeartRate, openHealthSettings } from '@/services/heart';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
 export function HeartSetting() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { heartRateEnabled, healthPermission } = usePreferences();
   const [isUnavailable, setIsUnavailable] = useState(false);
 

@@ -1,8 +1,8 @@
 import { Card, Choice, Text } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { LANGUAGES } from '@/i18n/languages';
+import { useWords } from '@/i18n/words';
 import { useStorageHealth } from '@/stores/database';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 import { BackupSettings } from './BackupSettings';
@@ -15,7 +15,7 @@ const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { translation }]
 }));
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { language } = usePreferences();
   const count = useStorageHealth(health => health.unreadable.length);
   return (

@@ -1,16 +1,16 @@
 import { PRE_START_MS } from '@tracker/core';
 import { Divider, Note, Toggle } from '@tracker/ui';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { onForegroundChange } from '@/device/clock';
 import { hasOwnVoice } from '@/device/speech';
+import { useWords } from '@/i18n/words';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
 /** A browser without any voice never answers, and an engine takes a moment to start. */
 const PATIENCE_MS = 1000;
 
 function NoVoiceNote({ language }: { language: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [hasVoice, setHasVoice] = useState<boolean>();
   useEffect(() => {
     const check = () => void hasOwnVoice(language).then(setHasVoice);
@@ -33,7 +33,7 @@ function NoVoiceNote({ language }: { language: string }) {
 }
 
 export function SoundSettings() {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const { soundOn, voiceOn, longPreStart } = usePreferences();
   return (
     <>
@@ -52,7 +52,7 @@ export function SoundSettings() {
         onChange={isOn => setPreferences({ voiceOn: isOn })}
         testID="setting-voice"
       />
-      {soundOn && voiceOn && <NoVoiceNote key={i18n.language} language={i18n.language} />}
+      {soundOn && voiceOn && <NoVoiceNote key={language} language={language} />}
       <Divider />
       <Toggle
         label={t('settings.countdown')}

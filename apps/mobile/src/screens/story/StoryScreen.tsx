@@ -71,13 +71,15 @@ function StoryEditor({ workout }: { workout: Workout }) {
   async function deliver(way: 'save' | 'share') {
     if (!canvas.current) return;
     setIsBusy(true);
-    try {
-      const outcome = await photos[way](await photos.capture(canvas.current));
-      if (outcome)
-        toast[outcome === 'refused' ? 'error' : 'success'](t(`story.${outcome}`), { id: outcome });
-    } catch {
-      toast.error(t('story.failed'));
-    }
+    const outcome = await photos
+      .capture(canvas.current)
+      .then(photos[way])
+      .catch(() => 'failed' as const);
+    if (outcome)
+      toast[outcome === 'refused' || outcome === 'failed' ? 'error' : 'success'](
+        t(`story.${outcome}`),
+        { id: outcome },
+      );
     setIsBusy(false);
   }
 

@@ -8,7 +8,6 @@ import {
   type Workout,
 } from '@tracker/core';
 import { Button, Card, Note } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dotted, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
@@ -48,7 +47,7 @@ function Doubts({ workout, doubts }: { workout: Workout; doubts: readonly Doubt[
 }
 
 function WayBack({ workout }: { workout: Workout }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   const canReopen = useLive(
     ({ completion }) => completion?.workoutId === workout.id && completion.reopening !== undefined,
@@ -89,7 +88,7 @@ function WayBack({ workout }: { workout: Workout }) {
 
 /** The ways to put a result right, under whatever looks wrong in it. */
 export function Amendments({ workout, doubts }: { workout: Workout; doubts: readonly Doubt[] }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   const [first] = doubts;
   return (

@@ -9,8 +9,7 @@ import {
   type Split,
   type Workout,
 } from '@tracker/core';
-import { Card, Disclosure, Divider, Icon, Meter, Text, Touchable, ValueRow } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
+import { Card, Disclosure, Divider, Meter, Text, Touchable, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { Difference } from '@/components/workout/Difference';
 import { useGrowingList } from '@/hooks/useGrowingList';
@@ -118,9 +117,9 @@ function PhaseRow({ split, workout, longestMs, reference, isBestSplit }: PhaseRo
         <Text variant="heading" tone={tone} tabular testID="phase-time">
           {status === 'notReached' ? DASH : formatSeconds(seconds)}
         </Text>
-        <View className="-ml-2 w-4">
-          {hasTrend && <Icon name="forward" colour="ink-faint" size={16} />}
-        </View>
+        <Text aria-hidden variant="heading" tone="ink-faint" className="-ml-1 w-3">
+          {hasTrend ? '›' : ''}
+        </Text>
       </Touchable>
       {split.part && <Meter share={split.ms / longestMs} isAccent={step.kind !== 'run'} />}
       <TransitionRow split={split} workout={workout} difference={differences.transition} />
@@ -135,7 +134,7 @@ type PhaseTableProps = {
 };
 
 function PhaseRows({ workout, reference, bestSplits }: PhaseTableProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { splits, seconds } = breakdownOf(workout);
   const { shown, more } = useGrowingList(
     splits.filter(split => split.part ?? split.step.kind !== 'rest'),
@@ -170,7 +169,7 @@ function PhaseRows({ workout, reference, bestSplits }: PhaseTableProps) {
 
 /** Where an interval's rounds went as planned, its rows are all alike and start folded. */
 export function PhaseTable(props: PhaseTableProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { workout, reference } = props;
   const { routine } = workout;
   const isRepetitive =

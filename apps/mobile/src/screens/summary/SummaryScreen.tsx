@@ -11,9 +11,9 @@ import {
   type Workout,
 } from '@tracker/core';
 import { Button, Card, EmptyBox, Note, Text } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { HeartPanel } from '@/components/workout/HeartPanel';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
+import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { moveToTrash, openWorkout, useDigests, useWorkout } from '@/stores/history';
 import { useLive } from '@/stores/live';
@@ -32,7 +32,7 @@ type StepFiguresProps = { workout: Workout; best: Workout | undefined; standing:
 
 /** All that needs one timeline with a time for each step. */
 function StepFigures({ workout, best, standing }: StepFiguresProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isCourse, isCountdown, hasSheets } = rulesOf(workout.routine);
   const bestSplits = newBestSplits(workout, standing);
   const [first, second] = workout.participants;
@@ -60,7 +60,7 @@ function StepFigures({ workout, best, standing }: StepFiguresProps) {
 }
 
 function Report({ workout }: { workout: Workout }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const digests = useDigests();
   const frozeTemplate = useLive(
     ({ completion }) => completion?.workoutId === workout.id && completion.frozeTemplate,
@@ -102,7 +102,7 @@ function Report({ workout }: { workout: Workout }) {
 }
 
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { workoutId, isFresh = false } = route.params;
   const workout = useWorkout(workoutId);
 

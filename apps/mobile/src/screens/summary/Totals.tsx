@@ -9,12 +9,11 @@ import {
   type Workout,
 } from '@tracker/core';
 import { Figure, HeroCard, Note, Text } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dotted, useWords } from '@/i18n/words';
 
 function AgainstBest({ workout, best }: { workout: Workout; best: Workout }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [own, other] = [breakdownOf(workout), breakdownOf(best)];
   const isNewBest = own.ms.net < other.ms.net;
   const difference = own.seconds.net - other.seconds.net;
@@ -36,7 +35,7 @@ function AgainstBest({ workout, best }: { workout: Workout; best: Workout }) {
 }
 
 function AgainstGoal({ workout }: { workout: Workout }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (!workout.splitPlan || workout.ownPace) return null;
   const goal = plannedTotal(workout.splitPlan);
   const difference = breakdownOf(workout).seconds.net - goal;

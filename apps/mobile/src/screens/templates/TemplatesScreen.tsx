@@ -2,12 +2,12 @@ import type { RouteProp } from '@react-navigation/native';
 import { withFirst, type Template } from '@tracker/core';
 import { Button, EmptyBox } from '@tracker/ui';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { LineUpEditor } from '@/components/people/LineUpEditor';
 import { useLineUp } from '@/components/people/useLineUp';
 import { renderFormScroller, SCROLL_PROPS, TabScreen } from '@/components/layout/Screen';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
 import { addTemplate, addTemplateCopy, useTemplates } from '@/stores/templates';
 import { Starters } from './Starters';
@@ -18,7 +18,7 @@ export function TemplatesScreen({
 }: {
   route: RouteProp<TabRoutes, 'Templates'>;
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useAppNavigation();
   // The one to be shown goes first, where it is in view however long the list is.
   const templates = withFirst(useTemplates(), ({ id }) => id === params?.shownId);

@@ -8,7 +8,6 @@ import {
   type Step,
 } from '@tracker/core';
 import { Card, Text, ValueRow } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { DASH, dotted, useWords } from '@/i18n/words';
@@ -68,7 +67,7 @@ function GoalTimes({ store, index }: PhaseProps) {
 }
 
 function GoalTotal({ store }: { store: DraftStore }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const seconds = useStore(store, state => sum(goalOf(state).plan ?? []));
   return (
     seconds > 0 && (
@@ -115,7 +114,7 @@ function CoursePhase(props: PhaseProps) {
 
 /** All 16 phases as they are scaled now: each run beside the station that follows it. */
 export function RaceCourse({ store }: { store: DraftStore }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const count = useStore(store, state => courseOf(state).length);
   return (
     <Card>

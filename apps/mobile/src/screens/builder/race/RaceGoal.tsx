@@ -10,7 +10,6 @@ import {
   type Segment,
 } from '@tracker/core';
 import { Button, Card, Choice, Disclosure, Field, FieldError, Text } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { FieldRow, tidyTime, useTyping } from '@/components/form/FieldRow';
@@ -31,7 +30,7 @@ function useGoalField(store: DraftStore, field: string) {
 }
 
 export function GoalCard({ store }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const time = useStore(store, state => goalDraftOf(state).time);
   const field = useStore(store, state => goalDraftOf(state).field);
   const { hasFocus, error, ...input } = useGoalField(store, 'goal');
@@ -94,7 +93,7 @@ function SplitField({ store, segment, index }: Props & { segment: Segment; index
 }
 
 function SplitFields({ store }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const segments = useStore(store, segmentsIn);
   const hasOwn = useStore(store, state => Object.keys(goalDraftOf(state).ownSplits).length > 0);
   return (
@@ -122,7 +121,7 @@ function SplitFields({ store }: Props) {
 }
 
 export function OwnSplits({ store }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const total = useStore(store, state => {
     const { plan } = goalOf(state);
     return plan && formatSeconds(sum(plan));

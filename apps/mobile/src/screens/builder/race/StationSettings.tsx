@@ -10,7 +10,6 @@ import {
   type DraftRow,
 } from '@tracker/core';
 import { Button, Choice, Disclosure, Text } from '@tracker/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { dotted, useWords } from '@/i18n/words';
@@ -45,7 +44,7 @@ function StationFields({ store, row }: { store: DraftStore; row: DraftRow }) {
 }
 
 export function StationSettings({ store }: { store: DraftStore }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const rows = useStore(store, ({ draft }) => draft.rows);
   const problems = useStore(store, problemsOf);
   const stations = rows.filter(row => row.kind === 'station');

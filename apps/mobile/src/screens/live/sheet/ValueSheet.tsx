@@ -2,6 +2,7 @@ import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-she
 import { roundsEntered, showsSheet, upcomingStep } from '@tracker/core';
 import { palette } from '@tracker/ui';
 import { View } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
@@ -25,6 +26,8 @@ function Sheet(props: SheetContentProps) {
       snapPoints={FULL_HEIGHT}
       topInset={top + TOP_BAR_HEIGHT}
       animateOnMount={false}
+      // It would still spring into place for over a second once it is measured.
+      overrideReduceMotion={ReduceMotion.Always}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
       handleComponent={null}

@@ -1,0 +1,33 @@
+import { onForegroundChange } from '@/device/clock';
+
+type Clock = { elapsedMs: () => number; repaint: () => void };
+
+const clocks = new Set<Clock>();
+let timer: ReturnType<typeof setTimeout> | undefined;
+let stopListening: (() => void) | undefined;
+
+function schedule() {
+  clearTimeout(timer);
+  const waitsMs = [...clocks].map(({ elapsedMs }) => 1000 - (elapsedMs() % 1000));
+  if (waitsMs.length > 0) timer = setTimeout(tick, Math.min(...waitsMs));
+}
+
+function tick() {
+  schedule();
+  clocks.forEach(({ repaint }) => repaint());
+}
+
+/** Calls back whenever a second of `elapsedMs` is full. One timer serves all, so that a class's clocks turn in one render. */
+export function everySecond(elapsedMs: () => number, repaint: () => void): () => void {
+  const clock = { elapsedMs, repaint };
+  clocks.add(clock);
+  stopListening ??= onForegroundChange(tick);
+  schedule();
+  return () => {
+    clocks.delete(clock);
+    if (clocks.size > 0) return;
+    clearTimeout(timer);
+    stopListening?.();
+    stopListening = undefined;
+  };
+}
