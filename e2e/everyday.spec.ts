@@ -33,7 +33,7 @@ test('4 × (1 km run + 25 wall balls at 6 kg) takes four taps and three fields',
     'summary-detected': '0:15',
   });
   await expect(app.id('phase-row').last()).toContainText('R4 · Wall balls25 reps · 6 kg');
-  await expect(app.id('phase-row').nth(1)).toContainText(/1:00Transition0:15$/);
+  await expect(app.id('phase-row').nth(1)).toContainText(/1:00›Transition0:15$/);
 });
 
 test('a suggestion has the target last given, in this draft too', async ({ app }) => {

@@ -115,6 +115,10 @@ for (const seed of SEEDS) {
     await app.killAndRelaunch();
     await expect(app.page.getByRole('button').first()).toBeAttached();
     if ((await liveIds()).length > 0) await app.tap('live-leave');
+    if ((await storedIds(app, /builder\/(.+)/)).length > 0) {
+      await app.tapAgain(app.button('Back'));
+      await app.tapAgain('dialog-confirm');
+    }
     await app.tap('tab-history');
     const [workouts, trashed] = [await workoutIds(), await storedIds(app, /trash\/(.+)/)];
     expect(workouts.length).toBeGreaterThan(1);

@@ -1,5 +1,5 @@
 import { app, handset } from './support/app';
-import { build, play } from './support/workouts';
+import { build, completeStations, play } from './support/workouts';
 
 beforeEach(() => app.open());
 
@@ -14,8 +14,23 @@ test('a half-built block survives a kill, is repeated from Home, and shows its t
   app.shows({ 'repeat-average': '0:12' });
   await app.tap('summary-home', 'home-again');
   await play(9, 'next', 11, 'next');
-  await app.tap(app.all('phase-time')[0]);
+  await app.tap(app.role('button', /^R1 · Row/));
   app.shows({ 'trend-time': ['0:11', '0:09', '0:14', '0:10'], 'trend-best': '0:09' });
+});
+
+test('a swipe to the left trashes a row, and a scroll does not', async () => {
+  await completeStations();
+  await app.tap('summary-home', 'tab-history');
+  const { props } = app.one('history-swipe');
+  const at = (pageX, pageY) => ({ nativeEvent: { pageX, pageY } });
+  props.onStartShouldSetResponderCapture(at(300, 200));
+  expect([at(280, 260), at(280, 203)].map(props.onMoveShouldSetResponderCapture)).toEqual([
+    false,
+    true,
+  ]);
+  for (const handler of ['Grant', 'Move', 'Release'])
+    await app.send('history-swipe', `onResponder${handler}`, { pageX: 150 });
+  app.shows({ 'history-row': [], 'trashed-bar': /Station workout/ });
 });
 
 test('an EMOM from the starters waits for the minute', async () => {

@@ -1,8 +1,9 @@
 // Each fixture is what a released version stored. It is never regenerated: later versions must open it.
-import { bestFor, breakdownOf, personResults, progressOf } from '@tracker/core';
+import { bestFor, breakdownOf, personalWorkouts, personResults, progressOf } from '@tracker/core';
 import { loadSamples } from '@/device/heart/vault';
 import { phone } from '@/device/testing/secureDevice';
 import format1 from './testing/format-1.json';
+import goalsAndClasses from './testing/format-2-goals-and-classes.json';
 import format2 from './testing/format-2.json';
 import { launchOn, memoryDisk } from './testing/memoryDisk';
 
@@ -154,4 +155,47 @@ describe('format 2', () => {
     });
     expect(live.typed).toEqual({ '1/Ben': ['18,'] });
   });
+});
+
+test('format 2 opens with its goals, EMOMs, entered results, classes and half-built workout', () => {
+  jest.useFakeTimers({ now: NOW });
+  const database = launchOn(memoryDisk(goalsAndClasses.storage));
+  const [goal, emom, entered, group, finishes] = [
+    'goal',
+    'emom',
+    'entered',
+    'class',
+    'finishes',
+  ].map(database.read);
+  expect(goal.splitPlan).toMatchObject({ goalSeconds: 5100, splits: { 0: [120, 0] } });
+  expect(breakdownOf(emom).seconds).toMatchObject({ work: 75, rest: 25 });
+  expect([entered.isEntered, breakdownOf(entered).seconds.total]).toEqual([true, 2470]);
+  expect(
+    [group, finishes].map(workout => personResults(workout).map(({ finishMs }) => finishMs)),
+  ).toEqual([
+    [50_000, 40_000, undefined],
+    [960_000, 900_000],
+  ]);
+  expect(personalWorkouts(group)[0]).toMatchObject({
+    isConfirmed: true,
+    participants: [{ key: 'ann' }],
+  });
+  expect(personalWorkouts(finishes)[1].splitPlan.goalSeconds).toBe(5100);
+  expect(database.preferences.read()).toMatchObject({
+    raceGoals: { '[""]': { seconds: 5100, ownSplits: { 0: { seconds: 120, scale: 0.5 } } } },
+    people: [{ name: 'Anna', key: 'ann' }, { name: 'Ben' }],
+    lastGroup: ['ann', '', 'ben'],
+  });
+  expect(database.builder.read()).toMatchObject({
+    draft: { rounds: '4,' },
+    people: { gap: '30' },
+    goal: { time: '1:25:00' },
+  });
+  const live = database.live();
+  expect(progressOf(live, live.checkpoint.at).lanes).toMatchObject([
+    { open: { step: { round: 2 } } },
+    { origin: { at: 30_000 } },
+    { open: { kind: 'preStart' } },
+  ]);
+  expect(database.heard.unreadable).toEqual([]);
 });

@@ -45,6 +45,7 @@ export function HistoryRow({ digest }: { digest: Digest }) {
 
   return (
     <View
+      testID="history-swipe"
       className="select-none web:touch-pan-y"
       onStartShouldSetResponderCapture={noteStart}
       onMoveShouldSetResponderCapture={isSwipe}
