@@ -53,7 +53,7 @@ export function Field({
   const isInvalid = isMarkedInvalid || error !== undefined;
   const shape = isNarrow
     ? 'rounded-tile px-0 text-center'
-    : `rounded-input pl-3 ${unit ? 'pr-7' : 'pr-3'}`;
+    : `rounded-input ${unit ? 'pl-2.5 pr-6' : 'px-3'}`;
   const input = (
     <TextInput
       aria-label={label}
@@ -86,7 +86,7 @@ export function Field({
             variant="caption"
             tone="ink-faint"
             maxFontSizeMultiplier={1}
-            className="pointer-events-none absolute right-2.5"
+            className="pointer-events-none absolute right-2"
           >
             {unit}
           </Text>

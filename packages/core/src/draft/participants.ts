@@ -23,7 +23,7 @@ export function lineUpOf({ participants, ownPace }: Who, { people }: Roster): Li
 }
 
 /** Who a row stands for. Nobody, if it was picked and that person has since been forgotten. */
-export function personIn(row: LineUp['rows'][number], roster: Roster): Person | undefined {
+function personIn(row: LineUp['rows'][number], roster: Roster): Person | undefined {
   if (row.isPicked && !row.isOwner)
     return roster.people.find(person => personKey(person) === personKey(row));
   if (isBlank(row.name)) return undefined;

@@ -62,7 +62,7 @@ export function pausedMsIn(workout: Workout, place: Place): number {
 }
 
 /** The two places whose boundary a missed tap moves. */
-export function linkedPlaces({ workout, missedTap }: CorrectionDraft): [Place, Place] | [] {
+function linkedPlaces({ workout, missedTap }: CorrectionDraft): [Place, Place] | [] {
   const next = missedTap && stepAfter(workout.routine, missedTap.step);
   return next ? [missedTap, { step: next, of: 'phase' }] : [];
 }

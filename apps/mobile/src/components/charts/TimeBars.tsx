@@ -100,6 +100,7 @@ export function TimeBars({ bars, legend }: { bars: readonly TimeBar[]; legend?: 
                   variant="small"
                   tone={line > 0 ? 'ink-faint' : 'ink'}
                   tabular
+                  className="tracking-[-0.3px]"
                   testID="bar-time"
                 >
                   {text}

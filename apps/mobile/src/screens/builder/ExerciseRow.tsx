@@ -79,7 +79,7 @@ function Demand(props: RowProps) {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap gap-1">
         <Button
           size="small"
           look="soft"
@@ -116,7 +116,7 @@ function Demand(props: RowProps) {
           rowId={rowId}
           field="load"
           hidesError
-          className="grow basis-16"
+          className="grow basis-19"
           label={t('builder.loadOf', { number })}
           placeholder={DASH}
           unit={t('workout.kg')}

@@ -8,11 +8,12 @@ import {
   type Step,
   type Workout,
 } from '@tracker/core';
-import { Note, Pager } from '@tracker/ui';
+import { Note } from '@tracker/ui';
 import { useRef, useState } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { SaveBar } from '@/components/form/ResultFields';
+import { PageTurner } from '@/components/layout/PageTurner';
 import { PAGE_CLASS, PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { useInputs } from '@/hooks/useInputs';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -64,17 +65,7 @@ function Correction({ workout, stepId }: { workout: Workout; stepId: string | un
     >
       {pages.length > 1 && (
         <View className={`${PAGE_CLASS} px-5 py-1`}>
-          <Pager
-            labels={{
-              current: t('correction.page', { page: page + 1, count: pages.length }),
-              previous: t('common.previous'),
-              next: t('common.next'),
-            }}
-            page={page}
-            count={pages.length}
-            onChange={setPage}
-            testID="edit-page"
-          />
+          <PageTurner page={page} count={pages.length} onChange={setPage} testID="edit-page" />
         </View>
       )}
       <ScrollBody key={page} ref={scroll}>

@@ -3,6 +3,7 @@ import { Button, Pager, Text } from '@tracker/ui';
 import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PageTurner } from '@/components/layout/PageTurner';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { UnsavedNotice } from '@/components/layout/UnsavedNotice';
 import { KeyboardScrollView } from '@/device/keyboard';
@@ -96,17 +97,7 @@ export function SheetContent({ lastRound, done, back }: SheetContentProps) {
         </View>
         <UnsavedNotice />
         {pages.length > 1 && (
-          <Pager
-            labels={{
-              current: t('correction.page', { page: page + 1, count: pages.length }),
-              previous: t('common.previous'),
-              next: t('common.next'),
-            }}
-            page={page}
-            count={pages.length}
-            onChange={setPage}
-            testID="sheet-page"
-          />
+          <PageTurner page={page} count={pages.length} onChange={setPage} testID="sheet-page" />
         )}
         {isGroup && <GridHead columns={shown} width={width} />}
       </View>
