@@ -14,6 +14,8 @@ export function resetHandset(settings = {}) {
     isSwitchOnSilent: false,
     isOnCall: false,
     isDiskFull: false,
+    /** What still fits into one file. */
+    freeBytes: Infinity,
     allowsPhotos: true,
     photoToPick: undefined,
     /** `{ bytes, size }`; without one, the picker is cancelled. */
@@ -44,6 +46,7 @@ export function endProcess() {
     isScreenKeptOn: false,
     audioMode: undefined,
     appState: 'active',
+    players: new Set(),
     looping: new Set(),
     serviceTitle: undefined,
     listeners: new Set(),

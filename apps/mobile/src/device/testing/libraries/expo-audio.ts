@@ -32,13 +32,23 @@ export const createAudioPlayer = sync((name, { updateInterval = 500 } = {}) => {
     play: sync(() => {
       if (handset.os === 'ios' && handset.isOnCall) throw new Error('Session activation failed');
       if (handset.appState !== 'active' && !handset.audioMode?.shouldPlayInBackground) return;
-      if (player.loop) return void handset.looping.add(player);
+      if (handset.looping.has(player)) return;
+      if (player.loop) {
+        handset.looping.add(player);
+        return void player.report({ playing: true });
+      }
       // A sound that has played stays at its end.
       if (player.currentTime > 0) return;
       if (isAudible()) handset.heard.push(name);
       player.currentTime = SOUND_MS / 1000;
       ending = setTimeout(() => player.report({ didJustFinish: true }), SOUND_MS);
     }),
+    remove: () => {},
+    release() {
+      handset.looping.delete(player);
+      handset.players.delete(player);
+    },
   };
+  handset.players.add(player);
   return player;
 });
