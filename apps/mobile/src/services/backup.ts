@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { exportBackup, type Export } from '@/data/exports';
 import { restore, type RestoreOptions, type RestoreTally } from '@/data/restore';
 import { handOver, pickFile } from '@/device/documents';
+import type { PickedFile } from '@/device/documents/types';
 import { database } from '@/stores/database';
 import { refreshHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
@@ -24,13 +25,17 @@ export async function saveBackup(): Promise<Export> {
   return saved;
 }
 
+async function backupIn(file: PickedFile): Promise<Backup | BackupRefusal> {
+  if ((file.size ?? 0) > MOST_BACKUP_BYTES) return 'tooLarge';
+  const bytes = await waitShowing('reading', file.read());
+  return runInSlices('reading', readBackup(bytes));
+}
+
 /** Has the user pick a file, and changes nothing. Undefined if they cancel; rejects if it cannot be read. */
 export async function openBackup(): Promise<OpenedBackup | BackupRefusal | undefined> {
   const file = await pickFile();
   if (!file) return undefined;
-  if ((file.size ?? 0) > MOST_BACKUP_BYTES) return 'tooLarge';
-  const bytes = await waitShowing('reading', file.read());
-  const backup = await runInSlices('reading', readBackup(bytes));
+  const backup = await backupIn(file).finally(() => file.close?.());
   if (typeof backup === 'string') return backup;
   const trial = await runInSlices('comparing', restore(database, backup, { live, isTrial: true }));
   return { backup, trial };

@@ -1,5 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { bestEffort } from '../bestEffort';
+import { writeWhole } from '../writeWhole';
 import { pickDocument } from './pickDocument';
 import { MIME_TYPES, type OutgoingFile, type PickedFile } from './types';
 
@@ -12,13 +15,21 @@ export async function handOver({ name, kind, text }: OutgoingFile): Promise<void
   if (folder.exists) folder.delete();
   folder.create();
   const file = new File(folder, name);
-  // In one piece, because on iOS an append to a full disk raises an exception that ends the app.
-  file.write(new TextEncoder().encode(text));
+  writeWhole(file, new TextEncoder().encode(text));
   await shareAsync(file.uri, { mimeType: MIME_TYPES[kind], UTI: APPLE_TYPES[kind] });
 }
 
 /** Undefined if the user cancels. */
 export async function pickFile(): Promise<PickedFile | undefined> {
   const picked = await pickDocument();
-  return picked && { size: picked.size, read: () => new File(picked.uri).bytes() };
+  if (!picked) return undefined;
+  const file = new File(picked.uri);
+  return {
+    size: picked.size,
+    read: () => file.bytes(),
+    close() {
+      // iOS hands over a copy, whereas Android's address is the user's own file.
+      if (Platform.OS === 'ios') void bestEffort(() => file.delete());
+    },
+  };
 }

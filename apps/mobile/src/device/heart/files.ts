@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { writeWhole } from '../writeWhole';
 
 // The Android backup rules let only the mmkv folder leave the phone.
 const folder = () => new Directory(Paths.document, 'heart');
@@ -15,7 +16,7 @@ export const heartFiles = {
     folder().create({ idempotent: true, intermediates: true });
     const part = partOf(workoutId);
     part.create({ overwrite: true });
-    part.write(bytes);
+    writeWhole(part, bytes);
     part.moveSync(fileOf(workoutId), { overwrite: true });
   },
   erase(workoutId: string) {

@@ -55,6 +55,9 @@ class File extends Entry {
   get exists() {
     return phone.files.has(this.uri);
   }
+  get size() {
+    return phone.files.get(this.uri)?.length ?? 0;
+  }
   create({ overwrite }) {
     if (this.exists && !overwrite) throw new Error('Already exists');
     this.write(new Uint8Array());
