@@ -45,12 +45,24 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-/** Remembers what was derived from an immutable object for as long as it lives. */
-export function derivedFrom<Source extends object, Result>(derive: (source: Source) => Result) {
-  const results = new WeakMap<Source, Result>();
-  return (source: Source): Result => {
-    const result = results.get(source) ?? derive(source);
-    results.set(source, result);
+type Results<Key, Result> = {
+  get(key: Key): Result | undefined;
+  set(key: Key, result: Result): void;
+};
+
+/** Works out each result once. */
+export function memoised<Key, Result>(
+  derive: (key: Key) => Result,
+  results: Results<Key, Result> = new Map(),
+) {
+  return (key: Key): Result => {
+    const result = results.get(key) ?? derive(key);
+    results.set(key, result);
     return result;
   };
+}
+
+/** Remembers what was derived from an immutable object for as long as it lives. */
+export function derivedFrom<Source extends object, Result>(derive: (source: Source) => Result) {
+  return memoised(derive, new WeakMap<Source, Result>());
 }

@@ -3,6 +3,7 @@ import {
   formatSeconds,
   isLoadPerHand,
   localMsOf,
+  memoised,
   rulesOf,
   type Exercise,
   type Extent,
@@ -41,11 +42,15 @@ export function createWords(t: TFunction, language: Language) {
   const person = ({ name, isOwner }: Person) => (isOwner ? t('common.me') : name);
 
   /** At noon, which no change to summer time skips. */
-  const localDate =
-    (pattern: 'day' | 'shortDay' | 'weekday' | 'month' | 'typedDate') => (start: LocalStart) =>
-      format(new Date(`${localText(start).slice(0, 10)}T12:00:00`), t(`language.${pattern}`), {
+  function localDate(pattern: 'day' | 'shortDay' | 'weekday' | 'month' | 'typedDate') {
+    const written = memoised((day: string) =>
+      format(new Date(`${day}T12:00:00`), t(`language.${pattern}`), {
         locale: LANGUAGES[language].dates,
-      });
+      }),
+    );
+    return (start: LocalStart) => written(localText(start).slice(0, 10));
+  }
+  const weekday = localDate('weekday');
 
   function load(exercise: Pick<Exercise, 'slot' | 'loadKg'>): string | undefined {
     if (!exercise.loadKg) return undefined;
@@ -102,12 +107,12 @@ export function createWords(t: TFunction, language: Language) {
         time: 'seconds' in problem ? formatSeconds(problem.seconds) : undefined,
       }),
     day: localDate('day'),
-    weekday: localDate('weekday'),
+    weekday,
     year: (start: LocalStart) => localText(start).slice(0, 4),
     shortDay: localDate('shortDay'),
     /** Of a result that was entered, only the day is known. */
     moment: (start: LocalStart, { isEntered }: Pick<Workout, 'isEntered'>) =>
-      localDate('weekday')(start) + (isEntered ? '' : `, ${timeOfDay(start)}`),
+      weekday(start) + (isEntered ? '' : `, ${timeOfDay(start)}`),
     month: localDate('month'),
     typedDate: localDate('typedDate'),
     timeOfDay,
@@ -116,12 +121,24 @@ export function createWords(t: TFunction, language: Language) {
 
 export type Words = ReturnType<typeof createWords>;
 
+/** i18next takes longer over a text than React over the component that shows it. */
+function remembering(t: TFunction): TFunction {
+  const translate = t as (key: string, values?: object) => string;
+  const plain = memoised(translate);
+  return ((key: string, values?: object) =>
+    values ? translate(key, values) : plain(key)) as TFunction;
+}
+
 const WordsContext = createContext<Words | undefined>(undefined);
 
 /** One set for the whole app, since long tables would otherwise build one for each row. */
 export function WordsProvider({ children }: { children: ReactNode }) {
   const { t, i18n } = useTranslation();
-  return <WordsContext value={createWords(t, i18n.language as Language)}>{children}</WordsContext>;
+  return (
+    <WordsContext value={createWords(remembering(t), i18n.language as Language)}>
+      {children}
+    </WordsContext>
+  );
 }
 
 /** Translation, and the app's ways of writing numbers, dates and steps. */

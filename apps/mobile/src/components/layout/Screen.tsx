@@ -4,6 +4,7 @@ import { use, type ReactNode, type Ref } from 'react';
 import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardArea, KeyboardBar, KeyboardScrollView } from '@/device/keyboard';
+import { useListWindow } from '@/hooks/useListWindow';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { LiveBar } from './LiveBar';
@@ -18,12 +19,16 @@ export const SCROLL_PROPS = {
   contentContainerClassName: `${PAGE_CLASS} gap-3 px-5 pb-6 pt-3`,
 } as const;
 
-export const LONG_LIST_PROPS = {
-  ...SCROLL_PROPS,
-  contentContainerClassName: `${PAGE_CLASS} gap-1.5 px-5 pb-6 pt-3`,
-  initialNumToRender: 9,
-  windowSize: 3,
-} as const;
+const ROW_HEIGHT = 68;
+
+/** For a virtual list of one-line cards. */
+export function useRowListProps() {
+  return {
+    ...SCROLL_PROPS,
+    ...useListWindow(ROW_HEIGHT),
+    contentContainerClassName: `${PAGE_CLASS} gap-1.5 px-5 pb-6 pt-3`,
+  };
+}
 
 /** For a virtual list that holds fields. */
 export const renderFormScroller = (props: ScrollViewProps) => <KeyboardScrollView {...props} />;

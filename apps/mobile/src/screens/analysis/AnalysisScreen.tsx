@@ -17,7 +17,7 @@ import { Button, Choice, EmptyBox, Icon, Overline, PressableCard, Text } from '@
 import { useRef, useState } from 'react';
 import { FlatList, View, type LayoutChangeEvent } from 'react-native';
 import { ModeChoice } from '@/components/workout/ModeChoice';
-import { LONG_LIST_PROPS, TabScreen } from '@/components/layout/Screen';
+import { useRowListProps, TabScreen } from '@/components/layout/Screen';
 import { PersonChoice, usePersonFilter } from '@/components/people/PersonChoice';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useWords } from '@/i18n/words';
@@ -198,7 +198,7 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
   return (
     <TabScreen title={t('common.analysis')} caption={t('analysis.caption')} footer={footer}>
       <FlatList
-        {...LONG_LIST_PROPS}
+        {...useRowListProps()}
         ref={list}
         data={hasEnough ? withFirst(candidates, ({ id }) => id === firstId) : []}
         renderItem={({ item }) => {

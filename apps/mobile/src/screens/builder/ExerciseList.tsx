@@ -7,11 +7,14 @@ import ReorderableList from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { PAGE_CLASS, renderFormScroller } from '@/components/layout/Screen';
+import { useListWindow } from '@/hooks/useListWindow';
 import { useWords } from '@/i18n/words';
 import type { DraftStore } from './draftStore';
 import { ExerciseRow } from './ExerciseRow';
 import { addRow, applySuggestion } from './rowActions';
 import { Suggestions } from './Suggestions';
+
+const ROW_HEIGHT = 128;
 
 export function ExerciseList({ store, header }: { store: DraftStore; header: ReactElement }) {
   const { t } = useWords();
@@ -23,15 +26,21 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
   // Vertical only, so that the system's swipe back still works over the list.
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-5, 5]));
   const followsEnd = useRef(false);
+  // The last rows of a long template mount as they come near. They then stay, so that any field can take the focus.
+  const screenful = useListWindow(ROW_HEIGHT).initialNumToRender;
+  const [unseen, setUnseen] = useState(Math.max(0, ids.length - 2 * screenful));
+  if (useStore(store, state => state.showsProblems) && unseen > 0) setUnseen(0);
 
   function add() {
     followsEnd.current = true;
+    setUnseen(0);
     addRow(store);
   }
 
   function suggest(exercise: Exercise, completesTyping: boolean) {
     applySuggestion(store, exercise, completesTyping);
     followsEnd.current = store.rows().length > ids.length;
+    if (followsEnd.current) setUnseen(0);
   }
 
   return (
@@ -40,11 +49,12 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
         ref={list}
         renderScrollComponent={renderFormScroller}
         panGesture={panGesture}
-        data={ids}
+        data={ids.slice(0, ids.length - unseen)}
+        onEndReached={() => setUnseen(Math.max(0, unseen - screenful))}
+        onEndReachedThreshold={1}
         keyExtractor={id => id}
         renderItem={({ item, index }) => <ExerciseRow store={store} rowId={item} index={index} />}
         onReorder={({ from, to }) => store.editRows(rows => moveRow(rows, from, to))}
-        // Every row stays mounted, so that any field can take the focus for its error.
         initialNumToRender={LIMITS.exercises}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={(_, height) => {

@@ -197,7 +197,9 @@ export function ExerciseRow(props: RowProps) {
   const isTimed = useStore(store, ({ draft }) => rulesOf(draft).isCountdown);
   const [showsTools, setShowsTools] = useState(false);
   return (
-    <View className={`${PAGE_CLASS} px-5 pb-3 web:contain-content`}>
+    <View
+      className={`${PAGE_CLASS} px-5 pb-3 web:[contain-intrinsic-height:auto_116px] web:[content-visibility:auto]`}
+    >
       <View className="gap-2 rounded-card bg-card p-2.5">
         <View className="flex-row items-start">
           <View className="web:touch-none">

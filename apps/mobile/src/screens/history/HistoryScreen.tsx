@@ -10,7 +10,7 @@ import { Button, EmptyBox, Field, Overline } from '@tracker/ui';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { ModeChoice } from '@/components/workout/ModeChoice';
-import { LONG_LIST_PROPS, TabScreen } from '@/components/layout/Screen';
+import { useRowListProps, TabScreen } from '@/components/layout/Screen';
 import { PersonChoice, usePersonFilter } from '@/components/people/PersonChoice';
 import { useEverybody } from '@/components/people/useLineUp';
 import { useWords } from '@/i18n/words';
@@ -77,7 +77,7 @@ export function HistoryScreen() {
       }
     >
       <FlatList
-        {...LONG_LIST_PROPS}
+        {...useRowListProps()}
         data={shown}
         renderItem={renderRow}
         ListHeaderComponent={

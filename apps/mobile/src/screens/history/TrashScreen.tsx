@@ -3,7 +3,7 @@ import { Button, Card, EmptyBox, Text } from '@tracker/ui';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { askFirst } from '@/stores/question';
-import { LONG_LIST_PROPS, PushedScreen } from '@/components/layout/Screen';
+import { useRowListProps, PushedScreen } from '@/components/layout/Screen';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useWords } from '@/i18n/words';
 import { purgeWorkouts, restoreWorkout, useHistory, type TrashedWorkout } from '@/stores/history';
@@ -67,7 +67,7 @@ export function TrashScreen() {
       }
     >
       <FlatList
-        {...LONG_LIST_PROPS}
+        {...useRowListProps()}
         data={trash}
         keyExtractor={({ digest }) => digest.id}
         renderItem={renderRow}

@@ -6,12 +6,15 @@ import { FlatList, View } from 'react-native';
 import { LineUpEditor } from '@/components/people/LineUpEditor';
 import { useLineUp } from '@/components/people/useLineUp';
 import { renderFormScroller, SCROLL_PROPS, TabScreen } from '@/components/layout/Screen';
+import { useListWindow } from '@/hooks/useListWindow';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
 import { addTemplate, addTemplateCopy, useTemplates } from '@/stores/templates';
 import { Starters } from './Starters';
 import { TemplateItem } from './TemplateItem';
+
+const ITEM_HEIGHT = 230;
 
 export function TemplatesScreen({
   route: { params },
@@ -40,6 +43,7 @@ export function TemplatesScreen({
         ref={list}
         renderScrollComponent={renderFormScroller}
         {...SCROLL_PROPS}
+        {...useListWindow(ITEM_HEIGHT)}
         data={templates}
         renderItem={({ item }) => (
           <TemplateItem

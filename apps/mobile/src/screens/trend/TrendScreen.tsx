@@ -15,7 +15,7 @@ import { Card, EmptyBox, Text, ValueRow } from '@tracker/ui';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { TimeTrend } from '@/components/charts/TimeTrend';
-import { LONG_LIST_PROPS, PushedScreen } from '@/components/layout/Screen';
+import { useRowListProps, PushedScreen } from '@/components/layout/Screen';
 import { PersonChoice } from '@/components/people/PersonChoice';
 import { BestMark } from '@/components/workout/WorkoutLine';
 import { dotted, useWords } from '@/i18n/words';
@@ -101,7 +101,7 @@ function Trend({ workout, step }: { workout: Workout; step: Step }) {
   return (
     <PushedScreen title={stepName(step)}>
       <FlatList
-        {...LONG_LIST_PROPS}
+        {...useRowListProps()}
         tabIndex={0}
         data={efforts}
         keyExtractor={effort => `${effort.digest.id} ${effort.step.id}`}
