@@ -201,3 +201,16 @@ test('ten real races, run as one class, give their totals', async ({ app }) => {
   await app.tapAgain(app.id('person-result').last());
   await app.shows({ 'phase-time': splits[totals.indexOf(Math.max(...totals))].map(formatSeconds) });
 });
+
+test('Wrong tap moves one person back and leaves the later taps of others', async ({ app }) => {
+  await app.open();
+  await startOwnPace(app, ['Ana', 'Ben']);
+  await expect(app.id('live-wrong-tap')).toBeDisabled();
+  await tapChips(app, 10, 'Ana', 20, 'Ben', 5);
+  await app.doubleTap('live-wrong-tap');
+  await app.shows({ 'live-status': 'Tap who goes back one phase' });
+  await app.doubleTap(named(app, 'participant-chip', 'Ana'));
+  await app.shows({ 'chip-phase': ['Row', 'Ski'], 'live-status': '0 of 2 finished' });
+  await tapChips(app, 3, 'Ana', 20, 'Ben', 20, 'Ana');
+  await app.shows({ 'person-finish': ['1:00', '1:20'] });
+});

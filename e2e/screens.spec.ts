@@ -203,6 +203,9 @@ for (const view of VIEWS) {
         await app.id('participant-chip').nth(chip).click();
       }
       await inspect('live-own-pace');
+      await app.tap('live-wrong-tap');
+      await inspect('live-wrong-tap');
+      await app.tapAgain('live-wrong-tap');
       await app.play(60, 'finish');
       await app.tap('dialog-confirm');
       await inspect('summary-own-pace');

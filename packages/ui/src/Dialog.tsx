@@ -33,15 +33,15 @@ export function Dialog({
       aria-label={title}
       onRequestClose={() => onAnswer('cancel')}
     >
-      <View className="flex-1 items-center justify-center bg-scrim px-5 py-10">
+      <View className="flex-1 items-center justify-center bg-scrim px-5 py-6">
         <View className="max-h-full w-full max-w-dialog overflow-hidden rounded-hero bg-card">
-          <ScrollView contentContainerClassName="gap-2 p-6">
+          <ScrollView contentContainerClassName="gap-2 px-6 pb-3 pt-6" tabIndex={0}>
             <Text variant="dialog" role="heading">
               {title}
             </Text>
-            <Text tone="ink-soft" className="pb-3">
-              {body}
-            </Text>
+            <Text tone="ink-soft">{body}</Text>
+          </ScrollView>
+          <View className="gap-2 px-6 pb-6 pt-2">
             <Button
               label={confirmLabel}
               testID="dialog-confirm"
@@ -61,7 +61,7 @@ export function Dialog({
               testID="dialog-cancel"
               onPress={() => onAnswer('cancel')}
             />
-          </ScrollView>
+          </View>
         </View>
       </View>
     </Modal>

@@ -1,7 +1,8 @@
 import { useId } from 'react';
 // eslint-disable-next-line no-restricted-imports -- the one place that wraps it
-import { Platform, Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { countsAsPress } from './doubleTap';
+import { useSlidingPress } from './useSlidingPress';
 
 /** A wet thumb slides: the press still counts well outside the control. */
 const SLIDE_ALLOWANCE = 60;
@@ -10,7 +11,7 @@ export type TouchableProps = Omit<PressableProps, 'onPress'> & {
   onPress?: () => void;
   /** For steppers and Back, which are meant to be tapped quickly. */
   repeats?: boolean;
-  /** For what is pressed on the move, and does not scroll. */
+  /** For what is pressed on the move. */
   allowsSliding?: boolean;
 };
 
@@ -19,21 +20,9 @@ export function Touchable({ onPress, repeats = false, allowsSliding, ...props }:
   const control = useId();
 
   function press(event: GestureResponderEvent) {
-    if (countsAsPress(event, { control, repeats })) onPress?.();
+    if (!props.disabled && countsAsPress(event, { control, repeats })) onPress?.();
   }
 
-  // A browser sends no click after a touch that slid, so there the touch itself is the press.
-  function pressByTouch(event: GestureResponderEvent) {
-    if (event.cancelable) event.preventDefault();
-    if (!props.disabled) press(event);
-  }
-
-  return (
-    <Pressable
-      onPress={onPress && press}
-      pressRetentionOffset={allowsSliding ? SLIDE_ALLOWANCE : undefined}
-      onTouchEnd={allowsSliding && Platform.OS === 'web' ? pressByTouch : undefined}
-      {...props}
-    />
-  );
+  const sliding = useSlidingPress(SLIDE_ALLOWANCE, press);
+  return <Pressable onPress={onPress && press} {...(allowsSliding && sliding)} {...props} />;
 }

@@ -9,12 +9,19 @@ type Press = Target & { timeMs: number; x?: number; y?: number };
 
 let last: Press | undefined;
 
+/** Of fingers that lift together, the one that this event is for. */
+export function ownTouch({ nativeEvent }: GestureResponderEvent): Partial<NativeTouchEvent> {
+  const event: Partial<NativeTouchEvent> = nativeEvent;
+  return (
+    Array.from(event.changedTouches ?? []).find(({ target }) => target === event.target) ?? event
+  );
+}
+
 /** The touch's own time, since a busy screen hears of a second touch late. */
-function pressOf({ nativeEvent, timeStamp }: GestureResponderEvent, target: Target): Press {
-  const touch = nativeEvent as Partial<NativeTouchEvent>;
-  const { pageX, pageY } = touch.changedTouches?.[0] ?? touch;
+function pressOf(event: GestureResponderEvent, target: Target): Press {
+  const { pageX, pageY, timestamp = event.timeStamp } = ownTouch(event);
   // Keys and screen readers press no spot, or report 0.
-  return { ...target, timeMs: touch.timestamp ?? timeStamp, x: pageX || undefined, y: pageY };
+  return { ...target, timeMs: timestamp, x: pageX || undefined, y: pageY };
 }
 
 function isSecondTouch(first: Press, second: Press): boolean {

@@ -19,10 +19,18 @@ type ClockSpec = {
   countdownMs?: number;
   /** Past 0 it goes on as `+0:05`. */
   showsOvertime?: boolean;
+  /** It stands at this until the clock has caught up. */
+  leastSeconds?: number;
 };
 
 /** Wakes only when the shown second changes. For leaf components, so that a tick renders nothing else. */
-export function useClockText({ progress, fromMs, countdownMs, showsOvertime }: ClockSpec): string {
+export function useClockText({
+  progress,
+  fromMs,
+  countdownMs,
+  showsOvertime,
+  leastSeconds = -Infinity,
+}: ClockSpec): string {
   // A countdown turns on the whole seconds before its end, wherever it began.
   const fullSeconds = Math.ceil((countdownMs ?? 0) / 1000);
   const leadMs = fullSeconds * 1000 - (countdownMs ?? 0);
@@ -32,7 +40,9 @@ export function useClockText({ progress, fromMs, countdownMs, showsOvertime }: C
   const subscribe = (repaint: () => void) =>
     progress.pause || fromMs === undefined ? () => {} : everySecond(elapsedMs, repaint);
 
-  const seconds = useSyncExternalStore(subscribe, () => wholeSeconds(elapsedMs()));
+  const seconds = useSyncExternalStore(subscribe, () =>
+    Math.max(leastSeconds, wholeSeconds(elapsedMs())),
+  );
   if (countdownMs === undefined) return formatSeconds(seconds);
   const left = fullSeconds - seconds;
   return left < 0 && showsOvertime ? formatDifference(-left) : formatSeconds(Math.max(0, left));
@@ -45,5 +55,5 @@ export function useTextSince(at: number): string {
   return useSyncExternalStore(subscribe, () => formatMs(elapsedMs()));
 }
 
-export const useTotalText = (progress: Progress) =>
-  useClockText({ progress, fromMs: progress.origin?.clock });
+export const useTotalText = (progress: Progress, leastSeconds?: number) =>
+  useClockText({ progress, fromMs: progress.origin?.clock, leastSeconds });

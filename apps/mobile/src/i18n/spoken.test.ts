@@ -107,3 +107,8 @@ test('done early in an EMOM, what comes next is the next exercise', () => {
   });
   expect(saidAfter(emom, [35, 'next'])[0]).toBe('Rest. Next: Row');
 });
+
+test('a rest does not name work that has no name', () => {
+  const tabata = routineOf('interval', [{ name: '', workSec: 20, restSec: 10 }], { rounds: 8 });
+  expect(saidAfter(tabata, [10, 'next'])).toEqual(['Rest', 'Erholung']);
+});

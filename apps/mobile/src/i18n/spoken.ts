@@ -108,7 +108,7 @@ function whatToDo(words: Words, routine: Routine, open: Span): string {
     open.kind === 'preStart' && t('live.getReady'),
     open.kind !== 'preStart' && durationOf(open) !== undefined && t('workout.rest'),
     // A countdown says the rest as the work starts, which may be only seconds away.
-    next &&
+    next?.exercise.name &&
       t('spoken.next', { step: durationOf(open) ? nameOf(words, next) : spokenStep(words, next) }),
   );
 }

@@ -116,7 +116,7 @@ export function send(command: Command, at = liveNow()) {
   const savedAt = save(before.session, session);
   const cue = cueForTap(session, before.progress, show(session, savedAt), savedAt);
   // A mark that moves nobody else on must not cost a cue that is just due.
-  const keepsTiming = command.type === 'mark' && (!cue || cue.lane !== undefined);
+  const keepsTiming = 'participantId' in command && (!cue || cue.lane !== undefined);
   followSession(session, keepsTiming ? undefined : savedAt, cue);
   if (!cue || cue.kind === 'begin') signalTap(command.type === 'pause' ? 'advance' : 'toggle');
 }

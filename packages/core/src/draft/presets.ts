@@ -47,7 +47,7 @@ export const TIMING_PRESETS = {
   emom: { work: 60, rest: 0, rounds: 10, isEmom: true },
 } as const;
 
-type TimingPreset = keyof typeof TIMING_PRESETS | 'ownTiming';
+export type TimingPreset = keyof typeof TIMING_PRESETS | 'ownTiming';
 
 /** An EMOM stays one with other times, such as every 90 seconds. */
 export function timingPresetOf({ rows, isEmom }: Draft): TimingPreset {
@@ -58,12 +58,17 @@ export function timingPresetOf({ rows, isEmom }: Draft): TimingPreset {
 }
 
 /** Several exercises share the preset's rounds, so that the workout keeps about its usual length. */
+export const presetRounds = (rows: readonly DraftRow[], preset: TimingPreset): Partial<Draft> =>
+  preset === 'ownTiming'
+    ? {}
+    : { rounds: String(Math.ceil(TIMING_PRESETS[preset].rounds / (rows.length || 1))) };
+
 export function withTimingPreset({ rows }: Draft, preset: TimingPreset): Partial<Draft> {
   if (preset === 'ownTiming') return { isEmom: undefined };
-  const { work, rest, rounds, isEmom } = TIMING_PRESETS[preset];
+  const { work, rest, isEmom } = TIMING_PRESETS[preset];
   return {
     isEmom,
-    rounds: String(Math.ceil(rounds / (rows.length || 1))),
+    ...presetRounds(rows, preset),
     rows: rows.map(row => ({ ...row, work: String(work), rest: String(rest) })),
   };
 }

@@ -72,7 +72,18 @@ describe('whatever is tapped', () => {
   const routine = routineOf('station', ['A', 'B'], { rounds: 2 });
   const entries = fc.tuple(
     fc.nat(20_000).map(ms => ms / 1000),
-    fc.constantFrom(ann, ann, ben, ben, cleo, 'pause', 'resume', 'resume', 'next'),
+    fc.constantFrom(
+      ann,
+      ann,
+      ben,
+      ben,
+      cleo,
+      { unmark: 'Ann' },
+      'pause',
+      'resume',
+      'resume',
+      'next',
+    ),
   );
   const scripts = fc.array(entries, { maxLength: 40, size: 'max' });
   const classes = fc
@@ -84,8 +95,10 @@ describe('whatever is tapped', () => {
   test('one person’s taps never change another’s times', () => {
     fc.assert(
       fc.property(scripts, classes, fc.nat(2), (script, options, place) => {
+        // Nobody goes back once the last has finished.
+        fc.pre(NAMES[place] !== 'Ann' || !!play(routine, script.flat(), options).progress.open);
         const alone = script.map(([wait, tap]) =>
-          tap.mark && tap.mark !== NAMES[place] ? [wait] : [wait, tap],
+          (tap.mark ?? tap.unmark ?? NAMES[place]) !== NAMES[place] ? [wait] : [wait, tap],
         );
         const [withOthers, without] = [script, alone].map(
           taps => completed(taps, options).recorded.timelines[place],
@@ -251,4 +264,19 @@ test('with shared phases, the change is against the same person’s last such fi
     shared(3, NAMES, 40),
   ];
   expect(table(workouts[2], workouts)[0]).toEqual([1, 'Ann', 100, -10]);
+});
+
+test('a wrong tap that is noticed late is taken back for that person alone', () => {
+  const script = [10, ann, 5, ben, 5, cleo, 20, { unmark: 'Ann' }];
+  const ending = [5, ann, 5, ben, 5, cleo, 5, ann];
+  expect(splitsOf(workoutOf(two, [...script, ...ending], classOf()))).toEqual([
+    [45, 15],
+    [15, 35],
+    [20, 35],
+  ]);
+  const undone = workoutOf(two, [...script, 'undo', ...ending], classOf());
+  expect(splitsOf(undone)[0]).toEqual([10, 35]);
+  const nothingLeft = play(two, [10, ann, 5, { unmark: 'Ann' }, 5, { unmark: 'Ann' }], classOf());
+  expect(nothingLeft.session.events.map(({ type }) => type)).toEqual(['mark', 'unmark']);
+  expect(nothingLeft.progress.canUndo).toBe(true);
 });

@@ -131,14 +131,16 @@ function applyEvent(progress: Progress, course: Course, event: SessionEvent) {
   }
 }
 
+function takeOutLast(events: SessionEvent[], matches: (event: SessionEvent) => boolean) {
+  events.splice(events.findLastIndex(matches), 1);
+}
+
 /** Undo takes out the tap before it, and "I kept going" the pause. */
 function standingEvents(events: readonly SessionEvent[]): SessionEvent[] {
   const standing: SessionEvent[] = [];
-  const takeOutLast = (matches: (event: SessionEvent) => boolean) =>
-    standing.splice(standing.findLastIndex(matches), 1);
   for (const event of events) {
-    if (event.type === 'undo') takeOutLast(isUndoable);
-    else if (event.type === 'keptGoing') takeOutLast(({ type }) => type === 'pause');
+    if (event.type === 'undo') takeOutLast(standing, isUndoable);
+    else if (event.type === 'keptGoing') takeOutLast(standing, ({ type }) => type === 'pause');
     else standing.push(event);
   }
   return standing;
@@ -170,12 +172,16 @@ function replay(
   return progress;
 }
 
-/** In a lane, its person's mark is a Next and the marks of others are nothing. */
+/** In a lane, its person's mark is a Next and the marks of others are nothing. An unmark takes out their last. */
 function eventsOfLane(events: readonly SessionEvent[], id: string): SessionEvent[] {
-  return events.flatMap((event): SessionEvent | [] => {
-    if (!('participantId' in event)) return event;
-    return event.participantId === id ? { type: 'next', at: event.at } : [];
-  });
+  const own: SessionEvent[] = [];
+  for (const event of events) {
+    if (!('participantId' in event)) own.push(event);
+    else if (event.participantId !== id) continue;
+    else if (event.type === 'mark') own.push({ type: 'next', at: event.at });
+    else takeOutLast(own, ({ type }) => type === 'next');
+  }
+  return own;
 }
 
 /** Whose tap Undo would take back, if it is somebody's. */
@@ -196,7 +202,7 @@ function replayAll(session: Session, at: number): Progress {
   );
   const endOf = ({ open, closed }: Progress) => (open ? Infinity : (closed.at(-1)?.end.at ?? 0));
   const last = lanes.reduce((latest, lane) => (endOf(lane) > endOf(latest) ? lane : latest));
-  return { ...last, origin: lanes[0]?.origin, canUndo: lanes.some(lane => lane.canUndo), lanes };
+  return { ...last, origin: lanes[0]?.origin, canUndo: events.some(isUndoable), lanes };
 }
 
 const latest = new WeakMap<Session, { fromAt: number; progress: Progress }>();

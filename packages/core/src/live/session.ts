@@ -9,9 +9,11 @@ import { deadlineOf, isExercise, wouldCut, type Progress, type Span } from './sp
 const LATE_TAP_MS = 500;
 export const REOPENING_MS = 10 * MINUTE_MS;
 
+type ChipCommand = { type: 'mark' | 'unmark'; participantId: string };
+
 export type Command =
   | { type: 'next' | 'endPhase' | 'undo' | 'pause' | 'resume' | 'keptGoing' | 'finish' }
-  | { type: 'mark'; participantId: string };
+  | ChipCommand;
 
 export function startSession(
   plan: Plan & Pick<Session, 'hasLongPreStart'>,
@@ -20,6 +22,9 @@ export function startSession(
 ): Session {
   return { ...plan, id, ...localStartOf(now), events: [], typed: {} };
 }
+
+/** Whether a person has a tap that could be taken back. */
+export const hasMovedOn = ({ closed }: Progress) => closed.length > 0;
 
 /** Whether a control makes sense in this state. */
 export function allows(session: Session, progress: Progress, type: Command['type']): boolean {
@@ -32,6 +37,7 @@ export function allows(session: Session, progress: Progress, type: Command['type
     next: !pause && (!session.routine.isEmom || isExercising || open.kind === 'preStart'),
     endPhase: isExercising && rulesOf(session.routine).hasTransitions,
     mark: isExercising && session.participants.length > 1,
+    unmark: progress.lanes?.some(hasMovedOn) === true,
     undo: canUndo,
     pause: !pause,
     resume: pause !== undefined,
@@ -82,13 +88,17 @@ export const laneOf = ({ participants }: Session, { lanes }: Progress, participa
 /** Whether a tap on this person's chip would move them on. */
 export const isUnderWay = ({ open, pause }: Progress) => open?.kind === 'phase' && !pause;
 
+function eventForChip(session: Session, progress: Progress, command: ChipCommand, at: number) {
+  if (!progress.open) return undefined;
+  const lane = laneOf(session, progress, command.participantId);
+  if (!lane) return markFor(session, progress, command.participantId, at);
+  const counts = command.type === 'mark' ? isUnderWay(lane) && !isLate(lane, at) : hasMovedOn(lane);
+  return counts ? { ...command, at } : undefined;
+}
+
 function eventFor(session: Session, command: Command, at: number): SessionEvent | undefined {
   const progress = progressOf(session, at);
-  if (command.type === 'mark') {
-    const lane = laneOf(session, progress, command.participantId);
-    if (lane) return isUnderWay(lane) && !isLate(lane, at) ? { ...command, at } : undefined;
-    return progress.open && markFor(session, progress, command.participantId, at);
-  }
+  if ('participantId' in command) return eventForChip(session, progress, command, at);
   const { type } = command;
   if (!allows(session, progress, type)) return undefined;
   if ((type === 'next' || type === 'endPhase') && isLate(progress, at)) return undefined;

@@ -307,3 +307,14 @@ describe('a record', () => {
     ]);
   });
 });
+
+test('a time for the phase after the one that Finish cut short means that it was finished', () => {
+  const early = workoutOf(three, [10, 'next', 9000, 'finish']);
+  const [, b, c] = stepsOf(three);
+  const [second, third] = [b, c].map(step => FIELDS.time({ step, of: 'phase' }));
+  const statuses = (...edits) =>
+    breakdownOf(corrected(early, ...edits)).splits.map(({ status }) => status);
+  expect(statuses({ [second]: '20', [third]: '30' })).toEqual(['done', 'done', 'done']);
+  expect(statuses({ [second]: '20' })).toEqual(['done', 'cut', 'notReached']);
+  expect(statuses({ [third]: '30' }, { cuts: { [b.id]: true } })).toEqual(['done', 'cut', 'done']);
+});

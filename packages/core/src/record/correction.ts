@@ -149,6 +149,13 @@ function readMarks(
   return Object.keys(marks).length > 0 ? marks : undefined;
 }
 
+/** Whoever now gives the next phase its first time has got past this one. */
+function isFollowed({ workout, typed }: CorrectionDraft, step: Step): boolean {
+  const next = stepAfter(workout.routine, step);
+  if (!next || splitAt(workout, next)?.part) return false;
+  return !isBlank(typed[FIELDS.time({ step: next, of: 'phase' })] ?? '');
+}
+
 function readPhase(form: Form, draft: CorrectionDraft, step: Step, before: Phase): Phase {
   const phase = readStretch(form, draft, { step, of: 'phase' }, before);
   const transition = readStretch(
@@ -160,7 +167,7 @@ function readPhase(form: Form, draft: CorrectionDraft, step: Step, before: Phase
   return {
     ...phase,
     marks: readMarks(form, draft, step, before, phase),
-    cut: (draft.cuts[step.id] ?? phase.cut) || undefined,
+    cut: (draft.cuts[step.id] ?? (phase.cut && !isFollowed(draft, step))) || undefined,
     transition: transition.ms + pausedMsOf(transition) > 0 ? transition : undefined,
   };
 }

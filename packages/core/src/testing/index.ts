@@ -40,6 +40,12 @@ export function routineOf(mode, exercises, changes = {}) {
 export const raceOf = (stationPct = 100, runPct = 100) =>
   routineOf('race', raceExercises(idSource('e')), { stationPct, runPct });
 
+function commandOf(entry) {
+  if (typeof entry === 'string') return { type: entry };
+  const [[type, participantId]] = Object.entries(entry);
+  return { type, participantId };
+}
+
 /** A script is seconds to wait and commands to send: `[20, 'next', 5, { mark: 'Ann' }]`. */
 export function play(
   routine,
@@ -75,12 +81,7 @@ export function play(
   let at = 0;
   for (const entry of script) {
     if (typeof entry === 'number') at += Math.round(entry * 1000);
-    else
-      session = applyCommand(
-        session,
-        entry.mark ? { type: 'mark', participantId: entry.mark } : { type: entry },
-        at,
-      );
+    else session = applyCommand(session, commandOf(entry), at);
   }
   session = { ...session, checkpoint: { at, wallMs: wallMs + at, driftMs: 0 } };
   return { session, at, progress: progressOf(session, at) };

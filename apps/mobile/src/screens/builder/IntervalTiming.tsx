@@ -1,4 +1,4 @@
-import { formatMs, plannedMs, readDraft, timingPresetOf, withTimingPreset } from '@tracker/core';
+import { formatMs, plannedMs, readDraft, timingPresetOf } from '@tracker/core';
 import { Choice, Text, ValueRow } from '@tracker/ui';
 import { useStore } from 'zustand';
 import { useWords, DASH } from '@/i18n/words';
@@ -28,7 +28,7 @@ export function IntervalTiming({ store }: { store: DraftStore }) {
           testID: `preset-${value}`,
         }))}
         value={preset}
-        onChange={chosen => store.edit(withTimingPreset(store.getState().draft, chosen))}
+        onChange={store.chooseTiming}
       />
       {preset === 'emom' && (
         <Text variant="caption" tone="ink-faint">

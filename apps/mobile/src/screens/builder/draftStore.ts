@@ -4,10 +4,13 @@ import {
   goalDraftFrom,
   newDraft,
   plannedSeconds,
+  presetRounds,
   readDraft,
   readGoal,
   rulesOf,
+  timingPresetOf,
   withMode,
+  withTimingPreset,
   type Draft,
   type DraftRow,
   type GoalDraft,
@@ -15,6 +18,7 @@ import {
   type Problems,
   type SavedBuilder,
   type Template,
+  type TimingPreset,
 } from '@tracker/core';
 import { createStore, useStore } from 'zustand';
 import type { Inputs } from '@/hooks/useInputs';
@@ -79,8 +83,15 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
     showsProblems: false,
   }));
 
-  const edit = (changes: Partial<Draft>, typingId?: string) =>
-    store.setState(({ draft }) => ({ draft: { ...draft, ...changes }, typingId, isEdited: true }));
+  // A preset's rounds follow the number of exercises until others are typed.
+  let hasPresetRounds = false;
+
+  function edit(changes: Partial<Draft>, typingId?: string) {
+    const draft = { ...store.getState().draft, ...changes };
+    hasPresetRounds &&= changes.rounds === undefined && rulesOf(draft).isCountdown;
+    const rounds = hasPresetRounds && presetRounds(draft.rows, timingPresetOf(draft));
+    store.setState({ draft: { ...draft, ...rounds }, typingId, isEdited: true });
+  }
   const rows = () => store.getState().draft.rows;
 
   return {
@@ -92,6 +103,10 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
       edit({ rows: change(rows()) }, typingId),
     editGoal: (change: (goal: GoalDraft) => GoalDraft) =>
       store.setState(state => ({ goal: change(goalDraftOf(state)), isEdited: true })),
+    chooseTiming(preset: TimingPreset) {
+      edit(withTimingPreset(store.getState().draft, preset));
+      hasPresetRounds = preset !== 'ownTiming';
+    },
     switchMode(mode: Mode) {
       const { draft, setAside } = store.getState();
       const swapsRows = rulesOf({ mode }).isCourse !== rulesOf(draft).isCourse;

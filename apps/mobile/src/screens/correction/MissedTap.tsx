@@ -19,7 +19,7 @@ export function MissedTap({ store, place, name }: MissedTapProps) {
   );
   const next = stepAfter(routine, place.step);
   const isTimed = usePreview(store, workout => shownSeconds(workout, place) !== undefined);
-  if (!next || !(isTimed || isOn)) return null;
+  if (!next || store.workout.isEntered || !(isTimed || isOn)) return null;
   // The field right below, so that the explanation stays in view.
   const nextField = FIELDS.time({ step: next, of: 'phase' });
 

@@ -14,7 +14,7 @@ import {
   type Step,
   type Workout,
 } from '@tracker/core';
-import { Card, Chip } from '@tracker/ui';
+import { Card, Toggle } from '@tracker/ui';
 import { useRef } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { FigureRow } from '@/components/form/ResultFields';
@@ -92,11 +92,12 @@ function Unfinished({ store, step }: StepProps) {
   const { t } = useWords();
   const isOn = usePreview(store, workout => splitAt(workout, step)?.status === 'cut');
   return (
-    <Chip
-      className="self-start px-3.5"
+    <Toggle
       label={t('correction.unfinished')}
       isOn={isOn}
-      onPress={() => store.edit(draft => ({ ...draft, cuts: { ...draft.cuts, [step.id]: !isOn } }))}
+      onChange={isCut =>
+        store.edit(draft => ({ ...draft, cuts: { ...draft.cuts, [step.id]: isCut } }))
+      }
       testID="edit-unfinished"
     />
   );

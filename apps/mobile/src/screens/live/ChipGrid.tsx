@@ -3,7 +3,6 @@ import { PRESS_CLASS, Text, Touchable } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/words';
-import { send } from '@/services/liveRunner';
 import { useLiveLayout } from './layout';
 
 const GUTTERS = 32;
@@ -58,6 +57,7 @@ type PersonChipProps = ChipPlace & {
   isDone: boolean;
   /** Rather than disabled, since a tap just too late may still count. */
   isDimmed: boolean;
+  onPress: () => void;
   children: ReactNode;
 };
 
@@ -68,6 +68,7 @@ export function PersonChip({
   role,
   isDone,
   isDimmed,
+  onPress,
   children,
 }: PersonChipProps) {
   return (
@@ -75,7 +76,8 @@ export function PersonChip({
       role={role}
       aria-checked={role === 'checkbox' ? isDone : undefined}
       testID="participant-chip"
-      onPress={() => send({ type: 'mark', participantId: participant.id })}
+      allowsSliding
+      onPress={onPress}
       className={`items-center justify-center rounded-tile border border-charcoal-raised px-0.5 ${isDone ? 'bg-chalk' : isDimmed ? '' : 'bg-charcoal-raised'} ${isDimmed ? '' : PRESS_CLASS}`}
       style={{ minHeight }}
     >

@@ -1,5 +1,6 @@
-import { lastTapperOf, shortNames } from '@tracker/core';
-import { Text } from '@tracker/ui';
+import { allows, lastTapperOf, shortNames } from '@tracker/core';
+import { Button, Text } from '@tracker/ui';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dotted, useWords } from '@/i18n/words';
@@ -10,11 +11,12 @@ import { RecoveryOffer } from './Hints';
 import { useLiveLayout } from './layout';
 import { BigClock } from './PhaseClock';
 import { useLaneClock } from './useLane';
+import { useMovingBack } from './useMovingBack';
 import { useShown } from './useShown';
 
 const ABOVE_CHIPS = 176;
 const CONTROLS = 84;
-const UNDO_NAME_LETTERS = 12;
+const UNDO_NAME_LETTERS = 8;
 
 function ClassClock() {
   const isPaused = useShown(({ progress }) => progress.pause !== undefined);
@@ -26,15 +28,18 @@ function Standing() {
   const isPaused = useShown(({ progress }) => progress.pause !== undefined);
   const count = useShown(({ session }) => session.participants.length);
   const done = useShown(({ progress }) => progress.lanes?.filter(lane => !lane.open).length);
+  const isMovingBack = useMovingBack();
   return (
     <Text
       variant="overline"
-      tone="chalk-soft"
+      tone={isMovingBack ? 'ink' : 'chalk-soft'}
       testID="live-status"
-      className="text-center"
+      className={`overflow-hidden rounded-tile text-center ${isMovingBack ? 'bg-chalk' : ''}`}
       aria-live="polite"
     >
-      {dotted(isPaused && t('live.paused'), t('people.finishedOf', { done, count }))}
+      {isMovingBack
+        ? t('people.whoGoesBack')
+        : dotted(isPaused && t('live.paused'), t('people.finishedOf', { done, count }))}
     </Text>
   );
 }
@@ -78,10 +83,33 @@ function UndoControl() {
   );
 }
 
+function WrongTap() {
+  const { t } = useWords();
+  const isOn = useMovingBack();
+  const isAllowed = useShown(({ session, progress }) => allows(session, progress, 'unmark'));
+  useEffect(() => () => useMovingBack.setState(false), []);
+  return (
+    <Button
+      size="stacked"
+      look={isOn ? 'light' : 'onDark'}
+      className="flex-1"
+      icon={isOn ? 'close' : 'left'}
+      label={t('people.wrongTap')}
+      role="switch"
+      aria-checked={isOn}
+      disabled={!isOn && !isAllowed}
+      allowsSliding
+      testID="live-wrong-tap"
+      onPress={() => useMovingBack.setState(!isOn)}
+    />
+  );
+}
+
 export function ClassControls() {
   return (
-    <View className="flex-row gap-2 px-4 pb-3 pt-2 web:touch-none web:contain-content">
+    <View className="flex-row gap-1 px-4 pb-3 pt-2 web:touch-none web:contain-content">
       <UndoControl />
+      <WrongTap />
       <PauseOrResume />
     </View>
   );

@@ -5,7 +5,7 @@ import { useWords } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
 import { useShown } from './useShown';
 
-type CommandType = Exclude<Command['type'], 'mark'>;
+type CommandType = Exclude<Command['type'], 'mark' | 'unmark'>;
 
 export function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
   const isAllowed = useShown(({ session, progress }) => allows(session, progress, type));

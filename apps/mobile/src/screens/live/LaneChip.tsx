@@ -1,8 +1,10 @@
-import { isUnderWay, netMsOf, shortNames, stepsOf, formatMs } from '@tracker/core';
+import { hasMovedOn, isUnderWay, netMsOf, shortNames, stepsOf, formatMs } from '@tracker/core';
 import { Text, type TextProps } from '@tracker/ui';
 import { useWords } from '@/i18n/words';
+import { send } from '@/services/liveRunner';
 import { PersonChip, type ChipPlace } from './ChipGrid';
 import { useLane, useLaneClock } from './useLane';
+import { useMovingBack } from './useMovingBack';
 import { useShown } from './useShown';
 
 const TALL_CHIP = 80;
@@ -22,10 +24,11 @@ export function LaneChip(place: ChipPlace) {
   const { id } = place.participant;
   const routine = useShown(({ session }) => session.routine);
   const isFinishOnly = useShown(({ session }) => session.ownPace?.isFinishOnly);
+  const isMovingBack = useMovingBack();
   const { step, finishMs, canMove } = useLane(id, lane => ({
     step: lane.open?.kind === 'phase' ? lane.open.step : undefined,
     finishMs: lane.open ? undefined : netMsOf(lane),
-    canMove: isUnderWay(lane),
+    canMove: isMovingBack ? hasMovedOn(lane) : isUnderWay(lane),
   }));
   const variant = place.minHeight >= TALL_CHIP ? 'dialog' : 'heading';
   const isDone = finishMs !== undefined;
@@ -37,8 +40,20 @@ export function LaneChip(place: ChipPlace) {
   const round = step && rounds > 1 ? `${t('workout.roundShort', { round: step.round })} ` : '';
   const phase =
     step && (isFinishOnly ? t('live.running') : round + names[step.index % exercises.length]);
+
+  function move() {
+    useMovingBack.setState(false);
+    send({ type: isMovingBack ? 'unmark' : 'mark', participantId: id });
+  }
+
   return (
-    <PersonChip {...place} role="button" isDone={isDone} isDimmed={!isDone && !canMove}>
+    <PersonChip
+      {...place}
+      role="button"
+      isDone={isDone}
+      isDimmed={!isDone && !canMove}
+      onPress={move}
+    >
       <Text
         variant="caption"
         tone={isDone ? 'ink-soft' : 'chalk-soft'}

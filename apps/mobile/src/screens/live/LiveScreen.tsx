@@ -29,8 +29,8 @@ import { TouchLock } from './TouchLock';
 import { useShown } from './useShown';
 
 const ROOMY_HEIGHT = 720;
+const SHORT_HEIGHT = 620;
 const MOST_UNCROWDED = 4;
-const SCROLL_PROPS = { tabIndex: 0, contentContainerClassName: 'gap-2 px-4 pb-3' } as const;
 
 /** Work, rest and pause can be told apart from across a gym. */
 function Backdrop() {
@@ -52,7 +52,11 @@ type FrameProps = {
 
 function Frame({ onLock, controls, aside, overlay, children }: FrameProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const { isOnSide, sideWidth } = useLiveLayout();
+  const { isOnSide, sideWidth, height } = useLiveLayout();
+  const scrollProps = {
+    tabIndex: 0,
+    contentContainerClassName: `px-4 pb-3 ${height < SHORT_HEIGHT ? 'gap-0.5' : 'gap-2'}`,
+  } as const;
   return (
     <View className="flex-1">
       <Backdrop />
@@ -64,10 +68,10 @@ function Frame({ onLock, controls, aside, overlay, children }: FrameProps) {
         <TopBar onLock={onLock} />
         <View className={`flex-1 ${isOnSide ? 'flex-row' : ''}`}>
           <View className="flex-1">
-            <ScrollView {...SCROLL_PROPS}>{children}</ScrollView>
+            <ScrollView {...scrollProps}>{children}</ScrollView>
           </View>
           <View style={{ width: sideWidth }}>
-            {isOnSide && <ScrollView {...SCROLL_PROPS}>{aside}</ScrollView>}
+            {isOnSide && <ScrollView {...scrollProps}>{aside}</ScrollView>}
             {controls}
           </View>
         </View>
@@ -123,7 +127,9 @@ function SharedPhases() {
       <Ticks routine={routine} />
       <UnsavedNotice />
       <PhaseHeading room={room} />
-      <PhaseClock isCompact={participants.length > MOST_UNCROWDED} />
+      <PhaseClock
+        isCompact={participants.length > MOST_UNCROWDED || (height < SHORT_HEIGHT && !isOnSide)}
+      />
       <RecoveryOffer />
       {participants.length > 1 && (
         <ChipGrid

@@ -1,6 +1,7 @@
 import { allows, formatMs } from '@tracker/core';
 import { Text } from '@tracker/ui';
 import { DASH } from '@/i18n/words';
+import { send } from '@/services/liveRunner';
 import { PersonChip, type ChipPlace } from './ChipGrid';
 import { useShown } from './useShown';
 
@@ -10,7 +11,13 @@ export function MarkChip(place: ChipPlace) {
   const isDimmed = useShown(({ session, progress }) => !allows(session, progress, 'mark'));
   const isMarked = splitMs !== undefined;
   return (
-    <PersonChip {...place} role="checkbox" isDone={isMarked} isDimmed={isDimmed}>
+    <PersonChip
+      {...place}
+      role="checkbox"
+      isDone={isMarked}
+      isDimmed={isDimmed}
+      onPress={() => send({ type: 'mark', participantId: place.participant.id })}
+    >
       <Text
         variant="caption"
         tone={isMarked ? 'ink-soft' : 'chalk-soft'}

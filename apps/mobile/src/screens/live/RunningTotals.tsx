@@ -10,7 +10,7 @@ import {
 import { Text, type TextProps } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useClockText } from '@/hooks/useClockText';
+import { useClockText, useTotalText } from '@/hooks/useClockText';
 import { useWords } from '@/i18n/words';
 import { useLaneClock } from './useLane';
 import { useShown } from './useShown';
@@ -67,10 +67,18 @@ function Round({ rounds, variant }: Size & { rounds: number }) {
   );
 }
 
+function ProjectedFinish({ reference }: { reference: Reference }) {
+  const progress = useShown(live => live.progress);
+  return (
+    <Text variant="dialog" tone="chalk" tabular className="leading-9" testID="live-projected">
+      {useTotalText(progress, outlookOf(progress, reference).finishSeconds)}
+    </Text>
+  );
+}
+
 function Outlook({ reference }: { reference: Reference }) {
   const { t } = useWords();
   const gap = useShown(({ progress }) => outlookOf(progress, reference).gap);
-  const finish = useShown(({ progress }) => outlookOf(progress, reference).finishSeconds);
   const { kind, totalSeconds } = reference;
   const standing = gap === undefined ? 'Total' : gap < 0 ? 'Ahead' : gap > 0 ? 'Behind' : 'Level';
   return (
@@ -86,9 +94,7 @@ function Outlook({ reference }: { reference: Reference }) {
       </Labelled>
       {kind === 'goal' && gap !== undefined && (
         <Labelled label={t('live.projected')}>
-          <Text variant="dialog" tone="chalk" tabular className="leading-9" testID="live-projected">
-            {formatSeconds(finish)}
-          </Text>
+          <ProjectedFinish reference={reference} />
         </Labelled>
       )}
     </>
