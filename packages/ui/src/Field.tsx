@@ -53,7 +53,7 @@ export function Field({
   const isInvalid = isMarkedInvalid || error !== undefined;
   const shape = isNarrow
     ? 'rounded-tile px-0 text-center'
-    : `rounded-input ${unit ? 'pl-2.5 pr-6' : 'px-3'}`;
+    : `rounded-input pl-2.5 ${unit ? 'pr-6' : 'pr-2'}`;
   const input = (
     <TextInput
       aria-label={label}
