@@ -66,9 +66,13 @@ const PATHS = {
   circle: ({ cx, cy, r }) => roundedBox(cx - r, cy - r, 2 * r, 2 * r, +r),
 };
 
+const shapes = new Map(Object.entries(icons));
 const paths = Object.entries(NAMES).map(([name, icon]) => [
   name,
-  icons[icon].map(([shape, attributes]) => PATHS[shape](attributes)).join(''),
+  shapes
+    .get(icon)
+    .map(([shape, attributes]) => PATHS[shape](attributes))
+    .join(''),
 ]);
 writeFileSync(
   'packages/ui/src/theme/icons.json',

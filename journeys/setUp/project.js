@@ -4,7 +4,7 @@ const PRESETS = { ios: getIOSPreset, android: getAndroidPreset };
 
 /** Published in a form that Node cannot run, or with worklets to compile. */
 const UNCOMPILED =
-  '@?react-(n|freeze)|@?expo|jest-expo|uniwind|@gorhom|sonner|gifted|lucide|@noble|@exodus';
+  '@?react-(n|freeze)|@?expo|jest-expo|uniwind|@gorhom|sonner|gifted|@noble|@exodus';
 
 /** The Jest project that runs the journeys on one platform. */
 exports.journeysOn = (platform, shared) => {

@@ -229,7 +229,6 @@ export type Plan = Pick<
   Session,
   'templateId' | 'routine' | 'participants' | 'splitPlan' | 'ownPace'
 >;
-export type OwnPace = v.InferOutput<typeof ownPaceSchema>;
 export type Person = v.InferOutput<typeof personSchema>;
 export type LocalStart = Pick<Session, 'startedAt' | 'utcOffsetMin'>;
 export type Stretch = v.InferOutput<typeof stretchSchema>;

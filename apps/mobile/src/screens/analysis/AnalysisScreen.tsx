@@ -120,6 +120,7 @@ function useSelection(
 
 export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysis'> }) {
   const { t } = useWords();
+  const listProps = useRowListProps();
   const navigation = useAppNavigation();
   const history = useDigests();
   const people = peopleIn(history);
@@ -198,7 +199,7 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
   return (
     <TabScreen title={t('common.analysis')} caption={t('analysis.caption')} footer={footer}>
       <FlatList
-        {...useRowListProps()}
+        {...listProps}
         ref={list}
         data={hasEnough ? withFirst(candidates, ({ id }) => id === firstId) : []}
         renderItem={({ item }) => {

@@ -20,6 +20,7 @@ import { HistoryRow } from './HistoryRow';
 
 export function HistoryScreen() {
   const { t, month } = useWords();
+  const listProps = useRowListProps();
   const navigation = useAppNavigation();
   const digests = useDigests();
   const [filter, setFilter] = useState<Mode | 'all'>('all');
@@ -77,7 +78,7 @@ export function HistoryScreen() {
       }
     >
       <FlatList
-        {...useRowListProps()}
+        {...listProps}
         data={shown}
         renderItem={renderRow}
         ListHeaderComponent={

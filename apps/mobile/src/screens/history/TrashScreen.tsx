@@ -10,6 +10,7 @@ import { purgeWorkouts, restoreWorkout, useHistory, type TrashedWorkout } from '
 
 export function TrashScreen() {
   const { t, day } = useWords();
+  const listProps = useRowListProps();
   const { trash } = useHistory();
   const [openedMs] = useState(Date.now);
 
@@ -67,7 +68,7 @@ export function TrashScreen() {
       }
     >
       <FlatList
-        {...useRowListProps()}
+        {...listProps}
         data={trash}
         keyExtractor={({ digest }) => digest.id}
         renderItem={renderRow}

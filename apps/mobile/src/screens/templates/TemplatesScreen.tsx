@@ -29,6 +29,7 @@ export function TemplatesScreen({
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [params]);
   const show = ({ id }: Template) =>
     navigation.navigate('Tabs', { screen: 'Templates', params: { shownId: id } });
+  const listWindow = useListWindow(ITEM_HEIGHT);
   const people = useLineUp(true);
   const startWorkout = useStartWorkout();
 
@@ -43,7 +44,7 @@ export function TemplatesScreen({
         ref={list}
         renderScrollComponent={renderFormScroller}
         {...SCROLL_PROPS}
-        {...useListWindow(ITEM_HEIGHT)}
+        {...listWindow}
         data={templates}
         renderItem={({ item }) => (
           <TemplateItem

@@ -67,6 +67,7 @@ function Trend({ workout, step }: { workout: Workout; step: Step }) {
   const history = useDigests();
   const [key, setKey] = useState<string>();
   const person = participants.find(member => personKey(member) === key) ?? participants[0];
+  const listProps = useRowListProps();
   if (!person) return null;
   const { efforts, best } = exerciseTrend({ routine, step, person }, history, openWorkout);
   const charted = efforts.filter(({ isDoubtful }) => !isDoubtful).reverse();
@@ -101,7 +102,7 @@ function Trend({ workout, step }: { workout: Workout; step: Step }) {
   return (
     <PushedScreen title={stepName(step)}>
       <FlatList
-        {...useRowListProps()}
+        {...listProps}
         tabIndex={0}
         data={efforts}
         keyExtractor={effort => `${effort.digest.id} ${effort.step.id}`}
