@@ -117,3 +117,7 @@ describe('short names', () => {
     );
   });
 });
+
+test('a short name does not stop one letter before the end', () => {
+  expect(shortNames(['Christina', 'Christiane'], 7)).toEqual(['Chr…na', 'Ch…ane']);
+});

@@ -20,7 +20,10 @@ function shortName(name: string, others: readonly string[], most: number): strin
   const telling = Math.min(letters.length - 1, shared + (letters[shared] === ' ' ? 1 : 0));
   const wordStart = letters.lastIndexOf(' ', telling) + 1;
   const from = telling - wordStart < most / 2 - 1 && wordStart > 0 ? wordStart : telling;
-  const tail = letters.slice(from, Math.max(telling + 1, from + 2)).join('');
+  const to = Math.max(telling + 1, from + 2);
+  // "Chr…an" would be read as Christian, not Christiane.
+  const takesEnd = from !== wordStart && to === letters.length - 1;
+  const tail = letters.slice(from, takesEnd ? undefined : to).join('');
   const start = head(most - lettersOf(tail).length - 1);
   return from === wordStart ? `${start} ${tail}` : `${start.replace(/\.$/, '')}…${tail}`;
 }
