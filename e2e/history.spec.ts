@@ -88,3 +88,22 @@ test.describe('on a German device', () => {
     await expect(app.text('No workouts yet')).toBeVisible();
   });
 });
+
+test('a long History keeps only the rows near the view, wherever it is scrolled', async ({
+  app,
+}) => {
+  const routine = routineOf('station', ['Row']);
+  await app.open(database => {
+    for (let day = 1; day <= 200; day++) record(database, routine, [60, 'next'], day);
+  });
+  await app.tap('tab-history');
+  await app.id('history-row').first().hover();
+  // In steps smaller than the space between rows, over the height of one.
+  for (let step = 0; step < 20; step++) {
+    await app.page.mouse.wheel(0, 4);
+    for (let batch = 0; batch < 4; batch++) {
+      await app.wait(0.1);
+      expect(await app.id('history-row').count()).toBeLessThan(25);
+    }
+  }
+});

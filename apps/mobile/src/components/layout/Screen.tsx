@@ -4,7 +4,6 @@ import { use, type ReactNode, type Ref } from 'react';
 import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardArea, KeyboardBar, KeyboardScrollView } from '@/device/keyboard';
-import { useListWindow } from '@/hooks/useListWindow';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { LiveBar } from './LiveBar';
@@ -13,22 +12,7 @@ import { UnsavedNotice } from './UnsavedNotice';
 
 export const PAGE_CLASS = 'w-full max-w-page self-center';
 
-/** For every scrolling body. */
-export const SCROLL_PROPS = {
-  keyboardShouldPersistTaps: 'handled',
-  contentContainerClassName: `${PAGE_CLASS} gap-3 px-5 pb-6 pt-3`,
-} as const;
-
-const ROW_HEIGHT = 68;
-
-/** For a virtual list of one-line cards. */
-export function useRowListProps() {
-  return {
-    ...SCROLL_PROPS,
-    ...useListWindow(ROW_HEIGHT),
-    contentContainerClassName: `${PAGE_CLASS} gap-1.5 px-5 pb-6 pt-3`,
-  };
-}
+export const BODY_CLASS = `${PAGE_CLASS} px-5 pb-6 pt-3`;
 
 /** For a virtual list that holds fields. */
 export const renderFormScroller = (props: ScrollViewProps) => <KeyboardScrollView {...props} />;
@@ -125,7 +109,11 @@ export function PushedScreen({ title, action, ...props }: ScreenProps) {
 
 export function ScrollBody({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
-    <KeyboardScrollView ref={ref} {...SCROLL_PROPS}>
+    <KeyboardScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName={`${BODY_CLASS} gap-3`}
+    >
       {children}
     </KeyboardScrollView>
   );

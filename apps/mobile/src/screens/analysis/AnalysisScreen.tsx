@@ -15,9 +15,10 @@ import {
 } from '@tracker/core';
 import { Button, Choice, EmptyBox, Icon, Overline, PressableCard, Text } from '@tracker/ui';
 import { useRef, useState } from 'react';
-import { FlatList, View, type LayoutChangeEvent } from 'react-native';
+import { View, type FlatList, type LayoutChangeEvent } from 'react-native';
 import { ModeChoice } from '@/components/workout/ModeChoice';
-import { useRowListProps, TabScreen } from '@/components/layout/Screen';
+import { ListBody } from '@/components/layout/ListBody';
+import { TabScreen } from '@/components/layout/Screen';
 import { PersonChoice, usePersonFilter } from '@/components/people/PersonChoice';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useWords } from '@/i18n/words';
@@ -120,7 +121,6 @@ function useSelection(
 
 export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysis'> }) {
   const { t } = useWords();
-  const listProps = useRowListProps();
   const navigation = useAppNavigation();
   const history = useDigests();
   const people = peopleIn(history);
@@ -198,8 +198,7 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
   );
   return (
     <TabScreen title={t('common.analysis')} caption={t('analysis.caption')} footer={footer}>
-      <FlatList
-        {...listProps}
+      <ListBody
         ref={list}
         data={hasEnough ? withFirst(candidates, ({ id }) => id === firstId) : []}
         renderItem={({ item }) => {

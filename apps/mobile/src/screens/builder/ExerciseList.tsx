@@ -7,7 +7,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { PAGE_CLASS, renderFormScroller } from '@/components/layout/Screen';
-import { useListWindow } from '@/hooks/useListWindow';
+import { useScreenful } from '@/hooks/useScreenful';
 import { useWords } from '@/i18n/words';
 import type { DraftStore } from './draftStore';
 import { ExerciseRow } from './ExerciseRow';
@@ -27,7 +27,7 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-5, 5]));
   const followsEnd = useRef(false);
   // The last rows of a long template mount as they come near. They then stay, so that any field can take the focus.
-  const screenful = useListWindow(ROW_HEIGHT).initialNumToRender;
+  const screenful = useScreenful(ROW_HEIGHT);
   const [unseen, setUnseen] = useState(Math.max(0, ids.length - 2 * screenful));
   if (useStore(store, state => state.showsProblems) && unseen > 0) setUnseen(0);
 

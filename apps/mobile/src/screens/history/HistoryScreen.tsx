@@ -8,9 +8,10 @@ import {
 } from '@tracker/core';
 import { Button, EmptyBox, Field, Overline } from '@tracker/ui';
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { ModeChoice } from '@/components/workout/ModeChoice';
-import { useRowListProps, TabScreen } from '@/components/layout/Screen';
+import { ListBody } from '@/components/layout/ListBody';
+import { TabScreen } from '@/components/layout/Screen';
 import { PersonChoice, usePersonFilter } from '@/components/people/PersonChoice';
 import { useEverybody } from '@/components/people/useLineUp';
 import { useWords } from '@/i18n/words';
@@ -20,7 +21,6 @@ import { HistoryRow } from './HistoryRow';
 
 export function HistoryScreen() {
   const { t, month } = useWords();
-  const listProps = useRowListProps();
   const navigation = useAppNavigation();
   const digests = useDigests();
   const [filter, setFilter] = useState<Mode | 'all'>('all');
@@ -77,8 +77,7 @@ export function HistoryScreen() {
         </>
       }
     >
-      <FlatList
-        {...listProps}
+      <ListBody
         data={shown}
         renderItem={renderRow}
         ListHeaderComponent={

@@ -1,16 +1,16 @@
 import { daysLeft, TRASH_DAYS } from '@tracker/core';
 import { Button, Card, EmptyBox, Text } from '@tracker/ui';
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { askFirst } from '@/stores/question';
-import { useRowListProps, PushedScreen } from '@/components/layout/Screen';
+import { ListBody } from '@/components/layout/ListBody';
+import { PushedScreen } from '@/components/layout/Screen';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useWords } from '@/i18n/words';
 import { purgeWorkouts, restoreWorkout, useHistory, type TrashedWorkout } from '@/stores/history';
 
 export function TrashScreen() {
   const { t, day } = useWords();
-  const listProps = useRowListProps();
   const { trash } = useHistory();
   const [openedMs] = useState(Date.now);
 
@@ -67,8 +67,7 @@ export function TrashScreen() {
         )
       }
     >
-      <FlatList
-        {...listProps}
+      <ListBody
         data={trash}
         keyExtractor={({ digest }) => digest.id}
         renderItem={renderRow}

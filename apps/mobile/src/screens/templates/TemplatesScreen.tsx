@@ -2,19 +2,17 @@ import type { RouteProp } from '@react-navigation/native';
 import { withFirst, type Template } from '@tracker/core';
 import { Button, EmptyBox } from '@tracker/ui';
 import { useEffect, useRef } from 'react';
-import { FlatList, View } from 'react-native';
+import { View, type FlatList } from 'react-native';
 import { LineUpEditor } from '@/components/people/LineUpEditor';
 import { useLineUp } from '@/components/people/useLineUp';
-import { renderFormScroller, SCROLL_PROPS, TabScreen } from '@/components/layout/Screen';
-import { useListWindow } from '@/hooks/useListWindow';
+import { ListBody } from '@/components/layout/ListBody';
+import { renderFormScroller, TabScreen } from '@/components/layout/Screen';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
 import { addTemplate, addTemplateCopy, useTemplates } from '@/stores/templates';
 import { Starters } from './Starters';
 import { TemplateItem } from './TemplateItem';
-
-const ITEM_HEIGHT = 230;
 
 export function TemplatesScreen({
   route: { params },
@@ -29,7 +27,6 @@ export function TemplatesScreen({
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [params]);
   const show = ({ id }: Template) =>
     navigation.navigate('Tabs', { screen: 'Templates', params: { shownId: id } });
-  const listWindow = useListWindow(ITEM_HEIGHT);
   const people = useLineUp(true);
   const startWorkout = useStartWorkout();
 
@@ -40,11 +37,10 @@ export function TemplatesScreen({
 
   return (
     <TabScreen title={t('common.templates')} caption={t('templates.caption')}>
-      <FlatList
+      <ListBody
         ref={list}
         renderScrollComponent={renderFormScroller}
-        {...SCROLL_PROPS}
-        {...listWindow}
+        of="cards"
         data={templates}
         renderItem={({ item }) => (
           <TemplateItem

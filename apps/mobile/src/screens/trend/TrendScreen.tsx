@@ -13,9 +13,10 @@ import {
 } from '@tracker/core';
 import { Card, EmptyBox, Text, ValueRow } from '@tracker/ui';
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { TimeTrend } from '@/components/charts/TimeTrend';
-import { useRowListProps, PushedScreen } from '@/components/layout/Screen';
+import { ListBody } from '@/components/layout/ListBody';
+import { PushedScreen } from '@/components/layout/Screen';
 import { PersonChoice } from '@/components/people/PersonChoice';
 import { BestMark } from '@/components/workout/WorkoutLine';
 import { dotted, useWords } from '@/i18n/words';
@@ -67,7 +68,6 @@ function Trend({ workout, step }: { workout: Workout; step: Step }) {
   const history = useDigests();
   const [key, setKey] = useState<string>();
   const person = participants.find(member => personKey(member) === key) ?? participants[0];
-  const listProps = useRowListProps();
   if (!person) return null;
   const { efforts, best } = exerciseTrend({ routine, step, person }, history, openWorkout);
   const charted = efforts.filter(({ isDoubtful }) => !isDoubtful).reverse();
@@ -101,8 +101,7 @@ function Trend({ workout, step }: { workout: Workout; step: Step }) {
   );
   return (
     <PushedScreen title={stepName(step)}>
-      <FlatList
-        {...listProps}
+      <ListBody
         tabIndex={0}
         data={efforts}
         keyExtractor={effort => `${effort.digest.id} ${effort.step.id}`}
