@@ -67,7 +67,7 @@ test('a backup restores on an empty app to the same screens, and a second time c
   await app.tap('link-settings', 'setting-countdown');
   await expect(app.text('Your workouts exist only on this phone')).toBeVisible();
   await expect(app.text('No data leaves this device, unless you share a file')).toBeVisible();
-  await app.shows({ 'backup-last': 'No backup yet' });
+  await app.shows({ 'backup-last': 'No backup made on this phone yet' });
   const { name, text } = await download(app, 'backup-save');
   expect(name).toBe('workout-backup-2027-03-10-1000.json');
   await app.shows({ 'backup-last': 'Last backup: 10 Mar 2027, 10:00' });

@@ -67,7 +67,10 @@ test('a file that cannot be written or shared says so, and is no last backup', a
   ]) {
     Object.assign(handset, { isDiskFull: false, faults: {} }, fault);
     await app.tap('backup-save');
-    app.shows({ 'backup-outcome': /could not be written/, 'backup-last': 'No backup yet' });
+    app.shows({
+      'backup-outcome': /could not be written/,
+      'backup-last': 'No backup made on this phone yet',
+    });
   }
   // A sheet that never answers must not leave the buttons disabled.
   handset.faults = { 'expo-sharing': 'hangs' };
