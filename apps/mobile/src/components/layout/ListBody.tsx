@@ -24,7 +24,8 @@ export function ListBody<Item>({ of = 'rows', ...props }: ListBodyProps<Item>) {
       contentContainerClassName={BODY_CLASS}
       ListHeaderComponentStyle={header}
       ItemSeparatorComponent={Space}
-      initialNumToRender={screenful}
+      // One more, so that the first scroll meets no blank.
+      initialNumToRender={screenful + 1}
       maxToRenderPerBatch={screenful}
       windowSize={3}
       {...props}
