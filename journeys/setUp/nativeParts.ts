@@ -24,6 +24,10 @@ jest.mock('react-native/Libraries/Components/AccessibilityInfo/AccessibilityInfo
   };
 });
 
+jest.mock('react-native/Libraries/Share/Share', () => ({
+  default: jest.requireActual('@/device/testing/shareSheet').Share,
+}));
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

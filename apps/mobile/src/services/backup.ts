@@ -15,12 +15,12 @@ export type OpenedBackup = { backup: Backup; trial: RestoreTally };
 
 const live = () => useLive.getState().live?.session;
 
-/** Rejects if the file cannot be written or handed over. */
-export async function saveBackup(): Promise<Export> {
+/** Undefined if the user cancels; rejects if the file cannot be written or handed over. */
+export async function saveBackup(): Promise<Export | undefined> {
   const now = new Date();
   const saved = await runInSlices('saving', exportBackup(database, now.getTime()));
   const name = `workout-backup-${format(now, 'yyyy-MM-dd-HHmm')}.json`;
-  await handOver({ name, kind: 'json', text: saved.text });
+  if (!(await handOver({ name, kind: 'json', text: saved.text }))) return undefined;
   setPreferences({ lastBackupAt: now.toISOString() });
   return saved;
 }

@@ -1,22 +1,24 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { bestEffort } from '../bestEffort';
 import { writeWhole } from '../writeWhole';
 import { pickDocument } from './pickDocument';
 import { MIME_TYPES, type OutgoingFile, type PickedFile } from './types';
 
-const APPLE_TYPES = { json: 'public.json', csv: 'public.comma-separated-values-text' } as const;
-
-/** Opens the share sheet. It resolves also when the user cancels, which neither system tells apart. */
-export async function handOver({ name, kind, text }: OutgoingFile): Promise<void> {
+/** Opens the share sheet. False if the user cancels it, which Android does not tell. */
+export async function handOver({ name, kind, text }: OutgoingFile): Promise<boolean> {
   // The receiver may read the file long after the sheet has closed, so it stays until the next of its kind.
   const folder = new Directory(Paths.cache, `export-${kind}`);
   if (folder.exists) folder.delete();
   folder.create();
   const file = new File(folder, name);
   writeWhole(file, new TextEncoder().encode(text));
-  await shareAsync(file.uri, { mimeType: MIME_TYPES[kind], UTI: APPLE_TYPES[kind] });
+  // React Native's sheet reports a cancel, but takes a file on iOS only.
+  if (Platform.OS === 'ios')
+    return (await Share.share({ url: file.uri })).action === 'sharedAction';
+  await shareAsync(file.uri, { mimeType: MIME_TYPES[kind] });
+  return true;
 }
 
 /** Undefined if the user cancels. */

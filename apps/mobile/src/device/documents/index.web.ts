@@ -9,7 +9,7 @@ export const handOver: typeof phone.handOver = ({ name, kind, text }) => {
   URL.revokeObjectURL(lastAddress);
   lastAddress = URL.createObjectURL(new Blob([text], { type: MIME_TYPES[kind] }));
   Object.assign(document.createElement('a'), { href: lastAddress, download: name }).click();
-  return Promise.resolve();
+  return Promise.resolve(true);
 };
 
 export const pickFile: typeof phone.pickFile = async () => {

@@ -20,6 +20,7 @@ export function resetHandset(settings = {}) {
     photoToPick: undefined,
     /** `{ bytes, size }`; without one, the picker is cancelled. */
     documentToPick: undefined,
+    cancelsSharing: false,
     sharedFiles: [],
     disk: new Map(),
     rewrittenFiles: [],

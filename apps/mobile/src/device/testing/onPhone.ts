@@ -8,6 +8,7 @@ export function onPhone(os, settings) {
   jest.doMock('react-native', () => ({
     Platform: { OS: os, Version: handset.version },
     PixelRatio: { get: () => handset.density },
+    Share: jest.requireActual('./shareSheet').Share,
     AppState: {
       get currentState() {
         return handset.appState;

@@ -42,7 +42,9 @@ function attempt(words: Words, failure: Failure, action: () => Promise<Outcome |
 
 export const save = (words: Words) =>
   attempt(words, 'notHandedOver', async () => {
-    const warnings = exportWarnings(words, await saveBackup(), 'backup');
+    const saved = await saveBackup();
+    if (!saved) return undefined;
+    const warnings = exportWarnings(words, saved, 'backup');
     return { isProblem: warnings.length > 0, linesIn: ({ t }) => [t('backup.saved'), ...warnings] };
   });
 
