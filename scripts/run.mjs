@@ -35,7 +35,8 @@ export function ensureInstalled() {
 export function buildWeb(folder = 'dist', env = {}) {
   run(`npx expo export --platform web --output-dir ${folder}`, {
     cwd: APP,
-    env: { TRACKER_WEB_EXPORT: '1', ...env },
+    // Live bindings put a getter in front of every export, which is an eighth of the script.
+    env: { TRACKER_WEB_EXPORT: '1', EXPO_UNSTABLE_LIVE_BINDINGS: 'false', ...env },
   });
 }
 
