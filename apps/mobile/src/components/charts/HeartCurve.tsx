@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Rect } from 'react-native-svg';
 import { useWords } from '@/i18n/words';
-import { AXIS_PROPS, CHART_HEIGHT, useChartWidth } from './layout';
+import { AXIS_PROPS, CHART_HEIGHT, NO_LABEL, useChartWidth } from './layout';
 
 const AXIS_WIDTH = 32;
 const BPM_STEP = 20;
@@ -41,16 +41,17 @@ export function HeartCurve({ workout, report }: { workout: Workout; report: Hear
       </View>
       <LineChart
         {...AXIS_PROPS}
-        data={report.curve.map(bpm => ({ value: bpm === undefined ? undefined : bpm - floor }))}
+        data={report.curve.map(bpm => ({
+          ...NO_LABEL,
+          value: bpm === undefined ? undefined : bpm - floor,
+        }))}
         width={width}
         spacing={width / report.curve.length}
         initialSpacing={0}
-        endSpacing={0}
         yAxisLabelWidth={AXIS_WIDTH}
         noOfSections={sections}
         maxValue={sections * BPM_STEP}
         formatYLabel={label => String(Number(label) + floor)}
-        xAxisLabelsHeight={0}
         interpolateMissingValues={false}
         hideDataPoints
         thickness={2}

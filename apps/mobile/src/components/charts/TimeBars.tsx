@@ -3,7 +3,7 @@ import { palette, Text, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { DASH, dotted } from '@/i18n/words';
-import { AXIS_PROPS, TIME_AXIS_WIDTH, timeAxis, useChartWidth } from './layout';
+import { AXIS_PROPS, NO_LABEL, TIME_AXIS_WIDTH, timeAxis, useChartWidth } from './layout';
 import { Swatch } from './Swatch';
 
 /** Without `seconds` the bar is a gap, and `figure` stands for its time. `stacked` sits on top of it. */
@@ -19,6 +19,8 @@ const OVERHANG = 10;
 const WIDEST_BAR = 44;
 const FIGURE_WIDTH = { digit: 7.1, colon: 3.2 };
 const RADIUS = 6;
+/** Without a list that stays the same, the chart renders twice. */
+const NO_BAR = [-1];
 
 const STACK_COLOURS = { lower: palette.charcoal, upper: palette.stone };
 type StackLabels = Record<keyof typeof STACK_COLOURS, string>;
@@ -28,17 +30,22 @@ const widthOf = (figure: string) =>
 
 /** An empty first bar stands in for `initialSpacing`, which the library applies twice in a browser. */
 function seriesOf(bars: readonly TimeBar[], leadWidth: number) {
-  const lead = { barWidth: leadWidth, spacing: 0 };
+  const lead = { ...NO_LABEL, barWidth: leadWidth, spacing: 0 };
   if (bars.every(bar => bar.stacked === undefined)) {
     const colourOf = (index: number) => (index === bars.length - 1 ? palette.flame : palette.stone);
     return {
       data: [
         { ...lead, value: 0 },
-        ...bars.map(({ seconds = 0 }, index) => ({ value: seconds, frontColor: colourOf(index) })),
+        ...bars.map(({ seconds = 0 }, index) => ({
+          ...NO_LABEL,
+          value: seconds,
+          frontColor: colourOf(index),
+        })),
       ],
     };
   }
   const stacks = bars.map(({ seconds = 0, stacked = 0 }) => ({
+    ...NO_LABEL,
     stacks: [
       { value: seconds, color: STACK_COLOURS.lower },
       { value: stacked, color: STACK_COLOURS.upper },
@@ -77,10 +84,9 @@ export function TimeBars({ bars, legend }: { bars: readonly TimeBar[]; legend?: 
           barWidth={barWidth}
           spacing={slot - barWidth}
           initialSpacing={0}
-          endSpacing={0}
-          xAxisLabelsHeight={0}
           barBorderTopLeftRadius={RADIUS}
           barBorderTopRightRadius={RADIUS}
+          focusedBarIndex={NO_BAR}
           disablePress
         />
       </View>

@@ -2,7 +2,7 @@ import { inPages, minBy } from '@tracker/core';
 import { palette, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
-import { AXIS_PROPS, TIME_AXIS_WIDTH, timeAxis, useChartWidth } from './layout';
+import { AXIS_PROPS, NO_LABEL, TIME_AXIS_WIDTH, timeAxis, useChartWidth } from './layout';
 
 export type TrendPoint = { seconds: number; isBest: boolean };
 
@@ -36,6 +36,7 @@ export function TimeTrend({ points, from, to, goalSeconds }: TimeTrendProps) {
         {...AXIS_PROPS}
         {...axis}
         data={shown.map(({ seconds, isBest }) => ({
+          ...NO_LABEL,
           value: seconds - floor,
           dataPointColor: isBest ? palette.gain : palette['ink-soft'],
           dataPointRadius: isBest ? 6 : 3,
@@ -43,8 +44,6 @@ export function TimeTrend({ points, from, to, goalSeconds }: TimeTrendProps) {
         width={width}
         spacing={(width - 2 * EDGE) / (shown.length - 1)}
         initialSpacing={EDGE}
-        endSpacing={0}
-        xAxisLabelsHeight={0}
         thickness={2}
         color={palette.stone}
         showReferenceLine1={goalSeconds !== undefined}

@@ -17,14 +17,20 @@ const AXIS_TEXT = {
 
 export const AXIS_PROPS = {
   height: CHART_HEIGHT,
+  // Unasked and unseen, it would animate five lines for four seconds.
+  animationDuration: 0,
   disableScroll: true,
   yAxisThickness: 0,
   xAxisColor: palette.line,
   rulesType: 'solid',
   rulesColor: palette.recessed,
   yAxisTextStyle: AXIS_TEXT,
-  xAxisLabelTextStyle: AXIS_TEXT,
+  xAxisLabelsHeight: 0,
+  endSpacing: 0,
 };
+
+/** For each point or bar, which would otherwise get an empty text. */
+export const NO_LABEL = { labelComponent: () => null };
 
 export const TIME_AXIS_WIDTH = 46;
 const MOST_SECTIONS = 4;
