@@ -55,6 +55,26 @@ test('rows move by button and by drag, and can be duplicated and removed', async
   }
 });
 
+test('a row dragged past the end leaves no blank page to scroll into', async ({ app }) => {
+  await app.build('station', [...'ABCDEFGH']);
+  await app.jump(1);
+  const grip = app.id('exercise-grip').last();
+  const list = await grip.evaluateHandle(element => {
+    while (getComputedStyle(element).overflowY !== 'auto') element = element.parentElement;
+    return element;
+  });
+  const listLength = () => list.evaluate(element => element.scrollHeight);
+  await grip.hover();
+  const [length, { x, y }] = [await listLength(), await grip.boundingBox()];
+  await app.page.mouse.down();
+  for (let step = 1; step <= 10; step++) {
+    await app.page.mouse.move(x + 20, y + 22 * step);
+    await app.wait(0.1);
+  }
+  expect((await grip.boundingBox()).y).toBeGreaterThan(y + 100);
+  expect(await listLength()).toBe(length);
+});
+
 test('a refused form says why at the field and keeps what was typed', async ({ app }) => {
   await app.tap('mode-station', 'builder-start');
   await expect(app.text('Name at least one exercise.')).toBeVisible();

@@ -61,7 +61,7 @@ test('Analysis takes five at most, and draws zero times, one phase and 100 phase
     '–',
     '–',
     '–',
-    '0:00−0:06',
+    '0:00 −0:06',
   ]);
   await expect(app.text('This workout took under a second.')).toBeVisible();
   for (const [column, legend] of [

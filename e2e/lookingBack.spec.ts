@@ -63,7 +63,7 @@ test('one tap compares a workout with the one before, by date and with its repea
   await expect(app.text('8 Mar against 1 Mar')).toBeVisible();
   await app.shows({
     'time-won': 'R2 · Run −0:30',
-    'repeat-cell': ['4:30+0:20', '4:05+0:10', '1:05+0:10', '1:01+0:02'],
+    'repeat-cell': ['4:30 +0:20', '4:05 +0:10', '1:05 +0:10', '1:01 +0:02'],
   });
   await expect(app.text('−0:30').last()).toHaveCSS('color', 'rgb(28, 102, 65)');
 });
@@ -79,6 +79,20 @@ test('tapping an exercise shows every time that it was done', async ({ app }) =>
   await expect(app.id('chart-trend')).toBeVisible();
 });
 
+test('a chart comes to rest within a second', async ({ app }) => {
+  await app.open(blocks);
+  await app.id('recent-row').first().click();
+  await app.tapAgain(app.id('phase-time').first());
+  await expect(app.id('chart-trend')).toBeVisible();
+  await app.wait(1);
+  await app.page.evaluate(() => {
+    window.frameCount = 0;
+    window.requestAnimationFrame = () => ++window.frameCount;
+  });
+  await app.wait(5);
+  expect(await app.page.evaluate(() => window.frameCount)).toBe(0);
+});
+
 test('the workout that Compare came from is in view, however old', async ({ app }) => {
   await app.open(database => {
     for (let day = 1; day <= 30; day++)
@@ -90,6 +104,18 @@ test('the workout that Compare came from is in view, however old', async ({ app 
   await expect(app.page.getByRole('checkbox', { name: /Day 30/, checked: true })).toBeInViewport({
     ratio: 1,
   });
+});
+
+test('a tab that was left shows the workouts done since', async ({ app }) => {
+  await app.open(blocks);
+  await app.tap('tab-analysis', 'tab-history');
+  await app.tapAgain(app.id('history-row').first());
+  await app.tapAgain('summary-again');
+  await app.play(230, 'next', 60, 'next', 240, 'next', 60, 'next');
+  await app.tapAgain('summary-compare');
+  await expect(app.page.getByRole('checkbox', { checked: true })).toHaveText(/9:50Best/);
+  await app.tapAgain('tab-home');
+  await app.shows({ 'row-time': ['9:50', '10:26', '10:12'] });
 });
 
 test('one bar names the workout just trashed, and goes when that is deleted', async ({ app }) => {

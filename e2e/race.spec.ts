@@ -102,6 +102,18 @@ test('a comparison keeps to one scaling, leaves out the trash, labels odd races 
   await expect(app.id('chart-exercise').getByTestId('bar-time')).toHaveText(['3:37', '3:37', '–']);
 });
 
+test('Compare from a race keeps its scaling in view where there is room', async ({ app }) => {
+  await app.open(database => {
+    for (let day = 1; day <= 12; day++)
+      record(database, raceOf(100, day > 10 ? 50 : 100), raceScript(), day);
+  });
+  await app.id('recent-row').first().click();
+  await app.tap('summary-compare');
+  await app.id('analysis-row').nth(1).click();
+  await app.wait(1);
+  await expect(app.id('race-combination').first()).toBeInViewport({ ratio: 1 });
+});
+
 test('a real race gives back every split through the screens', async ({ app }) => {
   test.skip(!hasRecordings, 'The recordings are not here');
   const [{ script, splits, total, transitions }] = recordedRaces();

@@ -166,8 +166,8 @@ test('a comparison numbers repeats, shows targets, and opens no chart without a 
   await app.shows({
     'time-won': 'Run 2 −0:05',
     'compared-exercise': [
-      'Run 14:101000 m1:40400 m',
-      'Run 2 · 400 m1:401:35−0:05',
+      'Run 14:10 1000 m1:40 400 m',
+      'Run 2 · 400 m1:401:35 −0:05',
       'Row1:00(0:20)',
       'Ski––',
     ],

@@ -12,7 +12,7 @@ test('two attempts are compared', async () => {
   await play(7, 'next', 5, 'next');
   await app.tap('summary-compare');
   await app.tap(app.all('analysis-row').at(-1), 'analysis-compare');
-  app.shows({ 'compared-exercise': [/^Row.*0:03$/, /^Ski.*±0:00$/] });
+  app.shows({ 'compared-exercise': [/^Row.*\n.0:03$/, /^Ski.*\n±0:00$/] });
   expect(app.all('chart-total')).toHaveLength(1);
 });
 

@@ -56,8 +56,8 @@ export function memoised<Key, Result>(
   results: Results<Key, Result> = new Map(),
 ) {
   return (key: Key): Result => {
-    const result = results.get(key) ?? derive(key);
-    results.set(key, result);
+    let result = results.get(key);
+    if (result === undefined) results.set(key, (result = derive(key)));
     return result;
   };
 }

@@ -1,39 +1,32 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { palette } from '@tracker/ui';
 import { useState } from 'react';
 import { Dimensions } from 'react-native';
-import { navigationRef, type Routes, type TabRoutes } from '@/navigation/routes';
-import { AnalysisScreen } from '@/screens/analysis/AnalysisScreen';
+import { navigationRef, type Routes } from '@/navigation/routes';
 import { ComparisonScreen } from '@/screens/analysis/ComparisonScreen';
 import { BuilderScreen } from '@/screens/builder/BuilderScreen';
 import { CorrectionScreen } from '@/screens/correction/CorrectionScreen';
 import { EntryScreen } from '@/screens/entry/EntryScreen';
-import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { TrashScreen } from '@/screens/history/TrashScreen';
-import { HomeScreen } from '@/screens/home/HomeScreen';
 import { LiveScreen } from '@/screens/live/LiveScreen';
 import { LineUpScreen } from '@/screens/people/LineUpScreen';
 import { PeopleScreen } from '@/screens/people/PeopleScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { StoryScreen } from '@/screens/story/StoryScreen';
 import { SummaryScreen } from '@/screens/summary/SummaryScreen';
-import { TemplatesScreen } from '@/screens/templates/TemplatesScreen';
 import { TrendScreen } from '@/screens/trend/TrendScreen';
 import { takeKeptBuilder } from '@/stores/builder';
 import { useLive } from '@/stores/live';
-import { TabBar } from './TabBar';
+import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
-const Tab = createBottomTabNavigator<TabRoutes>();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.ground } };
-const NO_HEADER = { headerShown: false };
 const IS_TABLET = Math.min(Dimensions.get('screen').width, Dimensions.get('screen').height) >= 600;
 // From iOS 26 a swipe anywhere would go back, against sliders, dragged rows and the story's overlay.
 const STACK_OPTIONS = {
-  ...NO_HEADER,
+  headerShown: false,
   fullScreenGestureEnabled: false,
   orientation: IS_TABLET ? 'all' : 'portrait_up',
 } as const;
@@ -43,18 +36,6 @@ const LIVE_OPTIONS = {
   orientation: 'default',
   contentStyle: { backgroundColor: palette.charcoal },
 } as const;
-
-// `getComponent` leaves a screen's code unrun until the screen is opened.
-function Tabs() {
-  return (
-    <Tab.Navigator screenOptions={NO_HEADER} tabBar={props => <TabBar {...props} />}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Templates" getComponent={() => TemplatesScreen} />
-      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
-      <Tab.Screen name="Analysis" getComponent={() => AnalysisScreen} />
-    </Tab.Navigator>
-  );
-}
 
 /** Where the user was when the app was closed, if that was in the middle of something. */
 function openingState(): InitialState {
@@ -69,6 +50,7 @@ function openingState(): InitialState {
   };
 }
 
+// `getComponent` leaves a screen's code unrun until the screen is opened.
 export function Navigator() {
   const [initialState] = useState(openingState);
   return (

@@ -25,6 +25,18 @@ test('it adds what is missing and deletes nothing; a trial counts the same and w
   expect(ids(here)).toEqual(['w2', 'w1', 'w0', 'own']);
 });
 
+test('someone renamed on the old phone and typed in on the new one is one person', () => {
+  const [here, there] = [{ name: 'Anna' }, { name: 'anna', key: 'ana' }].map((person, index) => {
+    const database = phoneWith(0);
+    database.preferences.write({ ...database.preferences.read(), people: [person] });
+    database.run({ ...finished(`w${index}`), participants: [{ ...person, id: 'p' }] });
+    return database;
+  });
+  restoreInto(here, backupOf(there));
+  expect(here.listed().map(({ peopleKey }) => peopleKey)).toEqual(['["anna"]', '["anna"]']);
+  expect(restoreInto(here, backupOf(there)).workouts).toMatchObject({ new: 0, newer: 0, kept: 1 });
+});
+
 test('a newer correction replaces an older one, and never the other way round', () => {
   const [here, there] = [phoneWith(2), phoneWith(2)];
   rename(there, 'w0', 'First try');

@@ -3,6 +3,7 @@ import {
   preferenceChanges,
   stepThrough,
   templateIdFor,
+  withOwnPeople,
   workoutVerdict,
   type Backup,
   type OwnTemplates,
@@ -63,6 +64,7 @@ export function* restore(
   const { workouts, trash, templates, preferences } = database;
   const { live, isTrial, keepsPreferences } = options;
   const ownTemplates = ownTemplatesOf(database, options);
+  const asOwn = withOwnPeople(preferences.read().people, backup.preferences?.people ?? []);
   const tally: RestoreTally = {
     workouts: { new: 0, repaired: 0, newer: 0, expired: 0, kept: 0 },
     intoTrash: 0,
@@ -120,7 +122,7 @@ export function* restore(
   try {
     if (backup.preferences && !keepsPreferences) restorePreferences(backup.preferences);
     yield* stepThrough([...copies, ...backup.workouts.values()], record =>
-      'recorded' in record ? restoreWorkout(record) : restoreTemplate(record),
+      'recorded' in record ? restoreWorkout(asOwn(record)) : restoreTemplate(record),
     );
   } catch (error) {
     if (!(error instanceof StorageFull)) throw error;

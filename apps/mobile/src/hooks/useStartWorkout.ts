@@ -1,9 +1,10 @@
-import type { Plan, Workout } from '@tracker/core';
+import { asNamedNow, type Plan, type Workout } from '@tracker/core';
 import { Keyboard } from 'react-native';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { startWorkout } from '@/services/liveRunner';
 import { askFirst } from '@/stores/question';
+import { useRoster } from './useRoster';
 
 /** Starts a plan and calls `onStarted`, or offers the way back to the workout that is already live. */
 export function useStartWorkout() {
@@ -25,8 +26,11 @@ export function useStartWorkout() {
 export function useRepeatWorkout() {
   const navigation = useAppNavigation();
   const startWorkout = useStartWorkout();
-  return (workout: Workout, onStarted: () => void) =>
-    workout.participants.length > 1
-      ? navigation.navigate('LineUp', { workoutId: workout.id })
-      : startWorkout(workout, onStarted);
+  const roster = useRoster();
+  return (workout: Workout, onStarted: () => void) => {
+    if (workout.participants.length > 1)
+      return navigation.navigate('LineUp', { workoutId: workout.id });
+    const participants = workout.participants.map(person => asNamedNow(person, roster));
+    startWorkout({ ...workout, participants }, onStarted);
+  };
 }

@@ -2,6 +2,7 @@ import {
   csvHeading,
   csvLines,
   localMsOf,
+  memoised,
   resultOf,
   type CsvLanguage,
   type Workout,
@@ -15,17 +16,12 @@ import { useHistory } from '@/stores/history';
 import { runInSlices } from './longWork';
 
 /** A long history asks for the same few words a hundred thousand times. */
-function remembering<Key>(wordFor: (key: Key) => string) {
-  const words = new Map<Key, string>();
-  return (key: Key) => words.get(key) ?? words.set(key, wordFor(key)).get(key) ?? '';
-}
-
 function csvLanguageOf({ t, number, person, numberedName }: Words): CsvLanguage {
   return {
     separator: t('backup.csv.separator'),
-    number: remembering(number),
+    number: memoised(number),
     heading: column => t(`backup.csv.${column}`),
-    term: remembering(term => t(term === 'done' ? 'backup.csv.done' : `workout.${term}`)),
+    term: memoised(term => t(term === 'done' ? 'backup.csv.done' : `workout.${term}`)),
     person,
     phase: numberedName,
     whole: t('backup.csv.whole'),

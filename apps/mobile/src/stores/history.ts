@@ -35,8 +35,6 @@ export function refreshHistory() {
   useHistory.setState({ digests, trash });
 }
 
-export const useDigests = () => useHistory(history => history.digests);
-
 const findRecord = (workoutId: string) => {
   const id = recordIdOf(workoutId);
   return database.workouts.list().find(digest => digest.id === id);

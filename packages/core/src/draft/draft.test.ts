@@ -54,7 +54,10 @@ test('a name is counted in characters and kept as typed', () => {
 });
 
 function read(rows) {
-  const { value, problems } = readLineUp({ rows }, { people: [], ownerNames: ['Me', 'Ich'] });
+  const { value, problems } = readLineUp(
+    { rows },
+    { people: [], pastPeople: () => [], ownerNames: ['Me', 'Ich'] },
+  );
   return { value: value?.participants, problems };
 }
 

@@ -4,8 +4,9 @@ import { createForm, type FormReading } from '../input/form';
 import { isBlank, readName, readOptionalNumber } from '../input/text';
 import { LIMITS } from '../limits';
 import { OWNER_KEY, personKey } from '../plan/people';
-import { personNamed, type Roster } from './roster';
+import { asNamedNow, personNamed, type Roster } from './roster';
 
+type Row = LineUp['rows'][number];
 type Who = Pick<Plan, 'participants' | 'ownPace'>;
 
 /** The line-up of an earlier workout, or of the owner alone. Those who are remembered need no field. */
@@ -14,6 +15,7 @@ export function lineUpOf({ participants, ownPace }: Who, { people }: Roster): Li
   return {
     rows: participants.map(row => ({
       ...row,
+      key: personKey(row),
       isPicked: participants.length > 1 && known.has(personKey(row)),
     })),
     isOwnPace: ownPace !== undefined,
@@ -23,14 +25,19 @@ export function lineUpOf({ participants, ownPace }: Who, { people }: Roster): Li
 }
 
 /** Who a row stands for. Nobody, if it was picked and that person has since been forgotten. */
-function personIn(row: LineUp['rows'][number], roster: Roster): Person | undefined {
+function personIn(row: Row, roster: Roster): Person | undefined {
   if (row.isPicked && !row.isOwner)
     return roster.people.find(person => personKey(person) === personKey(row));
-  if (isBlank(row.name)) return undefined;
-  // The key of someone who was renamed and forgotten lasts until the name is typed over.
-  return row.key === undefined
-    ? personNamed(row.name.trim(), roster)
-    : { name: row.name, key: row.key };
+  return isBlank(row.name) ? undefined : personNamed(row.name.trim(), roster);
+}
+
+/** The row keeps whom the name stands for now, so that it can follow a rename. */
+export function typedRow(id: string, name: string, roster: Roster): Row {
+  return { id, name, key: personKey(personNamed(name.trim(), roster)) };
+}
+
+export function withRenames(lineUp: LineUp, roster: Roster): LineUp {
+  return { ...lineUp, rows: lineUp.rows.map(row => (row.key ? asNamedNow(row, roster) : row)) };
 }
 
 /** Problems are keyed by row id, `participants` or `gap`. Rows left blank are passed over. */
@@ -77,7 +84,7 @@ export function withPersonToggled(
   const isOn = others.length < lineUp.rows.length;
   if (isOn) return { ...lineUp, rows: others };
   const order = [OWNER_KEY, ...roster.people.map(personKey)];
-  const placeOf = (row: LineUp['rows'][number]) => {
+  const placeOf = (row: Row) => {
     const own = personIn(row, roster);
     return own && order.includes(personKey(own)) ? order.indexOf(personKey(own)) : order.length;
   };

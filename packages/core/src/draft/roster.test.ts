@@ -7,12 +7,18 @@ import {
   readLineUp,
   renamed,
   shortNames,
+  typedRow,
   withPersonToggled,
   withRemembered,
+  withRenames,
 } from '..';
 import { people } from '../testing';
 
-const rosterOf = list => ({ people: list, ownerNames: ['Me', 'Ich'] });
+const rosterOf = (list, past = []) => ({
+  people: list,
+  pastPeople: () => past,
+  ownerNames: ['Me', 'Ich'],
+});
 const roster = rosterOf(withRemembered([], people('Me', 'Ana', 'Ben')));
 const [ana, ben] = roster.people;
 const namesIn = (lineUp, known = roster) =>
@@ -24,6 +30,23 @@ test('people are remembered once each, without the owner, and keep their places'
     { name: 'Ben' },
     { name: 'Cleo' },
   ]);
+});
+
+test('a typed row follows the rename of its own person, remembered by then or not', () => {
+  const rows = ['Me', 'ana ', 'Dev', 'Alex'].map(name => typedRow(name, name, roster));
+  const after = rosterOf([
+    renamed(ana, 'Alexandra', roster).value,
+    renamed({ name: 'Dev' }, 'Devi', roster).value,
+  ]);
+  expect(withRenames({ rows }, roster).rows).toEqual(rows);
+  expect(namesIn(withRenames({ rows }, after), after)).toEqual(['Me', 'Alexandra', 'Devi', 'Alex']);
+});
+
+test('someone who was renamed and then forgotten is known by their latest name', () => {
+  const anna = renamed(ana, 'Anna', roster).value;
+  const isAna = (name, known) => personKey(personNamed(name, known)) === personKey(ana);
+  expect(['anna', 'Ana'].map(name => isAna(name, rosterOf([], [anna])))).toEqual([true, false]);
+  expect(isAna('Ana', rosterOf([anna], [ana]))).toBe(false);
 });
 
 test('a renamed person stays the same person, and their old name is free for another', () => {

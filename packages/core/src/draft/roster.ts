@@ -1,19 +1,42 @@
 import type { Person } from '../formats/schemas';
 import { nameKey, readName, type Reading } from '../input/text';
 import { LIMITS } from '../limits';
-import { personKey } from '../plan/people';
+import { OWNER_KEY, personKey } from '../plan/people';
 
-/** The remembered people, and the names that stand for the phone's owner. */
-export type Roster = { people: readonly Person[]; ownerNames: readonly string[] };
+export type Roster = {
+  /** Those who are remembered. */
+  people: readonly Person[];
+  /** Everybody in the history, forgotten or not. It is asked only for someone who is not remembered. */
+  pastPeople: () => readonly Person[];
+  /** The names that stand for the phone's owner. */
+  ownerNames: readonly string[];
+};
+
+/** Under their latest name. */
+function findPerson({ people, pastPeople }: Roster, matches: (person: Person) => boolean) {
+  const isForgotten = (person: Person) =>
+    !person.isOwner && !people.map(personKey).includes(personKey(person));
+  return people.find(matches) ?? pastPeople().find(past => matches(past) && isForgotten(past));
+}
+
+const personWithKey = (key: string, roster: Roster) =>
+  findPerson(roster, person => personKey(person) === key);
 
 /** A name that someone has given up by a rename is free for someone else. */
-export function personNamed(name: string, { people, ownerNames }: Roster): Person {
-  if (ownerNames.map(nameKey).includes(nameKey(name))) return { name, isOwner: true };
-  const known = people.find(person => nameKey(person.name) === nameKey(name));
+export function personNamed(name: string, roster: Roster): Person {
+  if (roster.ownerNames.map(nameKey).includes(nameKey(name))) return { name, isOwner: true };
+  const known = findPerson(roster, person => nameKey(person.name) === nameKey(name));
   if (known) return { ...known, name };
   let key = nameKey(name);
-  while (people.some(person => personKey(person) === key)) key += '\n';
+  while (personWithKey(key, roster)) key += '\n';
   return key === nameKey(name) ? { name } : { name, key };
+}
+
+/** The very same object, unless they have been renamed since. */
+export function asNamedNow<Someone extends Person>(person: Someone, roster: Roster): Someone {
+  const key = personKey(person);
+  const { name } = (key !== OWNER_KEY && personWithKey(key, roster)) || person;
+  return nameKey(name) === nameKey(person.name) ? person : { ...person, name, key };
 }
 
 /** Newcomers go last, so that chips keep their places. Past the limit, those first remembered make way. */

@@ -1,5 +1,6 @@
 export * from './backupFile';
 export * from './csv';
+export * from './mergePeople';
 export * from './mergePreferences';
 export * from './mergeTemplates';
 export * from './mergeWorkouts';

@@ -1,25 +1,13 @@
 import { rememberExercises } from '../draft/catalogue';
 import type { Versioned } from '../formats/format';
 import { defaultPreferences, type Preferences } from '../formats/records';
-import type { Person } from '../formats/schemas';
 import { nameKey } from '../input/text';
-import { LIMITS } from '../limits';
-import { personKey } from '../plan/people';
+import { withNewPeople } from './mergePeople';
 
 type Key = keyof Preferences;
 
 /** True of one phone only. */
 const DEVICE_ONLY: readonly Key[] = ['heartRateEnabled', 'healthPermission', 'lastBackupAt'];
-
-/** Someone who was renamed is not added again, no name is there twice, and nobody here makes way. */
-function withNewPeople(own: readonly Person[], copy: readonly Person[]): Person[] {
-  const isKnown = (person: Person) =>
-    own.some(
-      other =>
-        personKey(other) === personKey(person) || nameKey(other.name) === nameKey(person.name),
-    );
-  return [...own, ...copy.filter(person => !isKnown(person))].slice(0, LIMITS.rememberedPeople);
-}
 
 /** For those that `merged` would get wrong. */
 const OWN_RULES: { [Name in Key]?: (own: Preferences, copy: Preferences) => Preferences[Name] } = {

@@ -207,12 +207,12 @@ describe('a result at one’s own pace', () => {
     ).toBeUndefined();
   });
 
-  test('has its own goal, and no correction of it touches the class’s name or note', () => {
+  test('has its own goal, and no correction of it touches the class’s name, note or date', () => {
     const goalOf = ([first, second]) =>
       first.name === 'Ben' && !second ? { seconds: 5100, ownSplits: {} } : undefined;
     const { ownPace } = withGoals({ routine: raceOf(), ...classOf() }, goalOf);
     const race = workoutOf(raceOf(), [300, ben, 5, 'finish'], { ...classOf(), ownPace });
-    const named = corrected(race, { name: 'Monday', note: 'Hot' });
+    const named = corrected(race, { name: 'Monday', note: 'Hot', date: '2027-02-22' });
     const parts = personalWorkouts(named);
     expect(parts.map(({ splitPlan, correction }) => [splitPlan?.goalSeconds, correction])).toEqual([
       [undefined, undefined],
@@ -221,6 +221,14 @@ describe('a result at one’s own pace', () => {
     ]);
     const reverted = withPersonal(named, correctWorkout(parts[1], parts[1].recorded, START_MS));
     expect(resultOf(reverted)).toMatchObject({ name: 'Monday', note: 'Hot' });
+  });
+
+  test('keeps its goal when it is done again by fewer, unless they have cleared theirs', () => {
+    const start = (plan, goal) => withGoals(plan, () => goal);
+    const all = start({ routine: raceOf(), ...classOf() }, { seconds: 5100, ownSplits: {} });
+    const fewer = { ...all, participants: people('Ann', 'Ben') };
+    expect(start(fewer, undefined).splitPlan.goalSeconds).toBe(5100);
+    expect(start(fewer, { ownSplits: {} }).splitPlan).toBeUndefined();
   });
 
   test('goes on running after Back to workout, though somebody was due to start', () => {

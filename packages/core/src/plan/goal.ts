@@ -76,21 +76,25 @@ export function splitPlanOf(routine: Routine, goal: Goal | undefined): SplitPlan
   };
 }
 
-/** A plan as it starts: with the goals that its people have now, and at their own pace only if its mode allows. */
+/**
+ * A plan as it starts: with the goals that its people have now, or its own if they never set one,
+ * and at their own pace only if its mode allows.
+ */
 export function withGoals(
-  { templateId, routine, participants, ownPace }: Plan,
+  { templateId, routine, participants, splitPlan, ownPace }: Plan,
   goalOf: (people: readonly Person[]) => Goal | undefined,
 ): Plan {
+  const goal = goalOf(participants);
   const plan = {
     templateId,
     routine,
     participants,
-    splitPlan: splitPlanOf(routine, goalOf(participants)),
+    splitPlan: goal ? splitPlanOf(routine, goal) : splitPlan,
   };
   if (!ownPace || !rulesOf(routine).hasOwnPace) return plan;
   const own = participants.flatMap(person => {
-    const splitPlan = splitPlanOf(routine, goalOf([person]));
-    return splitPlan ? [[person.id, splitPlan] as const] : [];
+    const personal = splitPlanOf(routine, goalOf([person]));
+    return personal ? [[person.id, personal] as const] : [];
   });
   return { ...plan, ownPace: { ...ownPace, splitPlans: Object.fromEntries(own) } };
 }

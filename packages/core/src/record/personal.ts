@@ -31,9 +31,9 @@ function personalResult(result: Result, place: number): Result {
 export const personalWorkouts = derivedFrom(
   ({ ownPace, correction, confirmedIds, ...workout }: Workout): Workout[] =>
     (ownPace ? workout.participants : []).map((participant, place) => {
-      // The name and the note are the class's, and no correction of this person's.
-      const { name, note } = correction ?? workout.recorded;
-      const recorded = personalResult({ ...workout.recorded, name, note }, place);
+      // The name, the note and the date are the class's, and no correction of this person's.
+      const { name, note, startedAt } = correction ?? workout.recorded;
+      const recorded = personalResult({ ...workout.recorded, name, note, startedAt }, place);
       const corrected = correction && personalResult(correction, place);
       return {
         ...workout,

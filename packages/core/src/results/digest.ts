@@ -11,7 +11,7 @@ import { doubtsOf } from './doubts';
 import { personResults } from './group';
 
 /** Raise it when a digest's fields or their meaning change; stored ones are then made anew. */
-export const DIGEST_VERSION = 3;
+export const DIGEST_VERSION = 4;
 
 /** What lists and bests need of a workout, so that they decode no whole record. */
 export type Digest = LocalStart &

@@ -1,12 +1,13 @@
-import { LIMITS, peopleKey, personKey, withPersonToggled } from '@tracker/core';
+import { LIMITS, peopleKey, personKey, typedRow, withPersonToggled } from '@tracker/core';
 import { Button, Chip, Disclosure, Divider, Field, FieldError, Note, Toggle } from '@tracker/ui';
 import { View } from 'react-native';
 import { FieldRow } from '@/components/form/FieldRow';
 import { newId } from '@/device/ids';
+import { useEverybody } from '@/hooks/useRoster';
 import { dotted, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { usePreferences } from '@/stores/preferences';
-import { useEverybody, type LineUpState } from './useLineUp';
+import { type LineUpState } from './useLineUp';
 
 type Props = { state: LineUpState };
 
@@ -97,7 +98,9 @@ function NameFields({ state }: Props) {
             value={name}
             error={problem(problems?.[id])}
             onChangeText={typed =>
-              change({ rows: rows.map(row => (row.id === id ? { id, name: typed } : row)) })
+              change({
+                rows: rows.map(row => (row.id === id ? typedRow(id, typed, state.roster) : row)),
+              })
             }
             onSubmitEditing={() =>
               index + 1 < typedRows.length

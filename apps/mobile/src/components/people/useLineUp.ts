@@ -1,20 +1,9 @@
-import { lineUpOf, readLineUp, type LineUp, type Person, type Roster } from '@tracker/core';
+import { lineUpOf, readLineUp, withRenames, type LineUp } from '@tracker/core';
 import { useState } from 'react';
 import { newId } from '@/device/ids';
 import { useInputs } from '@/hooks/useInputs';
-import { OWNER_NAMES } from '@/i18n/languages';
+import { useRoster } from '@/hooks/useRoster';
 import { useWords } from '@/i18n/words';
-import { usePreferences } from '@/stores/preferences';
-
-export function useRoster(): Roster {
-  return { people: usePreferences(preferences => preferences.people), ownerNames: OWNER_NAMES };
-}
-
-/** The owner and the remembered people. */
-export function useEverybody(): Person[] {
-  const { t } = useWords();
-  return [{ name: t('common.me'), isOwner: true }, ...useRoster().people];
-}
 
 export type LineUpState = ReturnType<typeof useLineUp>;
 
@@ -27,7 +16,9 @@ export function useLineUp(offersOwnPace: boolean, first?: LineUp) {
   const [edited, setLineUp] = useState(first);
   const [showsProblems, setShowsProblems] = useState(false);
   const inputs = useInputs();
-  const lineUp = edited ?? lineUpOf({ participants: [{ id: myId, name: t('common.me') }] }, roster);
+  const lineUp = edited
+    ? withRenames(edited, roster)
+    : lineUpOf({ participants: [{ id: myId, name: t('common.me') }] }, roster);
   const { value, preview, problems } = readLineUp(
     { ...lineUp, isOwnPace: lineUp.isOwnPace && offersOwnPace },
     roster,

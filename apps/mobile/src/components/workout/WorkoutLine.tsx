@@ -2,14 +2,14 @@ import { formatMs, isBest, isOwnerAlone, rulesOf, standingOf, type Digest } from
 import { Icon, IconTile, Text } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useDigests } from '@/hooks/useDigests';
 import { dotted, useWords } from '@/i18n/words';
-import { useHistory } from '@/stores/history';
 
 /** What a row in any list says about a workout. `leading` takes the place of the mode's icon. */
 export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: ReactNode }) {
   const { t, weekday, people, earlyEnd } = useWords();
-  const isDoubtful = useHistory(({ digests }) => standingOf(digest.id, digests).isDoubtful);
-  const isMarked = useHistory(({ digests }) => isBest(digest, digests));
+  const digests = useDigests();
+  const { isDoubtful } = standingOf(digest.id, digests);
   const details = dotted(
     rulesOf(digest).isCourse && t('workout.shortScaling', digest),
     digest.isEntered && t('workout.entered'),
@@ -39,7 +39,7 @@ export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: Rea
         <Text variant="dialog" tabular testID="row-time">
           {formatMs(digest.totalMs)}
         </Text>
-        {isMarked && <BestMark />}
+        {isBest(digest, digests) && <BestMark />}
       </View>
     </View>
   );

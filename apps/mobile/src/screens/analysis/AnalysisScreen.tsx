@@ -15,22 +15,23 @@ import {
 } from '@tracker/core';
 import { Button, Choice, EmptyBox, Icon, Overline, PressableCard, Text } from '@tracker/ui';
 import { useRef, useState } from 'react';
-import { View, type FlatList, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, View, type FlatList, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModeChoice } from '@/components/workout/ModeChoice';
 import { ListBody } from '@/components/layout/ListBody';
 import { TabScreen } from '@/components/layout/Screen';
 import { PersonChoice, usePersonFilter } from '@/components/people/PersonChoice';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
+import { useDigests } from '@/hooks/useDigests';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
-import { useDigests } from '@/stores/history';
 import { RaceProgress } from './RaceProgress';
 
 /** Without a mode, that of the latest workout is shown. `firstId` leads the list, to be in view. */
 type Selection = { mode?: Mode; combination?: string; ids: string[]; firstId?: string };
 
-/** How much of the header stays in view above a preselected workout. */
-const ABOVE_FIRST = 160;
+/** The screen's bars and two rows: the header gives up what a preselected workout needs to be in view. */
+const BESIDES_HEADER = 400;
 
 type CandidateProps = {
   digest: Digest;
@@ -130,6 +131,8 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
   const { combination, ids, firstId } = selection;
   const list = useRef<FlatList<Digest>>(null);
   const revealedId = useRef<string>(undefined);
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const mode = selection.mode ?? digests[0]?.mode ?? 'station';
 
   const { isCourse } = rulesOf({ mode });
@@ -152,7 +155,7 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
   function revealFirst({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (firstId && firstId !== revealedId.current)
       list.current?.scrollToOffset({
-        offset: Math.max(0, layout.height - ABOVE_FIRST),
+        offset: Math.max(0, layout.height + BESIDES_HEADER - (height - top - bottom)),
         animated: false,
       });
     revealedId.current = firstId;

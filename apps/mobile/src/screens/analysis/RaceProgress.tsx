@@ -11,8 +11,9 @@ import {
 } from '@tracker/core';
 import { Disclosure, Note, ValueRow } from '@tracker/ui';
 import { TimeTrend } from '@/components/charts/TimeTrend';
+import { useDigests } from '@/hooks/useDigests';
 import { useWords } from '@/i18n/words';
-import { openWorkout, useDigests } from '@/stores/history';
+import { openWorkout } from '@/stores/history';
 import { goalIn, usePreferences } from '@/stores/preferences';
 
 /** Of one person's races at one scaling, newest first. */

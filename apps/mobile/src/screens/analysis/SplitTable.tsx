@@ -26,24 +26,20 @@ function figureOf(split: Split | undefined): string {
 
 type CellProps = { figure: string; difference?: number; demand?: string; testID?: string };
 
+/** One text of several lines, since five races make a hundred of these. */
 function Cell({ figure, difference, demand, testID = 'split-cell' }: CellProps) {
   return (
-    <View className="flex-1" testID={testID}>
-      <Text
-        variant={figure.length > 5 ? 'small' : 'caption'}
-        tabular
-        maxFontSizeMultiplier={1.1}
-        className="leading-[17px]"
-      >
-        {figure}
-      </Text>
+    <Text
+      variant={figure.length > 5 ? 'small' : 'caption'}
+      tabular
+      maxFontSizeMultiplier={1.1}
+      className="flex-1 leading-[17px]"
+      testID={testID}
+    >
+      {difference === undefined ? figure : `${figure}\n`}
       <Difference variant="small" seconds={difference} />
-      {demand !== undefined && (
-        <Text variant="small" tone="ink-soft">
-          {demand}
-        </Text>
-      )}
-    </View>
+      {demand !== undefined && <Text variant="small" tone="ink-soft">{`\n${demand}`}</Text>}
+    </Text>
   );
 }
 

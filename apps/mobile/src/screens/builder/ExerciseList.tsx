@@ -38,8 +38,9 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
   }
 
   function suggest(exercise: Exercise, completesTyping: boolean) {
+    const count = store.rows().length;
     applySuggestion(store, exercise, completesTyping);
-    followsEnd.current = store.rows().length > ids.length;
+    followsEnd.current = store.rows().length > count;
     if (followsEnd.current) setUnseen(0);
   }
 
@@ -48,6 +49,8 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
       <ReorderableList
         ref={list}
         renderScrollComponent={renderFormScroller}
+        // In a browser, a row dragged past the end would lengthen the list without limit.
+        contentContainerClassName="web:grow web:overflow-clip"
         panGesture={panGesture}
         data={ids.slice(0, ids.length - unseen)}
         onEndReached={() => setUnseen(Math.max(0, unseen - screenful))}

@@ -189,9 +189,9 @@ function Grip({ number }: { number: number }) {
   );
 }
 
-export function ExerciseRow(props: RowProps) {
+export function ExerciseRow({ store, rowId, index }: RowProps) {
   const { t } = useWords();
-  const { store, rowId, index } = props;
+  const row = { store, rowId, index };
   const number = index + 1;
   const name = t('builder.exercise', { number });
   const isTimed = useStore(store, ({ draft }) => rulesOf(draft).isCountdown);
@@ -228,8 +228,8 @@ export function ExerciseRow(props: RowProps) {
             onPress={() => setShowsTools(!showsTools)}
           />
         </View>
-        {isTimed ? <Timing {...props} /> : <Demand {...props} />}
-        {showsTools && <Tools {...props} />}
+        {isTimed ? <Timing {...row} /> : <Demand {...row} />}
+        {showsTools && <Tools {...row} />}
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { fieldOf, type RowField } from '@tracker/core';
+import { derivedFrom, fieldOf, type DraftRow, type RowField } from '@tracker/core';
 import { Field, type FieldProps } from '@tracker/ui';
 import { useStore } from 'zustand';
 import { useFieldError, type DraftStore } from './draftStore';
@@ -12,13 +12,12 @@ type RowInputProps = FieldProps & {
   hidesError?: boolean;
 };
 
+const byId = derivedFrom((rows: DraftRow[]) => new Map(rows.map(row => [row.id, row])));
+
 /** One typed field of one row, with its own subscription. */
 export function RowInput({ store, rowId, field, hidesError, ...props }: RowInputProps) {
   const name = fieldOf({ id: rowId }, field);
-  const value = useStore(
-    store,
-    ({ draft }) => draft.rows.find(row => row.id === rowId)?.[field] ?? '',
-  );
+  const value = useStore(store, ({ draft }) => byId(draft.rows).get(rowId)?.[field] ?? '');
   const error = useFieldError(store, name);
   return (
     <Field

@@ -16,20 +16,36 @@ type SuggestionsProps = {
   onPick: (exercise: Exercise, completesTyping: boolean) => void;
 };
 
-/** Earlier exercises, then common ones and this draft's; narrowed to those that would complete the name being typed. */
-export function Suggestions({ store, onPick }: SuggestionsProps) {
+type SuggestionProps = Omit<SuggestionsProps, 'store'> & { exercise: Exercise; completes: boolean };
+
+function Suggestion({ exercise, completes, onPick }: SuggestionProps) {
+  return (
+    <Button
+      size="small"
+      look="light"
+      icon={completes ? 'check' : 'add'}
+      label={exercise.name}
+      testID="suggestion"
+      onPress={() => onPick(exercise, completes)}
+    />
+  );
+}
+
+function useCatalogue() {
   const { t } = useWords();
   const used = usePreferences(preferences => preferences.usedExercises);
+  return catalogueOf(used, id => t(`exercises.${id}`));
+}
+
+/** Earlier exercises, then common ones and this draft's; narrowed to those that would complete the name being typed. */
+export function Suggestions({ store, onPick }: SuggestionsProps) {
   const ownNames = useStore(
     store,
     useShallow(({ draft, typingId }) =>
       draft.rows.flatMap(row => (row.id === typingId ? [] : row.name)),
     ),
   );
-  const known = withOwnNames(
-    catalogueOf(used, id => t(`exercises.${id}`)),
-    ownNames,
-  );
+  const known = withOwnNames(useCatalogue(), ownNames);
   const matches = useStore(
     store,
     useShallow(({ draft, typingId }) =>
@@ -46,14 +62,11 @@ export function Suggestions({ store, onPick }: SuggestionsProps) {
         contentContainerClassName="gap-2 px-5 py-2"
       >
         {(isCompleting ? matches : known).slice(0, MOST_SHOWN).map(exercise => (
-          <Button
+          <Suggestion
             key={exercise.name}
-            size="small"
-            look="light"
-            icon={isCompleting ? 'check' : 'add'}
-            label={exercise.name}
-            testID="suggestion"
-            onPress={() => onPick(exercise, isCompleting)}
+            exercise={exercise}
+            completes={isCompleting}
+            onPick={onPick}
           />
         ))}
       </ScrollView>

@@ -13,10 +13,10 @@ import { ModeChoice } from '@/components/workout/ModeChoice';
 import { ListBody } from '@/components/layout/ListBody';
 import { TabScreen } from '@/components/layout/Screen';
 import { PersonChoice, usePersonFilter } from '@/components/people/PersonChoice';
-import { useEverybody } from '@/components/people/useLineUp';
+import { useDigests } from '@/hooks/useDigests';
+import { useEverybody } from '@/hooks/useRoster';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
-import { useDigests } from '@/stores/history';
 import { HistoryRow } from './HistoryRow';
 
 export function HistoryScreen() {

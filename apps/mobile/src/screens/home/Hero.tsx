@@ -3,10 +3,11 @@ import { Button, Figure, HeroCard, Icon, PRESS_CLASS, Text, Touchable } from '@t
 import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { onForegroundChange } from '@/device/clock';
+import { useDigests } from '@/hooks/useDigests';
 import { useRepeatWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
-import { openWorkout, useDigests } from '@/stores/history';
+import { openWorkout } from '@/stores/history';
 import { useLive } from '@/stores/live';
 
 const BAR_HEIGHT = { least: 3, most: 28 };
@@ -44,7 +45,7 @@ function Weeks({ digests }: { digests: readonly Digest[] }) {
           ))}
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-x-3">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         <Figure isOnDark label={t('home.workouts')} value={String(count)} testID="week-count" />
         <Figure isOnDark label={t('home.time')} value={formatMs(netMs)} testID="week-time" />
         <Figure

@@ -14,9 +14,9 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import { ScrollBody, TabScreen } from '@/components/layout/Screen';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
+import { useDigests } from '@/hooks/useDigests';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
-import { useDigests } from '@/stores/history';
 import { Hero } from './Hero';
 
 const RECENT_COUNT = 3;

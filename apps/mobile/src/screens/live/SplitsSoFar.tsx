@@ -74,7 +74,7 @@ export function SplitsSoFar({ routine, reference }: SplitsSoFarProps) {
         <Button
           size="small"
           look="plainOnDark"
-          label={t('common.showAll', { count: splits.length })}
+          label={t('common.showAll')}
           onPress={() => setShowsAll(true)}
         />
       )}

@@ -3,16 +3,16 @@ import { Button, Card, EmptyBox, Field, Note } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
-import { useRoster } from '@/components/people/useLineUp';
+import { useRoster } from '@/hooks/useRoster';
 import { useWords } from '@/i18n/words';
 import { setPreferences } from '@/stores/preferences';
 import { askFirst } from '@/stores/question';
 
-/** A name is saved as it is typed. While it is refused, the one from before stands. */
+/** A name is saved as it is typed. While it is refused, the one from before stands, if it is still free. */
 function PersonRow({ person }: { person: Person }) {
   const { t, problem } = useWords();
   const roster = useRoster();
-  const [original] = useState(person);
+  const [nameBefore] = useState(person.name);
   const [text, setText] = useState(person.name);
   const replace = (...replacement: Person[]) =>
     setPreferences({
@@ -21,7 +21,8 @@ function PersonRow({ person }: { person: Person }) {
 
   function type(typed: string) {
     setText(typed);
-    replace(renamed(person, typed, roster).value ?? original);
+    const named = (name: string) => renamed(person, name, roster).value;
+    replace(named(typed) ?? named(nameBefore) ?? person);
   }
 
   const forget = () =>

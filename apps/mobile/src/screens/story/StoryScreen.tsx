@@ -46,11 +46,12 @@ function Nudges({ onNudge }: { onNudge: (change: Partial<Placement>) => void }) 
 
 /** For everybody, or for the person with this key. */
 function useStoryContent(workout: Workout, key: string | undefined) {
+  const words = useWords();
   const place = workout.participants.findIndex(person => personKey(person) === key);
   const personal = personalWorkouts(workout)[place];
-  const member = personal ? undefined : personResults(workout)[place];
   const maxBpm = useHeart(personal ?? workout)?.report?.overall.maxBpm;
-  return storyContent(useWords(), personal ?? workout, maxBpm, member);
+  const member = personal ? undefined : personResults(workout)[place];
+  return storyContent(words, personal ?? workout, maxBpm, member);
 }
 
 function StoryEditor({ workout }: { workout: Workout }) {

@@ -12,10 +12,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Difference } from '@/components/workout/Difference';
 import { RoundValues } from '@/components/workout/RoundValues';
+import { useDigests } from '@/hooks/useDigests';
 import { useGrowingList } from '@/hooks/useGrowingList';
 import { DASH, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
-import { useDigests } from '@/stores/history';
 
 /** Past these, rows start folded, so that the table can be taken in at a glance. */
 const MOST_UNFOLDED = { people: 3, figures: 60 };

@@ -13,9 +13,10 @@ import {
 import { Button, Card, EmptyBox, Note, Text } from '@tracker/ui';
 import { HeartPanel } from '@/components/workout/HeartPanel';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
+import { useDigests } from '@/hooks/useDigests';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
-import { moveToTrash, openWorkout, useDigests, useWorkout } from '@/stores/history';
+import { moveToTrash, openWorkout, useWorkout } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { Actions } from './Actions';
 import { Amendments } from './Amendments';

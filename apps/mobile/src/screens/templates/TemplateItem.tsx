@@ -11,9 +11,9 @@ import {
 import { Badge, Button, Icon, IconTile, Note, PressableCard, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { askFirst } from '@/stores/question';
+import { useDigests } from '@/hooks/useDigests';
 import { dotted, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
-import { useDigests } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { deleteTemplate } from '@/stores/templates';
 import { describeRoutine } from './describeRoutine';

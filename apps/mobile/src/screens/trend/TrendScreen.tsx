@@ -19,9 +19,10 @@ import { ListBody } from '@/components/layout/ListBody';
 import { PushedScreen } from '@/components/layout/Screen';
 import { PersonChoice } from '@/components/people/PersonChoice';
 import { BestMark } from '@/components/workout/WorkoutLine';
+import { useDigests } from '@/hooks/useDigests';
 import { dotted, useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
-import { openWorkout, useDigests, useWorkout } from '@/stores/history';
+import { openWorkout, useWorkout } from '@/stores/history';
 
 type EffortRowProps = { effort: Effort; isBest: boolean; isOrigin: boolean };
 
