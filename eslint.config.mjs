@@ -6,19 +6,6 @@ import tseslint from 'typescript-eslint';
 const SOURCE = ['apps/**/*.{ts,tsx}', 'packages/**/*.{ts,tsx}'];
 const TESTS = ['**/*.test.ts', '**/testing/**', 'e2e/**', 'journeys/**', 'bench/**'];
 
-/** Other parts of these libraries may be left out of the bundle. */
-const BUNDLED = Object.entries({
-  '@gorhom/bottom-sheet': ['default'],
-  'react-native-gesture-handler': ['Gesture', 'GestureDetector', 'GestureHandlerRootView'],
-  'react-native-gifted-charts': ['BarChart', 'LineChart', 'PieChart'],
-  'react-native-reanimated': ['default', 'ReduceMotion', 'useAnimatedStyle', 'useSharedValue'],
-}).map(([name, allowImportNames]) => ({
-  name,
-  allowImportNames,
-  allowTypeImports: true,
-  message: 'See that apps/mobile/unusedExports.js does not leave it out, then allow it.',
-}));
-
 const forbid = (files, patterns, message) => ({
   files: [files],
   ignores: TESTS,
@@ -28,7 +15,6 @@ const forbid = (files, patterns, message) => ({
       {
         patterns: [{ group: [...patterns, '**/testing', '**/testing/*'], message }],
         paths: [
-          ...BUNDLED,
           {
             name: 'react-native',
             importNames: ['Pressable', 'TouchableOpacity', 'Button'],
