@@ -49,6 +49,42 @@ test('a chip takes a thumb that slides, and two chips two thumbs at once', async
   await app.shows({ 'chip-phase': ['C', 'B'] });
 });
 
+/** As Android reports them: a contact rests on one view, and every later finger is sent there too. */
+async function restOn(app, testId) {
+  const target = await app.id(testId).elementHandle();
+  const touchOn = async (locator, identifier) => {
+    const { x, y, width, height } = await locator.boundingBox();
+    return { identifier, pageX: x + width / 2, pageY: y + height / 2 };
+  };
+  const drop = await touchOn(target, 0);
+  const send = (type, changed, touches) =>
+    target.dispatchEvent(type, { changedTouches: [changed], touches });
+  await send('touchstart', drop, [drop]);
+  return {
+    async tap(tappedId) {
+      await app.wait(2);
+      const thumb = await touchOn(app.id(tappedId), 1);
+      await send('touchstart', thumb, [drop, thumb]);
+      await send('touchend', thumb, [drop]);
+    },
+    lift: () => send('touchend', drop, []),
+  };
+}
+
+test('a drop that rests on the screen costs no tap, presses nothing, and gets none past the lock', async ({
+  app,
+}) => {
+  await app.startStations('A', 'B', 'C', 'D');
+  const drop = await restOn(app, 'live-pause');
+  for (const testId of ['live-next', 'live-next', 'live-lock', 'live-next']) await drop.tap(testId);
+  await drop.lift();
+  await app.shows({
+    'live-phase-name': 'C',
+    'live-status': /^Under way/,
+    'live-unlock': 'Slide to unlock',
+  });
+});
+
 test('a scroll that starts on a chip marks nobody', async ({ app }) => {
   await app.page.setViewportSize({ width: 320, height: 480 });
   await app.build('station', ['A', 'B'], ['Ana', 'Ben']);

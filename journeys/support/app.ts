@@ -2,7 +2,7 @@ import { format } from 'node:util';
 import { Platform } from 'react-native';
 import { emit, handset, resetHandset } from '@/device/testing/handset';
 import { phone as secureDevice } from '@/device/testing/secureDevice';
-import { killProcess, rendering, startProcess } from './process';
+import { closeWindow, killProcess, openWindow, rendering, startProcess } from './process';
 import {
   eventOf,
   layOutNewViews,
@@ -68,7 +68,8 @@ export const app = {
   hold: (target, seconds) => touch(app.one(target), () => app.wait(seconds)),
   type: (target, text) => settle(() => rendering.fireEvent.changeText(app.one(target), text)),
   /** Any other event of a native view, by the name of its handler. */
-  send: (target, handler, event) => settle(() => app.one(target).props[handler](eventOf(event))),
+  send: (target, handler, ...event) =>
+    settle(() => app.one(target).props[handler](eventOf(...event))),
   loadImages: () =>
     settle(() => {
       for (const image of nativeViews(view => view.type === 'Image'))
@@ -120,6 +121,15 @@ export const app = {
       ['Release', 40 + distance],
     ])
       await app.send(target, `onResponder${handler}`, { pageX });
+  },
+  /** On Android the window goes, and a process that plays sound lives on. */
+  async swipeAwayFor(seconds) {
+    closeWindow();
+    await jest.advanceTimersByTimeAsync(seconds * 1000);
+  },
+  async reopen() {
+    openWindow();
+    await settle();
   },
   async killAndRelaunch(secondsLater = 0) {
     killProcess();

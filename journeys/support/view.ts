@@ -19,9 +19,9 @@ export function strayTexts(node = rendering.screen.toJSON()) {
   return (Array.isArray(node) ? node : (node.children ?? [])).flatMap(child => strayTexts(child));
 }
 
-export const eventOf = nativeEvent => ({
+export const eventOf = (nativeEvent, currentTarget = { measure() {} }) => ({
   nativeEvent,
-  currentTarget: { measure() {} },
+  currentTarget,
   persist() {},
   preventDefault() {},
   stopPropagation() {},
@@ -40,7 +40,10 @@ export async function layOutNewViews() {
   await layOutNewViews();
 }
 
-const touchNow = () => eventOf({ timestamp: performance.now(), pageX: 180, pageY: 600 });
+function touchNow() {
+  const finger = { timestamp: performance.now(), pageX: 180, pageY: 600 };
+  return eventOf({ ...finger, touches: [finger], changedTouches: [finger] });
+}
 
 /** Goes through the responder, as a finger does, so a disabled control cannot be pressed. */
 export async function touch(view, whileDown) {

@@ -98,7 +98,6 @@ function WrongTap() {
       role="switch"
       aria-checked={isOn}
       disabled={!isOn && !isAllowed}
-      allowsSliding
       testID="live-wrong-tap"
       onPress={() => useMovingBack.setState(!isOn)}
     />

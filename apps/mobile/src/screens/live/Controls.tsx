@@ -15,7 +15,6 @@ export function Control({ type, ...props }: ButtonProps & { type: CommandType })
       size="stacked"
       look="onDark"
       className="flex-1"
-      allowsSliding
       onPress={() => send({ type })}
       {...props}
     />

@@ -1,4 +1,5 @@
 import { bestFor, isExercise, referenceOf, rulesOf } from '@tracker/core';
+import { TouchSurface } from '@tracker/ui';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -55,10 +56,12 @@ function Frame({ onLock, controls, aside, overlay, children }: FrameProps) {
   const { isOnSide, sideWidth, height } = useLiveLayout();
   const scrollProps = {
     tabIndex: 0,
+    // iOS would take a thumb that slides on a chip for a scroll, also where everything fits.
+    alwaysBounceVertical: false,
     contentContainerClassName: `px-4 pb-3 ${height < SHORT_HEIGHT ? 'gap-0.5' : 'gap-2'}`,
   } as const;
   return (
-    <View className="flex-1">
+    <TouchSurface testID="live-surface">
       <Backdrop />
       <StatusBar style="light" />
       <View
@@ -77,7 +80,7 @@ function Frame({ onLock, controls, aside, overlay, children }: FrameProps) {
         </View>
       </View>
       {overlay}
-    </View>
+    </TouchSurface>
   );
 }
 

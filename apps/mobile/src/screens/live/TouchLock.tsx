@@ -1,6 +1,6 @@
 import { SlideToAct, Text, Touchable } from '@tracker/ui';
 import { useEffect } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Platform, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { buzz } from '@/device/haptics';
@@ -12,6 +12,11 @@ const HOLD_MS = 800;
 const SCREEN_READER_ACTIONS = [{ name: 'activate' }];
 
 const next = () => send({ type: 'next' });
+
+/** Beside another contact it is a grip or, on Android, a touch that was meant for the slider. */
+function nextIfAlone({ nativeEvent }: GestureResponderEvent) {
+  if (nativeEvent.touches.length <= 1) next();
+}
 
 /** Takes every touch, and Android's Back, while the clocks stay in view. A long hold is Next. */
 export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
@@ -37,12 +42,11 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
   return (
     <View className="absolute inset-0 web:touch-none" style={{ paddingBottom: bottom + 12 }}>
       <Touchable
-        allowsSliding
         role="button"
         testID="live-hold"
         className="flex-1 justify-end pb-8"
         delayLongPress={HOLD_MS}
-        onLongPress={next}
+        onLongPress={nextIfAlone}
         accessibilityActions={SCREEN_READER_ACTIONS}
         onAccessibilityAction={next}
       >
