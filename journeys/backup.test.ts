@@ -6,9 +6,6 @@ import { completeStations } from './support/workouts';
 
 const pick = (bytes, size = bytes?.length) => (handset.documentToPick = { bytes, size });
 
-/** iOS tells a file's type from its name. */
-const onAndroid = type => (handset.os === 'android' ? type : undefined);
-
 async function openSettingsAfterWorkout() {
   await app.open();
   await completeStations();
@@ -27,7 +24,8 @@ test('a backup goes to the share sheet, and restores on a new phone once it has 
   app.shows({ 'backup-last': /^Last backup: \d+ Mar 2027/ });
   const [file] = handset.sharedFiles;
   expect(file.name).toMatch(/^workout-backup-2027-03-\d\d-\d{4}\.json$/);
-  expect(file.mimeType).toBe(onAndroid('application/json'));
+  // iOS tells a file's type from its name.
+  expect(file.mimeType).toBe(handset.os === 'android' ? 'application/json' : undefined);
 
   await moveToNewPhone();
   pick(file.bytes);
@@ -49,10 +47,7 @@ test('CSV goes to the share sheet with its byte-order mark, and one file of a ki
   await completeStations();
   await app.tap('summary-csv', 'summary-home', 'link-settings', 'backup-save', 'csv-export');
   const [one, , all] = handset.sharedFiles;
-  expect([all.mimeType, all.bytes.toString('hex', 0, 3)]).toEqual([
-    onAndroid('text/csv'),
-    'efbbbf',
-  ]);
+  expect([all.mimeType, all.bytes.toString('hex', 0, 3)]).toEqual(['text/csv', 'efbbbf']);
   expect(one.bytes).toEqual(all.bytes);
   expect(rowsIn(all.bytes.toString())).toMatchObject([
     { Person: 'Me', Phase: 'Row', Seconds: '10' },

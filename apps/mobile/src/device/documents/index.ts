@@ -6,7 +6,10 @@ import { writeWhole } from '../writeWhole';
 import { pickDocument } from './pickDocument';
 import { MIME_TYPES, type OutgoingFile, type PickedFile } from './types';
 
-/** Opens the share sheet. False if the user cancels it, which Android does not tell. */
+/** The clipboard keeps no backup. */
+const WITHOUT_COPY = { excludedActivityTypes: ['com.apple.UIKit.activity.CopyToPasteboard'] };
+
+/** Opens the share sheet. False if the user cancels a backup's, which Android does not tell. */
 export async function handOver({ name, kind, text }: OutgoingFile): Promise<boolean> {
   // The receiver may read the file long after the sheet has closed, so it stays until the next of its kind.
   const folder = new Directory(Paths.cache, `export-${kind}`);
@@ -14,9 +17,9 @@ export async function handOver({ name, kind, text }: OutgoingFile): Promise<bool
   folder.create();
   const file = new File(folder, name);
   writeWhole(file, new TextEncoder().encode(text));
-  // React Native's sheet reports a cancel, but takes a file on iOS only.
-  if (Platform.OS === 'ios')
-    return (await Share.share({ url: file.uri })).action === 'sharedAction';
+  // React Native's sheet reports a cancel, which matters for a backup, but takes a file on iOS only.
+  if (Platform.OS === 'ios' && kind === 'json')
+    return (await Share.share({ url: file.uri }, WITHOUT_COPY)).action === 'sharedAction';
   await shareAsync(file.uri, { mimeType: MIME_TYPES[kind] });
   return true;
 }
