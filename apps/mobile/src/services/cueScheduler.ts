@@ -6,6 +6,7 @@ import { holdAudio } from '@/device/sound/hold';
 import { stopSpeaking } from '@/device/speech';
 import { useIsMuted } from '@/stores/mute';
 import { usePreferences } from '@/stores/preferences';
+import { useWindowCount } from '@/stores/windows';
 import { liveNow } from './liveClock';
 import { isAudible, signalCue } from './signals';
 
@@ -74,4 +75,5 @@ export function startCueScheduler() {
   onForegroundChange(isForeground => isForeground && playWhatIsDue());
   useIsMuted.subscribe(matchSettings);
   usePreferences.subscribe(matchSettings);
+  useWindowCount.subscribe(matchSettings);
 }

@@ -20,6 +20,7 @@ import { openWorkout, useHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { useIsMuted } from '@/stores/mute';
 import { usePreferences } from '@/stores/preferences';
+import { useWindowCount } from '@/stores/windows';
 
 type Feel = Parameters<typeof buzz>[0];
 
@@ -34,7 +35,8 @@ const SIGNALS: Record<CueKind, { beep?: Beep; feel?: Feel }> = {
   begin: {},
 };
 
-export const isAudible = () => usePreferences.getState().soundOn && !useIsMuted.getState();
+export const isAudible = () =>
+  usePreferences.getState().soundOn && !useIsMuted.getState() && useWindowCount.getState() > 0;
 
 const hasVoiceOn = () => isAudible() && usePreferences.getState().voiceOn;
 
