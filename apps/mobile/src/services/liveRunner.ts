@@ -102,7 +102,7 @@ export function startWorkout(wanted: Plan): boolean {
   const session = startSession({ ...plan, hasLongPreStart }, newId(), new Date());
   database.sessions.begin({ ...session, checkpoint: checkpointNow() });
   rememberRoutine(plan.routine);
-  rememberPeople(plan.participants);
+  rememberPeople(plan);
   useIsMuted.setState(false);
   begin(session, 0);
   return true;
@@ -118,7 +118,7 @@ export function send(command: Command, at = liveNow()) {
   // A mark that moves nobody else on must not cost a cue that is just due.
   const keepsTiming = 'participantId' in command && (!cue || cue.lane !== undefined);
   followSession(session, keepsTiming ? undefined : savedAt, cue);
-  if (!cue || cue.kind === 'begin') signalTap(command.type === 'pause' ? 'advance' : 'toggle');
+  if (!cue || cue.kind === 'begin') signalTap();
 }
 
 export function typeRoundValues(change: (session: Session) => Session) {

@@ -9,6 +9,7 @@ import {
   type Person,
   type Preferences,
   type Routine,
+  type Who,
 } from '@tracker/core';
 import { create } from 'zustand';
 import { database } from './database';
@@ -34,13 +35,14 @@ export function rememberGoal(people: readonly Person[], goal: Goal) {
 }
 
 /** Nobody is remembered until there has been a group. */
-export function rememberPeople(participants: readonly Person[]) {
-  const { people, lastGroup } = usePreferences.getState();
+export function rememberPeople({ participants, ownPace }: Who) {
+  const { people } = usePreferences.getState();
   const isGroup = participants.length > 1;
   if (!isGroup && (people.length === 0 || isOwnerAlone(participants))) return;
+  const lastPace = ownPace && { gapSec: ownPace.gapSec, isFinishOnly: ownPace.isFinishOnly };
   setPreferences({
     people: withRemembered(people, participants),
-    lastGroup: isGroup ? participants.map(personKey) : lastGroup,
+    ...(isGroup && { lastGroup: participants.map(personKey), lastPace }),
   });
 }
 

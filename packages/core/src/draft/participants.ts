@@ -7,7 +7,7 @@ import { OWNER_KEY, personKey } from '../plan/people';
 import { asNamedNow, personNamed, type Roster } from './roster';
 
 type Row = LineUp['rows'][number];
-type Who = Pick<Plan, 'participants' | 'ownPace'>;
+export type Who = Pick<Plan, 'participants' | 'ownPace'>;
 
 /** The line-up of an earlier workout, or of the owner alone. Those who are remembered need no field. */
 export function lineUpOf({ participants, ownPace }: Who, { people }: Roster): LineUp {

@@ -36,7 +36,7 @@ test('lists and tables gain what they lack and keep what they have', () => {
 test('people are added unless they are here, by whatever name, and the last group stays', () => {
   const own = { people: [{ name: 'Anna', key: 'ann' }], lastGroup: ['', 'ann'] };
   const people = [{ name: 'Ann' }, { name: 'ANNA' }, { name: 'Ben' }];
-  const copy = { people, lastGroup: ['ann', 'ben'] };
+  const copy = { people, lastGroup: ['ann', 'ben'], lastPace: { gapSec: 10 } };
   expect(changes(own, copy)).toEqual({ people: [...own.people, { name: 'Ben' }] });
   expect(changes({}, copy)).toEqual(copy);
   const full = Array.from({ length: LIMITS.rememberedPeople }, (_, at) => ({ name: `P${at}` }));

@@ -14,6 +14,7 @@ const OWN_RULES: { [Name in Key]?: (own: Preferences, copy: Preferences) => Pref
   usedExercises: (own, copy) => rememberExercises(own.usedExercises, copy.usedExercises),
   people: (own, copy) => withNewPeople(own.people, copy.people),
   lastGroup: (own, copy) => (own.lastGroup.length > 0 ? own : copy).lastGroup,
+  lastPace: (own, copy) => (own.lastGroup.length > 0 ? own : copy).lastPace,
   // It says whose loads the stations have, so it comes from where they do.
   raceDivision: (own, copy) => (own.raceStations.length > 0 ? own : copy).raceDivision,
 };

@@ -10,6 +10,7 @@ import {
   exerciseSchema,
   goalSchema,
   instantSchema,
+  ownPaceSchema,
   personSchema,
   savedSessionSchema,
   templateSchema,
@@ -37,6 +38,8 @@ const preferencesSchema = v.object({
   people: v.fallback(v.array(personSchema), []),
   /** By `personKey`, in their order. */
   lastGroup: v.fallback(v.array(v.string()), []),
+  /** How that group trained, unless its phases were shared. */
+  lastPace: v.fallback(v.optional(v.omit(ownPaceSchema, ['splitPlans'])), undefined),
   lastBackupAt: v.fallback(v.optional(instantSchema), undefined),
 });
 

@@ -91,7 +91,7 @@ export const personSchema = v.object({
 export const participantSchema = v.object({ ...personSchema.entries, id: v.string() });
 
 /** Everybody moves through the steps by themselves. */
-const ownPaceSchema = v.object({
+export const ownPaceSchema = v.object({
   /** Between one person's start and the next one's. */
   gapSec: count,
   /** A person's one tap is their finish. */

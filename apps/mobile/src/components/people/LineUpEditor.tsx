@@ -1,4 +1,4 @@
-import { LIMITS, peopleKey, personKey, typedRow, withPersonToggled } from '@tracker/core';
+import { LIMITS, lineUpOf, peopleKey, personKey, typedRow, withPersonToggled } from '@tracker/core';
 import { Button, Chip, Disclosure, Divider, Field, FieldError, Note, Toggle } from '@tracker/ui';
 import { View } from 'react-native';
 import { FieldRow } from '@/components/form/FieldRow';
@@ -17,7 +17,14 @@ function LastGroup({ state }: Props) {
   const group = usePreferences(preferences => preferences.lastGroup).flatMap(
     key => everybody.find(person => personKey(person) === key) ?? [],
   );
+  const ownPace = usePreferences(preferences => preferences.lastPace);
   if (group.length < 2 || peopleKey(group) === peopleKey(state.participants)) return null;
+
+  function bringBack() {
+    const participants = group.map(person => ({ ...person, id: newId() }));
+    state.change(lineUpOf({ participants, ownPace }, state.roster));
+  }
+
   return (
     <Button
       size="small"
@@ -26,9 +33,7 @@ function LastGroup({ state }: Props) {
       icon="again"
       label={t('people.lastGroup', { count: group.length })}
       testID="last-group"
-      onPress={() =>
-        state.change({ rows: group.map(person => ({ ...person, id: newId(), isPicked: true })) })
-      }
+      onPress={bringBack}
     />
   );
 }

@@ -15,7 +15,13 @@ import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { forgetBuilder, keepBuilder } from '@/stores/builder';
 import { useLive } from '@/stores/live';
-import { goalIn, rememberGoal, rememberRoutine, usePreferences } from '@/stores/preferences';
+import {
+  goalIn,
+  rememberGoal,
+  rememberPeople,
+  rememberRoutine,
+  usePreferences,
+} from '@/stores/preferences';
 import { askFirst } from '@/stores/question';
 import { addTemplate, addTemplateCopy, readTemplate, updateTemplate } from '@/stores/templates';
 import { createDraftStore, goalOf } from './draftStore';
@@ -104,8 +110,12 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
 
   function save() {
     const routine = store.read();
-    if (!routine) return;
+    // A template holds no people, but a group that was typed in is not to be typed again.
+    const isGroup = people.participants.length > 1;
+    const group = routine && isGroup && people.read();
+    if (!routine || (isGroup && !group)) return;
     saveThen(routine, shownId => {
+      if (group) rememberPeople(group);
       rememberRoutine(routine);
       keepGoal();
       leave(() => navigation.popTo('Tabs', { screen: 'Templates', params: { shownId } }));
