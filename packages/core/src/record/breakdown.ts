@@ -5,7 +5,7 @@ import { plannedCount, stepsOf, type Step } from '../plan/steps';
 import { apportion, wholeSeconds, type TimeRange } from '../seconds';
 import { resultOf } from './revision';
 
-const LONGEST_ACTIVE_TRANSITION_MS = 10_000;
+export const LONGEST_ACTIVE_TRANSITION_MS = 10_000;
 
 /** A phase or transition in its place. `ms` leaves out manual pauses; `seconds` is what screens show. */
 export type Part = TimeRange & {

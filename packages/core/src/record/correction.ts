@@ -7,7 +7,7 @@ import { LIMITS } from '../limits';
 import { readRoundValue, rowKey } from '../live/roundValues';
 import { isFinalStep, stepAfter, stepsOf, stepsToDo, type Place, type Step } from '../plan/steps';
 import { DAY_MS, MINUTE_MS, wholeSeconds } from '../seconds';
-import { splitAt } from './breakdown';
+import { LONGEST_ACTIVE_TRANSITION_MS, splitAt } from './breakdown';
 import { localMsOf, resultOf } from './revision';
 import { pausedMsOf, withBoundaryAt, withLength, withPausedMs } from './stretches';
 
@@ -59,6 +59,12 @@ export const shownSeconds = (workout: Workout, place: Place) => partAt(workout, 
 export function pausedMsIn(workout: Workout, place: Place): number {
   const part = partAt(workout, place);
   return part ? part.endMs - part.startMs - part.ms : 0;
+}
+
+/** Where the time of a missed tap lies: after a real transition, End phase was on time and Next was not. */
+export function placeOfMissedTap(workout: Workout, step: Step): Place {
+  const transitionMs = splitAt(workout, step)?.transition?.ms ?? 0;
+  return { step, of: transitionMs > LONGEST_ACTIVE_TRANSITION_MS ? 'transition' : 'phase' };
 }
 
 /** The two places whose boundary a missed tap moves. */

@@ -1,47 +1,45 @@
-import { FIELDS, shownSeconds, stepAfter, withMissedTap, type Place } from '@tracker/core';
+import { FIELDS, placeOfMissedTap, shownSeconds, withMissedTap, type Step } from '@tracker/core';
 import { Chip, Note } from '@tracker/ui';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { usePreview } from '@/components/form/resultForm';
 import { useWords } from '@/i18n/words';
 import type { CorrectionStore } from './correctionStore';
 
-type MissedTapProps = { store: CorrectionStore; place: Place; name: string };
+type MissedTapProps = { store: CorrectionStore; step: Step; next: Step };
 
-/** While it is on, this time and the next phase's keep their sum. */
-export function MissedTap({ store, place, name }: MissedTapProps) {
-  const { t, stepLabel } = useWords();
-  const { routine } = store.workout;
-  const field = FIELDS.time(place);
-  const isOn = useStore(
-    store,
-    ({ draft: { missedTap } }) => missedTap !== undefined && FIELDS.time(missedTap) === field,
-  );
-  const next = stepAfter(routine, place.step);
+/** While it is on, the next phase and the time before it keep their sum. */
+export function MissedTap({ store, step, next }: MissedTapProps) {
+  const { t, stepLabel, between } = useWords();
+  const { routine, isEntered } = store.workout;
+  const place = placeOfMissedTap(store.workout, step);
+  const isOn = useStore(store, ({ draft }) => draft.missedTap?.step === step);
   const isTimed = usePreview(store, workout => shownSeconds(workout, place) !== undefined);
-  if (!next || store.workout.isEntered || !(isTimed || isOn)) return null;
-  // The field right below, so that the explanation stays in view.
-  const nextField = FIELDS.time({ step: next, of: 'phase' });
+  if (isEntered || !(isTimed || isOn)) return null;
 
   function toggle() {
     store.edit(draft => withMissedTap(draft, isOn ? undefined : place));
-    if (!isOn) store.inputs.focus(nextField);
+    // The field right below, so that the explanation stays in view.
+    if (!isOn) store.inputs.focus(FIELDS.time({ step: next, of: 'phase' }));
   }
 
   return (
-    <View className={`gap-2 ${place.of === 'phase' ? 'items-center' : 'items-start'}`}>
+    <>
       <Chip
-        label={t(place.of === 'phase' ? 'correction.missedTap' : 'correction.missedNext')}
+        isOnGround
+        className="self-center px-3.5"
+        label={t('correction.missedTap')}
         isOn={isOn}
-        isOnGround={place.of === 'phase'}
         onPress={toggle}
-        testID={place.of === 'phase' ? 'edit-missed-tap' : 'edit-missed-next'}
+        testID="edit-missed-tap"
       />
       {isOn && (
-        <Note icon="interval" look="accent" className="w-full">
-          {t('correction.missedTapHint', { first: name, second: stepLabel(next, routine) })}
+        <Note icon="interval" look="accent">
+          {t('correction.missedTapHint', {
+            first: place.of === 'phase' ? stepLabel(step, routine) : between(routine, 'transition'),
+            second: stepLabel(next, routine),
+          })}
         </Note>
       )}
-    </View>
+    </>
   );
 }

@@ -122,7 +122,6 @@ function Transition({ store, step, name }: StepProps) {
         testID="edit-transition"
       />
       <PauseRow store={store} place={place} name={dotted(name, title)} />
-      {wasTaken && <MissedTap store={store} place={place} name={title} />}
     </View>
   );
 }
@@ -155,13 +154,7 @@ export function PhaseCard({ store, step, previous, onFound }: PhaseCardProps) {
 
   return (
     <>
-      {previous && (
-        <MissedTap
-          store={store}
-          place={{ step: previous, of: 'phase' }}
-          name={stepLabel(previous, routine)}
-        />
-      )}
+      {previous && <MissedTap store={store} step={previous} next={step} />}
       <Card className={onFound ? 'border-2 border-flame' : ''} onLayout={onFound && find}>
         <FigureRow
           store={store}
