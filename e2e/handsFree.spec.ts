@@ -43,6 +43,13 @@ test('a station workout can be followed by ear, and a plank counts down', async 
   expect(await app.beeps()).toEqual(['next', 'halfway', 'count', 'count', 'count', 'rest', 'end']);
 });
 
+test('a pause is heard, and so is where the workout goes on', async ({ app }) => {
+  await withVoices(app, OWN_VOICE);
+  await startStations(app);
+  await app.play(10, 'pause', 30, 'resume');
+  await expect.poll(app.said).toEqual(['Row, 500 metres', 'Paused', 'Resumed. Row']);
+});
+
 test('no text goes to a network voice; the tones go on and Settings says why', async ({ app }) => {
   await withVoices(app, NETWORK_VOICE);
   await startStations(app);

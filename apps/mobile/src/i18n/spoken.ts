@@ -148,6 +148,12 @@ function spokenForLane(
   return own.open ? words.t('spoken.go', { name }) : listed(name, spokenTotal(words, own));
 }
 
+/** Without the target, of which some is already done. */
+function spokenResumption(words: Words, { open, lanes }: Progress): string {
+  const isInPhase = open?.kind === 'phase' && !lanes;
+  return sentences(words.t('spoken.resumed'), isInPhase && nameOf(words, open.step));
+}
+
 /** What the voice says for a cue. */
 export function spokenCue(
   words: Words,
@@ -159,6 +165,8 @@ export function spokenCue(
   const { routine } = plan;
   const { kind, progress } = cue;
   const { open } = progress;
+  if (kind === 'pause') return t('live.paused');
+  if (kind === 'resume') return spokenResumption(words, progress);
   if (progress.lanes) {
     const forLane = spokenForLane(words, plan, cue);
     return open

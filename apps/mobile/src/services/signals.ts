@@ -33,6 +33,8 @@ const SIGNALS: Record<CueKind, { beep?: Beep; feel?: Feel }> = {
   end: { beep: 'end', feel: 'complete' },
   next: { beep: 'next', feel: 'advance' },
   begin: {},
+  pause: { feel: 'advance' },
+  resume: { feel: 'toggle' },
 };
 
 export const isAudible = () =>
@@ -50,7 +52,7 @@ export function matchDeviceToWorkout() {
   });
 }
 
-export const signalTap = (feel: Feel) => afterShowing(() => buzz(feel));
+export const signalTap = () => afterShowing(() => buzz('toggle'));
 
 function wordsFor(session: Session, cue: Cue): string {
   const { digests } = useHistory.getState();

@@ -1,7 +1,14 @@
 import type { Session } from '../formats/schemas';
 import { rulesOf } from '../plan/modes';
 import { progressOf } from './progress';
-import { countdownOf, durationOf, isExercise, nextToStart, type Progress } from './spans';
+import {
+  countdownOf,
+  durationOf,
+  isExercise,
+  nextToStart,
+  type Progress,
+  type Span,
+} from './spans';
 
 const COUNTED_SECONDS = [3, 2, 1];
 /** Later than this, as after a spell of sleep, a cue would mislead. */
@@ -10,9 +17,10 @@ const SHORTEST_WITH_HALFWAY_MS = 30_000;
 
 /**
  * `work`, `rest` and `end` are what begins; `next` is a tap that moved on, and
- * `zero` a target in seconds that is reached. `begin` has words but no tone.
+ * `zero` a target in seconds that is reached. `begin`, `pause` and `resume` have words but no tone.
  */
-export type CueKind = 'count' | 'halfway' | 'zero' | 'work' | 'rest' | 'end' | 'next' | 'begin';
+export type CueKind =
+  'count' | 'halfway' | 'zero' | 'work' | 'rest' | 'end' | 'next' | 'begin' | 'pause' | 'resume';
 
 /** `progress` is where the workout stands once the cue is due. With `lane`, the cue is for that one person. */
 export type Cue = { at: number; kind: CueKind; progress: Progress; lane?: number };
@@ -75,17 +83,21 @@ function cueForLaneTap(
   return { at, kind, progress, lane: participants.findIndex(({ id }) => id === tap.participantId) };
 }
 
-/** What answers the session's latest tap, or Start. Only a tap that changes the phase has one. */
+const isSameStage = (was: Span | undefined, is: Span | undefined) =>
+  was && is && was.kind === is.kind && was.step === is.step;
+
+/** What answers the session's latest tap, or Start. A mark that changes no phase has none. */
 export function cueForTap(
   session: Session,
   before: Progress | undefined,
   progress: Progress,
   at: number,
 ): Cue | undefined {
-  if (before && session.ownPace) return cueForLaneTap(session, progress, at);
-  const [was, is] = [before?.open, progress.open];
-  if (was && is && was.kind === is.kind && was.step === is.step) return undefined;
   const type = session.events.at(-1)?.type;
+  if (before && (type === 'pause' || type === 'resume')) return { at, kind: type, progress };
+  if (before && session.ownPace) return cueForLaneTap(session, progress, at);
+  const is = progress.open;
+  if (isSameStage(before?.open, is)) return undefined;
   if (!before || type === 'undo' || type === 'keptGoing')
     return is && { at, kind: 'begin', progress };
   return {
