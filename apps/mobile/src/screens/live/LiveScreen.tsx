@@ -129,11 +129,12 @@ function SharedPhases() {
     >
       <Ticks routine={routine} />
       <UnsavedNotice />
+      {isOnSide && <RecoveryOffer />}
       <PhaseHeading room={room} />
       <PhaseClock
         isCompact={participants.length > MOST_UNCROWDED || (height < SHORT_HEIGHT && !isOnSide)}
       />
-      <RecoveryOffer />
+      {!isOnSide && <RecoveryOffer />}
       {participants.length > 1 && (
         <ChipGrid
           participants={participants}

@@ -51,5 +51,6 @@ export function describeSpan(words: Words, routine: Routine, { kind, step }: Sta
 
 export function describeUpcoming(words: Words, routine: Routine, stage: Stage): string | undefined {
   const step = upcomingStep(routine, stage);
-  return step && dotted(nameOf(words, step), words.stepDemand(step));
+  // No line breaks between a number and its unit.
+  return step && dotted(nameOf(words, step), words.stepDemand(step).replace(/(\d) /g, '$1\u00a0'));
 }
