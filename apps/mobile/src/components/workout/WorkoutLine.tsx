@@ -1,4 +1,13 @@
-import { formatMs, isBest, isOwnerAlone, rulesOf, standingOf, type Digest } from '@tracker/core';
+import {
+  formatMs,
+  formatSeconds,
+  isBest,
+  isOwnerAlone,
+  rulesOf,
+  standingOf,
+  wholeSeconds,
+  type Digest,
+} from '@tracker/core';
 import { Icon, IconTile, Text } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,8 +19,12 @@ export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: Rea
   const { t, weekday, people, earlyEnd } = useWords();
   const digests = useDigests();
   const { isDoubtful } = standingOf(digest.id, digests);
+  const isMarked = isBest(digest, digests);
+  // Bests leave it out, so a longer total can be the best.
+  const pausedSeconds = wholeSeconds(digest.totalMs) - wholeSeconds(digest.netMs);
   const details = dotted(
     rulesOf(digest).isCourse && t('workout.shortScaling', digest),
+    isMarked && pausedSeconds > 0 && t('workout.pausedFor', { time: formatSeconds(pausedSeconds) }),
     digest.isEntered && t('workout.entered'),
     digest.isCorrected && t('workout.corrected'),
     !isOwnerAlone(digest.people) && people(digest.people),
@@ -39,7 +52,7 @@ export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: Rea
         <Text variant="dialog" tabular testID="row-time">
           {formatMs(digest.totalMs)}
         </Text>
-        {isBest(digest, digests) && <BestMark />}
+        {isMarked && <BestMark />}
       </View>
     </View>
   );

@@ -1,9 +1,11 @@
 import {
   confirmWorkout,
   correctWorkout,
+  doubtsOf,
   formatMs,
   formatSeconds,
   resultOf,
+  type Digest,
   type Doubt,
   type Workout,
 } from '@tracker/core';
@@ -18,6 +20,8 @@ import { askFirst } from '@/stores/question';
 import { CompareWithPrevious } from './Actions';
 
 const MOST_NAMED = 3;
+
+const ACTION = { size: 'small', look: 'soft', className: 'grow' } as const;
 
 const confirm = (workout: Workout) => saveWorkout(confirmWorkout(workout, Date.now()));
 const revert = (workout: Workout) =>
@@ -55,9 +59,7 @@ function WayBack({ workout }: { workout: Workout }) {
   if (workout.correction)
     return (
       <Button
-        size="small"
-        look="soft"
-        className="grow"
+        {...ACTION}
         icon="again"
         label={t('summary.revert')}
         testID="summary-revert"
@@ -74,9 +76,7 @@ function WayBack({ workout }: { workout: Workout }) {
   return (
     canReopen && (
       <Button
-        size="small"
-        look="soft"
-        className="grow"
+        {...ACTION}
         icon="undo"
         label={t('common.backToWorkout')}
         testID="summary-reopen"
@@ -87,18 +87,18 @@ function WayBack({ workout }: { workout: Workout }) {
 }
 
 /** The ways to put a result right, under whatever looks wrong in it. */
-export function Amendments({ workout, doubts }: { workout: Workout; doubts: readonly Doubt[] }) {
-  const { t } = useWords();
+export function Amendments({ workout, best }: { workout: Workout; best: Digest | undefined }) {
+  const { t, day } = useWords();
   const navigation = useAppNavigation();
+  const doubts = doubtsOf(workout, best);
   const [first] = doubts;
   return (
     <Card title={first && t('summary.doubtTitle')} caption={t('summary.doubtBody')}>
       {first && <Doubts workout={workout} doubts={doubts} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
-          size="small"
+          {...ACTION}
           look={first ? 'dark' : 'soft'}
-          className="grow"
           icon="edit"
           label={t('correction.open')}
           testID="summary-edit"
@@ -111,13 +111,21 @@ export function Amendments({ workout, doubts }: { workout: Workout; doubts: read
         />
         {first && (
           <Button
-            size="small"
-            look="soft"
-            className="grow"
+            {...ACTION}
             icon="check"
             label={t('summary.itsRight')}
             testID="summary-confirm"
             onPress={() => confirm(workout)}
+          />
+        )}
+        {/* The slip may be in the best. */}
+        {best && doubts.some(({ bestMs }) => bestMs) && (
+          <Button
+            {...ACTION}
+            icon="best"
+            label={t('summary.openBest', { day: day(best) })}
+            testID="summary-open-best"
+            onPress={() => navigation.push('Summary', { workoutId: best.id })}
           />
         )}
         <WayBack workout={workout} />

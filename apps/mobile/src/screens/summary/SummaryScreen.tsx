@@ -1,5 +1,4 @@
 import {
-  doubtsOf,
   isPersonal,
   newBestSplits,
   personResults,
@@ -78,7 +77,7 @@ function Report({ workout }: { workout: Workout }) {
     <>
       {ranksFirst && ranking}
       <Totals workout={workout} best={best} />
-      <Amendments workout={workout} doubts={doubtsOf(workout, standing.best)} />
+      <Amendments workout={workout} best={standing.best} />
       {note !== undefined && (
         <Card title={t('correction.note')}>
           <Text tone="ink-soft" testID="summary-note">

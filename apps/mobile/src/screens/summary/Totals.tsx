@@ -10,10 +10,17 @@ import {
 } from '@tracker/core';
 import { Figure, HeroCard, Note, Text } from '@tracker/ui';
 import { View } from 'react-native';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted, useWords, type Words } from '@/i18n/words';
+
+/** The time that bests and goals go by, where it is not the total. */
+function countedTime({ t }: Words, workout: Workout) {
+  const { manual, net } = breakdownOf(workout).seconds;
+  return manual > 0 && t('summary.counted', { time: formatSeconds(net) });
+}
 
 function AgainstBest({ workout, best }: { workout: Workout; best: Workout }) {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const [own, other] = [breakdownOf(workout), breakdownOf(best)];
   const isNewBest = own.ms.net < other.ms.net;
   const difference = own.seconds.net - other.seconds.net;
@@ -29,22 +36,26 @@ function AgainstBest({ workout, best }: { workout: Workout; best: Workout }) {
       look={isNewBest ? 'gain' : 'onDark'}
       testID="summary-best"
     >
-      {dotted(text, own.seconds.manual + other.seconds.manual > 0 && t('summary.withoutManual'))}
+      {dotted(
+        text,
+        countedTime(words, workout) || (other.seconds.manual > 0 && t('summary.withoutManual')),
+      )}
     </Note>
   );
 }
 
 function AgainstGoal({ workout }: { workout: Workout }) {
-  const { t } = useWords();
+  const words = useWords();
   if (!workout.splitPlan || workout.ownPace) return null;
   const goal = plannedTotal(workout.splitPlan);
   const difference = breakdownOf(workout).seconds.net - goal;
+  const text = words.t('summary.againstGoal', {
+    difference: formatDifference(difference),
+    goal: formatSeconds(goal),
+  });
   return (
     <Note icon="goal" look={difference <= 0 ? 'gain' : 'onDark'} testID="summary-goal">
-      {t('summary.againstGoal', {
-        difference: formatDifference(difference),
-        goal: formatSeconds(goal),
-      })}
+      {dotted(text, countedTime(words, workout))}
     </Note>
   );
 }
