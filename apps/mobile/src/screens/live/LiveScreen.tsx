@@ -106,7 +106,7 @@ function SharedPhases() {
   const isCrowded = room === 'crowded';
   const outlook = (
     <>
-      <RunningTotals routine={routine} reference={reference} isCompact={room !== 'roomy'} />
+      <RunningTotals routine={routine} reference={reference} room={room} />
       <View className="flex-row items-center gap-2">
         <UpNext />
         <MuteButton />

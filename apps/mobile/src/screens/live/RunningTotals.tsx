@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useClockText, useTotalText } from '@/hooks/useClockText';
 import { useWords } from '@/i18n/words';
+import type { Room } from './PhaseHeading';
 import { useLaneClock } from './useLane';
 import { useShown } from './useShown';
 
@@ -104,14 +105,15 @@ function Outlook({ reference }: { reference: Reference }) {
 type RunningTotalsProps = {
   routine: Routine;
   reference: Reference | undefined;
-  isCompact: boolean;
+  room: Room;
 };
 
 /** A countdown leads with its round and the time left, to be read from across a gym. */
-export function RunningTotals({ routine, reference, isCompact }: RunningTotalsProps) {
+export function RunningTotals({ routine, reference, room }: RunningTotalsProps) {
   const { t } = useWords();
   const { isCountdown } = rulesOf(routine);
-  const variant = isCountdown && !isCompact ? 'display' : 'figure';
+  const usual = room === 'crowded' ? 'dialog' : 'figure';
+  const variant = isCountdown && room === 'roomy' ? 'display' : usual;
   return (
     <View className="flex-row flex-wrap gap-x-2">
       {routine.rounds > 1 && (
@@ -126,7 +128,9 @@ export function RunningTotals({ routine, reference, isCompact }: RunningTotalsPr
       )}
       <Labelled label={t('workout.total')}>
         <TotalClock
-          variant={isCountdown || (isCompact && reference?.kind === 'goal') ? 'dialog' : 'figure'}
+          variant={
+            isCountdown || (room !== 'roomy' && reference?.kind === 'goal') ? 'dialog' : usual
+          }
         />
       </Labelled>
       {reference && <Outlook reference={reference} />}
