@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const CARD_CLASS = 'gap-3 rounded-card bg-card p-4';
-const ROW_CLASS = 'rounded-input bg-card px-3 py-2.5';
+const ROW_CLASS = 'flex-row items-center gap-x-2.5 rounded-input bg-card px-3 py-2.5';
 
 type CardProps = ViewProps & { title?: string; caption?: string };
 

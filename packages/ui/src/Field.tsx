@@ -4,12 +4,9 @@ import { noteTyping } from './doubleTap';
 import { FONT_CLASS, Text } from './Text';
 import { palette } from './theme/palette';
 
-export type FieldProps = TextInputProps & {
+export type InputProps = TextInputProps & {
+  /** Only spoken. */
   label: string;
-  /** Shown above the field; without it, the surroundings must say what the field is. */
-  caption?: string;
-  error?: string;
-  /** For a field too narrow for its message, which the parent then shows. */
   isInvalid?: boolean;
   /** Stays in view at its end. */
   unit?: string;
@@ -19,15 +16,6 @@ export type FieldProps = TextInputProps & {
   wraps?: boolean;
   ref?: Ref<TextInput>;
 };
-
-export function FieldError({ children }: { children: string | undefined }) {
-  if (!children) return null;
-  return (
-    <Text role="alert" variant="caption" tone="flame-text" className="px-1">
-      {children}
-    </Text>
-  );
-}
 
 function wrappingProps({ onChangeText }: TextInputProps): TextInputProps {
   return {
@@ -39,18 +27,16 @@ function wrappingProps({ onChangeText }: TextInputProps): TextInputProps {
   };
 }
 
-export function Field({
+/** The box alone: its surroundings say what it is, and show its error. */
+export function Input({
   label,
-  caption,
-  error,
-  isInvalid: isMarkedInvalid,
+  isInvalid = false,
   unit,
   isNarrow,
   wraps,
-  className = '',
+  className = 'w-full',
   ...props
-}: FieldProps) {
-  const isInvalid = isMarkedInvalid || error !== undefined;
+}: InputProps) {
   const shape = isNarrow
     ? 'rounded-tile px-0 text-center'
     : `rounded-input pl-2.5 ${unit ? 'pr-6' : 'pr-2'}`;
@@ -64,34 +50,49 @@ export function Field({
       maxFontSizeMultiplier={1.6}
       placeholderTextColor={palette['ink-faint']}
       // The margin is room for the message when a browser scrolls to the field.
-      className={`${FONT_CLASS} min-h-11 w-full border bg-shade py-2.5 text-body font-medium text-ink web:scroll-mb-32 web:resize-none ${shape} ${wraps ? 'web:field-sizing-content' : ''} ${isInvalid ? 'border-flame-text' : 'border-line'}`}
+      className={`${FONT_CLASS} min-h-11 min-w-0 border bg-shade py-2.5 text-body font-medium text-ink web:scroll-mb-32 web:resize-none ${shape} ${wraps ? 'web:field-sizing-content' : ''} ${isInvalid ? 'border-flame-text' : 'border-line'} ${unit ? 'w-full' : className}`}
       {...props}
       {...(wraps && wrappingProps(props))}
     />
   );
+  if (!unit) return input;
   return (
-    <View className={`min-w-0 gap-1 ${className}`}>
+    <View className={`justify-center ${className}`}>
+      {input}
+      <Text
+        aria-hidden
+        variant="caption"
+        tone="ink-faint"
+        maxFontSizeMultiplier={1}
+        className="pointer-events-none absolute right-2"
+      >
+        {unit}
+      </Text>
+    </View>
+  );
+}
+
+export function FieldError({ children }: { children: string | undefined }) {
+  if (!children) return null;
+  return (
+    <Text role="alert" variant="caption" tone="flame-text" className="w-full px-1">
+      {children}
+    </Text>
+  );
+}
+
+export type FieldProps = InputProps & { caption?: string; error?: string };
+
+/** An input with its caption above it and its error below. */
+export function Field({ caption, error, className = '', ...props }: FieldProps) {
+  return (
+    <View className={`gap-1 ${className}`}>
       {caption !== undefined && (
         <Text variant="caption" tone="ink-soft" className="px-1">
           {caption}
         </Text>
       )}
-      {unit === undefined ? (
-        input
-      ) : (
-        <View className="justify-center">
-          {input}
-          <Text
-            aria-hidden
-            variant="caption"
-            tone="ink-faint"
-            maxFontSizeMultiplier={1}
-            className="pointer-events-none absolute right-2"
-          >
-            {unit}
-          </Text>
-        </View>
-      )}
+      <Input isInvalid={error !== undefined} {...props} />
       <FieldError>{error}</FieldError>
     </View>
   );

@@ -2,9 +2,13 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export function IconTile({ name, isSmall }: { name: IconName; isSmall?: boolean }) {
+/** Without a label it says nothing to a screen reader. */
+type IconTileProps = { name: IconName; label?: string; isSmall?: boolean };
+
+export function IconTile({ name, label, isSmall }: IconTileProps) {
   return (
     <View
+      {...(label && { accessible: true, role: 'img', 'aria-label': label })}
       className={`items-center justify-center rounded-tile bg-flame-tint ${isSmall ? 'size-9' : 'size-11'}`}
     >
       <Icon name={name} colour="flame-fill" size={isSmall ? 18 : 22} />

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { derivedFrom, groupBy } from '../collections';
 import { RACE_STATIONS, type Exercise, type Target } from '../formats/schemas';
 import { exerciseKey, readName } from '../input/text';
 import { LIMITS } from '../limits';
@@ -22,16 +22,15 @@ const COMMON = [
 
 export type CommonExercise = (typeof COMMON)[number][0];
 
+const keyOf = derivedFrom(({ name }: Exercise) => exerciseKey(name));
+
 function firstOfEachName(exercises: readonly Exercise[]): Exercise[] {
-  return [...groupBy(exercises, ({ name }) => exerciseKey(name)).values()].flatMap(group =>
-    group.slice(0, 1),
-  );
+  return [...groupBy(exercises, keyOf).values()].flatMap(group => group.slice(0, 1));
 }
 
 /** `exercise` with the target and load last given to it among `later`, if one was. */
 export function asLastGiven(exercise: Exercise, later: readonly Exercise[]): Exercise {
-  const key = exerciseKey(exercise.name);
-  return later.findLast(({ name, target }) => target && exerciseKey(name) === key) ?? exercise;
+  return later.findLast(other => other.target && keyOf(other) === keyOf(exercise)) ?? exercise;
 }
 
 /** Latest first. */
@@ -66,7 +65,5 @@ export function withOwnNames(catalogue: readonly Exercise[], names: readonly str
 
 export function completionsOf(typed: string, catalogue: readonly Exercise[]): Exercise[] {
   const typedKey = exerciseKey(typed);
-  return typedKey === ''
-    ? []
-    : catalogue.filter(({ name }) => exerciseKey(name).includes(typedKey));
+  return typedKey === '' ? [] : catalogue.filter(exercise => keyOf(exercise).includes(typedKey));
 }

@@ -1,5 +1,5 @@
 import { formatSeconds, readTime } from '@tracker/core';
-import { Field, FieldError, Text, type FieldProps } from '@tracker/ui';
+import { FieldError, Input, Text, type FieldProps } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DASH, dotted } from '@/i18n/words';
@@ -26,28 +26,26 @@ export type FieldRowProps = Omit<FieldProps, 'label'> & {
 /** A title with a short field beside it. */
 export function FieldRow({ owner, title, detail, error, ...input }: FieldRowProps) {
   return (
-    <View className="gap-1">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant={owner ? 'label' : 'body'} tone={owner ? 'ink-soft' : 'ink'}>
-            {title}
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <View className="flex-1">
+        <Text variant={owner ? 'label' : 'body'} tone={owner ? 'ink-soft' : 'ink'}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="caption" tone="ink-faint">
+            {detail}
           </Text>
-          {detail ? (
-            <Text variant="caption" tone="ink-faint">
-              {detail}
-            </Text>
-          ) : null}
-        </View>
-        <Field
-          className="w-24"
-          label={dotted(owner, title)}
-          placeholder={DASH}
-          inputMode="numeric"
-          selectTextOnFocus
-          isInvalid={error !== undefined}
-          {...input}
-        />
+        ) : null}
       </View>
+      <Input
+        className="w-24"
+        label={dotted(owner, title)}
+        placeholder={DASH}
+        inputMode="numeric"
+        selectTextOnFocus
+        isInvalid={error !== undefined}
+        {...input}
+      />
       <FieldError>{error}</FieldError>
     </View>
   );

@@ -1,12 +1,17 @@
 import type { Ref } from 'react';
-import { FlatList, View, type FlatListProps } from 'react-native';
+import { FlatList, View, type CellRendererProps, type FlatListProps } from 'react-native';
 import { useScreenful } from '@/hooks/useScreenful';
 import { BODY_CLASS } from './Screen';
 
-// Not a `gap`: when its window ends between two rows, the list mounts all that follow.
+// Padding, not a `gap`: when its window ends between two rows, the list mounts all that follow.
+const cellOf = (className: string) =>
+  function Cell({ children, onLayout, onFocusCapture }: CellRendererProps<unknown>) {
+    return <View {...{ className, children, onLayout, onFocusCapture }} />;
+  };
+
 const KINDS = {
-  rows: { height: 68, header: { marginBottom: 6 }, Space: () => <View className="h-1.5" /> },
-  cards: { height: 230, header: { marginBottom: 12 }, Space: () => <View className="h-3" /> },
+  rows: { height: 68, header: { marginBottom: 6 }, Cell: cellOf('gap-2 pb-1.5') },
+  cards: { height: 230, header: { marginBottom: 12 }, Cell: cellOf('pb-3') },
 };
 
 type ListBodyProps<Item> = FlatListProps<Item> & {
@@ -16,14 +21,14 @@ type ListBodyProps<Item> = FlatListProps<Item> & {
 
 /** A screen's virtual list: a screenful at once, and a screen more each way. */
 export function ListBody<Item>({ of = 'rows', ...props }: ListBodyProps<Item>) {
-  const { height, header, Space } = KINDS[of];
+  const { height, header, Cell } = KINDS[of];
   const screenful = useScreenful(height);
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
       contentContainerClassName={BODY_CLASS}
       ListHeaderComponentStyle={header}
-      ItemSeparatorComponent={Space}
+      CellRendererComponent={Cell}
       // One more, so that the first scroll meets no blank.
       initialNumToRender={screenful + 1}
       maxToRenderPerBatch={screenful}

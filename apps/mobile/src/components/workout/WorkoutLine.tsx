@@ -14,7 +14,7 @@ import { View } from 'react-native';
 import { useDigests } from '@/hooks/useDigests';
 import { dotted, useWords } from '@/i18n/words';
 
-/** What a row in any list says about a workout. `leading` takes the place of the mode's icon. */
+/** The cells of a workout's row in any list. `leading` takes the place of the mode's icon. */
 export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: ReactNode }) {
   const { t, weekday, people, earlyEnd } = useWords();
   const digests = useDigests();
@@ -31,12 +31,8 @@ export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: Rea
   );
   const caveat = dotted(earlyEnd(digest), isDoubtful && t('workout.doubtful'));
   return (
-    <View className="flex-row items-center gap-2.5">
-      {leading ?? (
-        <View accessible role="img" aria-label={t(`workout.${digest.mode}`)}>
-          <IconTile isSmall name={digest.mode} />
-        </View>
-      )}
+    <>
+      {leading ?? <IconTile isSmall name={digest.mode} label={t(`workout.${digest.mode}`)} />}
       <View className="flex-1">
         <Text numberOfLines={1}>{digest.name}</Text>
         <Text variant="caption" tone="ink-faint" numberOfLines={2}>
@@ -54,7 +50,7 @@ export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: Rea
         </Text>
         {isMarked && <BestMark />}
       </View>
-    </View>
+    </>
   );
 }
 

@@ -49,8 +49,8 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
       <ReorderableList
         ref={list}
         renderScrollComponent={renderFormScroller}
-        // In a browser, a row dragged past the end would lengthen the list without limit.
-        contentContainerClassName="web:grow web:overflow-clip"
+        // A browser would lay out every flex row for each key, and grow with a row dragged past the end.
+        contentContainerClassName="web:block web:grow web:overflow-clip"
         panGesture={panGesture}
         data={ids.slice(0, ids.length - unseen)}
         onEndReached={() => setUnseen(Math.max(0, unseen - screenful))}

@@ -1,14 +1,5 @@
-import {
-  duplicateRow,
-  fieldOf,
-  isFull,
-  moveRow,
-  rulesOf,
-  withKind,
-  withNextUnit,
-  type RowField,
-} from '@tracker/core';
-import { Button, FieldError, Icon, Text, Touchable } from '@tracker/ui';
+import { duplicateRow, isFull, moveRow, rulesOf, withKind, withNextUnit } from '@tracker/core';
+import { Button, Icon, Text, Touchable } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
@@ -16,16 +7,11 @@ import { useStore } from 'zustand';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { newId } from '@/device/ids';
 import { useWords, DASH } from '@/i18n/words';
-import { useFieldError, type DraftStore } from './draftStore';
+import type { DraftStore } from './draftStore';
 import { editRow, submitName } from './rowActions';
-import { RowInput } from './RowInput';
+import { RowErrors, RowInput } from './RowInput';
 
 type RowProps = { store: DraftStore; rowId: string; index: number };
-
-/** For fields too narrow for their messages. */
-function RowError({ store, rowId, field }: Omit<RowProps, 'index'> & { field: RowField }) {
-  return <FieldError>{useFieldError(store, fieldOf({ id: rowId }, field))}</FieldError>;
-}
 
 const useUnit = ({ store, index }: RowProps) =>
   useStore(store, ({ draft }) => draft.rows[index]?.unit ?? 'reps');
@@ -48,7 +34,6 @@ function Timing(props: RowProps) {
             store={store}
             rowId={rowId}
             field={field}
-            hidesError
             className="flex-1"
             label={label}
             caption={label}
@@ -59,9 +44,7 @@ function Timing(props: RowProps) {
           />
         ))}
       </View>
-      {fields.map(([field]) => (
-        <RowError key={field} store={store} rowId={rowId} field={field} />
-      ))}
+      <RowErrors store={store} rowId={rowId} fields={['work', 'rest', 'target']} />
     </>
   );
 }
@@ -93,7 +76,6 @@ function Demand(props: RowProps) {
           store={store}
           rowId={rowId}
           field="target"
-          hidesError
           className="grow basis-16"
           selectTextOnFocus
           label={t('builder.targetOf', { number })}
@@ -115,7 +97,6 @@ function Demand(props: RowProps) {
           store={store}
           rowId={rowId}
           field="load"
-          hidesError
           className="grow basis-19"
           label={t('builder.loadOf', { number })}
           placeholder={DASH}
@@ -125,8 +106,7 @@ function Demand(props: RowProps) {
           selectTextOnFocus
         />
       </View>
-      <RowError store={store} rowId={rowId} field="target" />
-      <RowError store={store} rowId={rowId} field="load" />
+      <RowErrors store={store} rowId={rowId} fields={['target', 'load']} />
     </>
   );
 }
@@ -228,6 +208,7 @@ export function ExerciseRow({ store, rowId, index }: RowProps) {
             onPress={() => setShowsTools(!showsTools)}
           />
         </View>
+        <RowErrors store={store} rowId={rowId} fields={['name']} />
         {isTimed ? <Timing {...row} /> : <Demand {...row} />}
         {showsTools && <Tools {...row} />}
       </View>

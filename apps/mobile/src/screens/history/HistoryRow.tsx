@@ -65,7 +65,7 @@ export function HistoryRow({ digest }: { digest: Digest }) {
       <PressableCard
         isRow
         testID="history-row"
-        style={{ transform: [{ translateX: -offset }] }}
+        style={offset > 0 && { transform: [{ translateX: -offset }] }}
         onPress={open}
       >
         <WorkoutLine digest={digest} />

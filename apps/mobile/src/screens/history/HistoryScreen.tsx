@@ -6,7 +6,7 @@ import {
   type Digest,
   type Mode,
 } from '@tracker/core';
-import { Button, EmptyBox, Field, Overline } from '@tracker/ui';
+import { Button, EmptyBox, Input, Overline } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ModeChoice } from '@/components/workout/ModeChoice';
@@ -45,10 +45,10 @@ export function HistoryScreen() {
     const above = shown[index - 1];
     const heading = month(item);
     return (
-      <View className="gap-2">
+      <>
         {(!above || month(above) !== heading) && <Overline>{heading}</Overline>}
         <HistoryRow digest={item} />
-      </View>
+      </>
     );
   }
 
@@ -83,7 +83,7 @@ export function HistoryScreen() {
         ListHeaderComponent={
           <View className="gap-2">
             {digests.length > 0 && (
-              <Field
+              <Input
                 label={t('history.search')}
                 placeholder={t('history.search')}
                 inputMode="search"

@@ -30,7 +30,9 @@ export function TrashScreen() {
 
   const renderRow = ({ item }: { item: TrashedWorkout }) => (
     <Card testID="trash-row">
-      <WorkoutLine digest={item.digest} />
+      <View className="flex-row items-center gap-2.5">
+        <WorkoutLine digest={item.digest} />
+      </View>
       <Text variant="label" tone="flame-text">
         {t('history.daysLeft', { days: daysLeft(item.deletion, openedMs) })}
       </Text>

@@ -28,16 +28,16 @@ function ModeCard({ mode }: { mode: Mode }) {
     <PressableCard
       testID={`mode-${mode}`}
       isRow
-      className="grow basis-2/5 gap-1"
+      className="grow basis-2/5 flex-wrap gap-y-1"
       onPress={() => navigation.navigate('Builder', { mode })}
     >
-      <View className="flex-row items-center gap-2">
+      <View className="w-full flex-row items-center gap-2">
         <IconTile isSmall name={mode} />
         <Text variant="heading" className="shrink">
           {t(`workout.${mode}`)}
         </Text>
       </View>
-      <Text variant="caption" tone="ink-faint">
+      <Text variant="caption" tone="ink-faint" className="w-full">
         {t(`home.${mode}`)}
       </Text>
     </PressableCard>

@@ -21,7 +21,6 @@ export function Starters({ onChoose }: { onChoose: (routine: Routine) => void })
           <PressableCard
             key={routine.name}
             isRow
-            className="flex-row items-center gap-3"
             accessibilityHint={t('starters.tapToAdd')}
             testID="starter"
             onPress={() => onChoose(routine)}

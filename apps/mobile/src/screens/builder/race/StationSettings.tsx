@@ -14,7 +14,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { dotted, useWords } from '@/i18n/words';
 import { problemsOf, type DraftStore } from '../draftStore';
-import { RowInput } from '../RowInput';
+import { RowErrors, RowInput } from '../RowInput';
 
 function StationFields({ store, row }: { store: DraftStore; row: DraftRow }) {
   const { t, exerciseName } = useWords();
@@ -39,6 +39,7 @@ function StationFields({ store, row }: { store: DraftStore; row: DraftRow }) {
         {standardOf(row)?.loads &&
           field('load', t(isLoadPerHand(row) ? 'race.loadPerHand' : 'race.load'))}
       </View>
+      <RowErrors store={store} rowId={row.id} fields={['target', 'load']} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import {
   type Participant,
   type ValueCell,
 } from '@tracker/core';
-import { Field, FieldError, Text } from '@tracker/ui';
+import { FieldError, Input, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { FieldRow } from '@/components/form/FieldRow';
 import type { Inputs } from '@/hooks/useInputs';
@@ -51,7 +51,7 @@ function GridCell({ label, ...field }: ValueFieldProps & { label: string }) {
   const { lastRound, error, input } = useValueField(field);
   return (
     <View className="flex-1">
-      <Field isNarrow label={label} isInvalid={error !== undefined} {...input} />
+      <Input isNarrow label={label} isInvalid={error !== undefined} {...input} />
       {field.cell.round > 1 && (
         <Text
           variant="small"
