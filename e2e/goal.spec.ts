@@ -150,6 +150,21 @@ test('a past result is typed in, counts like a timed race and can be corrected',
   await app.shows({ 'recent-row': [/1:20:00Best$/, /Entered · Corrected1:24:37$/] });
 });
 
+test('a half-entered result survives a kill, and one that was discarded stays away', async ({
+  app,
+}) => {
+  await app.open();
+  await app.tap('tab-history', 'add-result', 'result-proMen');
+  await app.id('result-time').nth(1).fill('430');
+  await app.killAndRelaunch(600);
+  await app.shows({ 'result-total': '4:30' });
+  await expect(app.id('result-proMen')).toBeChecked();
+  await app.button('Back').click();
+  await app.tap('dialog-confirm');
+  await app.killAndRelaunch();
+  await app.shows({ 'home-start': 'Start workout', 'result-total': [] });
+});
+
 test('a paste fills the splits in, from any field, or says why not', async ({ app }) => {
   const times = Array.from({ length: 16 }, (_, phase) => formatSeconds(250 + phase));
   await app.open();

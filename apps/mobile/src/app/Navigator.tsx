@@ -16,7 +16,7 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { StoryScreen } from '@/screens/story/StoryScreen';
 import { SummaryScreen } from '@/screens/summary/SummaryScreen';
 import { TrendScreen } from '@/screens/trend/TrendScreen';
-import { takeKeptBuilder } from '@/stores/builder';
+import { takeKeptForms } from '@/stores/keptForms';
 import { useLive } from '@/stores/live';
 import { Tabs } from './Tabs';
 
@@ -39,12 +39,13 @@ const LIVE_OPTIONS = {
 
 /** Where the user was when the app was closed, if that was in the middle of something. */
 function openingState(): InitialState {
-  const kept = takeKeptBuilder();
+  const { builder: kept, entry } = takeKeptForms();
   const params = kept && { mode: kept.draft.mode, templateId: kept.templateId, kept };
   return {
     routes: [
       { name: 'Tabs' },
       ...(params ? [{ name: 'Builder', params }] : []),
+      ...(entry ? [{ name: 'Entry', params: { kept: entry } }] : []),
       ...(useLive.getState().live ? [{ name: 'Live' }] : []),
     ],
   };

@@ -1,12 +1,13 @@
 import {
   completeSession,
   followsTemplate,
+  FORMATS,
   progressOf,
   type Progress,
   type SavedSession,
   type Session,
 } from '@tracker/core';
-import { createSavedBuilder } from './builder';
+import { createKeptForm } from './keptForm';
 import type { KeyValue } from './keyValue';
 import { createPreferences } from './preferences';
 import { createSessions } from './sessions';
@@ -96,7 +97,8 @@ export function createDatabase({
     trash,
     templates,
     preferences: createPreferences(storage),
-    builder: createSavedBuilder(storage),
+    builder: createKeptForm(storage, 'builder', FORMATS.builder),
+    entry: createKeptForm(storage, 'entry', FORMATS.entry),
     complete,
     purge,
     /** Makes a completed workout live again. Its template stays frozen. */

@@ -3,6 +3,7 @@ import { bestFor, breakdownOf, personalWorkouts, personResults, progressOf } fro
 import { loadSamples } from '@/device/heart/vault';
 import { phone } from '@/device/testing/secureDevice';
 import format1 from './testing/format-1.json';
+import entryAndPace from './testing/format-2-entry-and-pace.json';
 import goalsAndClasses from './testing/format-2-goals-and-classes.json';
 import format2 from './testing/format-2.json';
 import { launchOn, memoryDisk } from './testing/memoryDisk';
@@ -198,4 +199,13 @@ test('format 2 opens with its goals, EMOMs, entered results, classes and half-bu
     { open: { kind: 'preStart' } },
   ]);
   expect(database.heard.unreadable).toEqual([]);
+});
+
+test('format 2 opens with its half-entered result and the last group’s pace', () => {
+  const database = launchOn(memoryDisk(entryAndPace.storage));
+  expect(database.entry.read()).toMatchObject({
+    routine: { runPct: 50 },
+    typed: { 'split 1': '430' },
+  });
+  expect(database.preferences.read().lastPace).toEqual({ gapSec: 30, isFinishOnly: true });
 });

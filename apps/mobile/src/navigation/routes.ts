@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import { createNavigationContainerRef, useNavigation } from '@react-navigation/native';
-import type { Mode, SavedBuilder } from '@tracker/core';
+import type { Mode, SavedBuilder, SavedEntry } from '@tracker/core';
 
 export type TabRoutes = {
   Home: undefined;
@@ -25,7 +25,7 @@ export type Routes = {
   Correction: { workoutId: string; stepId?: string };
   LineUp: { workoutId: string };
   People: undefined;
-  Entry: undefined;
+  Entry: { kept: SavedEntry } | undefined;
   Trend: { workoutId: string; stepId: string };
   Story: { workoutId: string };
   Comparison: { workoutIds: string[] };

@@ -44,8 +44,16 @@ export const savedBuilderSchema = v.object({
   goal: v.optional(goalDraftSchema),
 });
 
+/** The same for the form of a past race. */
+export const savedEntrySchema = v.object({
+  id: v.string(),
+  routine: routineSchema,
+  typed: v.record(v.string(), v.string()),
+});
+
 export type Draft = v.InferOutput<typeof draftSchema>;
 export type DraftRow = v.InferOutput<typeof draftRowSchema>;
 export type LineUp = v.InferOutput<typeof lineUpSchema>;
 export type GoalDraft = v.InferOutput<typeof goalDraftSchema>;
 export type SavedBuilder = v.InferOutput<typeof savedBuilderSchema>;
+export type SavedEntry = v.InferOutput<typeof savedEntrySchema>;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { savedBuilderSchema } from './draftSchemas';
+import { savedBuilderSchema, savedEntrySchema } from './draftSchemas';
 import type { Format, Migration } from './format';
 import { deletionFrom1, sessionFrom1, workoutFrom1 } from './fromVersion1';
 import {
@@ -65,5 +65,6 @@ export const FORMATS = {
   trash: format(deletionSchema, deletionFrom1),
   preferences: format(preferencesSchema),
   builder: format(savedBuilderSchema),
+  entry: format(savedEntrySchema),
   latestDate: format(v.number()),
 };

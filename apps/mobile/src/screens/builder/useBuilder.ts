@@ -13,7 +13,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
-import { forgetBuilder, keepBuilder } from '@/stores/builder';
+import { forgetBuilder, keepBuilder } from '@/stores/keptForms';
 import { useLive } from '@/stores/live';
 import {
   goalIn,

@@ -1,6 +1,6 @@
 import { entryField, LOAD_PRESETS, stepsToDo, withDivision } from '@tracker/core';
 import { Card, Choice, Disclosure, Field, Note } from '@tracker/ui';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { DateField, FigureRow, SaveBar } from '@/components/form/ResultFields';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
@@ -10,8 +10,9 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { saveWorkout } from '@/stores/history';
+import { forgetEntry, keepEntry } from '@/stores/keptForms';
 import { usePreferences } from '@/stores/preferences';
-import { createEntryStore, PASTE_FIELD, type EntryStore } from './entryStore';
+import { contentToKeep, createEntryStore, PASTE_FIELD, type EntryStore } from './entryStore';
 
 type Props = { store: EntryStore };
 
@@ -111,16 +112,24 @@ function Times({ store }: Props) {
   );
 }
 
-export function EntryScreen({ navigation }: ScreenProps<'Entry'>) {
+export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
   const { t } = useWords();
   const inputs = useInputs();
   const division = usePreferences(preferences => preferences.raceDivision);
   const [store] = useState(() =>
-    createEntryStore({ name: t('entry.name'), owner: t('common.me'), division }, inputs),
+    createEntryStore(
+      { name: t('entry.name'), owner: t('common.me'), division, ...route.params },
+      inputs,
+    ),
+  );
+  useEffect(
+    () => store.subscribe(({ draft, isEdited }) => isEdited && keepEntry(contentToKeep(draft))),
+    [store],
   );
   const leave = useLeaveGuard(
-    useStore(store, state => state.isEdited),
+    useStore(store, state => state.isEdited) || route.params !== undefined,
     t('entry.leaveBody'),
+    forgetEntry,
   );
   const pasteProblem = useStore(store, ({ draft }) => draft.pasteProblem);
 

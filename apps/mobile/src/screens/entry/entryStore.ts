@@ -9,6 +9,7 @@ import {
   type EntryDraft,
   type Problem,
   type Routine,
+  type SavedEntry,
 } from '@tracker/core';
 import { createResultForm } from '@/components/form/resultForm';
 import { newId } from '@/device/ids';
@@ -35,9 +36,18 @@ function withText(draft: Draft, field: string, text: string): Draft {
   };
 }
 
-type Origin = { name: string; owner: string; division: Division | undefined };
+/** A paste has gone into the times, or else was refused. */
+export function contentToKeep({
+  id,
+  routine,
+  typed: { [PASTE_FIELD]: _, ...typed },
+}: Draft): SavedEntry {
+  return { id, routine, typed };
+}
 
-export function createEntryStore({ name, owner, division }: Origin, inputs: Inputs) {
+type Origin = { name: string; owner: string; division: Division | undefined; kept?: SavedEntry };
+
+export function createEntryStore({ name, owner, division, kept }: Origin, inputs: Inputs) {
   const race: Routine = {
     name,
     mode: 'race',
@@ -52,6 +62,7 @@ export function createEntryStore({ name, owner, division }: Origin, inputs: Inpu
     participants: [{ id: newId(), name: owner, isOwner: true }],
     typed: {},
     now: localStartOf(new Date()),
+    ...kept,
   };
   const form = createResultForm(first, { read: readEntry, withText }, inputs);
   return {
