@@ -8,13 +8,14 @@ import { readRoundValue, rowKey } from '../live/roundValues';
 import { isFinalStep, stepAfter, stepsOf, stepsToDo, type Place, type Step } from '../plan/steps';
 import { DAY_MS, MINUTE_MS, wholeSeconds } from '../seconds';
 import { LONGEST_ACTIVE_TRANSITION_MS, splitAt } from './breakdown';
+import { readTransitions } from './entry';
 import { localMsOf, resultOf } from './revision';
 import { pausedMsOf, withBoundaryAt, withLength, withPausedMs } from './stretches';
 
 /** The correction screen's content. A field that was not typed in keeps its milliseconds. */
 export type CorrectionDraft = {
   workout: Workout;
-  /** By field: `name`, `note`, `date`, `timeOfDay`, or one of `FIELDS`. */
+  /** By field: `name`, `note`, `date`, `timeOfDay`, an entered result's `transitions`, or one of `FIELDS`. */
   typed: Readonly<Record<string, string>>;
   /** By step id, whether the phase was left unfinished. */
   cuts: Readonly<Record<string, boolean>>;
@@ -250,7 +251,11 @@ export const readCorrection = derivedFrom((draft: CorrectionDraft): FormReading<
   const startedAt = readStart(form, draft);
   const noteText = typed.note ?? before.note ?? '';
   const note = isBlank(noteText) ? undefined : form.take('note', readName(noteText, LIMITS.note));
-  const phases = readPhases(form, draft);
+  const timed = readPhases(form, draft);
+  const phases =
+    typed.transitions === undefined
+      ? timed
+      : readTransitions(form, workout.routine, timed, typed.transitions);
   const correction: Result = {
     ...before,
     name: name ?? before.name,

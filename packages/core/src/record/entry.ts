@@ -30,15 +30,24 @@ function readStart(form: Form, { typed, now }: EntryDraft): LocalStart {
   return { ...now, startedAt: new Date(startMs).toISOString() };
 }
 
-/** Only their total is known, so they share it evenly. */
-function transitionsOf(routine: Routine, seconds: number): Map<Step, number> {
+/** The phases with transitions of the typed total. Only that is known, so they share it evenly. */
+export function readTransitions(
+  form: Form,
+  routine: Routine,
+  phases: readonly Phase[],
+  typed: string,
+): Phase[] {
+  const seconds = form.take('transitions', readTimeOrZero(typed)) ?? 0;
   const taken = segmentsOf(routine).filter(({ of, scale }) => of === 'transition' && scale > 0);
   const steps = taken.length > 0 ? taken.map(({ step }) => step) : stepsToDo(routine).slice(0, -1);
   const shares = apportion(
     seconds,
     steps.map(() => (seconds * 1000) / steps.length),
   );
-  return new Map(steps.map((step, index) => [step, (shares[index] ?? 0) * 1000]));
+  return phases.map(({ transition: _, ...phase }) => {
+    const share = shares[steps.findIndex(({ id }) => id === phase.stepId)];
+    return share ? { ...phase, transition: { ms: share * 1000 } } : phase;
+  });
 }
 
 /** The race as it would be saved. Problems are keyed by field. */
@@ -48,21 +57,11 @@ export const readEntry = derivedFrom((draft: EntryDraft): FormReading<Workout> =
   const start = readStart(form, draft);
   const steps = stepsToDo(routine);
   if (steps.length === 0) form.refuse('scaling', { code: 'nothingToDo' });
-  const seconds = steps.map(step =>
-    form.take(entryField(step), readPositiveTime(typed[entryField(step)] ?? '')),
-  );
-  const transitions = transitionsOf(
-    routine,
-    form.take('transitions', readTimeOrZero(typed.transitions ?? '')) ?? 0,
-  );
-  const phases = steps.map((step, index): Phase => {
-    const ms = transitions.get(step);
-    return {
-      stepId: step.id,
-      ms: (seconds[index] ?? 0) * 1000,
-      ...(ms ? { transition: { ms } } : {}),
-    };
+  const splits = steps.map((step): Phase => {
+    const seconds = form.take(entryField(step), readPositiveTime(typed[entryField(step)] ?? ''));
+    return { stepId: step.id, ms: (seconds ?? 0) * 1000 };
   });
+  const phases = readTransitions(form, routine, splits, typed.transitions ?? '');
   const timeline = { participantIds: participants.map(person => person.id), phases };
   return form.close({
     id,

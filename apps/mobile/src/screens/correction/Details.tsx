@@ -1,7 +1,7 @@
-import { resultOf } from '@tracker/core';
+import { breakdownOf, formatSeconds, resultOf } from '@tracker/core';
 import { Card } from '@tracker/ui';
 import { View } from 'react-native';
-import { DateField, TextField } from '@/components/form/ResultFields';
+import { DateField, TextField, TransitionsRow } from '@/components/form/ResultFields';
 import { useWords } from '@/i18n/words';
 import type { CorrectionStore } from './correctionStore';
 
@@ -42,6 +42,13 @@ export function Details({ store }: { store: CorrectionStore }) {
         autoCorrect
         testID="edit-note"
       />
+      {store.workout.isEntered && (
+        <TransitionsRow
+          store={store}
+          textOf={workout => formatSeconds(breakdownOf(workout).seconds.transition)}
+          testID="edit-transitions"
+        />
+      )}
     </Card>
   );
 }

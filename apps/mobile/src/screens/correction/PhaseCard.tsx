@@ -109,7 +109,7 @@ function Transition({ store, step, name }: StepProps) {
   const place: Place = { step, of: 'transition' };
   const title = between(routine, 'transition');
   const wasTaken = splitAt(store.workout, step)?.transition !== undefined;
-  if (store.workout.recorded.timelines[0].isUnsplit) return null;
+  if (store.workout.isEntered || store.workout.recorded.timelines[0].isUnsplit) return null;
   if (!wasTaken && !(rulesOf(routine).hasTransitions && stepAfter(routine, step))) return null;
   return (
     <View className="gap-2 border-t border-line pt-3">

@@ -2,7 +2,7 @@ import { entryField, LOAD_PRESETS, stepsToDo, withDivision } from '@tracker/core
 import { Card, Choice, Disclosure, Field, Note } from '@tracker/ui';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { DateField, FigureRow, SaveBar } from '@/components/form/ResultFields';
+import { DateField, FigureRow, SaveBar, TransitionsRow } from '@/components/form/ResultFields';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { ScalingFields } from '@/components/workout/ScalingFields';
 import { useInputs } from '@/hooks/useInputs';
@@ -100,14 +100,7 @@ function Times({ store }: Props) {
           />
         );
       })}
-      <FigureRow
-        store={store}
-        field="transitions"
-        title={t('workout.transitions')}
-        detail={t('entry.together')}
-        enterKeyHint="done"
-        testID="result-transitions"
-      />
+      <TransitionsRow store={store} testID="result-transitions" />
     </Card>
   );
 }
