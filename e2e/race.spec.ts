@@ -114,6 +114,16 @@ test('Compare from a race keeps its scaling in view where there is room', async 
   await expect(app.id('race-combination').first()).toBeInViewport({ ratio: 1 });
 });
 
+test('many scalings leave room for the one that is chosen', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.open(database => {
+    for (const day of [1, 2, 3, 4, 5]) record(database, raceOf(100, 20 * day), raceScript(), day);
+  });
+  await app.tap('tab-analysis');
+  await app.id('race-combination').filter({ hasText: '100/40 % (1)' }).click();
+  await expect(app.id('race-progress')).toBeInViewport({ ratio: 1 });
+});
+
 test('a real race gives back every split through the screens', async ({ app }) => {
   test.skip(!hasRecordings, 'The recordings are not here');
   const [{ script, splits, total, transitions }] = recordedRaces();

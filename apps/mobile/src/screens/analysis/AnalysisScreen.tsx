@@ -33,6 +33,9 @@ type Selection = { mode?: Mode; combination?: string; ids: string[]; firstId?: s
 /** The screen's bars and two rows: the header gives up what a preselected workout needs to be in view. */
 const BESIDES_HEADER = 400;
 
+/** Spelt out, each combination takes a line. */
+const MOST_SPELT_OUT = 3;
+
 type CandidateProps = {
   digest: Digest;
   isChosen: boolean;
@@ -73,9 +76,11 @@ function Combinations({
   onChange: (key: string) => void;
 }) {
   const { t, scaling } = useWords();
-  const options = raceCombinations(digests).map(combination => ({
+  const combinations = raceCombinations(digests);
+  const isShort = combinations.length > MOST_SPELT_OUT;
+  const options = combinations.map(combination => ({
     value: scalingKey(combination),
-    label: `${scaling(combination)} (${combination.count})`,
+    label: `${isShort ? t('workout.shortScaling', combination) : scaling(combination)} (${combination.count})`,
     testID: 'race-combination',
   }));
   if (options.length === 0) return null;
