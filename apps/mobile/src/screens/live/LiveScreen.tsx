@@ -129,12 +129,11 @@ function SharedPhases() {
     >
       <Ticks routine={routine} />
       <UnsavedNotice />
-      {isOnSide && <RecoveryOffer />}
+      <RecoveryOffer />
       <PhaseHeading room={room} />
       <PhaseClock
         isCompact={participants.length > MOST_UNCROWDED || (height < SHORT_HEIGHT && !isOnSide)}
       />
-      {!isOnSide && <RecoveryOffer />}
       {participants.length > 1 && (
         <ChipGrid
           participants={participants}
