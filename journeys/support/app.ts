@@ -2,7 +2,7 @@ import { format } from 'node:util';
 import { Platform } from 'react-native';
 import { emit, handset, resetHandset } from '@/device/testing/handset';
 import { phone as secureDevice } from '@/device/testing/secureDevice';
-import { closeWindow, killProcess, openWindow, rendering, startProcess } from './process';
+import { killProcess, rendering, startProcess } from './process';
 import {
   eventOf,
   layOutNewViews,
@@ -121,15 +121,6 @@ export const app = {
       ['Release', 40 + distance],
     ])
       await app.send(target, `onResponder${handler}`, { pageX });
-  },
-  /** On Android the window goes, and a process that plays sound lives on. */
-  async swipeAwayFor(seconds) {
-    closeWindow();
-    await jest.advanceTimersByTimeAsync(seconds * 1000);
-  },
-  async reopen() {
-    openWindow();
-    await settle();
   },
   async killAndRelaunch(secondsLater = 0) {
     killProcess();

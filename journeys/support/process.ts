@@ -13,12 +13,6 @@ export function startProcess(wallMs) {
   jest.useFakeTimers({ now: wallMs, doNotFake: ['nextTick', 'queueMicrotask'] });
 
   jest.requireActual('../../apps/mobile/index');
-  openWindow();
-}
-
-export const closeWindow = () => rendering.screen.unmount();
-
-export function openWindow() {
   const [[App]] = jest.requireMock('expo/src/launch/registerRootComponent').mock.calls;
   rendering.render(jest.requireActual('react').createElement(App));
 }

@@ -1,11 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardRoot } from '@/device/keyboard';
 import { WordsProvider } from '@/i18n/words';
-import { countWindow } from '@/stores/windows';
 import { ConfirmHost } from './ConfirmHost';
 import { CrashBoundary } from './CrashBoundary';
 import { useLaunchStage } from './launch';
@@ -15,7 +13,6 @@ import { Toasts } from './Toasts';
 
 export function App() {
   const stage = useLaunchStage();
-  useEffect(countWindow, []);
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -6,7 +6,6 @@ import { holdAudio } from '@/device/sound/hold';
 import { stopSpeaking } from '@/device/speech';
 import { useIsMuted } from '@/stores/mute';
 import { usePreferences } from '@/stores/preferences';
-import { useWindowCount } from '@/stores/windows';
 import { liveNow } from './liveClock';
 import { isAudible, signalCue } from './signals';
 
@@ -75,5 +74,4 @@ export function startCueScheduler() {
   onForegroundChange(isForeground => isForeground && playWhatIsDue());
   useIsMuted.subscribe(matchSettings);
   usePreferences.subscribe(matchSettings);
-  useWindowCount.subscribe(matchSettings);
 }

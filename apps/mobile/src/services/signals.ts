@@ -20,7 +20,6 @@ import { openWorkout, useHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { useIsMuted } from '@/stores/mute';
 import { usePreferences } from '@/stores/preferences';
-import { useWindowCount } from '@/stores/windows';
 
 type Feel = Parameters<typeof buzz>[0];
 
@@ -37,8 +36,7 @@ const SIGNALS: Record<CueKind, { beep?: Beep; feel?: Feel }> = {
   resume: { feel: 'toggle' },
 };
 
-export const isAudible = () =>
-  usePreferences.getState().soundOn && !useIsMuted.getState() && useWindowCount.getState() > 0;
+export const isAudible = () => usePreferences.getState().soundOn && !useIsMuted.getState();
 
 const hasVoiceOn = () => isAudible() && usePreferences.getState().voiceOn;
 
