@@ -6,36 +6,44 @@ const SIDE = 100;
 
 const boxAt = left => () => ({ left, right: left + SIDE, top: 0, bottom: SIDE });
 
-/** Lays these controls of Live out side by side, and gives a finger for each. */
-export function placeInRow(...testIds) {
-  const children = testIds.map((testId, place) =>
-    Object.assign(app.one(testId).parent.instance, { getBoundingClientRect: boxAt(place * SIDE) }),
+/**
+ * Lays controls of Live out side by side, with a finger for each. Gives a player of scripts, in
+ * which a finger's number puts it down or lifts it, and `'3 s'` lets time pass.
+ */
+export function fingersOn(...targets) {
+  const views = targets.map(app.one);
+  const leftOf = view => views.indexOf(view) * SIDE;
+  const children = views.map(view =>
+    Object.assign(view.parent.instance, { getBoundingClientRect: boxAt(leftOf(view)) }),
   );
   const surface = { children, getBoundingClientRect: boxAt(0) };
-  let down = [];
+  const down = new Set();
   let responder;
 
-  function touchesFor(changedId) {
-    const touchOn = testId => {
-      const identifier = testIds.indexOf(testId);
-      const pageX = (identifier + 0.5) * SIDE;
-      return { identifier, pageX, pageY: SIDE / 2, timestamp: performance.now() };
+  const touchOf = identifier => ({
+    identifier,
+    pageX: leftOf(views[identifier]) + SIDE / 2,
+    pageY: SIDE / 2,
+    timestamp: performance.now(),
+  });
+
+  async function landOrLift(finger) {
+    const lifts = down.delete(finger);
+    if (!lifts) down.add(finger);
+    const event = {
+      ...touchOf(finger),
+      changedTouches: [touchOf(finger)],
+      touches: [...down].map(touchOf),
     };
-    const changed = touchOn(changedId);
-    return { ...changed, changedTouches: [changed], touches: down.map(touchOn) };
+    if (lifts && responder) await app.send(responder, 'onResponderRelease', event);
+    if (lifts) responder = undefined;
+    else if (!responder)
+      await app.send((responder = views[[...down][0]]), 'onResponderGrant', event);
+    await app.send('live-surface', lifts ? 'onTouchEnd' : 'onTouchStart', event, surface);
   }
 
-  return {
-    async land(testId) {
-      down.push(testId);
-      if (!responder) await app.send((responder = down[0]), 'onResponderGrant', touchesFor(testId));
-      await app.send('live-surface', 'onTouchStart', touchesFor(testId), surface);
-    },
-    async lift(testId) {
-      down = down.filter(other => other !== testId);
-      if (responder) await app.send(responder, 'onResponderRelease', touchesFor(testId));
-      responder = undefined;
-      await app.send('live-surface', 'onTouchEnd', touchesFor(testId), surface);
-    },
+  return async (...script) => {
+    for (const entry of script)
+      await (typeof entry === 'number' ? landOrLift(entry) : app.wait(parseFloat(entry)));
   };
 }

@@ -7,7 +7,7 @@ import { followFingers, SLIDE_ALLOWANCE, touchOf, type Fingers, type Touch } fro
 
 const SurfaceFingers = createContext<Fingers | undefined>(undefined);
 
-/** A whole screen that is used on the move: its controls take sliding thumbs, and several at once. */
+/** A whole screen that is used on the move: a contact elsewhere costs its controls no tap. */
 export function TouchSurface(props: ViewProps) {
   const [fingers] = useState(followFingers);
   return (
@@ -21,10 +21,20 @@ export type TouchableProps = Omit<PressableProps, 'onPress'> & {
   onPress?: () => void;
   /** For steppers and Back, which are meant to be tapped quickly. */
   repeats?: boolean;
+  /** On a `TouchSurface`, for what is pressed on the move. */
+  allowsSliding?: boolean;
+  /** On a `TouchSurface`, several such controls can be pressed at once. */
+  allowsSeveral?: boolean;
 };
 
 /** Every control is one of these, so that a double tap acts once whatever lies under its second touch. */
-export function Touchable({ onPress, repeats = false, ...props }: TouchableProps) {
+export function Touchable({
+  onPress,
+  repeats = false,
+  allowsSliding,
+  allowsSeveral,
+  ...props
+}: TouchableProps) {
   const control = useId();
   const fingers = use(SurfaceFingers);
 
@@ -38,9 +48,9 @@ export function Touchable({ onPress, repeats = false, ...props }: TouchableProps
   }
 
   const onSurface = fingers && {
-    pressRetentionOffset: SLIDE_ALLOWANCE,
+    pressRetentionOffset: allowsSliding ? SLIDE_ALLOWANCE : undefined,
     ref(view: View | null) {
-      if (view && onPress) fingers.presses.set(view, press);
+      if (view && onPress) fingers.controls.set(view, { press, allowsSliding, allowsSeveral });
     },
   };
   return <Pressable onPress={onPress && pressUnlessFollowed} {...onSurface} {...props} />;

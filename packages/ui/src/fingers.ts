@@ -2,6 +2,8 @@ import { Platform, type GestureResponderEvent, type NativeTouchEvent } from 'rea
 
 /** A wet thumb slides: the press still counts this far outside the control. */
 export const SLIDE_ALLOWANCE = 60;
+/** Further than this, a finger has swiped or a control has scrolled. */
+const SLOP = 10;
 /** Of several contacts, one that stays this long is a palm or a drop. */
 const RESTING_MS = 1500;
 
@@ -9,8 +11,13 @@ export type Touch = Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'>;
 
 type Box = Pick<DOMRect, 'top' | 'bottom' | 'left' | 'right'>;
 type ViewNode = { children: ArrayLike<ViewNode>; getBoundingClientRect: () => Box };
-type Control = { view: ViewNode; top: number };
-type Finger = { landing: Touch; control?: Control };
+type Control = {
+  press: (touch: Touch) => void;
+  allowsSliding?: boolean;
+  allowsSeveral?: boolean;
+};
+type Hit = { view: ViewNode; top: number };
+type Finger = { landing: Touch; hit?: Hit };
 
 export type Fingers = ReturnType<typeof followFingers>;
 
@@ -36,7 +43,7 @@ const topOf = (view: ViewNode) => view.getBoundingClientRect().top;
  * time, and Android sends every finger to the view under the first.
  */
 export function followFingers() {
-  const presses = new WeakMap<ViewNode, (touch: Touch) => void>();
+  const controls = new WeakMap<ViewNode, Control>();
   const fingers = new Map<NativeTouchEvent['identifier'], Finger>();
   let areSeveral = false;
 
@@ -44,9 +51,24 @@ export function followFingers() {
   const isInCharge = () => areSeveral || Platform.OS === 'web';
 
   /** Goes down through the topmost views, so that it finds nothing covered or scrolled away. */
-  function controlAt(parent: ViewNode, touch: Touch, page: Box): Control | undefined {
+  function controlAt(parent: ViewNode, touch: Touch, page: Box): Hit | undefined {
     const view = Array.from(parent.children).findLast(child => distanceTo(child, touch, page) <= 0);
-    return view && (presses.has(view) ? { view, top: topOf(view) } : controlAt(view, touch, page));
+    return view && (controls.has(view) ? { view, top: topOf(view) } : controlAt(view, touch, page));
+  }
+
+  function isTap({ view, top }: Hit, landing: Touch, lift: Touch, page: Box): boolean {
+    const isNear = controls.get(view)?.allowsSliding
+      ? distanceTo(view, lift, page) <= SLIDE_ALLOWANCE
+      : Math.hypot(lift.pageX - landing.pageX, lift.pageY - landing.pageY) <= SLOP;
+    const wasResting = areSeveral && lift.timestamp - landing.timestamp > RESTING_MS;
+    return isNear && !wasResting && Math.abs(topOf(view) - top) <= SLOP;
+  }
+
+  /** A flat hand is one press. */
+  function dropOthersAfter(pressed: ViewNode) {
+    const countsToo = (view: ViewNode) =>
+      view !== pressed && [view, pressed].every(one => controls.get(one)?.allowsSeveral);
+    for (const [id, { hit }] of fingers) if (!hit || !countsToo(hit.view)) fingers.delete(id);
   }
 
   function onTouchStart(event: GestureResponderEvent) {
@@ -56,22 +78,20 @@ export function followFingers() {
       fingers.set(touch.identifier, { landing: touchOf(event, touch) });
     if (!isInCharge()) return;
     for (const finger of fingers.values())
-      finger.control ??= controlAt(surface, finger.landing, surface.getBoundingClientRect());
+      finger.hit ??= controlAt(surface, finger.landing, surface.getBoundingClientRect());
   }
 
   function onTouchEnd(event: GestureResponderEvent) {
-    for (const lifted of event.nativeEvent.changedTouches) {
-      const finger = fingers.get(lifted.identifier);
-      if (!finger?.control) continue;
+    for (const touch of event.nativeEvent.changedTouches) {
+      const finger = fingers.get(touch.identifier);
+      if (!finger?.hit) continue;
       // In place of a browser's click.
       if (event.cancelable) event.preventDefault();
-      const { view, top } = finger.control;
-      const touch = touchOf(event, lifted);
-      const distance = distanceTo(view, touch, event.currentTarget.getBoundingClientRect());
-      const wasResting = areSeveral && touch.timestamp - finger.landing.timestamp > RESTING_MS;
-      // A pressed control shrinks a little; one that moved further was scrolled.
-      const wasScrolled = Math.abs(topOf(view) - top) >= 8;
-      if (distance <= SLIDE_ALLOWANCE && !wasResting && !wasScrolled) presses.get(view)?.(touch);
+      const { hit, landing } = finger;
+      const lift = touchOf(event, touch);
+      if (!isTap(hit, landing, lift, event.currentTarget.getBoundingClientRect())) continue;
+      dropOthersAfter(hit.view);
+      controls.get(hit.view)?.press(lift);
     }
     forget(event);
   }
@@ -80,5 +100,5 @@ export function followFingers() {
     for (const { identifier } of nativeEvent.changedTouches) fingers.delete(identifier);
   }
 
-  return { presses, isInCharge, handlers: { onTouchStart, onTouchEnd, onTouchCancel: forget } };
+  return { controls, isInCharge, handlers: { onTouchStart, onTouchEnd, onTouchCancel: forget } };
 }

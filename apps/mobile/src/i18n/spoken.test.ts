@@ -68,7 +68,8 @@ describe('a race', () => {
     [[235, 'endPhase'], 'Run 1, three fifty-five, one oh five ahead. Next: Ski erg, one kilometre'],
     [[300, 'endPhase', 9, 'next'], 'Ski erg, one kilometre'],
     [[300, 'next', 5, 'undo'], 'Run 1, one kilometre'],
-    [[300, 'pause'], undefined],
+    [[300, 'pause'], 'Paused'],
+    [[300, 'pause', 20, 'resume'], 'Resumed. Run 1'],
     [[30, 'finish'], 'Finished. thirty seconds'],
     [
       splitsScript(Array(11).fill(60)),

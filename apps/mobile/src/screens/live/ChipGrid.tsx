@@ -76,6 +76,8 @@ export function PersonChip({
       role={role}
       aria-checked={role === 'checkbox' ? isDone : undefined}
       testID="participant-chip"
+      allowsSliding
+      allowsSeveral
       onPress={onPress}
       className={`items-center justify-center rounded-tile border border-charcoal-raised px-0.5 ${isDone ? 'bg-chalk' : isDimmed ? '' : 'bg-charcoal-raised'} ${isDimmed ? '' : PRESS_CLASS}`}
       style={{ minHeight }}

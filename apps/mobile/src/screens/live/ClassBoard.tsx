@@ -98,6 +98,7 @@ function WrongTap() {
       role="switch"
       aria-checked={isOn}
       disabled={!isOn && !isAllowed}
+      allowsSliding
       testID="live-wrong-tap"
       onPress={() => useMovingBack.setState(!isOn)}
     />

@@ -15,6 +15,7 @@ export function Control({ type, ...props }: ButtonProps & { type: CommandType })
       size="stacked"
       look="onDark"
       className="flex-1"
+      allowsSliding
       onPress={() => send({ type })}
       {...props}
     />

@@ -1,6 +1,6 @@
 import { SlideToAct, Text, Touchable } from '@tracker/ui';
-import { useEffect } from 'react';
-import { BackHandler, Platform, View, type GestureResponderEvent } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { buzz } from '@/device/haptics';
@@ -13,16 +13,12 @@ const SCREEN_READER_ACTIONS = [{ name: 'activate' }];
 
 const next = () => send({ type: 'next' });
 
-/** Beside another contact it is a grip or, on Android, a touch that was meant for the slider. */
-function nextIfAlone({ nativeEvent }: GestureResponderEvent) {
-  if (nativeEvent.touches.length <= 1) next();
-}
-
 /** Takes every touch, and Android's Back, while the clocks stay in view. A long hold is Next. */
 export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
   const { t } = useWords();
   const { bottom, right } = useSafeAreaInsets();
   const { sideWidth } = useLiveLayout();
+  const contacts = useRef(0);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
@@ -34,14 +30,25 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
     onUnlock();
   }
 
+  // Beside another contact it is a grip or, on Android, a touch that was meant for the slider.
+  function nextIfAlone() {
+    if (contacts.current <= 1) next();
+  }
+
   // Both lie where the controls were.
   const place = {
     className: `px-4 ${sideWidth ? 'self-end' : PAGE_CLASS}`,
     style: { width: sideWidth, marginRight: right },
   };
   return (
-    <View className="absolute inset-0 web:touch-none" style={{ paddingBottom: bottom + 12 }}>
+    <View
+      className="absolute inset-0 web:touch-none"
+      style={{ paddingBottom: bottom + 12 }}
+      testID="live-locked"
+      onTouchStart={({ nativeEvent }) => (contacts.current = nativeEvent.touches.length)}
+    >
       <Touchable
+        allowsSliding
         role="button"
         testID="live-hold"
         className="flex-1 justify-end pb-8"
