@@ -33,9 +33,9 @@ function aimAtSomething({ roll, avoided, favoured }) {
   return control.contains(document.elementFromPoint(x, y)) && { x, y, name: nameOf(control) };
 }
 
-/** Without the half-built workout, whose steppers repeat freely. */
+/** Without the half-filled forms, whose steppers repeat freely. */
 const storedResults = async app =>
-  Object.entries(await app.stored()).filter(([key]) => !key.includes('builder/'));
+  Object.entries(await app.stored()).filter(([key]) => !/(builder|entry)\/open/.test(key));
 
 const storedIds = async (app, pattern) =>
   Object.keys(await app.stored()).flatMap(key => key.match(pattern)?.[1] ?? []);
