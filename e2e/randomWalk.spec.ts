@@ -33,9 +33,11 @@ function aimAtSomething({ roll, avoided, favoured }) {
   return control.contains(document.elementFromPoint(x, y)) && { x, y, name: nameOf(control) };
 }
 
+const KEPT_FORM = /(builder|entry)\/open/;
+
 /** Without the half-filled forms, whose steppers repeat freely. */
 const storedResults = async app =>
-  Object.entries(await app.stored()).filter(([key]) => !/(builder|entry)\/open/.test(key));
+  Object.entries(await app.stored()).filter(([key]) => !KEPT_FORM.test(key));
 
 const storedIds = async (app, pattern) =>
   Object.keys(await app.stored()).flatMap(key => key.match(pattern)?.[1] ?? []);
@@ -115,7 +117,7 @@ for (const seed of SEEDS) {
     await app.killAndRelaunch();
     await expect(app.page.getByRole('button').first()).toBeAttached();
     if ((await liveIds()).length > 0) await app.tap('live-leave');
-    if ((await storedIds(app, /builder\/(.+)/)).length > 0) {
+    while ((await storedIds(app, KEPT_FORM)).length > 0) {
       await app.tapAgain(app.button('Back'));
       await app.tapAgain('dialog-confirm');
     }
