@@ -120,7 +120,7 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
     [store],
   );
   const leave = useLeaveGuard(
-    useStore(store, state => state.isEdited) || route.params !== undefined,
+    useStore(store, state => state.isEdited),
     t('entry.leaveBody'),
     forgetEntry,
   );

@@ -65,6 +65,7 @@ export function createEntryStore({ name, owner, division, kept }: Origin, inputs
     ...kept,
   };
   const form = createResultForm(first, { read: readEntry, withText }, inputs);
+  form.setState({ isEdited: kept !== undefined });
   return {
     ...form,
     editRoutine: (change: (routine: Routine) => Routine) =>

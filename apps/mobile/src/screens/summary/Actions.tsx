@@ -1,32 +1,13 @@
-import { followsTemplate, previousLike, resultOf, type Workout } from '@tracker/core';
+import { followsTemplate, resultOf, type Workout } from '@tracker/core';
 import { Button } from '@tracker/ui';
 import { View } from 'react-native';
 import { useRepeatWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
-import { useHistory } from '@/stores/history';
 import { addTemplate, listTemplates, readTemplate } from '@/stores/templates';
 import { ExportCsv } from './ExportCsv';
 
 const ACTION = { look: 'light', className: 'grow' } as const;
-
-export function CompareWithPrevious({ workoutId }: { workoutId: string }) {
-  const { t, day } = useWords();
-  const navigation = useAppNavigation();
-  const previous = useHistory(({ digests }) => previousLike(workoutId, digests));
-  if (!previous) return null;
-  return (
-    <Button
-      size="small"
-      look="soft"
-      className="grow"
-      icon="analysis"
-      label={t('summary.compareWith', { day: day(previous) })}
-      testID="summary-compare-previous"
-      onPress={() => navigation.navigate('Comparison', { workoutIds: [previous.id, workoutId] })}
-    />
-  );
-}
 
 function SaveAsTemplate({ workout }: { workout: Workout }) {
   const { t } = useWords();

@@ -4,6 +4,7 @@ import {
   doubtsOf,
   formatMs,
   formatSeconds,
+  previousLike,
   resultOf,
   type Digest,
   type Doubt,
@@ -14,10 +15,9 @@ import { View } from 'react-native';
 import { dotted, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { reopenWorkout } from '@/services/liveRunner';
-import { saveWorkout } from '@/stores/history';
+import { saveWorkout, useHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { askFirst } from '@/stores/question';
-import { CompareWithPrevious } from './Actions';
 
 const MOST_NAMED = 3;
 
@@ -83,6 +83,22 @@ function WayBack({ workout }: { workout: Workout }) {
         onPress={() => reopenWorkout() && navigation.replace('Live')}
       />
     )
+  );
+}
+
+function CompareWithPrevious({ workoutId }: { workoutId: string }) {
+  const { t, day } = useWords();
+  const navigation = useAppNavigation();
+  const previous = useHistory(({ digests }) => previousLike(workoutId, digests));
+  if (!previous) return null;
+  return (
+    <Button
+      {...ACTION}
+      icon="analysis"
+      label={t('summary.compareWith', { day: day(previous) })}
+      testID="summary-compare-previous"
+      onPress={() => navigation.navigate('Comparison', { workoutIds: [previous.id, workoutId] })}
+    />
   );
 }
 
