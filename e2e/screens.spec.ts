@@ -1,5 +1,6 @@
+import { routineOf, splitsScript } from '@tracker/core/src/testing';
 import { expect, test } from './support/app';
-import { seasonOf } from './support/athlete';
+import { record, seasonOf } from './support/athlete';
 import { inspector, VIEWS } from './support/inspector';
 
 const CLASS = 'Ann Ben Cleo Dev Eli Fay Gus Hana Ivo Jo Kai Lou'.split(' ');
@@ -134,6 +135,21 @@ for (const view of VIEWS) {
       await app.tap('summary-story');
       await expect(app.id('story-save')).toBeVisible();
       await inspect('story');
+    });
+
+    test('a doubt against the best fits and is accessible', async ({ app }) => {
+      const routine = routineOf('station', ['Row', 'Ski']);
+      await app.open(database => {
+        record(database, routine, splitsScript([200, 3]), 7);
+        record(database, routine, splitsScript([100, 90]), 1);
+      });
+      await app.id('recent-row').first().click();
+      await reveal(app.id('summary-doubt'));
+      await inspector(app, view)('summary-doubted-by-best');
+      const widthOf = async testId => (await app.id(testId).boundingBox()).width;
+      expect(await widthOf('summary-open-best')).toBeLessThanOrEqual(
+        await widthOf('summary-doubt'),
+      );
     });
 
     test('a class fits and is accessible', async ({ app }) => {

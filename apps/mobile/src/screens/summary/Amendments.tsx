@@ -21,7 +21,7 @@ import { askFirst } from '@/stores/question';
 
 const MOST_NAMED = 3;
 
-const ACTION = { size: 'small', look: 'soft', className: 'grow' } as const;
+const ACTION = { size: 'small', look: 'soft', className: 'max-w-full grow' } as const;
 
 const confirm = (workout: Workout) => saveWorkout(confirmWorkout(workout, Date.now()));
 const revert = (workout: Workout) =>
