@@ -12,11 +12,16 @@ const timed = fc.record({
 });
 
 export const routines = fc.oneof(
-  names.map(list => routineOf('station', list)),
-  fc.tuple(names, rounds).map(([list, count]) => routineOf('circuit', list, { rounds: count })),
   fc
-    .tuple(fc.array(timed, { minLength: 1, maxLength: 4 }), rounds)
-    .map(([list, count]) => routineOf('interval', list, { rounds: count })),
+    .tuple(fc.constantFrom('station', 'circuit'), names, rounds)
+    .map(([mode, list, count]) => routineOf(mode, list, { rounds: count })),
+  fc
+    .tuple(
+      fc.array(timed, { minLength: 1, maxLength: 4 }),
+      rounds,
+      fc.constantFrom({}, { isEmom: true }),
+    )
+    .map(([list, count, timing]) => routineOf('interval', list, { rounds: count, ...timing })),
   fc.constantFrom([0, 50], [50, 0], [100, 100]).map(scaling => raceOf(...scaling)),
 );
 

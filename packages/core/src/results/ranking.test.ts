@@ -1,0 +1,80 @@
+import {
+  bestFor,
+  breakdownOf,
+  confirmWorkout,
+  exerciseTrend,
+  personalWorkouts,
+  rankingOf,
+  stepsOf,
+  withPersonal,
+  resultOf,
+} from '..';
+import { corrected, people, splitsScript, START_MS } from '../testing';
+import { historyOf, onDay, two } from '../testing/days';
+
+const [ann, ben] = [{ mark: 'Ann' }, { mark: 'Ben' }];
+const pair = { participants: people('Ann', 'Ben') };
+const apart = gapSec => ({ ...pair, ownPace: { gapSec } });
+
+test('of equal times the earlier stays the best, of a workout and of an exercise', () => {
+  const workouts = [1, 2].map(day => onDay(day, two, splitsScript([60, 60])));
+  const history = historyOf(workouts);
+  const subject = { routine: two, step: stepsOf(two)[0], person: people('Me')[0] };
+  const open = ({ id }) => workouts.find(workout => workout.id === id);
+  expect(bestFor(workouts[0], history).id).toBe('day-1');
+  expect(exerciseTrend(subject, history, open).best.digest.id).toBe('day-1');
+});
+
+test('equal shown times share a place, in the order of their milliseconds', () => {
+  const workout = onDay(1, two, [30, ann, ben, 30.2, ben, 0.3, ann], apart(0));
+  expect(rankingOf(workout, []).map(({ place, participant }) => [place, participant.name])).toEqual(
+    [
+      [1, 'Ben'],
+      [1, 'Ann'],
+    ],
+  );
+});
+
+test.each([
+  ['shared phases', pair, seconds => [seconds, 'next', 60, ann, ben]],
+  ['their own pace', apart(0), seconds => [seconds, ann, ben, 60, ann, ben]],
+])('at %s a ranking’s change passes over a doubtful result', (_, options, scriptOf) => {
+  const workouts = [60, 4000, 50].map((seconds, day) =>
+    onDay(day, two, scriptOf(seconds), options),
+  );
+  expect(rankingOf(workouts[2], historyOf(workouts)).map(({ change }) => change)).toEqual([
+    -10, -10,
+  ]);
+});
+
+test('a confirmation lasts only as long as the times that it was given for', () => {
+  const slipped = onDay(1, two, [1, ann, ben, 60, ann, ben], apart(0));
+  const confirmed = [0, 1].reduce(
+    (workout, place) =>
+      withPersonal(workout, confirmWorkout(personalWorkouts(workout)[place], START_MS)),
+    slipped,
+  );
+  const changed = withPersonal(
+    confirmed,
+    corrected(personalWorkouts(confirmed)[0], { '1/e1 phase': '50' }),
+  );
+  const doubtful = workout =>
+    rankingOf(workout, historyOf([workout])).map(({ isDoubtful }) => isDoubtful);
+  expect([slipped, confirmed, changed].map(doubtful)).toEqual([
+    [true, true],
+    [false, false],
+    [true, false],
+  ]);
+});
+
+test('a pause in a start gap delays that start, and is in the class’s total only', () => {
+  const workout = onDay(
+    0,
+    two,
+    [10, 'pause', 100, 'resume', 50, ann, ben, 60, ann, ben],
+    apart(30),
+  );
+  const [, late] = personalWorkouts(workout);
+  expect(Date.parse(resultOf(late).startedAt) - START_MS).toBe(130_000);
+  expect([workout, late].map(own => breakdownOf(own).seconds.total)).toEqual([220, 90]);
+});
