@@ -103,7 +103,7 @@ export default defineConfig(
         {
           selector:
             "BinaryExpression[right.type='Literal']:matches([left.name='mode'], [left.property.name='mode'])",
-          message: 'Ask rulesOf what a mode does.',
+          message: 'A mode is a label: read what the routine or its step holds.',
         },
       ],
       // Factories return closures, which have no `this` to lose.
@@ -123,6 +123,8 @@ export default defineConfig(
     files: ['apps/mobile/{app.config.ts,plugins/*,types/*}'],
     rules: { 'import/no-default-export': 'off' },
   },
+  // Older formats had only the mode to say what a workout does.
+  { files: ['packages/core/src/formats/fromVersion*'], rules: { 'no-restricted-syntax': 'off' } },
   forbid('packages/core/**', NOT_IN_CORE, 'The core has no React and no I/O.'),
   importsPointDown('packages/core/src', CORE_LAYERS, NOT_IN_CORE),
   forbid('packages/ui/**', ['@/*', '@tracker/*'], 'The design system knows nothing of workouts.'),

@@ -1,7 +1,8 @@
+import { sum } from '@tracker/core/collections';
+import { formatSeconds } from '@tracker/core/seconds';
+import { rowsIn } from '@tracker/core/testing/exchange';
+import { people, routineOf, splitsScript } from '@tracker/core/testing/workouts';
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
-import { formatSeconds, sum } from '@tracker/core';
-import { people, routineOf, splitsScript } from '@tracker/core/src/testing';
-import { rowsIn } from '@tracker/core/src/testing/exchange';
 import { backupOf } from '../apps/mobile/src/data/testing/backups';
 import { launchOn, memoryDisk } from '../apps/mobile/src/data/testing/memoryDisk';
 import { expect, NOW_MS, test } from './support/app';

@@ -1,6 +1,6 @@
-import { formatSeconds } from '@tracker/core';
-import { raceOf, splitsScript } from '@tracker/core/src/testing';
-import { hasRecordings, recordedRaces } from '@tracker/core/src/testing/recordings';
+import { formatSeconds } from '@tracker/core/seconds';
+import { hasRecordings, recordedRaces } from '@tracker/core/testing/recordings';
+import { raceOf, splitsScript } from '@tracker/core/testing/workouts';
 import { expect, test } from './support/app';
 import { raceScript, record } from './support/athlete';
 

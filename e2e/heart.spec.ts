@@ -1,5 +1,5 @@
-import { people, routineOf, splitsScript } from '@tracker/core/src/testing';
-import { hasRecordings, readRecording } from '@tracker/core/src/testing/recordings';
+import { hasRecordings, readRecording } from '@tracker/core/testing/recordings';
+import { people, routineOf, splitsScript } from '@tracker/core/testing/workouts';
 import { seriesOf } from '../apps/mobile/src/device/testing/healthConnect';
 import { expect, test } from './support/app';
 import { daysAgo, record } from './support/athlete';
@@ -34,7 +34,7 @@ test('Summary, Analysis and the story show heart rate, and storage holds none of
     ],
     database => {
       for (const day of [2, 1])
-        record(database, two, splitsScript([60, 60]), day, { participants: people('Ann', 'Ben') });
+        record(database, two, splitsScript([60, 60]), day, { participants: people('Me', 'Ben') });
     },
   );
   await app.shows({
@@ -113,3 +113,19 @@ for (const name of ['heart-1', 'heart-2']) {
       await app.id('heart-panel').screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
   });
 }
+
+test('the owner’s pulse is in no other person’s Summary or story, until the result is the owner’s', async ({
+  app,
+}) => {
+  await openWithHeart(app, [[30, 149]], database =>
+    record(database, two, splitsScript([60, 60]), 1, { participants: people('Ann') }),
+  );
+  await app.tap('summary-story');
+  await expect(app.page.getByTestId('story-preview')).toHaveText(/Ann2:00Row1:00Ski1:00$/);
+  await app.button('Back').click();
+  await app.shows({ 'summary-total': '2:00', 'heart-panel': [] });
+  await app.tapAgain('summary-edit');
+  await app.addPeople(['me']);
+  await app.tapAgain('edit-save');
+  await app.shows({ 'heart-maximum': '149 bpm' });
+});

@@ -1,4 +1,4 @@
-import { routineOf, splitsScript } from '@tracker/core/src/testing';
+import { routineOf, splitsScript } from '@tracker/core/testing/workouts';
 import { expect, test } from './support/app';
 import { record, seasonOf } from './support/athlete';
 

@@ -117,6 +117,8 @@ test('chips mark each person, and the last one ends the phase', async ({ app }) 
   await app.play(2, 'next', 8);
   await app.id('participant-chip').first().click();
   await app.play(1, 'next');
+  await expect(app.text('Not everyone is marked')).toBeVisible();
+  await app.tapAgain('dialog-confirm');
   await app.shows({
     'person-split': ['0:12', '0:08', '0:15', '–'],
     'person-finish': ['0:25', '–'],

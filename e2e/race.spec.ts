@@ -1,6 +1,7 @@
-import { formatSeconds } from '@tracker/core';
-import { raceOf } from '@tracker/core/src/testing';
-import { hasRecordings, recordedRaces } from '@tracker/core/src/testing/recordings';
+import { exercisesOf } from '@tracker/core/plan/routine';
+import { formatSeconds } from '@tracker/core/seconds';
+import { hasRecordings, recordedRaces } from '@tracker/core/testing/recordings';
+import { raceOf } from '@tracker/core/testing/workouts';
 import { expect, test } from './support/app';
 import { daysAgo, raceScript, record } from './support/athlete';
 
@@ -78,7 +79,7 @@ test('a comparison keeps to one scaling, leaves out the trash, labels odd races 
 }) => {
   await app.open(database => {
     const heavy = raceOf();
-    heavy.exercises[3].loadKg = 202;
+    exercisesOf(heavy)[3].loadKg = 202;
     record(database, raceOf(), raceScript(), 9);
     record(database, heavy, raceScript(), 8);
     record(database, raceOf(100, 50), raceScript(), 7);
@@ -92,7 +93,7 @@ test('a comparison keeps to one scaling, leaves out the trash, labels odd races 
   await app.tap('analysis-compare');
   await app.shows({
     'compared-workout': [
-      /10:00$/,
+      /10:00\s*1:16:03$/,
       /Other base targets or loads than on 1 Mar: Sled push · 50 m · 202 kg/,
       /Ended early, 3 of 16/,
     ],

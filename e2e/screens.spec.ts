@@ -1,4 +1,4 @@
-import { routineOf, splitsScript } from '@tracker/core/src/testing';
+import { routineOf, splitsScript } from '@tracker/core/testing/workouts';
 import { expect, test } from './support/app';
 import { record, seasonOf } from './support/athlete';
 import { inspector, VIEWS } from './support/inspector';
@@ -98,7 +98,9 @@ for (const view of VIEWS) {
         .click();
       await app.play(219, 'next', 42);
       await inspect('live-station');
-      await app.play(50, 'end-phase', 6);
+      await app.play('undo');
+      await inspect('live-undone');
+      await app.play(1, 'redo', 49, 'end-phase', 6);
       await inspect('live-transition');
       await app.killAndRelaunch(60);
       await inspect('live-recovered');

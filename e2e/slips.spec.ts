@@ -1,4 +1,5 @@
-import { people, raceOf, routineOf, splitsScript } from '@tracker/core/src/testing';
+import { exercisesOf } from '@tracker/core/plan/routine';
+import { people, raceOf, routineOf, splitsScript } from '@tracker/core/testing/workouts';
 import { expect, test } from './support/app';
 import { record } from './support/athlete';
 
@@ -17,6 +18,7 @@ test.describe('Finish after a kill', () => {
 
   test('counts the gap for someone who kept going', async ({ app }) => {
     await app.tap('dialog-confirm');
+    await app.tapAgain('dialog-confirm');
     await app.shows({
       'phase-time': ['0:10', '5:04'],
       'summary-best': '+1:44 against your best of 3:30',
@@ -25,6 +27,7 @@ test.describe('Finish after a kill', () => {
 
   test('ends at the kill for someone who had stopped, and doubts it', async ({ app }) => {
     await app.tap('dialog-other');
+    await app.tapAgain('dialog-confirm');
     await app.shows({
       'phase-time': ['0:10', '0:03'],
       'summary-best': [],
@@ -63,9 +66,14 @@ test('a best with a manual pause shows the time that counts', async ({ app }) =>
     record(database, two, splitsScript([120, 120]), 7);
     record(database, two, [110, 'next', 'pause', 90, 'resume', 110, 'next'], 1);
   });
-  await app.shows({ 'recent-row': [/1:30 paused5:10Best$/, /20274:00$/] });
+  await app.shows({ 'recent-row': [/20273:40Best$/, /20274:00$/] });
   await app.id('recent-row').first().click();
-  await app.shows({ 'summary-best': 'New best: −0:20 against 4:00 · 3:40 without manual pauses' });
+  await app.shows({
+    'summary-best': 'New best: −0:20 against 4:00',
+    'summary-result': '3:40',
+    'summary-total': '5:10',
+    'summary-reason': 'Without 1:30 paused',
+  });
 });
 
 test('Finish asks when only some are marked in the last phase', async ({ app }) => {
@@ -243,7 +251,7 @@ test('a workout restored from the Trash does not make a sixth choice', async ({ 
 test('a race from a template is remembered, with its division', async ({ app }) => {
   const loads = { sledPush: 152, sledPull: 103, carry: 24, lunges: 20, wallBalls: 6 };
   const race = { ...raceOf(), division: 'proWomen' };
-  race.exercises.forEach(exercise => (exercise.loadKg = loads[exercise.slot]));
+  exercisesOf(race).forEach(exercise => (exercise.loadKg = loads[exercise.slot]));
   await app.open(database => database.templates.create(race));
   await app.tap('tab-templates', 'template-start', 'live-leave', 'tab-home', 'mode-race');
   await app.shows({ 'race-settings': /Pro women/ });
@@ -284,6 +292,8 @@ test('a second tab says that the data is elsewhere, and can take it over', async
   await expect(second.getByTestId('live-phase-name')).toHaveText('B');
   await expect(app.text('Open in another tab')).toBeVisible();
   await second.getByTestId('live-finish').click();
+  await second.getByTestId('dialog-confirm').click();
+  await app.jump(0.5);
   await second.getByTestId('dialog-confirm').click();
   await expect(second.getByTestId('summary-total')).toBeVisible();
   await second.close();

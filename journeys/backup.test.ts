@@ -1,4 +1,4 @@
-import { rowsIn } from '@tracker/core/src/testing/exchange';
+import { rowsIn } from '@tracker/core/testing/exchange';
 import { seriesOf } from '@/device/testing/healthConnect';
 import { phone } from '@/device/testing/secureDevice';
 import { app, handset, testOn } from './support/app';

@@ -34,6 +34,7 @@ const NAMES = {
   people: 'Users',
   play: 'Play',
   race: 'Flag',
+  redo: 'Redo2',
   restore: 'Upload',
   right: 'ArrowRight',
   run: 'Footprints',

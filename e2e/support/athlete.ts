@@ -1,4 +1,4 @@
-import { play, raceOf, routineOf, splitsScript, people } from '@tracker/core/src/testing';
+import { people, play, raceOf, routineOf, splitsScript } from '@tracker/core/testing/workouts';
 import { DAY_MS, NOW_MS } from './app';
 
 export const daysAgo = days => NOW_MS - days * DAY_MS;

@@ -66,3 +66,14 @@ export function memoised<Key, Result>(
 export function derivedFrom<Source extends object, Result>(derive: (source: Source) => Result) {
   return memoised(derive, new WeakMap<Source, Result>());
 }
+
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
+
+/** Equal as stored: a field that is undefined is one that is absent. */
+export function isSame(a: unknown, b: unknown): boolean {
+  return (
+    a === b ||
+    (isObject(a) && isObject(b) && Object.keys({ ...a, ...b }).every(key => isSame(a[key], b[key])))
+  );
+}

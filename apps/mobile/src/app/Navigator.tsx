@@ -39,13 +39,29 @@ const LIVE_OPTIONS = {
 
 /** Where the user was when the app was closed, if that was in the middle of something. */
 function openingState(): InitialState {
-  const { builder: kept, entry } = takeKeptForms();
+  const { builder: kept, entry, correction } = takeKeptForms();
   const params = kept && { mode: kept.draft.mode, templateId: kept.templateId, kept };
   return {
     routes: [
       { name: 'Tabs' },
       ...(params ? [{ name: 'Builder', params }] : []),
       ...(entry ? [{ name: 'Entry', params: { kept: entry } }] : []),
+      ...(correction
+        ? [
+            {
+              name: 'Summary',
+              params: { workoutId: correction.workoutId, personId: correction.personId },
+            },
+            {
+              name: 'Correction',
+              params: {
+                workoutId: correction.workoutId,
+                personId: correction.personId,
+                kept: correction,
+              },
+            },
+          ]
+        : []),
       ...(useLive.getState().live ? [{ name: 'Live' }] : []),
     ],
   };

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { Digest } from '@tracker/core';
+import type { Digest } from '@tracker/core/results/digest';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TabDigests } from '@/hooks/useDigests';

@@ -1,11 +1,7 @@
-import {
-  applyCommand,
-  DAY_MS,
-  progressOf,
-  reopenSession,
-  withTargetsFilledIn,
-  withTyped,
-} from '@tracker/core';
+import { openSpanOf, progressOf } from '@tracker/core/live/progress';
+import { withTargetsFilledIn, withTyped } from '@tracker/core/live/roundValues';
+import { applyCommand, reopenSession } from '@tracker/core/live/session';
+import { DAY_MS } from '@tracker/core/seconds';
 import {
   corrected,
   people,
@@ -13,7 +9,7 @@ import {
   routineOf,
   splitsScript,
   START_MS,
-} from '@tracker/core/src/testing';
+} from '@tracker/core/testing/workouts';
 import { diskWith, finished, ids, routine } from './testing/histories';
 import { launchOn, memoryDisk, relaunch } from './testing/memoryDisk';
 
@@ -71,7 +67,7 @@ describe('a completion', () => {
   test('failing at any write stays in memory and is retried until it is saved', () => {
     for (const { disk, database } of attempts().slice(0, -1)) {
       jest.advanceTimersByTime(10_000);
-      expect([database.listed()[0].totalMs, database.heard.blocked]).toEqual([30_000, [true]]);
+      expect([database.listed()[0].ms, database.heard.blocked]).toEqual([30_000, [true]]);
       disk.writesLeft = Infinity;
       jest.advanceTimersByTime(2000);
       expect([database.heard.blocked, disk.keys('live')]).toEqual([[true, false], []]);
@@ -87,11 +83,7 @@ test('a correction killed at any write leaves the old or the new workout, listed
     ({ workouts, read }) => workouts.save(corrected(read('w0'), { '1/e1 phase': '40' })),
   ).map(({ disk }) => {
     const next = relaunch(disk);
-    return [
-      ids(next),
-      next.listed()[1].totalMs,
-      next.read('w0').correction.timelines[0].phases[1].ms,
-    ];
+    return [ids(next), next.listed()[1].ms, next.read('w0').correction.lanes[0].phases[1].ms];
   });
   const [before, after] = [
     [['w1', 'w0'], 40_000, 30_000],
@@ -113,7 +105,7 @@ test('a reopening killed at any write leaves the workout completed or live, with
     (database, session) => database.reopen(reopenSession(session, 30_000)),
   ).map(({ disk }) => {
     const next = relaunch(disk);
-    const step = next.live() && progressOf(next.live(), 30_000).open.step.index;
+    const step = next.live() && openSpanOf(progressOf(next.live(), 30_000)).step.index;
     return [ids(next), step, next.templates.list()[0].frozen];
   });
   expect(outcomes).toEqual([

@@ -1,13 +1,8 @@
-import {
-  completeSession,
-  followsTemplate,
-  FORMATS,
-  progressOf,
-  type Progress,
-  type SavedSession,
-  type Session,
-} from '@tracker/core';
-import { createKeptForm } from './keptForm';
+import type { SavedSession, Session } from '@tracker/core/formats/schemas';
+import { openSpanOf, progressOf, type Progress } from '@tracker/core/live/progress';
+import { followsTemplate } from '@tracker/core/plan/template';
+import { completeSession } from '@tracker/core/record/complete';
+import { createKeptForms } from './keptForms';
 import type { KeyValue } from './keyValue';
 import { createPreferences } from './preferences';
 import { createSessions } from './sessions';
@@ -97,8 +92,7 @@ export function createDatabase({
     trash,
     templates,
     preferences: createPreferences(storage),
-    builder: createKeptForm(storage, 'builder', FORMATS.builder),
-    entry: createKeptForm(storage, 'entry', FORMATS.entry),
+    forms: createKeptForms(storage),
     complete,
     purge,
     /** Makes a completed workout live again. Its template stays frozen. */
@@ -118,7 +112,7 @@ export function createDatabase({
       let live: SavedSession | undefined;
       for (const session of sessions.load()) {
         const progress = progressOf(session, session.checkpoint.at);
-        if (progress.open) {
+        if (openSpanOf(progress)) {
           workouts.remove(session.id);
           live = session;
         } else complete(session, progress);

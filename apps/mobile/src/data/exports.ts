@@ -1,13 +1,8 @@
-import {
-  backupRecord,
-  backupText,
-  csvHeading,
-  csvLines,
-  portablePreferences,
-  stepThrough,
-  type CsvLanguage,
-  type Work,
-} from '@tracker/core';
+import { backupRecord, backupText } from '@tracker/core/exchange/backupFile';
+import { csvHeading, csvLines, type CsvLanguage } from '@tracker/core/exchange/csv';
+import { portablePreferences } from '@tracker/core/exchange/mergePreferences';
+import { stepThrough, type Work } from '@tracker/core/exchange/work';
+import { resultOf } from '@tracker/core/results/result';
 import type { Database } from './database';
 
 export type Export = {
@@ -48,7 +43,7 @@ export function* exportCsv(
   const tables: string[] = [];
   yield* stepThrough(ids, id => {
     const workout = workouts.read(id);
-    if (workout) tables.push(csvLines(workout, language));
+    if (workout) tables.push(csvLines(resultOf(workout), language));
   });
   return {
     text: csvHeading(language) + tables.join(''),

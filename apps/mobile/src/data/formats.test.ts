@@ -1,5 +1,12 @@
 // Each fixture is what a released version stored. It is never regenerated: later versions must open it.
-import { bestFor, breakdownOf, personalWorkouts, personResults, progressOf } from '@tracker/core';
+import { hashOf } from '@tracker/core/hash';
+import { leadOf, progressOf } from '@tracker/core/live/progress';
+import { OWNER_ID } from '@tracker/core/plan/people';
+import { exercisesOf } from '@tracker/core/plan/routine';
+import { breakdownOf } from '@tracker/core/record/breakdown';
+import { resultsInClass } from '@tracker/core/results/result';
+import { bestLike } from '@tracker/core/testing/days';
+import { eachResultOf } from '@tracker/core/testing/workouts';
 import { loadSamples } from '@/device/heart/vault';
 import { phone } from '@/device/testing/secureDevice';
 import format1 from './testing/format-1.json';
@@ -16,6 +23,13 @@ jest.mock(
 jest.mock('expo-file-system', () => jest.requireActual('@/device/testing/secureDevice').fileSystem);
 
 const NOW = Date.parse('2027-03-02T00:00:00Z');
+
+const [ann, ben] = ['ann', 'ben'].map(hashOf);
+
+function standingIn({ checkpoint, ...session }) {
+  const progress = progressOf(session, checkpoint.at);
+  return { ...progress, ...leadOf(progress) };
+}
 
 const launchWith = (storage, writesLeft) => {
   const disk = Object.assign(memoryDisk(storage), { writesLeft });
@@ -61,13 +75,13 @@ describe('format 1', () => {
       manual: 30,
       detected: 15,
     });
-    expect(personResults(station).map(({ splits }) => splits[0].ms)).toEqual([90_000, 100_000]);
+    expect(eachResultOf(station).map(({ splits }) => splits[0].ms)).toEqual([90_000, 100_000]);
     expect(
       breakdownOf(race)
         .splits.slice(0, 7)
         .map(({ status }) => status),
     ).toEqual(['done', 'skipped', 'done', 'skipped', 'cut', 'skipped', 'notReached']);
-    expect(circuit.recorded.values).toEqual({ '1/Ann': [20], '2/Ben': [12.5] });
+    expect(circuit.recorded.values).toEqual({ [`1/${ann}`]: [20], [`2/${ben}`]: [12.5] });
     expect(breakdownOf(interval).seconds).toMatchObject({ work: 40, rest: 20 });
   });
 
@@ -78,20 +92,20 @@ describe('format 1', () => {
     });
     expect(database.listed()).toMatchObject([
       { netMs: 75_000 },
-      { reached: 3, planned: 8, people: [{ isOwner: true }] },
-      { netMs: 155_000, totalMs: 185_000, templateId: 'id-1' },
+      { reached: 3, planned: 8, people: [{ id: OWNER_ID }] },
+      { netMs: 155_000, templateId: 'id-1' },
     ]);
     // It was a group's.
-    expect(bestFor(database.read('station'), database.listed())).toBeUndefined();
+    expect(bestLike(database.read('station'), database.listed())).toBeUndefined();
   });
 
   test('templates, preferences and the live workout open whole', () => {
     const [race, frozen] = database.templates.list();
     expect([
       race.frozen,
-      race.routine.exercises[3].loadKg,
+      exercisesOf(race.routine)[3].loadKg,
       frozen.frozen,
-      frozen.routine.exercises[0].name,
+      exercisesOf(frozen.routine)[0].name,
     ]).toEqual([false, 152, true, 'Lauf 🏃']);
     expect(database.preferences.read()).toMatchObject({
       soundOn: false,
@@ -99,7 +113,7 @@ describe('format 1', () => {
       healthPermission: 'granted',
     });
     const live = database.live();
-    expect(progressOf(live, live.checkpoint.at)).toMatchObject({
+    expect(standingIn(live)).toMatchObject({
       open: { kind: 'sheet' },
       pause: { at: 34_000 },
     });
@@ -126,15 +140,15 @@ describe('format 2', () => {
   test('workouts open with their corrections, and as they were recorded', () => {
     const [station, race, circuit] = ['station', 'race', 'circuit'].map(database.read);
     expect(database.listed().map(({ name }) => name)).toEqual(['Circuit', 'Race', 'Renamed']);
+    expect(station.note).toBe('Windy');
     expect(station.correction).toMatchObject({
-      note: 'Windy',
       startedAt: '2027-02-21T05:00:00.000Z',
       utcOffsetMin: -480,
     });
     expect(breakdownOf(station).seconds).toMatchObject({ total: 215, manual: 30, detected: 15 });
     expect(breakdownOf({ ...station, correction: undefined }).seconds.total).toBe(126_165);
-    expect(personResults(station).map(({ splits }) => splits[0].ms)).toEqual([100_000, 90_000]);
-    expect(race).toMatchObject({ isConfirmed: true, routine: { division: 'proWomen' } });
+    expect(eachResultOf(station).map(({ splits }) => splits[0].ms)).toEqual([100_000, 90_000]);
+    expect(race).toMatchObject({ confirmedLanes: [0], routine: { division: 'proWomen' } });
     expect(circuit.recorded.values).toEqual({ '1/Me': [20], '2/Me': [12.5] });
   });
 
@@ -149,12 +163,12 @@ describe('format 2', () => {
       raceDivision: 'proWomen',
     });
     const live = database.live();
-    expect(progressOf(live, live.checkpoint.at)).toMatchObject({
+    expect(standingIn(live)).toMatchObject({
       origin: { at: 10_000 },
-      open: { step: { round: 9 }, marks: { Ann: 10_000 } },
+      open: { step: { round: 9 }, marks: { [ann]: 10_000 } },
       pause: { at: 210_000 },
     });
-    expect(live.typed).toEqual({ '1/Ben': ['18,'] });
+    expect(live.typed).toEqual({ [`1/${ben}`]: ['18,'] });
   });
 });
 
@@ -171,29 +185,30 @@ test('format 2 opens with its goals, EMOMs, entered results, classes and half-bu
   expect(goal.splitPlan).toMatchObject({ goalSeconds: 5100, splits: { 0: [120, 0] } });
   expect(breakdownOf(emom).seconds).toMatchObject({ work: 75, rest: 25 });
   expect([entered.isEntered, breakdownOf(entered).seconds.total]).toEqual([true, 2470]);
-  expect(
-    [group, finishes].map(workout => personResults(workout).map(({ finishMs }) => finishMs)),
-  ).toEqual([
+  expect([group, finishes].map(workout => eachResultOf(workout).map(({ ms }) => ms))).toEqual([
     [50_000, 40_000, undefined],
     [960_000, 900_000],
   ]);
-  expect(personalWorkouts(group)[0]).toMatchObject({
+  expect(resultsInClass(group)[0]).toMatchObject({
     isConfirmed: true,
-    participants: [{ key: 'ann' }],
+    people: [{ id: ann }],
   });
-  expect(personalWorkouts(finishes)[1].splitPlan.goalSeconds).toBe(5100);
+  expect(resultsInClass(finishes)[1].splitPlan.goalSeconds).toBe(5100);
   expect(database.preferences.read()).toMatchObject({
-    raceGoals: { '[""]': { seconds: 5100, ownSplits: { 0: { seconds: 120, scale: 0.5 } } } },
-    people: [{ name: 'Anna', key: 'ann' }, { name: 'Ben' }],
-    lastGroup: ['ann', '', 'ben'],
+    raceGoals: { '["Me"]': { seconds: 5100, ownSplits: { 0: { seconds: 120, scale: 0.5 } } } },
+    people: [
+      { name: 'Anna', id: ann },
+      { name: 'Ben', id: ben },
+    ],
+    lastGroup: [ann, OWNER_ID, ben],
   });
-  expect(database.builder.read()).toMatchObject({
+  expect(database.forms.read('builder')).toMatchObject({
     draft: { rounds: '4,' },
     people: { gap: '30' },
     goal: { time: '1:25:00' },
   });
   const live = database.live();
-  expect(progressOf(live, live.checkpoint.at).lanes).toMatchObject([
+  expect(standingIn(live).lanes).toMatchObject([
     { open: { step: { round: 2 } } },
     { origin: { at: 30_000 } },
     { open: { kind: 'preStart' } },
@@ -203,7 +218,7 @@ test('format 2 opens with its goals, EMOMs, entered results, classes and half-bu
 
 test('format 2 opens with its half-entered result and the last group’s pace', () => {
   const database = launchOn(memoryDisk(entryAndPace.storage));
-  expect(database.entry.read()).toMatchObject({
+  expect(database.forms.read('entry')).toMatchObject({
     routine: { runPct: 50 },
     typed: { 'split 1': '430' },
   });

@@ -1,4 +1,4 @@
-import { corrected, play, routineOf, splitsScript } from '@tracker/core/src/testing';
+import { corrected, play, routineOf, splitsScript } from '@tracker/core/testing/workouts';
 import fc from 'fast-check';
 import { launchOn, memoryDisk, relaunch } from './testing/memoryDisk';
 

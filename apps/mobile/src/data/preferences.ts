@@ -1,4 +1,4 @@
-import { defaultPreferences, FORMATS, type Preferences } from '@tracker/core';
+import { defaultPreferences, FORMATS, type Preferences } from '@tracker/core/formats/records';
 import { createTable, type Storage } from './table';
 
 export function createPreferences(storage: Storage) {

@@ -1,6 +1,7 @@
-import { backupRecord, backupText, DAY_MS } from '@tracker/core';
-import { corrected, play, START_MS } from '@tracker/core/src/testing';
-import { resultOfWork } from '@tracker/core/src/testing/exchange';
+import { backupRecord, backupText } from '@tracker/core/exchange/backupFile';
+import { DAY_MS } from '@tracker/core/seconds';
+import { resultOfWork } from '@tracker/core/testing/exchange';
+import { corrected, play, START_MS } from '@tracker/core/testing/workouts';
 import { exportBackup } from './exports';
 import { backupOf, contentOf, restoreInto } from './testing/backups';
 import { diskWith, finished, ids, routine } from './testing/histories';
@@ -26,10 +27,13 @@ test('it adds what is missing and deletes nothing; a trial counts the same and w
 });
 
 test('someone renamed on the old phone and typed in on the new one is one person', () => {
-  const [here, there] = [{ name: 'Anna' }, { name: 'anna', key: 'ana' }].map((person, index) => {
+  const [here, there] = [
+    { id: 'anna', name: 'Anna' },
+    { id: 'ana', name: 'anna' },
+  ].map((person, index) => {
     const database = phoneWith(0);
     database.preferences.write({ ...database.preferences.read(), people: [person] });
-    database.run({ ...finished(`w${index}`), participants: [{ ...person, id: 'p' }] });
+    database.run(finished(`w${index}`, { participants: [person] }));
     return database;
   });
   restoreInto(here, backupOf(there));

@@ -1,21 +1,20 @@
+import { withOwnPeople } from '@tracker/core/exchange/mergePeople';
+import { preferenceChanges } from '@tracker/core/exchange/mergePreferences';
 import {
   mergeTemplate,
-  preferenceChanges,
-  stepThrough,
   templateIdFor,
-  withOwnPeople,
-  workoutVerdict,
-  type Backup,
   type OwnTemplates,
-  type OwnWorkout,
-  type Preferences,
-  type Session,
-  type Template,
   type TemplateChange,
-  type Work,
-  type Workout,
+} from '@tracker/core/exchange/mergeTemplates';
+import {
+  workoutVerdict,
+  type OwnWorkout,
   type WorkoutVerdict,
-} from '@tracker/core';
+} from '@tracker/core/exchange/mergeWorkouts';
+import type { Backup } from '@tracker/core/exchange/readBackup';
+import { stepThrough, type Work } from '@tracker/core/exchange/work';
+import type { Preferences } from '@tracker/core/formats/records';
+import type { Session, Template, Workout } from '@tracker/core/formats/schemas';
 import type { Database } from './database';
 import { StorageFull } from './writeQueue';
 

@@ -1,6 +1,8 @@
-import { correctWorkout, followsTemplate, resultOf, rulesOf, standingOf } from '@tracker/core';
-import { corrected, play, routineOf, START_MS } from '@tracker/core/src/testing';
-import { options, routines, scripts } from '@tracker/core/src/testing/arbitraries';
+import { followsTemplate } from '@tracker/core/plan/template';
+import { correctWorkout, logOf } from '@tracker/core/record/revision';
+import { standingOf } from '@tracker/core/results/bests';
+import { options, routines, scripts } from '@tracker/core/testing/arbitraries';
+import { corrected, people, play, routineOf, START_MS } from '@tracker/core/testing/workouts';
 import fc from 'fast-check';
 import { backupOf, contentOf, restoreInto } from './testing/backups';
 import { launchOn, memoryDisk, relaunch } from './testing/memoryDisk';
@@ -22,23 +24,23 @@ test('backup and restore into an empty app give the same screens’ figures', ()
     fc.property(fc.array(entries, { maxLength: 5 }), fc.boolean(), (history, soundOn) => {
       startClock();
       const [there, disk] = [launchOn(memoryDisk()), memoryDisk()];
-      there.preferences.write({ ...there.preferences.read(), soundOn, people: [{ name: 'Ann' }] });
+      there.preferences.write({ ...there.preferences.read(), soundOn, people: people('Ann') });
       history.forEach(({ script, name, group, hasTemplate, fate, ...entry }, index) => {
         const routine = { ...entry.routine, name };
         const templateId = hasTemplate ? there.templates.create(routine).id : undefined;
-        const ownPace = rulesOf(routine).hasTransitions ? group.ownPace : undefined;
-        const plan = { ...group, ownPace, templateId, typed: { '1/Me': ['12,5'] } };
+
+        const plan = { ...group, templateId, typed: { '1/Me': ['12,5'] } };
         const run = (id, taps) =>
           there.run(play(routine, [...taps, ...ENDING], { ...plan, id }).session);
         const workout = run(`w${index}`, script.flat());
         if (fate === 'repeated') run(`again${index}`, [1, ...script.flat()]);
         if (fate === 'trashed') there.trash.add(workout.id, Date.now());
         if (fate === 'corrected')
-          there.workouts.save(correctWorkout(workout, { ...workout.recorded, note: 'Windy' }, 0));
+          there.workouts.save(correctWorkout(workout, { note: 'Windy' }, 0));
       });
       const figuresOn = phone => ({
         ...contentOf(phone),
-        standings: phone.listed().map(({ id }) => standingOf(id, phone.listed())),
+        standings: phone.listed().map(digest => standingOf(digest, phone.listed())),
       });
       const here = launchOn(disk);
       restoreInto(here, backupOf(there));
@@ -111,7 +113,7 @@ function expectNothingLost(before, phone) {
     else if (now.updatedAt <= template.updatedAt) expect(now.routine).toEqual(template.routine);
   }
   const { workouts, digests } = contentOf(phone);
-  expect(digests.map(({ name }) => name)).toEqual(workouts.map(one => resultOf(one).name));
+  expect(digests.map(({ name }) => name)).toEqual(workouts.map(one => logOf(one).name));
   for (const { templateId, routine } of workouts) {
     const template = phone.templates.read(templateId);
     if (template)

@@ -1,4 +1,5 @@
-import { play, routineOf, splitsScript, START_MS } from '@tracker/core/src/testing';
+import { exercisesOf } from '@tracker/core/plan/routine';
+import { play, routineOf, splitsScript, START_MS } from '@tracker/core/testing/workouts';
 import { backupOf, restoreInto } from './testing/backups';
 import { launchOn, memoryDisk } from './testing/memoryDisk';
 
@@ -17,7 +18,7 @@ const start = (phone, workoutId, script) =>
   );
 const complete = (phone, workoutId) => start(phone, workoutId, splitsScript([10]));
 
-const labelOf = ({ routine, frozen }) => routine.exercises[0].name + (frozen ? ' frozen' : '');
+const labelOf = ({ routine, frozen }) => exercisesOf(routine)[0].name + (frozen ? ' frozen' : '');
 const templatesOn = phone => phone.templates.list().map(labelOf).sort();
 const templateOf = (phone, workoutId) =>
   labelOf(phone.templates.read(phone.read(workoutId).templateId));

@@ -1,4 +1,5 @@
-import { FORMATS, type Checkpoint, type SavedSession, type Session } from '@tracker/core';
+import { FORMATS } from '@tracker/core/formats/records';
+import type { Checkpoint, SavedSession, Session } from '@tracker/core/formats/schemas';
 import { aboutWorkout, createTable, type Storage } from './table';
 
 const EVENTS_PER_CHUNK = 16;
@@ -13,6 +14,7 @@ export function createSessions(storage: Storage) {
   const rows = createTable(storage, 'live', 'typed', FORMATS.typed);
   const checkpoints = createTable(storage, 'live', 'checkpoint', FORMATS.checkpoint);
 
+  /** Before any migration, since the pieces refer to the people of the whole. */
   function withPieces(whole: SavedSession): SavedSession {
     const { id } = whole;
     const events = [...whole.events];
@@ -49,8 +51,9 @@ export function createSessions(storage: Storage) {
     /** Oldest first. */
     load(): SavedSession[] {
       removeStrayPieces();
-      return [...wholes.readAll().values()]
-        .map(withPieces)
+      return wholes
+        .ids()
+        .flatMap(id => wholes.readAssembled(id, withPieces) ?? [])
         .sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt));
     },
     begin: (session: SavedSession) => wholes.write(session.id, session, aboutWorkout(session.id)),

@@ -1,4 +1,10 @@
-import { decode, encode, isFromNewerVersion, type Format } from '@tracker/core';
+import {
+  decode,
+  encode,
+  isFromNewerVersion,
+  type Format,
+  type Migration,
+} from '@tracker/core/formats/format';
 import type { Area } from './keyValue';
 import type { WriteOrder, WriteQueue } from './writeQueue';
 
@@ -25,10 +31,10 @@ export function createTable<Row>(
     queue.put(area, keyOf(id), encode(format, row), order);
 
   /** An older version is replaced in one write. Without room for that it stays, and is migrated again. */
-  function read(id: string): Row | undefined {
+  function read(id: string, assemble?: Migration): Row | undefined {
     const text = textOf(id);
     if (text === undefined) return undefined;
-    const decoded = decode(format, text);
+    const decoded = decode(format, text, assemble);
     if (!decoded) onUnreadable(keyOf(id));
     else if (decoded.isMigrated) write(id, decoded.row, { isOptional: true });
     return decoded?.row;
@@ -50,7 +56,8 @@ export function createTable<Row>(
   return {
     keyOf,
     textOf,
-    read,
+    read: (id: string) => read(id),
+    readAssembled: read,
     ids,
     readAll: (prefix?: string) =>
       new Map(

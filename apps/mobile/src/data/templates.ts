@@ -1,13 +1,11 @@
+import { FORMATS } from '@tracker/core/formats/records';
+import type { Plan, Routine, Template } from '@tracker/core/formats/schemas';
 import {
   copyRoutine,
   createTemplate,
   editRefusal,
-  FORMATS,
   type EditRefusal,
-  type Plan,
-  type Routine,
-  type Template,
-} from '@tracker/core';
+} from '@tracker/core/plan/template';
 import { createTable, type Storage } from './table';
 
 /** The only writer of templates: nothing here changes a frozen one. */
@@ -39,7 +37,7 @@ export function createTemplates(storage: Storage, newId: () => string) {
     create,
     createCopy(routine: Routine): Template {
       const takenNames = list().map(template => template.routine.name);
-      return create(copyRoutine(routine, takenNames, newId));
+      return create(copyRoutine(routine, takenNames));
     },
     update(id: string, routine: Routine, live: Plan | undefined): EditRefusal | undefined {
       const template = table.read(id);

@@ -1,5 +1,5 @@
-import { DAY_MS } from '@tracker/core';
-import { START_MS } from '@tracker/core/src/testing';
+import { DAY_MS } from '@tracker/core/seconds';
+import { START_MS } from '@tracker/core/testing/workouts';
 import { diskWith, finished, ids } from './testing/histories';
 import { launchOn, memoryDisk, relaunch } from './testing/memoryDisk';
 

@@ -1,4 +1,7 @@
-import { DAY_MS, deletionAsOf, deletionAt, FORMATS, isExpired, type Deletion } from '@tracker/core';
+import { FORMATS } from '@tracker/core/formats/records';
+import type { Deletion } from '@tracker/core/formats/schemas';
+import { deletionAsOf, deletionAt, isExpired } from '@tracker/core/record/trash';
+import { DAY_MS } from '@tracker/core/seconds';
 import { aboutWorkout, createTable, type Storage } from './table';
 
 /** When each workout was deleted: beside its record, so that trashing and restoring are one small write. */

@@ -1,4 +1,5 @@
-import { DIGEST_VERSION, digestOf, newestFirst, type Digest, type Workout } from '@tracker/core';
+import type { Workout } from '@tracker/core/formats/schemas';
+import { DIGEST_VERSION, digestOf, newestFirst, type Digest } from '@tracker/core/results/digest';
 import { aboutWorkout, type Storage, type Table } from './table';
 import type { WriteOrder } from './writeQueue';
 

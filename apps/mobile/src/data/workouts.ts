@@ -1,4 +1,6 @@
-import { FORMATS, type Digest, type Workout } from '@tracker/core';
+import { FORMATS } from '@tracker/core/formats/records';
+import type { Workout } from '@tracker/core/formats/schemas';
+import type { Digest } from '@tracker/core/results/digest';
 import { aboutWorkout, createTable, type Storage } from './table';
 import { createWorkoutIndex } from './workoutIndex';
 

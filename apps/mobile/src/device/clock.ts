@@ -1,4 +1,4 @@
-import { createSteadyClock } from '@tracker/core';
+import { createSteadyClock } from '@tracker/core/live/steadyClock';
 import { AppState } from 'react-native';
 
 /** Milliseconds from an arbitrary origin, through sleep and changes of the date. */

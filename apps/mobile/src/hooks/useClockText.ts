@@ -1,12 +1,6 @@
-import {
-  clockAt,
-  formatDifference,
-  formatMs,
-  formatSeconds,
-  wholeSeconds,
-  type Pausing,
-  type Progress,
-} from '@tracker/core';
+import type { Progress } from '@tracker/core/live/progress';
+import { clockAt, type Pausing } from '@tracker/core/live/spans';
+import { formatDifference, formatMs, formatSeconds, wholeSeconds } from '@tracker/core/seconds';
 import { useSyncExternalStore } from 'react';
 import { liveNow } from '@/services/liveClock';
 import { everySecond } from '@/services/secondTicker';
@@ -56,4 +50,4 @@ export function useTextSince(at: number): string {
 }
 
 export const useTotalText = (progress: Progress, leastSeconds?: number) =>
-  useClockText({ progress, fromMs: progress.origin?.clock, leastSeconds });
+  useClockText({ progress, fromMs: progress.lanes[0]?.origin?.clock, leastSeconds });

@@ -1,4 +1,4 @@
-import type { Digest } from '@tracker/core';
+import type { Digest } from '@tracker/core/results/digest';
 import { createContext, use } from 'react';
 import { useHistory } from '@/stores/history';
 

@@ -1,19 +1,19 @@
-import type { Workout } from '@tracker/core';
+import type { Result } from '@tracker/core/results/result';
 import { useEffect, useState } from 'react';
 import { loadHeart, type HeartResult } from '@/services/heart';
 import { usePreferences } from '@/stores/preferences';
 
 /** Undefined while loading, and for good when heart rate is off, denied or unavailable. */
-export function useHeart(workout: Workout): HeartResult | undefined {
+export function useHeart(result: Result): HeartResult | undefined {
   const isEnabled = usePreferences(preferences => preferences.heartRateEnabled);
-  const [loaded, setLoaded] = useState<{ workout: Workout; result?: HeartResult }>();
+  const [loaded, setLoaded] = useState<{ result: Result; heart?: HeartResult }>();
   useEffect(() => {
     if (!isEnabled) return;
     let isCurrent = true;
-    void loadHeart(workout).then(result => isCurrent && setLoaded({ workout, result }));
+    void loadHeart(result).then(heart => isCurrent && setLoaded({ result, heart }));
     return () => {
       isCurrent = false;
     };
-  }, [workout, isEnabled]);
-  return isEnabled && loaded?.workout === workout ? loaded.result : undefined;
+  }, [result, isEnabled]);
+  return isEnabled && loaded?.result === result ? loaded.heart : undefined;
 }

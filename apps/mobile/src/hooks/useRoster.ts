@@ -1,18 +1,17 @@
-import { peopleIn, type Person, type Roster } from '@tracker/core';
+import type { Roster } from '@tracker/core/draft/roster';
+import type { Person } from '@tracker/core/formats/schemas';
+import { OWNER_ID } from '@tracker/core/plan/people';
 import { OWNER_NAMES } from '@/i18n/languages';
 import { useWords } from '@/i18n/words';
-import { useHistory } from '@/stores/history';
+import { pastPeople } from '@/stores/history';
 import { usePreferences } from '@/stores/preferences';
-
-const pastPeople = () => peopleIn(useHistory.getState().digests);
 
 export function useRoster(): Roster {
   const people = usePreferences(preferences => preferences.people);
   return { people, pastPeople, ownerNames: OWNER_NAMES };
 }
 
+export const useOwner = (): Person => ({ id: OWNER_ID, name: useWords().t('common.me') });
+
 /** The owner and the remembered people. */
-export function useEverybody(): Person[] {
-  const { t } = useWords();
-  return [{ name: t('common.me'), isOwner: true }, ...useRoster().people];
-}
+export const useEverybody = (): Person[] => [useOwner(), ...useRoster().people];

@@ -1,18 +1,21 @@
-import { asNamedNow, type Plan, type Workout } from '@tracker/core';
+import { asNamedNow } from '@tracker/core/draft/roster';
+import type { Wanted } from '@tracker/core/plan/plan';
+import { repeatOf, type Result } from '@tracker/core/results/result';
 import { Keyboard } from 'react-native';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { startWorkout } from '@/services/liveRunner';
 import { askFirst } from '@/stores/question';
+import { listTemplates } from '@/stores/templates';
 import { useRoster } from './useRoster';
 
 /** Starts a plan and calls `onStarted`, or offers the way back to the workout that is already live. */
 export function useStartWorkout() {
   const { t } = useWords();
   const navigation = useAppNavigation();
-  return (plan: Plan, onStarted: () => void) => {
+  return (wanted: Wanted, onStarted: () => void) => {
     Keyboard.dismiss();
-    if (startWorkout(plan)) return onStarted();
+    if (startWorkout(wanted)) return onStarted();
     askFirst({
       title: t('common.alreadyLive'),
       body: t('common.alreadyLiveBody'),
@@ -27,10 +30,10 @@ export function useRepeatWorkout() {
   const navigation = useAppNavigation();
   const startWorkout = useStartWorkout();
   const roster = useRoster();
-  return (workout: Workout, onStarted: () => void) => {
-    if (workout.participants.length > 1)
-      return navigation.navigate('LineUp', { workoutId: workout.id });
-    const participants = workout.participants.map(person => asNamedNow(person, roster));
-    startWorkout({ ...workout, participants }, onStarted);
+  return (result: Result, onStarted: () => void) => {
+    const { workoutId, personId } = result;
+    if (result.people.length > 1) return navigation.navigate('LineUp', { workoutId, personId });
+    const people = result.people.map(person => asNamedNow(person, roster));
+    startWorkout({ ...repeatOf(result, listTemplates()), people }, onStarted);
   };
 }

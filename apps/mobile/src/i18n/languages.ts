@@ -1,4 +1,4 @@
-import type { LabelWords } from '@tracker/core';
+import type { LabelWords } from '@tracker/core/record/pastedSplits';
 import type { Locale } from 'date-fns';
 import { de as deDates } from 'date-fns/locale/de';
 import { enUS as enDates } from 'date-fns/locale/en-US';

@@ -1,4 +1,8 @@
-import { cueForTap, progressOf, referenceOf } from '@tracker/core';
+import { cueForTap } from '@tracker/core/live/cues';
+import { progressOf } from '@tracker/core/live/progress';
+import { exercisesOf } from '@tracker/core/plan/routine';
+import { referenceOf } from '@tracker/core/results/reference';
+import { resultOf } from '@tracker/core/results/result';
 import {
   people,
   play,
@@ -6,7 +10,7 @@ import {
   routineOf,
   splitsScript,
   workoutOf,
-} from '@tracker/core/src/testing';
+} from '@tracker/core/testing/workouts';
 import { createInstance } from 'i18next';
 import { LANGUAGES } from './languages';
 import { spokenCue, spokenTime } from './spoken';
@@ -26,7 +30,9 @@ function saidAfter(routine, script, best, options) {
       ? progressOf(play(routine, script.slice(0, -1), options).session, at)
       : undefined;
   const cue = cueForTap(session, before, progress, at);
-  return [en, de].map(words => cue && spokenCue(words, session, cue, referenceOf(undefined, best)));
+  return [en, de].map(
+    words => cue && spokenCue(words, session, cue, referenceOf(undefined, best && resultOf(best))),
+  );
 }
 
 test.each([
@@ -46,7 +52,7 @@ test.each([
 
 describe('a race', () => {
   const race = raceOf();
-  race.exercises[11].loadKg = 24.5;
+  exercisesOf(race)[11].loadKg = 24.5;
   const best = workoutOf(race, splitsScript([300, 200, 300, 200, 314, ...Array(11).fill(200)]));
   const script = splitsScript([300, 200, 300, 200, 320]);
 

@@ -1,22 +1,13 @@
-import {
-  durationOf,
-  gapAtSplit,
-  isExercise,
-  isLoadPerHand,
-  netMsOf,
-  rulesOf,
-  stepAfter,
-  upcomingStep,
-  wholeSeconds,
-  type Cue,
-  type Plan,
-  type Progress,
-  type Reference,
-  type Routine,
-  type Span,
-  type Step,
-  type Target,
-} from '@tracker/core';
+import type { Plan, Routine, Target } from '@tracker/core/formats/schemas';
+import type { Cue } from '@tracker/core/live/cues';
+import { countedMsOf, type LaneProgress } from '@tracker/core/live/lane';
+import { leadOf, type Progress } from '@tracker/core/live/progress';
+import { isExercise, msOfSpan, upcomingStep, type Span } from '@tracker/core/live/spans';
+import { isLoadPerHand } from '@tracker/core/plan/race';
+import { fixedLengthMs } from '@tracker/core/plan/routine';
+import { stepAfter, type Step } from '@tracker/core/plan/steps';
+import { gapAtSplit, type Reference } from '@tracker/core/results/reference';
+import { wholeSeconds } from '@tracker/core/seconds';
 import type { Words } from './words';
 
 type Sentence = string | false | undefined;
@@ -72,10 +63,10 @@ function spokenAmount({ t, number }: Words, { value, unit }: Target): string {
     : counted(unit, value);
 }
 
-const nameOf = (words: Words, step: Step) => words.stepLabel(step, { rounds: 1 });
+const nameOf = (words: Words, step: Step) => words.numberedName(step);
 
 function spokenStep(words: Words, step: Step): string {
-  const { durationMs, exercise } = step;
+  const { durationMs, item: exercise } = step;
   const target: Target | undefined =
     step.target ?? (durationMs ? { value: durationMs / 1000, unit: 'seconds' } : undefined);
   const load = exercise.loadKg
@@ -88,69 +79,56 @@ function spokenStep(words: Words, step: Step): string {
   );
 }
 
-function spokenRound(
-  { t }: Words,
-  { rounds, exercises }: Routine,
-  { round, exercise }: Step,
-): Sentence {
-  if (round === 1 || exercise !== exercises[0]) return undefined;
+function spokenRound({ t }: Words, { round, rounds, inRound }: Step): Sentence {
+  if (round === 1 || inRound.position > 1) return undefined;
   return round === rounds ? t('spoken.lastRound') : t('spoken.round', { round });
 }
 
 function whatToDo(words: Words, routine: Routine, open: Span): string {
   const { t } = words;
   if (isExercise(open))
-    return sentences(spokenRound(words, routine, open.step), spokenStep(words, open.step));
+    return sentences(spokenRound(words, open.step), spokenStep(words, open.step));
   if (open.kind === 'sheet') return t('spoken.enterValues');
   const upcoming = upcomingStep(routine, open);
   const next = upcoming?.kind === 'rest' ? stepAfter(routine, upcoming) : upcoming;
   return sentences(
     open.kind === 'preStart' && t('live.getReady'),
-    open.kind !== 'preStart' && durationOf(open) !== undefined && t('workout.rest'),
+    open.kind !== 'preStart' && open.lengthMs !== undefined && t('workout.rest'),
     // A countdown says the rest as the work starts, which may be only seconds away.
-    next?.exercise.name &&
-      t('spoken.next', { step: durationOf(open) ? nameOf(words, next) : spokenStep(words, next) }),
+    next?.item.name &&
+      t('spoken.next', { step: open.lengthMs ? nameOf(words, next) : spokenStep(words, next) }),
   );
 }
 
 /** The phase that a tap has just ended, unless the plan set its length. */
-function splitIn(words: Words, progress: Progress, reference: Reference | undefined) {
-  const span = progress.closed.at(-1);
-  if (!span || !isExercise(span) || span.cut || durationOf(span)) return {};
+function splitIn(words: Words, { last: span }: LaneProgress, reference: Reference | undefined) {
+  if (!span || !isExercise(span) || span.cut || span.lengthMs) return {};
   return {
-    split: listed(
-      nameOf(words, span.step),
-      spokenTime(words, wholeSeconds(span.end.clock - span.start.clock)),
-    ),
-    gap: reference && spokenGap(words, gapAtSplit(span, progress.origin, reference)),
+    split: listed(nameOf(words, span.step), spokenTime(words, wholeSeconds(msOfSpan(span)))),
+    gap: reference && spokenGap(words, gapAtSplit(span, reference)),
   };
 }
 
 /** The count before a switch is tones alone, and so are a class's many taps between start and finish. */
 export function hasWords({ kind, lane, progress }: Cue): boolean {
-  return (
-    kind !== 'count' && !(kind === 'next' && lane !== undefined && progress.lanes?.[lane]?.open)
-  );
+  return kind !== 'count' && !(kind === 'next' && lane !== undefined && progress.lanes[lane]?.open);
 }
 
-const spokenTotal = (words: Words, progress: Progress) =>
-  spokenTime(words, wholeSeconds(netMsOf(progress)));
+const spokenTotal = (words: Words, lane: LaneProgress) =>
+  spokenTime(words, wholeSeconds(countedMsOf(lane)));
 
 /** Somebody's start or finish in a class at their own pace. */
-function spokenForLane(
-  words: Words,
-  { participants }: Plan,
-  { lane = -1, progress }: Cue,
-): Sentence {
-  const [participant, own] = [participants[lane], progress.lanes?.[lane]];
-  if (!participant || !own) return undefined;
-  const name = words.person(participant);
+function spokenForLane(words: Words, { lanes }: Plan, { lane = -1, progress }: Cue): Sentence {
+  const [people, own] = [lanes[lane]?.people, progress.lanes[lane]];
+  if (!people || !own) return undefined;
+  const name = words.people(people);
   return own.open ? words.t('spoken.go', { name }) : listed(name, spokenTotal(words, own));
 }
 
 /** Without the target, of which some is already done. */
-function spokenResumption(words: Words, { open, lanes }: Progress): string {
-  const isInPhase = open?.kind === 'phase' && !lanes;
+function spokenResumption(words: Words, { lanes }: Progress): string {
+  const open = lanes[0]?.open;
+  const isInPhase = open?.kind === 'phase' && lanes.length === 1;
   return sentences(words.t('spoken.resumed'), isInPhase && nameOf(words, open.step));
 }
 
@@ -164,20 +142,21 @@ export function spokenCue(
   const { t } = words;
   const { routine } = plan;
   const { kind, progress } = cue;
-  const { open } = progress;
+  const lane = leadOf(progress);
+  const { open } = lane;
   if (kind === 'pause') return t('live.paused');
   if (kind === 'resume') return spokenResumption(words, progress);
-  if (progress.lanes) {
+  if (progress.lanes.length > 1) {
     const forLane = spokenForLane(words, plan, cue);
     return open
       ? forLane || whatToDo(words, routine, open)
       : sentences(forLane, t('spoken.finished'));
   }
   if (kind === 'halfway' || kind === 'zero') return t(`spoken.${kind}`);
-  const { split, gap } = kind === 'begin' ? {} : splitIn(words, progress, reference);
+  const { split, gap } = kind === 'begin' ? {} : splitIn(words, lane, reference);
   if (open) return sentences(listed(split, gap), whatToDo(words, routine, open));
   return sentences(
     t('spoken.finished'),
-    !rulesOf(routine).isCountdown && listed(spokenTotal(words, progress), gap),
+    !fixedLengthMs(routine) && listed(spokenTotal(words, lane), gap),
   );
 }

@@ -1,21 +1,20 @@
-import {
-  endedEarly,
-  formatSeconds,
-  isLoadPerHand,
-  localMsOf,
-  memoised,
-  rulesOf,
-  type Exercise,
-  type Extent,
-  type LocalStart,
-  type Person,
-  type Problem,
-  type Routine,
-  type Scaling,
-  type Step,
-  type Target,
-  type Workout,
-} from '@tracker/core';
+import { memoised } from '@tracker/core/collections';
+import type {
+  Item,
+  LocalStart,
+  Person,
+  Scaling,
+  Target,
+  Workout,
+} from '@tracker/core/formats/schemas';
+import type { Problem } from '@tracker/core/input/text';
+import { isOwner } from '@tracker/core/plan/people';
+import { isLoadPerHand } from '@tracker/core/plan/race';
+import type { Step } from '@tracker/core/plan/steps';
+import { endedEarly, type Extent } from '@tracker/core/record/breakdown';
+import { localMsOf } from '@tracker/core/record/revision';
+import { reasonsOf, type Result } from '@tracker/core/results/result';
+import { formatMs, formatSeconds } from '@tracker/core/seconds';
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
 import { createContext, use, type ReactNode } from 'react';
@@ -23,6 +22,8 @@ import { useTranslation } from 'react-i18next';
 import { LANGUAGES, type Language } from './languages';
 
 export const DASH = '–';
+
+export const timeOrDash = (ms: number | undefined) => (ms === undefined ? DASH : formatMs(ms));
 
 /** Joins the parts that are present. */
 export function dotted(...parts: (string | false | undefined)[]): string {
@@ -37,9 +38,9 @@ const timeOfDay = (start: LocalStart) => localText(start).slice(11, 16);
 export function createWords(t: TFunction, language: Language) {
   const number = (value: number) => String(value).replace('.', t('language.decimal'));
   const target = ({ value, unit }: Target) => `${number(value)} ${t(`workout.${unit}`)}`;
-  const exerciseName = ({ name, slot }: Pick<Exercise, 'name' | 'slot'>) =>
+  const exerciseName = ({ name, slot }: Pick<Item, 'name' | 'slot'>) =>
     slot ? t(`exercises.${slot}`) : name || t('workout.work');
-  const person = ({ name, isOwner }: Person) => (isOwner ? t('common.me') : name);
+  const person = (someone: Person) => (isOwner(someone) ? t('common.me') : someone.name);
 
   /** At noon, which no change to summer time skips. */
   function localDate(pattern: 'day' | 'shortDay' | 'weekday' | 'month' | 'typedDate') {
@@ -52,28 +53,23 @@ export function createWords(t: TFunction, language: Language) {
   }
   const weekday = localDate('weekday');
 
-  function load(exercise: Pick<Exercise, 'slot' | 'loadKg'>): string | undefined {
+  function load(exercise: Pick<Item, 'slot' | 'loadKg'>): string | undefined {
     if (!exercise.loadKg) return undefined;
     return (isLoadPerHand(exercise) ? '2 × ' : '') + target({ value: exercise.loadKg, unit: 'kg' });
   }
 
-  const stepName = ({ kind, exercise }: Step) =>
-    kind === 'rest' ? t('workout.rest') : exerciseName(exercise);
+  const stepName = ({ kind, item }: Step) =>
+    kind === 'rest' || kind === 'whole' ? t(`workout.${kind}`) : exerciseName(item);
 
   const stepTarget = ({ target: amount, durationMs }: Step) =>
     dotted(
       amount && target(amount),
-      durationMs !== undefined && target({ value: durationMs / 1000, unit: 'seconds' }),
+      !!durationMs && target({ value: durationMs / 1000, unit: 'seconds' }),
     ) || undefined;
 
   /** Tells the namesakes in a round apart. */
   const numberedName = (step: Step) =>
-    step.repeat && step.kind !== 'rest' ? `${stepName(step)} ${step.repeat}` : stepName(step);
-
-  function between(routine: Routine, form: 'transition' | 'transitions') {
-    const { hasSheets, isCountdown } = rulesOf(routine);
-    return t(`workout.${isCountdown ? 'rest' : hasSheets ? 'valueEntry' : form}`);
-  }
+    step.repeat ? `${stepName(step)} ${step.repeat}` : stepName(step);
 
   return {
     t,
@@ -86,12 +82,15 @@ export function createWords(t: TFunction, language: Language) {
     numberedName,
     stepTarget,
     /** Target and load. */
-    stepDemand: (step: Step) => dotted(stepTarget(step), load(step.exercise)),
+    stepDemand: (step: Step) => dotted(stepTarget(step), load(step.item)),
     /** Tells the rounds and repeats of an exercise apart. */
-    stepLabel: (step: Step, { rounds }: Pick<Routine, 'rounds'>) =>
+    stepLabel: (step: Step, rounds = step.rounds) =>
       dotted(rounds > 1 && t('workout.roundShort', { round: step.round }), numberedName(step)),
-    /** What the time between phases is called in a mode: one stretch of it, or all. */
-    between,
+    /** Why a result is not the total. */
+    reasons: (result: Result) =>
+      reasonsOf(result).map(({ reason, seconds }) =>
+        t(`summary.${reason}`, { time: formatSeconds(seconds) }),
+      ),
     kilometres: (meters: number) => `${number(Math.round(meters / 10) / 100)} km`,
     scaling: ({ stationPct, runPct }: Scaling) => t('workout.scaling', { stationPct, runPct }),
     /** Nothing for a workout that was done in full. */

@@ -1,34 +1,44 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  useNavigation,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import { createNavigationContainerRef, useNavigation } from '@react-navigation/native';
-import type { Mode, SavedBuilder, SavedEntry } from '@tracker/core';
+import type {
+  LineUp,
+  SavedBuilder,
+  SavedCorrection,
+  SavedEntry,
+} from '@tracker/core/formats/draftSchemas';
+import type { Mode } from '@tracker/core/formats/schemas';
+import type { Address } from '@tracker/core/results/result';
 
 export type TabRoutes = {
   Home: undefined;
   /** `shownId` is a template to bring into view. */
   Templates: { shownId: string } | undefined;
   History: undefined;
-  Analysis: { workoutId: string } | undefined;
+  Analysis: Address | undefined;
 };
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** `kept` is what it held when the app was closed. */
-  Builder: { mode: Mode; templateId?: string; kept?: SavedBuilder };
+  /** `kept` is what a form held when the app was closed. */
+  Builder: { mode: Mode; templateId?: string; people?: LineUp; kept?: SavedBuilder };
   Live: undefined;
   /** `isFresh` right after completion; otherwise it is the workout's detail. */
-  Summary: { workoutId: string; isFresh?: boolean };
+  Summary: Address & { isFresh?: boolean };
   /** `stepId` is the phase to start at. */
-  Correction: { workoutId: string; stepId?: string };
-  LineUp: { workoutId: string };
+  Correction: Address & { kept?: SavedCorrection; stepId?: string };
+  LineUp: Address;
   People: undefined;
   Entry: { kept: SavedEntry } | undefined;
-  Trend: { workoutId: string; stepId: string };
-  Story: { workoutId: string };
-  Comparison: { workoutIds: string[] };
+  Trend: Address & { stepId: string };
+  Story: Address;
+  Comparison: { addresses: Address[] };
   Trash: undefined;
   Settings: undefined;
 };

@@ -1,4 +1,6 @@
-import { MOST_BACKUP_BYTES, readBackup, type Backup, type BackupRefusal } from '@tracker/core';
+import { MOST_BACKUP_BYTES } from '@tracker/core/exchange/backupFile';
+import type { BackupRefusal } from '@tracker/core/exchange/backupFrame';
+import { readBackup, type Backup } from '@tracker/core/exchange/readBackup';
 import { format } from 'date-fns/format';
 import { exportBackup, type Export } from '@/data/exports';
 import { restore, type RestoreOptions, type RestoreTally } from '@/data/restore';

@@ -1,12 +1,7 @@
-import {
-  csvHeading,
-  csvLines,
-  localMsOf,
-  memoised,
-  resultOf,
-  type CsvLanguage,
-  type Workout,
-} from '@tracker/core';
+import { memoised } from '@tracker/core/collections';
+import { csvHeading, csvLines, type CsvLanguage } from '@tracker/core/exchange/csv';
+import { localMsOf } from '@tracker/core/record/revision';
+import type { Result } from '@tracker/core/results/result';
 import { format } from 'date-fns/format';
 import { exportCsv, type Export } from '@/data/exports';
 import { handOver } from '@/device/documents';
@@ -24,7 +19,6 @@ function csvLanguageOf({ t, number, person, numberedName }: Words): CsvLanguage 
     term: memoised(term => t(term === 'done' ? 'backup.csv.done' : `workout.${term}`)),
     person,
     phase: numberedName,
-    whole: t('backup.csv.whole'),
   };
 }
 
@@ -38,10 +32,9 @@ export async function shareHistoryCsv(words: Words): Promise<Export> {
   return table;
 }
 
-/** Also for one person's part of a class, which is not stored by itself. */
-export async function shareWorkoutCsv(workout: Workout, words: Words): Promise<void> {
+export async function shareResultCsv(result: Result, words: Words): Promise<void> {
   const language = csvLanguageOf(words);
-  const start = new Date(localMsOf(resultOf(workout))).toISOString().slice(0, 16);
+  const start = new Date(localMsOf(result)).toISOString().slice(0, 16);
   const name = `workout-${start.replace('T', '-').replace(':', '')}.csv`;
-  await handOver({ name, kind: 'csv', text: csvHeading(language) + csvLines(workout, language) });
+  await handOver({ name, kind: 'csv', text: csvHeading(language) + csvLines(result, language) });
 }

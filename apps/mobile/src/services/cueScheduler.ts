@@ -1,4 +1,5 @@
-import { cueDue, cuesAhead, isLateFor, type Cue, type Session } from '@tracker/core';
+import type { Session } from '@tracker/core/formats/schemas';
+import { cueDue, cuesAhead, isLateFor, type Cue } from '@tracker/core/live/cues';
 import { afterShowing } from '@/device/afterShowing';
 import { setAlarm } from '@/device/alarm';
 import { onForegroundChange } from '@/device/clock';
@@ -34,7 +35,7 @@ function schedule() {
     return;
   }
   cancelAlarm = next && setAlarm(playWhatIsDue, next.at - liveNow());
-  const title = next && isAudible() ? session?.routine.name : undefined;
+  const title = next && isAudible() ? session?.name : undefined;
   afterShowing(() => holdAudio(title));
 }
 

@@ -1,10 +1,17 @@
-import { corrected, routineOf, splitsScript, START_MS, workoutOf } from '@tracker/core/src/testing';
+import { resultOf } from '@tracker/core/results/result';
+import {
+  corrected,
+  routineOf,
+  splitsScript,
+  START_MS,
+  workoutOf,
+} from '@tracker/core/testing/workouts';
 import { mmkv } from '@/data/mmkv';
 import { seriesOf } from '@/device/testing/healthConnect';
 import { phone } from '@/device/testing/secureDevice';
-import { checkHeartAccess, enableHeartRate, loadHeart } from './heart';
 import { moveToTrash, purgeWorkouts, saveWorkout } from '@/stores/history';
 import { setPreferences, usePreferences } from '@/stores/preferences';
+import { checkHeartAccess, enableHeartRate, loadHeart } from './heart';
 
 jest.mock('react-native-health-connect', () =>
   jest.requireActual('@/device/testing/healthConnect'),
@@ -23,7 +30,7 @@ jest.mock('@/data/mmkv', () => ({
 const FILE = 'files/heart/w.bin';
 const beats = (count, bpm, every = 1) =>
   Array.from({ length: count }, (_, index) => [index * every, bpm]);
-const overall = async () => (await loadHeart(workout)).report?.overall;
+const overall = async () => (await loadHeart(resultOf(workout))).report?.overall;
 
 let workout;
 let health;
@@ -55,16 +62,16 @@ describe('access', () => {
       heartRateEnabled: false,
       healthPermission: 'denied',
     });
-    expect(await loadHeart(workout)).toBeUndefined();
+    expect(await loadHeart(resultOf(workout))).toBeUndefined();
   });
 
   test.each([
     ['before', () => (health.isGranted = false)],
     ['during', () => (health.onRead = () => (health.isGranted = false))],
   ])('a grant revoked %s a read hides even stored samples', async (_, revoke) => {
-    await loadHeart(workout);
+    await loadHeart(resultOf(workout));
     revoke();
-    expect(await loadHeart(workout)).toBeUndefined();
+    expect(await loadHeart(resultOf(workout))).toBeUndefined();
     expect(usePreferences.getState().healthPermission).toBe('denied');
   });
 
@@ -77,7 +84,7 @@ describe('access', () => {
 
   test('a phone without Health Connect is unavailable', async () => {
     health.sdkStatus = 1;
-    expect([await checkHeartAccess(), await loadHeart(workout)]).toEqual([
+    expect([await checkHeartAccess(), await loadHeart(resultOf(workout))]).toEqual([
       'unavailable',
       undefined,
     ]);
@@ -112,14 +119,14 @@ describe('reading', () => {
 
   test('a read that fails is not the same as no data', async () => {
     health.onRead = () => JSON.parse('busy');
-    expect(await loadHeart(workout)).toEqual({ report: undefined, hasFailed: true });
+    expect(await loadHeart(resultOf(workout))).toEqual({ report: undefined, hasFailed: true });
   });
 
   test('a correction that shortens the workout loses no sample for good', async () => {
     health.records = [seriesOf(START_MS, beats(300, 150, 10))];
-    await loadHeart(workout);
+    await loadHeart(resultOf(workout));
     health.records = [seriesOf(START_MS, beats(1600, 160))];
-    const short = await loadHeart(corrected(workout, { '1/e1 phase': '1:40' }));
+    const short = await loadHeart(resultOf(corrected(workout, { '1/e1 phase': '1:40' })));
     health.records = [];
     expect([short.report.overall.sampleCount, (await overall()).sampleCount]).toEqual([1600, 1740]);
   });
@@ -141,13 +148,13 @@ describe('reading', () => {
 
 describe('keeping', () => {
   async function storeAndEmptySource() {
-    await loadHeart(workout);
+    await loadHeart(resultOf(workout));
     health.records = [];
   }
 
   test('no heart value is stored in the clear', async () => {
     const before = mmkv.content();
-    await loadHeart(workout);
+    await loadHeart(resultOf(workout));
     expect(mmkv.content()).toEqual(before);
     expect(JSON.stringify(before)).not.toMatch(/bpm|\b173\b/i);
     expect([...phone.files.keys()]).toEqual([FILE]);
@@ -163,7 +170,7 @@ describe('keeping', () => {
   ])('%s means absent data', async (_, damage) => {
     await storeAndEmptySource();
     damage();
-    expect(await loadHeart(workout)).toEqual({ report: undefined });
+    expect(await loadHeart(resultOf(workout))).toEqual({ report: undefined });
   });
 
   test('a keystore that fails once does not cost the key', async () => {
@@ -175,9 +182,9 @@ describe('keeping', () => {
   });
 
   test('purging deletes the file, and a read under way writes no new one', async () => {
-    await loadHeart(workout);
+    await loadHeart(resultOf(workout));
     health.records = [seriesOf(START_MS, beats(900, 150))];
-    const reading = loadHeart(workout);
+    const reading = loadHeart(resultOf(workout));
     moveToTrash('w');
     purgeWorkouts(['w']);
     await reading;

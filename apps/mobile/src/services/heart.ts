@@ -1,14 +1,12 @@
 import {
   bestCovered,
+  hasHeartRate,
   heartRangeOf,
   heartReport,
-  isOwnerAlone,
-  isPersonal,
-  recordIdOf,
   samplesIn,
   type HeartReport,
-  type Workout,
-} from '@tracker/core';
+} from '@tracker/core/results/heart';
+import type { Result } from '@tracker/core/results/result';
 import { heartSource } from '@/device/heart/source';
 import type { HeartAccess } from '@/device/heart/types';
 import { loadSamples, storeSamples } from '@/device/heart/vault';
@@ -44,16 +42,12 @@ export const openHealthSettings = () => heartSource.openSettings();
  * Undefined when heart rate is off, denied or unavailable. The health store is
  * read every time, because watches sync late; it never replaces more with less.
  */
-export async function loadHeart(workout: Workout): Promise<HeartResult | undefined> {
-  const recordId = recordIdOf(workout.id);
-  // In a class at their own pace, the beats go with the owner's own phases.
-  if (workout.ownPace || (isPersonal(workout.id) && !isOwnerAlone(workout.participants)))
-    return undefined;
-  // When an entered race took place is not known.
-  if (!usePreferences.getState().heartRateEnabled || workout.isEntered) return undefined;
-  const range = heartRangeOf(workout);
+export async function loadHeart(result: Result): Promise<HeartResult | undefined> {
+  if (!usePreferences.getState().heartRateEnabled || !hasHeartRate(result)) return undefined;
+  const { workoutId } = result;
+  const range = heartRangeOf(result);
   const [stored, reading] = await Promise.all([
-    loadSamples(recordId),
+    loadSamples(workoutId),
     heartSource.read(new Date(range.startMs).toISOString(), new Date(range.endMs).toISOString()),
   ]);
   noteAccess(reading.status);
@@ -64,9 +58,9 @@ export async function loadHeart(workout: Workout): Promise<HeartResult | undefin
   const later = stored.filter(({ timeMs }) => timeMs >= range.endMs);
   if (samples !== known)
     await storeSamples(
-      recordId,
+      workoutId,
       [...samples, ...later],
-      () => findDigest(workout.id) !== undefined,
+      () => findDigest(workoutId) !== undefined,
     );
-  return { report: heartReport(workout, samples), hasFailed: reading.hasFailed };
+  return { report: heartReport(result, samples), hasFailed: reading.hasFailed };
 }

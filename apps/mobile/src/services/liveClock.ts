@@ -1,4 +1,4 @@
-import type { Checkpoint } from '@tracker/core';
+import type { Checkpoint } from '@tracker/core/formats/schemas';
 import { steadyClock } from '@/device/clock';
 
 /** The steady clock's reading at Start. */

@@ -1,27 +1,23 @@
+import type { SavedSession, Session } from '@tracker/core/formats/schemas';
+import { cueForTap } from '@tracker/core/live/cues';
+import { deadlineOf, leadOf, progressOf, type Progress } from '@tracker/core/live/progress';
 import {
   applyCommand,
-  cueForTap,
-  deadlineOf,
-  progressOf,
   recoverSession,
   REOPENING_MS,
   reopenSession,
   startSession,
-  withGoals,
   type Command,
-  type Plan,
-  type Progress,
-  type SavedSession,
-  type Session,
-} from '@tracker/core';
+} from '@tracker/core/live/session';
+import { planOf, type Wanted } from '@tracker/core/plan/plan';
 import { setAlarm } from '@/device/alarm';
 import { onForegroundChange } from '@/device/clock';
 import { newId } from '@/device/ids';
 import { database } from '@/stores/database';
-import { refreshHistory } from '@/stores/history';
+import { findDigest, refreshHistory } from '@/stores/history';
 import { useLive, type Completion, type Live } from '@/stores/live';
 import { useIsMuted } from '@/stores/mute';
-import { goalIn, rememberPeople, rememberRoutine, usePreferences } from '@/stores/preferences';
+import { goalIn, rememberLineUp, rememberRoutine, usePreferences } from '@/stores/preferences';
 import { refreshTemplates } from '@/stores/templates';
 import { followSession, playWhatIsDue, stopCues } from './cueScheduler';
 import { checkpointNow, liveNow, startLiveClock } from './liveClock';
@@ -51,15 +47,16 @@ function publish(live: Live | undefined, completion?: Completion) {
 /** Shows a session that has been saved as it stands at `at`, and completes it if it is over. */
 function show(session: Session, at: number): Progress {
   const progress = progressOf(session, at);
-  const { open } = progress;
+  const lane = leadOf(progress);
+  const { open } = lane;
   if (open) {
-    publish({ session, progress, open });
+    publish({ session, progress, lane, open });
     return progress;
   }
   const frozeTemplate = database.complete(session, progress);
   refreshHistory();
   if (frozeTemplate) refreshTemplates();
-  const reopening = progress.canUndo ? { session, untilAt: at + REOPENING_MS } : undefined;
+  const reopening = progress.undo && { session, untilAt: at + REOPENING_MS };
   publish(undefined, { workoutId: session.id, frozeTemplate, reopening });
   return progress;
 }
@@ -93,16 +90,15 @@ function tick() {
 }
 
 /** False if another workout is live. */
-export function startWorkout(wanted: Plan): boolean {
+export function startWorkout(wanted: Wanted): boolean {
   if (useLive.getState().live) return false;
   startLiveClock();
   const preferences = usePreferences.getState();
-  const plan = withGoals(wanted, people => goalIn(preferences, people));
-  const hasLongPreStart = preferences.longPreStart || undefined;
-  const session = startSession({ ...plan, hasLongPreStart }, newId(), new Date());
+  const plan = planOf(wanted, people => goalIn(preferences, people));
+  const session = startSession(plan, newId(), new Date(), preferences.longPreStart);
   database.sessions.begin({ ...session, checkpoint: checkpointNow() });
   rememberRoutine(plan.routine);
-  rememberPeople(plan);
+  rememberLineUp(wanted, plan.routine);
   useIsMuted.setState(false);
   begin(session, 0);
   return true;
@@ -143,7 +139,10 @@ export function reopenWorkout(): boolean {
   const completed = useLive.getState().completion?.reopening?.session;
   if (!completed) return false;
   const checkpoint = checkpointNow();
-  const session = reopenSession(completed, checkpoint.at);
+  const session = reopenSession(
+    { ...completed, note: findDigest(completed.id)?.note },
+    checkpoint.at,
+  );
   database.reopen({ ...session, checkpoint });
   begin(session, checkpoint.at);
   refreshHistory();

@@ -1,4 +1,4 @@
-import { stepThrough } from '@tracker/core';
+import { stepThrough } from '@tracker/core/exchange/work';
 import { runInSlices, useLongWork } from './longWork';
 
 let spentMs;

@@ -1,4 +1,4 @@
-import type { Work } from '@tracker/core';
+import type { Work } from '@tracker/core/exchange/work';
 import { create } from 'zustand';
 import { setAlarm } from '@/device/alarm';
 

@@ -1,11 +1,9 @@
-import {
-  bestFor,
-  referenceOf,
-  standingOf,
-  type Cue,
-  type CueKind,
-  type Session,
-} from '@tracker/core';
+import type { Session } from '@tracker/core/formats/schemas';
+import type { Cue, CueKind } from '@tracker/core/live/cues';
+import { openSpanOf } from '@tracker/core/live/progress';
+import { peopleOf } from '@tracker/core/plan/people';
+import { bestFor, standingAt } from '@tracker/core/results/bests';
+import { referenceOf } from '@tracker/core/results/reference';
 import i18next from 'i18next';
 import { afterShowing } from '@/device/afterShowing';
 import { buzz } from '@/device/haptics';
@@ -16,7 +14,7 @@ import { keepScreenOn } from '@/device/wake';
 import type { Language } from '@/i18n/languages';
 import { hasWords, spokenCue } from '@/i18n/spoken';
 import { createWords } from '@/i18n/words';
-import { openWorkout, useHistory } from '@/stores/history';
+import { openResult, useHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { useIsMuted } from '@/stores/mute';
 import { usePreferences } from '@/stores/preferences';
@@ -55,9 +53,11 @@ export const signalTap = () => afterShowing(() => buzz('toggle'));
 function wordsFor(session: Session, cue: Cue): string {
   const { digests } = useHistory.getState();
   // A completed workout is in the history by now, and may itself be the best.
-  const best = cue.progress.open ? bestFor(session, digests) : standingOf(session.id, digests).best;
+  const best = openSpanOf(cue.progress)
+    ? bestFor(session.routine, peopleOf(session.lanes), digests)
+    : standingAt({ workoutId: session.id }, digests).best;
   const words = createWords(i18next.t, i18next.language as Language);
-  return spokenCue(words, session, cue, referenceOf(session.splitPlan, openWorkout(best)));
+  return spokenCue(words, session, cue, referenceOf(session.splitPlan, openResult(best)));
 }
 
 /** Its tone, its words and its haptic. */

@@ -1,12 +1,6 @@
-import {
-  isPersonal,
-  personalWorkouts,
-  recordIdOf,
-  withPersonal,
-  type Deletion,
-  type Digest,
-  type Workout,
-} from '@tracker/core';
+import type { Deletion, Workout } from '@tracker/core/formats/schemas';
+import { peopleIn, type Digest } from '@tracker/core/results/digest';
+import { resultOf, type Address, type Result } from '@tracker/core/results/result';
 import { create } from 'zustand';
 import { database } from './database';
 
@@ -35,33 +29,37 @@ export function refreshHistory() {
   useHistory.setState({ digests, trash });
 }
 
-const findRecord = (workoutId: string) => {
-  const id = recordIdOf(workoutId);
-  return database.workouts.list().find(digest => digest.id === id);
-};
+/** In the trash or not. */
+export const findDigest = (id: string) => database.workouts.list().find(digest => digest.id === id);
 
-export function findDigest(id: string): Digest | undefined {
-  const record = findRecord(id);
-  return isPersonal(id) ? record?.personal?.find(digest => digest.id === id) : record;
-}
+/** Everybody who has a workout, in the trash or not. */
+export const pastPeople = () => peopleIn(database.workouts.list());
 
 export function openWorkout(digest: Digest | undefined): Workout | undefined {
-  if (digest && isPersonal(digest.id)) {
-    const record = openWorkout(findRecord(digest.id));
-    return record && personalWorkouts(record).find(({ id }) => id === digest.id);
-  }
-  const workout = digest && database.workouts.open(digest);
+  const whole = digest?.personId === undefined ? digest : findDigest(digest.id);
+  const workout = whole && database.workouts.open(whole);
   // It was damaged and has left the list. This runs while screens render, when no store may change.
   if (digest && !workout) queueMicrotask(refreshHistory);
   return workout;
 }
 
+export function openResult(
+  digest: Digest | undefined,
+  personId = digest?.personId,
+): Result | undefined {
+  const workout = openWorkout(digest);
+  return workout && resultOf(workout, personId);
+}
+
 /** Follows corrections. */
-export const useWorkout = (id: string) => openWorkout(useHistory(() => findDigest(id)));
+export const useResult = ({ workoutId, personId }: Address) =>
+  openResult(
+    useHistory(() => findDigest(workoutId)),
+    personId,
+  );
 
 export function saveWorkout(workout: Workout) {
-  const record = isPersonal(workout.id) ? openWorkout(findRecord(workout.id)) : workout;
-  if (record) database.workouts.save(record === workout ? workout : withPersonal(record, workout));
+  database.workouts.save(workout);
   refreshHistory();
 }
 

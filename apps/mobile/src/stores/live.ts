@@ -1,7 +1,11 @@
-import type { Progress, Session, Span } from '@tracker/core';
+import type { Session } from '@tracker/core/formats/schemas';
+import type { LaneProgress } from '@tracker/core/live/lane';
+import type { Progress } from '@tracker/core/live/progress';
+import type { Span } from '@tracker/core/live/spans';
 import { create } from 'zustand';
 
-export type Live = { session: Session; progress: Progress; open: Span };
+/** `lane` and its open span stand for the workout. */
+export type Live = { session: Session; progress: Progress; lane: LaneProgress; open: Span };
 
 export type Completion = {
   workoutId: string;

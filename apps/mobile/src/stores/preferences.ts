@@ -1,16 +1,11 @@
-import {
-  isOwnerAlone,
-  peopleKey,
-  personKey,
-  rememberExercises,
-  rulesOf,
-  withRemembered,
-  type Goal,
-  type Person,
-  type Preferences,
-  type Routine,
-  type Who,
-} from '@tracker/core';
+import { rememberExercises } from '@tracker/core/draft/catalogue';
+import { withRemembered } from '@tracker/core/draft/roster';
+import type { Preferences } from '@tracker/core/formats/records';
+import type { Goal, Person, Routine } from '@tracker/core/formats/schemas';
+import { isOwnerAlone, peopleKey } from '@tracker/core/plan/people';
+import { allowsOwnPace, type Who } from '@tracker/core/plan/plan';
+import { isRace } from '@tracker/core/plan/race';
+import { exercisesOf } from '@tracker/core/plan/routine';
 import { create } from 'zustand';
 import { database } from './database';
 
@@ -34,23 +29,26 @@ export function rememberGoal(people: readonly Person[], goal: Goal) {
   });
 }
 
-/** Nobody is remembered until there has been a group. */
-export function rememberPeople({ participants, ownPace }: Who) {
-  const { people } = usePreferences.getState();
-  const isGroup = participants.length > 1;
-  if (!isGroup && (people.length === 0 || isOwnerAlone(participants))) return;
-  const lastPace = ownPace && { gapSec: ownPace.gapSec, isFinishOnly: ownPace.isFinishOnly };
-  setPreferences({
-    people: withRemembered(people, participants),
-    ...(isGroup && { lastGroup: participants.map(personKey), lastPace }),
-  });
+export function rememberPeople(people: readonly Person[]) {
+  if (!isOwnerAlone(people))
+    setPreferences({ people: withRemembered(usePreferences.getState().people, people) });
+}
+
+/** A workout that leaves no choice of pace says nothing about the group's. */
+export function rememberLineUp({ people, pace }: Who, routine: Routine) {
+  rememberPeople(people);
+  if (people.length > 1)
+    setPreferences({
+      lastGroup: people.map(({ id }) => id),
+      ...(allowsOwnPace(routine) && { lastPace: pace }),
+    });
 }
 
 /** Feeds the next builder: its suggestions, or a race's bases and loads. */
 export function rememberRoutine(routine: Routine) {
-  const { exercises, division } = routine;
+  const [exercises, { division }] = [exercisesOf(routine), routine];
   setPreferences(
-    rulesOf(routine).isCourse
+    isRace(routine)
       ? { raceStations: exercises.filter(({ kind }) => kind === 'station'), raceDivision: division }
       : { usedExercises: rememberExercises(exercises, usePreferences.getState().usedExercises) },
   );

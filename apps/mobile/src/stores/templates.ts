@@ -1,4 +1,4 @@
-import type { Routine } from '@tracker/core';
+import type { Routine } from '@tracker/core/formats/schemas';
 import { create } from 'zustand';
 import { database } from './database';
 import { useLive } from './live';

@@ -1,5 +1,5 @@
 import { derivedFrom, groupBy } from '../collections';
-import { RACE_STATIONS, type Exercise, type Target } from '../formats/schemas';
+import { RACE_STATIONS, type Item, type Target } from '../formats/schemas';
 import { exerciseKey, readName } from '../input/text';
 import { LIMITS } from '../limits';
 import { meters, RACE_STANDARD } from '../plan/race';
@@ -22,30 +22,27 @@ const COMMON = [
 
 export type CommonExercise = (typeof COMMON)[number][0];
 
-const keyOf = derivedFrom(({ name }: Exercise) => exerciseKey(name));
+const keyOf = derivedFrom(({ name }: Item) => exerciseKey(name));
 
-function firstOfEachName(exercises: readonly Exercise[]): Exercise[] {
+function firstOfEachName(exercises: readonly Item[]): Item[] {
   return [...groupBy(exercises, keyOf).values()].flatMap(group => group.slice(0, 1));
 }
 
 /** `exercise` with the target and load last given to it among `later`, if one was. */
-export function asLastGiven(exercise: Exercise, later: readonly Exercise[]): Exercise {
+export function asLastGiven(exercise: Item, later: readonly Item[]): Item {
   return later.findLast(other => other.target && keyOf(other) === keyOf(exercise)) ?? exercise;
 }
 
 /** Latest first. */
-export function rememberExercises(latest: readonly Exercise[], used: readonly Exercise[]) {
+export function rememberExercises(latest: readonly Item[], used: readonly Item[]) {
   return firstOfEachName([...latest, ...used].filter(({ name }) => name !== ''))
     .slice(0, MOST_REMEMBERED)
     .map(exercise => asLastGiven(exercise, [...used, ...latest]));
 }
 
 /** The user's earlier exercises, then common ones. */
-export function catalogueOf(
-  used: readonly Exercise[],
-  nameOf: (id: CommonExercise) => string,
-): Exercise[] {
-  const common = COMMON.map(([id, target]): Exercise => ({
+export function catalogueOf(used: readonly Item[], nameOf: (id: CommonExercise) => string): Item[] {
+  const common = COMMON.map(([id, target]): Item => ({
     id,
     name: nameOf(id),
     kind: id === 'run' ? 'run' : 'station',
@@ -55,15 +52,15 @@ export function catalogueOf(
 }
 
 /** The names of a draft go last, so that no suggestion moves while it is being built. */
-export function withOwnNames(catalogue: readonly Exercise[], names: readonly string[]): Exercise[] {
-  const own = names.flatMap((typed): Exercise | [] => {
+export function withOwnNames(catalogue: readonly Item[], names: readonly string[]): Item[] {
+  const own = names.flatMap((typed): Item | [] => {
     const name = readName(typed, LIMITS.exerciseName).value;
     return name === undefined ? [] : { id: name, name, kind: 'station' };
   });
   return firstOfEachName([...catalogue, ...own]);
 }
 
-export function completionsOf(typed: string, catalogue: readonly Exercise[]): Exercise[] {
+export function completionsOf(typed: string, catalogue: readonly Item[]): Item[] {
   const typedKey = exerciseKey(typed);
   return typedKey === '' ? [] : catalogue.filter(exercise => keyOf(exercise).includes(typedKey));
 }

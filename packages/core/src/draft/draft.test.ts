@@ -1,20 +1,12 @@
-import {
-  copyRoutine,
-  draftFrom,
-  readDraft,
-  readName,
-  readNumber,
-  readLineUp,
-  VALUE_RULE,
-  blankRow,
-  loadPresetOf,
-  newDraft,
-  withKind,
-  withLoadPreset,
-  withName,
-  withNextUnit,
-} from '..';
-import { idSource, people, routineOf } from '../testing';
+import { readName, readNumber, VALUE_RULE } from '../input/text';
+import { isOwner } from '../plan/people';
+import { exercisesOf } from '../plan/routine';
+import { copyRoutine } from '../plan/template';
+import { idSource, people, routineOf } from '../testing/workouts';
+import { draftFrom, readDraft } from './draft';
+import { blankRow, newDraft, withKind, withName, withNextUnit } from './edits';
+import { readLineUp } from './lineUp';
+import { loadPresetOf, withLoadPreset } from './presets';
 
 test.each([
   ['65,5', 65.5],
@@ -55,17 +47,14 @@ test('a name is counted in characters and kept as typed', () => {
 
 function read(rows) {
   const { value, problems } = readLineUp(
-    { rows },
+    { rows: rows.map(row => ({ ...row, rowId: row.id })) },
     { people: [], pastPeople: () => [], ownerNames: ['Me', 'Ich'] },
   );
-  return { value: value?.participants, problems };
+  return { value: value?.people, problems };
 }
 
 test('the owner is one person in every language', () => {
-  expect(read(people(' ICH ', 'Ann')).value.map(({ isOwner }) => isOwner)).toEqual([
-    true,
-    undefined,
-  ]);
+  expect(read(people(' ICH ', 'Ann')).value.map(isOwner)).toEqual([true, false]);
   expect(read(people('Me', 'ich')).problems).toEqual({ ich: { code: 'duplicateName' } });
 });
 
@@ -138,15 +127,17 @@ test('a division that shares its loads with another comes back as itself', () =>
   const fresh = newDraft('race', 'Race', { exercises: [] }, idSource());
   const routine = readDraft({ ...fresh, ...withLoadPreset(fresh.rows, 'proWomen') }).value;
   expect(
-    [fresh, draftFrom(routine), newDraft('race', '', routine, idSource())].map(loadPresetOf),
+    [
+      fresh,
+      draftFrom(routine),
+      newDraft('race', '', { ...routine, exercises: exercisesOf(routine) }, idSource()),
+    ].map(loadPresetOf),
   ).toEqual(['noLoads', 'proWomen', 'proWomen']);
 });
 
-test('a copy has new ids and a distinct name within 60 characters', () => {
-  const copy = (name, taken) =>
-    copyRoutine(routineOf('station', ['A'], { name }), taken, idSource());
+test('a copy has a distinct name within 60 characters', () => {
+  const copy = (name, taken) => copyRoutine(routineOf('station', ['A'], { name }), taken);
   expect(copy('Legs', ['legs (2)']).name).toBe('Legs (3)');
   expect(copy('Legs (2)', []).name).toBe('Legs (3)');
   expect(copy('🏋'.repeat(60), []).name).toBe(`${'🏋'.repeat(56)} (2)`);
-  expect(copy('Legs', []).exercises[0].id).toBe('id-1');
 });

@@ -1,6 +1,6 @@
 import { derivedFrom } from '../collections';
 import type { Draft, DraftRow } from '../formats/draftSchemas';
-import type { Exercise, Routine, Unit } from '../formats/schemas';
+import type { Item, Routine, Unit } from '../formats/schemas';
 import { createForm, type Form, type FormReading } from '../input/form';
 import {
   isBlank,
@@ -11,8 +11,10 @@ import {
   type NumberRule,
 } from '../input/text';
 import { LIMITS } from '../limits';
-import { rulesOf } from '../plan/modes';
-import { stepsOf } from '../plan/steps';
+import { isRace } from '../plan/race';
+import { isRest, restAfter, restSecAfter } from '../plan/routine';
+import { plannedCount } from '../plan/steps';
+import { FORMS } from './forms';
 
 export type RowField = 'name' | 'target' | 'load' | 'work' | 'rest';
 
@@ -23,7 +25,7 @@ export function fieldOf(row: Pick<DraftRow, 'id'>, field: RowField): string {
   return `${row.id}.${field}`;
 }
 
-export function usualUnit(kind: Exercise['kind']): Unit {
+export function usualUnit(kind: Item['kind']): Unit {
   return kind === 'run' ? 'meters' : 'reps';
 }
 
@@ -32,9 +34,9 @@ export function isBlankRow(row: DraftRow): boolean {
 }
 
 /** An interval needs no name. Among named ones, a blank row counts only with a timing of its own. */
-function rowsThatCount(draft: Draft): DraftRow[] {
+export function rowsThatCount(draft: Draft): DraftRow[] {
   const { rows } = draft;
-  const isTimed = rulesOf(draft).isCountdown;
+  const { isTimed } = FORMS[draft.mode];
   if (isTimed && rows.every(row => isBlank(row.name))) return rows;
   return rows.filter((row, index) => {
     const { work, rest } = rows[index - 1] ?? rows[index + 1] ?? row;
@@ -42,54 +44,56 @@ function rowsThatCount(draft: Draft): DraftRow[] {
   });
 }
 
-export function rowFrom(exercise: Exercise): DraftRow {
+export function rowFrom(exercise: Item, restSec = 20): DraftRow {
   const { id, name, kind, slot, target } = exercise;
   return {
     id,
     name,
-    kind,
+    kind: kind === 'run' ? kind : 'station',
     slot,
     unit: target?.unit ?? usualUnit(kind),
     hasOwnUnit: target !== undefined && target.unit !== usualUnit(kind),
     target: String(target?.value ?? ''),
     load: String(exercise.loadKg ?? ''),
-    work: String(exercise.workSec ?? 40),
-    rest: String(exercise.restSec ?? 20),
+    work: String(exercise.durationSec ?? 40),
+    rest: String(restSec),
   };
 }
 
-export function draftFrom({ exercises, rounds, ...rest }: Routine): Draft {
-  return { ...rest, rounds: String(rounds), rows: exercises.map(rowFrom) };
+export function draftFrom({ blocks: [{ items, rounds, isOnTheClock }], ...rest }: Routine): Draft {
+  const rows = items
+    .filter(item => !isRest(item))
+    .map(item => rowFrom(item, item.durationSec && restSecAfter(item, items)));
+  return { ...rest, isEmom: isOnTheClock, rounds: String(rounds), rows };
 }
 
-function readRow(form: Form, row: DraftRow, draft: Draft): Exercise {
-  const { isCountdown, isCourse } = rulesOf(draft);
-  const isNameless = isCountdown && isBlank(row.name);
+/** Its exercise, and any rest after it. */
+function readRow(form: Form, row: DraftRow, draft: Draft): Item[] {
+  const { isTimed } = FORMS[draft.mode];
+  const isNameless = isTimed && isBlank(row.name);
   const name = isNameless
     ? ''
     : (form.take(fieldOf(row, 'name'), readName(row.name, LIMITS.exerciseName)) ?? '');
-  const exercise: Exercise = { id: row.id, name, kind: row.kind };
+  const exercise: Item = { id: row.id, name, kind: row.kind };
   const take = (field: RowField, rule: NumberRule, read: typeof readOptionalNumber = readNumber) =>
     form.take(fieldOf(row, field), read(row[field], rule));
 
-  if (isCountdown) {
-    exercise.workSec = take('work', { ...LIMITS.workSec, whole: true });
-    exercise.restSec = take('rest', { ...LIMITS.restSec, whole: true });
-  }
-  const value = isCourse
+  if (isTimed) exercise.durationSec = take('work', { ...LIMITS.workSec, whole: true });
+  const restSec = isTimed && take('rest', { ...LIMITS.restSec, whole: true });
+  const value = isRace(draft)
     ? take('target', RACE_BASE_RULE)
     : take('target', POSITIVE_RULE, readOptionalNumber);
   if (value !== undefined) exercise.target = { value, unit: row.unit };
-  const loadKg = isCountdown ? undefined : take('load', VALUE_RULE, readOptionalNumber);
+  const loadKg = isTimed ? undefined : take('load', VALUE_RULE, readOptionalNumber);
   if (loadKg) exercise.loadKg = loadKg;
-  if (isCourse) exercise.slot = row.slot;
-  return exercise;
+  if (row.slot) exercise.slot = row.slot;
+  return restSec ? [exercise, restAfter(exercise, restSec)] : [exercise];
 }
 
 /** Problems are keyed `name`, `rounds`, `rows` or by `fieldOf`. Rows left blank are passed over. */
 export const readDraft = derivedFrom((draft: Draft): FormReading<Routine> => {
   const { mode, stationPct, runPct, division } = draft;
-  const { mostRounds, isCountdown } = rulesOf(draft);
+  const { mostRounds, isTimed, asksForValues } = FORMS[mode];
   const form = createForm();
   const name = form.take('name', readName(draft.name, LIMITS.routineName)) ?? '';
   const rounds =
@@ -104,18 +108,15 @@ export const readDraft = derivedFrom((draft: Draft): FormReading<Routine> => {
   if (rows.length > LIMITS.exercises)
     form.refuse('rows', { code: 'tooMany', max: LIMITS.exercises });
 
-  const exercises = rows.map(row => readRow(form, row, draft));
-  const routine: Routine = {
-    name,
-    mode,
-    exercises,
+  const items = rows.flatMap(row => readRow(form, row, draft));
+  const block = {
+    items,
     rounds: rounds ?? 1,
-    stationPct,
-    runPct,
-    division,
+    asksForValues,
+    isOnTheClock: isTimed && draft.isEmom,
   };
-  if (isCountdown && draft.isEmom) routine.isEmom = true;
-  if (rows.length > 0 && stepsOf(routine).every(step => step.skipped)) {
+  const routine: Routine = { name, mode, blocks: [block], stationPct, runPct, division };
+  if (rows.length > 0 && plannedCount(routine) === 0) {
     form.refuse('rows', { code: 'nothingToDo' });
   }
   return form.close(routine);

@@ -1,13 +1,13 @@
 import { clamp } from '../collections';
 import type { Draft, DraftRow } from '../formats/draftSchemas';
-import { UNITS, type Exercise, type Mode, type Routine } from '../formats/schemas';
+import { UNITS, type Item, type Mode, type Routine } from '../formats/schemas';
 import { isBlank, nameKey } from '../input/text';
 import { LIMITS } from '../limits';
-import { rulesOf } from '../plan/modes';
-import { raceExercises } from '../plan/race';
+import { isRace, raceExercises } from '../plan/race';
 import { isBlankRow, rowFrom, usualUnit } from './draft';
+import { FORMS } from './forms';
 
-const usualRounds = (mode: Mode) => String(rulesOf({ mode }).usualRounds);
+const usualRounds = (mode: Mode) => String(FORMS[mode].usualRounds);
 
 /** `after` passes on its work and rest times, which are mostly the same throughout. */
 export function blankRow(id: string, after?: DraftRow): DraftRow {
@@ -18,15 +18,15 @@ export function blankRow(id: string, after?: DraftRow): DraftRow {
 export function newDraft(
   mode: Mode,
   name: string,
-  lastRace: Pick<Routine, 'exercises' | 'division'>,
+  lastRace: Pick<Routine, 'division'> & { exercises: readonly Item[] },
   newId: () => string,
 ): Draft {
   const blank = { mode, name, rounds: usualRounds(mode), stationPct: 100, runPct: 100 };
-  return rulesOf(blank).isCourse
+  return isRace(blank)
     ? {
         ...blank,
         division: lastRace.division,
-        rows: raceExercises(newId, lastRace.exercises).map(rowFrom),
+        rows: raceExercises(newId, lastRace.exercises).map(item => rowFrom(item)),
       }
     : { ...blank, rows: [blankRow(newId())] };
 }
@@ -92,7 +92,7 @@ export function duplicateRow(rows: DraftRow[], id: string, copyId: string): Draf
 /** Completes the row being typed in, or else fills a blank row, or else adds one. What is typed is kept. */
 export function takeSuggestion(
   rows: DraftRow[],
-  suggestion: Exercise,
+  suggestion: Item,
   typingId: string | undefined,
   newRowId: string,
 ): DraftRow[] {

@@ -1,23 +1,14 @@
 import { parse } from 'valibot';
-import {
-  asLastGiven,
-  blankRow,
-  draftFrom,
-  MODES,
-  newDraft,
-  plannedMs,
-  readDraft,
-  rememberExercises,
-  routineSchema,
-  signatureOf,
-  starterRoutines,
-  stepsOf,
-  takeSuggestion,
-  timingPresetOf,
-  withMode,
-  withTimingPreset,
-} from '..';
-import { idSource, routineOf } from '../testing';
+import { MODES, routineSchema } from '../formats/schemas';
+import { exercisesOf, fixedLengthMs } from '../plan/routine';
+import { signatureOf } from '../plan/signature';
+import { stepsOf } from '../plan/steps';
+import { idSource, routineOf } from '../testing/workouts';
+import { asLastGiven, rememberExercises } from './catalogue';
+import { draftFrom, readDraft } from './draft';
+import { blankRow, newDraft, takeSuggestion, withMode } from './edits';
+import { timingPresetOf, withTimingPreset } from './presets';
+import { starterRoutines } from './starters';
 
 const fresh = mode => newDraft(mode, 'Test', { exercises: [] }, idSource());
 const row = (id, changes) => ({ ...blankRow(id), ...changes });
@@ -32,7 +23,7 @@ test('a station workout takes rounds and loads, and a load makes it another work
     });
   const routine = read(' 6,5 ').value;
   expect(stepsOf(routine)).toHaveLength(8);
-  expect(routine.exercises[1]).toMatchObject({ target: reps(25), loadKg: 6.5 });
+  expect(exercisesOf(routine)[1]).toMatchObject({ target: reps(25), loadKg: 6.5 });
   expect(signatureOf(read('9').value)).not.toBe(signatureOf(routine));
   expect(read('heavy').problems).toEqual({ 'b.load': { code: 'notNumber' } });
 });
@@ -45,21 +36,21 @@ test('rounds follow the mode until they are typed', () => {
 });
 
 describe('a suggestion', () => {
-  const exercisesOf = list => routineOf('station', list).exercises;
+  const itemsOf = list => exercisesOf(routineOf('station', list));
 
   test('has the target and load last given, which a use without any does not erase', () => {
-    const first = exercisesOf([
+    const first = itemsOf([
       { name: 'Wall balls', target: reps(50) },
       { name: 'wallballs', target: reps(25), loadKg: 6 },
     ]);
-    const used = rememberExercises(exercisesOf(['Wall Balls', '']), rememberExercises(first, []));
+    const used = rememberExercises(itemsOf(['Wall Balls', '']), rememberExercises(first, []));
     expect(used).toMatchObject([{ target: reps(25), loadKg: 6 }]);
-    const inDraft = exercisesOf([{ name: 'Wall balls', target: reps(10) }, 'Wall balls']);
+    const inDraft = itemsOf([{ name: 'Wall balls', target: reps(10) }, 'Wall balls']);
     expect(asLastGiven(used[0], inDraft).target).toEqual(reps(10));
   });
 
   test('keeps a load that is typed', () => {
-    const [suggestion] = exercisesOf([{ name: 'Sled', target: reps(5), loadKg: 100 }]);
+    const [suggestion] = itemsOf([{ name: 'Sled', target: reps(5), loadKg: 100 }]);
     expect(
       takeSuggestion([row('a', { name: 'Sl', load: '80' })], suggestion, 'a', 'b'),
     ).toMatchObject([{ name: 'Sled', target: '5', load: '80' }]);
@@ -68,7 +59,7 @@ describe('a suggestion', () => {
 
 describe('an interval', () => {
   const withPreset = (draft, preset) => ({ ...draft, ...withTimingPreset(draft, preset) });
-  const lengthOf = draft => plannedMs(readDraft(draft).value) / 1000;
+  const lengthOf = draft => fixedLengthMs(readDraft(draft).value) / 1000;
 
   test('needs no name, and a preset sets its length', () => {
     const tabata = withPreset(fresh('interval'), 'tabata');
@@ -80,9 +71,14 @@ describe('an interval', () => {
       'emom',
     ]);
     expect(draftFrom(readDraft(emom).value).isEmom).toBe(true);
-    expect(readDraft(withPreset(emom, 'tabata')).value.isEmom).toBeUndefined();
+    expect(readDraft(withPreset(emom, 'tabata')).value.blocks[0].isOnTheClock).toBeUndefined();
     const circuit = withMode({ ...emom, rows: [row('a', { name: 'Row' })] }, 'circuit');
-    expect(readDraft(circuit).value.isEmom).toBeUndefined();
+    expect(readDraft(circuit).value.blocks[0].isOnTheClock).toBeUndefined();
+  });
+
+  test('a row that does not count takes none of a preset’s rounds', () => {
+    const draft = { ...fresh('interval'), rows: [row('a', { name: 'Row' }), row('b')] };
+    expect(lengthOf(withPreset(draft, 'tabata'))).toBe(240);
   });
 
   test.each([

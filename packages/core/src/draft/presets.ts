@@ -1,6 +1,7 @@
 import type { Draft, DraftRow } from '../formats/draftSchemas';
 import { DIVISIONS } from '../formats/schemas';
 import { standardOf } from '../plan/race';
+import { rowsThatCount } from './draft';
 
 export const SCALING_PRESETS = [
   { name: 'full', stationPct: 100, runPct: 100 },
@@ -58,17 +59,18 @@ export function timingPresetOf({ rows, isEmom }: Draft): TimingPreset {
 }
 
 /** Several exercises share the preset's rounds, so that the workout keeps about its usual length. */
-export const presetRounds = (rows: readonly DraftRow[], preset: TimingPreset): Partial<Draft> =>
+export const presetRounds = (draft: Draft, preset: TimingPreset): Partial<Draft> =>
   preset === 'ownTiming'
     ? {}
-    : { rounds: String(Math.ceil(TIMING_PRESETS[preset].rounds / (rows.length || 1))) };
+    : {
+        rounds: String(
+          Math.ceil(TIMING_PRESETS[preset].rounds / (rowsThatCount(draft).length || 1)),
+        ),
+      };
 
-export function withTimingPreset({ rows }: Draft, preset: TimingPreset): Partial<Draft> {
+export function withTimingPreset(draft: Draft, preset: TimingPreset): Partial<Draft> {
   if (preset === 'ownTiming') return { isEmom: undefined };
   const { work, rest, isEmom } = TIMING_PRESETS[preset];
-  return {
-    isEmom,
-    ...presetRounds(rows, preset),
-    rows: rows.map(row => ({ ...row, work: String(work), rest: String(rest) })),
-  };
+  const rows = draft.rows.map(row => ({ ...row, work: String(work), rest: String(rest) }));
+  return { isEmom, rows, ...presetRounds({ ...draft, rows }, preset) };
 }

@@ -1,18 +1,9 @@
 import fc from 'fast-check';
-import {
-  lineUpOf,
-  nameKey,
-  personKey,
-  personNamed,
-  readLineUp,
-  renamed,
-  shortNames,
-  typedRow,
-  withPersonToggled,
-  withRemembered,
-  withRenames,
-} from '..';
-import { people } from '../testing';
+import { nameKey } from '../input/text';
+import { shortNames } from '../plan/shortNames';
+import { people } from '../testing/workouts';
+import { asOfNow, inChipOrder, lineUpOf, readLineUp, typedRow, withPersonToggled } from './lineUp';
+import { personNamed, renamed, withRemembered } from './roster';
 
 const rosterOf = (list, past = []) => ({
   people: list,
@@ -21,75 +12,77 @@ const rosterOf = (list, past = []) => ({
 });
 const roster = rosterOf(withRemembered([], people('Me', 'Ana', 'Ben')));
 const [ana, ben] = roster.people;
-const namesIn = (lineUp, known = roster) =>
-  readLineUp(lineUp, known).preview.participants.map(({ name }) => name);
+const chosenIn = (lineUp, known = roster) =>
+  readLineUp(asOfNow(lineUp, known), known).preview.people;
+const namesOf = list => list.map(({ name }) => name);
+const namesIn = (...args) => namesOf(chosenIn(...args));
+const typed = (...names) => ({
+  rows: names.map(name => typedRow(name, name, roster, `new ${name}`)),
+});
+const chipsFor = lineUp => inChipOrder([...people('Me'), ...roster.people], chosenIn(lineUp));
+const toggled = (lineUp, person) =>
+  withPersonToggled(lineUp, { ...person, rowId: 'row' }, chipsFor(lineUp), roster);
 
 test('people are remembered once each, without the owner, and keep their places', () => {
-  expect(withRemembered(roster.people, people('Cleo', 'BEN'))).toEqual([
-    { name: 'Ana' },
-    { name: 'Ben' },
-    { name: 'Cleo' },
+  expect(namesOf(withRemembered(roster.people, chosenIn(typed('Cleo', 'BEN', 'Me'))))).toEqual([
+    'Ana',
+    'Ben',
+    'Cleo',
   ]);
 });
 
 test('a typed row follows the rename of its own person, remembered by then or not', () => {
-  const rows = ['Me', 'ana ', 'Dev', 'Alex'].map(name => typedRow(name, name, roster));
+  const lineUp = typed('Me', 'ana ', 'Dev', 'Alex');
   const after = rosterOf([
     renamed(ana, 'Alexandra', roster).value,
-    renamed({ name: 'Dev' }, 'Devi', roster).value,
+    renamed(chosenIn(lineUp)[2], 'Devi', roster).value,
   ]);
-  expect(withRenames({ rows }, roster).rows).toEqual(rows);
-  expect(namesIn(withRenames({ rows }, after), after)).toEqual(['Me', 'Alexandra', 'Devi', 'Alex']);
+  expect(asOfNow(lineUp, roster)).toEqual(lineUp);
+  expect(namesIn(lineUp, after)).toEqual(['Me', 'Alexandra', 'Devi', 'Alex']);
 });
 
 test('someone who was renamed and then forgotten is known by their latest name', () => {
   const anna = renamed(ana, 'Anna', roster).value;
-  const isAna = (name, known) => personKey(personNamed(name, known)) === personKey(ana);
+  const isAna = (name, known) => personNamed(name, known, 'new').id === ana.id;
   expect(['anna', 'Ana'].map(name => isAna(name, rosterOf([], [anna])))).toEqual([true, false]);
   expect(isAna('Ana', rosterOf([anna], [ana]))).toBe(false);
 });
 
 test('a renamed person stays the same person, and their old name is free for another', () => {
-  const anna = renamed(ana, ' Anna ', roster).value;
-  const after = rosterOf([anna, ben]);
-  expect([anna, personNamed('ANNA', after)].map(personKey)).toEqual([
-    personKey(ana),
-    personKey(ana),
-  ]);
-  expect(personKey(personNamed('Ana', after))).not.toBe(personKey(ana));
+  const after = rosterOf([renamed(ana, ' Anna ', roster).value, ben]);
+  expect(['ANNA', 'Ana'].map(name => personNamed(name, after, 'new').id)).toEqual([ana.id, 'new']);
   expect(['ben', 'ich', ' '].map(name => renamed(ana, name, roster).problem.code)).toEqual([
     'duplicateName',
     'duplicateName',
     'required',
   ]);
-  expect(namesIn(lineUpOf({ participants: people('Ana', 'Ben', 'Dev') }, after), after)).toEqual([
+  expect(namesIn(lineUpOf({ people: people('Ana', 'Ben', 'Dev') }, after), after)).toEqual([
     'Anna',
     'Ben',
     'Dev',
   ]);
 });
 
-test('a chip switches a person on or off, also one who was typed; one who is forgotten drops out', () => {
-  const typed = { rows: people('Me', 'ana') };
-  const changed = [ana, ben].reduce(
-    (lineUp, person) => withPersonToggled(lineUp, person, 'new', roster),
-    typed,
-  );
-  expect([namesIn(changed), namesIn(changed, rosterOf([ana]))]).toEqual([['Me', 'Ben'], ['Me']]);
-});
-
-test('whoever is switched on takes their chip’s place', () => {
-  expect(namesIn(withPersonToggled({ rows: people('Dev', 'Ben') }, ana, 'new', roster))).toEqual([
-    'Ana',
-    'Ben',
-    'Dev',
+test('a chip switches a person on or off, also one who was typed; one who is forgotten frees their place', () => {
+  const changed = [ana, ben].reduce(toggled, typed('Me', 'ana'));
+  expect([namesIn(changed), namesOf(asOfNow(changed, rosterOf([ana])).rows)]).toEqual([
+    ['Me', 'Ben'],
+    ['Me'],
   ]);
 });
 
+test('the chips stand in the order of the start, and whoever is switched on starts at their chip’s place', () => {
+  const lineUp = typed('Ben', 'Ana');
+  const withMe = toggled(lineUp, people('Me')[0]);
+  expect([namesOf(chipsFor(lineUp)), namesOf(chipsFor(withMe)), namesIn(withMe)]).toEqual(
+    Array(3).fill(['Me', 'Ben', 'Ana']),
+  );
+});
+
 test('own pace needs two people and a gap that can be read', () => {
-  const read = (names, gap) => readLineUp({ rows: people(...names), isOwnPace: true, gap }, roster);
-  expect(read(['Me'], 'x').value.ownPace).toBeUndefined();
-  expect([' 30 ', ''].map(gap => read(['Me', 'Ana'], gap).value.ownPace)).toEqual([
+  const read = (names, gap) => readLineUp({ ...typed(...names), isOwnPace: true, gap }, roster);
+  expect(read(['Me'], 'x').value.pace).toBeUndefined();
+  expect([' 30 ', ''].map(gap => read(['Me', 'Ana'], gap).value.pace)).toEqual([
     { gapSec: 30 },
     { gapSec: 0 },
   ]);

@@ -1,7 +1,7 @@
 import type { Person } from '../formats/schemas';
 import { nameKey, readName, type Reading } from '../input/text';
 import { LIMITS } from '../limits';
-import { OWNER_KEY, personKey } from '../plan/people';
+import { hasPerson, isOwner, OWNER_ID } from '../plan/people';
 
 export type Roster = {
   /** Those who are remembered. */
@@ -14,37 +14,26 @@ export type Roster = {
 
 /** Under their latest name. */
 function findPerson({ people, pastPeople }: Roster, matches: (person: Person) => boolean) {
-  const isForgotten = (person: Person) =>
-    !person.isOwner && !people.map(personKey).includes(personKey(person));
+  const isForgotten = (person: Person) => !isOwner(person) && !hasPerson(people, person.id);
   return people.find(matches) ?? pastPeople().find(past => matches(past) && isForgotten(past));
 }
 
-const personWithKey = (key: string, roster: Roster) =>
-  findPerson(roster, person => personKey(person) === key);
-
-/** A name that someone has given up by a rename is free for someone else. */
-export function personNamed(name: string, roster: Roster): Person {
-  if (roster.ownerNames.map(nameKey).includes(nameKey(name))) return { name, isOwner: true };
+/** Whoever has that name now, or else a new person. */
+export function personNamed(name: string, roster: Roster, newId: string): Person {
+  if (roster.ownerNames.map(nameKey).includes(nameKey(name))) return { id: OWNER_ID, name };
   const known = findPerson(roster, person => nameKey(person.name) === nameKey(name));
-  if (known) return { ...known, name };
-  let key = nameKey(name);
-  while (personWithKey(key, roster)) key += '\n';
-  return key === nameKey(name) ? { name } : { name, key };
+  return { id: known?.id ?? newId, name };
 }
 
 /** The very same object, unless they have been renamed since. */
 export function asNamedNow<Someone extends Person>(person: Someone, roster: Roster): Someone {
-  const key = personKey(person);
-  const { name } = (key !== OWNER_KEY && personWithKey(key, roster)) || person;
-  return nameKey(name) === nameKey(person.name) ? person : { ...person, name, key };
+  const { name } = (!isOwner(person) && findPerson(roster, ({ id }) => id === person.id)) || person;
+  return nameKey(name) === nameKey(person.name) ? person : { ...person, name };
 }
 
 /** Newcomers go last, so that chips keep their places. Past the limit, those first remembered make way. */
 export function withRemembered(people: readonly Person[], group: readonly Person[]): Person[] {
-  const known = new Set(people.map(personKey));
-  const newcomers = group
-    .filter(person => !person.isOwner && !known.has(personKey(person)))
-    .map(({ name, key }) => ({ name, ...(key !== undefined && { key }) }));
+  const newcomers = group.filter(person => !isOwner(person) && !hasPerson(people, person.id));
   return [...people, ...newcomers].slice(-LIMITS.rememberedPeople);
 }
 
@@ -52,11 +41,9 @@ export function withRemembered(people: readonly Person[], group: readonly Person
 export function renamed(person: Person, typed: string, roster: Roster): Reading<Person> {
   const { value: name, problem } = readName(typed, LIMITS.participantName);
   if (problem) return { problem };
-  const others = roster.people.filter(other => personKey(other) !== personKey(person));
+  const others = roster.people.filter(other => other.id !== person.id);
   const isTaken = [...roster.ownerNames, ...others.map(other => other.name)]
     .map(nameKey)
     .includes(nameKey(name));
-  return isTaken
-    ? { problem: { code: 'duplicateName' } }
-    : { value: { name, key: personKey(person) } };
+  return isTaken ? { problem: { code: 'duplicateName' } } : { value: { ...person, name } };
 }

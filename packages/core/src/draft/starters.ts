@@ -1,44 +1,46 @@
-import type { Exercise, Routine } from '../formats/schemas';
+import type { Block, Item, Routine, Scaling } from '../formats/schemas';
 import { meters, raceExercises } from '../plan/race';
+import { restAfter } from '../plan/routine';
 import { reps, type CommonExercise } from './catalogue';
 import { TIMING_PRESETS } from './presets';
 
-type Item = [CommonExercise, Partial<Exercise>];
+type Row = [CommonExercise, Partial<Item>, restSec?: number];
+type Starter = Pick<Routine, 'mode'> & Partial<Scaling & Omit<Block, 'items'>> & { rows?: Row[] };
 
-type Starter = Pick<Routine, 'mode'> & Partial<Routine> & { items?: Item[] };
-
-const timed = (preset: keyof typeof TIMING_PRESETS) => ({
-  workSec: TIMING_PRESETS[preset].work,
-  restSec: TIMING_PRESETS[preset].rest,
-});
+const { tabata, emom } = TIMING_PRESETS;
 
 const STARTERS = {
   runAndThrow: {
     mode: 'station',
     rounds: 4,
-    items: [
+    rows: [
       ['run', { kind: 'run', target: meters(500) }],
       ['wallBalls', { target: reps(20), loadKg: 4 }],
     ],
   },
   bodyweight: {
     mode: 'circuit',
+    asksForValues: true,
     rounds: 3,
-    items: [
+    rows: [
       ['squats', { target: reps(20) }],
       ['pushUps', { target: reps(10) }],
       ['sitUps', { target: reps(15) }],
     ],
   },
   halfRace: { mode: 'race', stationPct: 50, runPct: 50 },
-  tabata: { mode: 'interval', rounds: 8, items: [['squats', timed('tabata')]] },
+  tabata: {
+    mode: 'interval',
+    rounds: 8,
+    rows: [['squats', { durationSec: tabata.work }, tabata.rest]],
+  },
   emom: {
     mode: 'interval',
     rounds: 6,
-    isEmom: true,
-    items: [
-      ['swings', { ...timed('emom'), target: reps(15) }],
-      ['pushUps', { ...timed('emom'), target: reps(10) }],
+    isOnTheClock: true,
+    rows: [
+      ['swings', { durationSec: emom.work, target: reps(15) }],
+      ['pushUps', { durationSec: emom.work, target: reps(10) }],
     ],
   },
 } satisfies Record<string, Starter>;
@@ -51,18 +53,15 @@ type Names = {
 /** Workouts to offer someone who has no template yet. */
 export function starterRoutines(names: Names, newId: () => string): Routine[] {
   const starters = Object.entries(STARTERS) as [keyof typeof STARTERS, Starter][];
-  return starters.map(([key, { items, ...settings }]) => ({
+  function itemsOf([exercise, demand, restSec]: Row): Item[] {
+    const item: Item = { id: newId(), name: names.exercise(exercise), kind: 'station', ...demand };
+    return restSec ? [item, restAfter(item, restSec)] : [item];
+  }
+  return starters.map(([key, { mode, stationPct = 100, runPct = 100, rows, ...block }]) => ({
     name: names.workout(key),
-    rounds: 1,
-    stationPct: 100,
-    runPct: 100,
-    exercises:
-      items?.map(([exercise, demand]) => ({
-        id: newId(),
-        name: names.exercise(exercise),
-        kind: 'station',
-        ...demand,
-      })) ?? raceExercises(newId),
-    ...settings,
+    mode,
+    stationPct,
+    runPct,
+    blocks: [{ rounds: 1, items: rows?.flatMap(itemsOf) ?? raceExercises(newId), ...block }],
   }));
 }

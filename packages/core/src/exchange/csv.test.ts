@@ -1,20 +1,18 @@
 import fc from 'fast-check';
-import {
-  breakdownOf,
-  csvHeading,
-  csvLines,
-  personalWorkouts,
-  personResults,
-  sum,
-  wholeSeconds,
-} from '..';
-import { corrected, people, raceOf, routineOf, splitsScript, workoutOf } from '../testing';
+import { sum } from '../collections';
+import { exercisesOf } from '../plan/routine';
+import { breakdownOf } from '../record/breakdown';
+import { resultOf, resultsInClass } from '../results/result';
+import { wholeSeconds } from '../seconds';
 import { options, routines, scripts } from '../testing/arbitraries';
 import { PLAIN_CSV, rowsIn } from '../testing/exchange';
+import { corrected, people, raceOf, routineOf, splitsScript, workoutOf } from '../testing/workouts';
+import { csvHeading, csvLines } from './csv';
 
 const ENDING = ['resume', 6, 'finish', 'finish'];
 
-const csvOf = (workout, language = PLAIN_CSV) => csvHeading(language) + csvLines(workout, language);
+const csvOf = (workout, language = PLAIN_CSV) =>
+  csvHeading(language) + csvLines(resultOf(workout), language);
 const rowsOf = workout => rowsIn(csvOf(workout));
 const cells = (workout, ...columns) => rowsOf(workout).map(row => columns.map(key => row[key]));
 const total = (rows, ...columns) => sum(rows.flatMap(row => columns.map(key => Number(row[key]))));
@@ -22,7 +20,7 @@ const total = (rows, ...columns) => sum(rows.flatMap(row => columns.map(key => N
 const filled = (rows, column) => rows.map(row => row[column]).filter(Boolean);
 const shown = times => times.filter(ms => ms !== undefined).map(ms => String(wholeSeconds(ms)));
 
-function expectToAddUp(rows, { seconds, splits, whole }) {
+function expectToAddUp(rows, { seconds, splits }) {
   expect({
     total: total(rows, 'total'),
     active: total(rows, 'seconds', 'transition'),
@@ -35,7 +33,7 @@ function expectToAddUp(rows, { seconds, splits, whole }) {
     manual: seconds.manual,
   });
   expect(rows.filter(({ kind }) => kind !== 'rest').map(row => row.seconds)).toEqual(
-    (whole ? [whole] : splits)
+    splits
       .filter(({ step }) => step.kind !== 'rest')
       .map(split => (split.status === 'notReached' ? '' : String(split.seconds))),
   );
@@ -45,10 +43,13 @@ test('each person’s rows add up to the Summary', () => {
   fc.assert(
     fc.property(routines, scripts, (routine, script) => {
       const workout = workoutOf(routine, [...script.flat(), ...ENDING], options);
-      for (const { participant, splits, finishMs } of personResults(workout)) {
+      for (const participant of options.participants) {
+        const { splits, ms: finishMs } = resultOf(workout, participant.id);
         const rows = rowsOf(workout).filter(row => row.person === participant.name);
         expectToAddUp(rows, breakdownOf(workout));
-        expect(filled(rows, 'ownSeconds')).toEqual(shown(splits.map(({ ms }) => ms)));
+        expect(filled(rows, 'ownSeconds')).toEqual(
+          shown(splits.map(({ marks }) => marks?.[participant.id])),
+        );
         expect(filled(rows, 'finishSeconds')).toEqual(shown([finishMs]));
       }
     }),
@@ -57,7 +58,7 @@ test('each person’s rows add up to the Summary', () => {
 
 test('a row holds the local date, names, percentages, target, load, seconds and pauses', () => {
   const race = raceOf(50, 0);
-  race.exercises[3] = { ...race.exercises[3], loadKg: 102.5 };
+  exercisesOf(race)[3].loadKg = 102.5;
   const script = [100, 'next', 40, 'pause', 30, 'resume', 5, 'endPhase', 15, 'next', 9, 'finish'];
   const rows = rowsOf(workoutOf(race, script, { utcOffsetMin: -600 }));
   expect(rows[3]).toEqual({
@@ -65,7 +66,7 @@ test('a row holds the local date, names, percentages, target, load, seconds and 
     ...{ stationPct: '50', runPct: '0', person: 'Me', round: '1', phase: 'Sled push' },
     ...{ kind: 'station', status: 'done', target: '25', unit: 'meters', load: '102.5' },
     ...{ seconds: '45', transition: '0', detected: '15', manual: '30', total: '90' },
-    ...{ value: '', ownSeconds: '', finishSeconds: '', corrected: '', note: '' },
+    ...{ value: '', ownSeconds: '', finishSeconds: '', corrected: '', note: '', result: '169' },
   });
   expect(rows.slice(4, 8).map(({ status, seconds }) => [status, seconds])).toEqual([
     ['skipped', '0'],
@@ -91,15 +92,17 @@ test('values are each person’s own, blank differs from 0, and a correction cou
 });
 
 test('what is left of an EMOM’s minute is a rest, and an entered result has no time of day', () => {
-  const emom = routineOf('interval', [{ name: 'A', workSec: 60, restSec: 0 }], { isEmom: true });
-  const timed = workoutOf(emom, [70]);
-  const phases = [{ stepId: '1/e0', ms: 41_000, transition: { ms: 19_000 } }];
-  const recorded = { ...timed.recorded, timelines: [{ participantIds: ['Me'], phases }] };
-  expect(cells({ ...timed, recorded }, 'kind', 'seconds', 'transition', 'target')).toEqual([
+  const emom = routineOf('interval', [{ name: 'A', workSec: 60, restSec: 0 }], {
+    isEmom: true,
+    rounds: 2,
+  });
+  const timed = workoutOf(emom, [46, 'next', 99]);
+  expect(cells(timed, 'kind', 'seconds', 'transition', 'target')).toEqual([
     ['work', '41', '0', '60'],
     ['rest', '19', '0', ''],
+    ['work', '60', '0', '60'],
   ]);
-  expect(cells({ ...timed, isEntered: true }, 'date', 'time')).toEqual([['2027-03-01', '']]);
+  expect(cells({ ...timed, isEntered: true }, 'date', 'time')[0]).toEqual(['2027-03-01', '']);
 });
 
 test('at their own pace, each person’s rows add up to their own Summary', () => {
@@ -109,10 +112,14 @@ test('at their own pace, each person’s rows add up to their own Summary', () =
     fc.property(courses, paces, scripts, (routine, { gapSec, isFinishOnly }, script) => {
       const ownPace = { gapSec, ...(isFinishOnly && { isFinishOnly }) };
       const workout = workoutOf(routine, [...script.flat(), ...ENDING], { ...options, ownPace });
-      personalWorkouts(workout).forEach((personal, place) => {
-        const { participant, finishMs } = personResults(workout)[place];
+      resultsInClass(workout).forEach(personal => {
+        const {
+          people: [participant],
+          ms: finishMs,
+        } = personal;
         const rows = rowsOf(workout).filter(row => row.person === participant.name);
-        for (const table of [rows, rowsOf(personal)]) expectToAddUp(table, breakdownOf(personal));
+        for (const table of [rows, rowsIn(csvHeading(PLAIN_CSV) + csvLines(personal, PLAIN_CSV))])
+          expectToAddUp(table, personal.breakdown);
         expect(filled(rows, 'finishSeconds')).toEqual(shown([finishMs]));
       });
     }),
@@ -139,7 +146,7 @@ test.each([
 ])('the name %j is written as the text %j', (name, cell) => {
   const routine = routineOf('station', [name], { name });
   const workout = workoutOf(routine, [5, 'next'], { participants: people(name) });
-  const noted = { ...workout, recorded: { ...workout.recorded, note: name } };
+  const noted = { ...workout, note: name };
   expect(cells(noted, 'workout', 'person', 'phase', 'note')).toEqual([Array(4).fill(cell)]);
 });
 

@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
-import type { Mode, Person, Target, Unit, Workout } from '../formats/schemas';
-import { rulesOf } from '../plan/modes';
+import type { Mode, Person, Target, Unit } from '../formats/schemas';
+import { isRace } from '../plan/race';
 import type { Step } from '../plan/steps';
 import type { Split } from '../record/breakdown';
-import { recordIdOf } from '../record/personal';
-import { localMsOf, resultOf } from '../record/revision';
+import { localMsOf } from '../record/revision';
+import type { Result } from '../results/result';
 import { csvRowsOf } from './csvRows';
 
 const COLUMNS = [
@@ -33,6 +33,7 @@ const COLUMNS = [
   'corrected',
   'note',
   'id',
+  'result',
 ] as const;
 
 export type CsvColumn = (typeof COLUMNS)[number];
@@ -42,11 +43,9 @@ export type CsvLanguage = {
   separator: string;
   number(value: number): string;
   heading(column: CsvColumn): string;
-  term(term: Mode | Unit | Step['kind'] | Split['status'] | 'corrected'): string;
+  term(term: Mode | Unit | Exclude<Step['kind'], 'whole'> | Split['status'] | 'corrected'): string;
   person(person: Person): string;
   phase(step: Step): string;
-  /** In place of a phase, where only the finish was timed. */
-  whole: string;
 };
 
 type Cells = Partial<Record<CsvColumn, string | number>>;
@@ -74,11 +73,10 @@ function targetOf({ target, durationMs }: Step): Target | undefined {
   return target ?? (durationMs ? { value: durationMs / 1000, unit: 'seconds' } : undefined);
 }
 
-function workoutCells(workout: Workout, language: CsvLanguage) {
-  const { id, routine, correction, isEntered } = workout;
-  const result = resultOf(workout);
+function resultCells(result: Result, language: CsvLanguage): Cells {
+  const { id, routine, note, isEntered } = result.workout;
   const start = new Date(localMsOf(result)).toISOString();
-  const { isCourse } = rulesOf(routine);
+  const isCourse = isRace(routine);
   return {
     date: start.slice(0, 10),
     time: isEntered ? undefined : start.slice(11, 16),
@@ -86,15 +84,16 @@ function workoutCells(workout: Workout, language: CsvLanguage) {
     mode: language.term(routine.mode),
     stationPct: isCourse ? routine.stationPct : undefined,
     runPct: isCourse ? routine.runPct : undefined,
-    corrected: correction && language.term('corrected'),
-    note: result.note && asText(result.note),
-    id: recordIdOf(id),
+    corrected: result.isCorrected ? language.term('corrected') : undefined,
+    note: note && asText(note),
+    id,
   };
 }
 
 function stepCells(step: Step, language: CsvLanguage): Cells {
+  if (step.kind === 'whole') return { phase: language.phase(step) };
   const target = targetOf(step);
-  const { loadKg } = step.exercise;
+  const { loadKg } = step.item;
   return {
     round: step.round,
     phase: asText(language.phase(step)),
@@ -110,10 +109,10 @@ export function csvHeading(language: CsvLanguage): string {
 }
 
 /** A line for each person and phase. */
-export function csvLines(workout: Workout, language: CsvLanguage): string {
-  const common: Cells = workoutCells(workout, language);
-  const rows = csvRowsOf(workout).map(({ line, person, value, ownSeconds, finishSeconds }) => {
-    const step: Cells = line.step ? stepCells(line.step, language) : { phase: language.whole };
+export function csvLines(result: Result, language: CsvLanguage): string {
+  const common = resultCells(result, language);
+  const rows = csvRowsOf(result).map(({ line, person, value, ...own }) => {
+    const step = stepCells(line.step, language);
     const cells: Cells = {
       person: asText(language.person(person)),
       status: language.term(line.status),
@@ -123,8 +122,7 @@ export function csvLines(workout: Workout, language: CsvLanguage): string {
       manual: line.manual,
       total: line.total,
       value: value === undefined ? undefined : language.number(value),
-      ownSeconds,
-      finishSeconds,
+      ...own,
     };
     return COLUMNS.map(column => cells[column] ?? step[column] ?? common[column]);
   });

@@ -1,10 +1,14 @@
 import { parse } from 'valibot';
-import { FORMATS, LIMITS, portablePreferences, preferenceChanges, raceExercises } from '..';
-import { idSource, routineOf } from '../testing';
+import { FORMATS } from '../formats/records';
+import { LIMITS } from '../limits';
+import { raceExercises } from '../plan/race';
+import { exercisesOf } from '../plan/routine';
+import { idSource, routineOf } from '../testing/workouts';
+import { portablePreferences, preferenceChanges } from './mergePreferences';
 
 const preferences = choices => parse(FORMATS.preferences.schema, choices);
 const changes = (own, copy) => preferenceChanges(preferences(own), preferences(copy));
-const exercises = (...names) => routineOf('station', names).exercises;
+const exercises = (...names) => exercisesOf(routineOf('station', names));
 
 test('a choice is taken only where this phone is at the default', () => {
   expect(changes({ voiceOn: false, language: 'en' }, { soundOn: false, language: 'de' })).toEqual({
@@ -34,12 +38,18 @@ test('lists and tables gain what they lack and keep what they have', () => {
 });
 
 test('people are added unless they are here, by whatever name, and the last group stays', () => {
-  const own = { people: [{ name: 'Anna', key: 'ann' }], lastGroup: ['', 'ann'] };
-  const people = [{ name: 'Ann' }, { name: 'ANNA' }, { name: 'Ben' }];
+  const own = { people: [{ id: 'ann', name: 'Anna' }], lastGroup: ['Me', 'ann'] };
+  const people = [
+    { id: 'ann', name: 'Ann' },
+    { id: 'ben', name: 'Ben' },
+  ];
   const copy = { people, lastGroup: ['ann', 'ben'], lastPace: { gapSec: 10 } };
-  expect(changes(own, copy)).toEqual({ people: [...own.people, { name: 'Ben' }] });
+  expect(changes(own, copy)).toEqual({ people: [...own.people, { id: 'ben', name: 'Ben' }] });
   expect(changes({}, copy)).toEqual(copy);
-  const full = Array.from({ length: LIMITS.rememberedPeople }, (_, at) => ({ name: `P${at}` }));
+  const full = Array.from({ length: LIMITS.rememberedPeople }, (_, at) => ({
+    id: `${at}`,
+    name: `P${at}`,
+  }));
   expect(changes({ people: full }, { people })).toEqual({});
 });
 

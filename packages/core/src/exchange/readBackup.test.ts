@@ -1,14 +1,10 @@
-import {
-  backupRecord,
-  backupText,
-  createTemplate,
-  csvHeading,
-  csvLines,
-  MOST_BACKUP_BYTES,
-  readBackup,
-} from '..';
-import { routineOf, splitsScript, START_MS, workoutOf } from '../testing';
+import { createTemplate } from '../plan/template';
+import { resultOf } from '../results/result';
 import { backupIn, PLAIN_CSV, resultOfWork } from '../testing/exchange';
+import { routineOf, splitsScript, START_MS, workoutOf } from '../testing/workouts';
+import { backupRecord, backupText, MOST_BACKUP_BYTES } from './backupFile';
+import { csvHeading, csvLines } from './csv';
+import { readBackup } from './readBackup';
 
 const routine = routineOf('station', ['Übung 🏃', 'a "b" \\ {[', 'C']);
 const workouts = ['a', 'b', 'c'].map(id =>
@@ -36,11 +32,12 @@ const sortedKeys = (_, value) =>
 
 test('a backup reads as it was written, and the template that its workouts used is frozen', () => {
   expect(text).toMatch(/^[ -~\n]+$/);
-  expect(backupIn(text)).toMatchObject({
+  expect(backupIn(text)).toEqual({
+    deletions: new Map(),
     madeAt: '2027-03-01T09:00:00.000Z',
     workouts: new Map(workouts.map(workout => [workout.id, workout])),
     templates: new Map([['t', { ...template, frozen: true }]]),
-    preferences: { soundOn: false },
+    preferences: expect.objectContaining({ soundOn: false }),
     damaged: 0,
   });
 });
@@ -70,7 +67,7 @@ test('wherever it is cut short, it says so', () => {
 test.each([
   ['empty', ''],
   ['empty', '\ufeff \r\n'],
-  ['csv', csvHeading(PLAIN_CSV) + csvLines(workouts[0], PLAIN_CSV)],
+  ['csv', csvHeading(PLAIN_CSV) + csvLines(resultOf(workouts[0]), PLAIN_CSV)],
   ['csv', 'Datum;Übung;Gewicht\r\n1.3.2027;Kniebeuge;62,5\r\n'],
   ['foreign', '{"version":1,"workouts":[]}'],
   ['foreign', '{"version":1,"workouts":['],
@@ -97,9 +94,9 @@ const withByte = byte => Buffer.from(text).fill(byte, atSecond + 120, atSecond +
 
 test.each([
   ['a missing field', inSecond((_, data) => delete data.routine)],
-  ['a negative time', inSecond((_, data) => (data.recorded.timelines[0].phases[0].ms = -1))],
-  ['an unknown step', inSecond((_, data) => (data.routine.exercises[0].id = 'x'))],
-  ['an unknown person', inSecond((_, data) => (data.participants[0].id = 'x'))],
+  ['a negative time', inSecond((_, data) => (data.recorded.lanes[0].phases[0].ms = -1))],
+  ['an unknown step', inSecond((_, data) => (data.routine.blocks[0].items[0].id = 'x'))],
+  ['nobody in it', inSecond((_, data) => (data.recorded.lanes[0].people = []))],
   ['a time zone off the calendar', inSecond((_, data) => (data.recorded.utcOffsetMin = 1e15))],
   ['another id', inSecond(record => (record.id = 'a'))],
   ['a path for an id', inSecond((record, data) => (record.id = data.id = '../b'))],
@@ -122,7 +119,7 @@ test('a damaged setting is counted rather than read as its default', () => {
 });
 
 test('of two copies in one file the newer counts, in either order', () => {
-  const newer = { ...workouts[0], isConfirmed: true, revisedAt: '2028-01-01T00:00:00.000Z' };
+  const newer = { ...workouts[0], confirmedLanes: [0], revisedAt: '2028-01-01T00:00:00.000Z' };
   const records = [newer, workouts[0]].map(workout => backupRecord('workout', 'a', workout));
   for (const order of [records, [...records].reverse()])
     expect(backupIn(backupText(order, START_MS)).workouts.get('a')).toEqual(newer);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { parsed, upgrade } from '../formats/format';
 import { FORMATS, type Preferences } from '../formats/records';
-import type { Deletion, Result, Template, Workout } from '../formats/schemas';
+import type { Deletion, Log, Template, Workout } from '../formats/schemas';
 import { stepsOf } from '../plan/steps';
 import { followsTemplate } from '../plan/template';
 import { DAY_MS, MINUTE_MS } from '../seconds';
@@ -23,20 +23,16 @@ export type Backup = {
   damaged: number;
 };
 
-/** Ids become storage keys and file names, and `#` marks one person's part of a workout. */
-const labelSchema = v.object({ kind: v.string(), id: v.pipe(v.string(), v.regex(/^[^/\\#]+$/)) });
+/** Ids become storage keys and file names. */
+const labelSchema = v.object({ kind: v.string(), id: v.pipe(v.string(), v.regex(/^[^/\\]+$/)) });
 
 /** The parts refer to each other as they should, which the schema does not check. */
-function isCoherent({ routine, participants, recorded, correction = recorded }: Workout): boolean {
+function isCoherent({ routine, recorded, correction = recorded }: Workout): boolean {
   const stepIds = new Set(stepsOf(routine).map(({ id }) => id));
-  const personIds = new Set(participants.map(({ id }) => id));
-  const fits = ({ utcOffsetMin, timelines }: Result) =>
+  const fits = ({ utcOffsetMin, lanes }: Log) =>
     Math.abs(utcOffsetMin) * MINUTE_MS <= DAY_MS &&
-    timelines.every(
-      ({ participantIds, phases }) =>
-        participantIds.every(id => personIds.has(id)) &&
-        phases.every(({ stepId }) => stepIds.has(stepId)),
-    );
+    lanes.length === recorded.lanes.length &&
+    lanes.every(({ phases }) => phases.every(({ stepId }) => stepIds.has(stepId)));
   return fits(recorded) && fits(correction);
 }
 

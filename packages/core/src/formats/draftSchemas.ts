@@ -1,8 +1,16 @@
 import * as v from 'valibot';
-import { exerciseSchema, goalSchema, participantSchema, routineSchema, UNITS } from './schemas';
+import {
+  goalSchema,
+  itemSchema,
+  personSchema,
+  routineSchema,
+  UNITS,
+  workoutSchema,
+} from './schemas';
 
 const draftRowSchema = v.object({
-  ...v.pick(exerciseSchema, ['id', 'name', 'kind', 'slot']).entries,
+  ...v.pick(itemSchema, ['id', 'name', 'slot']).entries,
+  kind: v.picklist(['station', 'run']),
   unit: v.picklist(UNITS),
   /** The unit was chosen, rather than following the kind. */
   hasOwnUnit: v.boolean(),
@@ -20,7 +28,8 @@ const goalDraftSchema = v.object({
 
 /** A builder's content, with every field as typed. */
 const draftSchema = v.object({
-  ...v.omit(routineSchema, ['exercises', 'rounds']).entries,
+  ...v.omit(routineSchema, ['blocks', 'isFinishOnly']).entries,
+  isEmom: v.optional(v.literal(true)),
   rounds: v.string(),
   rows: v.array(draftRowSchema),
 });
@@ -28,7 +37,9 @@ const draftSchema = v.object({
 /** Who is training, and how, as typed. */
 const lineUpSchema = v.object({
   /** A row that was picked from the remembered people has no field. */
-  rows: v.array(v.object({ ...participantSchema.entries, isPicked: v.optional(v.boolean()) })),
+  rows: v.array(
+    v.object({ ...personSchema.entries, rowId: v.string(), isPicked: v.optional(v.boolean()) }),
+  ),
   isOwnPace: v.boolean(),
   gap: v.string(),
   isFinishOnly: v.boolean(),
@@ -51,9 +62,23 @@ export const savedEntrySchema = v.object({
   typed: v.record(v.string(), v.string()),
 });
 
+/** The same for a correction. */
+export const savedCorrectionSchema = v.object({
+  workoutId: v.string(),
+  personId: v.optional(v.string()),
+  /** What a missed tap has taken in. */
+  settled: v.optional(v.pick(workoutSchema, ['correction', 'note'])),
+  typed: v.record(v.string(), v.string()),
+  cuts: v.record(v.string(), v.boolean()),
+  missedTap: v.optional(v.object({ stepId: v.string(), of: v.picklist(['phase', 'transition']) })),
+  people: v.optional(lineUpSchema),
+});
+
 export type Draft = v.InferOutput<typeof draftSchema>;
 export type DraftRow = v.InferOutput<typeof draftRowSchema>;
 export type LineUp = v.InferOutput<typeof lineUpSchema>;
 export type GoalDraft = v.InferOutput<typeof goalDraftSchema>;
 export type SavedBuilder = v.InferOutput<typeof savedBuilderSchema>;
 export type SavedEntry = v.InferOutput<typeof savedEntrySchema>;
+
+export type SavedCorrection = v.InferOutput<typeof savedCorrectionSchema>;

@@ -35,15 +35,19 @@ export function parseJson(text: string): unknown {
   }
 }
 
-/** Undefined for a record that is damaged or from a newer version. */
-export function upgrade<Row>(format: Format<Row>, record: unknown): Decoded<Row> | undefined {
+/** Undefined for a record that is damaged or from a newer version. `assemble` first adds what is stored beside it. */
+export function upgrade<Row>(
+  format: Format<Row>,
+  record: unknown,
+  assemble: Migration = data => data,
+): Decoded<Row> | undefined {
   try {
     const { version, data } = record as Versioned;
     if (!Number.isInteger(version) || version < 1 || version > versionOf(format)) return undefined;
     const due = format.migrations.slice(version - 1);
     const row = parsed(
       format.schema,
-      due.reduce((older, migrate) => migrate(older as never), data),
+      [assemble, ...due].reduce((older, migrate) => migrate(older as never), data),
     );
     return row === undefined ? undefined : { row, isMigrated: due.length > 0 };
   } catch {
@@ -51,7 +55,8 @@ export function upgrade<Row>(format: Format<Row>, record: unknown): Decoded<Row>
   }
 }
 
-export const decode = <Row>(format: Format<Row>, text: string) => upgrade(format, parseJson(text));
+export const decode = <Row>(format: Format<Row>, text: string, assemble?: Migration) =>
+  upgrade(format, parseJson(text), assemble);
 
 export function isFromNewerVersion(format: Format<unknown>, text: string): boolean {
   return Number((parseJson(text) as Versioned | undefined)?.version) > versionOf(format);

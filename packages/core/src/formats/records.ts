@@ -1,16 +1,23 @@
 import * as v from 'valibot';
-import { savedBuilderSchema, savedEntrySchema } from './draftSchemas';
+import { savedBuilderSchema, savedCorrectionSchema, savedEntrySchema } from './draftSchemas';
 import type { Format, Migration } from './format';
 import { deletionFrom1, sessionFrom1, workoutFrom1 } from './fromVersion1';
+import {
+  builderWithIds,
+  preferencesWithIds,
+  sessionInLanes,
+  withBlocks,
+  workoutInLanes,
+} from './fromVersion2';
 import {
   checkpointSchema,
   deletionSchema,
   DIVISIONS,
   eventSchema,
-  exerciseSchema,
   goalSchema,
   instantSchema,
-  ownPaceSchema,
+  itemSchema,
+  paceSchema,
   personSchema,
   savedSessionSchema,
   templateSchema,
@@ -28,18 +35,18 @@ const preferencesSchema = v.object({
   heartRateEnabled: v.fallback(v.boolean(), false),
   healthPermission: v.fallback(v.picklist(['notAsked', 'granted', 'denied']), 'notAsked'),
   /** For the builder's suggestions, latest first. */
-  usedExercises: v.fallback(v.array(exerciseSchema), []),
+  usedExercises: v.fallback(v.array(itemSchema), []),
   /** The bases and loads of the latest race. */
-  raceStations: v.fallback(v.array(exerciseSchema), []),
+  raceStations: v.fallback(v.array(itemSchema), []),
   raceDivision: v.fallback(v.optional(v.picklist(DIVISIONS)), undefined),
   /** By `peopleKey`. */
   raceGoals: v.fallback(v.record(v.string(), goalSchema), {}),
-  /** Those who have trained in a group, without the owner. */
+  /** Those who have been in a line-up, without the owner. */
   people: v.fallback(v.array(personSchema), []),
-  /** By `personKey`, in their order. */
+  /** Ids, in their order. */
   lastGroup: v.fallback(v.array(v.string()), []),
   /** How that group trained, unless its phases were shared. */
-  lastPace: v.fallback(v.optional(v.omit(ownPaceSchema, ['splitPlans'])), undefined),
+  lastPace: v.fallback(v.optional(paceSchema), undefined),
   lastBackupAt: v.fallback(v.optional(instantSchema), undefined),
 });
 
@@ -56,15 +63,16 @@ function format<Row>(
 
 /** Every kind of stored record. To change one, add a migration at the end of its line. */
 export const FORMATS = {
-  workout: format(workoutSchema, workoutFrom1),
-  session: format(savedSessionSchema, sessionFrom1),
+  workout: format(workoutSchema, workoutFrom1, workoutInLanes),
+  session: format(savedSessionSchema, sessionFrom1, sessionInLanes),
   events: format(v.array(eventSchema)),
   typed: format(typedRowSchema),
   checkpoint: format(checkpointSchema),
-  template: format(templateSchema),
+  template: format(templateSchema, withBlocks),
   trash: format(deletionSchema, deletionFrom1),
-  preferences: format(preferencesSchema),
-  builder: format(savedBuilderSchema),
-  entry: format(savedEntrySchema),
+  preferences: format(preferencesSchema, preferencesWithIds),
+  builder: format(savedBuilderSchema, builderWithIds),
+  entry: format(savedEntrySchema, withBlocks),
+  correction: format(savedCorrectionSchema),
   latestDate: format(v.number()),
 };

@@ -27,30 +27,41 @@ export const instantSchema = v.pipe(
   v.check(text => text[10] === 'T' && text.endsWith('Z')),
 );
 
-export const exerciseSchema = v.object({
+/** An exercise or a rest. */
+export const itemSchema = v.object({
   id: v.string(),
   name: v.string(),
-  kind: v.picklist(['station', 'run']),
+  kind: v.picklist(['station', 'run', 'rest']),
   target: v.optional(v.object({ value: amount, unit: v.picklist(UNITS) })),
-  workSec: v.optional(count),
-  restSec: v.optional(count),
+  /** It ends by itself after this long; otherwise a tap ends it. */
+  durationSec: v.optional(count),
   loadKg: v.optional(amount),
   /** Names a race exercise in any language. */
   slot: v.optional(v.picklist(['run', ...RACE_STATIONS])),
 });
 
+const blockSchema = v.object({
+  /** Each exercise may have a rest. */
+  items: v.pipe(v.array(itemSchema), v.minLength(1), v.maxLength(2 * LIMITS.exercises)),
+  rounds: v.pipe(count, v.minValue(1), v.maxValue(LIMITS.rounds.interval)),
+  /** Each exercise starts by the clock, and what is left of its time is rest. */
+  isOnTheClock: flag,
+  /** A sheet takes values after each round. */
+  asksForValues: flag,
+});
+
 /** What to do, without who does it or when. */
 export const routineSchema = v.object({
   name: v.string(),
+  /** A label, and the builder's choice of form. */
   mode: v.picklist(MODES),
-  exercises: v.pipe(v.array(exerciseSchema), v.minLength(1), v.maxLength(LIMITS.exercises)),
-  rounds: v.pipe(count, v.minValue(1), v.maxValue(LIMITS.rounds.interval)),
+  blocks: v.tupleWithRest([blockSchema], blockSchema),
   stationPct: count,
   runPct: count,
   /** Whose loads a race was given; two divisions share theirs. */
   division: v.optional(v.picklist(DIVISIONS)),
-  /** An interval whose work starts by the clock, however early the last was done. */
-  isEmom: flag,
+  /** All of it is one step. That is the same work, and no part of a template. */
+  isFinishOnly: flag,
 });
 
 /** A time for the full race, as the user has set it. */
@@ -81,32 +92,27 @@ export const templateSchema = v.object({
   updatedAt: instantSchema,
 });
 
-export const personSchema = v.object({
-  name: v.string(),
-  isOwner: flag,
-  /** Who this is, where the name no longer says so: they were renamed. */
-  key: v.optional(v.string()),
+/** A person is an id, and the name is its label. */
+export const personSchema = v.object({ id: v.string(), name: v.string() });
+
+/** How a group goes when everybody has a lane of their own. */
+export const paceSchema = v.object({ gapSec: count, isFinishOnly: flag });
+
+/** People who move on together. */
+const laneSchema = v.object({
+  people: v.pipe(v.array(personSchema), v.minLength(1)),
+  /** How long after the first lane it starts. */
+  delayMs: v.optional(count),
+  /** Where its people have a goal of their own. */
+  splitPlan: v.optional(splitPlanSchema),
 });
 
-export const participantSchema = v.object({ ...personSchema.entries, id: v.string() });
-
-/** Everybody moves through the steps by themselves. */
-export const ownPaceSchema = v.object({
-  /** Between one person's start and the next one's. */
-  gapSec: count,
-  /** A person's one tap is their finish. */
-  isFinishOnly: flag,
-  /** By participant id, for those with a goal of their own. */
-  splitPlans: v.optional(v.record(v.string(), splitPlanSchema)),
-});
-
-const planShape = {
+const workoutShape = {
   id: v.string(),
   templateId: v.optional(v.string()),
   routine: routineSchema,
-  participants: v.pipe(v.array(participantSchema), v.minLength(1)),
   splitPlan: v.optional(splitPlanSchema),
-  ownPace: v.optional(ownPaceSchema),
+  note: v.optional(v.string()),
 };
 
 /** The offset keeps the date and time of day that it was where the workout was done. */
@@ -115,8 +121,14 @@ const startShape = { startedAt: instantSchema, utcOffsetMin: finite };
 /** `at` is milliseconds since Start, pauses included. */
 export const eventSchema = v.variant('type', [
   v.object({
-    type: v.picklist(['next', 'endPhase', 'resume', 'lastSheet', 'finish', 'undo', 'keptGoing']),
+    type: v.picklist(['next', 'endPhase', 'resume', 'undo', 'redo', 'keptGoing']),
     at: count,
+  }),
+  v.object({
+    type: v.picklist(['finish', 'lastSheet']),
+    at: count,
+    /** The last exercise was under way, and was not finished. */
+    cut: flag,
   }),
   v.object({ type: v.literal('pause'), at: count, recovered: flag }),
   v.object({
@@ -134,10 +146,12 @@ export const typedRowSchema = v.array(v.string());
 export const checkpointSchema = v.object({ at: count, wallMs: finite, driftMs: finite });
 
 export const savedSessionSchema = v.object({
-  ...planShape,
+  ...workoutShape,
   ...startShape,
-  /** It begins with time to stow the phone. A countdown mode has its own pre-start instead. */
-  hasLongPreStart: flag,
+  name: v.string(),
+  lanes: v.pipe(v.array(laneSchema), v.minLength(1)),
+  /** From Start to the first phase. */
+  preStartMs: count,
   /** Only ever added to. */
   events: v.array(eventSchema),
   /** Round values as typed, so that a kill keeps half-typed text. Keyed by `rowKey`. */
@@ -159,43 +173,35 @@ const phaseSchema = v.object({
   ...stretchShape,
   /** The split of each person who was marked. */
   marks: v.optional(v.record(v.string(), count)),
-  /** It was not finished, so its time is no result. */
+  /** Finish stopped it, or the user says that it was not finished. */
   cut: flag,
   /** The transition or value sheet that followed. */
   transition: v.optional(stretchSchema),
 });
 
-/** The phases of people who moved on together. */
-const timelineSchema = v.object({
-  participantIds: v.array(v.string()),
-  /** From the first person's start to theirs, or to the end if they never started. */
+const timedLaneSchema = v.object({
+  ...laneSchema.entries,
+  /** From the first lane's start to its own, or to the end if it never started. */
   wait: v.optional(stretchSchema),
-  /** None for someone who never started. */
   phases: v.array(phaseSchema),
-  /** Its one phase stands for all the steps. */
-  isUnsplit: flag,
 });
 
-/** All that a correction can change. */
-export const resultSchema = v.object({
+/** What happened: all that a correction can change. */
+export const logSchema = v.object({
   name: v.string(),
-  note: v.optional(v.string()),
   ...startShape,
-  /** One for all, or at their own pace one for each person. */
-  timelines: v.tupleWithRest([timelineSchema], timelineSchema),
+  lanes: v.pipe(v.array(timedLaneSchema), v.minLength(1)),
   /** Keyed by `rowKey`, with a value or null for each exercise. */
   values: v.record(v.string(), v.array(v.nullable(amount))),
 });
 
 export const workoutSchema = v.object({
-  ...planShape,
+  ...workoutShape,
   /** Never changes. */
-  recorded: resultSchema,
-  correction: v.optional(resultSchema),
-  /** The user has said that its doubtful times are right. */
-  isConfirmed: flag,
-  /** The same, for single participants of a class at their own pace. */
-  confirmedIds: v.optional(v.array(v.string())),
+  recorded: logSchema,
+  correction: v.optional(logSchema),
+  /** The lanes whose doubtful times the user has said are right. */
+  confirmedLanes: v.optional(v.array(count)),
   /** It was typed in rather than timed: its time of day and its single transitions are not known. */
   isEntered: flag,
   /** Grows with every change, so that of two copies the newer can be told. */
@@ -215,25 +221,24 @@ export type Division = (typeof DIVISIONS)[number];
 export type RaceField = (typeof RACE_FIELDS)[number];
 export type Goal = v.InferOutput<typeof goalSchema>;
 export type SplitPlan = v.InferOutput<typeof splitPlanSchema>;
-export type Exercise = v.InferOutput<typeof exerciseSchema>;
-export type Target = NonNullable<Exercise['target']>;
+export type Item = v.InferOutput<typeof itemSchema>;
+export type Block = v.InferOutput<typeof blockSchema>;
+export type Target = NonNullable<Item['target']>;
 export type Routine = v.InferOutput<typeof routineSchema>;
 export type Scaling = Pick<Routine, 'stationPct' | 'runPct'>;
 export type Template = v.InferOutput<typeof templateSchema>;
-export type Participant = v.InferOutput<typeof participantSchema>;
+export type Pace = v.InferOutput<typeof paceSchema>;
+export type Lane = v.InferOutput<typeof laneSchema>;
 export type SessionEvent = v.InferOutput<typeof eventSchema>;
 export type Checkpoint = v.InferOutput<typeof checkpointSchema>;
 export type SavedSession = v.InferOutput<typeof savedSessionSchema>;
 export type Session = Omit<SavedSession, 'checkpoint'>;
-export type Plan = Pick<
-  Session,
-  'templateId' | 'routine' | 'participants' | 'splitPlan' | 'ownPace'
->;
+export type Plan = Pick<Session, 'templateId' | 'routine' | 'name' | 'lanes' | 'splitPlan'>;
 export type Person = v.InferOutput<typeof personSchema>;
 export type LocalStart = Pick<Session, 'startedAt' | 'utcOffsetMin'>;
 export type Stretch = v.InferOutput<typeof stretchSchema>;
 export type Phase = v.InferOutput<typeof phaseSchema>;
-export type Timeline = v.InferOutput<typeof timelineSchema>;
-export type Result = v.InferOutput<typeof resultSchema>;
+export type TimedLane = v.InferOutput<typeof timedLaneSchema>;
+export type Log = v.InferOutput<typeof logSchema>;
 export type Workout = v.InferOutput<typeof workoutSchema>;
 export type Deletion = v.InferOutput<typeof deletionSchema>;

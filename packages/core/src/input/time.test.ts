@@ -1,4 +1,4 @@
-import { readDate, readTime, readTimeOfDay } from '..';
+import { readDate, readTime, readTimeOfDay } from './time';
 
 const outcome = ({ value, problem }) => problem?.code ?? value;
 

@@ -1,15 +1,11 @@
 import fc from 'fast-check';
-import {
-  applyCommand,
-  breakdownOf,
-  clockAt,
-  completeSession,
-  cueDue,
-  cuesAhead,
-  progressOf,
-  recoverSession,
-} from '..';
-import { play, routineOf } from '../testing';
+import { breakdownOf } from '../record/breakdown';
+import { completeSession } from '../record/complete';
+import { play, routineOf } from '../testing/workouts';
+import { cueDue, cuesAhead } from './cues';
+import { openSpanOf, progressOf } from './progress';
+import { applyCommand, recoverSession } from './session';
+import { clockAt } from './spans';
 
 const interval = (workSec, restSec, rounds) =>
   routineOf('interval', [{ name: 'A', workSec, restSec }], { rounds });
@@ -41,7 +37,7 @@ test('an interval counts down to each switch, and marks the half of long work', 
 test('a target in seconds signals at zero and ends nothing; reps have no cue', () => {
   const { session } = play(routineOf('circuit', [plank(10), 'Squats']), []);
   expect(heardBetween(session, 0, Infinity).at(-1)).toEqual([10_000, 'zero']);
-  expect(progressOf(session, 99_000).open.step.index).toBe(0);
+  expect(openSpanOf(progressOf(session, 99_000)).step.index).toBe(0);
   expect(cuesAhead(applyCommand(session, { type: 'next' }, 4000), 4000)).toEqual([]);
 });
 
@@ -82,7 +78,7 @@ test('each cue comes once, in order and on time, through pause, Undo, skip and r
   /** What is due at an instant, from the time left on the phase's clock alone. */
   function dueAt(session, at) {
     const progress = progressOf(session, at - 1);
-    const { open, pause } = progress;
+    const [open, { pause }] = [openSpanOf(progress), progress];
     if (!open || pause) return undefined;
     const lengthMs = open.lengthMs ?? open.step.durationMs ?? open.step.target?.value * 1000;
     const leftMs = lengthMs - (clockAt(progress, at) - open.start.clock);

@@ -1,14 +1,7 @@
 import type { Session } from '../formats/schemas';
-import { rulesOf } from '../plan/modes';
-import { progressOf } from './progress';
-import {
-  countdownOf,
-  durationOf,
-  isExercise,
-  nextToStart,
-  type Progress,
-  type Span,
-} from './spans';
+import { laneIndexOf } from '../plan/people';
+import { nextDue, openSpanOf, progressOf, type Progress } from './progress';
+import { countdownOf, isExercise, type Span } from './spans';
 
 const COUNTED_SECONDS = [3, 2, 1];
 /** Later than this, as after a spell of sleep, a cue would mislead. */
@@ -25,24 +18,26 @@ export type CueKind =
 /** `progress` is where the workout stands once the cue is due. With `lane`, the cue is for that one person. */
 export type Cue = { at: number; kind: CueKind; progress: Progress; lane?: number };
 
-function switchKind({ open }: Progress): CueKind {
+function switchKind(open: Span | undefined): CueKind {
   return !open ? 'end' : isExercise(open) ? 'work' : 'rest';
 }
 
 /** The cues after `at` in the open span, up to its end. Those of the next span follow from there. */
 export function cuesAhead(session: Session, at: number): Cue[] {
   const progress = progressOf(session, at);
-  // At their own pace, only the starts are timed.
-  const timed = progress.lanes ? nextToStart(progress) : progress;
+  const { lanes, pause, pausedMs } = progress;
+  // A class's countdowns would drown each other out, so only what ends by itself is signalled.
+  const timed = lanes.length > 1 ? nextDue(progress) : lanes[0];
   if (!timed) return [];
-  const { open, pause, pausedMs } = timed;
-  const lane = session.ownPace?.gapSec ? progress.lanes?.indexOf(timed) : undefined;
+  const { open } = timed;
+  const index = lanes.indexOf(timed);
+  const lane = session.lanes.some(({ delayMs }) => delayMs) ? index : undefined;
   const lengthMs = open && countdownOf(open);
   if (!open || pause || lengthMs === undefined) return [];
 
   const endAt = open.start.clock + lengthMs + pausedMs;
   const before = (ms: number, kind: CueKind): Cue => ({ at: endAt - ms, kind, progress });
-  const after = durationOf(open) === undefined ? undefined : progressOf(session, endAt);
+  const after = open.lengthMs === undefined ? undefined : progressOf(session, endAt);
   return [
     ...(isExercise(open) && lengthMs >= SHORTEST_WITH_HALFWAY_MS
       ? [before(Math.round(lengthMs / 2), 'halfway')]
@@ -51,7 +46,7 @@ export function cuesAhead(session: Session, at: number): Cue[] {
     after
       ? {
           at: endAt,
-          kind: progress.lanes ? ('work' as const) : switchKind(after),
+          kind: switchKind(after.lanes[index]?.open),
           progress: after,
           lane,
         }
@@ -73,15 +68,19 @@ export function cueDue(
 }
 
 function cueForLaneTap(
-  { events, participants }: Session,
+  { events, lanes }: Session,
   progress: Progress,
   at: number,
 ): Cue | undefined {
   const tap = events.at(-1);
-  const kind = progress.open ? 'next' : 'end';
-  if (tap?.type !== 'mark') return progress.open ? undefined : { at, kind, progress };
-  return { at, kind, progress, lane: participants.findIndex(({ id }) => id === tap.participantId) };
+  const kind = openSpanOf(progress) ? 'next' : 'end';
+  if (tap?.type === 'mark')
+    return { at, kind, progress, lane: laneIndexOf(lanes, tap.participantId) };
+  return kind === 'end' ? { at, kind, progress } : undefined;
 }
+
+/** These lead into the middle of a span. */
+const REJOINS: readonly unknown[] = ['undo', 'redo', 'keptGoing'];
 
 const isSameStage = (was: Span | undefined, is: Span | undefined) =>
   was && is && was.kind === is.kind && was.step === is.step;
@@ -95,14 +94,9 @@ export function cueForTap(
 ): Cue | undefined {
   const type = session.events.at(-1)?.type;
   if (before && (type === 'pause' || type === 'resume')) return { at, kind: type, progress };
-  if (before && session.ownPace) return cueForLaneTap(session, progress, at);
-  const is = progress.open;
-  if (isSameStage(before?.open, is)) return undefined;
-  if (!before || type === 'undo' || type === 'keptGoing')
-    return is && { at, kind: 'begin', progress };
-  return {
-    at,
-    kind: !is || rulesOf(session.routine).isCountdown ? switchKind(progress) : 'next',
-    progress,
-  };
+  if (before && session.lanes.length > 1) return cueForLaneTap(session, progress, at);
+  const is = openSpanOf(progress);
+  if (isSameStage(before && openSpanOf(before), is)) return undefined;
+  if (is && (!before || REJOINS.includes(type))) return { at, kind: 'begin', progress };
+  return { at, kind: is && !is.lengthMs ? 'next' : switchKind(is), progress };
 }

@@ -1,26 +1,15 @@
 import fc from 'fast-check';
 import { parse } from 'valibot';
-import {
-  bestFor,
-  breakdownOf,
-  confirmWorkout,
-  correctWorkout,
-  cueDue,
-  digestOf,
-  doubtsOf,
-  FIELDS,
-  lastTapperOf,
-  personalWorkouts,
-  progressOf,
-  rankingOf,
-  recoverSession,
-  reopenSession,
-  resultOf,
-  stepsToCorrect,
-  withGoals,
-  withPersonal,
-  workoutSchema,
-} from '..';
+import { workoutSchema } from '../formats/schemas';
+import { planOf } from '../plan/plan';
+import { confirmWorkout, logOf, revertWorkout } from '../record/revision';
+import { digestOf } from '../results/digest';
+import { doubtsOf } from '../results/doubts';
+import { rankingOf } from '../results/ranking';
+import { resultOf, resultsInClass } from '../results/result';
+import { expectSoundTimes } from '../testing/arbitraries';
+import { bestLike, historyOf, onDay, two } from '../testing/days';
+import { classOfRaces, hasRecordings, recordedRaces } from '../testing/recordings';
 import {
   corrected,
   people,
@@ -30,10 +19,10 @@ import {
   splitsScript,
   START_MS,
   workoutOf,
-} from '../testing';
-import { expectSoundTimes } from '../testing/arbitraries';
-import { historyOf, onDay, two } from '../testing/days';
-import { classOfRaces, hasRecordings, recordedRaces } from '../testing/recordings';
+} from '../testing/workouts';
+import { cueDue } from './cues';
+import { progressOf } from './progress';
+import { lastTapperOf, recoverSession, reopenSession } from './session';
 
 const NAMES = ['Ann', 'Ben', 'Cleo'];
 const classOf = (gapSec = 0, more = {}) => ({
@@ -42,14 +31,14 @@ const classOf = (gapSec = 0, more = {}) => ({
 });
 const [ann, ben, cleo] = NAMES.map(mark => ({ mark }));
 const splitsOf = workout =>
-  personalWorkouts(workout).map(own =>
-    breakdownOf(own).splits.map(({ status, seconds }) => (status === 'done' ? seconds : status)),
+  resultsInClass(workout).map(own =>
+    own.splits.map(({ status, seconds }) => (status === 'done' ? seconds : status)),
   );
 const table = (workout, history = [workout]) =>
-  rankingOf(workout, historyOf(history)).map(({ place, participant, finishMs, change }) => [
+  rankingOf(workout, historyOf(history)).map(({ place, person, result: { ms }, change }) => [
     place,
-    participant.name,
-    finishMs && finishMs / 1000,
+    person.name,
+    ms && ms / 1000,
     change,
   ]);
 
@@ -62,7 +51,7 @@ const table = (workout, history = [workout]) =>
       ownPace: { gapSec: 30 },
     });
     expect(splitsOf(workout)).toEqual(splits);
-    expect(personalWorkouts(workout).map(own => breakdownOf(own).seconds.total)).toEqual(
+    expect(resultsInClass(workout).map(own => own.breakdown.seconds.total)).toEqual(
       recordedRaces().map(({ total }) => total),
     );
   },
@@ -96,12 +85,12 @@ describe('whatever is tapped', () => {
     fc.assert(
       fc.property(scripts, classes, fc.nat(2), (script, options, place) => {
         // Nobody goes back once the last has finished.
-        fc.pre(NAMES[place] !== 'Ann' || !!play(routine, script.flat(), options).progress.open);
+        fc.pre(NAMES[place] !== 'Ann' || !!play(routine, script.flat(), options).open);
         const alone = script.map(([wait, tap]) =>
           (tap.mark ?? tap.unmark ?? NAMES[place]) !== NAMES[place] ? [wait] : [wait, tap],
         );
         const [withOthers, without] = [script, alone].map(
-          taps => completed(taps, options).recorded.timelines[place],
+          taps => completed(taps, options).recorded.lanes[place],
         );
         expect(withOthers).toEqual(without);
       }),
@@ -112,8 +101,10 @@ describe('whatever is tapped', () => {
     fc.assert(
       fc.property(scripts, classes, (script, options) => {
         const workout = parse(workoutSchema, completed(script, options));
-        if (!options.ownPace.isFinishOnly) personalWorkouts(workout).forEach(expectSoundTimes);
-        expect(breakdownOf(workout).ms.total).toBe(Date.parse(workout.revisedAt) - START_MS);
+        NAMES.forEach(name => expectSoundTimes(workout, name));
+        expect(resultOf(workout).breakdown.ms.total).toBe(
+          play(routine, [...script.flat(), 'resume', 1, 'finish'], options).last.end.at,
+        );
       }),
     );
   });
@@ -124,14 +115,14 @@ describe('whatever is tapped', () => {
         const before = play(routine, [...script.flat(), 1], options);
         const tapped = play(routine, [...script.flat(), 1, tap], options);
         fc.pre(
-          tapped.progress.open !== undefined &&
-            tapped.session.events.length > before.session.events.length,
+          tapped.open !== undefined && tapped.session.events.length > before.session.events.length,
         );
-        expect(lastTapperOf(tapped.session).name).toBe(tap.mark);
-        expect(play(routine, [...script.flat(), 1, tap, 'undo'], options).progress).toEqual(
-          before.progress,
-        );
-        const spansOf = ({ lanes }) => lanes.map(({ open, closed }) => [open, closed]);
+        expect(lastTapperOf(tapped.session, tapped.progress).name).toBe(tap.mark);
+        expect(play(routine, [...script.flat(), 1, tap, 'undo'], options).progress).toEqual({
+          ...before.progress,
+          redo: expect.anything(),
+        });
+        const spansOf = ({ lanes }) => lanes;
         expect(spansOf(progressOf(recoverSession(tapped.session), tapped.at + 60_000))).toEqual(
           spansOf(tapped.progress),
         );
@@ -171,7 +162,7 @@ test('Finish gives no time to those under way, even in their last phase, or stil
 describe('a result at one’s own pace', () => {
   const script = [50, ben, 10, ann, cleo, 40, ben, 20, ann, cleo];
   const workout = onDay(2, two, script, classOf());
-  const solo = onDay(1, two, splitsScript([70, 60]), { participants: people('ANN') });
+  const solo = onDay(1, two, splitsScript([70, 60]), { participants: people('Ann') });
 
   test('is that person’s, like a solo one', () => {
     expect(table(workout, [solo, workout])).toEqual([
@@ -179,54 +170,56 @@ describe('a result at one’s own pace', () => {
       [2, 'Ann', 120, -10],
       [2, 'Cleo', 120, undefined],
     ]);
-    expect(bestFor(solo, historyOf([solo, workout])).netMs).toBe(120_000);
+    expect(bestLike(solo, historyOf([solo, workout])).ms).toBe(120_000);
   });
 
   test('is corrected and confirmed without touching the others', () => {
     const slipped = onDay(2, two, [1, ann, 30, ben, 59, ann, ben, cleo, 60, cleo], classOf(30));
-    const [own, other] = personalWorkouts(slipped);
-    const doubtful = record => digestOf(record).personal.map(({ isImplausible }) => isImplausible);
-    const confirmed = withPersonal(slipped, confirmWorkout(own, START_MS));
+    const doubtful = record => digestOf(record).parts.map(({ isImplausible }) => isImplausible);
+    const confirmed = confirmWorkout(slipped, [0], START_MS);
     expect([slipped, confirmed].map(doubtful)).toEqual([
       [true, true, false],
       [false, true, false],
     ]);
 
-    const field = FIELDS.time({ step: stepsToCorrect(other)[0], of: 'phase' });
-    const mended = withPersonal(confirmed, corrected(other, { [field]: '45' }));
+    const mended = corrected(confirmed, { '1/e0 phase': '45' }, { personId: 'Ben' });
     expect(splitsOf(mended)).toEqual([
       [1, 89],
       [45, 59],
       [30, 60],
     ]);
     expect(doubtful(mended)).toEqual([false, false, false]);
-    expect(resultOf(mended).startedAt).toBe(slipped.recorded.startedAt);
-    const [, again] = personalWorkouts(mended);
-    expect(
-      withPersonal(mended, correctWorkout(again, again.recorded, START_MS)).correction,
-    ).toBeUndefined();
+    expect(logOf(mended).startedAt).toBe(slipped.recorded.startedAt);
+    expect(revertWorkout(mended, 1, START_MS).correction).toBeUndefined();
   });
 
   test('has its own goal, and no correction of it touches the class’s name, note or date', () => {
     const goalOf = ([first, second]) =>
       first.name === 'Ben' && !second ? { seconds: 5100, ownSplits: {} } : undefined;
-    const { ownPace } = withGoals({ routine: raceOf(), ...classOf() }, goalOf);
-    const race = workoutOf(raceOf(), [300, ben, 5, 'finish'], { ...classOf(), ownPace });
+
+    const race = workoutOf(raceOf(), [300, ben, 5, 'finish'], { ...classOf(), goalOf });
     const named = corrected(race, { name: 'Monday', note: 'Hot', date: '2027-02-22' });
-    const parts = personalWorkouts(named);
-    expect(parts.map(({ splitPlan, correction }) => [splitPlan?.goalSeconds, correction])).toEqual([
-      [undefined, undefined],
-      [5100, undefined],
-      [undefined, undefined],
+    const parts = resultsInClass(named);
+    expect(
+      parts.map(({ splitPlan, isCorrected }) => [splitPlan?.goalSeconds, isCorrected]),
+    ).toEqual([
+      [undefined, false],
+      [5100, false],
+      [undefined, false],
     ]);
-    const reverted = withPersonal(named, correctWorkout(parts[1], parts[1].recorded, START_MS));
-    expect(resultOf(reverted)).toMatchObject({ name: 'Monday', note: 'Hot' });
+    expect(revertWorkout(named, 1, START_MS)).toMatchObject({
+      correction: { name: 'Monday' },
+      note: 'Hot',
+    });
   });
 
   test('keeps its goal when it is done again by fewer, unless they have cleared theirs', () => {
-    const start = (plan, goal) => withGoals(plan, () => goal);
-    const all = start({ routine: raceOf(), ...classOf() }, { seconds: 5100, ownSplits: {} });
-    const fewer = { ...all, participants: people('Ann', 'Ben') };
+    const start = (plan, goal) => planOf(plan, () => goal);
+    const all = start(
+      { routine: raceOf(), people: people(...NAMES), pace: { gapSec: 0 } },
+      { seconds: 5100, ownSplits: {} },
+    );
+    const fewer = { ...all, people: people('Ann', 'Ben') };
     expect(start(fewer, undefined).splitPlan.goalSeconds).toBe(5100);
     expect(start(fewer, { ownSplits: {} }).splitPlan).toBeUndefined();
   });
@@ -250,14 +243,14 @@ describe('a result at one’s own pace', () => {
       classOf(0, { isFinishOnly: true }),
     );
     expect(table(finishes, [solo, workout, finishes])).toEqual([
-      [1, 'Ann', 30, -90],
+      [1, 'Ann', 30, undefined],
       [2, 'Ben', 120, 20],
       [3, 'Cleo', 130, 10],
     ]);
-    expect(splitsOf(finishes)[0]).toEqual(['notReached', 'notReached']);
+    expect(splitsOf(finishes)[0]).toEqual([]);
     const history = historyOf([solo, finishes]);
-    expect(bestFor(solo, history).netMs).toBe(130_000);
-    expect(doubtsOf(personalWorkouts(finishes)[0], digestOf(solo))).toMatchObject([
+    expect(bestLike(solo, history).ms).toBe(130_000);
+    expect(doubtsOf(resultOf(finishes, 'Ann'), digestOf(solo))).toMatchObject([
       { bestMs: 130_000 },
     ]);
   });
@@ -286,5 +279,5 @@ test('a wrong tap that is noticed late is taken back for that person alone', () 
   expect(splitsOf(undone)[0]).toEqual([10, 35]);
   const nothingLeft = play(two, [10, ann, 5, { unmark: 'Ann' }, 5, { unmark: 'Ann' }], classOf());
   expect(nothingLeft.session.events.map(({ type }) => type)).toEqual(['mark', 'unmark']);
-  expect(nothingLeft.progress.canUndo).toBe(true);
+  expect(nothingLeft.progress.undo).toBeDefined();
 });

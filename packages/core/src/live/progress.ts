@@ -1,218 +1,173 @@
-import type { Participant, Routine, Session, SessionEvent } from '../formats/schemas';
-import { rulesOf } from '../plan/modes';
-import { stepAfter } from '../plan/steps';
+import { minBy } from '../collections';
+import type { Person, Routine, Session, SessionEvent } from '../formats/schemas';
+import { hasPerson } from '../plan/people';
+import type { TimeRange } from '../seconds';
 import {
-  clockAt,
-  deadlineOf,
-  durationOf,
-  isExercise,
-  upcomingStep,
-  wouldCut,
-  type Moment,
-  type Progress,
-  type Span,
-  type Stage,
-} from './spans';
+  movedBack,
+  movedOn,
+  startLane,
+  stopped,
+  withLastSheet,
+  withMark,
+  type LaneProgress,
+} from './lane';
+import { clockAt, type Moment } from './spans';
 
-export const PRE_START_MS = { countdown: 5000, long: 10_000 };
-
-/** What the engine needs of a session: the same for everybody together as for one person's lane. */
-type Course = Pick<Session, 'routine' | 'participants' | 'ownPace'>;
+export type Progress = {
+  lanes: readonly LaneProgress[];
+  pauses: readonly TimeRange[];
+  pausedMs: number;
+  pause?: { at: number; recovered: boolean };
+  /** The last tap and how things stood before it, unless there has been an automatic switch since. */
+  undo?: { tap: SessionEvent; lanes: readonly LaneProgress[]; undo: Progress['undo'] };
+  /** How things stood before the last Undo, until the next tap. */
+  redo?: { lanes: readonly LaneProgress[]; undo: Progress['undo']; redo: Progress['redo'] };
+};
 
 type Marking = Extract<SessionEvent, { participantId: string }>;
 
-function spanAfter(
-  { routine, ownPace }: Course,
-  span: Span,
-  viaTransition: boolean,
-): Stage | undefined {
-  if (ownPace?.isFinishOnly && span.kind === 'phase') return undefined;
-  const { hasSheets, hasTransitions } = rulesOf(routine);
-  const next = upcomingStep(routine, span);
-  if (span.kind === 'phase') {
-    if (hasSheets && next?.round !== span.step.round) return { kind: 'sheet', step: span.step };
-    if (hasTransitions && viaTransition && next) return { kind: 'transition', step: span.step };
-  }
-  return next && { kind: 'phase', step: next };
+/** The lane that stands for the workout: the first that is under way, or else the last to have ended. */
+export function leadOf({ lanes }: Progress): LaneProgress {
+  return lanes.find(({ open }) => open) ?? minBy(lanes, ({ last }) => -(last?.end.at ?? 0)) ?? {};
 }
 
-/** What is left of an EMOM's work when it is done early. After the last there is nothing to wait for. */
-function waitAfter(routine: Routine, span: Span, end: Moment) {
-  if (!routine.isEmom || !isExercise(span) || !upcomingStep(routine, span)) return undefined;
-  const lengthMs = (durationOf(span) ?? 0) - (end.clock - span.start.clock);
-  return lengthMs > 0 ? { kind: 'transition' as const, step: span.step, lengthMs } : undefined;
+/** Absent once the workout is complete. */
+export const openSpanOf = (progress: Progress) => leadOf(progress).open;
+
+const dueClockOf = ({ open }: LaneProgress) =>
+  (open?.start.clock ?? 0) + (open?.lengthMs ?? Infinity);
+
+/** The lane whose span will be the next to end by itself. */
+export const nextDue = ({ lanes }: Progress) =>
+  minBy(
+    lanes.filter(({ open }) => open?.lengthMs),
+    dueClockOf,
+  );
+
+/** When that will be, unless the workout is paused. */
+export function deadlineOf(progress: Progress): number | undefined {
+  const lane = progress.pause ? undefined : nextDue(progress);
+  return lane && dueClockOf(lane) + progress.pausedMs;
 }
 
-function advance(progress: Progress, course: Course, at: number, viaTransition = false) {
-  const { open } = progress;
-  if (!open) return;
-  const moment = { at, clock: clockAt(progress, at) };
-  if (open.kind === 'preStart') progress.origin = moment;
-  else progress.closed.push({ ...open, end: moment });
-  const next = waitAfter(course.routine, open, moment) ?? spanAfter(course, open, viaTransition);
-  progress.open = next && { ...next, start: moment, marks: {} };
-  progress.advancedAt = at;
+/** When the clock first showed this. After an Undo, that may be before the latest pauses. */
+function momentOf({ pauses }: Progress, clock: number): Moment {
+  const at = pauses.reduce(
+    (soFar, { startMs, endMs }) => (startMs < soFar ? soFar + endMs - startMs : soFar),
+    clock,
+  );
+  return { at, clock };
 }
 
 /** Each boundary comes from the plan, so a late or missing tick cannot move it. */
-function passDeadlines(progress: Progress, course: Course, at: number) {
-  for (let due = deadlineOf(progress); due !== undefined && due <= at; due = deadlineOf(progress)) {
-    advance(progress, course, due);
-    progress.canUndo = false;
-  }
+function pastDeadlines(progress: Progress, routine: Routine, at: number): Progress {
+  const isDue = (lane: LaneProgress) => dueClockOf(lane) <= clockAt(progress, at);
+  if (!progress.lanes.some(isDue)) return progress;
+  let { undo } = progress;
+  const lanes = progress.lanes.map(first => {
+    let lane = first;
+    while (isDue(lane)) {
+      // Somebody's start is no switch.
+      if (lane.origin) undo = undefined;
+      lane = movedOn(lane, routine, momentOf(progress, dueClockOf(lane)));
+    }
+    return lane;
+  });
+  return { ...progress, lanes, undo };
 }
 
-/** In a manual pause, the span ends where the pause began. */
-function stop(progress: Progress, open: Span, { routine, ownPace }: Course, at: number): Moment {
-  const end = { at: progress.pause?.at ?? at, clock: clockAt(progress, at) };
-  // At their own pace, only a person's own tap finishes them.
-  progress.closed.push(
-    ownPace || wouldCut(routine, open) ? { ...open, end, cut: true } : { ...open, end },
-  );
-  return end;
+/** A lane moves on once all its people are marked. One person alone needs no marks for that. */
+function afterChip(
+  lane: LaneProgress,
+  people: readonly Person[],
+  routine: Routine,
+  event: Marking,
+  now: Moment,
+): LaneProgress {
+  const { type, participantId, late } = event;
+  const { open, last } = lane;
+  if (late && last) return { ...lane, last: withMark(last, participantId, last.end.clock) };
+  if (people.length === 1) return type === 'mark' ? movedOn(lane, routine, now) : movedBack(lane);
+
+  if (!open) return lane;
+  const marked = withMark(open, participantId, type === 'mark' ? now.clock : undefined);
+  return open.lengthMs === undefined && people.every(({ id }) => id in marked.marks)
+    ? movedOn({ ...lane, open: marked }, routine, now, true)
+    : { ...lane, open: marked };
 }
 
-function openLastSheet(progress: Progress, open: Span, course: Course, at: number) {
-  const start = open.kind === 'sheet' ? open.start : stop(progress, open, course, at);
-  progress.open = { kind: 'sheet', step: open.step, start, marks: {}, isLastSheet: true };
-}
-
-function mark(
-  progress: Progress,
-  open: Span,
-  course: Course,
-  { participantId, at, late }: Marking,
-) {
-  const ended = progress.closed.at(-1);
-  if (late && ended) {
-    ended.marks[participantId] = ended.end.clock - ended.start.clock;
-    return;
-  }
-  open.marks[participantId] = clockAt(progress, at) - open.start.clock;
-  if (durationOf(open) === undefined && course.participants.every(({ id }) => id in open.marks))
-    advance(progress, course, at, true);
-}
-
-const isUndoable = ({ type }: SessionEvent) => type !== 'pause' && type !== 'resume';
-
-function applyEvent(progress: Progress, course: Course, event: SessionEvent) {
-  const { open } = progress;
-  const { at } = event;
-  if (!open) return;
-  progress.canUndo ||= isUndoable(event);
+function afterEvent(progress: Progress, session: Session, event: SessionEvent): Progress {
+  const { routine } = session;
+  const { lanes, undo, redo, pause, pauses, pausedMs } = progress;
+  // In a manual pause, a span ends where the pause began.
+  const now = { at: pause?.at ?? event.at, clock: clockAt(progress, event.at) };
+  const tapped = (change: (lane: LaneProgress, people: readonly Person[]) => LaneProgress) => ({
+    ...progress,
+    lanes: lanes.map((lane, index) => change(lane, session.lanes[index]?.people ?? [])),
+    undo: { tap: event, lanes, undo },
+    redo: undefined,
+  });
+  if ('participantId' in event)
+    return tapped((lane, people) =>
+      hasPerson(people, event.participantId) ? afterChip(lane, people, routine, event, now) : lane,
+    );
   switch (event.type) {
     case 'next':
     case 'endPhase':
-      return advance(progress, course, at, event.type === 'endPhase');
-    case 'mark':
-      return mark(progress, open, course, event);
-    case 'unmark':
-      delete open.marks[event.participantId];
-      return;
-    case 'pause':
-      progress.pause = { at, recovered: event.recovered === true };
-      return;
-    case 'resume': {
-      const startMs = progress.pause?.at ?? at;
-      progress.pauses.push({ startMs, endMs: at });
-      progress.pausedMs += at - startMs;
-      progress.pause = undefined;
-      return;
-    }
-    case 'lastSheet':
-      return openLastSheet(progress, open, course, at);
+      return tapped(lane => movedOn(lane, routine, now, event.type === 'endPhase'));
     case 'finish':
-      stop(progress, open, course, at);
-      progress.open = undefined;
-      return;
+      // Of several lanes, only its own tap finishes each.
+      return tapped(lane => stopped(lane, now, event.cut ?? lanes.length > 1));
+    case 'lastSheet':
+      return tapped(lane => withLastSheet(lane, now, event.cut === true));
     case 'undo':
+      return undo
+        ? { ...progress, lanes: undo.lanes, undo: undo.undo, redo: { lanes, undo, redo } }
+        : progress;
+    case 'redo':
+      return { ...progress, ...redo };
+    case 'pause':
+      return { ...progress, pause: { at: event.at, recovered: event.recovered === true } };
     case 'keptGoing':
-      return;
+      return { ...progress, pause: undefined };
+    case 'resume':
+      return {
+        ...progress,
+        pause: undefined,
+        pauses: [...pauses, { startMs: now.at, endMs: event.at }],
+        pausedMs: pausedMs + event.at - now.at,
+      };
   }
 }
 
-function takeOutLast(events: SessionEvent[], matches: (event: SessionEvent) => boolean) {
-  events.splice(events.findLastIndex(matches), 1);
-}
+/** By list of events: where the last one left things, and where they stood when last asked for. */
+const known = new WeakMap<
+  Session['events'],
+  { settled: Progress; latest: Progress; latestAt: number }
+>();
 
-/** Undo takes out the tap before it, and "I kept going" the pause. */
-function standingEvents(events: readonly SessionEvent[]): SessionEvent[] {
-  const standing: SessionEvent[] = [];
-  for (const event of events) {
-    if (event.type === 'undo') takeOutLast(standing, isUndoable);
-    else if (event.type === 'keptGoing') takeOutLast(standing, ({ type }) => type === 'pause');
-    else standing.push(event);
-  }
-  return standing;
-}
+const settledAt = (settled: Progress) => ({ settled, latest: settled, latestAt: 0 });
 
-function replay(
-  course: Course,
-  events: readonly SessionEvent[],
-  preStartMs: number,
-  at: number,
-): Progress {
-  const start = { at: 0, clock: 0 };
-  const step = stepAfter(course.routine);
-  const lengthMs = preStartMs || undefined;
-  const progress: Progress = {
-    closed: [],
-    open: step && { kind: lengthMs ? 'preStart' : 'phase', step, start, lengthMs, marks: {} },
-    origin: lengthMs ? undefined : start,
-    pauses: [],
-    pausedMs: 0,
-    advancedAt: 0,
-    canUndo: false,
-  };
-  for (const event of events) {
-    passDeadlines(progress, course, event.at);
-    applyEvent(progress, course, event);
-  }
-  passDeadlines(progress, course, at);
-  return progress;
-}
-
-/** In a lane, its person's mark is a Next and the marks of others are nothing. An unmark takes out their last. */
-function eventsOfLane(events: readonly SessionEvent[], id: string): SessionEvent[] {
-  const own: SessionEvent[] = [];
-  for (const event of events) {
-    if (!('participantId' in event)) own.push(event);
-    else if (event.participantId !== id) continue;
-    else if (event.type === 'mark') own.push({ type: 'next', at: event.at });
-    else takeOutLast(own, ({ type }) => type === 'next');
-  }
-  return own;
-}
-
-/** Whose tap Undo would take back, if it is somebody's. */
-export function lastTapperOf({ events, participants }: Session): Participant | undefined {
-  const tap = standingEvents(events).findLast(isUndoable);
-  return participants.find(({ id }) => tap && 'participantId' in tap && tap.participantId === id);
-}
-
-function replayAll(session: Session, at: number): Progress {
-  const { routine, participants, ownPace, hasLongPreStart } = session;
-  const events = standingEvents(session.events);
-  const longMs = hasLongPreStart ? PRE_START_MS.long : 0;
-  const preStartMs = rulesOf(routine).isCountdown ? PRE_START_MS.countdown : longMs;
-  if (!ownPace) return replay(session, events, preStartMs, at);
-
-  const lanes = participants.map(({ id }, place) =>
-    replay(session, eventsOfLane(events, id), preStartMs + place * ownPace.gapSec * 1000, at),
+function replay(session: Session): Progress {
+  const { routine, preStartMs, events } = session;
+  const lanes = session.lanes.map(({ delayMs = 0 }) => startLane(routine, preStartMs + delayMs));
+  return events.reduce<Progress>(
+    (progress, event) => afterEvent(pastDeadlines(progress, routine, event.at), session, event),
+    { lanes, pauses: [], pausedMs: 0 },
   );
-  const endOf = ({ open, closed }: Progress) => (open ? Infinity : (closed.at(-1)?.end.at ?? 0));
-  const last = lanes.reduce((latest, lane) => (endOf(lane) > endOf(latest) ? lane : latest));
-  return { ...last, origin: lanes[0]?.origin, canUndo: events.some(isUndoable), lanes };
 }
 
-const latest = new WeakMap<Session, { fromAt: number; progress: Progress }>();
-
-/** Where a session stands `at` milliseconds after Start. Until its next deadline that is one and the same. */
+/** Where a session stands `at` milliseconds after Start. Until its next deadline that is one and the same object. */
 export function progressOf(session: Session, at: number): Progress {
-  const known = latest.get(session);
-  if (known && at >= known.fromAt && at < (deadlineOf(known.progress) ?? Infinity))
-    return known.progress;
-  const progress = replayAll(session, at);
-  latest.set(session, { fromAt: at, progress });
+  const { settled, latest, latestAt } = known.get(session.events) ?? settledAt(replay(session));
+  const progress = pastDeadlines(at >= latestAt ? latest : settled, session.routine, at);
+  known.set(session.events, { settled, latest: progress, latestAt: at });
   return progress;
+}
+
+/** Its progress follows from the one before, so that only a launch replays all the events. */
+export function withEvent(session: Session, event: SessionEvent): Session {
+  const events = session.events.concat(event);
+  known.set(events, settledAt(afterEvent(progressOf(session, event.at), session, event)));
+  return { ...session, events };
 }

@@ -1,5 +1,5 @@
 import { derivedFrom } from '../collections';
-import type { Exercise, Result, Session } from '../formats/schemas';
+import type { Item, Log, Session } from '../formats/schemas';
 import {
   isBlank,
   LONGEST_NUMBER,
@@ -7,9 +7,10 @@ import {
   VALUE_RULE,
   type Reading,
 } from '../input/text';
-import type { Progress } from './spans';
+import { peopleOf } from '../plan/people';
+import { exercisesOf } from '../plan/routine';
 
-type Entries = Pick<Session, 'routine' | 'participants' | 'typed'>;
+type Entries = Pick<Session, 'routine' | 'lanes' | 'typed'>;
 
 /** `column` is the exercise's place in the routine. */
 export type ValueCell = { round: number; participantId: string; column: number };
@@ -34,7 +35,7 @@ function storable(typed: string): string {
 }
 
 export function withTyped(session: Session, cell: ValueCell, text: string): Session {
-  const row = session.routine.exercises.map((_, column) =>
+  const row = exercisesOf(session.routine).map((_, column) =>
     column === cell.column ? storable(text) : typedIn(session, { ...cell, column }),
   );
   return { ...session, typed: { ...session.typed, [rowKey(cell)]: row } };
@@ -42,8 +43,8 @@ export function withTyped(session: Session, cell: ValueCell, text: string): Sess
 
 /** Writes the target into every blank cell of a round that has one. */
 export function withTargetsFilledIn(session: Session, round: number): Session {
-  const rows = session.participants.map(({ id: participantId }) => {
-    const row = session.routine.exercises.map(({ target }, column) => {
+  const rows = peopleOf(session.lanes).map(({ id: participantId }) => {
+    const row = exercisesOf(session.routine).map(({ target }, column) => {
       const text = typedIn(session, { round, participantId, column });
       return target && isBlank(text) ? String(target.value) : text;
     });
@@ -52,9 +53,9 @@ export function withTargetsFilledIn(session: Session, round: number): Session {
   return { ...session, typed: { ...session.typed, ...Object.fromEntries(rows) } };
 }
 
-function rowsUpTo({ participants }: Entries, rounds: number) {
+function rowsUpTo({ lanes }: Entries, rounds: number) {
   return Array.from({ length: rounds }, (_, index) =>
-    participants.map(({ id }) => ({ round: index + 1, participantId: id })),
+    peopleOf(lanes).map(({ id }) => ({ round: index + 1, participantId: id })),
   ).flat();
 }
 
@@ -74,20 +75,15 @@ const valuesIn = derivedFrom((row: string[]) =>
   row.map(text => readRoundValue(text).value ?? null),
 );
 
-export function roundValuesOf(session: Entries, rounds: number): Result['values'] {
+export function roundValuesOf(session: Entries, rounds: number): Log['values'] {
   const rows = rowsUpTo(session, rounds)
     .map(rowKey)
     .map(key => [key, valuesIn(session.typed[key] ?? [])] as const);
   return Object.fromEntries(rows.filter(([, row]) => row.some(value => value !== null)));
 }
 
-/** The rounds whose sheet has been closed. */
-export function roundsEntered({ closed }: Progress): number {
-  return closed.findLast(span => span.kind === 'sheet')?.step.round ?? 0;
-}
-
 /** A value short of its target never reads 100. */
-export function percentOfTarget(value: number, { target }: Exercise): number | undefined {
+export function percentOfTarget(value: number, { target }: Item): number | undefined {
   if (!target) return undefined;
   const percent = Math.round((value / target.value) * 100);
   return value < target.value ? Math.min(99, percent) : percent;

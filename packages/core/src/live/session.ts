@@ -1,98 +1,108 @@
-import type { Plan, SavedSession, Session, SessionEvent } from '../formats/schemas';
-import { rulesOf } from '../plan/modes';
-import { isFinalStep } from '../plan/steps';
+import type { Person, Plan, SavedSession, Session, SessionEvent } from '../formats/schemas';
+import { laneIndexOf, peopleOf } from '../plan/people';
+import { asksForValues, isRest } from '../plan/routine';
+import { stepAfter } from '../plan/steps';
 import { localStartOf, MINUTE_MS } from '../seconds';
-import { progressOf } from './progress';
-import { deadlineOf, isExercise, wouldCut, type Progress, type Span } from './spans';
+import type { LaneProgress } from './lane';
+import {
+  deadlineOf,
+  leadOf,
+  nextDue,
+  openSpanOf,
+  progressOf,
+  withEvent,
+  type Progress,
+} from './progress';
+import { firstRefusedCell } from './roundValues';
+import { isExercise } from './spans';
 
 /** A tap this soon after an advance was meant for the phase before. */
 const LATE_TAP_MS = 500;
+
 export const REOPENING_MS = 10 * MINUTE_MS;
+
+export const PRE_START_MS = { countdown: 5000, long: 10_000 };
 
 type ChipCommand = { type: 'mark' | 'unmark'; participantId: string };
 
 export type Command =
-  | { type: 'next' | 'endPhase' | 'undo' | 'pause' | 'resume' | 'keptGoing' | 'finish' }
+  | { type: 'next' | 'endPhase' | 'undo' | 'redo' | 'pause' | 'resume' | 'keptGoing' }
+  | { type: 'finish'; cut?: true }
   | ChipCommand;
 
-export function startSession(
-  plan: Plan & Pick<Session, 'hasLongPreStart'>,
-  id: string,
-  now: Date,
-): Session {
-  return { ...plan, id, ...localStartOf(now), events: [], typed: {} };
-}
-
-/** Whether a person has a tap that could be taken back. */
-export const hasMovedOn = ({ closed }: Progress) => closed.length > 0;
-
-/** Whether a control makes sense in this state. */
-export function allows(session: Session, progress: Progress, type: Command['type']): boolean {
-  const { open, pause, canUndo } = progress;
-  if (!open) return false;
-  if (open.isLastSheet) return type === 'finish' || type === 'undo';
-  const isExercising = !pause && isExercise(open);
-  if (session.ownPace && (type === 'next' || type === 'endPhase')) return false;
-  const rules: Record<Command['type'], boolean> = {
-    next: !pause && (!session.routine.isEmom || isExercising || open.kind === 'preStart'),
-    endPhase: isExercising && rulesOf(session.routine).hasTransitions,
-    mark: isExercising && session.participants.length > 1,
-    unmark: progress.lanes?.some(hasMovedOn) === true,
-    undo: canUndo,
-    pause: !pause,
-    resume: pause !== undefined,
-    keptGoing: pause?.recovered === true,
-    finish: progress.origin !== undefined,
-  };
-  return rules[type];
+/** The long pre-start is time to stow the phone. A countdown has its own instead. */
+export function startSession(plan: Plan, id: string, now: Date, hasLongPreStart = false): Session {
+  const longMs = hasLongPreStart ? PRE_START_MS.long : 0;
+  const preStartMs = stepAfter(plan.routine)?.durationMs ? PRE_START_MS.countdown : longMs;
+  return { ...plan, id, ...localStartOf(now), preStartMs, events: [], typed: {} };
 }
 
 /** A pause hides a round's sheet, but not the one that Finish opened. */
-export function showsSheet({ open, pause }: Progress): boolean {
-  return open?.kind === 'sheet' && (!pause || open.isLastSheet === true);
+export function showsSheet(progress: Progress): boolean {
+  const open = openSpanOf(progress);
+  return open?.kind === 'sheet' && (!progress.pause || open.isLastSheet === true);
 }
 
-/** What Finish would give up without being asked: exercises, or some people's finish times. */
-export function finishLeavesOut(
-  { routine, participants, ownPace }: Session,
-  open: Span,
-): 'exercises' | 'people' | 'finishers' | undefined {
-  if (ownPace) return 'finishers';
-  if (open.isLastSheet) return undefined;
-  if (!isFinalStep(routine, open.step) || wouldCut(routine, open)) return 'exercises';
-  const marked = Object.keys(open.marks).length;
-  return marked > 0 && marked < participants.length ? 'people' : undefined;
+/** Whether a tap on the chip of someone in this lane would count. */
+export const isUnderWay = ({ open }: LaneProgress, { pause }: Progress) =>
+  !pause && open !== undefined && isExercise(open);
+
+/** Whether a control makes sense in this state. */
+export function allows(session: Session, progress: Progress, type: Command['type']): boolean {
+  const { lanes, pause, undo, redo } = progress;
+  const open = openSpanOf(progress);
+  if (!open || (open.isLastSheet && type !== 'finish' && type !== 'undo')) return false;
+  const movesAll = !pause && lanes.length === 1;
+  // No sheet is passed with a value that cannot be read.
+  const isReadable = () => !showsSheet(progress) || !firstRefusedCell(session, open.step.round);
+  const rules: Record<Command['type'], () => boolean> = {
+    next: () => movesAll && !(open.step.isOnTheClock && isRest(open.step)) && isReadable(),
+    endPhase: () => movesAll && isExercise(open) && open.step.followUp === 'transition',
+    mark: () =>
+      peopleOf(session.lanes).length > 1 && lanes.some(lane => isUnderWay(lane, progress)),
+    unmark: () => lanes.length > 1 && lanes.some(({ last }) => last),
+    undo: () => undo !== undefined,
+    redo: () => redo !== undefined && isReadable(),
+    pause: () => !pause,
+    resume: () => pause !== undefined,
+    keptGoing: () => pause?.recovered === true,
+    finish: () => lanes[0]?.origin !== undefined && isReadable(),
+  };
+  return rules[type]();
 }
 
-const isLate = ({ advancedAt }: Progress, at: number) => at - advancedAt < LATE_TAP_MS;
+/** Whose tap Undo would take back, if it is somebody's. */
+export function lastTapperOf({ lanes }: Session, { undo }: Progress): Person | undefined {
+  return peopleOf(lanes).find(
+    ({ id }) => undo && 'participantId' in undo.tap && undo.tap.participantId === id,
+  );
+}
 
+const isLate = ({ open }: LaneProgress, at: number) => at - (open?.start.at ?? 0) < LATE_TAP_MS;
+
+/** In a lane that is shared, a chip switches its person's mark on or off. */
 function markFor(
-  session: Session,
+  lane: LaneProgress,
   progress: Progress,
   participantId: string,
   at: number,
 ): SessionEvent | undefined {
-  const { open, closed, pause } = progress;
-  const ended = closed.at(-1);
-  if (isLate(progress, at) && !pause)
-    return ended && isExercise(ended) && !(participantId in ended.marks)
+  const { open, last } = lane;
+  if (isLate(lane, at) && !progress.pause)
+    return last && isExercise(last) && !(participantId in last.marks)
       ? { type: 'mark', participantId, at, late: true }
       : undefined;
-  if (!open || !allows(session, progress, 'mark')) return undefined;
+  if (!open || !isUnderWay(lane, progress)) return undefined;
   return { type: participantId in open.marks ? 'unmark' : 'mark', participantId, at };
 }
 
-export const laneOf = ({ participants }: Session, { lanes }: Progress, participantId: string) =>
-  lanes?.[participants.findIndex(({ id }) => id === participantId)];
-
-/** Whether a tap on this person's chip would move them on. */
-export const isUnderWay = ({ open, pause }: Progress) => open?.kind === 'phase' && !pause;
-
-function eventForChip(session: Session, progress: Progress, command: ChipCommand, at: number) {
-  if (!progress.open) return undefined;
-  const lane = laneOf(session, progress, command.participantId);
-  if (!lane) return markFor(session, progress, command.participantId, at);
-  const counts = command.type === 'mark' ? isUnderWay(lane) && !isLate(lane, at) : hasMovedOn(lane);
+function eventForChip({ lanes }: Session, progress: Progress, command: ChipCommand, at: number) {
+  const index = laneIndexOf(lanes, command.participantId);
+  const lane = progress.lanes[index];
+  if (!lane || !openSpanOf(progress)) return undefined;
+  if (lanes[index]?.people.length !== 1) return markFor(lane, progress, command.participantId, at);
+  const counts =
+    command.type === 'mark' ? isUnderWay(lane, progress) && !isLate(lane, at) : lane.last;
   return counts ? { ...command, at } : undefined;
 }
 
@@ -100,15 +110,12 @@ function eventFor(session: Session, command: Command, at: number): SessionEvent 
   const progress = progressOf(session, at);
   if ('participantId' in command) return eventForChip(session, progress, command, at);
   const { type } = command;
+  const lane = leadOf(progress);
   if (!allows(session, progress, type)) return undefined;
-  if ((type === 'next' || type === 'endPhase') && isLate(progress, at)) return undefined;
-  const asksForValues =
-    type === 'finish' && rulesOf(session.routine).hasSheets && !showsSheet(progress);
-  return { type: asksForValues ? 'lastSheet' : type, at };
-}
-
-function withEvent(session: Session, event: SessionEvent): Session {
-  return { ...session, events: [...session.events, event] };
+  if ((type === 'next' || type === 'endPhase') && isLate(lane, at)) return undefined;
+  return command.type === 'finish' && asksForValues(session.routine) && !showsSheet(progress)
+    ? { ...command, type: 'lastSheet', at }
+    : { ...command, at };
 }
 
 /** The session after a command, or the very same object if the command is ignored. */
@@ -122,15 +129,17 @@ export function applyCommand(session: Session, command: Command, at: number): Se
  * that would have switched since is paused at that tap instead: nobody did those rounds.
  */
 export function reopenSession(completed: Session, at: number): Session {
+  const endedAt = leadOf(progressOf(completed, at)).last?.end.at ?? at;
   const session = withEvent(completed, { type: 'undo', at });
-  if (session.ownPace) return session;
-  const endedAt = progressOf(completed, at).closed.at(-1)?.end.at ?? at;
-  const deadline = deadlineOf(progressOf(session, endedAt)) ?? Infinity;
-  return deadline <= at ? withEvent(session, { type: 'pause', at: endedAt }) : session;
+  const progress = progressOf(session, endedAt);
+  const wouldSwitch = nextDue(progress)?.origin && (deadlineOf(progress) ?? Infinity) <= at;
+  return wouldSwitch ? withEvent(session, { type: 'pause', at: endedAt }) : session;
 }
 
 /** A stored session after a kill: paused at its checkpoint. */
 export function recoverSession({ checkpoint: { at }, ...session }: SavedSession): Session {
-  const { open, pause } = progressOf(session, at);
-  return open && !pause ? withEvent(session, { type: 'pause', at, recovered: true }) : session;
+  const progress = progressOf(session, at);
+  return openSpanOf(progress) && !progress.pause
+    ? withEvent(session, { type: 'pause', at, recovered: true })
+    : session;
 }

@@ -1,6 +1,6 @@
 import type { Routine } from '../formats/schemas';
-import { isFinalStep, plannedMs, stepAfter, type Step } from '../plan/steps';
-import type { TimeRange } from '../seconds';
+import { isRest } from '../plan/routine';
+import { stepAfter, type Step } from '../plan/steps';
 
 /** `at` counts from Start; `clock` is `at` less the manual pauses before it. */
 export type Moment = { at: number; clock: number };
@@ -10,34 +10,21 @@ export type Span = {
   kind: 'preStart' | 'phase' | 'transition' | 'sheet';
   step: Step;
   start: Moment;
-  /** Of a pre-start, or of the wait for an EMOM's clock, which is a transition. */
+  /** After this it ends by itself. */
   lengthMs?: number;
   /** The split of each person who is marked. */
-  marks: Record<string, number>;
+  marks: Readonly<Record<string, number>>;
   /** Finish opened this sheet, so nothing follows it. */
   isLastSheet?: true;
 };
 
-/** Which span it is, whatever happens in it. */
-export type Stage = Pick<Span, 'kind' | 'step' | 'isLastSheet'>;
-
-export type ClosedSpan = Span & { end: Moment; cut?: true };
-
-export type Progress = {
-  closed: ClosedSpan[];
-  /** Absent once the workout is complete. */
-  open?: Span;
-  /** Where total time starts. Absent during the pre-start. */
-  origin?: Moment;
-  pauses: TimeRange[];
-  pausedMs: number;
-  pause?: { at: number; recovered: boolean };
-  /** Of the latest advance, by a tap or by itself. */
-  advancedAt: number;
-  /** There is a tap to take back, and no automatic switch since. */
-  canUndo: boolean;
-  /** At their own pace, where each participant stands. The rest is then that of one who is still under way. */
-  lanes?: Progress[];
+/** They form a chain, so that closing one more copies none. */
+export type ClosedSpan = Span & {
+  end: Moment;
+  /** The lane's time up to its end, without value sheets. */
+  countedMs: number;
+  cut?: true;
+  previous?: ClosedSpan;
 };
 
 export type Pausing = { pause?: { at: number }; pausedMs: number };
@@ -46,51 +33,48 @@ export function clockAt({ pause, pausedMs }: Pausing, at: number): number {
   return (pause?.at ?? at) - pausedMs;
 }
 
-/** The total clock at the end of the last span that is closed. */
-export function netMsOf({ closed, origin }: Progress): number {
-  return (closed.at(-1)?.end.clock ?? 0) - (origin?.clock ?? 0);
+export const msOfSpan = ({ start, end }: Pick<ClosedSpan, 'start' | 'end'>) =>
+  end.clock - start.clock;
+
+export function isExercise({ kind, step }: Pick<Span, 'kind' | 'step'>): boolean {
+  return kind === 'phase' && !isRest(step);
 }
 
-export function isExercise({ kind, step }: Span): boolean {
-  return kind === 'phase' && step.kind !== 'rest';
+/** From `last` backwards, at most `most` of those that match. */
+export function spansBackFrom(
+  last: ClosedSpan | undefined,
+  matches: (span: ClosedSpan) => boolean = () => true,
+  most = Infinity,
+): ClosedSpan[] {
+  const spans: ClosedSpan[] = [];
+  for (let span = last; span && spans.length < most; span = span.previous)
+    if (matches(span)) spans.push(span);
+  return spans;
 }
 
-/** The time after which a span ends by itself. */
-export function durationOf(span: Span): number | undefined {
-  return span.lengthMs ?? span.step.durationMs;
+/** What its clock counts down from: its length, or a target in seconds, which ends nothing. */
+export const countdownOf = ({ kind, step, lengthMs }: Span) =>
+  lengthMs ?? (kind === 'phase' ? step.holdMs : undefined);
+
+/** From the start of a span to the end of a workout of fixed length; a pre-start is no part of it. */
+export function plannedMsFrom(fullMs: number, { kind, step, lengthMs = 0 }: Span): number {
+  return kind === 'preStart' ? fullMs : fullMs - step.dueMs - (step.durationMs ?? 0) + lengthMs;
 }
 
-/** What its clock counts down from: its duration, or a target in seconds, which ends nothing. */
-export function countdownOf(span: Span): number | undefined {
-  const { target } = span.step;
-  const isTimed = span.kind === 'phase' && target?.unit === 'seconds';
-  return durationOf(span) ?? (isTimed ? Math.ceil(target.value) * 1000 : undefined);
-}
-
-/** The planned time from the start of a span to the end of a countdown workout; a pre-start is no part of it. */
-export function plannedMsFrom(routine: Routine, { kind, step, lengthMs = 0 }: Span): number {
-  return kind === 'transition'
-    ? lengthMs + plannedMs(routine, step.index + 1)
-    : plannedMs(routine, step.index);
-}
-
-export const nextToStart = ({ lanes }: Progress) =>
-  lanes?.find(lane => lane.open?.kind === 'preStart');
-
-/** When the open span will end by itself, if it will. */
-export function deadlineOf(progress: Progress): number | undefined {
-  const { open, pause, pausedMs } = nextToStart(progress) ?? progress;
-  if (!open || pause) return undefined;
-  const duration = durationOf(open);
-  return duration === undefined ? undefined : open.start.clock + duration + pausedMs;
-}
-
-export function upcomingStep(routine: Routine, span: Stage): Step | undefined {
+/** A rest that only takes what is left is not announced. */
+export function upcomingStep(
+  routine: Routine,
+  span: Pick<Span, 'kind' | 'step' | 'isLastSheet'>,
+): Step | undefined {
   if (span.isLastSheet) return undefined;
-  return span.kind === 'preStart' ? span.step : stepAfter(routine, span.step);
+  const next = span.kind === 'preStart' ? span.step : stepAfter(routine, span.step);
+  return next?.durationMs === 0 ? stepAfter(routine, next) : next;
 }
 
-/** Whether ending the workout now would leave an exercise unfinished. A countdown is finished only at 0. */
-export function wouldCut(routine: Routine, span: Span): boolean {
-  return isExercise(span) && (!isFinalStep(routine, span.step) || durationOf(span) !== undefined);
-}
+/** Whether Next would complete the workout. */
+export const isLastSpan = (routine: Routine, span: Span) =>
+  span.step.followUp !== 'sheet' && !upcomingStep(routine, span);
+
+/** Whether ending the workout now is sure to leave an exercise unfinished. A countdown is finished only at 0. */
+export const wouldCut = (span: Span) =>
+  isExercise(span) && (!span.step.isFinal || span.lengthMs !== undefined);

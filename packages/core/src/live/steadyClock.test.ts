@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { createSteadyClock, DAY_MS, HOUR_MS } from '..';
+import { DAY_MS, HOUR_MS } from '../seconds';
+import { createSteadyClock } from './steadyClock';
 
 const YEAR_MS = 365 * DAY_MS;
 

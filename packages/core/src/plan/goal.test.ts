@@ -1,18 +1,12 @@
 import fc from 'fast-check';
-import {
-  formatSeconds,
-  goalDraftFrom,
-  plannedSeconds,
-  plannedTotal,
-  RACE_FIELDS,
-  readGoal,
-  segmentsOf,
-  splitPlanOf,
-  sum,
-  withOwnSplit,
-} from '..';
-import { raceOf, routineOf } from '../testing';
+import { sum } from '../collections';
+import { goalDraftFrom, readGoal, withOwnSplit } from '../draft/goalDraft';
+import { RACE_FIELDS } from '../formats/schemas';
+import { formatSeconds } from '../seconds';
 import { hasRecordings, readRecording } from '../testing/recordings';
+import { raceOf, routineOf } from '../testing/workouts';
+import { plannedSeconds, plannedTotal, segmentsOf, splitPlanOf } from './goal';
+import { exercisesOf } from './routine';
 
 const goalOf = (seconds, field, ownSplits = {}) => ({ seconds, field, ownSplits });
 const men = goalOf(5100, 'men');
@@ -28,7 +22,7 @@ test('men, 1:25:00', () => {
 
 test('at all 41 × 41 scalings each split follows its target, and a transition its station', () => {
   const full = splitPlanOf(raceOf(), goalOf(4800, 'men')).splits;
-  const standard = raceOf().exercises.map(({ target }) => target.value);
+  const standard = exercisesOf(raceOf()).map(({ target }) => target.value);
   for (const stationPct of PERCENTS)
     for (const runPct of PERCENTS) {
       const exact = full.flatMap(([phase, transition], index) => {

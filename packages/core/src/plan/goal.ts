@@ -1,18 +1,17 @@
 import { derivedFrom, sum } from '../collections';
-import type { Goal, Person, Plan, RaceField, Routine, SplitPlan } from '../formats/schemas';
+import type { Goal, RaceField, Routine, SplitPlan } from '../formats/schemas';
 import { apportion } from '../seconds';
-import { rulesOf } from './modes';
-import { RUN_TARGET, standardOf } from './race';
+import { isRace, RUN_TARGET, standardOf } from './race';
 import { typicalShares } from './raceField';
-import { stepAfter, stepsOf, type Place } from './steps';
+import { spelledOut, stepsOf, type Place } from './steps';
 
 /** A phase or transition of a race. `scale` is its share of the standard distance; 0 where it falls away. */
 export type Segment = Place & { id: string; scale: number };
 
 /** The 16 phases and the 7 transitions, in order. A transition counts in full wherever it is taken. */
 export const segmentsOf = derivedFrom((routine: Routine): Segment[] =>
-  stepsOf(routine).flatMap((step, index, steps) => {
-    const standard = standardOf(step.exercise)?.target ?? RUN_TARGET;
+  spelledOut(stepsOf(routine)).flatMap((step, index, steps) => {
+    const standard = standardOf(step.item)?.target ?? RUN_TARGET;
     const phase: Segment = {
       id: `${index}`,
       step,
@@ -20,7 +19,7 @@ export const segmentsOf = derivedFrom((routine: Routine): Segment[] =>
       scale: (step.target?.value ?? 0) / standard.value,
     };
     if (step.kind === 'run' || index === steps.length - 1) return phase;
-    const isTaken = phase.scale > 0 && stepAfter(routine, step) !== undefined;
+    const isTaken = phase.scale > 0 && !step.isFinal;
     return [phase, { id: `${index}t`, step, of: 'transition', scale: isTaken ? 1 : 0 }];
   }),
 );
@@ -65,38 +64,18 @@ export function plannedSeconds(routine: Routine, goal: TimedGoal): number[] {
 }
 
 export function splitPlanOf(routine: Routine, goal: Goal | undefined): SplitPlan | undefined {
-  if (!goal?.seconds || !rulesOf(routine).isCourse) return undefined;
+  if (!goal?.seconds || !isRace(routine)) return undefined;
   const seconds = plannedSeconds(routine, { ...goal, seconds: goal.seconds });
   const secondsOf = (id: string) =>
     seconds[segmentsOf(routine).findIndex(segment => segment.id === id)] ?? 0;
   return {
     goalSeconds: goal.seconds,
     field: goal.field,
-    splits: stepsOf(routine).map(({ index }) => [secondsOf(`${index}`), secondsOf(`${index}t`)]),
+    splits: spelledOut(stepsOf(routine)).map(({ index }) => [
+      secondsOf(`${index}`),
+      secondsOf(`${index}t`),
+    ]),
   };
-}
-
-/**
- * A plan as it starts: with the goals that its people have now, or its own if they never set one,
- * and at their own pace only if its mode allows.
- */
-export function withGoals(
-  { templateId, routine, participants, splitPlan, ownPace }: Plan,
-  goalOf: (people: readonly Person[]) => Goal | undefined,
-): Plan {
-  const goal = goalOf(participants);
-  const plan = {
-    templateId,
-    routine,
-    participants,
-    splitPlan: goal ? splitPlanOf(routine, goal) : splitPlan,
-  };
-  if (!ownPace || !rulesOf(routine).hasOwnPace) return plan;
-  const own = participants.flatMap(person => {
-    const personal = splitPlanOf(routine, goalOf([person]));
-    return personal ? [[person.id, personal] as const] : [];
-  });
-  return { ...plan, ownPace: { ...ownPace, splitPlans: Object.fromEntries(own) } };
 }
 
 export const plannedTotal = ({ splits }: SplitPlan) => sum(splits.flat());

@@ -1,19 +1,27 @@
-import type { Person } from '../formats/schemas';
-import { nameKey } from '../input/text';
+import { derivedFrom } from '../collections';
+import type { Lane, Person } from '../formats/schemas';
 
-/** No name is blank, so that is left for the owner. */
-export const OWNER_KEY = '';
+/** The phone's owner, whom each language calls by its own word. */
+export const OWNER_ID = 'Me';
 
-/** Equal for one person across workouts. */
-export function personKey({ name, isOwner, key }: Person): string {
-  return isOwner ? OWNER_KEY : (key ?? nameKey(name));
-}
+export const isOwner = ({ id }: Person) => id === OWNER_ID;
+
+export const isOwnerAlone = (people: readonly Person[]) => people.every(isOwner);
+
+/** One person who is not the owner, and so is named wherever the owner goes without saying. */
+export const isSomeoneElse = (people: readonly Person[]) =>
+  people.length === 1 && !isOwnerAlone(people);
+
+export const hasPerson = (people: readonly Person[], personId: string | undefined) =>
+  people.some(({ id }) => id === personId);
 
 /** Equal for the same people in any order. */
-export function peopleKey(people: readonly Person[]): string {
-  return JSON.stringify(people.map(personKey).sort());
-}
+export const peopleKey = (people: readonly Person[]) =>
+  JSON.stringify(people.map(({ id }) => id).sort());
 
-export function isOwnerAlone(people: readonly Person[]): boolean {
-  return people.every(person => person.isOwner);
-}
+export const peopleOf = derivedFrom((lanes: readonly Lane[]) =>
+  lanes.flatMap(({ people }) => people),
+);
+
+export const laneIndexOf = (lanes: readonly Lane[], personId: string) =>
+  lanes.findIndex(({ people }) => hasPerson(people, personId));

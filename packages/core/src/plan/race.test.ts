@@ -1,6 +1,10 @@
-import { breakdownOf, draftFrom, paceOf, raceExercises, readDraft, slowdownOf, stepsOf } from '..';
-import { idSource, play, raceOf, routineOf, splitsScript, workoutOf } from '../testing';
+import { draftFrom, readDraft } from '../draft/draft';
+import { breakdownOf } from '../record/breakdown';
+import { paceOf, slowdownOf } from '../results/pace';
 import { hasRecordings, recordedRaces } from '../testing/recordings';
+import { idSource, play, raceOf, routineOf, splitsScript, workoutOf } from '../testing/workouts';
+import { raceExercises } from './race';
+import { stepsOf } from './steps';
 
 const PERCENTS = Array.from({ length: 41 }, (_, step) => step * 5);
 const BASES = [1000, 50, 50, 80, 1000, 200, 100, 100];
@@ -52,7 +56,7 @@ test.each([
 });
 
 test('Undo steps back over a skipped phase', () => {
-  expect(play(raceOf(0, 50), [10, 'next', 10, 'next', 'undo']).progress.open.step.index).toBe(2);
+  expect(play(raceOf(0, 50), [10, 'next', 10, 'next', 'undo']).open.step.index).toBe(2);
 });
 
 test('remembered bases and loads return under new ids, and loads never scale', () => {
@@ -66,9 +70,9 @@ test('remembered bases and loads return under new ids, and loads never scale', (
   };
   const [, , , step] = stepsOf({
     ...raceOf(50, 100),
-    exercises: raceExercises(idSource(), [sled]),
+    blocks: [{ rounds: 1, items: raceExercises(idSource(), [sled]) }],
   });
-  expect([step.exercise.id, step.target.value, step.exercise.loadKg]).toEqual(['id-4', 15, 152]);
+  expect([step.item.id, step.target.value, step.item.loadKg]).toEqual(['id-4', 15, 152]);
 });
 
 test('the slowdown is per kilometre, from the first run to the last', () => {

@@ -1,12 +1,13 @@
 import {
   RACE_STATIONS,
   type Division,
-  type Exercise,
+  type Item,
   type RaceStation,
   type Routine,
   type Scaling,
   type Target,
 } from '../formats/schemas';
+import { exercisesOf } from './routine';
 
 type StationStandard = { name: string; target: Target; loads?: Record<Division, number> };
 
@@ -31,20 +32,20 @@ export const RACE_STANDARD: Record<RaceStation, StationStandard> = {
   wallBalls: { name: 'Wall balls', target: { value: 100, unit: 'reps' }, loads: loads(4, 6, 9) },
 };
 
-export function standardOf({ slot }: Pick<Exercise, 'slot'>): StationStandard | undefined {
+// eslint-disable-next-line no-restricted-syntax -- the spec sets races apart by their mode
+export const isRace = ({ mode }: Pick<Routine, 'mode'>) => mode === 'race';
+
+export function standardOf({ slot }: Pick<Item, 'slot'>): StationStandard | undefined {
   return slot && slot !== 'run' ? RACE_STANDARD[slot] : undefined;
 }
 
-export function isLoadPerHand({ slot }: Pick<Exercise, 'slot'>): boolean {
+export function isLoadPerHand({ slot }: Pick<Item, 'slot'>): boolean {
   return slot === 'carry';
 }
 
 /** The 16 exercises of a race, with the bases and loads of `remembered` where it has them. */
-export function raceExercises(
-  newId: () => string,
-  remembered: readonly Exercise[] = [],
-): Exercise[] {
-  return RACE_STATIONS.flatMap((slot): Exercise[] => {
+export function raceExercises(newId: () => string, remembered: readonly Item[] = []): Item[] {
+  return RACE_STATIONS.flatMap((slot): Item[] => {
     const { name, target } = RACE_STANDARD[slot];
     const station = remembered.find(exercise => exercise.slot === slot) ?? {
       name,
@@ -61,11 +62,11 @@ export function raceExercises(
 
 /** The race with the loads of a division, or with none. */
 export function withDivision(race: Routine, division: Division | undefined): Routine {
-  const exercises = race.exercises.map(exercise => ({
+  const items = exercisesOf(race).map(exercise => ({
     ...exercise,
     loadKg: division && standardOf(exercise)?.loads?.[division],
   }));
-  return { ...race, division, exercises };
+  return { ...race, division, blocks: [{ items, rounds: 1 }] };
 }
 
 export function scalingKey({ stationPct, runPct }: Scaling): string {

@@ -1,5 +1,5 @@
-import { signatureOf } from '..';
-import { raceOf, routineOf } from '../testing';
+import { raceOf, routineOf } from '../testing/workouts';
+import { signatureOf } from './signature';
 
 const swings = { name: 'Swings', workSec: 45, restSec: 15, target: { value: 15, unit: 'reps' } };
 const interval = (item, changes) => routineOf('interval', [{ ...swings, ...item }], changes);

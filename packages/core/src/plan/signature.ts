@@ -1,29 +1,25 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { derivedFrom } from '../collections';
 import type { Routine } from '../formats/schemas';
+import { hashOf } from '../hash';
 import { exerciseKey } from '../input/text';
-import { stepsOf } from './steps';
+import { scaledTarget } from './routine';
+import { kindOf } from './steps';
 
 /** Equal for routines that ask for the same work, whatever they are called and whatever they skip. */
 export const signatureOf = derivedFrom((routine: Routine): string => {
-  const work = stepsOf(routine)
-    .filter(({ round, skipped }) => round === 1 && !skipped)
-    .map(({ exercise: { name, target, loadKg }, kind, durationMs }) => [
-      exerciseKey(name),
-      kind,
-      target?.value,
-      target?.unit,
-      loadKg,
-      durationMs,
-    ]);
-  const text = JSON.stringify([
-    routine.mode,
-    routine.rounds,
-    routine.stationPct,
-    routine.runPct,
-    work,
-    routine.isEmom,
+  const work = routine.blocks.map(({ items, rounds, isOnTheClock }) => [
+    rounds,
+    isOnTheClock,
+    items
+      .filter(item => scaledTarget(item, routine)?.value !== 0)
+      .map(item => [
+        exerciseKey(item.name),
+        kindOf(item),
+        item.target?.value,
+        item.target?.unit,
+        item.loadKg,
+        item.durationSec,
+      ]),
   ]);
-  return bytesToHex(sha256(utf8ToBytes(text)).subarray(0, 10));
+  return hashOf(JSON.stringify([routine.mode, routine.stationPct, routine.runPct, work]));
 });

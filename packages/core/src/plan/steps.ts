@@ -1,117 +1,203 @@
 import { derivedFrom, groupBy, sum } from '../collections';
-import type { Exercise, Routine, Target } from '../formats/schemas';
+import type { Block, Item, Routine, Target } from '../formats/schemas';
 import { exerciseKey } from '../input/text';
-import { rulesOf } from './modes';
+import { isRest, overAllRounds, restAfter, scaledTarget } from './routine';
 
-/** One planned phase. */
+/** One item in one round, with all that the engine needs to know of it. */
 export type Step = {
   /** Stored in phases, so it never changes for a routine. */
   id: string;
   index: number;
-  kind: Exercise['kind'] | 'work' | 'rest';
-  exercise: Exercise;
+  /** `work` is an exercise that ends by itself, and `whole` stands for all the steps. */
+  kind: Item['kind'] | 'work' | 'whole';
+  item: Item;
   round: number;
+  rounds: number;
   /** Which one this is, where a round has several exercises of this name. */
   repeat?: number;
-  /** How many exercise phases there are to do up to and including this one. */
+  /** How many exercises there are to do up to and including this one. */
   position: number;
+  /** The same within its round, and how many that has. */
+  inRound: { position: number; count: number };
+  /** The last exercise to do, or the rest after it. */
+  isFinal: boolean;
   target?: Target;
-  /** Only countdown steps end by themselves. */
-  durationMs?: number;
   skipped: boolean;
+  /** After this it ends by itself. */
+  durationMs?: number;
+  /** The durations of all the steps before it. */
+  dueMs: number;
+  /** Of an exercise whose target is a time. Ended sooner, it was stopped early. */
+  holdMs?: number;
+  /** What such an exercise leaves of its duration goes to the rest after it, which no tap ends. */
+  isOnTheClock?: true;
+  /** What time after it is. A sheet follows each round, and a transition End phase. */
+  followUp?: 'sheet' | 'transition';
+  /** The steps that a whole stands for. */
+  covers?: readonly Step[];
 };
 
 /** A step's phase, or the transition after it. */
 export type Place = { step: Step; of: 'phase' | 'transition' };
 
-type StepShape = Pick<Step, 'kind' | 'target' | 'durationMs'>;
+const isToDo = (item: Item, routine: Routine) =>
+  !isRest(item) && scaledTarget(item, routine)?.value !== 0;
 
-function shapesOf(
-  { kind, target, workSec = 0, restSec = 0 }: Exercise,
-  routine: Routine,
-): StepShape[] {
-  const { isCountdown, isCourse } = rulesOf(routine);
-  if (isCountdown) {
-    const work: StepShape = { kind: 'work', target, durationMs: workSec * 1000 };
-    return restSec > 0 ? [work, { kind: 'rest', durationMs: restSec * 1000 }] : [work];
-  }
-  if (!isCourse || !target) return [{ kind, target }];
-  const percent = kind === 'run' ? routine.runPct : routine.stationPct;
-  return [{ kind, target: { ...target, value: Math.round((target.value * percent) / 100) } }];
+/** How many exercises there are to do: rests and skipped ones do not count. */
+export const plannedCount = derivedFrom((routine: Routine) =>
+  overAllRounds(routine, item => Number(isToDo(item, routine))),
+);
+
+/** On the clock, every exercise has a rest to take what is left. */
+function itemsOf({ items, isOnTheClock }: Block): Item[] {
+  return items.flatMap((item, index) =>
+    isOnTheClock && !isRest(item) && items[index + 1]?.kind !== 'rest'
+      ? [item, restAfter(item, 0)]
+      : [item],
+  );
 }
 
-export const stepsOf = derivedFrom((routine: Routine): readonly Step[] => {
+export const kindOf = (item: Item): Step['kind'] =>
+  item.durationSec === undefined || isRest(item) ? item.kind : 'work';
+
+function timingOf(item: Item, target: Target | undefined, { isOnTheClock }: Block) {
+  const durationMs = item.durationSec === undefined ? undefined : item.durationSec * 1000;
+  const kind = kindOf(item);
+  const holdMs =
+    target?.unit === 'seconds'
+      ? Math.min(Math.ceil(target.value) * 1000, durationMs ?? Infinity)
+      : kind === 'work' && !isOnTheClock
+        ? durationMs
+        : undefined;
+  return { kind, durationMs, holdMs, isOnTheClock };
+}
+
+/** What the steps of a block have in common from round to round. */
+function roundOf(block: Block, routine: Routine) {
+  const items = itemsOf(block);
+  const namesakes = groupBy(
+    items.filter(item => !isRest(item)),
+    ({ name }) => exerciseKey(name),
+  );
   const repeats = new Map(
-    [...groupBy(routine.exercises, ({ name }) => exerciseKey(name)).values()]
-      .filter(namesakes => namesakes.length > 1)
-      .flatMap(namesakes => namesakes.map((exercise, index) => [exercise, index + 1] as const)),
+    [...namesakes.values()]
+      .filter(same => same.length > 1)
+      .flatMap(same => same.map((item, index) => [item, index + 1] as const)),
   );
-  const shapes = routine.exercises.flatMap(exercise =>
-    shapesOf(exercise, routine).map(shape => ({ ...shape, exercise })),
-  );
-  const steps: Step[] = [];
+  const count = items.filter(item => isToDo(item, routine)).length;
+  const followUpOf = (item: Item): Step['followUp'] => {
+    if (block.asksForValues) return 'sheet';
+    return item.durationSec === undefined ? 'transition' : undefined;
+  };
   let position = 0;
-  for (let round = 1; round <= routine.rounds; round++) {
-    for (const { exercise, kind, target, durationMs } of shapes) {
-      const skipped = target?.value === 0;
-      if (!skipped && kind !== 'rest') position++;
-      steps.push({
-        id: `${round}/${exercise.id}${kind === 'rest' ? '/rest' : ''}`,
-        index: steps.length,
-        kind,
-        exercise,
-        round,
-        repeat: repeats.get(exercise),
-        position,
-        target,
-        durationMs,
-        skipped,
-      });
+  return items.map(item => {
+    const target = scaledTarget(item, routine);
+    position += Number(isToDo(item, routine));
+    return {
+      ...timingOf(item, target, block),
+      item,
+      target,
+      skipped: target?.value === 0,
+      rounds: block.rounds,
+      repeat: repeats.get(item),
+      inRound: { position, count },
+      followUp: followUpOf(item),
+    };
+  });
+}
+
+function* makeSteps(routine: Routine): Generator<Step, undefined> {
+  const planned = plannedCount(routine);
+  let [index, position, dueMs] = [0, 0, 0];
+  for (const block of routine.blocks) {
+    const shapes = roundOf(block, routine);
+    for (let round = 1; round <= block.rounds; round++) {
+      const before = position;
+      for (const shape of shapes) {
+        position = before + shape.inRound.position;
+        const id = `${round}/${shape.item.id}`;
+        yield {
+          ...shape,
+          id,
+          index: index++,
+          round,
+          position,
+          dueMs,
+          isFinal: position === planned,
+        };
+        dueMs += shape.durationMs ?? 0;
+      }
     }
   }
-  return steps;
+}
+
+function* makeWhole(routine: Routine): Generator<Step, undefined> {
+  yield {
+    id: 'whole',
+    index: 0,
+    kind: 'whole',
+    item: { id: 'whole', name: '', kind: 'station' },
+    round: 1,
+    rounds: 1,
+    position: plannedCount(routine),
+    inRound: { position: 1, count: 1 },
+    isFinal: true,
+    skipped: false,
+    dueMs: 0,
+    covers: [...makeSteps(routine)],
+  };
+}
+
+/** A step is made when it is first asked for, and is the same object from then on. */
+const stepsUpTo = derivedFrom((routine: Routine) => {
+  const made: Step[] = [];
+  const source = (routine.isFinishOnly ? makeWhole : makeSteps)(routine);
+  return (index: number): readonly Step[] => {
+    while (made.length <= index) {
+      const step = source.next().value;
+      if (!step) break;
+      made.push(step);
+    }
+    return made;
+  };
 });
+
+export const stepsOf = (routine: Routine) => stepsUpTo(routine)(Infinity);
 
 export const stepsToDo = (routine: Routine) => stepsOf(routine).filter(step => !step.skipped);
 
+export const stepWithId = (routine: Routine, stepId: string | undefined) =>
+  stepsOf(routine).find(({ id }) => id === stepId);
+
+/** With a whole replaced by the steps that it stands for. */
+export const spelledOut = (steps: readonly Step[]) => steps.flatMap(step => step.covers ?? step);
+
 /** The first step to do after `step`, or the first of all without one. */
 export function stepAfter(routine: Routine, step?: Step): Step | undefined {
-  const steps = stepsOf(routine);
-  let index = (step?.index ?? -1) + 1;
-  while (steps[index]?.skipped) index++;
-  return steps[index];
+  const index = (step?.index ?? -1) + 1;
+  const next = stepsUpTo(routine)(index)[index];
+  return next?.skipped ? stepAfter(routine, next) : next;
 }
 
-/** How many exercise phases there are to do: rests and skipped phases do not count. */
-export function plannedCount(routine: Routine): number {
-  return stepsOf(routine).at(-1)?.position ?? 0;
-}
+/** Whether less time is better. A rest, or an exercise with a time as its target, has no best, fade or difference. */
+export const isForTime = (step: Step) => !isRest(step) && step.holdMs === undefined;
 
-/** The last exercise to do, or the rest after it. */
-export function isFinalStep(routine: Routine, step: Step): boolean {
-  return step.position === plannedCount(routine);
-}
+/** Nobody taps on the very second. */
+export const HOLD_SLACK_MS = 2000;
 
-/** The length of a countdown workout from a step on. */
-export function plannedMs(routine: Routine, fromIndex = 0): number {
-  return sum(
-    stepsOf(routine)
-      .slice(fromIndex)
-      .map(({ durationMs = 0 }) => durationMs),
-  );
-}
+export const isShortOfTime = ({ holdMs = 0 }: Step, ms: number) => ms < holdMs - HOLD_SLACK_MS;
 
 export function runMetersOf(steps: readonly Step[]): number {
   return sum(
-    steps.map(({ kind, target }) =>
+    spelledOut(steps).map(({ kind, target }) =>
       kind === 'run' && target?.unit === 'meters' ? target.value : 0,
     ),
   );
 }
 
 /** Equal for steps that are the same exercise with the same target and load. */
-export function demandKey({ exercise, target }: Step): string {
-  return JSON.stringify([exerciseKey(exercise.name), target?.value, target?.unit, exercise.loadKg]);
+export function demandKey({ item, target }: Step): string {
+  return JSON.stringify([exerciseKey(item.name), target?.value, target?.unit, item.loadKg]);
 }
 
 /** Whether two steps ask for as much, so that their times can be set against each other. */
@@ -120,6 +206,6 @@ export function asksTheSame(a: Step, b: Step): boolean {
     a.target?.value === b.target?.value &&
     a.target?.unit === b.target?.unit &&
     a.durationMs === b.durationMs &&
-    a.exercise.loadKg === b.exercise.loadKg
+    a.item.loadKg === b.item.loadKg
   );
 }

@@ -5,7 +5,11 @@ import { signatureOf } from './signature';
 
 export type EditRefusal = 'frozen' | 'live' | 'deleted';
 
-export function createTemplate(routine: Routine, id: string, now: string): Template {
+export function createTemplate(
+  { isFinishOnly: _, ...routine }: Routine,
+  id: string,
+  now: string,
+): Template {
   return { id, routine, frozen: false, createdAt: now, updatedAt: now };
 }
 
@@ -39,15 +43,7 @@ function distinctName(name: string, taken: readonly string[]): string {
   }
 }
 
-/** The same routine with new ids and a name that none of `takenNames` has. */
-export function copyRoutine(
-  routine: Routine,
-  takenNames: readonly string[],
-  newId: () => string,
-): Routine {
-  return {
-    ...routine,
-    name: distinctName(routine.name, takenNames),
-    exercises: routine.exercises.map(exercise => ({ ...exercise, id: newId() })),
-  };
+/** The same routine with a name that none of `takenNames` has. */
+export function copyRoutine(routine: Routine, takenNames: readonly string[]): Routine {
+  return { ...routine, name: distinctName(routine.name, takenNames) };
 }

@@ -1,16 +1,22 @@
 import { derivedFrom, groupBy, sum } from '../collections';
-import type { Phase, Routine, Stretch, Timeline, Workout } from '../formats/schemas';
-import { rulesOf } from '../plan/modes';
-import { plannedCount, stepsOf, type Step } from '../plan/steps';
+import type { Phase, Routine, Stretch, Workout } from '../formats/schemas';
+import { isRest } from '../plan/routine';
+import {
+  isForTime,
+  isShortOfTime,
+  plannedCount,
+  spelledOut,
+  stepsOf,
+  type Step,
+} from '../plan/steps';
 import { apportion, wholeSeconds, type TimeRange } from '../seconds';
-import { resultOf } from './revision';
+import { logOf } from './revision';
 
 export const LONGEST_ACTIVE_TRANSITION_MS = 10_000;
 
-/** A phase or transition in its place. `ms` leaves out manual pauses; `seconds` is what screens show. */
+/** A stretch in its place. `ms` leaves out manual pauses; `seconds` is what screens show. */
 export type Part = TimeRange & {
-  /** `unsplit` is time that belongs to no one step. */
-  kind: Step['kind'] | 'transition' | 'unsplit';
+  kind: Step['kind'] | 'transition' | 'sheet';
   ms: number;
   seconds: number;
   /** What the Live clock showed at its start. */
@@ -19,30 +25,31 @@ export type Part = TimeRange & {
   isDetectedPause: boolean;
 };
 
-/** A step and what became of it. */
+/** A step and what became of it. `unmarked` is someone's shared phase in which their chip was not tapped. */
 export type Split = {
   step: Step;
-  status: 'done' | 'cut' | 'skipped' | 'notReached';
+  status: 'done' | 'cut' | 'skipped' | 'notReached' | 'unmarked';
   ms: number;
   seconds: number;
   marks?: Phase['marks'];
   part?: Part;
-  /** The transition, value sheet or wait for an EMOM's clock that followed. */
+  /** The transition or value sheet that followed. */
   transition?: Part;
 };
 
-type Totals = Record<'total' | 'net' | 'active' | 'manual' | 'detected', number>;
+/**
+ * `net` is the total less manual pauses: what the Live clock showed.
+ * `counted` also leaves out value sheets, and has every rest in full.
+ */
+type Totals = Record<'total' | 'net' | 'counted' | 'active' | 'manual' | 'detected', number>;
 
-/** It ended early if fewer exercise phases were reached than planned. */
+/** It ended early if fewer exercises were reached than planned. */
 export type Extent = { reached: number; planned: number };
 
 export type Breakdown = Extent & {
-  /** `net` is total less manual pauses: what the Live clock showed. */
   ms: Totals;
-  seconds: Totals & Record<Part['kind'], number>;
+  seconds: Totals & Record<Exclude<Part['kind'], 'whole'>, number>;
   splits: Split[];
-  /** Where only the finish was timed. No step then has a time. */
-  whole?: Split;
   /** The last round that was begun. */
   rounds: number;
 };
@@ -51,10 +58,15 @@ const msOf = (parts: readonly Part[]) => sum(parts.map(part => part.ms));
 const secondsOf = (parts: readonly Part[]) => sum(parts.map(part => part.seconds));
 
 type Grouping = (part: Part) => unknown;
+
 const GROUPINGS: Grouping[] = [part => part.isDetectedPause, part => part.kind, part => part];
 
 /** Rounds from the top down, so that every subtotal is the sum of its rows as well. */
-function shareSeconds(seconds: number, parts: Part[], [grouping, ...finer]: Grouping[]) {
+function shareSeconds(
+  seconds: number,
+  parts: Part[],
+  [grouping, ...finer]: Grouping[] = GROUPINGS,
+) {
   if (!grouping) return parts.forEach(part => (part.seconds = seconds));
   const groups = [...groupBy(parts, grouping).values()];
   const shares = apportion(seconds, groups.map(msOf));
@@ -62,9 +74,8 @@ function shareSeconds(seconds: number, parts: Part[], [grouping, ...finer]: Grou
 }
 
 /** Lays the phases end to end, in the order of their steps. */
-function layOut(routine: Routine, { phases, isUnsplit }: Timeline, wait: Stretch | undefined) {
+function layOut(routine: Routine, phases: readonly Phase[], wait: Stretch | undefined) {
   const byStep = new Map(phases.map(phase => [phase.stepId, phase]));
-  const { hasSheets, isCountdown } = rulesOf(routine);
   const parts: Part[] = [];
   let [endMs, clockMs] = [0, 0];
 
@@ -77,102 +88,106 @@ function layOut(routine: Routine, { phases, isUnsplit }: Timeline, wait: Stretch
     });
     endMs += ms;
     const isDetectedPause =
-      kind === 'transition' && (hasSheets || ms > LONGEST_ACTIVE_TRANSITION_MS);
+      kind === 'sheet' || (kind === 'transition' && ms > LONGEST_ACTIVE_TRANSITION_MS);
     const part = { kind, startMs, endMs, clockMs, ms, seconds: 0, manualPauses, isDetectedPause };
     clockMs += ms;
     parts.push(part);
     return part;
   }
 
-  const untimed = (step: Step): Split => ({
-    step,
-    status: step.skipped ? 'skipped' : 'notReached',
-    ms: 0,
-    seconds: 0,
-  });
-
-  if (wait) place(wait, 'unsplit');
+  if (wait) place(wait, 'whole');
   const splits = stepsOf(routine).map((step): Split => {
     const phase = byStep.get(step.id);
-    if (!phase) return untimed(step);
+    if (!phase) return { step, status: step.skipped ? 'skipped' : 'notReached', ms: 0, seconds: 0 };
     return {
       step,
-      status: phase.cut ? 'cut' : 'done',
+      status: phase.cut || isShortOfTime(step, phase.ms) ? 'cut' : 'done',
       ms: phase.ms,
       seconds: 0,
       marks: phase.marks,
-      part: place(phase, isUnsplit ? 'unsplit' : step.kind),
-      transition: phase.transition && place(phase.transition, isCountdown ? 'rest' : 'transition'),
+      part: place(phase, step.kind),
+      transition: phase.transition && place(phase.transition, step.followUp ?? 'transition'),
     };
   });
-  const whole = isUnsplit && splits.find(split => split.part);
-  return {
-    parts,
-    whole,
-    splits: whole ? splits.map(({ step }) => untimed(step)) : splits,
-    totalMs: endMs,
-  };
+  return { parts, splits, totalMs: endMs };
 }
 
-/** The exercise phases begun; or, if all were, those finished. */
-function reachedOf(splits: readonly Split[], planned: number): number {
-  const begun = splits.filter(({ part }) => part && part.kind !== 'rest');
-  return begun.length < planned
-    ? begun.length
-    : begun.filter(({ status }) => status === 'done').length;
+const exerciseCountOf = (splits: readonly Split[]) =>
+  spelledOut(splits.map(({ step }) => step)).filter(step => !step.skipped && !isRest(step)).length;
+
+/** The exercises begun; or, if all were, those that were not stopped early. */
+export function reachedOf(splits: readonly Split[], planned: number): number {
+  const begun = splits.filter(({ part }) => part);
+  const count = exerciseCountOf(begun);
+  return count < planned
+    ? count
+    : count - exerciseCountOf(begun.filter(({ status }) => status === 'cut'));
 }
 
-/** From the timeline's own start, or with its `wait` from the first person's. */
-export function breakDown(routine: Routine, timeline: Timeline, wait?: Stretch): Breakdown {
-  const { parts, splits, whole, totalMs } = layOut(routine, timeline, wait);
-  const netMs = msOf(parts);
-  shareSeconds(wholeSeconds(netMs), parts, GROUPINGS);
-  (whole ? [whole] : splits).forEach(split => (split.seconds = split.part?.seconds ?? 0));
+/** Skipping a rest gains nothing. A workout that never got to its last exercise has just the time that it took. */
+function restSkippedMs(splits: readonly Split[]): number {
+  if (!splits.some(({ step, part }) => step.isFinal && part)) return 0;
+  return sum(
+    splits.map(({ step, part }) =>
+      part && isRest(step) ? Math.max(0, (step.durationMs ?? 0) - part.ms) : 0,
+    ),
+  );
+}
 
+/** From the lane's own start, or with its `wait` from the first lane's. */
+export function breakDown(routine: Routine, phases: readonly Phase[], wait?: Stretch): Breakdown {
+  const { parts, splits, totalMs } = layOut(routine, phases, wait);
+  const ofKind = (kind: Part['kind']) => parts.filter(part => part.kind === kind);
+  const trained = parts.filter(part => part.kind !== 'sheet');
+  const [netMs, trainedMs] = [msOf(parts), msOf(trained)];
+  shareSeconds(wholeSeconds(trainedMs), trained);
+  shareSeconds(wholeSeconds(netMs) - wholeSeconds(trainedMs), ofKind('sheet'));
+  splits.forEach(split => (split.seconds = split.part?.seconds ?? 0));
+
+  const countedMs = trainedMs + restSkippedMs(splits);
   const detectedParts = parts.filter(part => part.isDetectedPause);
-  const totals = (total: number, net: number, detected: number): Totals => ({
+  const totals = (total: number, net: number, counted: number, detected: number): Totals => ({
     total,
     net,
+    counted,
     detected,
     manual: total - net,
     active: net - detected,
   });
-  const ofKind = (kind: Part['kind']) => secondsOf(parts.filter(part => part.kind === kind));
   const planned = plannedCount(routine);
   return {
-    ms: totals(totalMs, netMs, msOf(detectedParts)),
+    ms: totals(totalMs, netMs, countedMs, msOf(detectedParts)),
     seconds: {
-      ...totals(wholeSeconds(totalMs), wholeSeconds(netMs), secondsOf(detectedParts)),
-      run: ofKind('run'),
-      station: ofKind('station'),
-      work: ofKind('work'),
-      rest: ofKind('rest'),
-      transition: ofKind('transition'),
-      unsplit: ofKind('unsplit'),
+      ...totals(
+        wholeSeconds(totalMs),
+        wholeSeconds(netMs),
+        wholeSeconds(countedMs),
+        secondsOf(detectedParts),
+      ),
+      run: secondsOf(ofKind('run')),
+      station: secondsOf(ofKind('station')),
+      work: secondsOf(ofKind('work')),
+      rest: secondsOf(ofKind('rest')),
+      transition: secondsOf(ofKind('transition')),
+      sheet: secondsOf(ofKind('sheet')),
     },
     splits,
-    whole,
     rounds: splits.findLast(split => split.part)?.step.round ?? 0,
-    reached: whole?.status === 'done' ? planned : reachedOf(splits, planned),
+    reached: reachedOf(splits, planned),
     planned,
   };
 }
 
-/** A class at their own pace lasts from the first start to the last finish, and got as far as its furthest. */
-export const breakdownOf = derivedFrom((workout: Workout): Breakdown => {
-  const all = resultOf(workout).timelines.map(timeline =>
-    breakDown(workout.routine, timeline, timeline.wait),
-  );
-  const last = all.reduce((latest, other) => (other.ms.total > latest.ms.total ? other : latest));
-  return { ...last, reached: Math.max(...all.map(({ reached }) => reached)) };
-});
+const breakdownsOf = derivedFrom((routine: Routine) =>
+  derivedFrom((phases: Phase[]) => breakDown(routine, phases)),
+);
 
-/** What the correction of a step acts on. */
-export function splitAt(workout: Workout, step: Step): Split | undefined {
-  const { whole, splits } = breakdownOf(workout);
-  return whole?.step === step ? whole : splits[step.index];
-}
+export const breakdownOf = (workout: Workout, lane = 0) =>
+  breakdownsOf(workout.routine)(logOf(workout).lanes[lane]?.phases ?? []);
 
 export function endedEarly({ reached, planned }: Extent): boolean {
   return reached < planned;
 }
+
+/** Whether its time can be set against another. */
+export const isComparable = ({ status, step }: Split) => status === 'done' && isForTime(step);

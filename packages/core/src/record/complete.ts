@@ -1,6 +1,8 @@
-import type { Phase, Result, Session, Stretch, Timeline, Workout } from '../formats/schemas';
-import type { ClosedSpan, Progress } from '../live/spans';
+import type { Phase, Session, Stretch, TimedLane, Workout } from '../formats/schemas';
+import type { LaneProgress } from '../live/lane';
+import { leadOf, type Progress } from '../live/progress';
 import { roundValuesOf } from '../live/roundValues';
+import { spansBackFrom, type ClosedSpan } from '../live/spans';
 import type { TimeRange } from '../seconds';
 
 function stretchOf(
@@ -18,9 +20,9 @@ function stretchOf(
   return { ms: end.clock - start.clock, ...(pauses.length > 0 && { pauses }) };
 }
 
-function phasesOf({ closed, pauses }: Progress): Phase[] {
+function phasesOf({ last }: LaneProgress, { pauses }: Progress): Phase[] {
   const phases: Phase[] = [];
-  for (const span of closed) {
+  for (const span of spansBackFrom(last).reverse()) {
     const { kind, step, marks, cut } = span;
     const stretch = stretchOf(span, pauses);
     const previous = phases.at(-1);
@@ -36,37 +38,37 @@ function phasesOf({ closed, pauses }: Progress): Phase[] {
   return phases;
 }
 
-function timelinesOf({ participants, ownPace }: Session, progress: Progress): Result['timelines'] {
-  const ids = participants.map(({ id }) => id);
-  const [first, ...others] = (progress.lanes ?? []).map((lane, place): Timeline => {
-    const [start, end] = [progress.origin, lane.origin ?? lane.closed.at(-1)?.end];
+function timedLanes({ lanes }: Session, progress: Progress): TimedLane[] {
+  const start = progress.lanes[0]?.origin;
+  return lanes.map((lane, index) => {
+    const own = progress.lanes[index] ?? {};
+    const end = own.origin ?? own.last?.end;
     return {
-      participantIds: ids.slice(place, place + 1),
-      ...(start && end && end.at > start.at && { wait: stretchOf({ start, end }, lane.pauses) }),
-      phases: phasesOf(lane),
-      ...(ownPace?.isFinishOnly && { isUnsplit: true }),
+      ...lane,
+      ...(start &&
+        end &&
+        end.at > start.at && { wait: stretchOf({ start, end }, progress.pauses) }),
+      phases: phasesOf(own, progress),
     };
   });
-  return first ? [first, ...others] : [{ participantIds: ids, phases: phasesOf(progress) }];
 }
 
 /** The record of a session whose progress has no open span left. */
 export function completeSession(session: Session, progress: Progress): Workout {
-  const { id, templateId, routine, participants, splitPlan, ownPace, utcOffsetMin } = session;
-  const last = progress.closed.at(-1);
+  const { id, templateId, routine, name, note, splitPlan, utcOffsetMin } = session;
+  const { last } = leadOf(progress);
   const instant = (at = 0) => new Date(Date.parse(session.startedAt) + at).toISOString();
   return {
     id,
-    ...(templateId && { templateId }),
+    templateId,
     routine,
-    participants,
-    ...(splitPlan && { splitPlan }),
-    ...(ownPace && { ownPace }),
+    splitPlan,
+    note,
     recorded: {
-      name: routine.name,
-      startedAt: instant(progress.origin?.at),
+      name,
+      startedAt: instant(progress.lanes[0]?.origin?.at),
       utcOffsetMin,
-      timelines: timelinesOf(session, progress),
+      lanes: timedLanes(session, progress),
       values: roundValuesOf(session, last?.step.round ?? 0),
     },
     revisedAt: instant(last?.end.at),

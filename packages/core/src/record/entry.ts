@@ -1,5 +1,5 @@
 import { derivedFrom } from '../collections';
-import type { LocalStart, Participant, Phase, Routine, Workout } from '../formats/schemas';
+import type { LocalStart, Person, Phase, Routine, Workout } from '../formats/schemas';
 import { createForm, type Form, type FormReading } from '../input/form';
 import { readDate, readPositiveTime, readTimeOrZero } from '../input/time';
 import { segmentsOf } from '../plan/goal';
@@ -11,7 +11,7 @@ import { localMsOf } from './revision';
 export type EntryDraft = {
   id: string;
   routine: Routine;
-  participants: Participant[];
+  people: Person[];
   /** By field: `date`, `transitions`, or `entryField`. Without a date it is today. */
   typed: Readonly<Record<string, string>>;
   now: LocalStart;
@@ -52,7 +52,7 @@ export function readTransitions(
 
 /** The race as it would be saved. Problems are keyed by field. */
 export const readEntry = derivedFrom((draft: EntryDraft): FormReading<Workout> => {
-  const { id, routine, participants, typed, now } = draft;
+  const { id, routine, people, typed, now } = draft;
   const form = createForm();
   const start = readStart(form, draft);
   const steps = stepsToDo(routine);
@@ -62,12 +62,11 @@ export const readEntry = derivedFrom((draft: EntryDraft): FormReading<Workout> =
     return { stepId: step.id, ms: (seconds ?? 0) * 1000 };
   });
   const phases = readTransitions(form, routine, splits, typed.transitions ?? '');
-  const timeline = { participantIds: participants.map(person => person.id), phases };
+
   return form.close({
     id,
     routine,
-    participants,
-    recorded: { name: routine.name, ...start, timelines: [timeline], values: {} },
+    recorded: { name: routine.name, ...start, lanes: [{ people, phases }], values: {} },
     isEntered: true,
     revisedAt: now.startedAt,
   });

@@ -1,9 +1,9 @@
-import { parse } from 'valibot';
-import { resultSchema, type LocalStart, type Result, type Workout } from '../formats/schemas';
+import { isSame } from '../collections';
+import type { LocalStart, Log, TimedLane, Workout } from '../formats/schemas';
 import { MINUTE_MS } from '../seconds';
 
 /** What counts: the correction if there is one. */
-export function resultOf({ recorded, correction }: Workout): Result {
+export function logOf({ recorded, correction }: Workout): Log {
   return correction ?? recorded;
 }
 
@@ -12,32 +12,59 @@ export function localMsOf({ startedAt, utcOffsetMin }: LocalStart): number {
   return Date.parse(startedAt) + utcOffsetMin * MINUTE_MS;
 }
 
-/** The schema puts the fields in one order. */
-export function isSame(a: Result, b: Result, part: (result: Result) => unknown = result => result) {
-  const [textA, textB] = [a, b].map(result => JSON.stringify(part(parse(resultSchema, result))));
-  return textA === textB;
-}
-
 function revised(workout: Workout, wallMs: number): Workout {
   const revisedMs = Math.max(wallMs, Date.parse(workout.revisedAt) + 1);
   return { ...workout, revisedAt: new Date(revisedMs).toISOString() };
 }
 
-/** The plan and what was recorded stay. Giving `workout.recorded` takes every correction back. */
-export function correctWorkout(workout: Workout, result: Result, wallMs: number): Workout {
-  const { correction: _, isConfirmed, confirmedIds, ...uncorrected } = workout;
-  const keepsTimes = isSame(result, resultOf(workout), ({ timelines }) => timelines);
+/** The plan and what was recorded stay. A confirmation lasts as long as the times that it was given for. */
+export function correctWorkout(
+  workout: Workout,
+  changes: Pick<Workout, 'correction' | 'note'>,
+  wallMs: number,
+): Workout {
+  const changed = { ...workout, ...changes };
+  const [before, log] = [logOf(workout), logOf(changed)];
   return revised(
     {
-      ...uncorrected,
-      ...(!isSame(result, workout.recorded) && { correction: result }),
-      ...(isConfirmed && keepsTimes && { isConfirmed }),
-      ...(confirmedIds && keepsTimes && { confirmedIds }),
+      ...workout,
+      note: changed.note,
+      correction: isSame(log, workout.recorded) ? undefined : log,
+      confirmedLanes: workout.confirmedLanes?.filter(lane =>
+        isSame(log.lanes[lane]?.phases, before.lanes[lane]?.phases),
+      ),
     },
     wallMs,
   );
 }
 
-export function confirmWorkout(workout: Workout, wallMs: number): Workout {
-  return revised({ ...workout, isConfirmed: true }, wallMs);
+export const withLane = (
+  log: Log,
+  index: number | undefined,
+  change: (lane: TimedLane) => TimedLane,
+): Log => ({
+  ...log,
+  lanes: log.lanes.map((lane, other) => (other === index ? change(lane) : lane)),
+});
+
+/** Back to what was recorded: in one lane, or else in everything. */
+export function revertWorkout(
+  workout: Workout,
+  index: number | undefined,
+  wallMs: number,
+): Workout {
+  const correction =
+    index === undefined
+      ? undefined
+      : withLane(logOf(workout), index, lane => workout.recorded.lanes[index] ?? lane);
+  return correctWorkout(workout, { correction }, wallMs);
+}
+
+export function confirmWorkout(
+  workout: Workout,
+  lanes: readonly number[],
+  wallMs: number,
+): Workout {
+  const confirmedLanes = [...new Set([...(workout.confirmedLanes ?? []), ...lanes])];
+  return revised({ ...workout, confirmedLanes }, wallMs);
 }

@@ -1,19 +1,24 @@
+import { sum } from '../collections';
+import { spansBackFrom } from '../live/spans';
+import { OWNER_ID } from '../plan/people';
+import { exercisesOf } from '../plan/routine';
+import { breakdownOf } from '../record/breakdown';
+import { confirmWorkout } from '../record/revision';
+import { bestLike, compared, historyOf, onDay, raceOn, two } from '../testing/days';
 import {
-  bestFor,
-  breakdownOf,
-  compareWorkouts,
-  confirmWorkout,
-  differencesOf,
-  doubtsOf,
-  gapAtSplit,
-  referenceOf,
-  newBestSplits,
-  standingOf,
-  stationsUnlike,
-  sum,
-} from '..';
-import { corrected, people, play, raceOf, routineOf, splitsScript, START_MS } from '../testing';
-import { historyOf, onDay, raceOn, two } from '../testing/days';
+  corrected,
+  people,
+  play,
+  raceOf,
+  routineOf,
+  splitsScript,
+  START_MS,
+} from '../testing/workouts';
+import { bestFor, newBestSplits, standingAt } from './bests';
+import { stationsUnlike } from './compare';
+import { doubtsOf } from './doubts';
+import { differencesOf, gapAtSplit, referenceOf } from './reference';
+import { resultOf } from './result';
 
 describe('bests', () => {
   test('count transitions but not manual pauses, and only the same work done earlier in full', () => {
@@ -37,11 +42,11 @@ describe('bests', () => {
       onDay(5, two, splitsScript([70, 70])),
       onDay(9, two, splitsScript([50, 50])),
     ];
-    expect(standingOf('day-5', historyOf(history)).best.id).toBe('day-2');
-    expect(bestFor(history[0], historyOf(history)).id).toBe('day-9');
+    expect(standingAt({ workoutId: 'day-5' }, historyOf(history)).best.id).toBe('day-2');
+    expect(bestLike(history[0], historyOf(history)).id).toBe('day-9');
   });
 
-  test('belong to one person, in any case or language, and never to a group', () => {
+  test('belong to one person by whatever name, or to one team', () => {
     const by = (day, seconds, participants) =>
       onDay(day, two, splitsScript([seconds, seconds]), { participants });
     const history = historyOf([
@@ -49,27 +54,30 @@ describe('bests', () => {
       by(2, 40, people('Ann', 'Ben')),
       by(3, 50, people('Ann')),
     ]);
-    const bestOf = participants => bestFor({ routine: two, participants }, history)?.id;
+    const bestOf = participants => bestFor(two, participants, history)?.id;
     expect(
-      [[{ name: 'Ich', isOwner: true }], people('ANN'), people('Ann', 'Ben'), people('Ben')].map(
-        bestOf,
-      ),
-    ).toEqual(['day-1', 'day-3', undefined, undefined]);
+      [
+        [{ id: OWNER_ID, name: 'Ich' }],
+        [{ id: 'Ann', name: 'Anna' }],
+        people('Ben', 'Ann'),
+        people('Ben'),
+      ].map(bestOf),
+    ).toEqual(['day-1', 'day-3', 'day-2', undefined]);
   });
 
   test('take no notice of the loads of skipped stations', () => {
-    const loaded = raceOf(0, 100);
-    loaded.exercises[3].loadKg = 152;
-    const [plain, other] = [raceOn(1, 0, 100), onDay(2, loaded, splitsScript(Array(8).fill(60)))];
-    expect(bestFor(other, historyOf([plain])).id).toBe('day-1');
-    expect(compareWorkouts([plain, other]).comparison.differs).toEqual([false, false]);
+    const loaded = raceOf(0, 25);
+    exercisesOf(loaded)[3].loadKg = 152;
+    const [plain, other] = [raceOn(1, 0, 25), onDay(2, loaded, splitsScript(Array(8).fill(60)))];
+    expect(bestLike(other, historyOf([plain])).id).toBe('day-1');
+    expect(compared([plain, other]).comparison.differs).toEqual([false, false]);
     expect(stationsUnlike(loaded, plain.routine)).toEqual([]);
   });
 
   test('have differences that add up, transitions included', () => {
     const best = onDay(1, two, [60, 'endPhase', 5, 'next', 60, 'next']);
     const rows = breakdownOf(onDay(2, two, splitsScript([61, 61]))).splits.map(split =>
-      differencesOf(split, referenceOf(undefined, best)),
+      differencesOf(split, referenceOf(undefined, resultOf(best))),
     );
     expect(rows).toEqual([{ phase: 1, transition: -5 }, { phase: 1 }]);
     expect(sum(rows.flatMap(row => [row.phase, row.transition ?? 0]))).toBe(122 - 125);
@@ -78,19 +86,20 @@ describe('bests', () => {
   test('the live gap is on the total clock at each split', () => {
     const best = onDay(1, two, [10, 'pause', 99, 'resume', 50, 'endPhase', 20, 'next', 60, 'next']);
     expect(
-      play(two, splitsScript([65, 70])).progress.closed.map(span =>
-        gapAtSplit(span, { clock: 0 }, referenceOf(undefined, best)),
-      ),
+      spansBackFrom(play(two, splitsScript([65, 70])).last)
+        .reverse()
+        .map(span => gapAtSplit(span, referenceOf(undefined, resultOf(best)))),
     ).toEqual([5, -5]);
   });
 
   test('a best split beats every earlier race, and is never a skipped phase', () => {
     const race = (day, first, second) =>
-      onDay(day, raceOf(0, 100), splitsScript([first, second, ...Array(6).fill(60)]));
+      onDay(day, raceOf(0, 25), splitsScript([first, second, ...Array(6).fill(60)]));
     const bestSplits = (...races) =>
-      newBestSplits(races.at(-1), standingOf(races.at(-1).id, historyOf(races))).map(
-        ({ step }) => step.index,
-      );
+      newBestSplits(
+        resultOf(races.at(-1)),
+        standingAt(resultOf(races.at(-1)), historyOf(races)),
+      ).map(({ step }) => step.index);
     expect(bestSplits(race(1, 60, 50), race(2, 55, 70), race(3, 54, 51))).toEqual([0]);
     expect(bestSplits(race(3, 54, 51))).toEqual([]);
     expect(bestSplits(race(1, 60.4, 60.6), race(2, 60.5, 60.7))).toEqual([]);
@@ -109,8 +118,8 @@ describe('a doubtful result', () => {
       ['Run', 'Row'],
     ],
   ])('of %j s names %j', (seconds, names) => {
-    const doubts = doubtsOf(onDay(1, runAndRow, splitsScript(seconds)));
-    expect(doubts.map(({ split }) => split.step.exercise.name)).toEqual(names);
+    const doubts = doubtsOf(resultOf(onDay(1, runAndRow, splitsScript(seconds))));
+    expect(doubts.map(({ split }) => split.step.item.name)).toEqual(names);
   });
 
   test.each([
@@ -123,23 +132,23 @@ describe('a doubtful result', () => {
       onDay(1, two, splitsScript([60, 60])),
       onDay(2, two, splitsScript([seconds, 60])),
     ];
-    const standing = standingOf('day-2', historyOf([best, next]));
-    expect([standing.isDoubtful, doubtsOf(next, standing.best).length > 0]).toEqual([
+    const standing = standingAt({ workoutId: 'day-2' }, historyOf([best, next]));
+    expect([standing.isDoubtful, doubtsOf(resultOf(next), standing.best).length > 0]).toEqual([
       isDoubtful,
       isDoubtful,
     ]);
   });
 
-  test('can be a sheet that was left open', () => {
-    const workout = onDay(1, routineOf('circuit', ['A']), [30, 'next', 3601, 'next']);
-    expect(doubtsOf(workout)).toMatchObject([{ isTransition: true }]);
+  test('can be a transition that was left open', () => {
+    const workout = onDay(1, two, [30, 'endPhase', 3601, 'next', 30, 'next']);
+    expect(doubtsOf(resultOf(workout))).toMatchObject([{ isTransition: true }]);
   });
 
   test('is not a countdown, nor a phase that Finish cut short', () => {
     const interval = routineOf('interval', [{ name: 'A', workSec: 20, restSec: 0 }]);
     expect([
-      doubtsOf(onDay(1, interval, [6, 'next'])),
-      doubtsOf(onDay(1, two, [1, 'finish'])),
+      doubtsOf(resultOf(onDay(1, interval, [6, 'next']))),
+      doubtsOf(resultOf(onDay(1, two, [1, 'finish']))),
     ]).toEqual([[], []]);
   });
 
@@ -148,8 +157,8 @@ describe('a doubtful result', () => {
       onDay(1, two, splitsScript([60, 60])),
       onDay(2, two, splitsScript([60, 1])),
     ];
-    const bestWith = workout => bestFor(first, historyOf([first, workout])).id;
-    const confirmed = confirmWorkout(slip, START_MS);
+    const bestWith = workout => bestLike(first, historyOf([first, workout])).id;
+    const confirmed = confirmWorkout(slip, [0], START_MS);
     expect(
       [
         slip,

@@ -1,76 +1,84 @@
 import { derivedFrom } from '../collections';
-import type { Plan, Workout } from '../formats/schemas';
-import { rulesOf } from '../plan/modes';
+import type { Person, Routine } from '../formats/schemas';
 import { peopleKey } from '../plan/people';
+import { isRace } from '../plan/race';
 import { signatureOf } from '../plan/signature';
-import { breakdownOf, endedEarly, type Split } from '../record/breakdown';
-import { resultsIn, type Digest } from './digest';
-import { isOutOfLine } from './doubts';
+import { isComparable, type Split } from '../record/breakdown';
+import { digestAt, partsOf, resultsIn, type Digest } from './digest';
+import { doubtsOf, isUnlikeBest } from './doubts';
+import { isComplete, resultsInClass, type Address, type Result } from './result';
 
-/** What one person had achieved at one piece of work, up to some day. */
-type Bests = {
-  best: Digest;
-  bestSplitsMs: readonly number[];
-  count: number;
-};
+/** A result that was done in full. */
+export type Timed = Digest & { ms: number };
 
-/** How a workout stood against those before it. */
+/** What one person or team had achieved at one piece of work, up to some day. */
+type Bests = { best: Timed; bestSplitsMs: readonly number[]; count: number };
+
+/** How a result stood against those before it. A class is doubtful if any result in it is. */
 export type Standing = Partial<Bests> & { isDoubtful: boolean };
 
 const contestOf = (entry: Pick<Digest, 'signature' | 'peopleKey'>) =>
   entry.signature + entry.peopleKey;
 
-/** A group takes as long as its slowest member, and a countdown as long as its plan. */
-function canBeBest(digest: Digest): boolean {
-  return digest.people.length === 1 && !rulesOf(digest).isCountdown && !endedEarly(digest);
-}
+/** Shared phases take as long as the slowest, and a countdown as long as its plan. */
+const canBeBest = (digest: Digest): digest is Timed =>
+  digest.kind === 'own' && !digest.hasFixedLength && isComplete(digest);
 
-function isDoubtful(digest: Digest, best: Digest | undefined) {
-  const isOff = digest.isUnsplit
-    ? !endedEarly(digest) && isOutOfLine(digest.netMs, best?.netMs)
-    : digest.splitsMs.some((ms, step) => isOutOfLine(ms, best?.splitsMs[step]));
-  return digest.isImplausible || (isOff && !digest.isConfirmed);
-}
+const isDoubtful = (digest: Digest, best: Digest | undefined) =>
+  digest.isImplausible || (!digest.isConfirmed && best !== undefined && isUnlikeBest(digest, best));
 
 /** A time of 0 stands for none. */
-const faster = (a: number, b = 0) => (a > 0 && b > 0 ? Math.min(a, b) : a || b);
+const faster = (a = 0, b = 0) => (a > 0 && b > 0 ? Math.min(a, b) : a || b);
 
-function improved(bests: Bests | undefined, digest: Digest): Bests {
+function improved({ best, bestSplitsMs = [], count = 0 }: Partial<Bests>, digest: Timed): Bests {
+  const { splitsMs } = digest;
   return {
-    best: bests && bests.best.netMs <= digest.netMs ? bests.best : digest,
-    bestSplitsMs: digest.splitsMs.map((ms, step) => faster(ms, bests?.bestSplitsMs[step])),
-    count: (bests?.count ?? 0) + 1,
+    best: best && best.ms <= digest.ms ? best : digest,
+    bestSplitsMs:
+      splitsMs.length > 0
+        ? splitsMs.map((ms, step) => faster(ms, bestSplitsMs[step]))
+        : bestSplitsMs,
+    count: count + 1,
   };
 }
 
 /** Goes from the oldest workout on, since what is doubtful depends on the best before it. */
 const rank = derivedFrom((history: readonly Digest[]) => {
   const contests = new Map<string, Bests>();
-  const standings = new Map<string, Standing>();
-  for (const digest of [...resultsIn(history)].reverse()) {
+  const standings = new Map<Digest | undefined, Standing>();
+  function judge(digest: Digest): boolean {
+    const hasDoubtfulPart = digest.parts !== undefined && partsOf(digest).map(judge).includes(true);
     const contest = contestOf(digest);
     const bests = contests.get(contest);
-    const standing = { ...bests, isDoubtful: isDoubtful(digest, bests?.best) };
-    standings.set(digest.id, standing);
-    if (!standing.isDoubtful && canBeBest(digest)) contests.set(contest, improved(bests, digest));
+    const standing = { ...bests, isDoubtful: hasDoubtfulPart || isDoubtful(digest, bests?.best) };
+    standings.set(digest, standing);
+    if (!standing.isDoubtful && canBeBest(digest))
+      contests.set(contest, improved(standing, digest));
+    return standing.isDoubtful;
   }
+  [...history].reverse().forEach(judge);
   return { contests, standings };
 });
 
 /** `history` is newest first. */
-export function standingOf(workoutId: string, history: readonly Digest[]): Standing {
-  return rank(history).standings.get(workoutId) ?? { isDoubtful: false };
+export function standingOf(digest: Digest | undefined, history: readonly Digest[]): Standing {
+  return rank(history).standings.get(digest) ?? { isDoubtful: false };
 }
 
-/** The time to beat for whoever does this plan. */
+export const standingAt = (address: Address, history: readonly Digest[]) =>
+  standingOf(digestAt(address, history), history);
+
+/** Done in full and beyond doubt. */
+export const isSound = (digest: Digest, history: readonly Digest[]): digest is Timed =>
+  isComplete(digest) && !standingOf(digest, history).isDoubtful;
+
+/** The time to beat for these people. */
 export function bestFor(
-  { routine, participants }: Plan,
+  routine: Routine,
+  people: readonly Person[],
   history: readonly Digest[],
-): Digest | undefined {
-  const contest = contestOf({
-    signature: signatureOf(routine),
-    peopleKey: peopleKey(participants),
-  });
+): Timed | undefined {
+  const contest = contestOf({ signature: signatureOf(routine), peopleKey: peopleKey(people) });
   return rank(history).contests.get(contest)?.best;
 }
 
@@ -80,28 +88,40 @@ export function isBest(digest: Digest, history: readonly Digest[]): boolean {
   return bests?.best === digest && bests.count > 1;
 }
 
-/** The last time before a workout that the same people did the same work, in full and beyond doubt. */
-export function previousLike(workoutId: string, history: readonly Digest[]): Digest | undefined {
-  const results = resultsIn(history);
-  const place = results.findIndex(({ id }) => id === workoutId);
-  const own = results[place];
+/** The last sound result before this one of the same people at the same work, timed in the same way. */
+export function previousLike(address: Address, history: readonly Digest[]): Timed | undefined {
+  const own = digestAt(address, history);
+  const alike = own?.kind === 'class' ? history : resultsIn(history);
   return (
     own &&
-    results.find(
-      (other, index) =>
-        index > place &&
-        contestOf(other) === contestOf(own) &&
-        !endedEarly(other) &&
-        !standingOf(other.id, history).isDoubtful,
-    )
+    alike
+      .slice(alike.indexOf(own) + 1)
+      .find(
+        (other): other is Timed =>
+          other.kind === own.kind && contestOf(other) === contestOf(own) && isSound(other, history),
+      )
   );
 }
 
-/** The splits of a race that beat the same split of every earlier comparable race. */
-export function newBestSplits(workout: Workout, { bestSplitsMs, isDoubtful }: Standing): Split[] {
-  const breakdown = breakdownOf(workout);
-  if (!rulesOf(workout.routine).isCourse || isDoubtful || endedEarly(breakdown)) return [];
-  return breakdown.splits.filter(
-    ({ status, ms, step }) => status === 'done' && ms < (bestSplitsMs?.[step.index] ?? 0),
+/** The splits of a race that beat the same split of every earlier comparable race, and are not shown slower. */
+export function newBestSplits(result: Result, { bestSplitsMs, isDoubtful }: Standing): Split[] {
+  if (!isRace(result.workout.routine) || result.kind !== 'own' || isDoubtful || !isComplete(result))
+    return [];
+  return result.splits.filter(
+    split =>
+      isComparable(split) &&
+      Math.max(split.ms, split.seconds * 1000 - 1) < (bestSplitsMs?.[split.step.index] ?? 0),
   );
+}
+
+/** All that looks wrong in a result, or in those of a class, with whose it is and the best that it was set against. */
+export function doubtsIn(result: Result, history: readonly Digest[]) {
+  const doubtsAbout = (whose: Result) => {
+    const { best } = standingAt(whose, history);
+    return doubtsOf(whose, best).map(doubt => ({ ...doubt, whose, best }));
+  };
+  const own = doubtsAbout(result);
+  const parts = result.kind === 'class' ? resultsInClass(result.workout) : [];
+  const isNamed = ({ step }: Split) => own.some(({ split }) => split.step === step);
+  return [...own, ...parts.flatMap(doubtsAbout).filter(({ split }) => !isNamed(split))];
 }

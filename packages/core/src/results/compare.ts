@@ -1,13 +1,14 @@
 import { groupBy, minBy } from '../collections';
+import type { Routine, Scaling } from '../formats/schemas';
 import { exerciseKey } from '../input/text';
-import type { Routine, Scaling, Workout } from '../formats/schemas';
-import { rulesOf } from '../plan/modes';
-import { scalingKey } from '../plan/race';
+import { isRace, scalingKey } from '../plan/race';
+import { roundsOf } from '../plan/routine';
 import { signatureOf } from '../plan/signature';
-import { asksTheSame, stepsOf, type Step } from '../plan/steps';
-import { breakdownOf, endedEarly, type Split } from '../record/breakdown';
-import { resultOf } from '../record/revision';
+import { asksTheSame, spelledOut, stepsOf, type Step } from '../plan/steps';
+import { isComparable, type Split } from '../record/breakdown';
+import { wholeSeconds } from '../seconds';
 import { newestFirst, type Digest } from './digest';
+import { isComplete, type Result } from './result';
 
 export const COMPARE_COUNT = { min: 2, max: 5 } as const;
 
@@ -28,20 +29,20 @@ export type ComparedExercise = {
 export type Swing = { step?: Step; seconds: number };
 
 /** A workout that ended early has no difference: it did less. Nor has the total of one that did other work. */
-export type ComparedTotal = { seconds: number; difference?: number }[];
+export type ComparedTotal = { seconds?: number; difference?: number }[];
 
 export type Comparison = {
   /** Oldest first. */
-  workouts: Workout[];
+  results: Result[];
   /** The most that any of them has. */
   rounds: number;
   exercises: ComparedExercise[];
   /** Whether each workout asked for other work than the oldest. */
   differs: boolean[];
-  /** Value sheets count here too. None for a mode that has neither. */
+  /** None unless each could have had some. */
   transitions?: ComparedTotal;
-  /** Total less manual pauses. */
-  net: ComparedTotal;
+  /** The times that count. */
+  counted: ComparedTotal;
   won?: Swing;
   lost?: Swing;
 };
@@ -54,14 +55,14 @@ export function compareRefusal(chosen: readonly Comparable[]): CompareRefusal | 
   return groupBy(chosen, scalingKey).size > 1 ? 'scalings' : undefined;
 }
 
-function matchExercises(workouts: readonly Workout[]): ComparedExercise[] {
+function matchExercises(results: readonly Result[]): ComparedExercise[] {
   const rows = new Map<string, Pick<ComparedExercise, 'key' | 'step' | 'splits'>>();
-  workouts.forEach((workout, column) => {
-    for (const split of breakdownOf(workout).splits) {
+  results.forEach((result, column) => {
+    for (const split of result.splits) {
       const { step } = split;
       if (step.kind === 'rest') continue;
-      const key = `${step.round}/${step.repeat ?? 1}/${exerciseKey(step.exercise.name)}`;
-      const row = rows.get(key) ?? { key, step, splits: workouts.map(() => undefined) };
+      const key = `${step.round}/${step.repeat ?? 1}/${exerciseKey(step.item.name)}`;
+      const row = rows.get(key) ?? { key, step, splits: results.map(() => undefined) };
       // The row is numbered if any of the workouts repeats the exercise.
       if (step.repeat) row.step = step;
       row.splits[column] = split;
@@ -72,8 +73,9 @@ function matchExercises(workouts: readonly Workout[]): ComparedExercise[] {
     const [oldest] = row.splits;
     const differences = row.splits.map((split, column) =>
       column > 0 &&
-      split?.status === 'done' &&
-      oldest?.status === 'done' &&
+      split &&
+      oldest &&
+      [split, oldest].every(isComparable) &&
       asksTheSame(split.step, oldest.step)
         ? split.seconds - oldest.seconds
         : undefined,
@@ -84,51 +86,55 @@ function matchExercises(workouts: readonly Workout[]): ComparedExercise[] {
 }
 
 function compareTotal(
-  workouts: readonly Workout[],
-  total: 'net' | 'transition',
+  results: readonly Result[],
+  secondsOf: (result: Result) => number | undefined,
   differs: readonly boolean[] = [],
 ): ComparedTotal {
-  const breakdowns = workouts.map(breakdownOf);
-  const [oldest] = breakdowns;
-  return breakdowns.map((breakdown, column) => {
-    const seconds = breakdown.seconds[total];
-    if (!oldest || column === 0 || differs[column] || endedEarly(oldest) || endedEarly(breakdown))
+  const [oldest] = results;
+  const first = oldest && isComplete(oldest) ? secondsOf(oldest) : undefined;
+  return results.map((result, column) => {
+    const seconds = secondsOf(result);
+    if (
+      first === undefined ||
+      seconds === undefined ||
+      column === 0 ||
+      differs[column] ||
+      !isComplete(result)
+    )
       return { seconds };
-    return { seconds, difference: seconds - oldest.seconds[total] };
+    return { seconds, difference: seconds - first };
   });
 }
 
-export function compareWorkouts(
-  chosen: readonly Workout[],
+export function compareResults(
+  chosen: readonly Result[],
 ):
   | { comparison: Comparison; refusal?: undefined }
   | { comparison?: undefined; refusal: CompareRefusal } {
-  const refusal = compareRefusal(chosen.map(workout => workout.routine));
+  const refusal = compareRefusal(chosen.map(({ workout }) => workout.routine));
   if (refusal) return { refusal };
-  const dated = (workout: Workout) => ({ id: workout.id, startedAt: resultOf(workout).startedAt });
-  const workouts = [...chosen].sort((a, b) => newestFirst(dated(b), dated(a)));
-  const exercises = workouts.every(workout => breakdownOf(workout).whole)
-    ? []
-    : matchExercises(workouts);
-  const signatures = workouts.map(workout => signatureOf(workout.routine));
+  const dated = ({ workoutId, startedAt }: Result) => ({ id: workoutId, startedAt });
+  const results = [...chosen].sort((a, b) => newestFirst(dated(b), dated(a)));
+  const exercises = matchExercises(results);
+  const signatures = results.map(({ workout }) => signatureOf(workout.routine));
   const differs = signatures.map(signature => signature !== signatures[0]);
-  const transitions = workouts.some(
-    workout => rulesOf(workout.routine).isCountdown || breakdownOf(workout).whole,
+  const transitions = results.every(({ splits }) =>
+    splits.some(({ step }) => step.followUp === 'transition'),
   )
-    ? undefined
-    : compareTotal(workouts, 'transition');
+    ? compareTotal(results, ({ breakdown }) => breakdown.seconds.transition)
+    : undefined;
   const swings: Swing[] = [
     ...exercises.map(({ step, differences }) => ({ step, seconds: differences.at(-1) ?? 0 })),
     { seconds: transitions?.at(-1)?.difference ?? 0 },
   ];
   return {
     comparison: {
-      workouts,
-      rounds: Math.max(...workouts.map(({ routine }) => routine.rounds)),
+      results,
+      rounds: Math.max(...results.map(({ workout }) => roundsOf(workout.routine))),
       exercises,
       differs,
       transitions,
-      net: compareTotal(workouts, 'net', differs),
+      counted: compareTotal(results, ({ ms }) => ms && wholeSeconds(ms), differs),
       won: minBy(
         swings.filter(swing => swing.seconds < 0),
         swing => swing.seconds,
@@ -143,8 +149,9 @@ export function compareWorkouts(
 
 /** The stations of a race that ask for another amount or load than those of `other`. */
 export function stationsUnlike(routine: Routine, other: Routine): Step[] {
-  return stepsOf(routine).filter(step => {
-    const counterpart = stepsOf(other)[step.index];
+  const others = spelledOut(stepsOf(other));
+  return spelledOut(stepsOf(routine)).filter(step => {
+    const counterpart = others[step.index];
     return (
       !counterpart || !((step.skipped && counterpart.skipped) || asksTheSame(step, counterpart))
     );
@@ -153,7 +160,7 @@ export function stationsUnlike(routine: Routine, other: Routine): Step[] {
 
 /** The percentage combinations that have a race, largest first. */
 export function raceCombinations(history: readonly Digest[]): (Scaling & { count: number })[] {
-  const races = history.filter(digest => rulesOf(digest).isCourse);
+  const races = history.filter(isRace);
   return [...groupBy(races, scalingKey).values()]
     .flatMap(group =>
       group

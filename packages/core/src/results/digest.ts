@@ -1,22 +1,34 @@
 import { derivedFrom, groupBy } from '../collections';
 import type { LocalStart, Mode, Person, Scaling, Workout } from '../formats/schemas';
-import { rulesOf } from '../plan/modes';
-import { peopleKey, personKey } from '../plan/people';
+import { hasPerson, peopleKey } from '../plan/people';
+import { exercisesOf, fixedLengthMs } from '../plan/routine';
 import { signatureOf } from '../plan/signature';
 import { runMetersOf } from '../plan/steps';
-import { breakdownOf, type Extent } from '../record/breakdown';
-import { personalWorkouts } from '../record/personal';
-import { resultOf } from '../record/revision';
+import { isComparable, type Extent } from '../record/breakdown';
+import { logOf } from '../record/revision';
 import { doubtsOf } from './doubts';
-import { personResults } from './group';
+import { resultOf, resultsInClass, type Address, type Result } from './result';
 
 /** Raise it when a digest's fields or their meaning change; stored ones are then made anew. */
-export const DIGEST_VERSION = 4;
+export const DIGEST_VERSION = 5;
 
-/** What lists and bests need of a workout, so that they decode no whole record. */
+type Figures = Extent &
+  Pick<Result, 'kind' | 'personId' | 'people' | 'isCorrected' | 'isConfirmed'> & {
+    ms?: number;
+    peopleKey: string;
+    /** The time spent training. */
+    netMs: number;
+    runMeters: number;
+    /** By step; 0 where there is no time to set against another. */
+    splitsMs: number[];
+    /** Doubtful whatever the history holds. */
+    isImplausible: boolean;
+  };
+
+/** What lists and bests need of a result, so that they decode no whole record. `id` is the workout's. */
 export type Digest = LocalStart &
   Scaling &
-  Extent & {
+  Figures & {
     id: string;
     templateId?: string;
     name: string;
@@ -24,93 +36,125 @@ export type Digest = LocalStart &
     mode: Mode;
     /** Their distinct names. None for a race, whose names depend on the language. */
     exercises: string[];
-    people: Person[];
-    peopleKey: string;
     signature: string;
-    totalMs: number;
-    netMs: number;
-    runMeters: number;
-    /** By step; 0 where it was not finished. None for a countdown. */
-    splitsMs: number[];
-    /** By person, in a group with shared phases. */
-    finishesMs?: (number | null)[];
-    /** Only the finish was timed. */
-    isUnsplit?: true;
-    /** Of a class at their own pace, each person's result. */
-    personal?: Digest[];
-    isCorrected: boolean;
-    isConfirmed: boolean;
+    hasFixedLength: boolean;
     isEntered?: true;
-    /** Doubtful whatever the history holds. */
-    isImplausible: boolean;
+    /** Of a class, each result in it. */
+    parts?: Figures[];
   };
 
-export function digestOf(workout: Workout): Digest {
-  const { id, templateId, routine, participants, ownPace } = workout;
-  const { name, note, startedAt, utcOffsetMin } = resultOf(workout);
-  const { mode, stationPct, runPct } = routine;
-  const { ms, splits, whole, reached, planned } = breakdownOf(workout);
-  const done = splits.filter(({ status }) => (whole?.status ?? status) === 'done');
-  const personal = personalWorkouts(workout).map(digestOf);
+function figuresOf(result: Result): Figures {
+  const {
+    kind,
+    personId,
+    people,
+    ms,
+    reached,
+    planned,
+    breakdown,
+    splits,
+    isCorrected,
+    isConfirmed,
+  } = result;
+  const done = breakdown.splits.filter(({ status }) => status === 'done');
   return {
+    kind,
+    personId,
+    people,
+    ms,
+    reached,
+    planned,
+    isCorrected,
+    isConfirmed,
+    peopleKey: peopleKey(people),
+    netMs: breakdown.ms.net,
+    runMeters: runMetersOf(done.map(({ step }) => step)),
+    splitsMs: splits.some(isComparable)
+      ? splits.map(split => (isComparable(split) ? split.ms : 0))
+      : [],
+    isImplausible: doubtsOf(result).length > 0,
+  };
+}
+
+export function digestOf(workout: Workout): Digest {
+  const { id, templateId, routine, note, isEntered } = workout;
+  const { name, startedAt, utcOffsetMin } = logOf(workout);
+  const { mode, stationPct, runPct } = routine;
+  const [whole, parts] = [figuresOf(resultOf(workout)), resultsInClass(workout).map(figuresOf)];
+  return {
+    ...whole,
     id,
-    ...(templateId && { templateId }),
+    templateId,
     name,
-    ...(note && { note }),
+    note,
     mode,
-    exercises: [...new Set(routine.exercises.flatMap(({ name, slot }) => (slot ? [] : name)))],
     stationPct,
     runPct,
     startedAt,
     utcOffsetMin,
-    people: participants.map(({ id: _, ...person }) => person),
-    peopleKey: peopleKey(participants),
+    isEntered,
+    exercises: [...new Set(exercisesOf(routine).flatMap(item => (item.slot ? [] : item.name)))],
     signature: signatureOf(routine),
-    totalMs: ms.total,
-    netMs: ms.net,
-    runMeters: Math.max(
-      runMetersOf(done.map(({ step }) => step)),
-      ...personal.map(own => own.runMeters),
-    ),
-    reached,
-    planned,
-    splitsMs:
-      rulesOf(routine).isCountdown || ownPace
-        ? []
-        : splits.map(split => (split.status === 'done' ? split.ms : 0)),
-    ...(whole && { isUnsplit: true }),
-    ...(ownPace
-      ? { personal }
-      : participants.length > 1 && {
-          finishesMs: personResults(workout).map(({ finishMs }) => finishMs ?? null),
-        }),
-    isCorrected: workout.correction !== undefined,
-    isConfirmed: workout.isConfirmed === true,
-    ...(workout.isEntered && { isEntered: true }),
-    isImplausible: doubtsOf(workout).length > 0,
+    hasFixedLength: fixedLengthMs(routine) !== undefined,
+    runMeters: Math.max(...[whole, ...parts].map(({ runMeters }) => runMeters)),
+    parts: parts.length > 0 ? parts : undefined,
   };
 }
 
-/** The history with each class at their own pace replaced by its people's results. */
-export const resultsIn = derivedFrom((history: readonly Digest[]) =>
-  history.flatMap(digest => digest.personal ?? digest),
+export const addressOf = ({ id, personId }: Digest): Address => ({ workoutId: id, personId });
+
+/** The results in a class, or else the workout's one. */
+export const partsOf = derivedFrom(
+  (digest: Digest): Digest[] =>
+    digest.parts?.map(part => ({ ...digest, ms: undefined, parts: undefined, ...part })) ?? [
+      digest,
+    ],
 );
+
+/** The history with each class replaced by its people's results. */
+export const resultsIn = derivedFrom((history: readonly Digest[]) => history.flatMap(partsOf));
+
+/** The same for lanes, which are what has phases to compare. */
+export const lanesIn = derivedFrom((history: readonly Digest[]) =>
+  history.flatMap(digest =>
+    digest.parts?.some(({ kind }) => kind === 'own') ? partsOf(digest) : digest,
+  ),
+);
+
+export function digestAt(
+  { workoutId, personId }: Address,
+  history: readonly Digest[],
+): Digest | undefined {
+  const whole = history.find(({ id }) => id === workoutId);
+  return whole && (partsOf(whole).find(({ people }) => hasPerson(people, personId)) ?? whole);
+}
 
 /** Everybody in the history under their latest name, those who trained last first. */
 export const peopleIn = derivedFrom((history: readonly Digest[]): Person[] =>
   [
     ...groupBy(
       history.flatMap(({ people }) => people),
-      personKey,
+      ({ id }) => id,
     ).values(),
   ].flatMap(same => same.slice(0, 1)),
 );
 
-/** One person's own results, and the groups that they were in. */
-export function historyOfPerson(history: readonly Digest[], key: string): Digest[] {
-  return resultsIn(history).filter(({ people }) =>
-    people.some(person => personKey(person) === key),
-  );
+/** One person's results, and those of their teams. */
+export const historyOfPerson = (history: readonly Digest[], personId: string) =>
+  resultsIn(history).filter(({ people }) => hasPerson(people, personId));
+
+/** The results of exactly these people from a template. */
+export function attemptsOn(
+  templateId: string | undefined,
+  people: readonly Person[],
+  history: readonly Digest[],
+): Digest[] {
+  const key = peopleKey(people);
+  return history
+    .filter(digest => templateId !== undefined && digest.templateId === templateId)
+    .flatMap(digest =>
+      digest.peopleKey === key ? digest : partsOf(digest).filter(part => part.peopleKey === key),
+    );
 }
 
 type Dated = Pick<Digest, 'startedAt' | 'id'>;

@@ -1,44 +1,67 @@
-import type { Workout } from '../formats/schemas';
-import { rulesOf } from '../plan/modes';
-import { breakdownOf, type Split } from '../record/breakdown';
+import { sum } from '../collections';
+import { HOLD_SLACK_MS, runMetersOf, type Step } from '../plan/steps';
+import { isComparable, type Extent, type Split } from '../record/breakdown';
 import { HOUR_MS } from '../seconds';
+import { isComplete, type Result } from './result';
 
 const SHORTEST_MS = 2000;
 const LONGEST_MS = { run: 3 * HOUR_MS, other: HOUR_MS };
+const FASTEST_METERS_A_SECOND = 10;
 const MOST_TIMES_OFF = 3;
 
 /** `bestMs` is given where only the comparison with the best raises the doubt. */
 export type Doubt = { split: Split; bestMs?: number; isTransition?: true };
 
+type Times = { splitsMs: readonly number[]; ms?: number };
+
 /** A time of 0 stands for none. */
-export function isOutOfLine(ms: number, bestMs = 0): boolean {
+function isOutOfLine(ms = 0, bestMs = 0): boolean {
   return ms > 0 && bestMs > 0 && (ms * MOST_TIMES_OFF < bestMs || ms > bestMs * MOST_TIMES_OFF);
+}
+
+/** Split by split, or by the finish where there are none. */
+export function isUnlikeBest(own: Times & Extent, best: Times): boolean {
+  if (own.splitsMs.length === 0) return isComplete(own) && isOutOfLine(own.ms, best.ms);
+  return own.splitsMs.some((ms, step) => isOutOfLine(ms, best.splitsMs[step]));
+}
+
+/** What a step can take. No tap sets the length of one that ends by itself. */
+function limitsOf(step: Step): { leastMs: number; mostMs: number } {
+  const { kind, covers, durationMs, holdMs } = step;
+  if (covers) {
+    const limits = covers.filter(({ skipped }) => !skipped).map(limitsOf);
+    return {
+      leastMs: sum(limits.map(({ leastMs }) => leastMs)),
+      mostMs: sum(limits.map(({ mostMs }) => mostMs)),
+    };
+  }
+  if (durationMs !== undefined) return { leastMs: 0, mostMs: Infinity };
+  if (holdMs !== undefined)
+    return { leastMs: holdMs - HOLD_SLACK_MS, mostMs: holdMs * MOST_TIMES_OFF - 1 };
+  return {
+    leastMs: Math.max(SHORTEST_MS, (runMetersOf([step]) * 1000) / FASTEST_METERS_A_SECOND),
+    mostMs: kind === 'run' ? LONGEST_MS.run : LONGEST_MS.other,
+  };
 }
 
 /** A phase that was cut short may be as short as it likes. */
 function isImplausible({ step, status, ms }: Split): boolean {
-  const longestMs = step.kind === 'run' ? LONGEST_MS.run : LONGEST_MS.other;
-  return ms > longestMs || (status === 'done' && ms < SHORTEST_MS);
+  const { leastMs, mostMs } = limitsOf(step);
+  return ms > mostMs || (status === 'done' && ms < leastMs);
 }
 
-type Best = { splitsMs: readonly number[]; netMs: number };
-
-/** Where only the finish was timed, the limits of a phase hold for each of those that it stands for. */
-function doubtOfWhole(split: Split, planned: number, bestMs: number | undefined): Doubt[] {
-  if (isImplausible({ ...split, ms: split.ms / planned })) return [{ split }];
-  return split.status === 'done' && isOutOfLine(split.ms, bestMs) ? [{ split, bestMs }] : [];
-}
-
-/** The phases whose time looks like a missed or stray tap, by itself or beside the splits of the best. */
-export function doubtsOf(workout: Workout, best?: Best): Doubt[] {
-  if (workout.isConfirmed || workout.ownPace || rulesOf(workout.routine).isCountdown) return [];
-  const { splits, whole, planned } = breakdownOf(workout);
-  if (whole) return doubtOfWhole(whole, planned, best?.netMs);
-  return splits.flatMap((split): Doubt | Doubt[] => {
-    if (isImplausible(split)) return { split };
-    // A last sheet left open is a forgotten Finish too.
-    if ((split.transition?.ms ?? 0) > LONGEST_MS.other) return { split, isTransition: true };
-    const bestMs = best?.splitsMs[split.step.index];
-    return split.status === 'done' && isOutOfLine(split.ms, bestMs) ? { split, bestMs } : [];
+/** The phases whose time looks like a missed or stray tap, by itself or beside the best. */
+export function doubtsOf({ isConfirmed, lane, breakdown, splits }: Result, best?: Times): Doubt[] {
+  if (isConfirmed || lane === undefined) return [];
+  return breakdown.splits.flatMap((shared): Doubt | Doubt[] => {
+    const { step, transition } = shared;
+    const split = splits[step.index] ?? shared;
+    // Whoever waits for the others also has the whole phase in their time.
+    const implausible = [split, shared].find(isImplausible);
+    if (implausible) return { split: implausible };
+    if (transition?.kind === 'transition' && transition.ms > LONGEST_MS.other)
+      return { split, isTransition: true };
+    const bestMs = step.covers ? best?.ms : best?.splitsMs[step.index];
+    return isComparable(split) && isOutOfLine(split.ms, bestMs) ? { split, bestMs } : [];
   });
 }

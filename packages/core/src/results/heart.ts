@@ -1,7 +1,8 @@
 import { groupBy, minBy, sum } from '../collections';
-import type { Workout } from '../formats/schemas';
-import { breakdownOf, type Part, type Split } from '../record/breakdown';
+import { hasPerson, OWNER_ID } from '../plan/people';
+import type { Part, Split } from '../record/breakdown';
 import { MINUTE_MS, type TimeRange } from '../seconds';
+import { waitMsOf, type Result } from './result';
 
 export type HeartSample = { timeMs: number; bpm: number };
 export type HeartFigures = { avgBpm: number; maxBpm: number; sampleCount: number };
@@ -60,10 +61,15 @@ function curveOf(samples: readonly HeartSample[], totalMs: number): HeartReport[
   return curve;
 }
 
-/** When the heart did this workout's work. A corrected date does not move the beats. */
-export function heartRangeOf(workout: Workout): TimeRange {
-  const startMs = Date.parse(workout.recorded.startedAt);
-  return { startMs, endMs: startMs + breakdownOf(workout).ms.total };
+/** The beats are the phone owner's. When an entered race took place is not known. */
+export const hasHeartRate = ({ people, lane, workout }: Result) =>
+  hasPerson(people, OWNER_ID) && lane !== undefined && !workout.isEntered;
+
+/** When the heart did this work. A corrected date does not move the beats. */
+export function heartRangeOf({ workout: { recorded }, lane = 0, breakdown }: Result): TimeRange {
+  const own = recorded.lanes[lane];
+  const startMs = Date.parse(recorded.startedAt) + (own ? waitMsOf(own) : 0);
+  return { startMs, endMs: startMs + breakdown.ms.total };
 }
 
 export function samplesIn(range: TimeRange, samples: readonly HeartSample[]): HeartSample[] {
@@ -79,11 +85,11 @@ function ownerOf(splits: readonly Split[], ms: number): Part | 'pause' | 'transi
 
 /** `recorded` is oldest first. Undefined when no sample falls within the workout. */
 export function heartReport(
-  workout: Workout,
+  result: Result,
   recorded: readonly HeartSample[],
 ): HeartReport | undefined {
-  const { splits, ms } = breakdownOf(workout);
-  const range = heartRangeOf(workout);
+  const { splits, ms } = result.breakdown;
+  const range = heartRangeOf(result);
   const samples = samplesIn(range, recorded).map(({ timeMs, bpm }) => ({
     timeMs: timeMs - range.startMs,
     bpm,

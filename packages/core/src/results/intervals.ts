@@ -1,21 +1,21 @@
 import { groupBy, sum } from '../collections';
-import type { Workout } from '../formats/schemas';
-import { breakdownOf } from '../record/breakdown';
+import type { Result } from './result';
 
 /** What an interval workout comes to. A round counts once all of its work is finished. */
-export function intervalFigures(workout: Workout) {
-  const work = breakdownOf(workout).splits.filter(({ step }) => step.kind === 'work');
+export function intervalFigures({ breakdown }: Result) {
+  const work = breakdown.splits.filter(({ step }) => step.kind === 'work');
   const rounds = [...groupBy(work, ({ step }) => step.round).values()];
   return {
     rounds: rounds.filter(splits => splits.every(({ status }) => status === 'done')).length,
     /** The work time of each exercise over all rounds. */
-    exercises: [...groupBy(work, ({ step }) => step.exercise).values()].flatMap(splits =>
+    exercises: [...groupBy(work, ({ step }) => step.item).values()].flatMap(splits =>
       splits
         .slice(0, 1)
         .map(({ step }) => ({ step, seconds: sum(splits.map(({ seconds }) => seconds)) })),
     ),
     isAsPlanned: work.every(
-      ({ step, part, status }) => !part || status === 'cut' || part.ms === step.durationMs,
+      ({ step, part }, index) =>
+        !part || part.ms === step.durationMs || work[index + 1]?.status === 'notReached',
     ),
   };
 }

@@ -1,16 +1,6 @@
-import {
-  compareRepeats,
-  digestOf,
-  exerciseTrend,
-  intervalFigures,
-  isBest,
-  previousLike,
-  recentWeeks,
-  repeatsOf,
-  searchHistory,
-  stepsOf,
-  weekOf,
-} from '..';
+import { OWNER_ID } from '../plan/people';
+import { stepsOf } from '../plan/steps';
+import { historyOf, onDay, raceOn, two } from '../testing/days';
 import {
   corrected,
   people,
@@ -19,8 +9,15 @@ import {
   splitsScript,
   START_MS,
   workoutOf,
-} from '../testing';
-import { historyOf, onDay, raceOn, two } from '../testing/days';
+} from '../testing/workouts';
+import { isBest, previousLike } from './bests';
+import { digestOf } from './digest';
+import { intervalFigures } from './intervals';
+import { compareRepeats, repeatsOf } from './repeats';
+import { resultOf } from './result';
+import { searchHistory } from './search';
+import { exerciseTrend } from './trend';
+import { recentWeeks, weekOf } from './weeks';
 
 const run = (value = 1000) => ({ name: 'Run', kind: 'run', target: { value, unit: 'meters' } });
 const balls = loadKg => ({ name: 'Wall balls', target: { value: 25, unit: 'reps' }, loadKg });
@@ -30,7 +27,7 @@ const timed = (day, routine, seconds, options) =>
 
 describe('repeats', () => {
   const figures = workout =>
-    repeatsOf(workout).map(({ count, averageSeconds, fadeSeconds }) => [
+    repeatsOf(resultOf(workout)).map(({ count, averageSeconds, fadeSeconds }) => [
       count,
       averageSeconds,
       fadeSeconds,
@@ -56,7 +53,7 @@ describe('repeats', () => {
     );
     expect(figures(rows)).toEqual([[2, 250, 20]]);
     expect(
-      compareRepeats([rounds, rows]).map(({ repeats }) =>
+      compareRepeats([resultOf(rounds), resultOf(rows)]).map(({ repeats }) =>
         repeats.map(repeat => repeat?.averageSeconds),
       ),
     ).toEqual([
@@ -104,12 +101,9 @@ test('the best is marked once it has beaten another, and the previous one is lik
   ];
   const history = historyOf(workouts);
   expect(history.filter(digest => isBest(digest, history)).map(({ id }) => id)).toEqual(['day-1']);
-  expect(['day-6', 'day-1', 'day-0', 'day-2'].map(id => previousLike(id, history)?.id)).toEqual([
-    'day-1',
-    'day-0',
-    undefined,
-    undefined,
-  ]);
+  expect(
+    ['day-6', 'day-1', 'day-0', 'day-2'].map(id => previousLike({ workoutId: id }, history)?.id),
+  ).toEqual(['day-1', 'day-0', undefined, undefined]);
 });
 
 test.each([
@@ -127,7 +121,7 @@ test.each([
     raceOn(2, 100, 100),
   ]);
   const names = {
-    people: [{ name: 'Ich', isOwner: true }],
+    people: [{ id: OWNER_ID, name: 'Ich' }],
     raceExercises: ['Schlitten ziehen', 'Wall Balls'],
   };
   expect(searchHistory(history, typed, names).map(({ id }) => id)).toEqual(ids);
@@ -135,9 +129,9 @@ test.each([
 
 describe('the trend of an exercise', () => {
   function trendOf(workouts, index) {
-    const { routine, participants } = workouts[0];
+    const { routine } = workouts[0];
     const open = ({ id }) => workouts.find(workout => workout.id === id);
-    const subject = { routine, step: stepsOf(routine)[index], person: participants[0] };
+    const subject = { routine, step: stepsOf(routine)[index], people: people('Me') };
     const { efforts, best } = exerciseTrend(subject, historyOf(workouts), open);
     return { times: efforts.map(({ ms }) => ms / 1000), best: best.ms / 1000 };
   }
@@ -176,14 +170,16 @@ describe('the trend of an exercise', () => {
 
 test('an interval counts the rounds whose work was finished', () => {
   const tabata = routineOf('interval', [{ name: '', workSec: 20, restSec: 10 }], { rounds: 8 });
-  expect(intervalFigures(workoutOf(tabata, [245]))).toMatchObject({
+  expect(intervalFigures(resultOf(workoutOf(tabata, [245])))).toMatchObject({
     rounds: 8,
     exercises: [{ seconds: 160 }],
     isAsPlanned: true,
   });
-  expect(intervalFigures(workoutOf(tabata, [5, 12, 'next', 42, 'finish']))).toMatchObject({
-    rounds: 2,
-    exercises: [{ seconds: 34 }],
-    isAsPlanned: false,
-  });
+  expect(intervalFigures(resultOf(workoutOf(tabata, [5, 12, 'next', 42, 'finish'])))).toMatchObject(
+    {
+      rounds: 1,
+      exercises: [{ seconds: 34 }],
+      isAsPlanned: false,
+    },
+  );
 });

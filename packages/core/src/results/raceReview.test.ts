@@ -1,19 +1,12 @@
-import {
-  bestFor,
-  breakdownOf,
-  compareWorkouts,
-  differencesOf,
-  fullDistanceSeconds,
-  largestLosses,
-  outlookOf,
-  raceProgress,
-  referenceOf,
-  splitPlanOf,
-  sum,
-  withDivision,
-} from '..';
-import { play, raceOf, splitsScript, workoutOf } from '../testing';
-import { historyOf, onDay } from '../testing/days';
+import { sum } from '../collections';
+import { splitPlanOf } from '../plan/goal';
+import { withDivision } from '../plan/race';
+import { breakdownOf } from '../record/breakdown';
+import { bestLike, compared, historyOf, onDay } from '../testing/days';
+import { play, raceOf, splitsScript, workoutOf } from '../testing/workouts';
+import { fullDistanceSeconds, largestLosses, raceProgress } from './raceReview';
+import { differencesOf, outlookOf, referenceOf } from './reference';
+import { resultOf } from './result';
 
 const planOf = routine => splitPlanOf(routine, { seconds: 5400, field: 'men', ownSplits: {} });
 
@@ -29,7 +22,7 @@ function scriptOf(routine, extra = {}, timesTransitions = true) {
 }
 
 const lossesOf = workout =>
-  largestLosses(workout, 'men').map(({ split, seconds }) => [split.step.index, seconds]);
+  largestLosses(resultOf(workout), 'men').map(({ split, seconds }) => [split.step.index, seconds]);
 const swapped = { 15: 90, 5: 60, 2: 30, 1: -90, 9: -90 };
 
 test('the three largest losses are against finishers with the same time', () => {
@@ -62,13 +55,13 @@ test.each([
     'next',
   ]).flat();
   const workout = workoutOf(raceOf(stationPct, runPct), script);
-  expect(fullDistanceSeconds(workout, 'men')).toBe(seconds);
+  expect(fullDistanceSeconds(resultOf(workout), 'men')).toBe(seconds);
 });
 
 test('transitions that lie in the runs are not scaled, and those left out are no loss', () => {
   const half = raceOf(50, 50);
   const estimates = [true, false].map(isTimed =>
-    fullDistanceSeconds(workoutOf(half, scriptOf(half, {}, isTimed)), 'men'),
+    fullDistanceSeconds(resultOf(workoutOf(half, scriptOf(half, {}, isTimed))), 'men'),
   );
   expect(estimates.map(seconds => Math.round(seconds / 10))).toEqual([540, 540]);
   const bare = workoutOf(raceOf(), splitsScript(planOf(raceOf()).splits.map(([phase]) => phase)));
@@ -80,10 +73,10 @@ describe('with a goal', () => {
   const script = scriptOf(raceOf(), { 0: 54, 3: -10 });
   const workout = onDay(2, raceOf(), script, { splitPlan });
   const plain = onDay(1, raceOf(), scriptOf(raceOf()));
-  const reference = referenceOf(workout.splitPlan, plain);
+  const reference = referenceOf(workout.splitPlan, resultOf(plain));
 
   test('it leads, and the projection ends at the real finish', () => {
-    const after = taps => outlookOf(play(raceOf(), script.slice(0, taps)).progress, reference);
+    const after = taps => outlookOf(play(raceOf(), script.slice(0, taps)), reference);
     expect(reference.kind).toBe('goal');
     expect([0, 2, Infinity].map(after)).toEqual([
       { finishSeconds: 5400 },
@@ -98,8 +91,8 @@ describe('with a goal', () => {
   });
 
   test('a race is as comparable as one without', () => {
-    expect(bestFor(workout, historyOf([plain])).id).toBe('day-1');
-    expect(compareWorkouts([plain, workout]).comparison.differs).toEqual([false, false]);
+    expect(bestLike(workout, historyOf([plain])).id).toBe('day-1');
+    expect(compared([plain, workout]).comparison.differs).toEqual([false, false]);
   });
 
   test('progress sums the best splits of the races that were finished', () => {

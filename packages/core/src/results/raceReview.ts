@@ -1,10 +1,11 @@
 import { groupBy, minBy, sum } from '../collections';
-import type { Division, RaceField, Workout } from '../formats/schemas';
+import type { Division, RaceField } from '../formats/schemas';
 import { segmentsOf, typicalSeconds } from '../plan/goal';
 import { stepAfter } from '../plan/steps';
-import { breakdownOf, endedEarly, type Split } from '../record/breakdown';
-import { standingOf } from './bests';
+import { endedEarly, type Split } from '../record/breakdown';
+import { isSound } from './bests';
 import type { Digest } from './digest';
+import type { Result } from './result';
 
 const MOST_LOSSES = 3;
 /** The shares change so little with the finish time that this many refinements settle it. */
@@ -22,17 +23,18 @@ const DIVISION_FIELDS: Record<Division, RaceField> = {
 
 /** Whom a race is set against: the field of its goal, else the one that its people chose, else what it shows itself. */
 export function fieldOfRace(
-  { splitPlan, participants, routine }: Workout,
+  { splitPlan, people, workout: { routine } }: Result,
   chosen: RaceField | undefined,
 ): RaceField | undefined {
   const own =
-    participants.length === 2 ? 'doubles' : routine.division && DIVISION_FIELDS[routine.division];
+    people.length === 2 ? 'doubles' : routine.division && DIVISION_FIELDS[routine.division];
   return splitPlan?.field ?? chosen ?? own;
 }
 
 /** By segment, what those take who would finish this very race in the same time. */
-function peersOf(workout: Workout, field: RaceField | undefined): number[] {
-  const { seconds } = breakdownOf(workout);
+function peersOf(result: Result, field: RaceField | undefined): number[] {
+  const { workout } = result;
+  const { seconds } = result.breakdown;
   const segments = segmentsOf(workout.routine);
   // Splits that were entered without transitions do not hold them either.
   const isLeftOut = (index: number) =>
@@ -48,10 +50,10 @@ function peersOf(workout: Workout, field: RaceField | undefined): number[] {
 }
 
 /** Each phase beside its peers' time. A transition that was not timed by itself lies in the phase after it. */
-function phasesOf(workout: Workout, field: RaceField | undefined) {
-  const { routine } = workout;
-  const { splits } = breakdownOf(workout);
-  const peers = peersOf(workout, field);
+function phasesOf(result: Result, field: RaceField | undefined) {
+  const { routine } = result.workout;
+  const { splits } = result.breakdown;
+  const peers = peersOf(result, field);
   const segments = segmentsOf(routine).map((segment, index) => ({
     ...segment,
     typical: peers[index] ?? 0,
@@ -70,11 +72,11 @@ function phasesOf(workout: Workout, field: RaceField | undefined) {
 
 /** The full race's time at this pace. None for a full race, or where anything was left out. */
 export function fullDistanceSeconds(
-  workout: Workout,
+  result: Result,
   field: RaceField | undefined,
 ): number | undefined {
-  const breakdown = breakdownOf(workout);
-  const phases = phasesOf(workout, field);
+  const breakdown = result.breakdown;
+  const phases = phasesOf(result, field);
   if (endedEarly(breakdown) || phases.some(({ scale }) => scale === 0)) return undefined;
   if (phases.every(({ scale }) => scale === 1)) return undefined;
   const full = phases.map(
@@ -85,9 +87,9 @@ export function fullDistanceSeconds(
 }
 
 /** The phases where most time went against finishers with the same overall time, worst first. */
-export function largestLosses(workout: Workout, field: RaceField | undefined): Loss[] {
-  if (endedEarly(breakdownOf(workout))) return [];
-  return phasesOf(workout, field)
+export function largestLosses(result: Result, field: RaceField | undefined): Loss[] {
+  if (endedEarly(result.breakdown)) return [];
+  return phasesOf(result, field)
     .map(({ split, typical, transition }) => ({
       split,
       seconds: split.seconds - Math.round(typical + transition),
@@ -105,18 +107,16 @@ const fastest = (times: readonly number[]) =>
 
 /** Of races by the same people at one scaling, newest first: those with a result, and the best in them. 0 stands for none. */
 export function raceProgress(races: readonly Digest[], history: readonly Digest[]) {
-  const finished = races.filter(
-    race => !endedEarly(race) && !standingOf(race.id, history).isDoubtful,
-  );
-  const split = finished.filter(({ isUnsplit }) => !isUnsplit);
+  const finished = races.filter(race => isSound(race, history));
+  const split = finished.filter(({ splitsMs }) => splitsMs.length > 0);
   const bestSplits = (split[0]?.splitsMs ?? []).map((_, step) =>
     fastest(split.map(({ splitsMs }) => splitsMs[step] ?? 0)),
   );
   return {
     finished,
-    best: minBy(finished, ({ netMs }) => netMs),
+    best: minBy(finished, ({ ms }) => ms),
     bestSplitsMs: sum(bestSplits),
-    bestTransitionsMs: fastest(split.map(({ netMs, splitsMs }) => netMs - sum(splitsMs))),
+    bestTransitionsMs: fastest(split.map(({ ms, splitsMs }) => ms - sum(splitsMs))),
     /** Their loads or base targets are not all the same. */
     isMixed: groupBy(finished, ({ signature }) => signature).size > 1,
   };

@@ -1,16 +1,10 @@
-import {
-  bestFor,
-  breakdownOf,
-  confirmWorkout,
-  exerciseTrend,
-  personalWorkouts,
-  rankingOf,
-  stepsOf,
-  withPersonal,
-  resultOf,
-} from '..';
-import { corrected, people, splitsScript, START_MS } from '../testing';
-import { historyOf, onDay, two } from '../testing/days';
+import { stepsOf } from '../plan/steps';
+import { confirmWorkout } from '../record/revision';
+import { bestLike, historyOf, onDay, two } from '../testing/days';
+import { corrected, people, splitsScript, START_MS } from '../testing/workouts';
+import { rankingOf } from './ranking';
+import { resultOf, resultsInClass } from './result';
+import { exerciseTrend } from './trend';
 
 const [ann, ben] = [{ mark: 'Ann' }, { mark: 'Ben' }];
 const pair = { participants: people('Ann', 'Ben') };
@@ -19,20 +13,18 @@ const apart = gapSec => ({ ...pair, ownPace: { gapSec } });
 test('of equal times the earlier stays the best, of a workout and of an exercise', () => {
   const workouts = [1, 2].map(day => onDay(day, two, splitsScript([60, 60])));
   const history = historyOf(workouts);
-  const subject = { routine: two, step: stepsOf(two)[0], person: people('Me')[0] };
+  const subject = { routine: two, step: stepsOf(two)[0], people: people('Me') };
   const open = ({ id }) => workouts.find(workout => workout.id === id);
-  expect(bestFor(workouts[0], history).id).toBe('day-1');
+  expect(bestLike(workouts[0], history).id).toBe('day-1');
   expect(exerciseTrend(subject, history, open).best.digest.id).toBe('day-1');
 });
 
 test('equal shown times share a place, in the order of their milliseconds', () => {
   const workout = onDay(1, two, [30, ann, ben, 30.2, ben, 0.3, ann], apart(0));
-  expect(rankingOf(workout, []).map(({ place, participant }) => [place, participant.name])).toEqual(
-    [
-      [1, 'Ben'],
-      [1, 'Ann'],
-    ],
-  );
+  expect(rankingOf(workout, []).map(({ place, person }) => [place, person.name])).toEqual([
+    [1, 'Ben'],
+    [1, 'Ann'],
+  ]);
 });
 
 test.each([
@@ -49,15 +41,8 @@ test.each([
 
 test('a confirmation lasts only as long as the times that it was given for', () => {
   const slipped = onDay(1, two, [1, ann, ben, 60, ann, ben], apart(0));
-  const confirmed = [0, 1].reduce(
-    (workout, place) =>
-      withPersonal(workout, confirmWorkout(personalWorkouts(workout)[place], START_MS)),
-    slipped,
-  );
-  const changed = withPersonal(
-    confirmed,
-    corrected(personalWorkouts(confirmed)[0], { '1/e1 phase': '50' }),
-  );
+  const confirmed = confirmWorkout(slipped, [0, 1], START_MS);
+  const changed = corrected(confirmed, { '1/e1 phase': '50' }, { personId: 'Ann' });
   const doubtful = workout =>
     rankingOf(workout, historyOf([workout])).map(({ isDoubtful }) => isDoubtful);
   expect([slipped, confirmed, changed].map(doubtful)).toEqual([
@@ -74,7 +59,7 @@ test('a pause in a start gap delays that start, and is in the class’s total on
     [10, 'pause', 100, 'resume', 50, ann, ben, 60, ann, ben],
     apart(30),
   );
-  const [, late] = personalWorkouts(workout);
-  expect(Date.parse(resultOf(late).startedAt) - START_MS).toBe(130_000);
-  expect([workout, late].map(own => breakdownOf(own).seconds.total)).toEqual([220, 90]);
+  const [, late] = resultsInClass(workout);
+  expect(Date.parse(late.startedAt) - START_MS).toBe(130_000);
+  expect([resultOf(workout), late].map(own => own.breakdown.seconds.total)).toEqual([220, 90]);
 });

@@ -1,8 +1,7 @@
 import { groupBy, sum } from '../collections';
-import type { Workout } from '../formats/schemas';
-import { rulesOf } from '../plan/modes';
 import { demandKey, type Step } from '../plan/steps';
-import { breakdownOf } from '../record/breakdown';
+import { isComparable } from '../record/breakdown';
+import type { Result } from './result';
 
 /** An exercise that was finished more than once. `fadeSeconds` is how much slower (+) the last was than the first. */
 export type Repeat = {
@@ -14,22 +13,18 @@ export type Repeat = {
 };
 
 /** With rounds, each row of the routine is followed by itself; without, equal rows are the repeats. */
-export function repeatsOf(workout: Workout): Repeat[] {
-  const { routine } = workout;
-  if (rulesOf(routine).isCountdown && !routine.isEmom) return [];
-  const done = breakdownOf(workout).splits.filter(
-    ({ status, step }) => status === 'done' && step.kind !== 'rest',
-  );
+export function repeatsOf(result: Result): Repeat[] {
+  const done = result.splits.filter(isComparable);
   const groups = groupBy(
     done,
-    ({ step }) => demandKey(step) + (routine.rounds > 1 ? (step.repeat ?? '') : ''),
+    ({ step }) => demandKey(step) + (step.rounds > 1 ? (step.repeat ?? '') : ''),
   );
   return [...groups].flatMap(([key, splits]) => {
     const [first, last] = [splits[0], splits.at(-1)];
     if (!first || !last || first === last) return [];
     return {
       key,
-      step: routine.rounds > 1 ? first.step : { ...first.step, repeat: undefined },
+      step: first.step.rounds > 1 ? first.step : { ...first.step, repeat: undefined },
       count: splits.length,
       averageSeconds: Math.round(sum(splits.map(({ seconds }) => seconds)) / splits.length),
       fadeSeconds: last.seconds - first.seconds,
@@ -38,8 +33,8 @@ export function repeatsOf(workout: Workout): Repeat[] {
 }
 
 /** Each repeated exercise across the workouts, with a gap where one did not repeat it. */
-export function compareRepeats(workouts: readonly Workout[]) {
-  const columns = workouts.map(repeatsOf);
+export function compareRepeats(results: readonly Result[]) {
+  const columns = results.map(repeatsOf);
   const steps = new Map(columns.flat().map(({ key, step }) => [key, step]));
   return [...steps].map(([key, step]) => ({
     key,

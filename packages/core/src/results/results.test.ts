@@ -1,17 +1,11 @@
-import {
-  compareWorkouts,
-  DAY_MS,
-  daysLeft,
-  deletionAt,
-  digestOf,
-  distributionOf,
-  formatDifference,
-  formatSeconds,
-  isExpired,
-  raceCombinations,
-} from '..';
-import { routineOf, splitsScript, START_MS } from '../testing';
-import { onDay, raceOn, two } from '../testing/days';
+import { daysLeft, deletionAt, isExpired } from '../record/trash';
+import { DAY_MS, formatDifference, formatSeconds } from '../seconds';
+import { compared, onDay, raceOn, two } from '../testing/days';
+import { routineOf, splitsScript, START_MS } from '../testing/workouts';
+import { raceCombinations } from './compare';
+import { digestOf } from './digest';
+import { distributionOf } from './distribution';
+import { resultOf } from './result';
 
 test('times read m:ss, and h:mm:ss from one hour', () => {
   expect([0, 59, 600, 3599, 3600, 36_061].map(formatSeconds)).toEqual([
@@ -35,7 +29,7 @@ describe('a comparison', () => {
       [race, raceOn(2, 100, 50)],
       [raceOn(1, 50, 100), raceOn(2, 100, 50)],
     ];
-    expect(sets.map(set => compareWorkouts(set).refusal)).toEqual([
+    expect(sets.map(set => compared(set).refusal)).toEqual([
       'count',
       'count',
       'modes',
@@ -55,14 +49,14 @@ describe('a comparison', () => {
       routineOf('station', ['WALL  BALLS', 'run', 'Row']),
       splitsScript([45, 50, 30]),
     );
-    const { exercises, won, lost, differs } = compareWorkouts([newer, older]).comparison;
+    const { exercises, won, lost, differs } = compared([newer, older]).comparison;
     expect(exercises.map(({ splits }) => splits.map(split => split?.seconds))).toEqual([
       [60, 50],
       [40, 45],
       [70, undefined],
       [undefined, 30],
     ]);
-    expect([won.step.exercise.name, won.seconds, lost.step.exercise.name, lost.seconds]).toEqual([
+    expect([won.step.item.name, won.seconds, lost.step.item.name, lost.seconds]).toEqual([
       'Run',
       -10,
       'Wall balls',
@@ -74,15 +68,15 @@ describe('a comparison', () => {
   test('an early finish wins no time in what it left out', () => {
     const three = routineOf('station', ['A', 'B', 'C']);
     const full = onDay(1, three, [60, 'next', 60, 'endPhase', 30, 'next', 60, 'next']);
-    const { won, net, transitions } = compareWorkouts([
+    const { won, counted, transitions } = compared([
       full,
       onDay(2, three, [60, 'next', 5, 'finish']),
     ]).comparison;
-    expect([won, net[1], transitions[1]]).toEqual([undefined, { seconds: 65 }, { seconds: 0 }]);
+    expect([won, counted[1], transitions[1]]).toEqual([undefined, { seconds: 65 }, { seconds: 0 }]);
   });
 
   test('transitions can be where most time was lost', () => {
-    const { lost } = compareWorkouts([
+    const { lost } = compared([
       onDay(1, two, splitsScript([60, 60])),
       onDay(2, two, [61, 'endPhase', 30, 'next', 60, 'next']),
     ]).comparison;
@@ -90,7 +84,7 @@ describe('a comparison', () => {
   });
 
   test('a headline is a row of the table', () => {
-    const { won, lost, transitions } = compareWorkouts([
+    const { won, lost, transitions } = compared([
       onDay(1, routineOf('station', ['Run', 'Wall balls']), [
         240,
         'endPhase',
@@ -117,11 +111,11 @@ describe('a comparison', () => {
 
   test('claims no gain where the targets differ', () => {
     const run = value => routineOf('station', [{ name: 'Run', target: { value, unit: 'meters' } }]);
-    const { won, exercises, net } = compareWorkouts([
+    const { won, exercises, counted } = compared([
       onDay(1, run(1000), [250, 'next']),
       onDay(2, run(400), [100, 'next']),
     ]).comparison;
-    expect([won, exercises[0].varies, exercises[0].differences[1], net[1]]).toEqual([
+    expect([won, exercises[0].varies, exercises[0].differences[1], counted[1]]).toEqual([
       undefined,
       true,
       undefined,
@@ -149,11 +143,11 @@ test('100 phases make nine slices and the rest; no time makes none', () => {
     Array.from({ length: 100 }, (_, index) => `E${index}`),
   );
   expect(
-    distributionOf(onDay(1, hundred, splitsScript(Array(100).fill(2)))).map(
+    distributionOf(resultOf(onDay(1, hundred, splitsScript(Array(100).fill(2))))).map(
       ({ seconds }) => seconds,
     ),
   ).toEqual([...Array(9).fill(2), 182]);
-  expect(distributionOf(onDay(1, two, ['finish']))).toEqual([]);
+  expect(distributionOf(resultOf(onDay(1, two, ['finish'])))).toEqual([]);
 });
 
 test.each([

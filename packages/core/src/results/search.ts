@@ -1,8 +1,8 @@
 import { derivedFrom } from '../collections';
 import type { Person } from '../formats/schemas';
 import { nameKey } from '../input/text';
-import { rulesOf } from '../plan/modes';
-import { personKey } from '../plan/people';
+import { hasPerson } from '../plan/people';
+import { isRace } from '../plan/race';
 import type { Digest } from './digest';
 
 /** "Wallballs" finds "Wall balls", and "jose" finds "José". */
@@ -26,15 +26,15 @@ export function searchHistory(history: readonly Digest[], typed: string, names: 
     .filter(Boolean)
     .map(word => ({
       word,
-      keys: names.people.filter(({ name }) => folded(name).startsWith(word)).map(personKey),
+      named: names.people.filter(({ name }) => folded(name).startsWith(word)),
       isInRaces: names.raceExercises.some(name => folded(name).includes(word)),
     }));
   return history.filter(digest =>
     words.every(
-      ({ word, keys, isInRaces }) =>
+      ({ word, named, isInRaces }) =>
         textOf(digest).includes(word) ||
-        (isInRaces && rulesOf(digest).isCourse) ||
-        (keys.length > 0 && digest.people.some(person => keys.includes(personKey(person)))),
+        (isInRaces && isRace(digest)) ||
+        named.some(({ id }) => hasPerson(digest.people, id)),
     ),
   );
 }

@@ -1,6 +1,6 @@
 import { sum } from '../collections';
 import type { LocalStart } from '../formats/schemas';
-import { OWNER_KEY } from '../plan/people';
+import { OWNER_ID } from '../plan/people';
 import { localMsOf } from '../record/revision';
 import { DAY_MS } from '../seconds';
 import { historyOfPerson, type Digest } from './digest';
@@ -24,7 +24,7 @@ export function recentWeeks(history: readonly Digest[], thisWeek: number): Week[
   // A spare week, since the history is in order of instants and not of local dates.
   const end = history.findIndex(digest => weekOf(digest) < thisWeek - WEEKS);
   const recent = end < 0 ? history : history.slice(0, end);
-  const own = historyOfPerson(recent, OWNER_KEY);
+  const own = historyOfPerson(recent, OWNER_ID);
   const counted = own.length > 0 ? own : recent;
   return Array.from({ length: WEEKS }, (_, index) => {
     const digests = counted.filter(digest => weekOf(digest) === thisWeek - WEEKS + 1 + index);

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { parse } from 'valibot';
-import { breakdownOf, distributionOf, sum, workoutSchema } from '..';
-import { people, play, raceOf, routineOf } from '.';
+import { sum } from '../collections';
+import { workoutSchema } from '../formats/schemas';
+import { distributionOf } from '../results/distribution';
+import { resultOf } from '../results/result';
+import { people, play, raceOf, routineOf } from './workouts';
 
 const names = fc.array(fc.constantFrom('A', 'B', 'C'), { minLength: 1, maxLength: 6 });
 const rounds = fc.integer({ min: 1, max: 4 });
@@ -30,7 +33,19 @@ const waits = fc
   .map(ms => ms / 1000);
 
 export const commands = fc.constantFrom(
-  ...['next', 'next', 'next', 'endPhase', 'endPhase', 'undo', 'pause', 'resume', 'resume'],
+  ...[
+    'next',
+    'next',
+    'next',
+    'endPhase',
+    'endPhase',
+    'undo',
+    'undo',
+    'redo',
+    'pause',
+    'resume',
+    'resume',
+  ],
   { mark: 'Ann' },
   { mark: 'Ben' },
 );
@@ -46,9 +61,10 @@ export const played = (routine, script) =>
 const lengthOf = ranges => sum(ranges.map(({ startMs, endMs }) => endMs - startMs));
 
 /** The rules of time, which hold for every workout, corrected or not. */
-export function expectSoundTimes(workout) {
+export function expectSoundTimes(workout, personId) {
   parse(workoutSchema, workout);
-  const { ms, seconds, splits } = breakdownOf(workout);
+  const result = resultOf(workout, personId);
+  const { ms, seconds, splits } = result.breakdown;
   const parts = splits.flatMap(({ part, transition }) => [part ?? [], transition ?? []].flat());
   const manual = parts.flatMap(part => part.manualPauses);
   const unpausedMs = list => lengthOf(list) - lengthOf(list.flatMap(part => part.manualPauses));
@@ -76,13 +92,14 @@ export function expectSoundTimes(workout) {
 
   expect(sum(parts.map(part => part.seconds)) + seconds.manual).toBe(seconds.total);
   expect(
-    seconds.unsplit +
+    sum(splits.map(split => (split.step.covers ? split.seconds : 0))) +
+      seconds.sheet +
       seconds.run +
       seconds.station +
       seconds.work +
       seconds.rest +
       seconds.transition,
   ).toBe(seconds.net);
-  expect(sum(distributionOf(workout).map(share => share.seconds))).toBe(seconds.total);
+  expect(sum(distributionOf(result).map(share => share.seconds))).toBe(seconds.total);
   expect(parts.filter(part => Math.abs(part.seconds * 1000 - part.ms) >= 1000)).toEqual([]);
 }

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { readBackup } from '..';
+import { readBackup } from '../exchange/readBackup';
 
 /** Runs long work to its end. */
 export function resultOfWork(work) {
@@ -19,7 +19,7 @@ export const PLAIN_CSV = {
   number: String,
   heading: column => column,
   term: term => term,
-  whole: 'Whole',
+
   person: ({ name }) => name,
-  phase: ({ kind, exercise }) => (kind === 'rest' ? 'Rest' : exercise.name),
+  phase: ({ kind, item }) => ({ rest: 'Rest', whole: 'Whole' })[kind] ?? item.name,
 };

@@ -1,4 +1,6 @@
-import { breakdownOf, formatMs, type HeartReport, type Workout } from '@tracker/core';
+import type { Breakdown } from '@tracker/core/record/breakdown';
+import type { HeartReport } from '@tracker/core/results/heart';
+import { formatMs } from '@tracker/core/seconds';
 import { palette, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
@@ -11,10 +13,10 @@ const BPM_STEP = 20;
 /** The chart leaves this much above its top rule. */
 const TOP_MARGIN = CHART_HEIGHT / 20;
 
-export function HeartCurve({ workout, report }: { workout: Workout; report: HeartReport }) {
+export function HeartCurve({ breakdown, report }: { breakdown: Breakdown; report: HeartReport }) {
   const { t } = useWords();
   const width = useChartWidth() - AXIS_WIDTH;
-  const { splits, ms } = breakdownOf(workout);
+  const { splits, ms } = breakdown;
   const floor =
     Math.floor((Math.min(...report.curve.flatMap(bpm => bpm ?? [])) - 1) / BPM_STEP) * BPM_STEP;
   const sections = Math.ceil((report.overall.maxBpm - floor) / BPM_STEP);

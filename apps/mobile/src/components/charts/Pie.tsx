@@ -1,4 +1,5 @@
-import { formatSeconds, sum } from '@tracker/core';
+import { sum } from '@tracker/core/collections';
+import { formatSeconds } from '@tracker/core/seconds';
 import { palette, seriesColours, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';

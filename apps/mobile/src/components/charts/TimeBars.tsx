@@ -1,4 +1,5 @@
-import { formatSeconds, sum } from '@tracker/core';
+import { sum } from '@tracker/core/collections';
+import { formatSeconds } from '@tracker/core/seconds';
 import { palette, Text, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';

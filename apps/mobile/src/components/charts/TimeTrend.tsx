@@ -1,4 +1,4 @@
-import { inPages, minBy } from '@tracker/core';
+import { inPages, minBy } from '@tracker/core/collections';
 import { palette, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';

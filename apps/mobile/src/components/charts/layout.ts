@@ -1,4 +1,4 @@
-import { formatSeconds } from '@tracker/core';
+import { formatSeconds } from '@tracker/core/seconds';
 import { FONT_FAMILY, palette } from '@tracker/ui';
 import { useWindowDimensions } from 'react-native';
 

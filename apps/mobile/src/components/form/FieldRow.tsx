@@ -1,4 +1,5 @@
-import { formatSeconds, readTime } from '@tracker/core';
+import { readTime } from '@tracker/core/input/time';
+import { formatSeconds } from '@tracker/core/seconds';
 import { FieldError, Input, Text, type FieldProps } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';

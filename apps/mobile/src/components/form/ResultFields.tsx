@@ -1,4 +1,8 @@
-import { breakdownOf, formatSeconds, resultOf, type Problem, type Workout } from '@tracker/core';
+import type { Workout } from '@tracker/core/formats/schemas';
+import type { Problem } from '@tracker/core/input/text';
+import { logOf } from '@tracker/core/record/revision';
+import { resultOf } from '@tracker/core/results/result';
+import { formatSeconds } from '@tracker/core/seconds';
 import { Button, Field, FieldError, Figure, type FieldProps } from '@tracker/ui';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -45,7 +49,7 @@ export function DateField(
   return (
     <TextField
       field="date"
-      textOf={workout => typedDate(resultOf(workout))}
+      textOf={workout => typedDate(logOf(workout))}
       label={t('correction.date')}
       keyboardType="numbers-and-punctuation"
       {...props}
@@ -76,16 +80,17 @@ export function TransitionsRow(props: Omit<Binding, 'field'> & { testID: string 
 
 type SaveBarProps = {
   store: ResultForm;
-  onSave: () => void;
+  onSave: () => void; /** Whose total it shows. */
+  personId?: string;
   /** One that belongs to no field. */
   otherProblem?: Problem;
   /** The total gets `-total` added, the button `-save`. */
   testID: string;
 };
 
-export function SaveBar({ store, onSave, otherProblem, testID }: SaveBarProps) {
+export function SaveBar({ store, onSave, personId, otherProblem, testID }: SaveBarProps) {
   const { t, problem } = useWords();
-  const total = usePreview(store, workout => breakdownOf(workout).seconds.total);
+  const total = usePreview(store, workout => resultOf(workout, personId).breakdown.seconds.total);
   // Said here too, since the field's own message may be under the keyboard.
   const message = useStore(store, ({ reading, wasRefused }) =>
     problem(otherProblem ?? (wasRefused ? Object.values(reading.problems ?? {})[0] : undefined)),

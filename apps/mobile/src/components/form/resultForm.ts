@@ -1,4 +1,5 @@
-import type { FormReading, Workout } from '@tracker/core';
+import type { Workout } from '@tracker/core/formats/schemas';
+import type { FormReading } from '@tracker/core/input/form';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Inputs } from '@/hooks/useInputs';
 
@@ -27,14 +28,16 @@ type Rules<Draft> = {
 
 /** A store rather than screen state, so that a keystroke renders only the fields that it changes. */
 export function createResultForm<Draft extends Typed>(
-  first: Draft,
+  fresh: Draft,
+  kept: Draft | undefined,
   { read, withText }: Rules<Draft>,
   inputs: Inputs,
 ) {
+  const first = kept ?? fresh;
   const store = createStore<State<Draft>>(() => ({
     draft: first,
     reading: read(first),
-    isEdited: false,
+    isEdited: kept !== undefined,
     wasRefused: false,
   }));
 

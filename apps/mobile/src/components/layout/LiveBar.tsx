@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { Progress } from '@tracker/core';
+import type { Progress } from '@tracker/core/live/progress';
 import { Icon, Text, Touchable } from '@tracker/ui';
 import { View } from 'react-native';
+import { useTotalText } from '@/hooks/useClockText';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { useLive } from '@/stores/live';
-import { useTotalText } from '@/hooks/useClockText';
 
 function TotalClock({ progress }: { progress: Progress }) {
   return (
@@ -34,7 +34,7 @@ export function LiveBar({ className }: { className: string }) {
         <Icon name={progress.pause ? 'pause' : 'interval'} colour="flame-bright" />
         <View className="flex-1">
           <Text variant="label" tone="chalk" numberOfLines={1}>
-            {session.routine.name}
+            {session.name}
           </Text>
           <Text variant="caption" tone="chalk-soft" numberOfLines={1}>
             {t(progress.pause ? 'live.paused' : 'common.backToWorkout')}

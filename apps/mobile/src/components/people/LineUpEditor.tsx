@@ -1,4 +1,6 @@
-import { LIMITS, lineUpOf, peopleKey, personKey, typedRow, withPersonToggled } from '@tracker/core';
+import { inChipOrder, lineUpOf, typedRow, withPersonToggled } from '@tracker/core/draft/lineUp';
+import { LIMITS } from '@tracker/core/limits';
+import { hasPerson, peopleKey } from '@tracker/core/plan/people';
 import { Button, Chip, Disclosure, Divider, Field, FieldError, Note, Toggle } from '@tracker/ui';
 import { View } from 'react-native';
 import { FieldRow } from '@/components/form/FieldRow';
@@ -7,7 +9,7 @@ import { useEverybody } from '@/hooks/useRoster';
 import { dotted, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { usePreferences } from '@/stores/preferences';
-import { type LineUpState } from './useLineUp';
+import type { LineUpState } from './useLineUp';
 
 type Props = { state: LineUpState };
 
@@ -15,15 +17,12 @@ function LastGroup({ state }: Props) {
   const { t } = useWords();
   const everybody = useEverybody();
   const group = usePreferences(preferences => preferences.lastGroup).flatMap(
-    key => everybody.find(person => personKey(person) === key) ?? [],
+    key => everybody.find(person => person.id === key) ?? [],
   );
-  const ownPace = usePreferences(preferences => preferences.lastPace);
+  const pace = usePreferences(preferences => preferences.lastPace);
   if (group.length < 2 || peopleKey(group) === peopleKey(state.participants)) return null;
 
-  function bringBack() {
-    const participants = group.map(person => ({ ...person, id: newId() }));
-    state.change(lineUpOf({ participants, ownPace }, state.roster));
-  }
+  const bringBack = () => state.change(lineUpOf({ people: group, pace }, state.roster));
 
   return (
     <Button
@@ -42,16 +41,18 @@ function PersonChips({ state }: Props) {
   const { t } = useWords();
   const navigation = useAppNavigation();
   const { lineUp, roster, participants, change } = state;
-  const chosen = participants.map(personKey);
+  const chips = inChipOrder(useEverybody(), participants);
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      {useEverybody().map(person => (
+      {chips.map(person => (
         <Chip
-          key={personKey(person)}
+          key={person.id}
           label={person.name}
-          isOn={chosen.includes(personKey(person))}
+          isOn={hasPerson(participants, person.id)}
           testID="person-chip"
-          onPress={() => change(withPersonToggled(lineUp, person, newId(), roster))}
+          onPress={() =>
+            change(withPersonToggled(lineUp, { ...person, rowId: newId() }, chips, roster))
+          }
         />
       ))}
       {roster.people.length > 0 && (
@@ -82,13 +83,13 @@ function NameFields({ state }: Props) {
   function add() {
     if (isFull) return;
     const id = newId();
-    change({ rows: [...rows, { id, name: '' }] });
+    change({ rows: [...rows, { rowId: id, id, name: '' }] });
     inputs.focus(id);
   }
 
   return (
     <>
-      {typedRows.map(({ id, name }, index) => (
+      {typedRows.map(({ rowId: id, name }, index) => (
         <View key={id} className="flex-row items-start gap-1">
           <Field
             ref={inputs.register(id)}
@@ -104,7 +105,9 @@ function NameFields({ state }: Props) {
             error={problem(problems?.[id])}
             onChangeText={typed =>
               change({
-                rows: rows.map(row => (row.id === id ? typedRow(id, typed, state.roster) : row)),
+                rows: rows.map(row =>
+                  row.rowId === id ? typedRow(id, typed, state.roster, newId()) : row,
+                ),
               })
             }
             onSubmitEditing={() =>
@@ -119,7 +122,7 @@ function NameFields({ state }: Props) {
             icon="close"
             label={t('common.removePerson', { number: index + 1 })}
             disabled={rows.length === 1}
-            onPress={() => change({ rows: rows.filter(row => row.id !== id) })}
+            onPress={() => change({ rows: rows.filter(row => row.rowId !== id) })}
           />
         </View>
       ))}
@@ -178,9 +181,9 @@ function Pace({ state: { lineUp, problems, inputs, change } }: Props) {
   );
 }
 
-type LineUpEditorProps = Props & { startsOpen?: boolean };
+type LineUpEditorProps = Props & { title?: string; startsOpen?: boolean };
 
-export function LineUpEditor({ state, startsOpen }: LineUpEditorProps) {
+export function LineUpEditor({ state, title, startsOpen }: LineUpEditorProps) {
   const { t, people } = useWords();
   const { lineUp, roster, participants, offersOwnPace, problems } = state;
   const showsPace = offersOwnPace && participants.length > 1;
@@ -188,7 +191,7 @@ export function LineUpEditor({ state, startsOpen }: LineUpEditorProps) {
   return (
     <Disclosure
       icon="people"
-      title={t('common.whoIsTraining')}
+      title={title ?? t('common.whoIsTraining')}
       caption={dotted(showsPace && lineUp.isOwnPace && t('people.ownPace'), people(participants))}
       startsOpen={startsOpen}
       mustOpen={problems !== undefined}

@@ -1,4 +1,4 @@
-import { personKey, type Person } from '@tracker/core';
+import type { Person } from '@tracker/core/formats/schemas';
 import { Chip } from '@tracker/ui';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
@@ -8,12 +8,12 @@ import { usePreferences } from '@/stores/preferences';
 /** Falls back to everybody when the chosen person's last workout is deleted. */
 export function usePersonFilter(people: readonly Person[]) {
   const [key, setKey] = useState<string>();
-  return [people.some(person => personKey(person) === key) ? key : undefined, setKey] as const;
+  return [people.some(person => person.id === key) ? key : undefined, setKey] as const;
 }
 
 type PersonChoiceProps = {
   people: readonly Person[];
-  /** A `personKey`, or undefined for everybody. */
+  /** A person's id, or undefined for everybody. */
   value: string | undefined;
   onChange: (key: string | undefined) => void;
   offersEverybody?: boolean;
@@ -30,12 +30,11 @@ export function PersonChoice({
 }: PersonChoiceProps) {
   const { t, person: nameOf } = useWords();
   const remembered = usePreferences(preferences => preferences.people);
-  const asNamedNow = (person: Person) =>
-    remembered.find(other => personKey(other) === personKey(person)) ?? person;
+  const asNamedNow = (person: Person) => remembered.find(other => other.id === person.id) ?? person;
   if (people.length < 2) return null;
   const options = [
     ...(offersEverybody ? [{ key: undefined, label: t('people.everybody') }] : []),
-    ...people.map(person => ({ key: personKey(person), label: nameOf(asNamedNow(person)) })),
+    ...people.map(person => ({ key: person.id, label: nameOf(asNamedNow(person)) })),
   ];
   return (
     <ScrollView

@@ -1,27 +1,34 @@
-import { lineUpOf, readLineUp, withRenames, type LineUp } from '@tracker/core';
+import { asOfNow, lineUpOf, readLineUp } from '@tracker/core/draft/lineUp';
+import type { LineUp } from '@tracker/core/formats/draftSchemas';
+import type { Person } from '@tracker/core/formats/schemas';
 import { useState } from 'react';
-import { newId } from '@/device/ids';
 import { useInputs } from '@/hooks/useInputs';
-import { useRoster } from '@/hooks/useRoster';
-import { useWords } from '@/i18n/words';
+import { useOwner, useRoster } from '@/hooks/useRoster';
 
 export type LineUpState = ReturnType<typeof useLineUp>;
 
-/** Who is about to train. Without `first` it is the owner. */
-export function useLineUp(offersOwnPace: boolean, first?: LineUp) {
-  const { t } = useWords();
+type LineUpOptions = {
+  offersOwnPace?: boolean;
+  /** Until it is edited. Without it that is the owner, in the language of the moment. */
+  first?: LineUp;
+  /** As it had been edited before a kill. */
+  kept?: LineUp;
+  /** Those who take part anyway. */
+  others?: readonly Person[];
+};
+
+/** Who trains. */
+export function useLineUp({ offersOwnPace = false, first, kept, others }: LineUpOptions) {
   const roster = useRoster();
-  const [myId] = useState(newId);
-  // Until it is edited, the default follows the language.
-  const [edited, setLineUp] = useState(first);
+  const owner = useOwner();
+  const [edited, setLineUp] = useState(kept);
   const [showsProblems, setShowsProblems] = useState(false);
   const inputs = useInputs();
-  const lineUp = edited
-    ? withRenames(edited, roster)
-    : lineUpOf({ participants: [{ id: myId, name: t('common.me') }] }, roster);
+  const lineUp = asOfNow(edited ?? first ?? lineUpOf({ people: [owner] }, roster), roster);
   const { value, preview, problems } = readLineUp(
     { ...lineUp, isOwnPace: lineUp.isOwnPace && offersOwnPace },
     roster,
+    others,
   );
   return {
     lineUp,
@@ -30,7 +37,7 @@ export function useLineUp(offersOwnPace: boolean, first?: LineUp) {
     offersOwnPace,
     edited,
     /** Those in the list so far, whatever is wrong with it. */
-    participants: preview.participants,
+    participants: preview.people,
     change: (changes: Partial<LineUp>) => setLineUp({ ...lineUp, ...changes }),
     problems: showsProblems ? problems : undefined,
     /** The people and their pace; or undefined, with the reasons shown at their fields. */

@@ -1,4 +1,4 @@
-import { formatDifference } from '@tracker/core';
+import { formatDifference } from '@tracker/core/seconds';
 import { Text, type TextProps } from '@tracker/ui';
 
 /** Seconds against another time. A gain has a colour of its own. */

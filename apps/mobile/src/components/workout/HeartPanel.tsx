@@ -1,15 +1,16 @@
-import type { HeartFigures, HeartReport, Workout } from '@tracker/core';
+import type { HeartFigures, HeartReport } from '@tracker/core/results/heart';
+import type { Result } from '@tracker/core/results/result';
 import { Card, Divider, Figure, Note, Text, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
-import { DASH, useWords } from '@/i18n/words';
-import { HeartCurve } from '../charts/HeartCurve';
 import { useGrowingList } from '@/hooks/useGrowingList';
 import { useHeart } from '@/hooks/useHeart';
+import { DASH, useWords } from '@/i18n/words';
+import { HeartCurve } from '../charts/HeartCurve';
 
 const pair = (figures: HeartFigures | undefined) =>
   figures ? `${figures.avgBpm} / ${figures.maxBpm}` : DASH;
 
-function HeartDetails({ workout, report }: { workout: Workout; report: HeartReport }) {
+function HeartDetails({ result, report }: { result: Result; report: HeartReport }) {
   const { t, stepLabel } = useWords();
   const { overall, hottest, pauses, transitions } = report;
   const { shown, more } = useGrowingList(report.splits);
@@ -23,10 +24,10 @@ function HeartDetails({ workout, report }: { workout: Workout; report: HeartRepo
           testID="heart-maximum"
         />
       </View>
-      <HeartCurve workout={workout} report={report} />
+      <HeartCurve breakdown={result.breakdown} report={report} />
       {hottest && (
         <Note icon="heart" look="accent" testID="heart-hottest">
-          {t('heart.hottest', { name: stepLabel(hottest.split.step, workout.routine) })}
+          {t('heart.hottest', { name: stepLabel(hottest.split.step) })}
         </Note>
       )}
       <Text variant="overline" tone="ink-faint" className="text-right">
@@ -36,7 +37,7 @@ function HeartDetails({ workout, report }: { workout: Workout; report: HeartRepo
       {shown.map(row => (
         <ValueRow
           key={row.split.step.index}
-          label={stepLabel(row.split.step, workout.routine)}
+          label={stepLabel(row.split.step)}
           value={pair(row.figures)}
           isAccent={row === hottest}
           testID="heart-phase"
@@ -45,7 +46,7 @@ function HeartDetails({ workout, report }: { workout: Workout; report: HeartRepo
       {more}
       {transitions && (
         <ValueRow
-          label={t(workout.routine.isEmom ? 'workout.rest' : 'heart.transitions')}
+          label={t('heart.transitions')}
           value={pair(transitions)}
           testID="heart-transitions"
         />
@@ -55,18 +56,18 @@ function HeartDetails({ workout, report }: { workout: Workout; report: HeartRepo
   );
 }
 
-export function HeartPanel({ workout }: { workout: Workout }) {
+export function HeartPanel({ result }: { result: Result }) {
   const { t } = useWords();
-  const heart = useHeart(workout);
+  const heart = useHeart(result);
   if (!heart) return null;
   return (
     <Card
       title={t('heart.title')}
-      caption={workout.participants.length > 1 ? t('heart.owner') : undefined}
+      caption={result.people.length > 1 ? t('heart.owner') : undefined}
       testID="heart-panel"
     >
       {heart.report ? (
-        <HeartDetails workout={workout} report={heart.report} />
+        <HeartDetails result={result} report={heart.report} />
       ) : (
         <Text tone="ink-soft">{t(heart.hasFailed ? 'heart.failed' : 'heart.noData')}</Text>
       )}

@@ -1,4 +1,6 @@
-import { percentOfTarget, rowKey, type Result, type Routine } from '@tracker/core';
+import type { Log, Routine } from '@tracker/core/formats/schemas';
+import { percentOfTarget, rowKey } from '@tracker/core/live/roundValues';
+import { exercisesOf } from '@tracker/core/plan/routine';
 import { Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { DASH, dotted, useWords } from '@/i18n/words';
@@ -6,7 +8,7 @@ import { DASH, dotted, useWords } from '@/i18n/words';
 type RoundValuesProps = {
   routine: Routine;
   participantId: string;
-  values: Result['values'];
+  values: Log['values'];
   firstRound?: number;
   lastRound: number;
 };
@@ -20,7 +22,7 @@ export function RoundValues({
   lastRound,
 }: RoundValuesProps) {
   const { t, number, target } = useWords();
-  return routine.exercises.map((exercise, column) => (
+  return exercisesOf(routine).map((exercise, column) => (
     <View key={exercise.id} className="gap-1">
       <Text variant="label">
         {dotted(

@@ -1,4 +1,7 @@
-import { LIMITS, SCALING_PRESETS, scalingKey, type Scaling } from '@tracker/core';
+import { SCALING_PRESETS } from '@tracker/core/draft/presets';
+import type { Scaling } from '@tracker/core/formats/schemas';
+import { LIMITS } from '@tracker/core/limits';
+import { scalingKey } from '@tracker/core/plan/race';
 import { Choice, StepSlider } from '@tracker/ui';
 import { useWords } from '@/i18n/words';
 

@@ -1,30 +1,23 @@
-import {
-  formatMs,
-  formatSeconds,
-  isBest,
-  isOwnerAlone,
-  rulesOf,
-  standingOf,
-  wholeSeconds,
-  type Digest,
-} from '@tracker/core';
+import { isOwnerAlone } from '@tracker/core/plan/people';
+import { isRace } from '@tracker/core/plan/race';
+import { isBest, standingOf } from '@tracker/core/results/bests';
+import type { Digest } from '@tracker/core/results/digest';
 import { Icon, IconTile, Text } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDigests } from '@/hooks/useDigests';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted, timeOrDash, useWords } from '@/i18n/words';
 
 /** The cells of a workout's row in any list. `leading` takes the place of the mode's icon. */
 export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: ReactNode }) {
   const { t, weekday, people, earlyEnd } = useWords();
   const digests = useDigests();
-  const { isDoubtful } = standingOf(digest.id, digests);
+  const { isDoubtful } = standingOf(digest, digests);
   const isMarked = isBest(digest, digests);
-  // Bests leave it out, so a longer total can be the best.
-  const pausedSeconds = wholeSeconds(digest.totalMs) - wholeSeconds(digest.netMs);
+
   const details = dotted(
-    rulesOf(digest).isCourse && t('workout.shortScaling', digest),
-    isMarked && pausedSeconds > 0 && t('workout.pausedFor', { time: formatSeconds(pausedSeconds) }),
+    isRace(digest) && t('workout.shortScaling', digest),
+
     digest.isEntered && t('workout.entered'),
     digest.isCorrected && t('workout.corrected'),
     !isOwnerAlone(digest.people) && people(digest.people),
@@ -46,7 +39,7 @@ export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: Rea
       </View>
       <View className="items-end">
         <Text variant="dialog" tabular testID="row-time">
-          {formatMs(digest.totalMs)}
+          {timeOrDash(digest.ms)}
         </Text>
         {isMarked && <BestMark />}
       </View>

@@ -1,4 +1,4 @@
-import { backupIn, resultOfWork } from '@tracker/core/src/testing/exchange';
+import { backupIn, resultOfWork } from '@tracker/core/testing/exchange';
 import { exportBackup } from '../exports';
 import { restore } from '../restore';
 

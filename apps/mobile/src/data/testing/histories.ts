@@ -1,4 +1,4 @@
-import { play, routineOf, splitsScript, START_MS } from '@tracker/core/src/testing';
+import { play, routineOf, splitsScript, START_MS } from '@tracker/core/testing/workouts';
 import { launchOn, memoryDisk } from './memoryDisk';
 
 export const routine = routineOf('station', ['A', 'B']);

@@ -1,5 +1,5 @@
-import { progressOf } from '@tracker/core';
-import { idSource } from '@tracker/core/src/testing';
+import { openSpanOf, progressOf } from '@tracker/core/live/progress';
+import { idSource } from '@tracker/core/testing/workouts';
 import { createDatabase } from '../database';
 
 /** Storage in memory. Once `writesLeft` runs out, every write throws, as on a full disk. */
@@ -66,7 +66,7 @@ export function launchOn(disk, options = {}) {
       if (live?.id === session.id) sessions.update(live, session, session.checkpoint);
       else sessions.begin(session);
       const progress = progressOf(session, session.checkpoint.at);
-      live = progress.open && session;
+      live = openSpanOf(progress) && session;
       if (live) return undefined;
       database.complete(session, progress);
       return read(session.id);

@@ -1,4 +1,5 @@
-import { bestCovered, groupBy, type HeartSample } from '@tracker/core';
+import { groupBy } from '@tracker/core/collections';
+import { bestCovered, type HeartSample } from '@tracker/core/results/heart';
 import {
   getGrantedPermissions,
   getSdkStatus,

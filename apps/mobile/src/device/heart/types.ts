@@ -1,4 +1,4 @@
-import type { HeartSample } from '@tracker/core';
+import type { HeartSample } from '@tracker/core/results/heart';
 
 export type HeartAccess = 'granted' | 'denied' | 'unavailable';
 

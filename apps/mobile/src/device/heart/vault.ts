@@ -1,4 +1,4 @@
-import type { HeartSample } from '@tracker/core';
+import type { HeartSample } from '@tracker/core/results/heart';
 import { seal, unseal } from './cipher';
 import { heartFiles } from './files';
 

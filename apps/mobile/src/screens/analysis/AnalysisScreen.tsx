@@ -1,26 +1,25 @@
 import type { RouteProp } from '@react-navigation/native';
+import { withFirst } from '@tracker/core/collections';
+import type { Mode } from '@tracker/core/formats/schemas';
+import { hasPerson } from '@tracker/core/plan/people';
+import { isRace, scalingKey } from '@tracker/core/plan/race';
+import { COMPARE_COUNT, compareRefusal, raceCombinations } from '@tracker/core/results/compare';
 import {
-  COMPARE_COUNT,
-  compareRefusal,
+  addressOf,
   historyOfPerson,
+  lanesIn,
   peopleIn,
-  raceCombinations,
-  recordIdOf,
-  resultsIn,
-  rulesOf,
-  scalingKey,
-  withFirst,
   type Digest,
-  type Mode,
-} from '@tracker/core';
+} from '@tracker/core/results/digest';
+import type { Address } from '@tracker/core/results/result';
 import { Button, Choice, EmptyBox, Icon, Overline, PressableCard, Text } from '@tracker/ui';
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View, type FlatList, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ModeChoice } from '@/components/workout/ModeChoice';
 import { ListBody } from '@/components/layout/ListBody';
 import { TabScreen } from '@/components/layout/Screen';
 import { PersonChoice, usePersonFilter } from '@/components/people/PersonChoice';
+import { ModeChoice } from '@/components/workout/ModeChoice';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useDigests } from '@/hooks/useDigests';
 import { useWords } from '@/i18n/words';
@@ -28,7 +27,9 @@ import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
 import { RaceProgress } from './RaceProgress';
 
 /** Without a mode, that of the latest workout is shown. `firstId` leads the list, to be in view. */
-type Selection = { mode?: Mode; combination?: string; ids: string[]; firstId?: string };
+type Selection = { mode?: Mode; combination?: string; addresses: Address[]; firstId?: string };
+
+const rowKeyOf = (digest: Digest) => JSON.stringify(addressOf(digest));
 
 /** The screen's bars and two rows: the header gives up what a preselected workout needs to be in view. */
 const BESIDES_HEADER = 400;
@@ -106,19 +107,21 @@ function useSelection(
   params: TabRoutes['Analysis'],
   onArrival: () => void,
 ) {
-  const [selection, setSelection] = useState<Selection>({ ids: [] });
+  const [selection, setSelection] = useState<Selection>({ addresses: [] });
   const [seenParams, setSeenParams] = useState<typeof params>();
   if (params !== seenParams) {
     setSeenParams(params);
     onArrival();
-    const first = resultsIn(history).find(({ id }) =>
-      [id, recordIdOf(id)].includes(params?.workoutId ?? ''),
+    const first = lanesIn(history).find(
+      ({ id, people }) =>
+        id === params?.workoutId &&
+        (params.personId === undefined || hasPerson(people, params.personId)),
     );
     if (first)
       setSelection({
         mode: first.mode,
         combination: scalingKey(first),
-        ids: [first.id],
+        addresses: [addressOf(first)],
         firstId: first.id,
       });
   }
@@ -131,21 +134,23 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
   const history = useDigests();
   const people = peopleIn(history);
   const [person, setPerson] = usePersonFilter(people);
-  const digests = person === undefined ? resultsIn(history) : historyOfPerson(history, person);
+  const digests = person === undefined ? lanesIn(history) : historyOfPerson(history, person);
   const [selection, setSelection] = useSelection(history, route.params, () => setPerson(undefined));
-  const { combination, ids, firstId } = selection;
+  const { combination, addresses, firstId } = selection;
   const list = useRef<FlatList<Digest>>(null);
   const revealedId = useRef<string>(undefined);
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const mode = selection.mode ?? digests[0]?.mode ?? 'station';
 
-  const { isCourse } = rulesOf({ mode });
+  const isCourse = isRace({ mode });
   const ofMode = digests.filter(digest => digest.mode === mode);
   const candidates = isCourse
     ? ofMode.filter(digest => scalingKey(digest) === combination)
     : ofMode;
-  const chosen = candidates.filter(({ id }) => ids.includes(id));
+  const chosen = candidates.filter(({ id, personId }) =>
+    addresses.some(other => other.workoutId === id && other.personId === personId),
+  );
   const awaitsCombination = candidates.length === 0 && ofMode.length >= COMPARE_COUNT.min;
   const hasEnough = candidates.length >= COMPARE_COUNT.min;
 
@@ -154,7 +159,7 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
     const next = chosen.includes(digest)
       ? chosen.filter(other => other !== digest)
       : [...chosen, digest];
-    setSelection({ ...selection, mode, ids: next.map(({ id }) => id) });
+    setSelection({ ...selection, mode, addresses: next.map(addressOf) });
   }
 
   function revealFirst({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -170,7 +175,7 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
     <View key={firstId} className="gap-2 pb-1.5" onLayout={revealFirst}>
       <ModeChoice
         value={mode}
-        onChange={next => setSelection({ mode: next, ids: [] })}
+        onChange={next => setSelection({ mode: next, addresses: [] })}
         testID="analysis-mode"
       />
       <PersonChoice
@@ -184,7 +189,7 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
         <Combinations
           digests={ofMode}
           value={combination}
-          onChange={key => setSelection({ mode, combination: key, ids: [] })}
+          onChange={key => setSelection({ mode, combination: key, addresses: [] })}
         />
       )}
       {isCourse && candidates.length > 0 && (
@@ -201,13 +206,14 @@ export function AnalysisScreen({ route }: { route: RouteProp<TabRoutes, 'Analysi
       }
       disabled={compareRefusal(chosen) !== undefined}
       testID="analysis-compare"
-      onPress={() => navigation.navigate('Comparison', { workoutIds: chosen.map(({ id }) => id) })}
+      onPress={() => navigation.navigate('Comparison', { addresses: chosen.map(addressOf) })}
     />
   );
   return (
     <TabScreen title={t('common.analysis')} caption={t('analysis.caption')} footer={footer}>
       <ListBody
         ref={list}
+        keyExtractor={rowKeyOf}
         data={hasEnough ? withFirst(candidates, ({ id }) => id === firstId) : []}
         renderItem={({ item }) => {
           const isChosen = chosen.includes(item);

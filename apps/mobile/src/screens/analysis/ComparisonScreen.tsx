@@ -1,43 +1,42 @@
+import type { Workout } from '@tracker/core/formats/schemas';
+import { isOwnerAlone } from '@tracker/core/plan/people';
+import { isRace } from '@tracker/core/plan/race';
+import { standingAt } from '@tracker/core/results/bests';
 import {
-  breakdownOf,
-  compareWorkouts,
-  formatDifference,
-  isOwnerAlone,
-  resultOf,
-  resultsIn,
-  rulesOf,
-  standingOf,
+  compareResults,
   stationsUnlike,
   type Comparison,
   type Swing,
-  type Workout,
-} from '@tracker/core';
+} from '@tracker/core/results/compare';
+import { digestAt } from '@tracker/core/results/digest';
+import type { Result } from '@tracker/core/results/result';
+import { formatDifference } from '@tracker/core/seconds';
 import { Card, Choice, EmptyBox, HeroCard, Text } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { TimeBars } from '@/components/charts/TimeBars';
-import { HeartPanel } from '@/components/workout/HeartPanel';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
+import { HeartPanel } from '@/components/workout/HeartPanel';
 import { useDigests } from '@/hooks/useDigests';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted, timeOrDash, useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
-import { openWorkout } from '@/stores/history';
+import { openResult } from '@/stores/history';
 import { columnLabels, inOneLine } from './columnLabels';
 import { DistributionPie } from './DistributionPie';
 import { RepeatTable, SplitTable } from './SplitTable';
 
 type Props = { comparison: Comparison; labels: readonly string[] };
 
-function Entrants({ comparison: { workouts, differs }, labels }: Props) {
+function Entrants({ comparison: { results, differs }, labels }: Props) {
   const { t, moment, stepName, stepDemand, people, earlyEnd } = useWords();
   const digests = useDigests();
-  const [oldest] = workouts;
-  const namesPeople = workouts.some(({ participants }) => !isOwnerAlone(participants));
+  const [oldest] = results;
+  const namesPeople = results.some(result => !isOwnerAlone(result.people));
 
   function describeDifference({ routine }: Workout): string {
     const first = inOneLine(labels[0]);
-    if (!rulesOf(routine).isCourse || !oldest) return t('analysis.differs', { first });
-    const stations = stationsUnlike(routine, oldest.routine).map(step =>
+    if (!isRace(routine) || !oldest) return t('analysis.differs', { first });
+    const stations = stationsUnlike(routine, oldest.workout.routine).map(step =>
       dotted(stepName(step), stepDemand(step)),
     );
     return `${t('analysis.differsRace', { first })}: ${stations.join(', ')}`;
@@ -45,15 +44,15 @@ function Entrants({ comparison: { workouts, differs }, labels }: Props) {
 
   return (
     <Card>
-      {workouts.map((workout, column) => {
-        const result = resultOf(workout);
+      {results.map((result, column) => {
+        const { workout } = result;
         const caveat = dotted(
-          earlyEnd(breakdownOf(workout)),
-          standingOf(workout.id, digests).isDoubtful && t('workout.doubtful'),
+          earlyEnd(result),
+          standingAt(result, digests).isDoubtful && t('workout.doubtful'),
           differs[column] && describeDifference(workout),
         );
         return (
-          <View key={workout.id} className="flex-row gap-3" testID="compared-workout">
+          <View key={column} className="flex-row gap-3" testID="compared-workout">
             <Text variant="label" tabular className="min-w-14 pt-0.5">
               {labels[column]}
             </Text>
@@ -61,10 +60,10 @@ function Entrants({ comparison: { workouts, differs }, labels }: Props) {
               <Text>{result.name}</Text>
               <Text variant="caption" tone="ink-faint">
                 {dotted(
-                  namesPeople && people(workout.participants),
+                  namesPeople && people(result.people),
                   moment(result, workout),
                   workout.isEntered && t('workout.entered'),
-                  workout.correction && t('workout.corrected'),
+                  result.isCorrected && t('workout.corrected'),
                 )}
               </Text>
               {caveat !== '' && (
@@ -73,6 +72,9 @@ function Entrants({ comparison: { workouts, differs }, labels }: Props) {
                 </Text>
               )}
             </View>
+            <Text variant="heading" tabular testID="compared-result">
+              {timeOrDash(result.ms)}
+            </Text>
           </View>
         );
       })}
@@ -80,19 +82,19 @@ function Entrants({ comparison: { workouts, differs }, labels }: Props) {
   );
 }
 
-function Swings({ comparison, labels, newest }: Props & { newest: Workout }) {
-  const { t, stepLabel, scaling, between } = useWords();
-  const { routine } = newest;
+function Swings({ comparison, labels, newest }: Props & { newest: Result }) {
+  const { t, stepLabel, scaling } = useWords();
+  const { routine } = newest.workout;
   const describe = (swing: Swing | undefined) =>
     swing
-      ? `${swing.step ? stepLabel(swing.step, comparison) : between(routine, 'transitions')} ${formatDifference(swing.seconds)}`
+      ? `${swing.step ? stepLabel(swing.step, comparison.rounds) : t('workout.transitions')} ${formatDifference(swing.seconds)}`
       : t('analysis.nowhere');
   return (
     <HeroCard>
       <Text variant="label" tone="flame-bright">
         {dotted(
           t('analysis.against', { last: inOneLine(labels.at(-1)), first: inOneLine(labels[0]) }),
-          rulesOf(routine).isCourse && scaling(routine),
+          isRace(routine) && scaling(routine),
         )}
       </Text>
       {(['won', 'lost'] as const).map(side => (
@@ -113,26 +115,26 @@ function Swings({ comparison, labels, newest }: Props & { newest: Workout }) {
   );
 }
 
-function OneWorkout({ comparison: { workouts }, labels }: Props) {
+function OneWorkout({ comparison: { results }, labels }: Props) {
   const { t } = useWords();
-  const [shownId, setShownId] = useState(workouts.at(-1)?.id);
-  const shown = workouts.find(({ id }) => id === shownId);
+  const [shownColumn, setShownColumn] = useState(String(results.length - 1));
+  const shown = results[Number(shownColumn)];
   if (!shown) return null;
   return (
     <>
       <Card title={t('analysis.distribution')}>
         <Choice
           label={t('analysis.shown')}
-          options={workouts.map(({ id }, column) => ({
-            value: id,
-            label: inOneLine(labels[column]),
+          options={labels.map((label, column) => ({
+            value: String(column),
+            label: inOneLine(label),
           }))}
-          value={shownId}
-          onChange={setShownId}
+          value={shownColumn}
+          onChange={setShownColumn}
         />
-        <DistributionPie workout={shown} />
+        <DistributionPie result={shown} />
       </Card>
-      <HeartPanel workout={shown} />
+      <HeartPanel result={shown} />
     </>
   );
 }
@@ -140,11 +142,11 @@ function OneWorkout({ comparison: { workouts }, labels }: Props) {
 function Charts({ comparison }: { comparison: Comparison }) {
   const words = useWords();
   const { t } = words;
-  const { workouts } = comparison;
-  const labels = columnLabels(words, workouts);
+  const { results } = comparison;
+  const labels = columnLabels(words, results);
   const props = { comparison, labels };
-  const newest = workouts.at(-1);
-  const totals = workouts.map(workout => breakdownOf(workout).seconds);
+  const newest = results.at(-1);
+  const totals = results.map(({ breakdown }) => breakdown.seconds);
   return (
     <>
       {newest && <Swings {...props} newest={newest} />}
@@ -176,10 +178,9 @@ function Charts({ comparison }: { comparison: Comparison }) {
 
 export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
   const { t } = useWords();
-  const { workoutIds } = route.params;
-  const chosen = resultsIn(useDigests()).filter(({ id }) => workoutIds.includes(id));
-  const { comparison, refusal } = compareWorkouts(
-    chosen.flatMap(digest => openWorkout(digest) ?? []),
+  const history = useDigests();
+  const { comparison, refusal } = compareResults(
+    route.params.addresses.flatMap(address => openResult(digestAt(address, history)) ?? []),
   );
   return (
     <PushedScreen title={t('analysis.title')}>

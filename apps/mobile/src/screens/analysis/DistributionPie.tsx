@@ -1,4 +1,5 @@
-import { distributionOf, type Share, type Workout } from '@tracker/core';
+import { distributionOf, type Share } from '@tracker/core/results/distribution';
+import type { Result } from '@tracker/core/results/result';
 import { Text } from '@tracker/ui';
 import { Pie } from '@/components/charts/Pie';
 import { useWords } from '@/i18n/words';
@@ -6,16 +7,17 @@ import { useWords } from '@/i18n/words';
 const KEYS = {
   other: 'analysis.other',
   rest: 'workout.rest',
+  transition: 'workout.transitions',
+  sheet: 'workout.sheet',
   manual: 'workout.manual',
 } as const;
 
-export function DistributionPie({ workout }: { workout: Workout }) {
-  const { t, exerciseName, between } = useWords();
-  const shares = distributionOf(workout);
+export function DistributionPie({ result }: { result: Result }) {
+  const { t, exerciseName } = useWords();
+  const shares = distributionOf(result);
   if (shares.length === 0) return <Text tone="ink-soft">{t('analysis.noTime')}</Text>;
 
   function nameOf(of: Share['of']): string {
-    if (of === 'transition') return between(workout.routine, 'transitions');
     return typeof of === 'string' ? t(KEYS[of]) : exerciseName(of);
   }
 

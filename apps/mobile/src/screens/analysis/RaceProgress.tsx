@@ -1,14 +1,8 @@
-import {
-  formatDifference,
-  formatMs,
-  formatSeconds,
-  isOwnerAlone,
-  plannedTotal,
-  raceProgress,
-  splitPlanOf,
-  wholeSeconds,
-  type Digest,
-} from '@tracker/core';
+import { plannedTotal, splitPlanOf } from '@tracker/core/plan/goal';
+import { isOwnerAlone } from '@tracker/core/plan/people';
+import type { Digest } from '@tracker/core/results/digest';
+import { raceProgress } from '@tracker/core/results/raceReview';
+import { formatDifference, formatMs, formatSeconds, wholeSeconds } from '@tracker/core/seconds';
 import { Disclosure, Note, ValueRow } from '@tracker/ui';
 import { TimeTrend } from '@/components/charts/TimeTrend';
 import { useDigests } from '@/hooks/useDigests';
@@ -34,7 +28,7 @@ function Figures({ races }: { races: readonly Digest[] }) {
       {first !== latest && (
         <TimeTrend
           points={finished
-            .map(race => ({ seconds: race.netMs / 1000, isBest: race === best }))
+            .map(race => ({ seconds: race.ms / 1000, isBest: race === best }))
             .reverse()}
           from={day(first)}
           to={day(latest)}
@@ -51,13 +45,13 @@ function Figures({ races }: { races: readonly Digest[] }) {
           />
           <ValueRow
             label={t('goal.latestAgainst')}
-            value={formatDifference(wholeSeconds(latest.netMs) - goalSeconds)}
+            value={formatDifference(wholeSeconds(latest.ms) - goalSeconds)}
             testID="progress-gap"
           />
         </>
       )}
       {best && (
-        <ValueRow label={t('workout.best')} value={formatMs(best.netMs)} testID="progress-best" />
+        <ValueRow label={t('workout.best')} value={formatMs(best.ms)} testID="progress-best" />
       )}
       {bestSplitsMs > 0 && (
         <>

@@ -1,11 +1,7 @@
-import {
-  compareRepeats,
-  formatSeconds,
-  type ComparedExercise,
-  type ComparedTotal,
-  type Comparison,
-  type Split,
-} from '@tracker/core';
+import type { Split } from '@tracker/core/record/breakdown';
+import type { ComparedExercise, ComparedTotal, Comparison } from '@tracker/core/results/compare';
+import { compareRepeats } from '@tracker/core/results/repeats';
+import { formatSeconds } from '@tracker/core/seconds';
 import { Card, Icon, Text, Touchable } from '@tracker/ui';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
@@ -19,7 +15,7 @@ const ROWS_PER_HEADER = 8;
 
 /** The time of a phase that was cut short is no result, and stands in brackets. */
 function figureOf(split: Split | undefined): string {
-  if (!split?.part) return DASH;
+  if (!split?.part || split.status === 'unmarked') return DASH;
   const time = formatSeconds(split.seconds);
   return split.status === 'cut' ? `(${time})` : time;
 }
@@ -81,7 +77,7 @@ function ExerciseLine({
         <View className="flex-row items-center gap-2">
           <Text variant="label" className="flex-1">
             {dotted(
-              stepLabel(step, { rounds }),
+              stepLabel(step, rounds),
               isSkipped ? t('workout.skipped') : !varies && stepDemand(step),
             )}
           </Text>
@@ -121,16 +117,20 @@ function TotalLine({ label, total }: { label: string; total: ComparedTotal }) {
       <Text variant="label">{label}</Text>
       <View className="flex-row">
         {total.map(({ seconds, difference }, column) => (
-          <Cell key={column} figure={formatSeconds(seconds)} difference={difference} />
+          <Cell
+            key={column}
+            figure={seconds === undefined ? DASH : formatSeconds(seconds)}
+            difference={difference}
+          />
         ))}
       </View>
     </View>
   );
 }
 
-export function RepeatTable({ comparison: { workouts }, labels }: TableProps) {
+export function RepeatTable({ comparison: { results }, labels }: TableProps) {
   const { t, numberedName, stepDemand } = useWords();
-  const rows = compareRepeats(workouts);
+  const rows = compareRepeats(results);
   if (rows.length === 0) return null;
   return (
     <Card title={t('summary.repeats')} caption={t('summary.repeatsHint')}>
@@ -155,10 +155,10 @@ export function RepeatTable({ comparison: { workouts }, labels }: TableProps) {
 }
 
 export function SplitTable({ comparison, labels }: TableProps) {
-  const { workouts, rounds, exercises, transitions, net } = comparison;
-  const { t, between } = useWords();
+  const { rounds, exercises, transitions, counted } = comparison;
+  const { t } = useWords();
   const { shown, more } = useGrowingList(exercises);
-  const [oldest] = workouts;
+
   return (
     <Card
       title={t('analysis.splits')}
@@ -172,10 +172,8 @@ export function SplitTable({ comparison, labels }: TableProps) {
           </Fragment>
         ))}
         {more}
-        {transitions && oldest && (
-          <TotalLine label={between(oldest.routine, 'transitions')} total={transitions} />
-        )}
-        <TotalLine label={`${t('workout.total')} ${t('summary.withoutManual')}`} total={net} />
+        {transitions && <TotalLine label={t('workout.transitions')} total={transitions} />}
+        <TotalLine label={t('workout.result')} total={counted} />
       </View>
     </Card>
   );

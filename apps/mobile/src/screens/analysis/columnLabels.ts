@@ -1,4 +1,6 @@
-import { groupBy, resultOf, shortNames, type Workout } from '@tracker/core';
+import { groupBy } from '@tracker/core/collections';
+import { shortNames } from '@tracker/core/plan/shortNames';
+import type { Result } from '@tracker/core/results/result';
 import type { Words } from '@/i18n/words';
 
 const NAME_LETTERS = 7;
@@ -6,16 +8,15 @@ const NAME_LETTERS = 7;
 /** A short name for each workout: its date, and below that as much as it takes to tell them apart. */
 export function columnLabels(
   { day, shortDay, year, timeOfDay, people }: Words,
-  workouts: readonly Workout[],
+  results: readonly Result[],
 ) {
-  const starts = workouts.map(resultOf);
-  const spansYears = groupBy(starts, year).size > 1;
-  const names = workouts.map(({ participants }) => people(participants));
+  const spansYears = groupBy(results, year).size > 1;
+  const names = results.map(result => people(result.people));
   const distinctNames = [...new Set(names)];
   const short = shortNames(distinctNames, NAME_LETTERS);
   const sharesDay =
-    new Set(starts.map((start, column) => day(start) + names[column])).size < starts.length;
-  const labels = starts.map((start, column) =>
+    new Set(results.map((start, column) => day(start) + names[column])).size < results.length;
+  const labels = results.map((start, column) =>
     [
       shortDay(start),
       spansYears && year(start),

@@ -1,4 +1,6 @@
-import { readDraft, rulesOf } from '@tracker/core';
+import { readDraft } from '@tracker/core/draft/draft';
+import { FORMS } from '@tracker/core/draft/forms';
+import { isRace } from '@tracker/core/plan/race';
 import { Button, Card, Field, FieldError, Note, type FieldProps } from '@tracker/ui';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -76,7 +78,7 @@ export function BuilderScreen(props: ScreenProps<'Builder'>) {
   const { t } = useWords();
   const { store, people, isTemplate, start, save } = useBuilder(props);
   const mode = useStore(store, ({ draft }) => draft.mode);
-  const { isCourse, isCountdown, mostRounds } = rulesOf({ mode });
+  const { isTimed, mostRounds } = FORMS[mode];
 
   const footer = (
     <>
@@ -108,14 +110,14 @@ export function BuilderScreen(props: ScreenProps<'Builder'>) {
     <>
       <Card>
         <NameAndRounds store={store} hasRounds={mostRounds > 1} />
-        {isCountdown && <IntervalTiming store={store} />}
+        {isTimed && <IntervalTiming store={store} />}
       </Card>
       <LineUpEditor state={people} />
     </>
   );
   return (
     <PushedScreen title={t(isTemplate ? 'builder.editTitle' : 'builder.title')} footer={footer}>
-      {isCourse ? (
+      {isRace({ mode }) ? (
         <RaceSetup store={store} header={lead} footer={details} />
       ) : (
         <ExerciseList

@@ -1,4 +1,6 @@
-import { LIMITS, moveRow, type Exercise } from '@tracker/core';
+import { moveRow } from '@tracker/core/draft/edits';
+import type { Item } from '@tracker/core/formats/schemas';
+import { LIMITS } from '@tracker/core/limits';
 import { Button, Note, Overline } from '@tracker/ui';
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type FlatList } from 'react-native';
@@ -37,7 +39,7 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
     addRow(store);
   }
 
-  function suggest(exercise: Exercise, completesTyping: boolean) {
+  function suggest(exercise: Item, completesTyping: boolean) {
     const count = store.rows().length;
     applySuggestion(store, exercise, completesTyping);
     followsEnd.current = store.rows().length > count;

@@ -1,4 +1,5 @@
-import { duplicateRow, isFull, moveRow, rulesOf, withKind, withNextUnit } from '@tracker/core';
+import { duplicateRow, isFull, moveRow, withKind, withNextUnit } from '@tracker/core/draft/edits';
+import { FORMS } from '@tracker/core/draft/forms';
 import { Button, Icon, Text, Touchable } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { newId } from '@/device/ids';
-import { useWords, DASH } from '@/i18n/words';
+import { DASH, useWords } from '@/i18n/words';
 import type { DraftStore } from './draftStore';
 import { editRow, submitName } from './rowActions';
 import { RowErrors, RowInput } from './RowInput';
@@ -174,7 +175,7 @@ export function ExerciseRow({ store, rowId, index }: RowProps) {
   const row = { store, rowId, index };
   const number = index + 1;
   const name = t('builder.exercise', { number });
-  const isTimed = useStore(store, ({ draft }) => rulesOf(draft).isCountdown);
+  const isTimed = useStore(store, ({ draft }) => FORMS[draft.mode].isTimed);
   const [showsTools, setShowsTools] = useState(false);
   return (
     <View

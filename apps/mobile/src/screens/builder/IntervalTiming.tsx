@@ -1,7 +1,9 @@
-import { formatMs, plannedMs, readDraft, timingPresetOf } from '@tracker/core';
+import { fieldOf, readDraft } from '@tracker/core/draft/draft';
+import { timingPresetOf } from '@tracker/core/draft/presets';
+import { fixedLengthMs } from '@tracker/core/plan/routine';
 import { Choice, Text, ValueRow } from '@tracker/ui';
 import { useStore } from 'zustand';
-import { useWords, DASH } from '@/i18n/words';
+import { DASH, timeOrDash, useWords } from '@/i18n/words';
 import type { DraftStore } from './draftStore';
 
 const PRESETS = ['ownTiming', 'tabata', 'emom'] as const;
@@ -12,10 +14,10 @@ export function IntervalTiming({ store }: { store: DraftStore }) {
   const preset = useStore(store, ({ draft }) => timingPresetOf(draft));
   const length = useStore(store, ({ draft }) => {
     const { preview, problems = {} } = readDraft(draft);
-    const isKnown =
-      !problems.rounds &&
-      preview.exercises.every(({ workSec, restSec }) => workSec && restSec !== undefined);
-    return isKnown ? formatMs(plannedMs(preview)) : DASH;
+    const timings = draft.rows.flatMap(row => [fieldOf(row, 'work'), fieldOf(row, 'rest')]);
+    return ['rounds', ...timings].some(field => field in problems)
+      ? DASH
+      : timeOrDash(fixedLengthMs(preview));
   });
   return (
     <>

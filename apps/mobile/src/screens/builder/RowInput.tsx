@@ -1,4 +1,6 @@
-import { derivedFrom, fieldOf, type DraftRow, type RowField } from '@tracker/core';
+import { derivedFrom } from '@tracker/core/collections';
+import { fieldOf, type RowField } from '@tracker/core/draft/draft';
+import type { DraftRow } from '@tracker/core/formats/draftSchemas';
 import { Field, FieldError, Input, type FieldProps } from '@tracker/ui';
 import { useStore } from 'zustand';
 import { useWords } from '@/i18n/words';

@@ -1,4 +1,5 @@
-import { catalogueOf, completionsOf, withOwnNames, type Exercise } from '@tracker/core';
+import { catalogueOf, completionsOf, withOwnNames } from '@tracker/core/draft/catalogue';
+import type { Item } from '@tracker/core/formats/schemas';
 import { Button } from '@tracker/ui';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
@@ -13,10 +14,10 @@ const MOST_SHOWN = 16;
 
 type SuggestionsProps = {
   store: DraftStore;
-  onPick: (exercise: Exercise, completesTyping: boolean) => void;
+  onPick: (exercise: Item, completesTyping: boolean) => void;
 };
 
-type SuggestionProps = Omit<SuggestionsProps, 'store'> & { exercise: Exercise; completes: boolean };
+type SuggestionProps = Omit<SuggestionsProps, 'store'> & { exercise: Item; completes: boolean };
 
 function Suggestion({ exercise, completes, onPick }: SuggestionProps) {
   return (

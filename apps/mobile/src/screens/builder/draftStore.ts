@@ -1,28 +1,22 @@
+import { derivedFrom } from '@tracker/core/collections';
+import { draftFrom, readDraft } from '@tracker/core/draft/draft';
+import { newDraft, withMode } from '@tracker/core/draft/edits';
+import { FORMS } from '@tracker/core/draft/forms';
+import { goalDraftFrom, readGoal } from '@tracker/core/draft/goalDraft';
 import {
-  derivedFrom,
-  draftFrom,
-  goalDraftFrom,
-  newDraft,
-  plannedSeconds,
   presetRounds,
-  readDraft,
-  readGoal,
-  rulesOf,
   timingPresetOf,
-  withMode,
   withTimingPreset,
-  type Draft,
-  type DraftRow,
-  type GoalDraft,
-  type Mode,
-  type Problems,
-  type SavedBuilder,
-  type Template,
   type TimingPreset,
-} from '@tracker/core';
+} from '@tracker/core/draft/presets';
+import type { Draft, DraftRow, GoalDraft, SavedBuilder } from '@tracker/core/formats/draftSchemas';
+import type { Mode, Template } from '@tracker/core/formats/schemas';
+import type { Problems } from '@tracker/core/input/form';
+import { plannedSeconds } from '@tracker/core/plan/goal';
+import { isRace } from '@tracker/core/plan/race';
 import { createStore, useStore } from 'zustand';
-import type { Inputs } from '@/hooks/useInputs';
 import { newId } from '@/device/ids';
+import type { Inputs } from '@/hooks/useInputs';
 import { useWords } from '@/i18n/words';
 import { usePreferences } from '@/stores/preferences';
 
@@ -42,7 +36,7 @@ export const goalDraftOf = ({ goal, rememberedGoal }: DraftState) => goal ?? rem
 /** A race's goal, and the seconds that it gives each segment. */
 export const goalOf = derivedFrom((state: DraftState) => {
   const routine = readDraft(state.draft).preview;
-  if (!rulesOf(routine).isCourse) return {};
+  if (!isRace(routine)) return {};
   const { preview: goal, problems } = readGoal(goalDraftOf(state), routine);
   const { seconds } = goal;
   return {
@@ -88,8 +82,8 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
 
   function edit(changes: Partial<Draft>, typingId?: string) {
     const draft = { ...store.getState().draft, ...changes };
-    hasPresetRounds &&= changes.rounds === undefined && rulesOf(draft).isCountdown;
-    const rounds = hasPresetRounds && presetRounds(draft.rows, timingPresetOf(draft));
+    hasPresetRounds &&= changes.rounds === undefined && FORMS[draft.mode].isTimed === true;
+    const rounds = hasPresetRounds && presetRounds(draft, timingPresetOf(draft));
     store.setState({ draft: { ...draft, ...rounds }, typingId, isEdited: true });
   }
   const rows = () => store.getState().draft.rows;
@@ -109,7 +103,7 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
     },
     switchMode(mode: Mode) {
       const { draft, setAside } = store.getState();
-      const swapsRows = rulesOf({ mode }).isCourse !== rulesOf(draft).isCourse;
+      const swapsRows = isRace({ mode }) !== isRace(draft);
       const name = draft.name === defaultName(draft.mode) ? defaultName(mode) : draft.name;
       store.setState({
         draft: { ...withMode(swapsRows ? (setAside ?? fresh(mode)) : draft, mode), name },

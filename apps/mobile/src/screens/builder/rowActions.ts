@@ -1,18 +1,11 @@
-import {
-  asLastGiven,
-  blankRow,
-  changeRow,
-  fieldOf,
-  isBlank,
-  isFull,
-  readDraft,
-  rulesOf,
-  takeSuggestion,
-  withName,
-  type DraftRow,
-  type Exercise,
-  type RowField,
-} from '@tracker/core';
+import { asLastGiven } from '@tracker/core/draft/catalogue';
+import { fieldOf, readDraft, type RowField } from '@tracker/core/draft/draft';
+import { blankRow, changeRow, isFull, takeSuggestion, withName } from '@tracker/core/draft/edits';
+import { FORMS } from '@tracker/core/draft/forms';
+import type { DraftRow } from '@tracker/core/formats/draftSchemas';
+import type { Item } from '@tracker/core/formats/schemas';
+import { isBlank } from '@tracker/core/input/text';
+import { exercisesOf } from '@tracker/core/plan/routine';
 import { newId } from '@/device/ids';
 import { RUN_WORDS } from '@/i18n/languages';
 import type { DraftStore } from './draftStore';
@@ -45,13 +38,13 @@ export function submitName(store: DraftStore, index: number) {
   else if (row && !isBlank(row.name)) addRow(store);
 }
 
-export function applySuggestion(store: DraftStore, exercise: Exercise, completesTyping: boolean) {
+export function applySuggestion(store: DraftStore, exercise: Item, completesTyping: boolean) {
   const { draft, typingId } = store.getState();
   const completedId = completesTyping ? typingId : undefined;
-  const others = readDraft(draft).preview.exercises.filter(({ id }) => id !== completedId);
+  const others = exercisesOf(readDraft(draft).preview).filter(({ id }) => id !== completedId);
   const suggestion = asLastGiven(exercise, others);
   // A target that had no time limit is no guide to what fits into an interval.
-  const fits = !rulesOf(draft).isCountdown || suggestion.workSec !== undefined;
+  const fits = !FORMS[draft.mode].isTimed || suggestion.durationSec !== undefined;
   store.editRows(rows =>
     takeSuggestion(
       rows,

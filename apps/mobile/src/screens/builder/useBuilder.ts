@@ -1,24 +1,21 @@
-import {
-  followsTemplate,
-  goalDraftFrom,
-  rulesOf,
-  type Routine,
-  type Template,
-} from '@tracker/core';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { FORMS } from '@tracker/core/draft/forms';
+import { goalDraftFrom } from '@tracker/core/draft/goalDraft';
+import type { Routine, Template } from '@tracker/core/formats/schemas';
+import { isOwnerAlone } from '@tracker/core/plan/people';
+import { followsTemplate } from '@tracker/core/plan/template';
+import { useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useLineUp } from '@/components/people/useLineUp';
 import { useInputs } from '@/hooks/useInputs';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useKeptForm } from '@/hooks/useKeptForm';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
-import { forgetBuilder, keepBuilder } from '@/stores/keptForms';
 import { useLive } from '@/stores/live';
 import {
   goalIn,
   rememberGoal,
-  rememberPeople,
+  rememberLineUp,
   rememberRoutine,
   usePreferences,
 } from '@/stores/preferences';
@@ -43,24 +40,25 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
       defaultName: name => t(`workout.${name}Name`),
     }),
   );
-  const people = useLineUp(
-    useStore(store, ({ draft }) => rulesOf(draft).hasOwnPace),
-    kept?.people,
-  );
-  const { edited: editedPeople } = people;
-  const hasEdits = useStore(store, state => state.isEdited) || editedPeople !== undefined;
-  const leave = useLeaveGuard(hasEdits, t('builder.leaveBody'), forgetBuilder);
+  const first = route.params.people;
+  const people = useLineUp({
+    offersOwnPace: useStore(store, ({ draft }) => FORMS[draft.mode].offersOwnPace),
+    first,
+    kept: kept?.people,
+  });
+  const leave = useKeptForm({
+    name: 'builder',
+    store,
+    contentOf: ({ draft, setAside, goal }) => ({
+      templateId,
+      draft,
+      setAside,
+      goal,
+      people: first,
+    }),
+    people: people.edited,
+  });
   const startWorkout = useStartWorkout();
-
-  useEffect(() => {
-    if (!hasEdits) return;
-    function keep() {
-      const { draft, setAside, goal } = store.getState();
-      keepBuilder({ templateId, draft, setAside, goal, people: editedPeople });
-    }
-    keep();
-    return store.subscribe(keep);
-  }, [hasEdits, store, templateId, editedPeople]);
 
   const knownGoal = usePreferences(preferences => goalIn(preferences, people.participants));
   useLayoutEffect(
@@ -110,12 +108,12 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
 
   function save() {
     const routine = store.read();
-    // A template holds no people, but a group that was typed in is not to be typed again.
-    const isGroup = people.participants.length > 1;
-    const group = routine && isGroup && people.read();
-    if (!routine || (isGroup && !group)) return;
+    // A template holds no people, but those who were typed in are not to be typed again.
+    const hasOthers = !isOwnerAlone(people.participants);
+    const who = routine && hasOthers && people.read();
+    if (!routine || (hasOthers && !who)) return;
     saveThen(routine, shownId => {
-      if (group) rememberPeople(group);
+      if (who) rememberLineUp(who, routine);
       rememberRoutine(routine);
       keepGoal();
       leave(() => navigation.popTo('Tabs', { screen: 'Templates', params: { shownId } }));

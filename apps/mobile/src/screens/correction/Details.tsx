@@ -1,4 +1,6 @@
-import { breakdownOf, formatSeconds, resultOf } from '@tracker/core';
+import { breakdownOf } from '@tracker/core/record/breakdown';
+import { logOf } from '@tracker/core/record/revision';
+import { formatSeconds } from '@tracker/core/seconds';
 import { Card } from '@tracker/ui';
 import { View } from 'react-native';
 import { DateField, TextField, TransitionsRow } from '@/components/form/ResultFields';
@@ -13,7 +15,7 @@ export function Details({ store }: { store: CorrectionStore }) {
       <TextField
         store={store}
         field="name"
-        textOf={workout => resultOf(workout).name}
+        textOf={workout => logOf(workout).name}
         label={t('builder.name')}
         testID="edit-name"
       />
@@ -23,7 +25,7 @@ export function Details({ store }: { store: CorrectionStore }) {
           <TextField
             store={store}
             field="timeOfDay"
-            textOf={workout => words.timeOfDay(resultOf(workout))}
+            textOf={workout => words.timeOfDay(logOf(workout))}
             label={t('correction.timeOfDay')}
             className="flex-2"
             inputMode="numeric"
@@ -35,7 +37,7 @@ export function Details({ store }: { store: CorrectionStore }) {
       <TextField
         store={store}
         field="note"
-        textOf={workout => resultOf(workout).note ?? ''}
+        textOf={workout => workout.note ?? ''}
         label={t('correction.note')}
         multiline
         numberOfLines={4}

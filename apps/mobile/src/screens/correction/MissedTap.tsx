@@ -1,4 +1,6 @@
-import { FIELDS, placeOfMissedTap, shownSeconds, withMissedTap, type Step } from '@tracker/core';
+import type { Step } from '@tracker/core/plan/steps';
+import { withMissedTap } from '@tracker/core/record/correction';
+import { FIELDS, partAt, placeOfMissedTap } from '@tracker/core/record/correctionDraft';
 import { Chip, Note } from '@tracker/ui';
 import { useStore } from 'zustand';
 import { usePreview } from '@/components/form/resultForm';
@@ -9,12 +11,11 @@ type MissedTapProps = { store: CorrectionStore; step: Step; next: Step };
 
 /** While it is on, the next phase and the time before it keep their sum. */
 export function MissedTap({ store, step, next }: MissedTapProps) {
-  const { t, stepLabel, between } = useWords();
-  const { routine, isEntered } = store.workout;
-  const place = placeOfMissedTap(store.workout, step);
+  const { t, stepLabel } = useWords();
+  const place = placeOfMissedTap(store.timesIn(store.workout), step);
   const isOn = useStore(store, ({ draft }) => draft.missedTap?.step === step);
-  const isTimed = usePreview(store, workout => shownSeconds(workout, place) !== undefined);
-  if (isEntered || !(isTimed || isOn)) return null;
+  const isTimed = usePreview(store, workout => partAt(store.timesIn(workout), place) !== undefined);
+  if (store.workout.isEntered || step.isOnTheClock || !(isTimed || isOn)) return null;
 
   function toggle() {
     store.edit(draft => withMissedTap(draft, isOn ? undefined : place));
@@ -35,8 +36,11 @@ export function MissedTap({ store, step, next }: MissedTapProps) {
       {isOn && (
         <Note icon="interval" look="accent">
           {t('correction.missedTapHint', {
-            first: place.of === 'phase' ? stepLabel(step, routine) : between(routine, 'transition'),
-            second: stepLabel(next, routine),
+            first:
+              place.of === 'phase'
+                ? stepLabel(step)
+                : t(`workout.${step.followUp ?? 'transition'}`),
+            second: stepLabel(next),
           })}
         </Note>
       )}

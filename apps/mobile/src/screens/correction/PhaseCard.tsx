@@ -1,19 +1,10 @@
-import {
-  breakdownOf,
-  FIELDS,
-  formatMs,
-  formatSeconds,
-  pausedMsIn,
-  resultOf,
-  rowKey,
-  rulesOf,
-  shownSeconds,
-  splitAt,
-  stepAfter,
-  type Place,
-  type Step,
-  type Workout,
-} from '@tracker/core';
+import type { Workout } from '@tracker/core/formats/schemas';
+import { rowKey } from '@tracker/core/live/roundValues';
+import { asksForValues, exercisesOf } from '@tracker/core/plan/routine';
+import type { Place, Step } from '@tracker/core/plan/steps';
+import { FIELDS, partAt, pausedMsIn } from '@tracker/core/record/correctionDraft';
+import { logOf } from '@tracker/core/record/revision';
+import { formatMs, formatSeconds } from '@tracker/core/seconds';
 import { Card, Toggle } from '@tracker/ui';
 import { useRef } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
@@ -25,21 +16,21 @@ import { MissedTap } from './MissedTap';
 
 type StepProps = { store: CorrectionStore; step: Step; name: string };
 
-const timeText = (place: Place) => (workout: Workout) => {
-  const seconds = shownSeconds(workout, place);
+const timeText = (store: CorrectionStore, place: Place) => (workout: Workout) => {
+  const seconds = partAt(store.timesIn(workout), place)?.seconds;
   return seconds === undefined ? '' : formatSeconds(seconds);
 };
 
 /** Only where there was one: a correction invents no pause. */
 function PauseRow({ store, place, name }: { store: CorrectionStore; place: Place; name: string }) {
   const { t } = useWords();
-  const hasPause = usePreview(store, workout => pausedMsIn(workout, place) > 0);
-  if (!hasPause && pausedMsIn(store.workout, place) === 0) return null;
+  const hasPause = usePreview(store, workout => pausedMsIn(store.timesIn(workout), place) > 0);
+  if (!hasPause && pausedMsIn(store.timesIn(store.workout), place) === 0) return null;
   return (
     <FigureRow
       store={store}
       field={FIELDS.pause(place)}
-      textOf={workout => formatMs(pausedMsIn(workout, place))}
+      textOf={workout => formatMs(pausedMsIn(store.timesIn(workout), place))}
       owner={name}
       title={t('workout.manual')}
       testID="edit-pause"
@@ -49,13 +40,13 @@ function PauseRow({ store, place, name }: { store: CorrectionStore; place: Place
 
 function Splits({ store, step, name }: StepProps) {
   const { t, person } = useWords();
-  return store.workout.participants.map(participant => (
+  return store.people.map(participant => (
     <FigureRow
       key={participant.id}
       store={store}
       field={FIELDS.split(step, participant.id)}
       textOf={workout => {
-        const ms = splitAt(workout, step)?.marks?.[participant.id];
+        const ms = store.timesIn(workout).splits[step.index]?.marks?.[participant.id];
         return ms === undefined ? '' : formatMs(ms);
       }}
       owner={name}
@@ -67,9 +58,8 @@ function Splits({ store, step, name }: StepProps) {
 
 function Values({ store, step, name }: StepProps) {
   const { t, person, number } = useWords();
-  const { routine, participants } = store.workout;
-  const column = routine.exercises.indexOf(step.exercise);
-  return participants.map(participant => (
+  const column = exercisesOf(store.workout.routine).indexOf(step.item);
+  return store.people.map(participant => (
     <FigureRow
       key={participant.id}
       kind="number"
@@ -77,12 +67,12 @@ function Values({ store, step, name }: StepProps) {
       field={FIELDS.value(step, participant.id)}
       textOf={workout => {
         const row =
-          resultOf(workout).values[rowKey({ round: step.round, participantId: participant.id })];
+          logOf(workout).values[rowKey({ round: step.round, participantId: participant.id })];
         const value = row?.[column];
         return typeof value === 'number' ? number(value) : '';
       }}
       owner={name}
-      title={dotted(participants.length > 1 && person(participant), t('correction.value'))}
+      title={dotted(store.people.length > 1 && person(participant), t('correction.value'))}
       testID="edit-value"
     />
   ));
@@ -90,7 +80,10 @@ function Values({ store, step, name }: StepProps) {
 
 function Unfinished({ store, step }: StepProps) {
   const { t } = useWords();
-  const isOn = usePreview(store, workout => splitAt(workout, step)?.status === 'cut');
+  const isOn = usePreview(
+    store,
+    workout => store.timesIn(workout).splits[step.index]?.status === 'cut',
+  );
   return (
     <Toggle
       label={t('correction.unfinished')}
@@ -104,19 +97,19 @@ function Unfinished({ store, step }: StepProps) {
 }
 
 function Transition({ store, step, name }: StepProps) {
-  const { between } = useWords();
-  const { routine } = store.workout;
+  const { t } = useWords();
   const place: Place = { step, of: 'transition' };
-  const title = between(routine, 'transition');
-  const wasTaken = splitAt(store.workout, step)?.transition !== undefined;
-  if (store.workout.isEntered || store.workout.recorded.timelines[0].isUnsplit) return null;
-  if (!wasTaken && !(rulesOf(routine).hasTransitions && stepAfter(routine, step))) return null;
+  const { followUp, isFinal } = step;
+  const wasTaken = partAt(store.timesIn(store.workout), place) !== undefined;
+  const couldBeTaken = followUp === 'transition' && !isFinal;
+  if (store.workout.isEntered || !followUp || !(wasTaken || couldBeTaken)) return null;
+  const title = t(`workout.${followUp}`);
   return (
     <View className="gap-2 border-t border-line pt-3">
       <FigureRow
         store={store}
         field={FIELDS.time(place)}
-        textOf={timeText(place)}
+        textOf={timeText(store, place)}
         owner={name}
         title={title}
         testID="edit-transition"
@@ -134,16 +127,19 @@ type PhaseCardProps = Omit<StepProps, 'name'> & {
 
 export function PhaseCard({ store, step, previous, onFound }: PhaseCardProps) {
   const { t, stepLabel, stepDemand } = useWords();
-  const { routine, participants } = store.workout;
+
   const place: Place = { step, of: 'phase' };
-  const { isUnsplit } = store.workout.recorded.timelines[0];
+
   const props = {
     store,
     step,
-    name: isUnsplit ? t('summary.finishTime') : stepLabel(step, routine),
+    name: step.covers ? t('summary.finishTime') : stepLabel(step),
   };
-  const isTimed = usePreview(store, workout => splitAt(workout, step)?.part !== undefined);
-  const isRoundBegun = usePreview(store, workout => step.round <= breakdownOf(workout).rounds);
+  const isTimed = usePreview(
+    store,
+    workout => store.timesIn(workout).splits[step.index]?.part !== undefined,
+  );
+  const isRoundBegun = usePreview(store, workout => step.round <= store.timesIn(workout).rounds);
   const isExercise = step.kind !== 'rest';
   const isFound = useRef(false);
 
@@ -159,19 +155,22 @@ export function PhaseCard({ store, step, previous, onFound }: PhaseCardProps) {
         <FigureRow
           store={store}
           field={FIELDS.time(place)}
-          textOf={timeText(place)}
+          textOf={timeText(store, place)}
           title={props.name}
-          detail={dotted(!isUnsplit && stepDemand(step), !isTimed && t('workout.notReached'))}
+          detail={dotted(
+            stepDemand(step),
+            !isTimed && step.durationMs !== 0 && t('workout.notReached'),
+          )}
           testID={isExercise ? 'edit-time' : 'edit-rest'}
         />
         {isTimed && (
           <>
             {isExercise && <Unfinished {...props} />}
             <PauseRow store={store} place={place} name={props.name} />
-            {isExercise && participants.length > 1 && <Splits {...props} />}
+            {isExercise && store.people.length > 1 && <Splits {...props} />}
           </>
         )}
-        {isRoundBegun && rulesOf(routine).hasSheets && <Values {...props} />}
+        {isRoundBegun && asksForValues(store.workout.routine) && <Values {...props} />}
         {isTimed && <Transition {...props} />}
       </Card>
     </>

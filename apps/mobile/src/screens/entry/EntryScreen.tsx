@@ -1,16 +1,18 @@
-import { entryField, LOAD_PRESETS, stepsToDo, withDivision } from '@tracker/core';
+import { LOAD_PRESETS } from '@tracker/core/draft/presets';
+import { withDivision } from '@tracker/core/plan/race';
+import { stepsToDo } from '@tracker/core/plan/steps';
+import { entryField } from '@tracker/core/record/entry';
 import { Card, Choice, Disclosure, Field, Note } from '@tracker/ui';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { DateField, FigureRow, SaveBar, TransitionsRow } from '@/components/form/ResultFields';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { ScalingFields } from '@/components/workout/ScalingFields';
 import { useInputs } from '@/hooks/useInputs';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useKeptForm } from '@/hooks/useKeptForm';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { saveWorkout } from '@/stores/history';
-import { forgetEntry, keepEntry } from '@/stores/keptForms';
 import { usePreferences } from '@/stores/preferences';
 import { contentToKeep, createEntryStore, PASTE_FIELD, type EntryStore } from './entryStore';
 
@@ -90,7 +92,7 @@ function Times({ store }: Props) {
             key={step.id}
             store={store}
             field={entryField(step)}
-            title={stepLabel(step, routine)}
+            title={stepLabel(step)}
             detail={stepDemand(step)}
             testID="result-time"
             enterKeyHint="next"
@@ -115,15 +117,11 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
       inputs,
     ),
   );
-  useEffect(
-    () => store.subscribe(({ draft, isEdited }) => isEdited && keepEntry(contentToKeep(draft))),
-    [store],
-  );
-  const leave = useLeaveGuard(
-    useStore(store, state => state.isEdited),
-    t('entry.leaveBody'),
-    forgetEntry,
-  );
+  const leave = useKeptForm({
+    name: 'entry',
+    store,
+    contentOf: ({ draft }) => contentToKeep(draft),
+  });
   const pasteProblem = useStore(store, ({ draft }) => draft.pasteProblem);
 
   function save() {

@@ -1,23 +1,22 @@
-import {
-  bestFor,
-  breakdownOf,
-  formatSeconds,
-  readEntry,
-  readPastedSplits,
-  withDivision,
-} from '@tracker/core';
+import { withDivision } from '@tracker/core/plan/race';
+import { exercisesOf } from '@tracker/core/plan/routine';
+import { breakdownOf } from '@tracker/core/record/breakdown';
+import { readEntry } from '@tracker/core/record/entry';
+import { readPastedSplits } from '@tracker/core/record/pastedSplits';
+import { bestFor } from '@tracker/core/results/bests';
+import { formatSeconds } from '@tracker/core/seconds';
+import { expectSoundTimes } from '@tracker/core/testing/arbitraries';
+import { historyOf } from '@tracker/core/testing/days';
+import { hasRecordings, recordedRaces } from '@tracker/core/testing/recordings';
+import { people, raceOf } from '@tracker/core/testing/workouts';
 import { labelWords } from '@/i18n/languages';
-import { people, raceOf } from '@tracker/core/src/testing';
-import { expectSoundTimes } from '@tracker/core/src/testing/arbitraries';
-import { historyOf } from '@tracker/core/src/testing/days';
-import { hasRecordings, recordedRaces } from '@tracker/core/src/testing/recordings';
 
 const now = { startedAt: '2027-03-10T08:00:00.000Z', utcOffsetMin: 60 };
 const seconds = Array.from({ length: 16 }, (_, index) => 240 + index * 7);
 const times = seconds.map(formatSeconds);
 const fields = Object.fromEntries(times.map((time, index) => [`split ${index}`, time]));
 const enter = (typed, routine = raceOf()) =>
-  readEntry({ id: 'e', routine, participants: people('Me'), typed, now });
+  readEntry({ id: 'e', routine, people: people('Me'), typed, now });
 const paste = (text, routine = raceOf()) => readPastedSplits(text, routine, labelWords);
 
 test('a past race counts like a timed one, on its own date', () => {
@@ -30,11 +29,11 @@ test('a past race counts like a timed one, on its own date', () => {
     detected: 397,
   });
   expect(workout.recorded.startedAt).toBe('2026-11-14T11:00:00.000Z');
-  expect(bestFor({ routine, participants: people('Me') }, historyOf([workout]))).toMatchObject({
+  expect(bestFor(routine, people('Me'), historyOf([workout]))).toMatchObject({
     id: 'e',
     isEntered: true,
   });
-  expect(routine.exercises[3].loadKg).toBe(152);
+  expect(exercisesOf(routine)[3].loadKg).toBe(152);
 });
 
 test('today’s is never in the future, and without stations the transitions still count', () => {

@@ -1,16 +1,11 @@
-import {
-  localStartOf,
-  looksLikeSplits,
-  raceExercises,
-  readEntry,
-  readPastedSplits,
-  withDivision,
-  type Division,
-  type EntryDraft,
-  type Problem,
-  type Routine,
-  type SavedEntry,
-} from '@tracker/core';
+import type { SavedEntry } from '@tracker/core/formats/draftSchemas';
+import type { Division, Routine } from '@tracker/core/formats/schemas';
+import type { Problem } from '@tracker/core/input/text';
+import { OWNER_ID } from '@tracker/core/plan/people';
+import { raceExercises, withDivision } from '@tracker/core/plan/race';
+import { readEntry, type EntryDraft } from '@tracker/core/record/entry';
+import { looksLikeSplits, readPastedSplits } from '@tracker/core/record/pastedSplits';
+import { localStartOf } from '@tracker/core/seconds';
 import { createResultForm } from '@/components/form/resultForm';
 import { newId } from '@/device/ids';
 import type { Inputs } from '@/hooks/useInputs';
@@ -51,21 +46,24 @@ export function createEntryStore({ name, owner, division, kept }: Origin, inputs
   const race: Routine = {
     name,
     mode: 'race',
-    exercises: raceExercises(newId),
-    rounds: 1,
+    blocks: [{ items: raceExercises(newId), rounds: 1 }],
     stationPct: 100,
     runPct: 100,
   };
   const first: Draft = {
     id: newId(),
     routine: withDivision(race, division),
-    participants: [{ id: newId(), name: owner, isOwner: true }],
+    people: [{ id: OWNER_ID, name: owner }],
     typed: {},
     now: localStartOf(new Date()),
-    ...kept,
   };
-  const form = createResultForm(first, { read: readEntry, withText }, inputs);
-  form.setState({ isEdited: kept !== undefined });
+  const form = createResultForm(
+    first,
+    kept && { ...first, ...kept },
+    { read: readEntry, withText },
+    inputs,
+  );
+
   return {
     ...form,
     editRoutine: (change: (routine: Routine) => Routine) =>

@@ -1,4 +1,4 @@
-import { isPersonal, type Digest } from '@tracker/core';
+import { addressOf, type Digest } from '@tracker/core/results/digest';
 import { Icon, PressableCard } from '@tracker/ui';
 import { useRef, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
@@ -24,7 +24,7 @@ export function HistoryRow({ digest }: { digest: Digest }) {
   function isSwipe(event: GestureResponderEvent) {
     const vertical = Math.abs(event.nativeEvent.pageY - touch.current.y);
     // One person's result goes to the trash only with its class.
-    return !isPersonal(digest.id) && leftwardOf(event) > Math.max(SWIPE.start, 2 * vertical);
+    return digest.personId === undefined && leftwardOf(event) > Math.max(SWIPE.start, 2 * vertical);
   }
 
   function grant() {
@@ -40,7 +40,7 @@ export function HistoryRow({ digest }: { digest: Digest }) {
 
   function open() {
     // A browser ends a swipe with a click.
-    if (!touch.current.isSwipe) navigation.navigate('Summary', { workoutId: digest.id });
+    if (!touch.current.isSwipe) navigation.navigate('Summary', addressOf(digest));
   }
 
   return (

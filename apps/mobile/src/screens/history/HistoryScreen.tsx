@@ -1,18 +1,13 @@
-import {
-  historyOfPerson,
-  peopleIn,
-  RACE_STATIONS,
-  searchHistory,
-  type Digest,
-  type Mode,
-} from '@tracker/core';
+import { RACE_STATIONS, type Mode } from '@tracker/core/formats/schemas';
+import { historyOfPerson, peopleIn, type Digest } from '@tracker/core/results/digest';
+import { searchHistory } from '@tracker/core/results/search';
 import { Button, EmptyBox, Input, Overline } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { ModeChoice } from '@/components/workout/ModeChoice';
 import { ListBody } from '@/components/layout/ListBody';
 import { TabScreen } from '@/components/layout/Screen';
 import { PersonChoice, usePersonFilter } from '@/components/people/PersonChoice';
+import { ModeChoice } from '@/components/workout/ModeChoice';
 import { useDigests } from '@/hooks/useDigests';
 import { useEverybody } from '@/hooks/useRoster';
 import { useWords } from '@/i18n/words';

@@ -1,13 +1,13 @@
-import { daysLeft, TRASH_DAYS } from '@tracker/core';
+import { daysLeft, TRASH_DAYS } from '@tracker/core/record/trash';
 import { Button, Card, EmptyBox, Text } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { askFirst } from '@/stores/question';
 import { ListBody } from '@/components/layout/ListBody';
 import { PushedScreen } from '@/components/layout/Screen';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
 import { useWords } from '@/i18n/words';
 import { purgeWorkouts, restoreWorkout, useHistory, type TrashedWorkout } from '@/stores/history';
+import { askFirst } from '@/stores/question';
 
 export function TrashScreen() {
   const { t, day } = useWords();

@@ -1,13 +1,18 @@
-import { formatMs, localStartOf, recentWeeks, weekOf, type Digest } from '@tracker/core';
+import { asNamedNow } from '@tracker/core/draft/roster';
+import { isSomeoneElse } from '@tracker/core/plan/people';
+import type { Digest } from '@tracker/core/results/digest';
+import { recentWeeks, weekOf } from '@tracker/core/results/weeks';
+import { formatMs, localStartOf } from '@tracker/core/seconds';
 import { Button, Figure, HeroCard, Icon, PRESS_CLASS, Text, Touchable } from '@tracker/ui';
 import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { onForegroundChange } from '@/device/clock';
 import { useDigests } from '@/hooks/useDigests';
+import { useRoster } from '@/hooks/useRoster';
 import { useRepeatWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
-import { openWorkout } from '@/stores/history';
+import { openResult } from '@/stores/history';
 import { useLive } from '@/stores/live';
 
 const BAR_HEIGHT = { least: 3, most: 28 };
@@ -60,13 +65,14 @@ function Weeks({ digests }: { digests: readonly Digest[] }) {
 }
 
 function LastWorkout({ digest }: { digest: Digest }) {
-  const { t } = useWords();
+  const { t, people } = useWords();
   const navigation = useAppNavigation();
   const repeatWorkout = useRepeatWorkout();
+  const roster = useRoster();
 
   function start() {
-    const workout = openWorkout(digest);
-    if (workout) repeatWorkout(workout, () => navigation.navigate('Live'));
+    const result = openResult(digest);
+    if (result) repeatWorkout(result, () => navigation.navigate('Live'));
   }
 
   return (
@@ -78,7 +84,10 @@ function LastWorkout({ digest }: { digest: Digest }) {
     >
       <Icon name="again" colour="chalk" />
       <Text tone="chalk" numberOfLines={1} className="shrink">
-        {t('home.again', { name: digest.name })}
+        {t(isSomeoneElse(digest.people) ? 'home.againFor' : 'home.again', {
+          name: digest.name,
+          people: people(digest.people.map(person => asNamedNow(person, roster))),
+        })}
       </Text>
     </Touchable>
   );

@@ -1,4 +1,4 @@
-import { MODES, type Mode } from '@tracker/core';
+import { MODES, type Mode } from '@tracker/core/formats/schemas';
 import {
   Card,
   Divider,

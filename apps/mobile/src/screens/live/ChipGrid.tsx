@@ -1,4 +1,6 @@
-import { clamp, shortNames, type Participant } from '@tracker/core';
+import { clamp } from '@tracker/core/collections';
+import type { Person } from '@tracker/core/formats/schemas';
+import { shortNames } from '@tracker/core/plan/shortNames';
 import { PRESS_CLASS, Text, Touchable } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,14 +14,14 @@ const CHIP_HEIGHT = { least: 44, most: 128 };
 const LETTER_WIDTH = 8.2;
 
 export type ChipPlace = {
-  participant: Participant;
+  participant: Person;
   shortName: string;
   letters: number;
   minHeight: number;
 };
 
 type ChipGridProps = {
-  participants: readonly Participant[];
+  participants: readonly Person[];
   mostColumns: number;
   /** The height that the chips may fill. */
   height?: number;

@@ -1,18 +1,19 @@
-import { allows, lastTapperOf, shortNames } from '@tracker/core';
+import { lastTapperOf } from '@tracker/core/live/session';
+import { shortNames } from '@tracker/core/plan/shortNames';
 import { Button, Text } from '@tracker/ui';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dotted, useWords } from '@/i18n/words';
 import { ChipGrid } from './ChipGrid';
-import { Control, PauseOrResume } from './Controls';
-import { LaneChip } from './LaneChip';
+import { Control, PauseOrResume, Redo } from './Controls';
 import { RecoveryOffer } from './Hints';
+import { LaneChip } from './LaneChip';
 import { useLiveLayout } from './layout';
 import { BigClock } from './PhaseClock';
 import { useLaneClock } from './useLane';
-import { useMovingBack } from './useMovingBack';
-import { useShown } from './useShown';
+import { setMovingBack, useMovingBack } from './useMovingBack';
+import { useAllows, usePeople, useShown } from './useShown';
 
 const ABOVE_CHIPS = 176;
 const CONTROLS = 84;
@@ -26,8 +27,8 @@ function ClassClock() {
 function Standing() {
   const { t } = useWords();
   const isPaused = useShown(({ progress }) => progress.pause !== undefined);
-  const count = useShown(({ session }) => session.participants.length);
-  const done = useShown(({ progress }) => progress.lanes?.filter(lane => !lane.open).length);
+  const count = usePeople().length;
+  const done = useShown(({ progress }) => progress.lanes.filter(lane => !lane.open).length);
   const isMovingBack = useMovingBack();
   return (
     <Text
@@ -46,7 +47,7 @@ function Standing() {
 
 /** Live for people who each go at their own pace: their chips take the place of Next. */
 export function ClassBoard() {
-  const participants = useShown(({ session }) => session.participants);
+  const participants = usePeople();
   const { height, isOnSide } = useLiveLayout();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -68,26 +69,28 @@ export function ClassBoard() {
 
 function UndoControl() {
   const { t, person } = useWords();
-  const participants = useShown(({ session }) => session.participants);
-  const tapper = useShown(({ session }) => lastTapperOf(session));
+  const participants = usePeople();
+  const tapper = useShown(({ session, progress }) => lastTapperOf(session, progress));
   const names = shortNames(participants.map(person), UNDO_NAME_LETTERS);
   const name = tapper && names[participants.indexOf(tapper)];
   return (
-    <Control
-      type="undo"
-      icon="undo"
-      className="flex-2"
-      label={tapper ? t('people.undo', { name }) : t('common.undo')}
-      testID="live-undo"
-    />
+    <View className="flex-2 flex-row items-center gap-1">
+      <Redo size="icon" />
+      <Control
+        type="undo"
+        icon="undo"
+        label={tapper ? t('people.undo', { name }) : t('common.undo')}
+        testID="live-undo"
+      />
+    </View>
   );
 }
 
 function WrongTap() {
   const { t } = useWords();
   const isOn = useMovingBack();
-  const isAllowed = useShown(({ session, progress }) => allows(session, progress, 'unmark'));
-  useEffect(() => () => useMovingBack.setState(false), []);
+  const isAllowed = useAllows('unmark');
+  useEffect(() => () => setMovingBack(false), []);
   return (
     <Button
       size="stacked"
@@ -100,7 +103,7 @@ function WrongTap() {
       disabled={!isOn && !isAllowed}
       allowsSliding
       testID="live-wrong-tap"
-      onPress={() => useMovingBack.setState(!isOn)}
+      onPress={() => setMovingBack(!isOn)}
     />
   );
 }

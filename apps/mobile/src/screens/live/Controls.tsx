@@ -1,14 +1,18 @@
-import { allows, rulesOf, upcomingStep, type Command, type Routine } from '@tracker/core';
+import type { Routine } from '@tracker/core/formats/schemas';
+import type { Command } from '@tracker/core/live/session';
+import { isLastSpan } from '@tracker/core/live/spans';
+import { stepAfter } from '@tracker/core/plan/steps';
 import { Button, type ButtonProps } from '@tracker/ui';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
-import { useShown } from './useShown';
+import { moveOn } from './finish';
+import { useAllows, useShown } from './useShown';
 
 type CommandType = Exclude<Command['type'], 'mark' | 'unmark'>;
 
 export function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
-  const isAllowed = useShown(({ session, progress }) => allows(session, progress, type));
+  const isAllowed = useAllows(type);
   return (
     <Button
       disabled={!isAllowed}
@@ -31,10 +35,31 @@ export function PauseOrResume() {
   );
 }
 
-function Next({ routine }: { routine: Routine }) {
+/** There only from an Undo to the next tap. */
+export function Redo({ size }: Pick<ButtonProps, 'size'>) {
   const { t } = useWords();
-  const completes = useShown(
-    ({ open }) => !rulesOf(routine).hasSheets && !upcomingStep(routine, open),
+  return (
+    useAllows('redo') && (
+      <Button
+        size={size}
+        look="light"
+        icon="redo"
+        label={t('live.redo')}
+        testID="live-redo"
+        onPress={() => send({ type: 'redo' })}
+      />
+    )
+  );
+}
+
+function Next() {
+  const { t } = useWords();
+  const label = useShown(({ session, open }) =>
+    isLastSpan(session.routine, open)
+      ? 'live.complete'
+      : open.step.isOnTheClock
+        ? 'common.done'
+        : 'live.next',
   );
   return (
     <Control
@@ -42,7 +67,8 @@ function Next({ routine }: { routine: Routine }) {
       size="giant"
       look="primary"
       className=""
-      label={t(completes ? 'live.complete' : routine.isEmom ? 'common.done' : 'live.next')}
+      label={t(label)}
+      onPress={() => moveOn(t, 'next')}
       testID="live-next"
     />
   );
@@ -56,19 +82,21 @@ export function Controls({ routine, isLocked }: { routine: Routine; isLocked: bo
       aria-hidden={isLocked}
       className={`gap-2 px-4 pb-3 pt-2 web:touch-none ${isLocked ? 'opacity-0' : ''}`}
     >
+      <Redo size="small" />
       <View className="flex-row gap-2">
         <Control type="undo" icon="undo" label={t('common.undo')} testID="live-undo" />
         <PauseOrResume />
-        {rulesOf(routine).hasTransitions && (
+        {stepAfter(routine)?.followUp === 'transition' && (
           <Control
             type="endPhase"
             icon="endPhase"
             label={t('live.endPhase')}
             testID="live-end-phase"
+            onPress={() => moveOn(t, 'endPhase')}
           />
         )}
       </View>
-      <Next routine={routine} />
+      <Next />
     </View>
   );
 }

@@ -1,4 +1,6 @@
-import { formatSeconds, paceOf, type Reference } from '@tracker/core';
+import { paceOf } from '@tracker/core/results/pace';
+import type { Reference } from '@tracker/core/results/reference';
+import { formatSeconds } from '@tracker/core/seconds';
 import { Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/words';

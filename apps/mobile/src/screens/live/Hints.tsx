@@ -51,7 +51,7 @@ export function LockHint() {
   const [willLock] = useState(
     () => templateId !== undefined && readTemplate(templateId)?.frozen === false,
   );
-  const isShown = useShown(({ progress }) => willLock && progress.closed.length === 0);
+  const isShown = useShown(({ lane }) => willLock && !lane.last);
   return (
     isShown && (
       <Note icon="lock" look="onDark">

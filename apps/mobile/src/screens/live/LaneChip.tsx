@@ -1,10 +1,15 @@
-import { hasMovedOn, isUnderWay, netMsOf, shortNames, stepsOf, formatMs } from '@tracker/core';
+import { countedMsOf } from '@tracker/core/live/lane';
+import { isUnderWay } from '@tracker/core/live/session';
+import { roundsOf } from '@tracker/core/plan/routine';
+import { shortNames } from '@tracker/core/plan/shortNames';
+import { stepsOf } from '@tracker/core/plan/steps';
+import { formatMs } from '@tracker/core/seconds';
 import { Text, type TextProps } from '@tracker/ui';
 import { useWords } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
 import { PersonChip, type ChipPlace } from './ChipGrid';
 import { useLane, useLaneClock } from './useLane';
-import { useMovingBack } from './useMovingBack';
+import { setMovingBack, useMovingBack } from './useMovingBack';
 import { useShown } from './useShown';
 
 const TALL_CHIP = 80;
@@ -23,26 +28,27 @@ export function LaneChip(place: ChipPlace) {
   const { t, numberedName } = useWords();
   const { id } = place.participant;
   const routine = useShown(({ session }) => session.routine);
-  const isFinishOnly = useShown(({ session }) => session.ownPace?.isFinishOnly);
+
   const isMovingBack = useMovingBack();
-  const { step, finishMs, canMove } = useLane(id, lane => ({
+  const { step, finishMs, canMove } = useLane(id, (lane, progress) => ({
     step: lane.open?.kind === 'phase' ? lane.open.step : undefined,
-    finishMs: lane.open ? undefined : netMsOf(lane),
-    canMove: isMovingBack ? hasMovedOn(lane) : isUnderWay(lane),
+    finishMs: lane.open ? undefined : countedMsOf(lane),
+    canMove: isMovingBack ? lane.last !== undefined : isUnderWay(lane, progress),
   }));
   const variant = place.minHeight >= TALL_CHIP ? 'dialog' : 'heading';
   const isDone = finishMs !== undefined;
-  const { exercises, rounds } = routine;
-  const names = shortNames(
-    stepsOf(routine).slice(0, exercises.length).map(numberedName),
-    place.letters + (rounds > 1 ? -1 : 2),
-  );
+  const rounds = roundsOf(routine);
+  const firstRound = stepsOf(routine).filter(other => other.round === 1);
+  const names = shortNames(firstRound.map(numberedName), place.letters + (rounds > 1 ? -1 : 2));
   const round = step && rounds > 1 ? `${t('workout.roundShort', { round: step.round })} ` : '';
   const phase =
-    step && (isFinishOnly ? t('live.running') : round + names[step.index % exercises.length]);
+    step &&
+    (step.covers
+      ? t('live.running')
+      : round + names[firstRound.findIndex(({ item }) => item === step.item)]);
 
   function move() {
-    useMovingBack.setState(false);
+    if (isMovingBack) setMovingBack(false);
     send({ type: isMovingBack ? 'unmark' : 'mark', participantId: id });
   }
 

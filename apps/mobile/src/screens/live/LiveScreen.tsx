@@ -1,15 +1,18 @@
-import { bestFor, isExercise, referenceOf, rulesOf } from '@tracker/core';
+import { isExercise } from '@tracker/core/live/spans';
+import { asksForValues, fixedLengthMs } from '@tracker/core/plan/routine';
+import { bestFor } from '@tracker/core/results/bests';
+import { referenceOf } from '@tracker/core/results/reference';
 import { TouchSurface } from '@tracker/ui';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { withdrawQuestion } from '@/stores/question';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { UnsavedNotice } from '@/components/layout/UnsavedNotice';
 import type { ScreenProps } from '@/navigation/routes';
-import { openWorkout, useHistory } from '@/stores/history';
+import { openResult, useHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
+import { withdrawQuestion } from '@/stores/question';
 import { ChipGrid } from './ChipGrid';
 import { ClassBoard, ClassControls } from './ClassBoard';
 import { Controls } from './Controls';
@@ -27,7 +30,7 @@ import { SplitsSoFar } from './SplitsSoFar';
 import { Ticks } from './Ticks';
 import { TopBar } from './TopBar';
 import { TouchLock } from './TouchLock';
-import { useShown } from './useShown';
+import { usePeople, useShown } from './useShown';
 
 const ROOMY_HEIGHT = 720;
 const SHORT_HEIGHT = 620;
@@ -90,18 +93,16 @@ function roomFor(people: number, height: number): Room {
   return people > MOST_UNCROWDED ? 'crowded' : 'tight';
 }
 
-function SharedPhases() {
+function OneLane() {
   const { isOnSide, height } = useLiveLayout();
   const [isLocked, setIsLocked] = useState(false);
   const [isChangingValues, setIsChangingValues] = useState(false);
   const routine = useShown(({ session }) => session.routine);
-  const participants = useShown(({ session }) => session.participants);
+  const participants = usePeople();
   const splitPlan = useShown(({ session }) => session.splitPlan);
-  const best = openWorkout(
-    useHistory(({ digests }) => bestFor({ routine, participants }, digests)),
-  );
+  const best = openResult(useHistory(({ digests }) => bestFor(routine, participants, digests)));
   const reference = referenceOf(splitPlan, best);
-  const { isCountdown, hasSheets } = rulesOf(routine);
+  const hasSheets = asksForValues(routine);
   const room = roomFor(participants.length, height);
   const isCrowded = room === 'crowded';
   const outlook = (
@@ -143,17 +144,17 @@ function SharedPhases() {
       )}
       {reference?.kind === 'goal' && <GoalTime reference={reference} />}
       {!isOnSide && outlook}
-      {isCountdown && <SoundHint />}
+      {fixedLengthMs(routine) !== undefined && <SoundHint />}
       <LockHint />
       {hasSheets && !isChangingValues && (
         <RoundsSoFar onChangeValues={() => setIsChangingValues(true)} />
       )}
-      <SplitsSoFar routine={routine} reference={reference} />
+      <SplitsSoFar reference={reference} />
     </Frame>
   );
 }
 
-function OwnPace() {
+function SeveralLanes() {
   return (
     <Frame controls={<ClassControls />}>
       <UnsavedNotice />
@@ -164,7 +165,7 @@ function OwnPace() {
 
 export function LiveScreen({ navigation }: ScreenProps<'Live'>) {
   const isOver = useLive(state => state.live === undefined);
-  const isOwnPace = useLive(state => state.live?.session.ownPace !== undefined);
+  const laneCount = useLive(state => state.live?.session.lanes.length);
   const workoutId = useLive(state => state.completion?.workoutId);
   useLayoutEffect(() => {
     if (!isOver) return;
@@ -173,5 +174,5 @@ export function LiveScreen({ navigation }: ScreenProps<'Live'>) {
     if (workoutId) navigation.replace('Summary', { workoutId, isFresh: true });
     else navigation.goBack();
   }, [isOver, workoutId, navigation]);
-  return !isOver && (isOwnPace ? <OwnPace /> : <SharedPhases />);
+  return !isOver && (laneCount === 1 ? <OneLane /> : <SeveralLanes />);
 }

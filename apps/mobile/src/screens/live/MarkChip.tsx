@@ -1,14 +1,14 @@
-import { allows, formatMs } from '@tracker/core';
+import { formatMs } from '@tracker/core/seconds';
 import { Text } from '@tracker/ui';
 import { DASH } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
 import { PersonChip, type ChipPlace } from './ChipGrid';
-import { useShown } from './useShown';
+import { useAllows, useShown } from './useShown';
 
 /** With shared phases, a tap marks the person as done with this one. */
 export function MarkChip(place: ChipPlace) {
   const splitMs = useShown(({ open }) => open.marks[place.participant.id]);
-  const isDimmed = useShown(({ session, progress }) => !allows(session, progress, 'mark'));
+  const isDimmed = !useAllows('mark');
   const isMarked = splitMs !== undefined;
   return (
     <PersonChip

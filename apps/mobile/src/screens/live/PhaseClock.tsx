@@ -1,4 +1,4 @@
-import { countdownOf, durationOf } from '@tracker/core';
+import { countdownOf } from '@tracker/core/live/spans';
 import { Text } from '@tracker/ui';
 import { useClockText } from '@/hooks/useClockText';
 import { useLiveLayout } from './layout';
@@ -49,7 +49,7 @@ export function PhaseClock({ isCompact }: { isCompact: boolean }) {
     progress,
     fromMs: open.start.clock,
     countdownMs: countdownOf(open),
-    showsOvertime: durationOf(open) === undefined,
+    showsOvertime: open.lengthMs === undefined,
   });
   return (
     <BigClock

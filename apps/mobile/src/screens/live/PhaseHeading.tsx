@@ -1,3 +1,4 @@
+import { isSomeoneElse } from '@tracker/core/plan/people';
 import { Text } from '@tracker/ui';
 import { useEffect } from 'react';
 import { View } from 'react-native';
@@ -5,7 +6,7 @@ import { useShallow } from 'zustand/shallow';
 import { announce } from '@/device/screenReader';
 import { dotted, useWords } from '@/i18n/words';
 import { describeSpan, describeUpcoming } from './phaseWords';
-import { useShown } from './useShown';
+import { usePeople, useShown } from './useShown';
 
 /** Changes with the phase, and not with a pause or a mark. */
 function useStage() {
@@ -17,7 +18,9 @@ function useStage() {
 type StatusProps = { status: string; position?: string; announcement: string };
 
 function Status({ status, position, announcement }: StatusProps) {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
+  const people = usePeople();
   const paused = useShown(({ progress }) => progress.pause !== undefined) && t('live.paused');
   useEffect(() => announce(paused || announcement), [paused, announcement]);
   return (
@@ -27,7 +30,11 @@ function Status({ status, position, announcement }: StatusProps) {
       testID="live-status"
       className={`overflow-hidden rounded-tile px-3 py-1 text-center ${paused ? 'bg-chalk' : ''}`}
     >
-      {dotted(paused || status, position)}
+      {dotted(
+        isSomeoneElse(people) && t('live.for', { people: words.people(people) }),
+        paused || status,
+        position,
+      )}
     </Text>
   );
 }

@@ -1,8 +1,10 @@
-import { roundsEntered, roundValuesOf, showsSheet } from '@tracker/core';
+import { roundValuesOf } from '@tracker/core/live/roundValues';
+import { showsSheet } from '@tracker/core/live/session';
+import { exercisesOf } from '@tracker/core/plan/routine';
 import { Button, Disclosure } from '@tracker/ui';
 import { RoundValues } from '@/components/workout/RoundValues';
 import { useWords } from '@/i18n/words';
-import { useShown } from './useShown';
+import { usePeople, useShown } from './useShown';
 
 /** The sheet and the Summary have the earlier ones. */
 const LATEST_ROUNDS = 4;
@@ -12,14 +14,15 @@ const MOST_UNFOLDED_VALUES = 24;
 function People({ rounds }: { rounds: number }) {
   const { person } = useWords();
   const routine = useShown(({ session }) => session.routine);
-  const participants = useShown(({ session }) => session.participants);
+  const participants = usePeople();
+  const lanes = useShown(({ session }) => session.lanes);
   const typed = useShown(({ session }) => session.typed);
-  const values = roundValuesOf({ routine, participants, typed }, rounds);
+  const values = roundValuesOf({ routine, lanes, typed }, rounds);
   return participants.map(participant => (
     <Disclosure
       key={participant.id}
       title={person(participant)}
-      startsOpen={participants.length * routine.exercises.length <= MOST_UNFOLDED_VALUES}
+      startsOpen={participants.length * exercisesOf(routine).length <= MOST_UNFOLDED_VALUES}
     >
       <RoundValues
         routine={routine}
@@ -35,7 +38,7 @@ function People({ rounds }: { rounds: number }) {
 export function RoundsSoFar({ onChangeValues }: { onChangeValues: () => void }) {
   const { t } = useWords();
   // Beneath the sheet it would render for every key.
-  const rounds = useShown(({ progress }) => (showsSheet(progress) ? 0 : roundsEntered(progress)));
+  const rounds = useShown(({ progress, open }) => (showsSheet(progress) ? 0 : open.step.round - 1));
   if (rounds === 0) return null;
   return (
     <>

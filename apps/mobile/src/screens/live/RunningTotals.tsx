@@ -1,12 +1,9 @@
-import {
-  formatDifference,
-  formatSeconds,
-  outlookOf,
-  plannedMsFrom,
-  rulesOf,
-  type Reference,
-  type Routine,
-} from '@tracker/core';
+import type { Routine } from '@tracker/core/formats/schemas';
+import { leadOf } from '@tracker/core/live/progress';
+import { plannedMsFrom } from '@tracker/core/live/spans';
+import { fixedLengthMs, roundsOf } from '@tracker/core/plan/routine';
+import { outlookOf, type Reference } from '@tracker/core/results/reference';
+import { formatDifference, formatSeconds } from '@tracker/core/seconds';
 import { Text, type TextProps } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -44,13 +41,13 @@ function TotalClock({ variant }: Size) {
   );
 }
 
-function TimeLeft({ routine, variant }: Size & { routine: Routine }) {
+function TimeLeft({ fullMs, variant }: Size & { fullMs: number }) {
   const progress = useShown(live => live.progress);
   const open = useShown(live => live.open);
   const text = useClockText({
     progress,
     fromMs: open.kind === 'preStart' ? undefined : open.start.clock,
-    countdownMs: plannedMsFrom(routine, open),
+    countdownMs: plannedMsFrom(fullMs, open),
   });
   return (
     <Text variant={variant} tone="chalk" testID="live-time-left">
@@ -72,14 +69,14 @@ function ProjectedFinish({ reference }: { reference: Reference }) {
   const progress = useShown(live => live.progress);
   return (
     <Text variant="dialog" tone="chalk" tabular className="leading-9" testID="live-projected">
-      {useTotalText(progress, outlookOf(progress, reference).finishSeconds)}
+      {useTotalText(progress, outlookOf(leadOf(progress), reference).finishSeconds)}
     </Text>
   );
 }
 
 function Outlook({ reference }: { reference: Reference }) {
   const { t } = useWords();
-  const gap = useShown(({ progress }) => outlookOf(progress, reference).gap);
+  const gap = useShown(({ lane }) => outlookOf(lane, reference).gap);
   const { kind, totalSeconds } = reference;
   const standing = gap === undefined ? 'Total' : gap < 0 ? 'Ahead' : gap > 0 ? 'Behind' : 'Level';
   return (
@@ -111,19 +108,20 @@ type RunningTotalsProps = {
 /** A countdown leads with its round and the time left, to be read from across a gym. */
 export function RunningTotals({ routine, reference, room }: RunningTotalsProps) {
   const { t } = useWords();
-  const { isCountdown } = rulesOf(routine);
+  const [fullMs, rounds] = [fixedLengthMs(routine), roundsOf(routine)];
+  const isCountdown = fullMs !== undefined;
   const usual = room === 'crowded' ? 'dialog' : 'figure';
   const variant = isCountdown && room === 'roomy' ? 'display' : usual;
   return (
     <View className="flex-row flex-wrap gap-x-2">
-      {routine.rounds > 1 && (
+      {rounds > 1 && (
         <Labelled label={t('live.round')}>
-          <Round rounds={routine.rounds} variant={variant} />
+          <Round rounds={rounds} variant={variant} />
         </Labelled>
       )}
       {isCountdown && (
         <Labelled label={t('live.left')}>
-          <TimeLeft routine={routine} variant={variant} />
+          <TimeLeft fullMs={fullMs} variant={variant} />
         </Labelled>
       )}
       <Labelled label={t('workout.total')}>

@@ -1,12 +1,7 @@
-import {
-  formatDifference,
-  formatMs,
-  gapAtSplit,
-  isExercise,
-  type Reference,
-  type Routine,
-  type Step,
-} from '@tracker/core';
+import { isExercise, msOfSpan, spansBackFrom } from '@tracker/core/live/spans';
+import type { Step } from '@tracker/core/plan/steps';
+import { gapAtSplit, type Reference } from '@tracker/core/results/reference';
+import { formatDifference, formatMs } from '@tracker/core/seconds';
 import { Button, Text } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -15,10 +10,10 @@ import { useShown } from './useShown';
 
 const LATEST_SHOWN = 5;
 
-type SplitLineProps = { step: Step; routine: Routine; ms: number; gap: number | undefined };
+type SplitLineProps = { step: Step; ms: number; gap: number | undefined };
 
-function SplitLine({ step, routine, ms, gap }: SplitLineProps) {
-  const name = useWords().stepLabel(step, routine);
+function SplitLine({ step, ms, gap }: SplitLineProps) {
+  const name = useWords().stepLabel(step);
   return (
     <View testID="live-split" className="flex-row gap-3 border-t border-charcoal-raised px-1 py-2">
       <Text tone="chalk" numberOfLines={1} className="flex-1">
@@ -37,18 +32,16 @@ function SplitLine({ step, routine, ms, gap }: SplitLineProps) {
 }
 
 type SplitsSoFarProps = {
-  routine: Routine;
   reference: Reference | undefined;
 };
 
-export function SplitsSoFar({ routine, reference }: SplitsSoFarProps) {
-  const closed = useShown(({ progress }) => progress.closed);
-  const origin = useShown(({ progress }) => progress.origin);
+export function SplitsSoFar({ reference }: SplitsSoFarProps) {
+  const last = useShown(({ lane }) => lane.last);
   const { t } = useWords();
   const [showsAll, setShowsAll] = useState(false);
-  const splits = closed.filter(isExercise);
+  const splits = spansBackFrom(last, isExercise, showsAll ? Infinity : LATEST_SHOWN + 1);
   if (splits.length === 0) return null;
-  const shown = splits.slice(showsAll ? 0 : -LATEST_SHOWN).reverse();
+  const shown = showsAll ? splits : splits.slice(0, LATEST_SHOWN);
   return (
     <View className="pt-1">
       <View className="flex-row justify-between gap-3 px-1 pb-2">
@@ -65,9 +58,8 @@ export function SplitsSoFar({ routine, reference }: SplitsSoFarProps) {
         <SplitLine
           key={span.step.index}
           step={span.step}
-          routine={routine}
-          ms={span.end.clock - span.start.clock}
-          gap={reference && gapAtSplit(span, origin, reference)}
+          ms={msOfSpan(span)}
+          gap={reference && gapAtSplit(span, reference)}
         />
       ))}
       {shown.length < splits.length && (

@@ -1,4 +1,6 @@
-import { isExercise, plannedCount, type Routine } from '@tracker/core';
+import type { Routine } from '@tracker/core/formats/schemas';
+import { isExercise } from '@tracker/core/live/spans';
+import { plannedCount } from '@tracker/core/plan/steps';
 import { View } from 'react-native';
 import { useShown } from './useShown';
 

@@ -1,17 +1,16 @@
-import { allows } from '@tracker/core';
 import { Button } from '@tracker/ui';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/words';
-import { askFirst } from '@/stores/question';
 import { useAppNavigation } from '@/navigation/routes';
 import { abortWorkout } from '@/services/liveRunner';
+import { askFirst } from '@/stores/question';
 import { finishWorkout } from './finish';
 import { MuteButton } from './MuteButton';
 import { useShown } from './useShown';
 
-/** Without the lock, whose one gesture could move no single person on, it has room for Mute. */
+/** A class at their own pace has no lock, since a hold could not say who moves on. Mute takes its place. */
 export function TopBar({ onLock }: { onLock?: () => void }) {
-  const canFinish = useShown(({ session, progress }) => allows(session, progress, 'finish'));
+  const canFinish = useShown(({ progress }) => progress.lanes[0]?.origin !== undefined);
   const { t } = useWords();
   const navigation = useAppNavigation();
 

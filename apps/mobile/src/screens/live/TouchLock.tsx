@@ -1,3 +1,4 @@
+import { showsSheet } from '@tracker/core/live/session';
 import { SlideToAct, Text, Touchable } from '@tracker/ui';
 import { useEffect, useRef } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
@@ -5,13 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_CLASS } from '@/components/layout/Screen';
 import { buzz } from '@/device/haptics';
 import { useWords } from '@/i18n/words';
-import { send } from '@/services/liveRunner';
+import { moveOn } from './finish';
 import { useLiveLayout } from './layout';
+import { useAllows, useShown } from './useShown';
 
 const HOLD_MS = 800;
 const SCREEN_READER_ACTIONS = [{ name: 'activate' }];
-
-const next = () => send({ type: 'next' });
 
 /** Takes every touch, and Android's Back, while the clocks stay in view. A long hold is Next. */
 export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
@@ -19,6 +19,9 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
   const { bottom, right } = useSafeAreaInsets();
   const { sideWidth } = useLiveLayout();
   const contacts = useRef(0);
+  const acts = useAllows('next');
+  const awaitsValue = useShown(({ progress }) => showsSheet(progress) && !progress.pause);
+  const next = () => moveOn(t, 'next');
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
@@ -51,6 +54,8 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
         allowsSliding
         role="button"
         testID="live-hold"
+        aria-label={t('live.holdForNext')}
+        aria-disabled={!acts}
         className="flex-1 justify-end pb-8"
         delayLongPress={HOLD_MS}
         onLongPress={nextIfAlone}
@@ -59,7 +64,7 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
       >
         <View {...place}>
           <Text variant="dialog" tone="chalk" className="text-center">
-            {t('live.holdForNext')}
+            {acts ? t('live.holdForNext') : awaitsValue && t('live.unlockForValue')}
           </Text>
         </View>
       </Touchable>

@@ -1,4 +1,6 @@
-import { finishLeavesOut, formatMs, showsSheet } from '@tracker/core';
+import { questionBefore, type EndingTap } from '@tracker/core/live/questions';
+import { showsSheet } from '@tracker/core/live/session';
+import { formatMs } from '@tracker/core/seconds';
 import type { TFunction } from 'i18next';
 import { liveNow } from '@/services/liveClock';
 import { send } from '@/services/liveRunner';
@@ -7,25 +9,35 @@ import { askFirst } from '@/stores/question';
 import { checkValues } from './sheet/refusedValue';
 
 const QUESTIONS = {
-  exercises: 'finishEarly',
-  people: 'finishUnmarked',
-  finishers: 'finishUnderWay',
+  early: 'finishEarly',
+  lastPhase: 'finishLastPhase',
+  unmarked: 'finishUnmarked',
+  underWay: 'finishUnderWay',
 } as const;
 
-function confirmAndFinish(t: TFunction, tappedAt: number) {
+/** The tap counts from when it was made, not from its answer. */
+function confirmAndSend(t: TFunction, type: EndingTap, tappedAt: number) {
   const { live } = useLive.getState();
   if (!live || (showsSheet(live.progress) && !checkValues())) return;
-  const finish = () => send({ type: 'finish' }, tappedAt);
-  const leftOut = finishLeavesOut(live.session, live.open);
-  if (!leftOut) return finish();
+  const question = questionBefore(live.session, type, tappedAt);
+  const onConfirm = () => send({ type }, tappedAt);
+  if (!question) return onConfirm();
   askFirst({
-    title: t(`live.${QUESTIONS[leftOut]}`),
-    body: t(`live.${QUESTIONS[leftOut]}Body`),
-    confirmLabel: t('live.finish'),
-    cancelLabel: t('live.keepGoing'),
-    onConfirm: finish,
+    title: t(`live.${QUESTIONS[question]}`),
+    body: t(`live.${QUESTIONS[question]}Body`),
+    confirmLabel: t(type === 'finish' ? 'live.finish' : 'live.goOn'),
+    cancelLabel: t(type === 'finish' ? 'live.keepGoing' : 'common.back'),
+    onConfirm,
+    ...(question === 'lastPhase' && {
+      confirmLabel: t('live.finishedIt'),
+      otherLabel: t('live.stoppedEarly'),
+      onOther: () => send({ type: 'finish', cut: true }, tappedAt),
+    }),
   });
 }
+
+export const moveOn = (t: TFunction, type: 'next' | 'endPhase') =>
+  confirmAndSend(t, type, liveNow());
 
 /** Ends the workout as of this tap, once all that it could lose is settled. */
 export function finishWorkout(t: TFunction) {
@@ -33,7 +45,8 @@ export function finishWorkout(t: TFunction) {
   const tappedAt = liveNow();
   const pause = live?.progress.pause;
   // In a sheet the gap would be a pause either way.
-  if (!pause?.recovered || live?.open.kind === 'sheet') return confirmAndFinish(t, tappedAt);
+  if (!pause?.recovered || live?.open.kind === 'sheet')
+    return confirmAndSend(t, 'finish', tappedAt);
   askFirst({
     title: t('live.finishGap'),
     body: t('live.finishGapBody', { gap: formatMs(tappedAt - pause.at) }),
@@ -41,8 +54,8 @@ export function finishWorkout(t: TFunction) {
     otherLabel: t('live.hadStopped'),
     onConfirm() {
       send({ type: 'keptGoing' });
-      confirmAndFinish(t, tappedAt);
+      confirmAndSend(t, 'finish', tappedAt);
     },
-    onOther: () => confirmAndFinish(t, tappedAt),
+    onOther: () => confirmAndSend(t, 'finish', tappedAt),
   });
 }

@@ -1,13 +1,11 @@
-import {
-  plannedCount,
-  RACE_STATIONS,
-  rulesOf,
-  upcomingStep,
-  type Routine,
-  type Stage,
-  type Step,
-} from '@tracker/core';
+import { RACE_STATIONS, type Routine } from '@tracker/core/formats/schemas';
+import { upcomingStep } from '@tracker/core/live/spans';
+import { isRace } from '@tracker/core/plan/race';
+import { isRest } from '@tracker/core/plan/routine';
+import type { Step } from '@tracker/core/plan/steps';
 import { dotted, type Words } from '@/i18n/words';
+
+type Stage = Parameters<typeof upcomingStep>[1];
 
 const raceCount = ({ index }: Step) => ({
   position: Math.floor(index / 2) + 1,
@@ -15,21 +13,17 @@ const raceCount = ({ index }: Step) => ({
 });
 
 function positionOf({ t }: Words, routine: Routine, step: Step): string {
-  const { rounds, exercises } = routine;
-  if (rulesOf(routine).isCourse)
-    return step.kind === 'station' ? t('live.stationOf', raceCount(step)) : '';
-  const inRound = t('live.position', {
-    position: ((step.position - 1) % exercises.length) + 1,
-    count: plannedCount(routine) / rounds,
-  });
+  const { rounds, inRound } = step;
+  if (isRace(routine)) return step.kind === 'station' ? t('live.stationOf', raceCount(step)) : '';
+
   return dotted(
     rounds > 1 && t('live.roundOf', { round: step.round, count: rounds }),
-    exercises.length > 1 && inRound,
+    inRound.count > 1 && t('live.position', inRound),
   );
 }
 
 const nameOf = ({ t, stepName }: Words, step: Step) =>
-  step.exercise.slot === 'run' ? t('live.runOf', raceCount(step)) : stepName(step);
+  step.item.slot === 'run' ? t('live.runOf', raceCount(step)) : stepName(step);
 
 /** What the Live screen says about the open span. */
 export function describeSpan(words: Words, routine: Routine, { kind, step }: Stage) {
@@ -37,15 +31,16 @@ export function describeSpan(words: Words, routine: Routine, { kind, step }: Sta
   if (kind === 'preStart') return { status: t('live.preStart'), name: t('live.getReady') };
   if (kind !== 'phase')
     return {
-      status: t(routine.isEmom ? 'workout.rest' : 'live.between'),
-      name: words.between(routine, 'transition'),
+      status: t('live.between'),
+      name: t(`workout.${kind}`),
     };
   return {
-    status: t(rulesOf(routine).isCountdown ? `workout.${step.kind}` : 'live.running'),
+    status: t(step.durationMs !== undefined ? `workout.${step.kind}` : 'live.running'),
     position: positionOf(words, routine, step),
     name: nameOf(words, step),
-    target: words.stepTarget(step),
-    load: words.load(step.exercise),
+    // On the clock, a rest is as long as what is left.
+    target: step.isOnTheClock && isRest(step) ? undefined : words.stepTarget(step),
+    load: words.load(step.item),
   };
 }
 

@@ -1,16 +1,18 @@
-import { laneOf, type Progress } from '@tracker/core';
+import type { LaneProgress } from '@tracker/core/live/lane';
+import type { Progress } from '@tracker/core/live/progress';
+import { laneIndexOf } from '@tracker/core/plan/people';
 import { useShallow } from 'zustand/shallow';
 import { useClockText } from '@/hooks/useClockText';
 import { useShown } from './useShown';
 
-/** Plain values of one person's lane, or without an id of the workout, so that other taps render nothing. */
+/** Plain values of one person's lane, or without an id of the first, so that other taps render nothing. */
 export function useLane<Part extends object>(
   id: string | undefined,
-  select: (lane: Progress) => Part,
+  select: (lane: LaneProgress, progress: Progress) => Part,
 ): Part {
   return useShown(
     useShallow(({ session, progress }) =>
-      select((id !== undefined && laneOf(session, progress, id)) || progress),
+      select(progress.lanes[id === undefined ? 0 : laneIndexOf(session.lanes, id)] ?? {}, progress),
     ),
   );
 }
@@ -19,7 +21,7 @@ export function useLane<Part extends object>(
 export function useLaneClock(id?: string): string {
   const { pausedAt, pausedMs, originMs, waitMs } = useLane(
     id,
-    ({ pause, pausedMs, origin, open }) => ({
+    ({ origin, open }, { pause, pausedMs }) => ({
       pausedAt: pause?.at,
       pausedMs,
       originMs: origin?.clock,

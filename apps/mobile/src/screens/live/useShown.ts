@@ -1,3 +1,5 @@
+import { allows, type Command } from '@tracker/core/live/session';
+import { peopleOf } from '@tracker/core/plan/people';
 import { useLive, type Live } from '@/stores/live';
 
 /**
@@ -12,3 +14,8 @@ export function useShown<Part>(select: (live: Live) => Part): Part {
     return select(shown);
   });
 }
+
+export const usePeople = () => useShown(({ session }) => peopleOf(session.lanes));
+
+export const useAllows = (type: Command['type']) =>
+  useShown(({ session, progress }) => allows(session, progress, type));

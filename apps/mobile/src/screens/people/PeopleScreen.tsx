@@ -1,4 +1,5 @@
-import { personKey, renamed, type Person } from '@tracker/core';
+import { renamed } from '@tracker/core/draft/roster';
+import type { Person } from '@tracker/core/formats/schemas';
 import { Button, Card, EmptyBox, Field, Note } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -71,7 +72,7 @@ export function PeopleScreen() {
             <Note icon="people">{t('people.renameHint')}</Note>
             <Card>
               {people.map(person => (
-                <PersonRow key={personKey(person)} person={person} />
+                <PersonRow key={person.id} person={person} />
               ))}
             </Card>
           </>

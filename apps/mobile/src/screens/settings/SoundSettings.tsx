@@ -1,4 +1,4 @@
-import { PRE_START_MS } from '@tracker/core';
+import { PRE_START_MS } from '@tracker/core/live/session';
 import { Divider, Note, Toggle } from '@tracker/ui';
 import { useEffect, useState } from 'react';
 import { onForegroundChange } from '@/device/clock';

@@ -1,4 +1,4 @@
-import type { Backup } from '@tracker/core';
+import type { Backup } from '@tracker/core/exchange/readBackup';
 import { toast } from 'sonner-native';
 import { create } from 'zustand';
 import type { Words } from '@/i18n/words';

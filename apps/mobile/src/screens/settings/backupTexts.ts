@@ -1,4 +1,8 @@
-import { MOST_BACKUP_BYTES, sum, TRASH_DAYS, type Backup, type Preferences } from '@tracker/core';
+import { sum } from '@tracker/core/collections';
+import { MOST_BACKUP_BYTES } from '@tracker/core/exchange/backupFile';
+import type { Backup } from '@tracker/core/exchange/readBackup';
+import type { Preferences } from '@tracker/core/formats/records';
+import { TRASH_DAYS } from '@tracker/core/record/trash';
 import type { Export } from '@/data/exports';
 import type { RestoreTally } from '@/data/restore';
 import type { Words } from '@/i18n/words';

@@ -98,8 +98,8 @@ export function StoryCanvas({ content, photo, placement, ref, ...photoEvents }: 
           {content.name}
         </Line>
         {content.note !== undefined && <Line style={styles.quiet}>{content.note}</Line>}
-        <Line style={totalStyle(content.total)} testID="story-total">
-          {content.total}
+        <Line style={totalStyle(content.headline)} testID="story-total">
+          {content.headline}
         </Line>
         <View style={styles.rule} />
         {content.lines.map(([label, value], index) => (

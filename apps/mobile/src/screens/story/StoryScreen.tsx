@@ -1,17 +1,17 @@
-import { personalWorkouts, personKey, personResults, type Workout } from '@tracker/core';
+import { resultOf, type Result } from '@tracker/core/results/result';
 import { Button, Text } from '@tracker/ui';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { toast } from 'sonner-native';
-import { useHeart } from '@/hooks/useHeart';
 import { PAGE_CLASS, PushedScreen } from '@/components/layout/Screen';
 import { PersonChoice } from '@/components/people/PersonChoice';
 import { photos } from '@/device/photos';
 import { pickPhoto } from '@/device/photos/pickPhoto';
+import { useHeart } from '@/hooks/useHeart';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
-import { useWorkout } from '@/stores/history';
+import { useResult } from '@/stores/history';
 import { CANVAS, StoryCanvas } from './StoryCanvas';
 import { storyContent } from './storyContent';
 import { usePlacement, type Placement } from './usePlacement';
@@ -44,20 +44,12 @@ function Nudges({ onNudge }: { onNudge: (change: Partial<Placement>) => void }) 
   );
 }
 
-/** For everybody, or for the person with this key. */
-function useStoryContent(workout: Workout, key: string | undefined) {
+function StoryEditor({ result }: { result: Result }) {
   const words = useWords();
-  const place = workout.participants.findIndex(person => personKey(person) === key);
-  const personal = personalWorkouts(workout)[place];
-  const maxBpm = useHeart(personal ?? workout)?.report?.overall.maxBpm;
-  const member = personal ? undefined : personResults(workout)[place];
-  return storyContent(words, personal ?? workout, maxBpm, member);
-}
-
-function StoryEditor({ workout }: { workout: Workout }) {
-  const { t } = useWords();
-  const [key, setKey] = useState<string>();
-  const content = useStoryContent(workout, key);
+  const { t } = words;
+  const [personId, setPersonId] = useState(result.personId);
+  const shown = resultOf(result.workout, personId);
+  const content = storyContent(words, shown, useHeart(shown)?.report?.overall.maxBpm);
   const canvas = useRef<View>(null);
   const [photo, setPhoto] = useState<{ uri: string; isLoaded: boolean }>();
   const [isBusy, setIsBusy] = useState(false);
@@ -144,14 +136,14 @@ function StoryEditor({ workout }: { workout: Workout }) {
           onError={rejectPhoto}
         />
       </View>
-      {workout.participants.length > 1 && (
+      {result.kind === 'class' && (
         <View className={`${PAGE_CLASS} px-5 pt-3`}>
           <PersonChoice
             offersEverybody
             isOnGround
-            people={workout.participants}
-            value={key}
-            onChange={setKey}
+            people={result.people}
+            value={personId}
+            onChange={setPersonId}
           />
         </View>
       )}
@@ -189,6 +181,6 @@ function StoryEditor({ workout }: { workout: Workout }) {
 }
 
 export function StoryScreen({ route }: ScreenProps<'Story'>) {
-  const workout = useWorkout(route.params.workoutId);
-  return workout ? <StoryEditor workout={workout} /> : null;
+  const result = useResult(route.params);
+  return result ? <StoryEditor result={result} /> : null;
 }

@@ -1,30 +1,25 @@
-import {
-  breakdownOf,
-  formatMs,
-  formatSeconds,
-  isOwnerAlone,
-  rankingOf,
-  wholeSeconds,
-  type PersonResult,
-  intervalFigures,
-  minBy,
-  resultOf,
-  rulesOf,
-  type Split,
-  type Workout,
-} from '@tracker/core';
-import { DASH, type Words } from '@/i18n/words';
+import { minBy } from '@tracker/core/collections';
+import { isOwnerAlone } from '@tracker/core/plan/people';
+import { isRace } from '@tracker/core/plan/race';
+import { fixedLengthMs } from '@tracker/core/plan/routine';
+import type { Split } from '@tracker/core/record/breakdown';
+import { intervalFigures } from '@tracker/core/results/intervals';
+import { rankingOf } from '@tracker/core/results/ranking';
+import type { Result } from '@tracker/core/results/result';
+import { formatSeconds, wholeSeconds } from '@tracker/core/seconds';
+import { dotted, timeOrDash, type Words } from '@/i18n/words';
 
 export type StoryContent = {
   mode: string;
   date: string;
   name: string;
   note?: string;
-  total: string;
+  headline: string;
   lines: [label: string, value: string][];
 };
 
 const MOST_LINES = 5;
+const MOST_NAMED = 2;
 
 /** The longest few, in the order they were done. */
 function keySplits(splits: readonly Split[]): Split[] {
@@ -36,12 +31,11 @@ function keySplits(splits: readonly Split[]): Split[] {
 
 type Time = [label: string, seconds: number];
 
-const finished = (workout: Workout) =>
-  breakdownOf(workout).splits.filter(({ status }) => status === 'done');
+const finished = ({ splits }: Result) => splits.filter(({ status }) => status === 'done');
 
-function raceTimes({ t }: Words, workout: Workout): Time[] {
-  const { seconds } = breakdownOf(workout);
-  const runs = finished(workout).filter(({ step }) => step.kind === 'run');
+function raceTimes({ t }: Words, result: Result): Time[] {
+  const { seconds } = result.breakdown;
+  const runs = finished(result).filter(({ step }) => step.kind === 'run');
   return [
     [t('workout.runs'), seconds.run],
     [t('workout.stations'), seconds.station],
@@ -50,76 +44,67 @@ function raceTimes({ t }: Words, workout: Workout): Time[] {
   ];
 }
 
-function intervalTimes({ t }: Words, workout: Workout): Time[] {
-  const { seconds } = breakdownOf(workout);
-  return [
-    [t('workout.work'), seconds.work],
-    [t('workout.rest'), seconds.rest],
-  ];
+const leaders = (words: Words, { workout }: Result) =>
+  rankingOf(workout, [])
+    .filter(({ place }) => place)
+    .slice(0, MOST_LINES)
+    .map(({ place, person, result }): Time => [
+      `${place}. ${words.person(person)}`,
+      wholeSeconds(result.ms ?? 0),
+    ]);
+
+function timesOf(words: Words, result: Result): Time[] {
+  const { routine } = result.workout;
+  if (fixedLengthMs(routine))
+    return (['work', 'rest'] as const).map(kind => [
+      words.t(`workout.${kind}`),
+      result.breakdown.seconds[kind],
+    ]);
+  if (result.lane === undefined) return leaders(words, result);
+  if (isRace(routine) && result.kind !== 'marked') return raceTimes(words, result);
+  return keySplits(finished(result)).map(({ step, seconds }) => [words.stepLabel(step), seconds]);
 }
 
-const splitTimes = ({ stepLabel }: Words, { routine }: Workout, splits: readonly Split[]) =>
-  keySplits(splits).map(({ step, seconds }): Time => [stepLabel(step, routine), seconds]);
-
-/** One person's marks in a group with shared phases. */
-function markedSplits({ splits }: PersonResult): Split[] {
-  return splits.flatMap(({ split, ms }) =>
-    ms === undefined ? [] : { ...split, ms, seconds: wholeSeconds(ms) },
-  );
-}
-
-function timesOf(words: Words, workout: Workout, member: PersonResult | undefined): Time[] {
-  const { isCourse, isCountdown } = rulesOf(workout.routine);
-  if (isCountdown) return intervalTimes(words, workout);
-  if (member) return splitTimes(words, workout, markedSplits(member));
-  if (workout.ownPace)
-    return rankingOf(workout, [])
-      .slice(0, MOST_LINES)
-      .map(({ place, participant, finishMs = 0 }) => [
-        `${place}. ${words.person(participant)}`,
-        wholeSeconds(finishMs),
-      ]);
-  return isCourse ? raceTimes(words, workout) : splitTimes(words, workout, finished(workout));
-}
-
-/** `member` is one person of a group with shared phases. */
 export function storyContent(
   words: Words,
-  workout: Workout,
+  result: Result,
   maxBpm: number | undefined,
-  member?: PersonResult,
 ): StoryContent {
   const { t, day, scaling, earlyEnd } = words;
-  const { routine } = workout;
-  const result = resultOf(workout);
-  const breakdown = breakdownOf(workout);
-  const { isCourse, isCountdown } = rulesOf(routine);
-  const lines = timesOf(words, workout, member)
+  const {
+    workout: { routine },
+    kind,
+    people,
+    breakdown,
+  } = result;
+  const lines = timesOf(words, result)
     .filter(([, time]) => time > 0)
     .map(([label, time]): [string, string] => [label, formatSeconds(time)]);
-  if (isCountdown) lines.unshift([t('builder.rounds'), String(intervalFigures(workout).rounds)]);
-  const people = member ? [member.participant] : workout.participants;
-  if (maxBpm !== undefined && (!member || isOwnerAlone(people)))
-    lines.push([t('story.maxHeart'), t('heart.bpm', { bpm: maxBpm })]);
-
+  if (fixedLengthMs(routine))
+    lines.unshift([t('builder.rounds'), String(intervalFigures(result).rounds)]);
+  const reasons = words.reasons(result);
+  if (reasons.length > 0)
+    lines.unshift([t('workout.total'), formatSeconds(breakdown.seconds.total)]);
+  if (maxBpm !== undefined)
+    lines.push([
+      dotted(t('story.maxHeart'), people.length > 1 && t('common.me')),
+      t('heart.bpm', { bpm: maxBpm }),
+    ]);
+  const notes = [
+    kind !== 'class' &&
+      !isOwnerAlone(people) &&
+      people.length <= MOST_NAMED &&
+      words.people(people),
+    isRace(routine) && scaling(routine),
+    earlyEnd(result),
+    ...reasons,
+  ];
   return {
     mode: t(`workout.${routine.mode}`),
     date: day(result),
     name: result.name,
-    note:
-      [
-        people.length === 1 && !isOwnerAlone(people) && words.people(people),
-        isCourse && scaling(routine),
-        earlyEnd(breakdown),
-      ]
-        .filter(Boolean)
-        .join('\n') || undefined,
-    total:
-      member && !isCountdown
-        ? member.finishMs === undefined
-          ? DASH
-          : formatMs(member.finishMs)
-        : formatSeconds(breakdown.seconds.total),
+    note: notes.filter(Boolean).join('\n') || undefined,
+    headline: timeOrDash(result.ms),
     lines,
   };
 }

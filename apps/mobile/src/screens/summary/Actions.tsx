@@ -1,4 +1,8 @@
-import { followsTemplate, resultOf, type Workout } from '@tracker/core';
+import type { Workout } from '@tracker/core/formats/schemas';
+import { isSomeoneElse } from '@tracker/core/plan/people';
+import { followsTemplate } from '@tracker/core/plan/template';
+import { logOf } from '@tracker/core/record/revision';
+import type { Result } from '@tracker/core/results/result';
 import { Button } from '@tracker/ui';
 import { View } from 'react-native';
 import { useRepeatWorkout } from '@/hooks/useStartWorkout';
@@ -15,7 +19,7 @@ function SaveAsTemplate({ workout }: { workout: Workout }) {
   if (workout.templateId !== undefined && readTemplate(workout.templateId)) return null;
 
   function save() {
-    const routine = { ...workout.routine, name: resultOf(workout).name };
+    const routine = { ...workout.routine, name: logOf(workout).name };
     const { id } =
       listTemplates().find(other => followsTemplate(routine, other)) ?? addTemplate(routine);
     navigation.popTo('Tabs', { screen: 'Templates', params: { shownId: id } });
@@ -32,11 +36,11 @@ function SaveAsTemplate({ workout }: { workout: Workout }) {
   );
 }
 
-export function Actions({ workout }: { workout: Workout }) {
-  const { t } = useWords();
+export function Actions({ result }: { result: Result }) {
+  const { t, people } = useWords();
   const navigation = useAppNavigation();
   const repeatWorkout = useRepeatWorkout();
-  const workoutId = workout.id;
+  const { workout, workoutId, personId } = result;
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
@@ -44,24 +48,30 @@ export function Actions({ workout }: { workout: Workout }) {
         icon="image"
         label={t('summary.story')}
         testID="summary-story"
-        onPress={() => navigation.navigate('Story', { workoutId })}
+        onPress={() => navigation.navigate('Story', { workoutId, personId })}
       />
       <Button
         {...ACTION}
         icon="analysis"
         label={t('summary.compare')}
         testID="summary-compare"
-        onPress={() => navigation.popTo('Tabs', { screen: 'Analysis', params: { workoutId } })}
+        onPress={() =>
+          navigation.popTo('Tabs', { screen: 'Analysis', params: { workoutId, personId } })
+        }
       />
       <SaveAsTemplate workout={workout} />
-      <ExportCsv workout={workout} />
+      <ExportCsv result={result} />
       <Button
         look="dark"
         className="w-full"
         icon="again"
-        label={t('summary.again')}
+        label={
+          isSomeoneElse(result.people)
+            ? t('summary.againFor', { people: people(result.people) })
+            : t('summary.again')
+        }
         testID="summary-again"
-        onPress={() => repeatWorkout(workout, () => navigation.replace('Live'))}
+        onPress={() => repeatWorkout(result, () => navigation.replace('Live'))}
       />
     </View>
   );

@@ -1,17 +1,11 @@
-import {
-  confirmWorkout,
-  correctWorkout,
-  doubtsOf,
-  formatMs,
-  formatSeconds,
-  previousLike,
-  resultOf,
-  type Digest,
-  type Doubt,
-  type Workout,
-} from '@tracker/core';
+import { confirmWorkout, revertWorkout } from '@tracker/core/record/revision';
+import { doubtsIn, previousLike } from '@tracker/core/results/bests';
+import { addressOf } from '@tracker/core/results/digest';
+import type { Result } from '@tracker/core/results/result';
+import { formatMs, formatSeconds } from '@tracker/core/seconds';
 import { Button, Card, Note } from '@tracker/ui';
 import { View } from 'react-native';
+import { useDigests } from '@/hooks/useDigests';
 import { dotted, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { reopenWorkout } from '@/services/liveRunner';
@@ -23,19 +17,31 @@ const MOST_NAMED = 3;
 
 const ACTION = { size: 'small', look: 'soft', className: 'max-w-full grow' } as const;
 
-const confirm = (workout: Workout) => saveWorkout(confirmWorkout(workout, Date.now()));
-const revert = (workout: Workout) =>
-  saveWorkout(correctWorkout(workout, workout.recorded, Date.now()));
+type Doubts = ReturnType<typeof doubtsIn>;
 
-function Doubts({ workout, doubts }: { workout: Workout; doubts: readonly Doubt[] }) {
-  const { t, stepLabel, between } = useWords();
-  const lines = doubts.slice(0, MOST_NAMED).map(({ split, bestMs, isTransition }) =>
+const confirm = ({ workout }: Result, doubts: Doubts) =>
+  saveWorkout(
+    confirmWorkout(
+      workout,
+      doubts.flatMap(({ whose }) => whose.lane ?? []),
+      Date.now(),
+    ),
+  );
+
+/** One lane of several goes back by itself. */
+const revert = ({ workout, lane }: Result) =>
+  saveWorkout(
+    revertWorkout(workout, workout.recorded.lanes.length > 1 ? lane : undefined, Date.now()),
+  );
+
+function DoubtNote({ result, doubts }: { result: Result; doubts: Doubts }) {
+  const { t, stepLabel, people } = useWords();
+  const lines = doubts.slice(0, MOST_NAMED).map(({ whose, split, bestMs, isTransition }) =>
     t(bestMs === undefined ? 'summary.doubt' : 'summary.doubtAgainstBest', {
       name: dotted(
-        split.part?.kind === 'unsplit'
-          ? resultOf(workout).name
-          : stepLabel(split.step, workout.routine),
-        isTransition && between(workout.routine, 'transition'),
+        whose !== result && people(whose.people),
+        split.step.covers ? result.name : stepLabel(split.step),
+        isTransition && t('workout.transition'),
       ),
       time: formatSeconds((isTransition && split.transition?.seconds) || split.seconds),
       best: formatMs(bestMs ?? 0),
@@ -50,13 +56,14 @@ function Doubts({ workout, doubts }: { workout: Workout; doubts: readonly Doubt[
   );
 }
 
-function WayBack({ workout }: { workout: Workout }) {
+function WayBack({ result }: { result: Result }) {
   const { t } = useWords();
   const navigation = useAppNavigation();
   const canReopen = useLive(
-    ({ completion }) => completion?.workoutId === workout.id && completion.reopening !== undefined,
+    ({ completion }) =>
+      completion?.workoutId === result.workoutId && completion.reopening !== undefined,
   );
-  if (workout.correction)
+  if (result.isCorrected)
     return (
       <Button
         {...ACTION}
@@ -68,13 +75,14 @@ function WayBack({ workout }: { workout: Workout }) {
             title: t('summary.revertTitle'),
             body: t('summary.revertBody'),
             confirmLabel: t('summary.revert'),
-            onConfirm: () => revert(workout),
+            onConfirm: () => revert(result),
           })
         }
       />
     );
   return (
-    canReopen && (
+    canReopen &&
+    result.personId === undefined && (
       <Button
         {...ACTION}
         icon="undo"
@@ -86,31 +94,37 @@ function WayBack({ workout }: { workout: Workout }) {
   );
 }
 
-function CompareWithPrevious({ workoutId }: { workoutId: string }) {
+function CompareWithPrevious({ result }: { result: Result }) {
+  const { workoutId, personId, lane } = result;
   const { t, day } = useWords();
   const navigation = useAppNavigation();
-  const previous = useHistory(({ digests }) => previousLike(workoutId, digests));
-  if (!previous) return null;
+  const previous = useHistory(({ digests }) => previousLike(result, digests));
+  if (!previous || lane === undefined) return null;
   return (
     <Button
       {...ACTION}
       icon="analysis"
       label={t('summary.compareWith', { day: day(previous) })}
       testID="summary-compare-previous"
-      onPress={() => navigation.navigate('Comparison', { workoutIds: [previous.id, workoutId] })}
+      onPress={() =>
+        navigation.navigate('Comparison', {
+          addresses: [addressOf(previous), { workoutId, personId }],
+        })
+      }
     />
   );
 }
 
 /** The ways to put a result right, under whatever looks wrong in it. */
-export function Amendments({ workout, best }: { workout: Workout; best: Digest | undefined }) {
+export function Amendments({ result }: { result: Result }) {
   const { t, day } = useWords();
   const navigation = useAppNavigation();
-  const doubts = doubtsOf(workout, best);
+  const doubts = doubtsIn(result, useDigests());
+  const best = doubts.find(({ bestMs }) => bestMs)?.best;
   const [first] = doubts;
   return (
     <Card title={first && t('summary.doubtTitle')} caption={t('summary.doubtBody')}>
-      {first && <Doubts workout={workout} doubts={doubts} />}
+      {first && <DoubtNote result={result} doubts={doubts} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           {...ACTION}
@@ -120,7 +134,8 @@ export function Amendments({ workout, best }: { workout: Workout; best: Digest |
           testID="summary-edit"
           onPress={() =>
             navigation.navigate('Correction', {
-              workoutId: workout.id,
+              workoutId: result.workoutId,
+              personId: (first?.whose ?? result).personId,
               stepId: first?.split.step.id,
             })
           }
@@ -131,21 +146,21 @@ export function Amendments({ workout, best }: { workout: Workout; best: Digest |
             icon="check"
             label={t('summary.itsRight')}
             testID="summary-confirm"
-            onPress={() => confirm(workout)}
+            onPress={() => confirm(result, doubts)}
           />
         )}
         {/* The slip may be in the best. */}
-        {best && doubts.some(({ bestMs }) => bestMs) && (
+        {best && (
           <Button
             {...ACTION}
             icon="best"
             label={t('summary.openBest', { day: day(best) })}
             testID="summary-open-best"
-            onPress={() => navigation.push('Summary', { workoutId: best.id })}
+            onPress={() => navigation.push('Summary', addressOf(best))}
           />
         )}
-        <WayBack workout={workout} />
-        {!first && <CompareWithPrevious workoutId={workout.id} />}
+        <WayBack result={result} />
+        {!first && <CompareWithPrevious result={result} />}
       </View>
     </Card>
   );

@@ -1,14 +1,14 @@
-import type { Workout } from '@tracker/core';
+import type { Result } from '@tracker/core/results/result';
 import { Button } from '@tracker/ui';
 import { toast } from 'sonner-native';
 import { useWords } from '@/i18n/words';
-import { shareWorkoutCsv } from '@/services/csv';
+import { shareResultCsv } from '@/services/csv';
 
-export function ExportCsv({ workout }: { workout: Workout }) {
+export function ExportCsv({ result }: { result: Result }) {
   const words = useWords();
   const { t } = words;
   const share = () =>
-    void shareWorkoutCsv(workout, words).catch(() => toast.error(t('backup.notHandedOver')));
+    void shareResultCsv(result, words).catch(() => toast.error(t('backup.notHandedOver')));
   return (
     <Button
       look="light"

@@ -1,14 +1,10 @@
-import {
-  breakdownOf,
-  differencesOf,
-  formatSeconds,
-  intervalFigures,
-  paceOf,
-  rulesOf,
-  type Reference,
-  type Split,
-  type Workout,
-} from '@tracker/core';
+import { fixedLengthMs, roundsOf } from '@tracker/core/plan/routine';
+import { isComparable, type Split } from '@tracker/core/record/breakdown';
+import { intervalFigures } from '@tracker/core/results/intervals';
+import { paceOf } from '@tracker/core/results/pace';
+import { differencesOf, type Reference } from '@tracker/core/results/reference';
+import { secondsWithGroup, type Result } from '@tracker/core/results/result';
+import { formatSeconds } from '@tracker/core/seconds';
 import { Card, Disclosure, Divider, Meter, Text, Touchable, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { Difference } from '@/components/workout/Difference';
@@ -18,7 +14,7 @@ import { useAppNavigation } from '@/navigation/routes';
 
 type PhaseRowProps = {
   split: Split;
-  workout: Workout;
+  result: Result;
   longestMs: number;
   reference: Reference | undefined;
   isBestSplit: boolean;
@@ -53,23 +49,23 @@ function FollowUp({ kind, label, seconds, difference }: FollowUpProps) {
 
 /** Also where only the best had one, so that the differences add up. */
 function TransitionRow({
-  split: { transition },
-  workout,
+  split: { step, transition },
+  result,
   difference,
-}: Pick<PhaseRowProps, 'split' | 'workout'> & { difference?: number }) {
-  const { between } = useWords();
-  if (workout.isEntered || (!transition && difference === undefined)) return null;
+}: Pick<PhaseRowProps, 'split' | 'result'> & { difference?: number }) {
+  const { t } = useWords();
+  if (result.workout.isEntered || (!transition && difference === undefined)) return null;
   return (
     <FollowUp
       kind="transition"
-      label={between(workout.routine, 'transition')}
+      label={t(`workout.${step.followUp ?? 'transition'}`)}
       seconds={transition?.seconds ?? 0}
       difference={difference}
     />
   );
 }
 
-function describeSplit({ t, stepDemand }: Words, split: Split, { splitPlan }: Workout): string {
+function describeSplit({ t, stepDemand }: Words, split: Split, { splitPlan }: Result): string {
   const { step, status } = split;
   const pace = paceOf(split);
   const [planned = 0] = splitPlan?.splits[step.index] ?? [];
@@ -81,21 +77,18 @@ function describeSplit({ t, stepDemand }: Words, split: Split, { splitPlan }: Wo
   );
 }
 
-function PhaseRow({ split, workout, longestMs, reference, isBestSplit }: PhaseRowProps) {
+function PhaseRow({ split, result, longestMs, reference, isBestSplit }: PhaseRowProps) {
   const words = useWords();
   const { t, stepLabel } = words;
   const navigation = useAppNavigation();
-  const { routine } = workout;
+  const { workoutId, personId } = result;
   const { step, status, seconds } = split;
   if (step.kind === 'rest')
     return <FollowUp kind="rest" label={t('workout.rest')} seconds={seconds} />;
   const differences = reference ? differencesOf(split, reference) : {};
-  const detail = dotted(
-    describeSplit(words, split, workout),
-    isBestSplit && t('summary.bestSplit'),
-  );
+  const detail = dotted(describeSplit(words, split, result), isBestSplit && t('summary.bestSplit'));
   const tone = split.part ? 'ink' : 'ink-faint';
-  const hasTrend = status === 'done' && !rulesOf(routine).isCountdown;
+  const hasTrend = isComparable(split);
   return (
     <View className="gap-1" testID="phase-row">
       <Touchable
@@ -103,10 +96,10 @@ function PhaseRow({ split, workout, longestMs, reference, isBestSplit }: PhaseRo
         disabled={!hasTrend}
         accessibilityHint={hasTrend ? t('trend.open') : undefined}
         className="min-h-11 flex-row items-center gap-3 active:opacity-60"
-        onPress={() => navigation.navigate('Trend', { workoutId: workout.id, stepId: step.id })}
+        onPress={() => navigation.navigate('Trend', { workoutId, personId, stepId: step.id })}
       >
         <View className="flex-1">
-          <Text tone={tone}>{stepLabel(step, routine)}</Text>
+          <Text tone={tone}>{stepLabel(step)}</Text>
           {detail !== '' && (
             <Text variant="caption" tone="ink-faint">
               {detail}
@@ -115,27 +108,31 @@ function PhaseRow({ split, workout, longestMs, reference, isBestSplit }: PhaseRo
         </View>
         <Difference seconds={differences.phase} testID="phase-difference" />
         <Text variant="heading" tone={tone} tabular testID="phase-time">
-          {status === 'notReached' ? DASH : formatSeconds(seconds)}
+          {status === 'notReached' || status === 'unmarked' ? DASH : formatSeconds(seconds)}
         </Text>
         <Text aria-hidden variant="heading" tone="ink-faint" className="-ml-1 w-3">
           {hasTrend ? '›' : ''}
         </Text>
       </Touchable>
       {split.part && <Meter share={split.ms / longestMs} isAccent={step.kind !== 'run'} />}
-      <TransitionRow split={split} workout={workout} difference={differences.transition} />
+      <TransitionRow split={split} result={result} difference={differences.transition} />
     </View>
   );
 }
 
 type PhaseTableProps = {
-  workout: Workout;
+  result: Result;
   reference: Reference | undefined;
   bestSplits: readonly Split[];
 };
 
-function PhaseRows({ workout, reference, bestSplits }: PhaseTableProps) {
+function PhaseRows({ result, reference, bestSplits }: PhaseTableProps) {
   const { t } = useWords();
-  const { splits, seconds } = breakdownOf(workout);
+  const {
+    splits,
+    breakdown: { seconds },
+  } = result;
+  const withGroup = secondsWithGroup(result);
   const { shown, more } = useGrowingList(
     splits.filter(split => split.part ?? split.step.kind !== 'rest'),
   );
@@ -147,7 +144,7 @@ function PhaseRows({ workout, reference, bestSplits }: PhaseTableProps) {
           <PhaseRow
             key={split.step.index}
             split={split}
-            workout={workout}
+            result={result}
             longestMs={longestMs}
             isBestSplit={bestSplits.includes(split)}
             reference={reference}
@@ -156,8 +153,11 @@ function PhaseRows({ workout, reference, bestSplits }: PhaseTableProps) {
       </View>
       {more}
       <Divider />
-      {workout.isEntered && (
+      {result.workout.isEntered && (
         <ValueRow label={t('workout.transitions')} value={formatSeconds(seconds.transition)} />
+      )}
+      {withGroup > 0 && (
+        <ValueRow label={t('summary.withGroup')} value={formatSeconds(withGroup)} />
       )}
       {seconds.manual > 0 && (
         <ValueRow label={t('workout.manual')} value={formatSeconds(seconds.manual)} />
@@ -170,10 +170,12 @@ function PhaseRows({ workout, reference, bestSplits }: PhaseTableProps) {
 /** Where an interval's rounds went as planned, its rows are all alike and start folded. */
 export function PhaseTable(props: PhaseTableProps) {
   const { t } = useWords();
-  const { workout, reference } = props;
-  const { routine } = workout;
+  const { result, reference } = props;
+  const { routine } = result.workout;
   const isRepetitive =
-    rulesOf(routine).isCountdown && routine.rounds > 1 && intervalFigures(workout).isAsPlanned;
+    fixedLengthMs(routine) !== undefined &&
+    roundsOf(routine) > 1 &&
+    intervalFigures(result).isAsPlanned;
   return isRepetitive ? (
     <Disclosure title={t('summary.everyPhase')} testID="summary-phases">
       <PhaseRows {...props} />

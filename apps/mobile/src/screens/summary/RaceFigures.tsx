@@ -1,11 +1,7 @@
-import {
-  breakdownOf,
-  formatDifference,
-  formatSeconds,
-  slowdownOf,
-  type Split,
-  type Workout,
-} from '@tracker/core';
+import type { Split } from '@tracker/core/record/breakdown';
+import { slowdownOf } from '@tracker/core/results/pace';
+import type { Result } from '@tracker/core/results/result';
+import { formatDifference, formatSeconds } from '@tracker/core/seconds';
 import { Card, Figure, Note, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/words';
@@ -14,19 +10,19 @@ import { useWords } from '@/i18n/words';
 const MOST_NAMED = 4;
 
 export function RaceFigures({
-  workout,
+  result,
   bestSplits,
 }: {
-  workout: Workout;
+  result: Result;
   bestSplits: readonly Split[];
 }) {
   const { t, stepLabel } = useWords();
-  const { seconds, splits } = breakdownOf(workout);
+  const { seconds, splits } = result.breakdown;
   const slowdown = slowdownOf(splits);
   const bestNames =
     bestSplits.length > MOST_NAMED
       ? bestSplits.length
-      : bestSplits.map(({ step }) => stepLabel(step, workout.routine)).join(', ');
+      : bestSplits.map(({ step }) => stepLabel(step)).join(', ');
   return (
     <Card>
       <View className="flex-row flex-wrap gap-3">

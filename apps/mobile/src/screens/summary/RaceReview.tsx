@@ -1,22 +1,17 @@
-import {
-  fieldOfRace,
-  formatDifference,
-  formatSeconds,
-  fullDistanceSeconds,
-  largestLosses,
-  type Workout,
-} from '@tracker/core';
+import { fieldOfRace, fullDistanceSeconds, largestLosses } from '@tracker/core/results/raceReview';
+import type { Result } from '@tracker/core/results/result';
+import { formatDifference, formatSeconds } from '@tracker/core/seconds';
 import { Card, Figure, Text, ValueRow } from '@tracker/ui';
 import { useWords } from '@/i18n/words';
 import { goalIn, usePreferences } from '@/stores/preferences';
 
 /** Where the time went, and what a scaled race says about the full one. */
-export function RaceReview({ workout }: { workout: Workout }) {
+export function RaceReview({ result }: { result: Result }) {
   const { t, stepLabel } = useWords();
-  const chosen = usePreferences(preferences => goalIn(preferences, workout.participants)?.field);
-  const field = fieldOfRace(workout, chosen);
-  const losses = largestLosses(workout, field);
-  const estimate = fullDistanceSeconds(workout, field);
+  const chosen = usePreferences(preferences => goalIn(preferences, result.people)?.field);
+  const field = fieldOfRace(result, chosen);
+  const losses = largestLosses(result, field);
+  const estimate = fullDistanceSeconds(result, field);
   return (
     <>
       {losses.length > 0 && (
@@ -28,7 +23,7 @@ export function RaceReview({ workout }: { workout: Workout }) {
           {losses.map(({ split, seconds }) => (
             <ValueRow
               key={split.step.id}
-              label={stepLabel(split.step, workout.routine)}
+              label={stepLabel(split.step)}
               value={formatDifference(seconds)}
               testID="summary-loss"
             />

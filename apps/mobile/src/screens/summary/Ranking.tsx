@@ -1,12 +1,8 @@
-import {
-  breakdownOf,
-  formatMs,
-  rankingOf,
-  resultOf,
-  rulesOf,
-  type Ranked,
-  type Workout,
-} from '@tracker/core';
+import type { Workout } from '@tracker/core/formats/schemas';
+import { asksForValues, isRest } from '@tracker/core/plan/routine';
+import { breakdownOf } from '@tracker/core/record/breakdown';
+import { logOf } from '@tracker/core/record/revision';
+import { rankingOf, type Ranked } from '@tracker/core/results/ranking';
 import { Card, Icon, Text, Touchable, ValueRow } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -14,13 +10,11 @@ import { Difference } from '@/components/workout/Difference';
 import { RoundValues } from '@/components/workout/RoundValues';
 import { useDigests } from '@/hooks/useDigests';
 import { useGrowingList } from '@/hooks/useGrowingList';
-import { DASH, useWords } from '@/i18n/words';
+import { dotted, timeOrDash, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 
 /** Past these, rows start folded, so that the table can be taken in at a glance. */
 const MOST_UNFOLDED = { people: 3, figures: 60 };
-
-const timeOrDash = (ms: number | undefined) => (ms === undefined ? DASH : formatMs(ms));
 
 type Props = { workout: Workout };
 
@@ -29,31 +23,34 @@ export function PersonValues({ workout, participantId }: Props & { participantId
     <RoundValues
       routine={workout.routine}
       participantId={participantId}
-      values={resultOf(workout).values}
+      values={logOf(workout).values}
       lastRound={breakdownOf(workout).rounds}
     />
   );
 }
 
-function PersonDetails({ workout, ranked: { participant, splits } }: Props & { ranked: Ranked }) {
+function PersonDetails({ workout, ranked: { person, result } }: Props & { ranked: Ranked }) {
   const { t, stepLabel } = useWords();
-  const { shown, more } = useGrowingList(splits.some(({ ms }) => ms !== undefined) ? splits : []);
-  const { hasSheets } = rulesOf(workout.routine);
+  const splits = result.splits.filter(({ step, part }) => part && !isRest(step));
+  const { shown, more } = useGrowingList(
+    splits.some(({ marks }) => marks?.[person.id] !== undefined) ? splits : [],
+  );
+  const hasSheets = asksForValues(workout.routine);
   return (
     <View className="gap-2 pb-3">
-      {hasSheets && <PersonValues workout={workout} participantId={participant.id} />}
-      {shown.map(({ split: { step }, ms }) => (
+      {hasSheets && <PersonValues workout={workout} participantId={person.id} />}
+      {shown.map(({ step, marks }) => (
         <ValueRow
           key={step.index}
-          label={stepLabel(step, workout.routine)}
-          value={timeOrDash(ms)}
+          label={stepLabel(step)}
+          value={timeOrDash(marks?.[person.id])}
           testID="person-split"
         />
       ))}
       {more}
       {shown.length === 0 && !hasSheets && (
         <Text variant="caption" tone="ink-faint">
-          {t('trend.noneHint')}
+          {t(result.kind === 'own' ? 'people.together' : 'trend.noneHint')}
         </Text>
       )}
     </View>
@@ -62,40 +59,46 @@ function PersonDetails({ workout, ranked: { participant, splits } }: Props & { r
 
 /** At their own pace a person has a Summary of their own; with shared phases their splits unfold here. */
 function RankRow({ workout, ranked, startsOpen }: Props & { ranked: Ranked; startsOpen: boolean }) {
-  const { t, person } = useWords();
+  const { t, person, earlyEnd } = useWords();
   const navigation = useAppNavigation();
-  const { participant, place, finishMs, change, personalId, isDoubtful } = ranked;
-  const [isOpen, setIsOpen] = useState(startsOpen && !personalId);
+  const { result, place, change, isDoubtful } = ranked;
+  const { workoutId, personId, kind } = result;
+  const hasOwnLane = kind === 'own' && personId !== undefined;
+  const [isOpen, setIsOpen] = useState(startsOpen && !hasOwnLane);
+  const caveat = dotted(
+    result.ms !== undefined && earlyEnd(result),
+    isDoubtful && t('workout.doubtful'),
+  );
   return (
     <View className="border-t border-line">
       <Touchable
         role="button"
-        aria-expanded={personalId ? undefined : isOpen}
+        aria-expanded={hasOwnLane ? undefined : isOpen}
         testID="person-result"
         className="min-h-11 flex-row items-center gap-2 py-1 active:opacity-60"
         onPress={() =>
-          personalId ? navigation.push('Summary', { workoutId: personalId }) : setIsOpen(!isOpen)
+          hasOwnLane ? navigation.push('Summary', { workoutId, personId }) : setIsOpen(!isOpen)
         }
       >
         <Text variant="label" tone="ink-faint" tabular className="min-w-5">
           {place}
         </Text>
         <View className="flex-1">
-          <Text>{person(participant)}</Text>
-          {isDoubtful && (
+          <Text>{person(ranked.person)}</Text>
+          {caveat !== '' && (
             <Text variant="caption" tone="flame-text">
-              {t('workout.doubtful')}
+              {caveat}
             </Text>
           )}
         </View>
         <View className="items-end">
           <Text variant="heading" tabular testID="person-finish">
-            {timeOrDash(finishMs)}
+            {timeOrDash(result.ms)}
           </Text>
           <Difference variant="caption" seconds={change} testID="person-change" />
         </View>
         <Icon
-          name={personalId ? 'forward' : isOpen ? 'collapse' : 'expand'}
+          name={hasOwnLane ? 'forward' : isOpen ? 'collapse' : 'expand'}
           colour="ink-faint"
           size={16}
         />
@@ -117,7 +120,7 @@ export function Ranking({ workout }: Props) {
       <View>
         {ranking.map(ranked => (
           <RankRow
-            key={ranked.participant.id}
+            key={ranked.person.id}
             workout={workout}
             ranked={ranked}
             startsOpen={startsOpen}

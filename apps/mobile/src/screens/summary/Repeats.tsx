@@ -1,12 +1,14 @@
-import { formatSeconds, repeatsOf, type Workout } from '@tracker/core';
+import { repeatsOf } from '@tracker/core/results/repeats';
+import type { Result } from '@tracker/core/results/result';
+import { formatSeconds } from '@tracker/core/seconds';
 import { Card, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { Difference } from '@/components/workout/Difference';
 import { dotted, useWords } from '@/i18n/words';
 
-export function Repeats({ workout }: { workout: Workout }) {
+export function Repeats({ result }: { result: Result }) {
   const { t, numberedName, stepDemand } = useWords();
-  const repeats = repeatsOf(workout);
+  const repeats = repeatsOf(result);
   if (repeats.length === 0) return null;
   return (
     <Card title={t('summary.repeats')} caption={t('summary.repeatsHint')}>

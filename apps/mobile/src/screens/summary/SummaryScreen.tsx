@@ -1,21 +1,15 @@
-import {
-  isPersonal,
-  newBestSplits,
-  personResults,
-  referenceOf,
-  resultOf,
-  rulesOf,
-  standingOf,
-  type Standing,
-  type Workout,
-} from '@tracker/core';
+import { isRace } from '@tracker/core/plan/race';
+import { asksForValues, fixedLengthMs } from '@tracker/core/plan/routine';
+import { newBestSplits, standingAt, type Standing } from '@tracker/core/results/bests';
+import { referenceOf } from '@tracker/core/results/reference';
+import { resultsInClass, type Result } from '@tracker/core/results/result';
 import { Button, Card, EmptyBox, Note, Text } from '@tracker/ui';
-import { HeartPanel } from '@/components/workout/HeartPanel';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
+import { HeartPanel } from '@/components/workout/HeartPanel';
 import { useDigests } from '@/hooks/useDigests';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
-import { moveToTrash, openWorkout, useWorkout } from '@/stores/history';
+import { moveToTrash, openResult, useResult } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { Actions } from './Actions';
 import { Amendments } from './Amendments';
@@ -28,29 +22,31 @@ import { Repeats } from './Repeats';
 import { TemplateTrend } from './TemplateTrend';
 import { Totals } from './Totals';
 
-type StepFiguresProps = { workout: Workout; best: Workout | undefined; standing: Standing };
+type StepFiguresProps = { result: Result; best: Result | undefined; standing: Standing };
 
-/** All that needs one timeline with a time for each step. */
-function StepFigures({ workout, best, standing }: StepFiguresProps) {
+/** All that needs a time for each step. */
+function StepFigures({ result, best, standing }: StepFiguresProps) {
   const { t } = useWords();
-  const { isCourse, isCountdown, hasSheets } = rulesOf(workout.routine);
-  const bestSplits = newBestSplits(workout, standing);
-  const [first, second] = workout.participants;
+  const {
+    workout,
+    people: [first, second],
+  } = result;
+  const { routine } = workout;
+  // Someone who waited for others has no running or station total of their own.
+  const hasRaceTotals = isRace(routine) && result.kind !== 'marked';
+  const bestSplits = newBestSplits(result, standing);
   return (
     <>
-      {isCourse ? (
-        <RaceFigures workout={workout} bestSplits={bestSplits} />
-      ) : (
-        <Repeats workout={workout} />
-      )}
-      {isCourse && !standing.isDoubtful && <RaceReview workout={workout} />}
-      {isCountdown && <IntervalFigures workout={workout} />}
+      {hasRaceTotals && <RaceFigures result={result} bestSplits={bestSplits} />}
+      {hasRaceTotals && !standing.isDoubtful && <RaceReview result={result} />}
+      {!isRace(routine) && <Repeats result={result} />}
+      {fixedLengthMs(routine) !== undefined && <IntervalFigures result={result} />}
       <PhaseTable
-        workout={workout}
-        reference={referenceOf(workout.splitPlan, best)}
+        result={result}
+        reference={referenceOf(result.splitPlan, best)}
         bestSplits={bestSplits}
       />
-      {hasSheets && first && !second && (
+      {asksForValues(routine) && first && !second && (
         <Card title={t('summary.values')}>
           <PersonValues workout={workout} participantId={first.id} />
         </Card>
@@ -59,29 +55,28 @@ function StepFigures({ workout, best, standing }: StepFiguresProps) {
   );
 }
 
-function Report({ workout }: { workout: Workout }) {
+function Report({ result }: { result: Result }) {
   const { t } = useWords();
+  const { workout, people } = result;
   const digests = useDigests();
   const frozeTemplate = useLive(
     ({ completion }) => completion?.workoutId === workout.id && completion.frozeTemplate,
   );
-  const standing = standingOf(workout.id, digests);
-  // A doubtful time is not worth setting against the best.
-  const best = openWorkout(standing.isDoubtful ? undefined : standing.best);
-  const { note, timelines } = resultOf(workout);
-  const ranking = workout.participants.length > 1 && <Ranking workout={workout} />;
+  const standing = standingAt(result, digests);
+  // Only what could be a best is set against the best.
+  const best = openResult(standing.isDoubtful || result.kind !== 'own' ? undefined : standing.best);
+  const ranking = people.length > 1 && <Ranking workout={workout} />;
   // A table of dashes is nothing to open with.
-  const ranksFirst =
-    ranking && personResults(workout).some(({ finishMs }) => finishMs !== undefined);
+  const ranksFirst = ranking && resultsInClass(workout).some(({ ms }) => ms !== undefined);
   return (
     <>
       {ranksFirst && ranking}
-      <Totals workout={workout} best={best} />
-      <Amendments workout={workout} best={standing.best} />
-      {note !== undefined && (
+      <Totals result={result} best={best} />
+      <Amendments result={result} />
+      {workout.note !== undefined && (
         <Card title={t('correction.note')}>
           <Text tone="ink-soft" testID="summary-note">
-            {note}
+            {workout.note}
           </Text>
         </Card>
       )}
@@ -91,12 +86,10 @@ function Report({ workout }: { workout: Workout }) {
           {t('summary.locked')}
         </Note>
       )}
-      {!workout.ownPace && !timelines[0].isUnsplit && (
-        <StepFigures workout={workout} best={best} standing={standing} />
-      )}
-      <HeartPanel workout={workout} />
-      <TemplateTrend workout={workout} history={digests} />
-      <Actions workout={workout} />
+      {result.splits.length > 0 && <StepFigures result={result} best={best} standing={standing} />}
+      <HeartPanel result={result} />
+      <TemplateTrend result={result} history={digests} />
+      <Actions result={result} />
     </>
   );
 }
@@ -104,7 +97,7 @@ function Report({ workout }: { workout: Workout }) {
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   const { t } = useWords();
   const { workoutId, isFresh = false } = route.params;
-  const workout = useWorkout(workoutId);
+  const result = useResult(route.params);
 
   function trash() {
     navigation.goBack();
@@ -113,7 +106,7 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
 
   const action = (
     <>
-      {!isFresh && !isPersonal(workoutId) && (
+      {!isFresh && result?.personId === undefined && (
         <Button
           size="icon"
           look="plain"
@@ -136,8 +129,8 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   return (
     <PushedScreen title={t(isFresh ? 'summary.title' : 'summary.detailTitle')} action={action}>
       <ScrollBody>
-        {workout ? (
-          <Report workout={workout} />
+        {result ? (
+          <Report result={result} />
         ) : (
           <EmptyBox
             icon="alert"

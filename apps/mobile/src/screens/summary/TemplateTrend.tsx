@@ -1,40 +1,24 @@
-import {
-  bestFor,
-  formatMs,
-  peopleKey,
-  resultsIn,
-  standingOf,
-  type Digest,
-  type Workout,
-} from '@tracker/core';
+import { bestFor, standingOf } from '@tracker/core/results/bests';
+import { attemptsOn, type Digest } from '@tracker/core/results/digest';
+import type { Result } from '@tracker/core/results/result';
 import { Card, Meter, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted, timeOrDash, useWords } from '@/i18n/words';
 
 const MOST_ATTEMPTS = 8;
 
-/** The same people's attempts up to this one, by the time that the Live clock showed. */
-export function TemplateTrend({
-  workout,
-  history,
-}: {
-  workout: Workout;
-  history: readonly Digest[];
-}) {
+export function TemplateTrend({ result, history }: { result: Result; history: readonly Digest[] }) {
   const { t, day, earlyEnd } = useWords();
-  const { templateId } = workout;
-  const people = peopleKey(workout.participants);
-  const all = resultsIn(history).filter(
-    digest => templateId && digest.templateId === templateId && digest.peopleKey === people,
-  );
-  const attempts = all.slice(all.findIndex(({ id }) => id === workout.id));
-  if (workout.ownPace || attempts.length < 2) return null;
+  const { templateId, routine } = result.workout;
+  const all = attemptsOn(templateId, result.people, history);
+  const attempts = all.slice(all.findIndex(({ id }) => id === result.workoutId));
+  if (result.lane === undefined || attempts.length < 2) return null;
   const shown = attempts
     .slice(0, MOST_ATTEMPTS)
     .map((digest, age) => ({ digest, number: attempts.length - age }))
     .reverse();
-  const longestMs = Math.max(...shown.map(({ digest }) => digest.netMs));
-  const best = bestFor(workout, history);
+  const longestMs = Math.max(...shown.map(({ digest }) => digest.ms ?? 0));
+  const best = bestFor(routine, result.people, history);
   return (
     <Card title={t('summary.trend')} testID="summary-trend">
       {shown.map(({ digest, number }) => (
@@ -45,12 +29,12 @@ export function TemplateTrend({
               day(digest),
               digest === best && t('workout.best'),
               earlyEnd(digest),
-              standingOf(digest.id, history).isDoubtful && t('workout.doubtful'),
+              standingOf(digest, history).isDoubtful && t('workout.doubtful'),
             )}
-            value={formatMs(digest.netMs)}
+            value={timeOrDash(digest.ms)}
             testID="attempt-time"
           />
-          <Meter share={digest.netMs / longestMs} isAccent={digest.id === workout.id} />
+          <Meter share={(digest.ms ?? 0) / longestMs} isAccent={digest.id === result.workoutId} />
         </View>
       ))}
     </Card>

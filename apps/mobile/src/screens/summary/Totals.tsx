@@ -1,34 +1,24 @@
-import {
-  breakdownOf,
-  formatDifference,
-  formatSeconds,
-  isOwnerAlone,
-  plannedTotal,
-  resultOf,
-  rulesOf,
-  type Workout,
-} from '@tracker/core';
+import { plannedTotal } from '@tracker/core/plan/goal';
+import { isOwnerAlone } from '@tracker/core/plan/people';
+import { isRace } from '@tracker/core/plan/race';
+import type { Result } from '@tracker/core/results/result';
+import { formatDifference, formatSeconds } from '@tracker/core/seconds';
 import { Figure, HeroCard, Note, Text } from '@tracker/ui';
 import { View } from 'react-native';
-import { dotted, useWords, type Words } from '@/i18n/words';
+import { dotted, useWords } from '@/i18n/words';
 
-/** The time that bests and goals go by, where it is not the total. */
-function countedTime({ t }: Words, workout: Workout) {
-  const { manual, net } = breakdownOf(workout).seconds;
-  return manual > 0 && t('summary.counted', { time: formatSeconds(net) });
-}
+type Props = { result: Result };
 
-function AgainstBest({ workout, best }: { workout: Workout; best: Workout }) {
-  const words = useWords();
-  const { t } = words;
-  const [own, other] = [breakdownOf(workout), breakdownOf(best)];
-  const isNewBest = own.ms.net < other.ms.net;
-  const difference = own.seconds.net - other.seconds.net;
+function AgainstBest({ result, best }: Props & { best: Result }) {
+  const { t } = useWords();
+  const [own, other] = [result.breakdown, best.breakdown];
+  const isNewBest = own.ms.counted < other.ms.counted;
+  const difference = own.seconds.counted - other.seconds.counted;
   const winning = difference < 0 ? 'newBest' : 'narrowBest';
-  const trailing = isOwnerAlone(workout.participants) ? 'againstBest' : 'againstTheirBest';
+  const trailing = isOwnerAlone(result.people) ? 'againstBest' : 'againstTheirBest';
   const text = t(`summary.${isNewBest ? winning : trailing}`, {
     difference: formatDifference(difference),
-    best: formatSeconds(other.seconds.net),
+    best: formatSeconds(other.seconds.counted),
   });
   return (
     <Note
@@ -36,37 +26,63 @@ function AgainstBest({ workout, best }: { workout: Workout; best: Workout }) {
       look={isNewBest ? 'gain' : 'onDark'}
       testID="summary-best"
     >
-      {dotted(
-        text,
-        countedTime(words, workout) || (other.seconds.manual > 0 && t('summary.withoutManual')),
-      )}
+      {text}
     </Note>
   );
 }
 
-function AgainstGoal({ workout }: { workout: Workout }) {
+function AgainstGoal({ result }: Props) {
   const words = useWords();
-  if (!workout.splitPlan || workout.ownPace) return null;
-  const goal = plannedTotal(workout.splitPlan);
-  const difference = breakdownOf(workout).seconds.net - goal;
+  if (!result.splitPlan) return null;
+  const goal = plannedTotal(result.splitPlan);
+  const difference = result.breakdown.seconds.counted - goal;
   const text = words.t('summary.againstGoal', {
     difference: formatDifference(difference),
     goal: formatSeconds(goal),
   });
   return (
     <Note icon="goal" look={difference <= 0 ? 'gain' : 'onDark'} testID="summary-goal">
-      {dotted(text, countedTime(words, workout))}
+      {text}
     </Note>
   );
 }
 
-export function Totals({ workout, best }: { workout: Workout; best: Workout | undefined }) {
-  const { t, moment, scaling, people, earlyEnd } = useWords();
-  const { routine, participants } = workout;
-  const result = resultOf(workout);
-  const breakdown = breakdownOf(workout);
-  const { seconds } = breakdown;
-  const early = earlyEnd(breakdown);
+function Headline({ result, reasons }: Props & { reasons: readonly string[] }) {
+  const { t } = useWords();
+  const { total, counted } = result.breakdown.seconds;
+  const figure = reasons.length > 0 ? 'result' : 'total';
+  return (
+    <View>
+      <Text variant="overline" tone="chalk-soft">
+        {dotted(
+          t(`workout.${figure}`),
+          result.workout.isEntered && t('workout.entered'),
+          result.isCorrected && t('workout.corrected'),
+        )}
+      </Text>
+      <Text variant="display" tone="chalk" testID={`summary-${figure}`}>
+        {formatSeconds(figure === 'total' ? total : counted)}
+      </Text>
+      {reasons.length > 0 && (
+        <Text variant="caption" tone="chalk-soft" testID="summary-reason">
+          {reasons.join('\n')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function Totals({ result, best }: Props & { best: Result | undefined }) {
+  const words = useWords();
+  const { t, moment, scaling, people, earlyEnd } = words;
+  const {
+    workout,
+    breakdown: { seconds },
+  } = result;
+  const { routine } = workout;
+  const early = earlyEnd(result) ?? (result.ms === undefined ? t('summary.noFinish') : undefined);
+  const reasons = words.reasons(result);
+
   return (
     <HeroCard>
       <View className="gap-0.5">
@@ -76,35 +92,32 @@ export function Totals({ workout, best }: { workout: Workout; best: Workout | un
         <Text variant="caption" tone="chalk-soft">
           {dotted(
             t(`workout.${routine.mode}`),
-            workout.ownPace && t('people.ownPace'),
+            result.lane === undefined && t('people.ownPace'),
             moment(result, workout),
           )}
         </Text>
-        {participants.length === 1 && !isOwnerAlone(participants) && (
+        {result.kind !== 'class' && !isOwnerAlone(result.people) && (
           <Text variant="caption" tone="chalk" numberOfLines={2}>
-            {people(participants)}
+            {people(result.people)}
           </Text>
         )}
-        {rulesOf(routine).isCourse && (
+        {isRace(routine) && (
           <Text variant="label" tone="flame-bright">
             {scaling(routine)}
           </Text>
         )}
       </View>
-      <View>
-        <Text variant="overline" tone="chalk-soft">
-          {dotted(
-            t('workout.total'),
-            workout.isEntered && t('workout.entered'),
-            workout.correction && t('workout.corrected'),
-          )}
-        </Text>
-        <Text variant="display" tone="chalk" testID="summary-total">
-          {formatSeconds(seconds.total)}
-        </Text>
-      </View>
+      <Headline result={result} reasons={reasons} />
       <View className="gap-2">
         <View className="flex-row flex-wrap gap-3">
+          {reasons.length > 0 && (
+            <Figure
+              isOnDark
+              label={t('workout.total')}
+              value={formatSeconds(seconds.total)}
+              testID="summary-total"
+            />
+          )}
           <Figure
             isOnDark
             label={t('workout.active')}
@@ -135,8 +148,8 @@ export function Totals({ workout, best }: { workout: Workout; best: Workout | un
         </Note>
       ) : (
         <>
-          <AgainstGoal workout={workout} />
-          {best && <AgainstBest workout={workout} best={best} />}
+          <AgainstGoal result={result} />
+          {best && <AgainstBest result={result} best={best} />}
         </>
       )}
     </HeroCard>

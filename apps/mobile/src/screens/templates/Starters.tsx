@@ -1,4 +1,5 @@
-import { starterRoutines, type Routine } from '@tracker/core';
+import { starterRoutines } from '@tracker/core/draft/starters';
+import type { Routine } from '@tracker/core/formats/schemas';
 import { Icon, IconTile, Overline, PressableCard, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { newId } from '@/device/ids';

@@ -1,29 +1,24 @@
-import {
-  bestFor,
-  editRefusal,
-  formatMs,
-  peopleKey,
-  resultsIn,
-  standingOf,
-  type Participant,
-  type Template,
-} from '@tracker/core';
+import type { Person, Template } from '@tracker/core/formats/schemas';
+import { editRefusal } from '@tracker/core/plan/template';
+import { bestFor, standingOf } from '@tracker/core/results/bests';
+import { attemptsOn } from '@tracker/core/results/digest';
+import { formatMs } from '@tracker/core/seconds';
 import { Badge, Button, Icon, IconTile, Note, PressableCard, Text } from '@tracker/ui';
 import { View } from 'react-native';
-import { askFirst } from '@/stores/question';
 import { useDigests } from '@/hooks/useDigests';
-import { dotted, useWords } from '@/i18n/words';
-import { useAppNavigation } from '@/navigation/routes';
+import { dotted, timeOrDash, useWords } from '@/i18n/words';
 import { useLive } from '@/stores/live';
+import { askFirst } from '@/stores/question';
 import { deleteTemplate } from '@/stores/templates';
 import { describeRoutine } from './describeRoutine';
 
-type TrackRecordProps = { template: Template; participants: Participant[] };
+type TrackRecordProps = { template: Template; participants: Person[] };
 
 type TemplateItemProps = TrackRecordProps & {
   /** It has just been saved or made. */
   isNew: boolean;
   onStart: () => void;
+  onEdit: () => void;
   onDuplicate: () => void;
 };
 
@@ -32,22 +27,19 @@ function TrackRecord({ template, participants }: TrackRecordProps) {
   const { t, earlyEnd } = useWords();
   const digests = useDigests();
   const attempts = digests.filter(digest => digest.templateId === template.id);
-  const people = peopleKey(participants);
-  const last = (participants.length > 1 ? attempts : resultsIn(attempts)).find(
-    digest => digest.peopleKey === people,
-  );
-  const best = bestFor({ routine: template.routine, participants }, digests);
+  const [last] = attemptsOn(template.id, participants, attempts);
+  const best = bestFor(template.routine, participants, digests);
   if (attempts.length === 0 && !best) return <Badge>{t('templates.neverDone')}</Badge>;
   return (
     <>
       {attempts.length > 0 && <Badge>{t('templates.done', { count: attempts.length })}</Badge>}
-      {best && <Badge>{t('templates.best', { time: formatMs(best.netMs) })}</Badge>}
+      {best && <Badge>{t('templates.best', { time: formatMs(best.ms) })}</Badge>}
       {last && (
         <Badge>
           {dotted(
-            t('templates.last', { time: formatMs(last.netMs) }),
+            t('templates.last', { time: timeOrDash(last.ms) }),
             earlyEnd(last),
-            standingOf(last.id, digests).isDoubtful && t('workout.doubtful'),
+            standingOf(last, digests).isDoubtful && t('workout.doubtful'),
           )}
         </Badge>
       )}
@@ -60,11 +52,12 @@ export function TemplateItem({
   participants,
   isNew,
   onStart,
+  onEdit,
   onDuplicate,
 }: TemplateItemProps) {
   const words = useWords();
   const { t } = words;
-  const navigation = useAppNavigation();
+
   const { id, routine, frozen } = template;
   const refusal = useLive(({ live }) => editRefusal(template, live?.session));
   const { size, content } = describeRoutine(words, routine);
@@ -129,7 +122,7 @@ export function TemplateItem({
             className="grow"
             label={t('templates.edit')}
             testID="template-edit"
-            onPress={() => navigation.navigate('Builder', { mode: routine.mode, templateId: id })}
+            onPress={onEdit}
           />
         )}
         <Button

@@ -1,12 +1,13 @@
 import type { RouteProp } from '@react-navigation/native';
-import { withFirst, type Template } from '@tracker/core';
+import { withFirst } from '@tracker/core/collections';
+import type { Template } from '@tracker/core/formats/schemas';
 import { Button, EmptyBox } from '@tracker/ui';
 import { useEffect, useRef } from 'react';
 import { View, type FlatList } from 'react-native';
-import { LineUpEditor } from '@/components/people/LineUpEditor';
-import { useLineUp } from '@/components/people/useLineUp';
 import { ListBody } from '@/components/layout/ListBody';
 import { renderFormScroller, TabScreen } from '@/components/layout/Screen';
+import { LineUpEditor } from '@/components/people/LineUpEditor';
+import { useLineUp } from '@/components/people/useLineUp';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
@@ -27,7 +28,7 @@ export function TemplatesScreen({
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [params]);
   const show = ({ id }: Template) =>
     navigation.navigate('Tabs', { screen: 'Templates', params: { shownId: id } });
-  const people = useLineUp(true);
+  const people = useLineUp({ offersOwnPace: true });
   const startWorkout = useStartWorkout();
 
   function start({ id: templateId, routine }: Template) {
@@ -48,6 +49,13 @@ export function TemplatesScreen({
             participants={people.participants}
             isNew={item.id === params?.shownId}
             onStart={() => start(item)}
+            onEdit={() =>
+              navigation.navigate('Builder', {
+                mode: item.routine.mode,
+                templateId: item.id,
+                people: people.edited,
+              })
+            }
             onDuplicate={() => show(addTemplateCopy(item.routine))}
           />
         )}

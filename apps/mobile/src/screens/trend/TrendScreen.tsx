@@ -1,16 +1,9 @@
-import {
-  breakdownOf,
-  exerciseTrend,
-  formatSeconds,
-  isOwnerAlone,
-  personKey,
-  rulesOf,
-  stepsOf,
-  wholeSeconds,
-  type Effort,
-  type Step,
-  type Workout,
-} from '@tracker/core';
+import { isOwnerAlone } from '@tracker/core/plan/people';
+import { isRace } from '@tracker/core/plan/race';
+import { stepWithId, type Step } from '@tracker/core/plan/steps';
+import { resultOf, type Result } from '@tracker/core/results/result';
+import { exerciseTrend, type Effort } from '@tracker/core/results/trend';
+import { formatMs } from '@tracker/core/seconds';
 import { Card, EmptyBox, Text, ValueRow } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -22,24 +15,14 @@ import { BestMark } from '@/components/workout/WorkoutLine';
 import { useDigests } from '@/hooks/useDigests';
 import { dotted, useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
-import { openWorkout, useWorkout } from '@/stores/history';
+import { openWorkout, useResult } from '@/stores/history';
 
 type EffortRowProps = { effort: Effort; isBest: boolean; isOrigin: boolean };
-
-/** As its Summary rounds it. */
-function shownTime({ digest, step, ms }: Effort): string {
-  const workout = digest.people.length === 1 ? openWorkout(digest) : undefined;
-  return formatSeconds(
-    (workout && breakdownOf(workout).splits[step.index]?.seconds) ?? wholeSeconds(ms),
-  );
-}
 
 function EffortRow({ effort, isBest, isOrigin }: EffortRowProps) {
   const { digest, step, isDoubtful } = effort;
   const { t, day, stepLabel } = useWords();
-  const workout = openWorkout(digest);
-  if (!workout) return null;
-  const isOneOfMany = workout.routine.rounds > 1 || step.repeat !== undefined;
+  const isOneOfMany = step.rounds > 1 || step.repeat !== undefined;
   return (
     <View
       testID="trend-row"
@@ -48,29 +31,25 @@ function EffortRow({ effort, isBest, isOrigin }: EffortRowProps) {
       <View className="flex-1">
         <Text>{day(digest)}</Text>
         <Text variant="caption" tone="ink-faint" numberOfLines={2}>
-          {dotted(
-            isDoubtful && t('workout.doubtful'),
-            isOneOfMany && stepLabel(step, workout.routine),
-            digest.name,
-          )}
+          {dotted(isDoubtful && t('workout.doubtful'), isOneOfMany && stepLabel(step), digest.name)}
         </Text>
       </View>
       {isBest && <BestMark />}
       <Text variant="dialog" tabular testID="trend-time">
-        {shownTime(effort)}
+        {formatMs(effort.ms)}
       </Text>
     </View>
   );
 }
 
-function Trend({ workout, step }: { workout: Workout; step: Step }) {
-  const { t, day, person: nameOf, scaling, stepName, stepDemand } = useWords();
-  const { routine, participants } = workout;
+function Trend({ result, step }: { result: Result; step: Step }) {
+  const { t, day, people: namesOf, scaling, stepName, stepDemand } = useWords();
+  const { workout } = result;
+  const { routine } = workout;
   const history = useDigests();
-  const [key, setKey] = useState<string>();
-  const person = participants.find(member => personKey(member) === key) ?? participants[0];
-  if (!person) return null;
-  const { efforts, best } = exerciseTrend({ routine, step, person }, history, openWorkout);
+  const [personId, setPersonId] = useState(result.people[0]?.id);
+  const { people } = resultOf(workout, personId);
+  const { efforts, best } = exerciseTrend({ routine, step, people }, history, openWorkout);
   const charted = efforts.filter(({ isDoubtful }) => !isDoubtful).reverse();
   const [first, last] = [charted[0], charted.at(-1)];
   const header = (
@@ -79,11 +58,13 @@ function Trend({ workout, step }: { workout: Workout; step: Step }) {
       title={stepDemand(step) || stepName(step)}
       caption={dotted(
         t('trend.count', { count: efforts.length }),
-        !isOwnerAlone(participants) && nameOf(person),
-        rulesOf(routine).isCourse && scaling(routine),
+        !isOwnerAlone(result.people) && namesOf(people),
+        isRace(routine) && scaling(routine),
       )}
     >
-      <PersonChoice people={participants} value={personKey(person)} onChange={setKey} />
+      {result.kind === 'class' && (
+        <PersonChoice people={result.people} value={personId} onChange={setPersonId} />
+      )}
       {first && last && first !== last && (
         <TimeTrend
           points={charted.map(effort => ({ seconds: effort.ms / 1000, isBest: effort === best }))}
@@ -94,7 +75,7 @@ function Trend({ workout, step }: { workout: Workout; step: Step }) {
       {best && first !== last && (
         <ValueRow
           label={dotted(t('workout.best'), day(best.digest))}
-          value={shownTime(best)}
+          value={formatMs(best.ms)}
           testID="trend-best"
         />
       )}
@@ -123,7 +104,7 @@ function Trend({ workout, step }: { workout: Workout; step: Step }) {
 }
 
 export function TrendScreen({ route }: ScreenProps<'Trend'>) {
-  const workout = useWorkout(route.params.workoutId);
-  const step = workout && stepsOf(workout.routine).find(({ id }) => id === route.params.stepId);
-  return workout && step ? <Trend workout={workout} step={step} /> : null;
+  const result = useResult(route.params);
+  const step = result && stepWithId(result.workout.routine, route.params.stepId);
+  return result && step ? <Trend result={result} step={step} /> : null;
 }

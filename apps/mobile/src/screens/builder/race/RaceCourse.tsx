@@ -1,12 +1,8 @@
-import {
-  formatSeconds,
-  readDraft,
-  segmentsOf,
-  sum,
-  runMetersOf,
-  stepsOf,
-  type Step,
-} from '@tracker/core';
+import { sum } from '@tracker/core/collections';
+import { readDraft } from '@tracker/core/draft/draft';
+import { segmentsOf } from '@tracker/core/plan/goal';
+import { runMetersOf, stepsOf, type Step } from '@tracker/core/plan/steps';
+import { formatSeconds } from '@tracker/core/seconds';
 import { Card, Text, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -93,8 +89,8 @@ function RunningDistance({ store }: { store: DraftStore }) {
 
 function CoursePhase(props: PhaseProps) {
   const { load, exerciseName } = useWords();
-  const slot = useStep(props, step => step.exercise.slot);
-  const loadKg = useStep(props, step => step.exercise.loadKg);
+  const slot = useStep(props, step => step.item.slot);
+  const loadKg = useStep(props, step => step.item.loadKg);
   const name = exerciseName({ name: '', slot });
   const number = Math.floor(props.index / 2) + 1;
   return (

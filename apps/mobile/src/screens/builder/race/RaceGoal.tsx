@@ -1,14 +1,10 @@
-import {
-  formatSeconds,
-  goalField,
-  RACE_FIELDS,
-  readDraft,
-  segmentsOf,
-  sum,
-  withOwnSplit,
-  type GoalDraft,
-  type Segment,
-} from '@tracker/core';
+import { sum } from '@tracker/core/collections';
+import { readDraft } from '@tracker/core/draft/draft';
+import { goalField, withOwnSplit } from '@tracker/core/draft/goalDraft';
+import type { GoalDraft } from '@tracker/core/formats/draftSchemas';
+import { RACE_FIELDS } from '@tracker/core/formats/schemas';
+import { segmentsOf, type Segment } from '@tracker/core/plan/goal';
+import { formatSeconds } from '@tracker/core/seconds';
 import { Button, Card, Choice, Disclosure, Field, FieldError, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -75,7 +71,7 @@ function SplitField({ store, segment, index }: Props & { segment: Segment; index
   const planned = useStore(store, state => formatSeconds(goalOf(state).plan?.[index] ?? 0));
   const own = useStore(store, state => goalDraftOf(state).ownSplits[segment.id]);
   const { hasFocus, ...input } = useGoalField(store, goalField(segment));
-  const name = stepLabel(segment.step, { rounds: 1 });
+  const name = stepLabel(segment.step);
   const isPhase = segment.of === 'phase';
   const showsTyped =
     own && (input.error !== undefined || (hasFocus && own.scale === segment.scale));

@@ -1,14 +1,13 @@
+import { fieldOf } from '@tracker/core/draft/draft';
 import {
-  fieldOf,
   hasOwnBases,
-  isLoadPerHand,
   LOAD_PRESETS,
   loadPresetOf,
-  standardOf,
   withLoadPreset,
   withStandardBases,
-  type DraftRow,
-} from '@tracker/core';
+} from '@tracker/core/draft/presets';
+import type { DraftRow } from '@tracker/core/formats/draftSchemas';
+import { isLoadPerHand, standardOf } from '@tracker/core/plan/race';
 import { Button, Choice, Disclosure, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { useStore } from 'zustand';

@@ -1,4 +1,6 @@
-import { inPages, withTargetsFilledIn } from '@tracker/core';
+import { inPages } from '@tracker/core/collections';
+import { withTargetsFilledIn } from '@tracker/core/live/roundValues';
+import { exercisesOf } from '@tracker/core/plan/routine';
 import { Button, Pager, Text } from '@tracker/ui';
 import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
@@ -11,7 +13,7 @@ import { useInputs } from '@/hooks/useInputs';
 import { useWords } from '@/i18n/words';
 import { typeRoundValues } from '@/services/liveRunner';
 import { WIDEST_PAGE } from '../layout';
-import { useShown } from '../useShown';
+import { usePeople, useShown } from '../useShown';
 import { checkValues, refusedCell } from './refusedValue';
 import { inputName } from './useValueField';
 import { GridHead, ValueGrid } from './ValueGrid';
@@ -34,8 +36,8 @@ export function SheetContent({ lastRound, done, back }: SheetContentProps) {
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
   const inputs = useInputs();
-  const exercises = useShown(({ session }) => session.routine.exercises);
-  const participants = useShown(({ session }) => session.participants);
+  const exercises = useShown(({ session }) => exercisesOf(session.routine));
+  const participants = usePeople();
   const width = Math.min(useWindowDimensions().width, WIDEST_PAGE) - GUTTERS;
   const isGroup = participants.length > 1;
   const pages = inPages(

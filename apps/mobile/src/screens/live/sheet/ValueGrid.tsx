@@ -1,11 +1,6 @@
-import {
-  readRoundValue,
-  rowKey,
-  shortNames,
-  type Exercise,
-  type Participant,
-  type ValueCell,
-} from '@tracker/core';
+import type { Item, Person } from '@tracker/core/formats/schemas';
+import { readRoundValue, rowKey, type ValueCell } from '@tracker/core/live/roundValues';
+import { shortNames } from '@tracker/core/plan/shortNames';
 import { FieldError, Input, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { FieldRow } from '@/components/form/FieldRow';
@@ -15,11 +10,11 @@ import { useShown } from '../useShown';
 import { useValueField, type ValueFieldProps } from './useValueField';
 
 /** An exercise and its place in the routine. */
-export type Column = { exercise: Exercise; column: number };
+export type Column = { exercise: Item; column: number };
 
 type GridProps = {
   round: number;
-  participants: readonly Participant[];
+  participants: readonly Person[];
   columns: readonly Column[];
   inputs: Inputs;
 };
@@ -31,7 +26,7 @@ const HEAD_LETTER_WIDTH = 6.4;
 const LEAST_HEAD_LETTERS = 7;
 const NAME_CLASS = 'w-[30%]';
 
-function ValueRow({ exercise, ...field }: ValueFieldProps & { exercise: Exercise }) {
+function ValueRow({ exercise, ...field }: ValueFieldProps & { exercise: Item }) {
   const { t, target } = useWords();
   const { lastRound, error, input } = useValueField(field);
   return (

@@ -1,5 +1,6 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { roundsEntered, showsSheet, upcomingStep } from '@tracker/core';
+import { showsSheet } from '@tracker/core/live/session';
+import { upcomingStep } from '@tracker/core/live/spans';
 import { palette } from '@tracker/ui';
 import { View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
@@ -53,7 +54,7 @@ export function ValueSheet({ isChanging, onChanged }: ValueSheetProps) {
   const step = useShown(({ open, progress }) => (showsSheet(progress) ? open.step : undefined));
   const goesOn = useShown(({ session, open }) => upcomingStep(session.routine, open) !== undefined);
   const isPaused = useShown(({ progress }) => progress.pause !== undefined);
-  const entered = useShown(({ progress }) => roundsEntered(progress));
+  const entered = useShown(({ open }) => open.step.round - 1);
   if (!step)
     return (
       isChanging && (

@@ -1,4 +1,4 @@
-import { firstRefusedCell, type ValueCell } from '@tracker/core';
+import { firstRefusedCell, type ValueCell } from '@tracker/core/live/roundValues';
 import { createStore } from 'zustand';
 import { useLive } from '@/stores/live';
 

@@ -1,4 +1,10 @@
-import { readRoundValue, rowKey, typedIn, withTyped, type ValueCell } from '@tracker/core';
+import {
+  readRoundValue,
+  rowKey,
+  typedIn,
+  withTyped,
+  type ValueCell,
+} from '@tracker/core/live/roundValues';
 import { useState } from 'react';
 import type { Inputs } from '@/hooks/useInputs';
 import { DASH, useWords } from '@/i18n/words';

@@ -1,0 +1,115 @@
+import { sum } from '@tracker/core/collections';
+import { csvHeading, csvLines } from '@tracker/core/exchange/csv';
+import { laneIndexOf, peopleOf } from '@tracker/core/plan/people';
+import { isRest } from '@tracker/core/plan/routine';
+import { stepWithId } from '@tracker/core/plan/steps';
+import { isComparable } from '@tracker/core/record/breakdown';
+import { compareResults } from '@tracker/core/results/compare';
+import { addressOf, attemptsOn, historyOfPerson } from '@tracker/core/results/digest';
+import { rankingOf } from '@tracker/core/results/ranking';
+import { resultOf } from '@tracker/core/results/result';
+import { exerciseTrend } from '@tracker/core/results/trend';
+import { options, routines, scripts } from '@tracker/core/testing/arbitraries';
+import { historyOf } from '@tracker/core/testing/days';
+import { PLAIN_CSV, rowsIn } from '@tracker/core/testing/exchange';
+import { people, workoutOf } from '@tracker/core/testing/workouts';
+import fc from 'fast-check';
+import i18next from 'i18next';
+import { applyLanguage } from '@/i18n/setUp';
+import { createWords, timeOrDash } from '@/i18n/words';
+import { storyContent } from '@/screens/story/storyContent';
+
+applyLanguage('en');
+const words = createWords(i18next.t, 'en');
+
+const groups = fc.constantFrom(
+  { participants: people('Ann') },
+  options,
+  options,
+  { ...options, ownPace: { gapSec: 7 } },
+  { ...options, ownPace: { gapSec: 0, isFinishOnly: true } },
+);
+
+const endings = fc.constantFrom(
+  [],
+  [3, 'next'],
+  [3, { mark: 'Ann' }, 1.3, { mark: 'Ben' }, 1, 'next'],
+);
+
+/** From the stored lengths alone, by the rule in the manual. */
+function resultByHand({ routine, recorded: { lanes } }, personId) {
+  const { phases } = lanes[laneIndexOf(lanes, personId)];
+  const stepOf = ({ stepId }) => stepWithId(routine, stepId);
+  const last = phases.find(phase => stepOf(phase).isFinal);
+  const countedMs = phase =>
+    Math.max(phase.ms, last && isRest(stepOf(phase)) ? stepOf(phase).durationMs : 0) +
+    (routine.mode === 'circuit' ? 0 : (phase.transition?.ms ?? 0));
+  if (peopleOf(lanes).length > 1 && (!last || last.cut)) return undefined;
+  if (!phases.some(({ marks }) => marks)) return sum(phases.map(countedMs));
+  const markMs = last.marks?.[personId];
+  return markMs && markMs + sum(phases.slice(0, phases.indexOf(last)).map(countedMs));
+}
+
+test('History, Summary, ranking, trend, comparison, story and CSV agree on each person’s result', () => {
+  const seen = new Set();
+  fc.assert(
+    fc.property(routines, scripts, endings, groups, (routine, script, ending, group) => {
+      const isChip = entry => entry.mark !== undefined;
+      const taps = [
+        ...script.flat(),
+        'resume',
+        ...Array(25).fill(ending).flat(),
+        6,
+        'finish',
+        'finish',
+      ];
+      const workout = workoutOf(
+        routine,
+        taps.filter(tap => group.participants.length > 1 || !isChip(tap)),
+        { ...group, templateId: 't' },
+      );
+      // As the index stores it.
+      const history = JSON.parse(JSON.stringify(historyOf([workout])));
+      for (const { id, name } of group.participants) {
+        const [row] = historyOfPerson(history, id);
+        const result = resultOf(workout, addressOf(row).personId);
+        const fromSeconds = seconds =>
+          timeOrDash(seconds === undefined || seconds === '' ? undefined : seconds * 1000);
+        const csvRows = rowsIn(csvHeading(PLAIN_CSV) + csvLines(resultOf(workout), PLAIN_CSV));
+        const shown = [
+          timeOrDash(row.ms),
+          fromSeconds(result.ms && result.breakdown.seconds.counted),
+          timeOrDash(rankingOf(workout, history).find(({ person }) => person.id === id).result.ms),
+          timeOrDash(attemptsOn('t', result.people, history)[0].ms),
+          fromSeconds(compareResults([result, result]).comparison.counted[0].seconds),
+          storyContent(words, result).headline,
+          ...csvRows
+            .filter(({ person }) => person === name)
+            .map(cells => fromSeconds(cells.result)),
+        ];
+        expect(new Set(shown)).toEqual(new Set([timeOrDash(resultByHand(workout, id))]));
+        for (const { step, ms } of result.splits.filter(isComparable).slice(0, 2)) {
+          const { efforts } = exerciseTrend(
+            { routine, step, people: result.people },
+            history,
+            () => workout,
+          );
+          expect(efforts.find(effort => effort.step.id === step.id).ms).toBe(ms);
+        }
+        if (result.ms)
+          seen.add(
+            [
+              routine.mode,
+              result.kind,
+              result.people.length,
+              workout.recorded.lanes.length,
+              result.splits.length > 0,
+            ].join(),
+          );
+      }
+    }),
+    { numRuns: 600 },
+  );
+  // Alone, as a team and marked in four modes; at their own pace, with and without splits, in two.
+  expect(seen.size).toBe(16);
+});

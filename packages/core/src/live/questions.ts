@@ -1,0 +1,33 @@
+import type { Session } from '../formats/schemas';
+import { peopleOf } from '../plan/people';
+import { isShortOfTime } from '../plan/steps';
+import { openSpanOf, progressOf } from './progress';
+import { clockAt, isExercise, wouldCut } from './spans';
+
+/**
+ * `early`: exercises would be left out. `lastPhase`: only the user knows whether it was finished.
+ * `unmarked` and `underWay`: some people would get no finish time.
+ */
+export type EndQuestion = 'early' | 'lastPhase' | 'unmarked' | 'underWay';
+
+export type EndingTap = 'next' | 'endPhase' | 'finish';
+
+/** What to ask before a tap that could cost somebody their result. */
+export function questionBefore(
+  session: Session,
+  type: EndingTap,
+  at: number,
+): EndQuestion | undefined {
+  const progress = progressOf(session, at);
+  const open = openSpanOf(progress);
+  if (!open || open.isLastSheet) return undefined;
+  const { step, marks, start } = open;
+  const marked = Object.keys(marks).length;
+  const unmarked =
+    step.isFinal && marked > 0 && marked < peopleOf(session.lanes).length ? 'unmarked' : undefined;
+  if (type !== 'finish') return unmarked;
+  if (session.lanes.length > 1) return 'underWay';
+  if (!step.isFinal || wouldCut(open)) return 'early';
+  if (unmarked || !isExercise(open)) return unmarked;
+  return isShortOfTime(step, clockAt(progress, at) - start.clock) ? 'early' : 'lastPhase';
+}

@@ -1,0 +1,228 @@
+import { derivedFrom, isSame, minBy, sum } from '../collections';
+import type {
+  LocalStart,
+  Person,
+  Phase,
+  Plan,
+  Routine,
+  SplitPlan,
+  Template,
+  TimedLane,
+  Workout,
+} from '../formats/schemas';
+import { hasPerson, peopleOf } from '../plan/people';
+import { isRest } from '../plan/routine';
+import { isShortOfTime, stepsOf } from '../plan/steps';
+import { followsTemplate } from '../plan/template';
+import {
+  breakDown,
+  breakdownOf,
+  endedEarly,
+  reachedOf,
+  type Breakdown,
+  type Extent,
+  type Split,
+} from '../record/breakdown';
+import { logOf } from '../record/revision';
+import { pausedMsOf } from '../record/stretches';
+import { wholeSeconds } from '../seconds';
+
+/** Without a person it is the workout as a whole. */
+export type Address = { workoutId: string; personId?: string };
+
+/** What one person or team did in a workout. Every screen reads its figures from here. */
+export type Result = Address &
+  LocalStart &
+  Extent & {
+    /**
+     * `own`: the lane was theirs alone. `marked`: they shared its phases, and waited for others.
+     * `class`: several results together, which is nobody's.
+     */
+    kind: 'own' | 'marked' | 'class';
+    workout: Workout;
+    name: string;
+    people: Person[];
+    /** Its place among the workout's lanes. None for a class of several lanes. */
+    lane: number | undefined;
+    /** The time that counts. Someone who did not finish has one only if they trained alone. */
+    ms: number | undefined;
+    /** Of their lane, up to their finish. */
+    breakdown: Breakdown;
+    /** Their own time for each step. None where only the finish was timed. */
+    splits: Split[];
+    splitPlan?: SplitPlan;
+    isCorrected: boolean;
+    isConfirmed: boolean;
+  };
+
+/** Done in full, so that it can be set against others. */
+export function isComplete<Figures extends Extent & { ms?: number }>(
+  figures: Figures,
+): figures is Figures & { ms: number } {
+  return figures.ms !== undefined && !endedEarly(figures);
+}
+
+/** From the first lane's start to this one's, pauses included. */
+export const waitMsOf = ({ wait }: TimedLane) => (wait ? wait.ms + pausedMsOf(wait) : 0);
+
+/** That of the last exercise, unless the workout was stopped in it or before. */
+function finishingPhase(routine: Routine, { phases }: TimedLane): Phase | undefined {
+  const stepId = stepsOf(routine).find(({ isFinal }) => isFinal)?.id;
+  return phases.findLast(phase => phase.stepId === stepId && !phase.cut);
+}
+
+function laneResult(workout: Workout, lane: TimedLane, index: number): Result {
+  const { name, startedAt, utcOffsetMin, lanes } = logOf(workout);
+  const breakdown = breakdownOf(workout, index);
+  return {
+    kind: 'own',
+    workoutId: workout.id,
+    workout,
+    name,
+    startedAt: new Date(Date.parse(startedAt) + waitMsOf(lane)).toISOString(),
+    utcOffsetMin,
+    people: lane.people,
+    lane: index,
+    ms: breakdown.ms.counted,
+    reached: breakdown.reached,
+    planned: breakdown.planned,
+    breakdown,
+    splits: breakdown.splits.filter(({ step }) => !step.covers),
+    splitPlan: lane.splitPlan ?? workout.splitPlan,
+    // The name and the date are a class's, and no correction of one lane.
+    isCorrected:
+      lanes.length > 1
+        ? !isSame(lane, workout.recorded.lanes[index])
+        : workout.correction !== undefined,
+    isConfirmed: workout.confirmedLanes?.includes(index) ?? false,
+  };
+}
+
+function markedSplit(split: Split, personId: string): Split {
+  const { step, part, marks } = split;
+  if (!part || isRest(step)) return split;
+  const ms = marks?.[personId];
+  if (ms === undefined) return { ...split, status: 'unmarked', ms: 0, seconds: 0 };
+  return {
+    ...split,
+    status: isShortOfTime(step, ms) ? 'cut' : 'done',
+    ms,
+    seconds: wholeSeconds(ms),
+  };
+}
+
+function markedResult(shared: Result, lane: TimedLane, person: Person): Result {
+  const { routine } = shared.workout;
+  const last = finishingPhase(routine, lane);
+  const ms = last?.marks?.[person.id];
+  const own =
+    last && ms !== undefined
+      ? breakDown(routine, [
+          ...lane.phases.slice(0, lane.phases.indexOf(last)),
+          {
+            ...last,
+            ms,
+            pauses: last.pauses?.filter(({ afterMs }) => afterMs < ms),
+            transition: undefined,
+          },
+        ])
+      : undefined;
+  const breakdown = own ?? shared.breakdown;
+  const splits = breakdown.splits.map(split => markedSplit(split, person.id));
+  return {
+    ...shared,
+    kind: 'marked',
+    personId: person.id,
+    people: [person],
+    ms: own?.ms.counted,
+    reached: Math.min(breakdown.reached, reachedOf(splits, shared.planned)),
+    breakdown,
+    splits,
+  };
+}
+
+/** It lasts from the first start to the last finish, and got as far as its furthest. */
+function classOfLanes(first: Result, parts: readonly Result[]): Result {
+  const { workout } = first;
+  const { lanes } = logOf(workout);
+  const last = minBy(
+    lanes,
+    lane => -waitMsOf(lane) - breakdownOf(workout, lanes.indexOf(lane)).ms.total,
+  );
+  const breakdown = breakDown(workout.routine, last?.phases ?? [], last?.wait);
+  return {
+    ...first,
+    kind: 'class',
+    people: peopleOf(lanes),
+    lane: undefined,
+    ms: breakdown.ms.counted,
+    reached: Math.max(...parts.map(({ reached }) => reached)),
+    breakdown,
+    splits: [],
+    splitPlan: undefined,
+    isCorrected: workout.correction !== undefined,
+  };
+}
+
+/** People who finished with Next alone did it together, and have one result. */
+function resultsInLane(shared: Result, lane: TimedLane): Result[] {
+  const { people, phases } = lane;
+  const isFinished = finishingPhase(shared.workout.routine, lane) !== undefined;
+  if (people.length > 1 && (!isFinished || phases.some(({ marks }) => marks)))
+    return people.map(person => markedResult(shared, lane, person));
+  return [{ ...shared, personId: people[0]?.id, ms: isFinished ? shared.ms : undefined }];
+}
+
+const allOf = derivedFrom((workout: Workout): { whole: Result; parts: Result[] } => {
+  const lanes = logOf(workout).lanes.map((lane, index) => ({
+    lane,
+    result: laneResult(workout, lane, index),
+  }));
+  const parts = lanes.flatMap(({ lane, result }) => resultsInLane(result, lane));
+  const first = lanes[0]?.result;
+  if (!first) throw new Error('A workout has at least one lane');
+  if (parts.length === 1) return { whole: first, parts: [] };
+  return {
+    whole: lanes.length > 1 ? classOfLanes(first, parts) : { ...first, kind: 'class' },
+    parts,
+  };
+});
+
+/** The results in a class. None where the workout is one result. */
+export const resultsInClass = (workout: Workout) => allOf(workout).parts;
+
+export function resultOf(workout: Workout, personId?: string): Result {
+  const { whole, parts } = allOf(workout);
+  return parts.find(({ people }) => hasPerson(people, personId)) ?? whole;
+}
+
+/** Why the time that counts is not the total. */
+export function reasonsOf({ ms, breakdown: { seconds } }: Result) {
+  if (ms === undefined) return [];
+  const { manual, sheet, counted, net } = seconds;
+  const amounts = { manual, sheet, skippedRest: counted - (net - sheet) };
+  return (['manual', 'sheet', 'skippedRest'] as const).flatMap(reason =>
+    amounts[reason] > 0 ? { reason, seconds: amounts[reason] } : [],
+  );
+}
+
+/** What doing it again starts. That counts towards its template, also one that was saved from it since. */
+export function repeatOf(
+  { workout, name, splitPlan }: Result,
+  templates: readonly Template[],
+): Omit<Plan, 'lanes'> {
+  const { templateId, routine } = workout;
+  const template =
+    templates.find(({ id }) => id === templateId) ??
+    templates.find(other => followsTemplate({ ...routine, name }, other));
+  return {
+    name,
+    templateId: template?.id ?? templateId,
+    routine: { ...routine, name: template?.routine.name ?? routine.name },
+    splitPlan: splitPlan ?? workout.splitPlan,
+  };
+}
+
+/** What shared phases took beyond someone's own splits. */
+export const secondsWithGroup = ({ splits }: Result) =>
+  sum(splits.map(({ part, seconds }) => (part?.seconds ?? 0) - seconds));
