@@ -3,37 +3,13 @@ import { formatSeconds } from '@tracker/core/seconds';
 import { rowsIn } from '@tracker/core/testing/exchange';
 import { people, routineOf, splitsScript } from '@tracker/core/testing/workouts';
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
-import { backupOf } from '../apps/mobile/src/data/testing/backups';
-import { launchOn, memoryDisk } from '../apps/mobile/src/data/testing/memoryDisk';
-import { expect, NOW_MS, test } from './support/app';
+import { expect, test } from './support/app';
 import { record, seasonOf } from './support/athlete';
-
-function backupAfter(fill) {
-  const database = launchOn(memoryDisk());
-  fill(database);
-  return backupOf(database, NOW_MS);
-}
+import { backupAfter, openSettings, pick, pickFile } from './support/backups';
 
 async function download(app, testId) {
   const [file] = await Promise.all([app.page.waitForEvent('download'), app.tapAgain(testId)]);
   return { name: file.suggestedFilename(), text: readFileSync(await file.path(), 'utf8') };
-}
-
-async function pickFile(app, file) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.tapAgain('backup-restore'),
-  ]);
-  await chooser.setFiles(file);
-}
-
-/** Under a name and a type that say nothing of a backup. */
-const pick = (app, content) =>
-  pickFile(app, { name: 'holiday.png', mimeType: 'image/png', buffer: Buffer.from(content) });
-
-async function openSettings(app, fill) {
-  await app.open(fill);
-  await app.tap('link-settings');
 }
 
 const back = app => app.button('Back').click();
@@ -197,6 +173,7 @@ test('full storage stops a restore part-way, and after a kill a second try compl
   );
   await app.tap('link-settings');
   await pick(app, text);
+  await app.tapAgain('dialog-confirm');
   await app.tapAgain('dialog-confirm');
   await app.shows({ 'backup-outcome': /The backup is restored/ });
   expect(Object.keys(await app.stored()).filter(key => key.includes('workout/'))).toHaveLength(10);

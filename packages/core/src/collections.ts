@@ -77,3 +77,6 @@ export function isSame(a: unknown, b: unknown): boolean {
     (isObject(a) && isObject(b) && Object.keys({ ...a, ...b }).every(key => isSame(a[key], b[key])))
   );
 }
+
+export const firstOfEach = <Item>(items: Iterable<Item>, keyOf: (item: Item) => unknown) =>
+  [...groupBy(items, keyOf).values()].flatMap(group => group.slice(0, 1));

@@ -13,6 +13,13 @@ export const LIMITS = {
   rememberedPeople: 100,
   startGapSec: 600,
   goalSeconds: { min: 45 * 60, max: 5 * 3600 },
+  rememberedExercises: 40,
+  idLength: 200,
+  storedMs: 200 * 365 * 24 * 3_600_000,
   pastedCharacters: 10_000,
   typedSeconds: 100 * 3600 - 1,
 } as const;
+
+/** The first tests settle most texts, and a huge paste, without splitting them into characters. */
+export const hasAtMost = (text: string, characters: number) =>
+  text.length <= characters || (text.length <= characters * 2 && [...text].length <= characters);

@@ -12,6 +12,7 @@ import { TrashScreen } from '@/screens/history/TrashScreen';
 import { LiveScreen } from '@/screens/live/LiveScreen';
 import { LineUpScreen } from '@/screens/people/LineUpScreen';
 import { PeopleScreen } from '@/screens/people/PeopleScreen';
+import { BackupOwnerScreen } from '@/screens/settings/BackupOwnerScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { StoryScreen } from '@/screens/story/StoryScreen';
 import { SummaryScreen } from '@/screens/summary/SummaryScreen';
@@ -91,6 +92,7 @@ export function Navigator() {
         <Stack.Screen name="Comparison" getComponent={() => ComparisonScreen} />
         <Stack.Screen name="Trash" getComponent={() => TrashScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="BackupOwner" getComponent={() => BackupOwnerScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

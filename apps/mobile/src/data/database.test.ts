@@ -2,14 +2,7 @@ import { openSpanOf, progressOf } from '@tracker/core/live/progress';
 import { withTargetsFilledIn, withTyped } from '@tracker/core/live/roundValues';
 import { applyCommand, reopenSession } from '@tracker/core/live/session';
 import { DAY_MS } from '@tracker/core/seconds';
-import {
-  corrected,
-  people,
-  play,
-  routineOf,
-  splitsScript,
-  START_MS,
-} from '@tracker/core/testing/workouts';
+import { corrected, play, routineOf, splitsScript, START_MS } from '@tracker/core/testing/workouts';
 import { diskWith, finished, ids, routine } from './testing/histories';
 import { launchOn, memoryDisk, relaunch } from './testing/memoryDisk';
 
@@ -140,7 +133,7 @@ describe('a live workout', () => {
       name: `Exercise ${index}`,
       target: { value: 99_999.99, unit: 'reps' },
     }));
-    const participants = people(...Array.from({ length: 12 }, () => crypto.randomUUID()));
+    const participants = [...'ABCDEFGHIJKL'].map(name => ({ id: crypto.randomUUID(), name }));
     const largest = routineOf('circuit', exercises, { rounds: 20 });
     let { session } = play(largest, splitsScript(Array(2019).fill(30)), { participants });
     for (let round = 1; round <= 20; round++) session = withTargetsFilledIn(session, round);

@@ -91,7 +91,7 @@ export function createDatabase({
     workouts,
     trash,
     templates,
-    preferences: createPreferences(storage),
+    preferences: createPreferences(storage, newId),
     forms: createKeptForms(storage),
     complete,
     purge,
@@ -117,8 +117,7 @@ export function createDatabase({
           live = session;
         } else complete(session, progress);
       }
-      const [newest] = workouts.list();
-      purge(trash.load(Date.now(), newest ? Date.parse(newest.startedAt) : 0));
+      purge(trash.load(Date.now(), id => workouts.find(id)?.recordedAt));
       return live;
     },
   };

@@ -14,6 +14,7 @@ export type Export = {
 /** Everything but the live workout, the half-built one and heart rate. */
 export function* exportBackup(database: Database, madeMs: number): Work<Export> {
   const { workouts, trash, templates, preferences } = database;
+  preferences.identifyPhone();
   const records: string[] = [];
   let leftOut = 0;
 

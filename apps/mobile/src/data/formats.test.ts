@@ -1,7 +1,7 @@
 // Each fixture is what a released version stored. It is never regenerated: later versions must open it.
 import { hashOf } from '@tracker/core/hash';
 import { leadOf, progressOf } from '@tracker/core/live/progress';
-import { OWNER_ID } from '@tracker/core/plan/people';
+import { isOwnerAlone, OWNER_ID } from '@tracker/core/plan/people';
 import { exercisesOf } from '@tracker/core/plan/routine';
 import { breakdownOf } from '@tracker/core/record/breakdown';
 import { resultsInClass } from '@tracker/core/results/result';
@@ -154,7 +154,7 @@ describe('format 2', () => {
 
   test('the trash, a template, preferences and the live workout open whole', () => {
     expect(database.trash.deletionOf('interval')).toEqual({
-      deletedAt: '2027-03-02T00:00:00.000Z',
+      deletedAt: '2026-01-25T09:00:00.000Z',
     });
     expect(database.templates.list()).toMatchObject([{ frozen: true }]);
     expect(database.preferences.read()).toMatchObject({
@@ -223,4 +223,18 @@ test('format 2 opens with its half-entered result and the last group’s pace', 
     typed: { 'split 1': '430' },
   });
   expect(database.preferences.read().lastPace).toEqual({ gapSec: 30, isFinishOnly: true });
+});
+
+test('two people of format 1 who both went by a name of the owner keep their own splits', () => {
+  jest.useFakeTimers({ now: NOW });
+  const text = format1.storage.workouts['workout/station']
+    .replace('"name":"Ann"', '"name":"Me"')
+    .replace('"name":"Ben"', '"name":"Ich"');
+  const results = eachResultOf(
+    launchOn(memoryDisk({ workouts: { 'workout/station': text } })).read('station'),
+  );
+  expect(results.map(({ people, splits }) => [isOwnerAlone(people), splits[0].ms])).toEqual([
+    [true, 90_000],
+    [false, 100_000],
+  ]);
 });

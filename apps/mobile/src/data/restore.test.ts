@@ -41,15 +41,18 @@ test('someone renamed on the old phone and typed in on the new one is one person
   expect(restoreInto(here, backupOf(there)).workouts).toMatchObject({ new: 0, newer: 0, kept: 1 });
 });
 
-test('a newer correction replaces an older one, and never the other way round', () => {
+test('where both changed the same thing, this phone’s stays unless the file’s is chosen', () => {
   const [here, there] = [phoneWith(2), phoneWith(2)];
-  rename(there, 'w0', 'First try');
-  rename(there, 'w1', 'There');
-  rename(here, 'w0', 'First try');
+  rename(there, 'w1', 'Only there');
+  rename(there, 'w0', 'There');
   rename(here, 'w0', 'Here');
-  expect(restoreInto(here, backupOf(there)).workouts).toMatchObject({ newer: 1, kept: 1 });
-  expect(names(here)).toEqual(['There', 'Here']);
-  expect(here.read('w1')).toEqual(there.read('w1'));
+  expect(restoreInto(here, backupOf(there))).toMatchObject({
+    workouts: { newer: 1, kept: 1 },
+    conflicts: ['Here'],
+  });
+  expect(names(here)).toEqual(['Only there', 'Here']);
+  restoreInto(here, backupOf(there), { prefersCopy: true });
+  expect(names(here)).toEqual(['Only there', 'There']);
 });
 
 test.each([0, 1, 2, 3])('a kill after %i writes leaves no old name in the lists', writes => {
@@ -57,7 +60,8 @@ test.each([0, 1, 2, 3])('a kill after %i writes leaves no old name in the lists'
   const [here, there] = [launchOn(disk), phoneWith(1)];
   // Of one length, which is all that launch compares.
   rename(here, 'w0', 'Old');
-  for (const name of ['Try', 'New']) rename(there, 'w0', name);
+  restoreInto(there, backupOf(here));
+  rename(there, 'w0', 'New');
   disk.writesLeft = writes;
   restoreInto(here, backupOf(there));
   const next = relaunch(disk);
@@ -144,10 +148,10 @@ test('settings can be left as they are', () => {
   expect(here.preferences.read().soundOn).toBe(false);
 });
 
-test('a restore makes two writes a workout and never lists the storage', () => {
+test('a restore makes one write for the people, two a workout, and never lists the storage', () => {
   const disk = memoryDisk();
   const here = launchOn(disk);
   const [set, keys] = [jest.spyOn(disk, 'set'), jest.spyOn(disk, 'keys')];
   restoreInto(here, backupOf(phoneWith(50)));
-  expect([set.mock.calls.length, keys.mock.calls.length]).toEqual([100, 0]);
+  expect([set.mock.calls.length, keys.mock.calls.length]).toEqual([101, 0]);
 });

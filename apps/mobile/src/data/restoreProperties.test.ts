@@ -1,4 +1,6 @@
-import { followsTemplate } from '@tracker/core/plan/template';
+import { isSame } from '@tracker/core/collections';
+import { laterOf } from '@tracker/core/exchange/lineage';
+import { editsOf, followsTemplate } from '@tracker/core/plan/template';
 import { correctWorkout, logOf } from '@tracker/core/record/revision';
 import { standingOf } from '@tracker/core/results/bests';
 import { options, routines, scripts } from '@tracker/core/testing/arbitraries';
@@ -36,7 +38,7 @@ test('backup and restore into an empty app give the same screens’ figures', ()
         if (fate === 'repeated') run(`again${index}`, [1, ...script.flat()]);
         if (fate === 'trashed') there.trash.add(workout.id, Date.now());
         if (fate === 'corrected')
-          there.workouts.save(correctWorkout(workout, { note: 'Windy' }, 0));
+          there.workouts.save(correctWorkout(workout, { note: 'Windy' }, 'edit'));
       });
       const figuresOn = phone => ({
         ...contentOf(phone),
@@ -103,14 +105,15 @@ function drift(sequence) {
 function expectNothingLost(before, phone) {
   for (const [index, workout] of before.workouts.entries()) {
     const now = phone.read(workout.id);
-    if (now.revisedAt === workout.revisedAt) expect(now).toEqual(workout);
-    else expect(now.revisedAt > workout.revisedAt).toBe(true);
+    if (isSame(now.edits, workout.edits)) expect(now).toEqual(workout);
+    else expect(laterOf(workout.edits?.name, now.edits.name)).toBe('copy');
     expect(phone.trash.deletionOf(workout.id)).toEqual(before.deletions[index]);
   }
   for (const template of before.templates) {
     const now = phone.templates.read(template.id);
     if (template.frozen) expect(now).toEqual(template);
-    else if (now.updatedAt <= template.updatedAt) expect(now.routine).toEqual(template.routine);
+    else if (laterOf(editsOf(template), editsOf(now)) !== 'copy')
+      expect(now.routine).toEqual(template.routine);
   }
   const { workouts, digests } = contentOf(phone);
   expect(digests.map(({ name }) => name)).toEqual(workouts.map(one => logOf(one).name));

@@ -47,12 +47,21 @@ test('an older backup neither thaws nor changes a frozen template', () => {
   expect(here.templates.list()).toEqual(before);
 });
 
-test('of two editable copies the later edit counts', () => {
-  edit(here, 'Earlier');
+test('an edit on one side counts, whatever the date said', () => {
+  const older = backupOf(there);
+  jest.setSystemTime(START_MS - 1e10);
   edit(there, 'Later');
-  restoreInto(there, backupOf(here));
+  restoreInto(there, older);
   restoreInto(here, backupOf(there));
   expect([templatesOn(here), templatesOn(there)]).toEqual([['Later'], ['Later']]);
+});
+
+test('edits on both sides are both kept', () => {
+  edit(here, 'Here');
+  edit(there, 'There');
+  restoreInto(there, backupOf(here));
+  restoreInto(here, backupOf(there));
+  expect([templatesOn(here), templatesOn(there)]).toEqual(Array(2).fill(['Here', 'There']));
 });
 
 test('an edit since the backup stays, and the workout gets its frozen template beside it', () => {

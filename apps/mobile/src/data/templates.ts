@@ -4,6 +4,7 @@ import {
   copyRoutine,
   createTemplate,
   editRefusal,
+  editsOf,
   type EditRefusal,
 } from '@tracker/core/plan/template';
 import { createTable, type Storage } from './table';
@@ -42,7 +43,8 @@ export function createTemplates(storage: Storage, newId: () => string) {
     update(id: string, routine: Routine, live: Plan | undefined): EditRefusal | undefined {
       const template = table.read(id);
       const refusal = editRefusal(template, live);
-      if (template && !refusal) write({ ...template, routine, updatedAt: now() });
+      if (template && !refusal)
+        write({ ...template, routine, updatedAt: now(), edits: [...editsOf(template), newId()] });
       return refusal;
     },
     /** True if the template was editable until now. */

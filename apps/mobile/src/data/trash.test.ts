@@ -26,9 +26,17 @@ describe('the trash', () => {
     expect(ids(relaunch(disk))).toEqual(['w2', 'w1', 'w0']);
   });
 
-  test('gives a workout that was deleted while the date was a year behind its 30 days', () => {
+  test('gives a workout that was deleted while the date was a year behind 30 days from its start', () => {
     const disk = trashed(-365);
-    expect([45, 74, 76].map(day => launchOnDay(day, disk).heard.erased)).toEqual([[], [], ['w1']]);
+    expect([0, 29, 31].map(day => launchOnDay(day, disk).heard.erased)).toEqual([[], [], ['w1']]);
+  });
+
+  test('purges a workout each time that the date is set 31 days ahead', () => {
+    const disk = diskWith(3);
+    for (const id of ['w0', 'w1', 'w2']) {
+      launchOnDay(0, disk).trash.add(id, Date.now());
+      expect(launchOnDay(31, disk).heard.erased).toEqual([id]);
+    }
   });
 
   test.each([0, 1, 2, 3, 4, 5, Infinity])(

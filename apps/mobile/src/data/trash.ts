@@ -1,36 +1,29 @@
 import { FORMATS } from '@tracker/core/formats/records';
 import type { Deletion } from '@tracker/core/formats/schemas';
-import { deletionAsOf, deletionAt, isExpired } from '@tracker/core/record/trash';
-import { DAY_MS } from '@tracker/core/seconds';
+import { isExpired } from '@tracker/core/record/trash';
 import { aboutWorkout, createTable, type Storage } from './table';
 
 /** When each workout was deleted: beside its record, so that trashing and restoring are one small write. */
 export function createTrash(storage: Storage) {
   const table = createTable(storage, 'app', 'trash', FORMATS.trash);
-  const dates = createTable(storage, 'app', 'date', FORMATS.latestDate);
+
   let deletions = new Map<string, Deletion>();
-  let latestMs = 0;
-
-  function put(id: string, deletion: Deletion) {
-    deletions.set(id, deletion);
-    table.write(id, deletion);
-  }
-
   return {
-    /** `knownMs` is a date that the device has shown before. Gives the ids whose days are up. */
-    load(wallMs: number, knownMs: number): string[] {
-      const storedMs = dates.read('latest') ?? 0;
-      latestMs = Math.max(storedMs, wallMs, knownMs);
-      if (latestMs - storedMs > DAY_MS) dates.write('latest', latestMs, { isOptional: true });
+    /** Gives the ids whose days are up. */
+    load(wallMs: number, recordedAtOf: (id: string) => string | undefined): string[] {
       deletions = table.readAll();
-      for (const [id, deletion] of deletions) {
-        const current = deletionAsOf(deletion, wallMs);
-        if (current !== deletion) put(id, current);
-      }
-      return [...deletions].filter(([, deletion]) => isExpired(deletion, wallMs)).map(([id]) => id);
+      return [...deletions]
+        .filter(([id, deletion]) =>
+          isExpired(deletion, recordedAtOf(id) ?? deletion.deletedAt, wallMs),
+        )
+        .map(([id]) => id);
     },
     deletionOf: (id: string) => deletions.get(id),
-    add: (id: string, wallMs: number) => put(id, deletionAt(wallMs, latestMs)),
+    add(id: string, wallMs: number) {
+      const deletion = { deletedAt: new Date(wallMs).toISOString() };
+      deletions.set(id, deletion);
+      table.write(id, deletion);
+    },
     restore(id: string) {
       if (deletions.delete(id)) table.remove(id);
     },

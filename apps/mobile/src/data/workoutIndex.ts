@@ -3,8 +3,17 @@ import { DIGEST_VERSION, digestOf, newestFirst, type Digest } from '@tracker/cor
 import { aboutWorkout, type Storage, type Table } from './table';
 import type { WriteOrder } from './writeQueue';
 
-/** `size` is the length of the record that the digest was made from. */
-type Entry = { version: number; size: number | undefined; digest: Digest };
+const encoder = new TextEncoder();
+
+/** Four bytes at a time, since launch checks every digest. */
+function checksumOf(text: string): number {
+  const { buffer, byteOffset, length } = encoder.encode(`${text}   `);
+  const words = new Int32Array(buffer, byteOffset, length >> 2);
+  let checksum = 0;
+  for (let index = 0; index < words.length; index++)
+    checksum = (checksum * 31 + (words[index] ?? 0)) | 0;
+  return checksum;
+}
 
 const keyOf = (id: string) => `digest/${id}`;
 
@@ -28,25 +37,25 @@ export function createWorkoutIndex({ queue }: Storage, records: Table<Workout>) 
       queue.put('index', keyOf(id), undefined, { ...order, ...aboutWorkout(id) });
   }
 
+  /** Stands before a digest, and fits only that very digest and a record of that length. */
+  const sealOf = (id: string, json: string) =>
+    `${DIGEST_VERSION} ${records.textOf(id)?.length} ${checksumOf(id + json)} `;
+
   function readEntry(id: string): Digest | undefined {
-    try {
-      const { version, size, digest } = JSON.parse(queue.get('index', keyOf(id)) ?? '') as Entry;
-      const isCurrent = version === DIGEST_VERSION && size === records.textOf(id)?.length;
-      return isCurrent && digest.id === id ? digest : undefined;
-    } catch {
-      return undefined;
-    }
+    const text = queue.get('index', keyOf(id)) ?? '';
+    const json = text.slice(text.indexOf('{'));
+    return text.startsWith(sealOf(id, json)) ? (JSON.parse(json) as Digest) : undefined;
   }
 
   function writeEntry(workout: Workout): Digest {
     const { id } = workout;
-    const entry: Entry = {
-      version: DIGEST_VERSION,
-      size: records.textOf(id)?.length,
-      digest: digestOf(workout),
-    };
-    queue.put('index', keyOf(id), JSON.stringify(entry), { ...aboutWorkout(id), isOptional: true });
-    return entry.digest;
+    const digest = digestOf(workout);
+    const json = JSON.stringify(digest);
+    queue.put('index', keyOf(id), sealOf(id, json) + json, {
+      ...aboutWorkout(id),
+      isOptional: true,
+    });
+    return digest;
   }
 
   function rebuildEntry(id: string): Digest | undefined {

@@ -1,12 +1,12 @@
-import { FORMATS } from '@tracker/core/formats/records';
 import type { Workout } from '@tracker/core/formats/schemas';
+import { COHERENT_WORKOUT } from '@tracker/core/record/coherence';
 import type { Digest } from '@tracker/core/results/digest';
 import { aboutWorkout, createTable, type Storage } from './table';
 import { createWorkoutIndex } from './workoutIndex';
 
 /** Completed workouts, those in the trash included. */
 export function createWorkouts(storage: Storage) {
-  const records = createTable(storage, 'workouts', 'workout', FORMATS.workout);
+  const records = createTable(storage, 'workouts', 'workout', COHERENT_WORKOUT);
   const index = createWorkoutIndex(storage, records);
   // A digest is replaced with its workout, and figures derived from a workout are kept with the object.
   const opened = new WeakMap<Digest, Workout>();
@@ -14,6 +14,7 @@ export function createWorkouts(storage: Storage) {
   return {
     load: index.load,
     list: index.list,
+    find: (id: string) => index.list().find(digest => digest.id === id),
     /** The same object each time. A record that turns out damaged leaves the list. */
     open(digest: Digest): Workout | undefined {
       const workout = opened.get(digest) ?? records.read(digest.id);

@@ -69,7 +69,7 @@ export function createWriteQueue(disk: KeyValue, onBlockedChange: (isBlocked: bo
     const latest = waiting.findLast(
       other => other.subject === write.subject && (other.value === undefined || other.key === key),
     );
-    if (latest && isFor(area, key)(latest) && value !== undefined && !order.cannotWait)
+    if (latest?.value !== undefined && value !== undefined && !order.cannotWait)
       latest.value = value;
     else landOrWait(write);
     report();

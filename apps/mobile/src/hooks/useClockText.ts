@@ -13,29 +13,32 @@ type ClockSpec = {
   countdownMs?: number;
   /** Past 0 it goes on as `+0:05`. */
   showsOvertime?: boolean;
-  /** It stands at this until the clock has caught up. */
-  leastSeconds?: number;
 };
 
-/** Wakes only when the shown second changes. For leaf components, so that a tick renders nothing else. */
-export function useClockText({
-  progress,
-  fromMs,
-  countdownMs,
-  showsOvertime,
-  leastSeconds = -Infinity,
-}: ClockSpec): string {
+/**
+ * What `read` makes of the workout clock, anew at each full second from `fromMs`.
+ * For leaf components, so that a tick renders nothing else.
+ */
+export function useOnTheSecond<Value extends number | undefined>(
+  progress: Pausing,
+  fromMs: number | undefined,
+  read: (clock: number) => Value,
+): Value {
+  const clockNow = () => clockAt(progress, liveNow());
+  const subscribe = (repaint: () => void) =>
+    progress.pause || fromMs === undefined
+      ? () => {}
+      : everySecond(() => clockNow() - fromMs, repaint);
+  return useSyncExternalStore(subscribe, () => read(clockNow()));
+}
+
+export function useClockText({ progress, fromMs, countdownMs, showsOvertime }: ClockSpec): string {
   // A countdown turns on the whole seconds before its end, wherever it began.
   const fullSeconds = Math.ceil((countdownMs ?? 0) / 1000);
   const leadMs = fullSeconds * 1000 - (countdownMs ?? 0);
-  const elapsedMs = () =>
-    leadMs + (fromMs === undefined ? 0 : clockAt(progress, liveNow()) - fromMs);
-
-  const subscribe = (repaint: () => void) =>
-    progress.pause || fromMs === undefined ? () => {} : everySecond(elapsedMs, repaint);
-
-  const seconds = useSyncExternalStore(subscribe, () =>
-    Math.max(leastSeconds, wholeSeconds(elapsedMs())),
+  const zeroMs = fromMs === undefined ? undefined : fromMs - leadMs;
+  const seconds = useOnTheSecond(progress, zeroMs, clock =>
+    wholeSeconds(clock - (zeroMs ?? clock)),
   );
   if (countdownMs === undefined) return formatSeconds(seconds);
   const left = fullSeconds - seconds;
@@ -49,5 +52,5 @@ export function useTextSince(at: number): string {
   return useSyncExternalStore(subscribe, () => formatMs(elapsedMs()));
 }
 
-export const useTotalText = (progress: Progress, leastSeconds?: number) =>
-  useClockText({ progress, fromMs: progress.lanes[0]?.origin?.clock, leastSeconds });
+export const useTotalText = (progress: Progress) =>
+  useClockText({ progress, fromMs: progress.lanes[0]?.origin?.clock });

@@ -41,6 +41,7 @@ export type Routes = {
   Comparison: { addresses: Address[] };
   Trash: undefined;
   Settings: undefined;
+  BackupOwner: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -73,6 +73,11 @@ function save(before: Session, session: Session): number {
   return checkpoint.at;
 }
 
+export const endReopening = () =>
+  useLive.setState(({ completion }) => ({
+    completion: completion && { ...completion, reopening: undefined },
+  }));
+
 /** Saves a checkpoint and passes what is due. It adds no time of its own. */
 function tick() {
   const { live, completion } = useLive.getState();
@@ -84,7 +89,7 @@ function tick() {
       playWhatIsDue();
     }
   } else if (completion?.reopening && liveNow() >= completion.reopening.untilAt) {
-    useLive.setState({ completion: { ...completion, reopening: undefined } });
+    endReopening();
   }
   scheduleTick();
 }

@@ -30,7 +30,7 @@ export function refreshHistory() {
 }
 
 /** In the trash or not. */
-export const findDigest = (id: string) => database.workouts.list().find(digest => digest.id === id);
+export const findDigest = database.workouts.find;
 
 /** Everybody who has a workout, in the trash or not. */
 export const pastPeople = () => peopleIn(database.workouts.list());

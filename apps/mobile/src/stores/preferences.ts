@@ -44,12 +44,22 @@ export function rememberLineUp({ people, pace }: Who, routine: Routine) {
     });
 }
 
-/** Feeds the next builder: its suggestions, or a race's bases and loads. */
+/** Feeds the builder's suggestions. */
 export function rememberRoutine(routine: Routine) {
-  const [exercises, { division }] = [exercisesOf(routine), routine];
-  setPreferences(
-    isRace(routine)
-      ? { raceStations: exercises.filter(({ kind }) => kind === 'station'), raceDivision: division }
-      : { usedExercises: rememberExercises(exercises, usePreferences.getState().usedExercises) },
-  );
+  if (!isRace(routine))
+    setPreferences({
+      usedExercises: rememberExercises(
+        exercisesOf(routine),
+        usePreferences.getState().usedExercises,
+      ),
+    });
+}
+
+/** Not for a race that is merely done again. One without stations says nothing about them either. */
+export function rememberRaceSetup(routine: Routine) {
+  if (isRace(routine) && routine.stationPct > 0)
+    setPreferences({
+      raceStations: exercisesOf(routine).filter(({ kind }) => kind === 'station'),
+      raceDivision: routine.division,
+    });
 }

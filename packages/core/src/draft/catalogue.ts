@@ -1,10 +1,8 @@
-import { derivedFrom, groupBy } from '../collections';
+import { derivedFrom, firstOfEach } from '../collections';
 import { RACE_STATIONS, type Item, type Target } from '../formats/schemas';
 import { exerciseKey, readName } from '../input/text';
 import { LIMITS } from '../limits';
 import { meters, RACE_STANDARD } from '../plan/race';
-
-const MOST_REMEMBERED = 40;
 
 export const reps = (value: number): Target => ({ value, unit: 'reps' });
 
@@ -25,7 +23,7 @@ export type CommonExercise = (typeof COMMON)[number][0];
 const keyOf = derivedFrom(({ name }: Item) => exerciseKey(name));
 
 function firstOfEachName(exercises: readonly Item[]): Item[] {
-  return [...groupBy(exercises, keyOf).values()].flatMap(group => group.slice(0, 1));
+  return firstOfEach(exercises, keyOf);
 }
 
 /** `exercise` with the target and load last given to it among `later`, if one was. */
@@ -36,7 +34,7 @@ export function asLastGiven(exercise: Item, later: readonly Item[]): Item {
 /** Latest first. */
 export function rememberExercises(latest: readonly Item[], used: readonly Item[]) {
   return firstOfEachName([...latest, ...used].filter(({ name }) => name !== ''))
-    .slice(0, MOST_REMEMBERED)
+    .slice(0, LIMITS.rememberedExercises)
     .map(exercise => asLastGiven(exercise, [...used, ...latest]));
 }
 

@@ -6,7 +6,7 @@ import { idSource, people, routineOf } from '../testing/workouts';
 import { draftFrom, readDraft } from './draft';
 import { blankRow, newDraft, withKind, withName, withNextUnit } from './edits';
 import { readLineUp } from './lineUp';
-import { loadPresetOf, withLoadPreset } from './presets';
+import { loadsNameOf, withDivisionChosen } from './presets';
 
 test.each([
   ['65,5', 65.5],
@@ -123,16 +123,30 @@ describe('the unit of a row', () => {
   });
 });
 
-test('a division that shares its loads with another comes back as itself', () => {
+describe('a division', () => {
   const fresh = newDraft('race', 'Race', { exercises: [] }, idSource());
-  const routine = readDraft({ ...fresh, ...withLoadPreset(fresh.rows, 'proWomen') }).value;
-  expect(
-    [
-      fresh,
-      draftFrom(routine),
-      newDraft('race', '', { ...routine, exercises: exercisesOf(routine) }, idSource()),
-    ].map(loadPresetOf),
-  ).toEqual(['noLoads', 'proWomen', 'proWomen']);
+  const chosen = (draft, division) => ({ ...draft, ...withDivisionChosen(draft, division) });
+  const nextAfter = routine =>
+    newDraft('race', '', { ...routine, exercises: exercisesOf(routine) }, idSource());
+
+  test('that shares its loads with another comes back as itself', () => {
+    const routine = readDraft(chosen(fresh, 'proWomen')).value;
+    expect([fresh, draftFrom(routine), nextAfter(routine)].map(loadsNameOf)).toEqual([
+      'noLoads',
+      'proWomen',
+      'proWomen',
+    ]);
+  });
+
+  test('changes no loads of one’s own, and gives none to someone who has raced without', () => {
+    const own = { ...fresh, rows: fresh.rows.with(3, { ...fresh.rows[3], load: '80' }) };
+    const drafts = [chosen(fresh, 'openWomen'), own, nextAfter(readDraft(fresh).value)];
+    expect(drafts.map(draft => loadsNameOf(chosen(draft, 'openMen')))).toEqual([
+      'openMen',
+      'ownLoads',
+      'noLoads',
+    ]);
+  });
 });
 
 test('a copy has a distinct name within 60 characters', () => {

@@ -64,7 +64,13 @@ export function draftFrom({ blocks: [{ items, rounds, isOnTheClock }], ...rest }
   const rows = items
     .filter(item => !isRest(item))
     .map(item => rowFrom(item, item.durationSec && restSecAfter(item, items)));
-  return { ...rest, isEmom: isOnTheClock, rounds: String(rounds), rows };
+  return {
+    ...rest,
+    isEmom: isOnTheClock,
+    awaitsLoads: rest.division === undefined,
+    rounds: String(rounds),
+    rows,
+  };
 }
 
 /** Its exercise, and any rest after it. */

@@ -26,6 +26,7 @@ export function newDraft(
     ? {
         ...blank,
         division: lastRace.division,
+        awaitsLoads: lastRace.exercises.length === 0,
         rows: raceExercises(newId, lastRace.exercises).map(item => rowFrom(item)),
       }
     : { ...blank, rows: [blankRow(newId())] };

@@ -1,5 +1,6 @@
 import type { Draft, DraftRow } from '../formats/draftSchemas';
-import { DIVISIONS } from '../formats/schemas';
+import type { Division } from '../formats/schemas';
+import { isBlank } from '../input/text';
 import { standardOf } from '../plan/race';
 import { rowsThatCount } from './draft';
 
@@ -12,26 +13,36 @@ export const SCALING_PRESETS = [
   { name: 'stationsOnly', stationPct: 100, runPct: 0 },
 ] as const;
 
-export const LOAD_PRESETS = ['noLoads', ...DIVISIONS] as const;
-
-type LoadPreset = (typeof LOAD_PRESETS)[number];
-
-const presetLoad = (row: DraftRow, preset: LoadPreset) =>
-  preset === 'noLoads' ? '' : String(standardOf(row)?.loads?.[preset] ?? '');
+const standardLoad = (row: DraftRow, division: Division | undefined) =>
+  String((division && standardOf(row)?.loads?.[division]) ?? '');
 
 const standardBase = (row: DraftRow) => String(standardOf(row)?.target.value ?? row.target);
 
-/** Undefined for loads of the user's own. */
-export function loadPresetOf({ rows, division }: Draft): LoadPreset | undefined {
-  return ([division ?? 'noLoads', ...LOAD_PRESETS] as const).find(preset =>
-    rows.every(row => row.load.trim() === presetLoad(row, preset)),
-  );
+/** What a race's loads are called. */
+export function loadsNameOf({ rows, division }: Draft): Division | 'noLoads' | 'ownLoads' {
+  if (rows.every(row => isBlank(row.load))) return 'noLoads';
+  return division && rows.every(row => row.load.trim() === standardLoad(row, division))
+    ? division
+    : 'ownLoads';
 }
 
-export function withLoadPreset(rows: readonly DraftRow[], preset: LoadPreset): Partial<Draft> {
+export function followsDivision(draft: Draft): boolean {
+  const name = loadsNameOf(draft);
+  return name === 'noLoads' ? draft.awaitsLoads === true : name !== 'ownLoads';
+}
+
+export function withDivisionLoads({ rows, division }: Draft, isOn: boolean): Partial<Draft> {
   return {
-    division: preset === 'noLoads' ? undefined : preset,
-    rows: rows.map(row => ({ ...row, load: presetLoad(row, preset) })),
+    awaitsLoads: isOn,
+    rows: rows.map(row => ({ ...row, load: standardLoad(row, isOn ? division : undefined) })),
+  };
+}
+
+/** Loads of the user's own stay, and so does racing without any. */
+export function withDivisionChosen(draft: Draft, division: Division): Partial<Draft> {
+  return {
+    division,
+    ...(followsDivision(draft) && withDivisionLoads({ ...draft, division }, true)),
   };
 }
 

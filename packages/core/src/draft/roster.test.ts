@@ -34,24 +34,24 @@ test('people are remembered once each, without the owner, and keep their places'
 test('a typed row follows the rename of its own person, remembered by then or not', () => {
   const lineUp = typed('Me', 'ana ', 'Dev', 'Alex');
   const after = rosterOf([
-    renamed(ana, 'Alexandra', roster).value,
-    renamed(chosenIn(lineUp)[2], 'Devi', roster).value,
+    renamed(ana, 'Alexandra', roster, 'edit').value,
+    renamed(chosenIn(lineUp)[2], 'Devi', roster, 'edit').value,
   ]);
   expect(asOfNow(lineUp, roster)).toEqual(lineUp);
   expect(namesIn(lineUp, after)).toEqual(['Me', 'Alexandra', 'Devi', 'Alex']);
 });
 
 test('someone who was renamed and then forgotten is known by their latest name', () => {
-  const anna = renamed(ana, 'Anna', roster).value;
+  const anna = renamed(ana, 'Anna', roster, 'edit').value;
   const isAna = (name, known) => personNamed(name, known, 'new').id === ana.id;
   expect(['anna', 'Ana'].map(name => isAna(name, rosterOf([], [anna])))).toEqual([true, false]);
   expect(isAna('Ana', rosterOf([anna], [ana]))).toBe(false);
 });
 
 test('a renamed person stays the same person, and their old name is free for another', () => {
-  const after = rosterOf([renamed(ana, ' Anna ', roster).value, ben]);
+  const after = rosterOf([renamed(ana, ' Anna ', roster, 'edit').value, ben]);
   expect(['ANNA', 'Ana'].map(name => personNamed(name, after, 'new').id)).toEqual([ana.id, 'new']);
-  expect(['ben', 'ich', ' '].map(name => renamed(ana, name, roster).problem.code)).toEqual([
+  expect(['ben', 'ich', ' '].map(name => renamed(ana, name, roster, 'edit').problem.code)).toEqual([
     'duplicateName',
     'duplicateName',
     'required',

@@ -1,4 +1,4 @@
-import type { Person } from '../formats/schemas';
+import type { Person, RememberedPerson } from '../formats/schemas';
 import { nameKey, readName, type Reading } from '../input/text';
 import { LIMITS } from '../limits';
 import { hasPerson, isOwner, OWNER_ID } from '../plan/people';
@@ -38,12 +38,18 @@ export function withRemembered(people: readonly Person[], group: readonly Person
 }
 
 /** They stay the same person, so their earlier results still count as theirs. */
-export function renamed(person: Person, typed: string, roster: Roster): Reading<Person> {
+export function renamed(
+  person: RememberedPerson,
+  typed: string,
+  roster: Roster,
+  editId: string,
+): Reading<RememberedPerson> {
   const { value: name, problem } = readName(typed, LIMITS.participantName);
   if (problem) return { problem };
+  const renames = name === person.name ? person.renames : [...(person.renames ?? []), editId];
   const others = roster.people.filter(other => other.id !== person.id);
   const isTaken = [...roster.ownerNames, ...others.map(other => other.name)]
     .map(nameKey)
     .includes(nameKey(name));
-  return isTaken ? { problem: { code: 'duplicateName' } } : { value: { ...person, name } };
+  return isTaken ? { problem: { code: 'duplicateName' } } : { value: { ...person, name, renames } };
 }

@@ -1,32 +1,66 @@
-import type { Log, Person, Workout } from '../formats/schemas';
-import { nameKey } from '../input/text';
+import * as v from 'valibot';
+import { firstOfEach } from '../collections';
+import { parsed, parseJson } from '../formats/format';
+import type { Preferences } from '../formats/records';
+import type { RememberedPerson } from '../formats/schemas';
+import { distinctName, nameKey } from '../input/text';
 import { LIMITS } from '../limits';
-import { withPeopleReplaced } from '../record/people';
+import { isOwner, peopleKey } from '../plan/people';
+import { laterOf } from './lineage';
 
-const withIdOf = (person: Person) => (other: Person) => other.id === person.id;
-const withNameOf = (person: Person) => (other: Person) =>
-  nameKey(other.name) === nameKey(person.name);
+export type PeopleMerge = {
+  people: RememberedPerson[];
+  /** How many are new or renamed. */
+  changed: number;
+  /** The names here of those whom both sides renamed. */
+  conflicts: string[];
+};
 
-/** Someone who was renamed is not added again, no name is there twice, and nobody here makes way. */
-export function withNewPeople(own: readonly Person[], copy: readonly Person[]): Person[] {
-  const isKnown = (person: Person) => own.some(withIdOf(person)) || own.some(withNameOf(person));
-  return [...own, ...copy.filter(person => !isKnown(person))].slice(0, LIMITS.rememberedPeople);
+/** `copy` has this phone's ids. Renames travel, nobody here makes way, and no name is there twice. */
+export function mergePeople(
+  own: readonly RememberedPerson[],
+  copy: readonly RememberedPerson[],
+  prefersCopy = false,
+): PeopleMerge {
+  const conflicts: string[] = [];
+  const renamed = own.map(person => {
+    const other = copy.find(({ id }) => id === person.id);
+    const later = laterOf(person.renames, other?.renames);
+    const isConflict = later === 'neither' && person.name !== other?.name;
+    if (isConflict) conflicts.push(person.name);
+    return other && (later === 'copy' || (isConflict && prefersCopy)) ? other : person;
+  });
+  const people = firstOfEach([...renamed, ...copy], ({ id }) => id)
+    .filter(person => !isOwner(person))
+    .slice(0, LIMITS.rememberedPeople);
+  const names = people.filter(person => own.includes(person)).map(({ name }) => name);
+  const changed = people.length - names.length;
+  function withFreeName(person: RememberedPerson): RememberedPerson {
+    const isTaken = names.map(nameKey).includes(nameKey(person.name));
+    const name = isTaken ? distinctName(person.name, names, LIMITS.participantName) : person.name;
+    names.push(name);
+    return { ...person, name };
+  }
+  return {
+    people: people.map(person => (own.includes(person) ? person : withFreeName(person))),
+    changed,
+    conflicts,
+  };
 }
 
-/** Someone who was typed in on both phones has two ids. This phone's stands. */
-export function withOwnPeople(own: readonly Person[], copy: readonly Person[]) {
-  const onlyHere = own.filter(person => !copy.some(withIdOf(person)));
-  const ownIds = new Map(
-    copy.flatMap(person => {
-      const namesake = !own.some(withIdOf(person)) && onlyHere.find(withNameOf(person));
-      return namesake ? [[person.id, namesake.id] as const] : [];
-    }),
-  );
-  const asOwn = (log: Log) =>
-    withPeopleReplaced(log, ({ id, name }) => ({ id: ownIds.get(id) ?? id, name }));
-  return (workout: Workout): Workout => ({
-    ...workout,
-    recorded: asOwn(workout.recorded),
-    correction: workout.correction && asOwn(workout.correction),
+/** The goals and the last group under other ids. Where two goals come to be one person's, theirs from before stays. */
+export function withIdsReplaced(
+  { raceGoals, lastGroup }: Preferences,
+  idFor: (id: string) => string,
+): Pick<Preferences, 'raceGoals' | 'lastGroup'> {
+  const goals = Object.entries(raceGoals).map(([key, goal]) => {
+    const ids = parsed(v.array(v.string()), parseJson(key)) ?? [];
+    const newKey = peopleKey(ids.map(id => ({ id: idFor(id) })));
+    return { newKey, goal, hasStayed: newKey === key };
   });
+  goals.sort((a, b) => Number(a.hasStayed) - Number(b.hasStayed));
+  return {
+    raceGoals: Object.fromEntries(goals.map(({ newKey, goal }) => [newKey, goal])),
+    lastGroup: [...new Set(lastGroup.map(idFor))],
+  };
 }

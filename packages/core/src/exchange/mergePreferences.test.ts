@@ -1,6 +1,5 @@
 import { parse } from 'valibot';
 import { FORMATS } from '../formats/records';
-import { LIMITS } from '../limits';
 import { raceExercises } from '../plan/race';
 import { exercisesOf } from '../plan/routine';
 import { idSource, routineOf } from '../testing/workouts';
@@ -37,20 +36,9 @@ test('lists and tables gain what they lack and keep what they have', () => {
   expect(merged.raceGoals).toEqual({ me: goal(1), ann: goal(3) });
 });
 
-test('people are added unless they are here, by whatever name, and the last group stays', () => {
-  const own = { people: [{ id: 'ann', name: 'Anna' }], lastGroup: ['Me', 'ann'] };
-  const people = [
-    { id: 'ann', name: 'Ann' },
-    { id: 'ben', name: 'Ben' },
-  ];
-  const copy = { people, lastGroup: ['ann', 'ben'], lastPace: { gapSec: 10 } };
-  expect(changes(own, copy)).toEqual({ people: [...own.people, { id: 'ben', name: 'Ben' }] });
-  expect(changes({}, copy)).toEqual(copy);
-  const full = Array.from({ length: LIMITS.rememberedPeople }, (_, at) => ({
-    id: `${at}`,
-    name: `P${at}`,
-  }));
-  expect(changes({ people: full }, { people })).toEqual({});
+test('the last group and its pace come from one phone', () => {
+  const copy = { lastGroup: ['ann', 'ben'], lastPace: { gapSec: 10 } };
+  expect([changes({ lastGroup: ['Me', 'ann'] }, copy), changes({}, copy)]).toEqual([{}, copy]);
 });
 
 test('a list that is added later merges by name without a rule of its own', () => {

@@ -2,17 +2,19 @@ import { rememberExercises } from '../draft/catalogue';
 import type { Versioned } from '../formats/format';
 import { defaultPreferences, type Preferences } from '../formats/records';
 import { nameKey } from '../input/text';
-import { withNewPeople } from './mergePeople';
 
 type Key = keyof Preferences;
 
 /** True of one phone only. */
 const DEVICE_ONLY: readonly Key[] = ['heartRateEnabled', 'healthPermission', 'lastBackupAt'];
 
+/** These say who is who. They are merged first, also where the settings are left out. */
+const OF_PEOPLE: readonly Key[] = ['people', 'aliases', 'phoneId'];
+
 /** For those that `merged` would get wrong. */
 const OWN_RULES: { [Name in Key]?: (own: Preferences, copy: Preferences) => Preferences[Name] } = {
   usedExercises: (own, copy) => rememberExercises(own.usedExercises, copy.usedExercises),
-  people: (own, copy) => withNewPeople(own.people, copy.people),
+
   lastGroup: (own, copy) => (own.lastGroup.length > 0 ? own : copy).lastGroup,
   lastPace: (own, copy) => (own.lastGroup.length > 0 ? own : copy).lastPace,
   // It says whose loads the stations have, so it comes from where they do.
@@ -58,9 +60,11 @@ function merged(own: unknown, copy: unknown, unset: unknown): unknown {
 /** Only what the backup's copy would change. */
 export function preferenceChanges(own: Preferences, copy: Preferences): Partial<Preferences> {
   const unset = defaultPreferences();
-  const values = portableKeys(copy).map(key => {
-    const rule = OWN_RULES[key];
-    return [key, rule ? rule(own, copy) : merged(own[key], copy[key], unset[key])] as const;
-  });
+  const values = portableKeys(copy)
+    .filter(key => !OF_PEOPLE.includes(key))
+    .map(key => {
+      const rule = OWN_RULES[key];
+      return [key, rule ? rule(own, copy) : merged(own[key], copy[key], unset[key])] as const;
+    });
   return Object.fromEntries(values.filter(([key, value]) => !isEqual(value, own[key])));
 }

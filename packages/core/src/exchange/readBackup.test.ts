@@ -1,7 +1,14 @@
 import { createTemplate } from '../plan/template';
 import { resultOf } from '../results/result';
 import { backupIn, PLAIN_CSV, resultOfWork } from '../testing/exchange';
-import { routineOf, splitsScript, START_MS, workoutOf } from '../testing/workouts';
+import {
+  corrected,
+  people,
+  routineOf,
+  splitsScript,
+  START_MS,
+  workoutOf,
+} from '../testing/workouts';
 import { backupRecord, backupText, MOST_BACKUP_BYTES } from './backupFile';
 import { csvHeading, csvLines } from './csv';
 import { readBackup } from './readBackup';
@@ -98,6 +105,29 @@ test.each([
   ['an unknown step', inSecond((_, data) => (data.routine.blocks[0].items[0].id = 'x'))],
   ['nobody in it', inSecond((_, data) => (data.recorded.lanes[0].people = []))],
   ['a time zone off the calendar', inSecond((_, data) => (data.recorded.utcOffsetMin = 1e15))],
+  ['a wait of 9e15 ms', inSecond((_, data) => (data.recorded.lanes[0].wait = { ms: 9e15 }))],
+  [
+    'a name of 100,000 characters',
+    inSecond((_, data) => (data.recorded.name = 'x'.repeat(100_000))),
+  ],
+  [
+    'a person’s name of 31',
+    inSecond((_, data) => (data.recorded.lanes[0].people[0].name = 'x'.repeat(31))),
+  ],
+  [
+    '13 people',
+    inSecond(
+      (_, data) =>
+        (data.recorded.lanes = people(...'ABCDEFGHIJKLM').map(person => ({
+          people: [person],
+          phases: [],
+        }))),
+    ),
+  ],
+  [
+    'a mark of someone unknown',
+    inSecond((_, data) => (data.recorded.lanes[0].phases[0].marks = { x: 1 })),
+  ],
   ['another id', inSecond(record => (record.id = 'a'))],
   ['a path for an id', inSecond((record, data) => (record.id = data.id = '../b'))],
   ['an unknown kind', inSecond(record => (record.kind = 'constructor'))],
@@ -119,7 +149,7 @@ test('a damaged setting is counted rather than read as its default', () => {
 });
 
 test('of two copies in one file the newer counts, in either order', () => {
-  const newer = { ...workouts[0], confirmedLanes: [0], revisedAt: '2028-01-01T00:00:00.000Z' };
+  const newer = corrected(workouts[0], { name: 'Later' });
   const records = [newer, workouts[0]].map(workout => backupRecord('workout', 'a', workout));
   for (const order of [records, [...records].reverse()])
     expect(backupIn(backupText(order, START_MS)).workouts.get('a')).toEqual(newer);

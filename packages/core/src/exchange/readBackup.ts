@@ -1,14 +1,13 @@
 import * as v from 'valibot';
 import { parsed, upgrade } from '../formats/format';
 import { FORMATS, type Preferences } from '../formats/records';
-import type { Deletion, Log, Template, Workout } from '../formats/schemas';
-import { stepsOf } from '../plan/steps';
+import type { Deletion, Template, Workout } from '../formats/schemas';
 import { followsTemplate } from '../plan/template';
-import { DAY_MS, MINUTE_MS } from '../seconds';
+import { COHERENT_WORKOUT } from '../record/coherence';
 import type { BackupKind } from './backupFile';
 import { readBackupFrame, type BackupRefusal } from './backupFrame';
 import { hasFallenBack } from './mergePreferences';
-import { isRevisedLater } from './mergeWorkouts';
+import { mergeWorkout } from './mergeWorkouts';
 import { stepThrough, type Work } from './work';
 
 export type { BackupRefusal };
@@ -26,16 +25,6 @@ export type Backup = {
 /** Ids become storage keys and file names. */
 const labelSchema = v.object({ kind: v.string(), id: v.pipe(v.string(), v.regex(/^[^/\\]+$/)) });
 
-/** The parts refer to each other as they should, which the schema does not check. */
-function isCoherent({ routine, recorded, correction = recorded }: Workout): boolean {
-  const stepIds = new Set(stepsOf(routine).map(({ id }) => id));
-  const fits = ({ utcOffsetMin, lanes }: Log) =>
-    Math.abs(utcOffsetMin) * MINUTE_MS <= DAY_MS &&
-    lanes.length === recorded.lanes.length &&
-    lanes.every(({ phases }) => phases.every(({ stepId }) => stepIds.has(stepId)));
-  return fits(recorded) && fits(correction);
-}
-
 /** Each takes its kind of record into the backup, and is false for a damaged one. */
 const READERS: Record<BackupKind, (backup: Backup, id: string, record: unknown) => boolean> = {
   preferences(backup, _, record) {
@@ -51,10 +40,10 @@ const READERS: Record<BackupKind, (backup: Backup, id: string, record: unknown) 
     return true;
   },
   workout({ workouts }, id, record) {
-    const workout = upgrade(FORMATS.workout, record)?.row;
-    if (workout?.id !== id || !isCoherent(workout)) return false;
+    const workout = upgrade(COHERENT_WORKOUT, record)?.row;
+    if (workout?.id !== id) return false;
     const twin = workouts.get(id);
-    if (!twin || isRevisedLater(workout, twin)) workouts.set(id, workout);
+    workouts.set(id, twin ? mergeWorkout(twin, workout).workout : workout);
     return true;
   },
   trash({ deletions }, id, record) {

@@ -1,15 +1,9 @@
 import * as v from 'valibot';
-import {
-  goalSchema,
-  itemSchema,
-  personSchema,
-  routineSchema,
-  UNITS,
-  workoutSchema,
-} from './schemas';
+import { goalSchema, itemSchema, routineSchema, UNITS, workoutSchema } from './schemas';
 
 const draftRowSchema = v.object({
-  ...v.pick(itemSchema, ['id', 'name', 'slot']).entries,
+  ...v.pick(itemSchema, ['id', 'slot']).entries,
+  name: v.string(),
   kind: v.picklist(['station', 'run']),
   unit: v.picklist(UNITS),
   /** The unit was chosen, rather than following the kind. */
@@ -29,7 +23,10 @@ const goalDraftSchema = v.object({
 /** A builder's content, with every field as typed. */
 const draftSchema = v.object({
   ...v.omit(routineSchema, ['blocks', 'isFinishOnly']).entries,
+  name: v.string(),
   isEmom: v.optional(v.literal(true)),
+  /** Of a race: it has no loads yet, but takes those of the division that is chosen. */
+  awaitsLoads: v.optional(v.boolean()),
   rounds: v.string(),
   rows: v.array(draftRowSchema),
 });
@@ -38,7 +35,12 @@ const draftSchema = v.object({
 const lineUpSchema = v.object({
   /** A row that was picked from the remembered people has no field. */
   rows: v.array(
-    v.object({ ...personSchema.entries, rowId: v.string(), isPicked: v.optional(v.boolean()) }),
+    v.object({
+      id: v.string(),
+      name: v.string(),
+      rowId: v.string(),
+      isPicked: v.optional(v.boolean()),
+    }),
   ),
   isOwnPace: v.boolean(),
   gap: v.string(),
@@ -59,6 +61,7 @@ export const savedBuilderSchema = v.object({
 export const savedEntrySchema = v.object({
   id: v.string(),
   routine: routineSchema,
+  people: v.optional(lineUpSchema),
   typed: v.record(v.string(), v.string()),
 });
 
@@ -66,8 +69,8 @@ export const savedEntrySchema = v.object({
 export const savedCorrectionSchema = v.object({
   workoutId: v.string(),
   personId: v.optional(v.string()),
-  /** What a missed tap has taken in. */
-  settled: v.optional(v.pick(workoutSchema, ['correction', 'note'])),
+  /** What a missed tap has taken in, or an entered result's new division. */
+  settled: v.optional(v.pick(workoutSchema, ['correction', 'note', 'routine'])),
   typed: v.record(v.string(), v.string()),
   cuts: v.record(v.string(), v.boolean()),
   missedTap: v.optional(v.object({ stepId: v.string(), of: v.picklist(['phase', 'transition']) })),

@@ -48,9 +48,16 @@ function personOf({ name, isOwner, key }: Person) {
   return { id: idOfKey(isOwner ? '' : ownKey), name };
 }
 
+/** "Me" and "Ich" could both be in one workout. The second then becomes someone else. */
+const peopleOf = ({ participants }: Plan) =>
+  participants.map(personOf).map(({ id, name }, place, all) => ({
+    id: all.findIndex(other => other.id === id) < place ? hashOf(id + name) : id,
+    name,
+  }));
+
 /** A participant had an id in one workout only. Keys end in one, and one that is new already wins. */
-function idsOf({ participants }: Plan) {
-  const ids = new Map(participants.map(person => [person.id, personOf(person).id]));
+function idsOf(plan: Plan) {
+  const ids = new Map(peopleOf(plan).map(({ id }, place) => [plan.participants[place]?.id, id]));
   const idOf = (id: string) => ids.get(id) ?? id;
   function rekeyed<Value>(table: Record<string, Value>) {
     const entries = Object.entries(table).map(([old, value]) => {
@@ -81,12 +88,13 @@ export const withBlocks = (record: Pick<Plan, 'routine' | 'ownPace'>) => ({
   routine: routineOf(record.routine, record.ownPace),
 });
 
-function lanesOf({ participants, ownPace }: Plan): object[] {
-  if (!ownPace) return [{ people: participants.map(personOf) }];
-  return participants.map((person, place) => ({
-    people: [personOf(person)],
+function lanesOf(plan: Plan): object[] {
+  const { participants, ownPace } = plan;
+  if (!ownPace) return [{ people: peopleOf(plan) }];
+  return peopleOf(plan).map((person, place) => ({
+    people: [person],
     delayMs: place * ownPace.gapSec * 1000,
-    splitPlan: ownPace.splitPlans?.[person.id],
+    splitPlan: ownPace.splitPlans?.[participants[place]?.id ?? ''],
   }));
 }
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { LIMITS } from '../limits';
 import { savedBuilderSchema, savedCorrectionSchema, savedEntrySchema } from './draftSchemas';
 import type { Format, Migration } from './format';
 import { deletionFrom1, sessionFrom1, workoutFrom1 } from './fromVersion1';
@@ -19,11 +20,15 @@ import {
   itemSchema,
   paceSchema,
   personSchema,
+  rememberedPersonSchema,
   savedSessionSchema,
   templateSchema,
   typedRowSchema,
   workoutSchema,
 } from './schemas';
+
+const listOf = <Schema extends v.GenericSchema>(schema: Schema, most: number) =>
+  v.pipe(v.array(schema), v.maxLength(most));
 
 /** Each choice falls back by itself, so that one that is missing or damaged costs no other. */
 const preferencesSchema = v.object({
@@ -35,16 +40,20 @@ const preferencesSchema = v.object({
   heartRateEnabled: v.fallback(v.boolean(), false),
   healthPermission: v.fallback(v.picklist(['notAsked', 'granted', 'denied']), 'notAsked'),
   /** For the builder's suggestions, latest first. */
-  usedExercises: v.fallback(v.array(itemSchema), []),
+  usedExercises: v.fallback(listOf(itemSchema, LIMITS.rememberedExercises), []),
   /** The bases and loads of the latest race. */
-  raceStations: v.fallback(v.array(itemSchema), []),
+  raceStations: v.fallback(listOf(itemSchema, LIMITS.rememberedExercises), []),
   raceDivision: v.fallback(v.optional(v.picklist(DIVISIONS)), undefined),
   /** By `peopleKey`. */
   raceGoals: v.fallback(v.record(v.string(), goalSchema), {}),
   /** Those who have been in a line-up, without the owner. */
-  people: v.fallback(v.array(personSchema), []),
+  people: v.fallback(listOf(rememberedPersonSchema, LIMITS.rememberedPeople), []),
+  /** What this phone's backups call its owner, once it has made one. */
+  phoneId: v.fallback(v.optional(personSchema.entries.id), undefined),
+  /** Who is meant here by an id from another phone, or by that of someone who was joined with another. */
+  aliases: v.fallback(v.record(v.string(), personSchema.entries.id), {}),
   /** Ids, in their order. */
-  lastGroup: v.fallback(v.array(v.string()), []),
+  lastGroup: v.fallback(listOf(v.string(), LIMITS.participants), []),
   /** How that group trained, unless its phases were shared. */
   lastPace: v.fallback(v.optional(paceSchema), undefined),
   lastBackupAt: v.fallback(v.optional(instantSchema), undefined),
@@ -74,5 +83,4 @@ export const FORMATS = {
   builder: format(savedBuilderSchema, builderWithIds),
   entry: format(savedEntrySchema, withBlocks),
   correction: format(savedCorrectionSchema),
-  latestDate: format(v.number()),
 };

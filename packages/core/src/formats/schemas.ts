@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { LIMITS } from '../limits';
+import { hasAtMost, LIMITS } from '../limits';
 
 export const MODES = ['station', 'circuit', 'race', 'interval'] as const;
 export const UNITS = ['reps', 'meters', 'kg', 'seconds'] as const;
@@ -13,28 +13,40 @@ export const RACE_STATIONS = [
   'lunges',
   'wallBalls',
 ] as const;
-export const DIVISIONS = ['openWomen', 'openMen', 'proWomen', 'proMen'] as const;
+export const DIVISIONS = ['openWomen', 'openMen', 'proWomen', 'proMen', 'doubles'] as const;
 export const RACE_FIELDS = ['women', 'men', 'doubles'] as const;
 
 const finite = v.pipe(v.number(), v.finite());
 export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-const amount = v.pipe(finite, v.minValue(0));
+const amount = v.pipe(finite, v.minValue(0), v.maxValue(LIMITS.amount));
+const upTo = (most: number) => v.pipe(count, v.maxValue(most));
+/** A wrong date can make a phase last years, but must leave it on the calendar. */
+const milliseconds = upTo(LIMITS.storedMs);
+const seconds = upTo(LIMITS.typedSeconds);
+const id = v.pipe(v.string(), v.maxLength(LIMITS.idLength));
+const text = (most: number) =>
+  v.pipe(
+    v.string(),
+    v.check(value => hasAtMost(value, most)),
+  );
+/** The ids of the edits that led to a value, oldest first. */
+const trail = v.array(id);
 const flag = v.optional(v.literal(true));
 /** In UTC and as `toISOString` writes it, so that instants sort as text. */
 export const instantSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
-  v.check(text => text[10] === 'T' && text.endsWith('Z')),
+  v.check(text => text[10] === 'T' && text.endsWith('Z') && !Number.isNaN(Date.parse(text))),
 );
 
 /** An exercise or a rest. */
 export const itemSchema = v.object({
-  id: v.string(),
-  name: v.string(),
+  id,
+  name: text(LIMITS.exerciseName),
   kind: v.picklist(['station', 'run', 'rest']),
   target: v.optional(v.object({ value: amount, unit: v.picklist(UNITS) })),
   /** It ends by itself after this long; otherwise a tap ends it. */
-  durationSec: v.optional(count),
+  durationSec: v.optional(upTo(LIMITS.workSec.max)),
   loadKg: v.optional(amount),
   /** Names a race exercise in any language. */
   slot: v.optional(v.picklist(['run', ...RACE_STATIONS])),
@@ -52,13 +64,13 @@ const blockSchema = v.object({
 
 /** What to do, without who does it or when. */
 export const routineSchema = v.object({
-  name: v.string(),
+  name: text(LIMITS.routineName),
   /** A label, and the builder's choice of form. */
   mode: v.picklist(MODES),
   blocks: v.tupleWithRest([blockSchema], blockSchema),
-  stationPct: count,
-  runPct: count,
-  /** Whose loads a race was given; two divisions share theirs. */
+  stationPct: upTo(LIMITS.percent.max),
+  runPct: upTo(LIMITS.percent.max),
+  /** Of a race: whom it is set against, and whose loads are standard. */
   division: v.optional(v.picklist(DIVISIONS)),
   /** All of it is one step. That is the same work, and no part of a template. */
   isFinishOnly: flag,
@@ -67,73 +79,79 @@ export const routineSchema = v.object({
 /** A time for the full race, as the user has set it. */
 export const goalSchema = v.object({
   /** Without it, only the field was chosen. */
-  seconds: v.optional(count),
+  seconds: v.optional(upTo(LIMITS.goalSeconds.max)),
   field: v.optional(v.picklist(RACE_FIELDS)),
   /** By segment, the splits set by hand, and the share of the standard distance that they were set for. */
-  ownSplits: v.record(
-    v.string(),
-    v.object({ seconds: count, scale: v.pipe(finite, v.gtValue(0)) }),
-  ),
+  ownSplits: v.record(v.string(), v.object({ seconds, scale: v.pipe(finite, v.gtValue(0)) })),
 });
 
 /** A goal as it stood at Start. */
 const splitPlanSchema = v.object({
-  goalSeconds: count,
+  goalSeconds: seconds,
   field: goalSchema.entries.field,
   /** Seconds for each step, and for the transition after it. */
-  splits: v.array(v.tuple([count, count])),
+  splits: v.array(v.tuple([seconds, seconds])),
 });
 
 export const templateSchema = v.object({
-  id: v.string(),
+  id,
   routine: routineSchema,
   frozen: v.boolean(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
+  edits: v.optional(trail),
 });
 
 /** A person is an id, and the name is its label. */
-export const personSchema = v.object({ id: v.string(), name: v.string() });
+export const personSchema = v.object({ id, name: text(LIMITS.participantName) });
+
+export const rememberedPersonSchema = v.object({
+  ...personSchema.entries,
+  renames: v.optional(trail),
+});
 
 /** How a group goes when everybody has a lane of their own. */
-export const paceSchema = v.object({ gapSec: count, isFinishOnly: flag });
+export const paceSchema = v.object({ gapSec: upTo(LIMITS.startGapSec), isFinishOnly: flag });
 
 /** People who move on together. */
 const laneSchema = v.object({
-  people: v.pipe(v.array(personSchema), v.minLength(1)),
+  people: v.pipe(v.array(personSchema), v.minLength(1), v.maxLength(LIMITS.participants)),
   /** How long after the first lane it starts. */
-  delayMs: v.optional(count),
+  delayMs: v.optional(upTo(LIMITS.participants * LIMITS.startGapSec * 1000)),
   /** Where its people have a goal of their own. */
   splitPlan: v.optional(splitPlanSchema),
 });
 
 const workoutShape = {
-  id: v.string(),
-  templateId: v.optional(v.string()),
+  id,
+  templateId: v.optional(id),
   routine: routineSchema,
   splitPlan: v.optional(splitPlanSchema),
-  note: v.optional(v.string()),
+  note: v.optional(text(LIMITS.note)),
 };
 
 /** The offset keeps the date and time of day that it was where the workout was done. */
-const startShape = { startedAt: instantSchema, utcOffsetMin: finite };
+const startShape = {
+  startedAt: instantSchema,
+  utcOffsetMin: v.pipe(finite, v.minValue(-24 * 60), v.maxValue(24 * 60)),
+};
 
 /** `at` is milliseconds since Start, pauses included. */
 export const eventSchema = v.variant('type', [
   v.object({
     type: v.picklist(['next', 'endPhase', 'resume', 'undo', 'redo', 'keptGoing']),
-    at: count,
+    at: milliseconds,
   }),
   v.object({
     type: v.picklist(['finish', 'lastSheet']),
-    at: count,
+    at: milliseconds,
     /** The last exercise was under way, and was not finished. */
     cut: flag,
   }),
-  v.object({ type: v.literal('pause'), at: count, recovered: flag }),
+  v.object({ type: v.literal('pause'), at: milliseconds, recovered: flag }),
   v.object({
     type: v.picklist(['mark', 'unmark']),
-    at: count,
+    at: milliseconds,
     participantId: v.string(),
     /** It belongs to the phase that had just ended. */
     late: flag,
@@ -143,15 +161,15 @@ export const eventSchema = v.variant('type', [
 export const typedRowSchema = v.array(v.string());
 
 /** How far a session had got, by the wall clock, and how far the date had been moved by then. */
-export const checkpointSchema = v.object({ at: count, wallMs: finite, driftMs: finite });
+export const checkpointSchema = v.object({ at: milliseconds, wallMs: finite, driftMs: finite });
 
 export const savedSessionSchema = v.object({
   ...workoutShape,
   ...startShape,
-  name: v.string(),
+  name: text(LIMITS.routineName),
   lanes: v.pipe(v.array(laneSchema), v.minLength(1)),
   /** From Start to the first phase. */
-  preStartMs: count,
+  preStartMs: milliseconds,
   /** Only ever added to. */
   events: v.array(eventSchema),
   /** Round values as typed, so that a kill keeps half-typed text. Keyed by `rowKey`. */
@@ -162,8 +180,8 @@ export const savedSessionSchema = v.object({
 /** Lengths rather than instants, so that no correction can leave a gap or an overlap. */
 const stretchShape = {
   /** Without manual pauses. */
-  ms: count,
-  pauses: v.optional(v.array(v.object({ afterMs: count, ms: count }))),
+  ms: milliseconds,
+  pauses: v.optional(v.array(v.object({ afterMs: milliseconds, ms: milliseconds }))),
 };
 
 const stretchSchema = v.object(stretchShape);
@@ -188,9 +206,11 @@ const timedLaneSchema = v.object({
 
 /** What happened: all that a correction can change. */
 export const logSchema = v.object({
-  name: v.string(),
+  name: text(LIMITS.routineName),
   ...startShape,
   lanes: v.pipe(v.array(timedLaneSchema), v.minLength(1)),
+  /** Of an entered result: the official finish time, which its transitions are fitted to. */
+  officialSeconds: v.optional(seconds),
   /** Keyed by `rowKey`, with a value or null for each exercise. */
   values: v.record(v.string(), v.array(v.nullable(amount))),
 });
@@ -204,14 +224,12 @@ export const workoutSchema = v.object({
   confirmedLanes: v.optional(v.array(count)),
   /** It was typed in rather than timed: its time of day and its single transitions are not known. */
   isEntered: flag,
-  /** Grows with every change, so that of two copies the newer can be told. */
-  revisedAt: instantSchema,
+  /** By cell, so that two copies can be merged without a clock. */
+  edits: v.optional(v.record(v.string(), trail)),
 });
 
 export const deletionSchema = v.object({
   deletedAt: instantSchema,
-  /** A later date that the device had already shown, so `deletedAt` may be wrong. */
-  dateSeen: v.optional(instantSchema),
 });
 
 export type Mode = (typeof MODES)[number];
@@ -235,6 +253,7 @@ export type SavedSession = v.InferOutput<typeof savedSessionSchema>;
 export type Session = Omit<SavedSession, 'checkpoint'>;
 export type Plan = Pick<Session, 'templateId' | 'routine' | 'name' | 'lanes' | 'splitPlan'>;
 export type Person = v.InferOutput<typeof personSchema>;
+export type RememberedPerson = v.InferOutput<typeof rememberedPersonSchema>;
 export type LocalStart = Pick<Session, 'startedAt' | 'utcOffsetMin'>;
 export type Stretch = v.InferOutput<typeof stretchSchema>;
 export type Phase = v.InferOutput<typeof phaseSchema>;

@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { hasAtMost, LIMITS } from '../limits';
 
 export type Problem =
   | {
@@ -30,7 +30,10 @@ export type Problem =
       line: number;
     }
   | { code: 'outOfRange'; min: number; max: number }
-  | { code: 'overLongest' | 'overPhase' | 'splitCutOff' | 'overBoth'; seconds: number };
+  | {
+      code: 'overLongest' | 'overPhase' | 'splitCutOff' | 'overBoth' | 'offFinish' | 'underSplits';
+      seconds: number;
+    };
 
 export type Reading<Value> =
   { value: Value; problem?: undefined } | { value?: undefined; problem: Problem };
@@ -80,9 +83,7 @@ export function readOptionalNumber(typed: string, rule: NumberRule): Reading<num
 export function readName(typed: string, max: number): Reading<string> {
   const value = typed.trim();
   if (value === '') return { problem: { code: 'required' } };
-  // The first test refuses a huge paste without splitting it into characters.
-  if (value.length > max * 2 || [...value].length > max)
-    return { problem: { code: 'tooLong', max } };
+  if (!hasAtMost(value, max)) return { problem: { code: 'tooLong', max } };
   return { value };
 }
 
@@ -98,4 +99,19 @@ export function nameKey(name: string): string {
 /** "Wall balls" and "wallballs" are one exercise. */
 export function exerciseKey(name: string): string {
   return nameKey(name).replace(/ /g, '');
+}
+
+/** `name (2)`, or the first such that is not taken, within `most` characters. */
+export function distinctName(name: string, taken: readonly string[], most: number): string {
+  const takenKeys = new Set([name, ...taken].map(nameKey));
+  const stem = [...name.replace(/ \(\d+\)$/, '')];
+  for (let number = 2; ; number++) {
+    const suffix = ` (${number})`;
+    const candidate =
+      stem
+        .slice(0, most - suffix.length)
+        .join('')
+        .trimEnd() + suffix;
+    if (!takenKeys.has(nameKey(candidate))) return candidate;
+  }
 }

@@ -176,7 +176,7 @@ describe('a result at one’s own pace', () => {
   test('is corrected and confirmed without touching the others', () => {
     const slipped = onDay(2, two, [1, ann, 30, ben, 59, ann, ben, cleo, 60, cleo], classOf(30));
     const doubtful = record => digestOf(record).parts.map(({ isImplausible }) => isImplausible);
-    const confirmed = confirmWorkout(slipped, [0], START_MS);
+    const confirmed = confirmWorkout(slipped, [0]);
     expect([slipped, confirmed].map(doubtful)).toEqual([
       [true, true, false],
       [false, true, false],

@@ -1,7 +1,7 @@
 import { derivedFrom, sum } from '../collections';
 import type { Goal, RaceField, Routine, SplitPlan } from '../formats/schemas';
 import { apportion } from '../seconds';
-import { isRace, RUN_TARGET, standardOf } from './race';
+import { fieldOfDivision, isRace, RUN_TARGET, standardOf } from './race';
 import { typicalShares } from './raceField';
 import { spelledOut, stepsOf, type Place } from './steps';
 
@@ -30,7 +30,7 @@ export function typicalSeconds(
   field: RaceField | undefined,
   fullSeconds: number,
 ): number[] {
-  const shares = typicalShares(field, fullSeconds);
+  const shares = typicalShares(field ?? fieldOfDivision(routine.division), fullSeconds);
   return segmentsOf(routine).map(({ scale }, index) => (shares[index] ?? 0) * fullSeconds * scale);
 }
 
@@ -70,7 +70,7 @@ export function splitPlanOf(routine: Routine, goal: Goal | undefined): SplitPlan
     seconds[segmentsOf(routine).findIndex(segment => segment.id === id)] ?? 0;
   return {
     goalSeconds: goal.seconds,
-    field: goal.field,
+    field: goal.field ?? fieldOfDivision(routine.division),
     splits: spelledOut(stepsOf(routine)).map(({ index }) => [
       secondsOf(`${index}`),
       secondsOf(`${index}t`),

@@ -16,7 +16,7 @@ export const hasPerson = (people: readonly Person[], personId: string | undefine
   people.some(({ id }) => id === personId);
 
 /** Equal for the same people in any order. */
-export const peopleKey = (people: readonly Person[]) =>
+export const peopleKey = (people: readonly Pick<Person, 'id'>[]) =>
   JSON.stringify(people.map(({ id }) => id).sort());
 
 export const peopleOf = derivedFrom((lanes: readonly Lane[]) =>

@@ -2,6 +2,7 @@ import {
   RACE_STATIONS,
   type Division,
   type Item,
+  type RaceField,
   type RaceStation,
   type Routine,
   type Scaling,
@@ -9,7 +10,7 @@ import {
 } from '../formats/schemas';
 import { exercisesOf } from './routine';
 
-type StationStandard = { name: string; target: Target; loads?: Record<Division, number> };
+type StationStandard = { name: string; target: Target; loads?: Partial<Record<Division, number>> };
 
 export const meters = (value: number): Target => ({ value, unit: 'meters' });
 const loads = (light: number, middle: number, heavy: number) => ({
@@ -68,6 +69,17 @@ export function withDivision(race: Routine, division: Division | undefined): Rou
   }));
   return { ...race, division, blocks: [{ items, rounds: 1 }] };
 }
+
+const DIVISION_FIELDS: Record<Division, RaceField> = {
+  openWomen: 'women',
+  openMen: 'men',
+  proWomen: 'women',
+  proMen: 'men',
+  doubles: 'doubles',
+};
+
+export const fieldOfDivision = (division: Division | undefined) =>
+  division && DIVISION_FIELDS[division];
 
 export function scalingKey({ stationPct, runPct }: Scaling): string {
   return `${stationPct}/${runPct}`;

@@ -1,5 +1,6 @@
 import type { Plan, Routine, Template } from '../formats/schemas';
-import { nameKey } from '../input/text';
+import { hashOf } from '../hash';
+import { distinctName } from '../input/text';
 import { LIMITS } from '../limits';
 import { signatureOf } from './signature';
 
@@ -29,21 +30,13 @@ export function followsTemplate(routine: Routine, template: Template): boolean {
   );
 }
 
-function distinctName(name: string, taken: readonly string[]): string {
-  const takenKeys = new Set([name, ...taken].map(nameKey));
-  const stem = [...name.replace(/ \(\d+\)$/, '')];
-  for (let number = 2; ; number++) {
-    const suffix = ` (${number})`;
-    const candidate =
-      stem
-        .slice(0, LIMITS.routineName - suffix.length)
-        .join('')
-        .trimEnd() + suffix;
-    if (!takenKeys.has(nameKey(candidate))) return candidate;
-  }
-}
-
 /** The same routine with a name that none of `takenNames` has. */
 export function copyRoutine(routine: Routine, takenNames: readonly string[]): Routine {
-  return { ...routine, name: distinctName(routine.name, takenNames) };
+  return { ...routine, name: distinctName(routine.name, takenNames, LIMITS.routineName) };
 }
+
+/** Equal for routines of which one follows a template of the other. */
+export const versionKeyOf = (routine: Routine) => hashOf(signatureOf(routine) + routine.name);
+
+/** It begins with what the template held before its first known edit. */
+export const editsOf = ({ edits, routine }: Template) => edits ?? [versionKeyOf(routine)];

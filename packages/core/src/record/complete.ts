@@ -57,7 +57,7 @@ function timedLanes({ lanes }: Session, progress: Progress): TimedLane[] {
 export function completeSession(session: Session, progress: Progress): Workout {
   const { id, templateId, routine, name, note, splitPlan, utcOffsetMin } = session;
   const { last } = leadOf(progress);
-  const instant = (at = 0) => new Date(Date.parse(session.startedAt) + at).toISOString();
+  const startedMs = Date.parse(session.startedAt) + (progress.lanes[0]?.origin?.at ?? 0);
   return {
     id,
     templateId,
@@ -66,11 +66,10 @@ export function completeSession(session: Session, progress: Progress): Workout {
     note,
     recorded: {
       name,
-      startedAt: instant(progress.lanes[0]?.origin?.at),
+      startedAt: new Date(startedMs).toISOString(),
       utcOffsetMin,
       lanes: timedLanes(session, progress),
       values: roundValuesOf(session, last?.step.round ?? 0),
     },
-    revisedAt: instant(last?.end.at),
   };
 }

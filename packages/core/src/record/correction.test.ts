@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { stepsOf } from '../plan/steps';
 import { rankingOf } from '../results/ranking';
 import { resultOf } from '../results/result';

@@ -7,7 +7,8 @@ import { LIMITS } from '../limits';
 import { readRoundValue, rowKey } from '../live/roundValues';
 import { exercisesOf } from '../plan/routine';
 import { stepsOf, stepWithId, type Place } from '../plan/steps';
-import { DAY_MS, MINUTE_MS } from '../seconds';
+import { DAY_MS, formatSeconds, MINUTE_MS } from '../seconds';
+import { breakdownOf } from './breakdown';
 import { readPhases } from './correctedPhases';
 import {
   FIELDS,
@@ -16,7 +17,7 @@ import {
   peopleToCorrect,
   type CorrectionDraft,
 } from './correctionDraft';
-import { readTransitions } from './entry';
+import { readOfficialTime } from './officialTime';
 import { localMsOf, logOf, withLane } from './revision';
 
 /** Only of the rounds that were begun. */
@@ -64,6 +65,14 @@ function readStart(form: Form, { workout, typed, wallMs }: CorrectionDraft): str
   return new Date(startedMs).toISOString();
 }
 
+/** An official finish time stands until it is cleared. Without one, the transitions do. */
+function officialTexts({ workout, typed }: CorrectionDraft) {
+  const { officialSeconds } = logOf(workout);
+  const finish = typed.finish ?? (officialSeconds ? formatSeconds(officialSeconds) : '');
+  const before = isBlank(finish) ? formatSeconds(breakdownOf(workout).seconds.transition) : '';
+  return { finish, transitions: typed.transitions ?? before };
+}
+
 /** The workout as it would be after the correction. Problems are keyed by field. */
 export const readCorrection = derivedFrom((draft: CorrectionDraft): FormReading<Workout> => {
   const { workout, typed } = draft;
@@ -75,12 +84,12 @@ export const readCorrection = derivedFrom((draft: CorrectionDraft): FormReading<
   const noteText = typed.note ?? workout.note ?? '';
   const note = isBlank(noteText) ? undefined : form.take('note', readName(noteText, LIMITS.note));
   const timed = readPhases(form, draft);
-  const phases =
-    typed.transitions === undefined
-      ? timed
-      : readTransitions(form, workout.routine, timed, typed.transitions);
+  const { phases, officialSeconds } = workout.isEntered
+    ? readOfficialTime(form, workout.routine, timed, officialTexts(draft))
+    : { phases: timed, officialSeconds: undefined };
   const correction: Log = {
     ...withLane(before, draft.lane, lane => ({ ...lane, phases })),
+    officialSeconds,
     name: name ?? before.name,
     startedAt,
 

@@ -5,6 +5,7 @@ import { formatSeconds } from '../seconds';
 import { expectSoundTimes, played, routines, scripts } from '../testing/arbitraries';
 import { corrected } from '../testing/workouts';
 import { breakdownOf } from './breakdown';
+import { isCoherent } from './coherence';
 import { completeSession } from './complete';
 import { readCorrection, withMissedTap, withTypedField } from './correction';
 import { FIELDS, partAt, startCorrection } from './correctionDraft';
@@ -53,9 +54,8 @@ describe('any sequence of corrections', () => {
           let draft = startCorrection(resultOf(workout), Infinity);
           for (const edit of [...sequence, { kind: 'save' }]) {
             if (edit.kind === 'save') {
-              const next = correctWorkout(workout, readCorrection(draft).preview, 0);
-              expect(next.revisedAt > workout.revisedAt).toBe(true);
-              workout = next;
+              workout = correctWorkout(workout, readCorrection(draft).preview, 'edit');
+              expect(isCoherent(workout)).toBe(true);
               expectSoundTimes(workout);
             }
             draft =
@@ -65,7 +65,7 @@ describe('any sequence of corrections', () => {
           }
           if (workout.correction) changed++;
           const back = revertWorkout(workout, undefined, 0);
-          expect(back).toEqual({ ...recorded, revisedAt: back.revisedAt });
+          expect(back).toEqual({ ...recorded, edits: back.edits });
         },
       ),
     );

@@ -1,61 +1,36 @@
-import { sum } from '../collections';
+import { memoised, minBy, sum } from '../collections';
 import { RACE_STATIONS, type RaceStation, type Routine } from '../formats/schemas';
-import { nameKey, plainForm, type Reading } from '../input/text';
-import { readTime } from '../input/time';
+import { nameKey, type Problem, type Reading } from '../input/text';
 import { LIMITS } from '../limits';
 import { stepsOf, stepsToDo } from '../plan/steps';
 import { formatSeconds } from '../seconds';
 import { entryField } from './entry';
+import { ROUNDING_SECONDS } from './officialTime';
+import { timesIn, type PastedTime } from './pastedTimes';
 
-/** In this order, since "Run total" is no run and "Transitions total" no total to pass over. */
-const LABEL_KINDS = ['transitions', 'total', ...RACE_STATIONS, 'run'] as const;
+/** In this order, since "Best run" is no run and "Transitions total" no finish time. */
+const LABEL_KINDS = ['aside', 'transitions', 'total', ...RACE_STATIONS, 'run'] as const;
 
 export type LabelKind = (typeof LABEL_KINDS)[number];
 
 /** The parts of words, in any language, by which a label is known. */
 export type LabelWords = (kind: LabelKind) => readonly string[];
 
-type Entry = { line: number; label: string; time: string };
-type Split = { line: number; seconds: number; field?: string };
+/** `field` is what its label says that it is. */
+type Found = PastedTime & { field?: string; isSkipped?: boolean };
 
-/** Also what only looks like one, such as 4.28, so that it is refused and not taken for a label. */
-const TIME = /\d+(?::\d+)+(?:[.,]\d+)?|(?<![\d.,])\d\d?[.,]\d\d(?![\d.,])/g;
-const DIGITS_AT_END = /^\s*\d+\s*$|(?<=\p{L}.*\s)\d{3,6}\s*$/gu;
-/** `Run 1:4:28` is no hour. */
-const ODD_HOURS = /:\d:/;
-const FEWEST_FOR_TOTAL = 8;
-/** Published splits are rounded one by one. */
-const ROUNDING_SECONDS = 20;
-const UNIT = /^\s*(min|h)\b/i;
-const LETTER = /\p{L}/u;
+type Seconds = Record<string, number>;
 
-/** A field of one line turns the line breaks of a paste into spaces. */
-export function looksLikeSplits(typed: string): boolean {
-  return typed.trim().includes('\n') || (typed.slice(0, 200).match(TIME)?.length ?? 0) > 1;
-}
+/** A shorter part must begin its word: Kowalski is no ski erg. */
+const SHORTEST_INSIDE = 4;
 
-/** A label stands before its time, after it, or alone on the line above. */
-function entriesIn(text: string): Entry[] {
-  const pattern = text.includes(':') || text.match(TIME) ? TIME : DIGITS_AT_END;
-  let above = '';
-  return text.split(/\r\n?|\n/).flatMap((raw, index) => {
-    const content = plainForm(raw);
-    let from = 0;
-    const entries = [...content.matchAll(pattern)].map(({ 0: time, index: at }): Entry => {
-      const own = content.slice(from, at);
-      from = at + time.length;
-      const label =
-        [own, content.slice(from).replace(UNIT, ''), above].find(text => LETTER.test(text)) ?? '';
-      return { line: index + 1, label, time };
-    });
-    if (content.trim() !== '') above = entries.length > 0 ? '' : content;
-    return entries;
-  });
-}
-
-function kindOf(label: string, wordsFor: LabelWords): LabelKind | undefined {
-  const key = nameKey(label);
-  return LABEL_KINDS.find(kind => wordsFor(kind).some(word => key.includes(word)));
+function labelKindOf(label: string, wordsFor: LabelWords): LabelKind | undefined {
+  const key = ` ${nameKey(label).replace(/\P{L}+/gu, ' ')}`;
+  const kinds = LABEL_KINDS.filter(kind =>
+    wordsFor(kind).some(word => key.includes(word.length < SHORTEST_INSIDE ? ` ${word}` : word)),
+  );
+  // "Run total" is neither.
+  return kinds[0] === 'total' && kinds.length > 1 ? 'aside' : kinds[0];
 }
 
 /** A run without a number is the one after the last. */
@@ -65,69 +40,83 @@ function indexOf(kind: RaceStation | 'run', label: string, lastRun: number): num
   return number ? (Number(number) - 1) * 2 : lastRun + 2;
 }
 
-function splitsIn(
-  entries: readonly Entry[],
-  routine: Routine,
-  wordsFor: LabelWords,
-): Reading<Split[]> {
-  const splits: Split[] = [];
+function withFields(times: readonly PastedTime[], routine: Routine, wordsFor: LabelWords): Found[] {
+  const steps = stepsOf(routine);
+  const kindOf = memoised((label: string) => labelKindOf(label, wordsFor) ?? 'unknown');
   let lastRun = -2;
-  for (const { line, label, time } of entries) {
-    const kind = kindOf(label, wordsFor);
-    const seconds = ODD_HOURS.test(time) ? undefined : readTime(time).value;
-    if (seconds === undefined) {
-      if (kind === 'total') continue;
-      return { problem: { code: 'pastedNoTime', line } };
-    }
-    if (kind === undefined || kind === 'transitions' || kind === 'total') {
-      splits.push({ line, seconds, field: kind });
-      continue;
-    }
-    const step = stepsOf(routine)[indexOf(kind, label, lastRun)];
-    if (!step) return { problem: { code: 'pastedTwice', line } };
-    if (step.skipped) return { problem: { code: 'pastedSkipped', line } };
-    if (kind === 'run') lastRun = step.index;
-    splits.push({ line, seconds, field: entryField(step) });
-  }
-  return { value: splits };
+  return times.flatMap((time): Found | [] => {
+    const kind = kindOf(time.label);
+    if (kind === 'aside' || (kind === 'total' && time.seconds === undefined)) return [];
+    if (kind === 'unknown') return time;
+    if (kind === 'transitions' || kind === 'total') return { ...time, field: kind };
+    const step = steps[indexOf(kind, time.label, lastRun) % steps.length];
+    if (kind === 'run' && step) lastRun = step.index;
+    return { ...time, field: step && entryField(step), isSkipped: step?.skipped };
+  });
 }
 
-/** Splits that all have labels may come in any order; otherwise their places count. */
-function assign(splits: readonly Split[], routine: Routine): Reading<Record<string, string>> {
-  const fields = stepsToDo(routine).map(entryField);
-  const isLabelled = splits.every(({ field }) => field !== undefined);
-  const found = splits.filter(({ field }) => field !== 'transitions').length;
-  const hasBareTransitions = !isLabelled && found === splits.length && found === fields.length + 1;
-  if (found !== fields.length && !hasBareTransitions)
-    return { problem: { code: 'pastedCount', found, wanted: fields.length } };
-
-  const typed: Record<string, string> = {};
-  for (const { line, seconds, field: labelled } of splits) {
-    const next = fields.find(field => !(field in typed)) ?? 'transitions';
+/** Times without a label take the next free field, and then all must be in race order. */
+function assign(times: readonly Found[], fields: readonly string[]): Reading<Seconds> {
+  const isLabelled = times.every(({ field }) => field !== undefined);
+  const assigned: Seconds = {};
+  for (const { line, seconds = 0, field: labelled } of times) {
+    const next = fields.find(field => !(field in assigned)) ?? 'transitions';
     const field = labelled ?? next;
-    if (field in typed) return { problem: { code: 'pastedTwice', line } };
+    if ((assigned[field] ?? seconds) !== seconds) return { problem: { code: 'pastedTwice', line } };
     if (!isLabelled && field !== next && field !== 'transitions')
       return { problem: { code: 'pastedOrder', line } };
-    typed[field] = formatSeconds(seconds);
+    assigned[field] = seconds;
   }
-  return { value: typed };
+  return { value: assigned };
 }
 
-/** Sets the totals aside. A time without a label that is as long as all the others together is one too. */
-function withoutTotals(all: readonly Split[]): { splits: Split[]; totalSeconds: number } {
-  const allSeconds = sum(all.map(({ field, seconds }) => (field === 'total' ? 0 : seconds)));
-  const isTotal = ({ field, seconds }: Split) =>
-    field === 'total' ||
-    (field === undefined &&
-      all.length > FEWEST_FOR_TOTAL &&
-      seconds * 2 >= allSeconds - ROUNDING_SECONDS);
-  return {
-    splits: all.filter(split => !isTotal(split)),
-    totalSeconds: Math.max(0, ...all.filter(isTotal).map(({ seconds }) => seconds)),
-  };
+function problemIn(times: readonly Found[]): Problem | undefined {
+  const refused = times.find(({ seconds, isSkipped }) => seconds === undefined || isSkipped);
+  return (
+    refused && { code: refused.isSkipped ? 'pastedSkipped' : 'pastedNoTime', line: refused.line }
+  );
 }
 
-/** The texts for the fields of a past race, from its splits as pasted. A finish time among them gives the transitions. */
+const isTotal = ({ field }: Found) => field === 'total';
+
+/** Every split has a label, so whatever has none that is known is passed over. */
+function readPage(times: readonly Found[], fields: readonly string[]): Reading<Seconds> {
+  const splits = times.filter(time => time.field !== undefined && !isTotal(time));
+  const problem = problemIn(splits);
+  return problem ? { problem } : assign(splits, fields);
+}
+
+/** Every time counts. One without a label that is as long as all the others together is the finish. */
+function readList(times: readonly Found[], fields: readonly string[]): Reading<Seconds> {
+  const crowded = times.find(({ line }, index) => line === times[index + 1]?.line);
+  if (crowded && times.some(({ line }) => line !== crowded.line))
+    return { problem: { code: 'pastedTwoTimes', line: crowded.line } };
+  const problem = problemIn(times);
+  if (problem) return { problem };
+  const others = times.filter(time => !isTotal(time));
+  const half = (sum(others.map(({ seconds = 0 }) => seconds)) - ROUNDING_SECONDS) / 2;
+  const splits = others.filter(
+    ({ field, seconds = 0 }) =>
+      field !== undefined || seconds < half || others.length <= fields.length,
+  );
+  const found = splits.filter(({ field }) => field !== 'transitions').length;
+  const endsInTransitions =
+    found === splits.length && found === fields.length + 1 && splits.at(-1)?.field === undefined;
+  return found === fields.length || endsInTransitions
+    ? assign(splits, fields)
+    : { problem: { code: 'pastedCount', found, wanted: fields.length } };
+}
+
+/** The total that is nearest to the sum. Under a label that is not known, only one that matches it. */
+function finishIn(times: readonly Found[], allSeconds: number): number | undefined {
+  const offBy = ({ seconds = 0 }: Found) => Math.abs(seconds - allSeconds);
+  const candidates = times.filter(
+    time => offBy(time) <= (isTotal(time) || time.label === '' ? allSeconds / 3 : ROUNDING_SECONDS),
+  );
+  return minBy(candidates, offBy)?.seconds;
+}
+
+/** The texts for all the times of a past race, from a list of its splits or a whole results page. */
 export function readPastedSplits(
   text: string,
   routine: Routine,
@@ -135,16 +124,26 @@ export function readPastedSplits(
 ): Reading<Record<string, string>> {
   if (text.length > LIMITS.pastedCharacters)
     return { problem: { code: 'tooLong', max: LIMITS.pastedCharacters } };
-  const entries = entriesIn(text);
-  const isOneLine = entries.every(({ line }) => line === entries[0]?.line);
-  const crowded = entries.find(({ line }, index) => line === entries[index + 1]?.line);
-  if (crowded && !isOneLine) return { problem: { code: 'pastedTwoTimes', line: crowded.line } };
-  const { value, problem } = splitsIn(entries, routine, wordsFor);
+  const [all, fields, words] = [
+    timesIn(text),
+    stepsToDo(routine).map(entryField),
+    memoised(wordsFor),
+  ];
+  const single = withFields(
+    all.filter(({ isInRow }) => !isInRow),
+    routine,
+    words,
+  );
+  const isPage = fields.every(field => single.some(time => time.field === field));
+  const times = isPage ? single : withFields(all, routine, words);
+  const { value, problem } = (isPage ? readPage : readList)(times, fields);
   if (problem) return { problem };
-  const { splits, totalSeconds } = withoutTotals(value);
-  const assigned = assign(splits, routine);
-  const restSeconds = totalSeconds - sum(splits.map(({ seconds }) => seconds));
-  return assigned.value && restSeconds >= 0
-    ? { value: { transitions: formatSeconds(restSeconds), ...assigned.value } }
-    : assigned;
+  const texts = Object.entries({
+    transitions: undefined,
+    ...value,
+    finish: finishIn(times, sum(Object.values(value))),
+  }).map(
+    ([field, seconds]) => [field, seconds === undefined ? '' : formatSeconds(seconds)] as const,
+  );
+  return { value: Object.fromEntries(texts) };
 }

@@ -1,22 +1,22 @@
-import type { Log, Person } from '../formats/schemas';
+import type { Log, Person, Workout } from '../formats/schemas';
 import { hasPerson, peopleOf } from '../plan/people';
 import { withLane } from './revision';
 
+/** Marks, values and their edits have keys that end in a person's id. */
+export const personIdIn = (key: string) => key.slice(key.lastIndexOf('/') + 1);
+
+function rekeyedBy<Value>(table: Record<string, Value>, idFor: (id: string) => string | undefined) {
+  const entries = Object.entries(table).flatMap(([key, value]) => {
+    const id = idFor(personIdIn(key));
+    return id === undefined ? [] : [[key.slice(0, key.lastIndexOf('/') + 1) + id, value] as const];
+  });
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
 /** Gives each person's marks and values to whoever `personFor` names, and drops those of anyone for whom it names nobody. */
-export function withPeopleReplaced(
-  log: Log,
-  personFor: (person: Person) => Person | undefined,
-): Log {
+function withPeopleReplaced(log: Log, personFor: (person: Person) => Person | undefined): Log {
   const ids = new Map(peopleOf(log.lanes).map(person => [person.id, personFor(person)?.id]));
-  /** Its keys end in a person's id. */
-  function rekeyed<Value>(table: Record<string, Value>) {
-    const entries = Object.entries(table).flatMap(([key, value]) => {
-      const from = key.lastIndexOf('/') + 1;
-      const id = ids.get(key.slice(from));
-      return id === undefined ? [] : [[key.slice(0, from) + id, value] as const];
-    });
-    return entries.length > 0 ? Object.fromEntries(entries) : undefined;
-  }
+  const rekeyed = <Value>(table: Record<string, Value>) => rekeyedBy(table, id => ids.get(id));
   const lanes = log.lanes.map(lane => ({
     ...lane,
     people: lane.people.flatMap(person => personFor(person) ?? []),
@@ -39,4 +39,22 @@ export function withLanePeople(log: Log, index: number, people: readonly Person[
     ...lane,
     people: [...lane.people, ...joining.slice(leaving.length)],
   }));
+}
+
+/** As recorded, and as corrected. */
+export const lineUpsOf = ({ recorded, correction }: Workout) =>
+  [recorded, correction ?? []].flat().map(({ lanes }) => peopleOf(lanes));
+
+/** The same people under other ids, which is no correction. */
+export function withPeopleKnownAs(
+  workout: Workout,
+  personFor: (person: Person) => Person,
+): Workout {
+  const { recorded, correction, edits } = workout;
+  return {
+    ...workout,
+    recorded: withPeopleReplaced(recorded, personFor),
+    correction: correction && withPeopleReplaced(correction, personFor),
+    edits: edits && rekeyedBy(edits, id => personFor({ id, name: '' }).id),
+  };
 }

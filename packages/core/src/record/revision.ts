@@ -1,6 +1,7 @@
 import { isSame } from '../collections';
 import type { LocalStart, Log, TimedLane, Workout } from '../formats/schemas';
 import { MINUTE_MS } from '../seconds';
+import { personIdsIn, trailsOf, visitCells } from './cells';
 
 /** What counts: the correction if there is one. */
 export function logOf({ recorded, correction }: Workout): Log {
@@ -12,30 +13,28 @@ export function localMsOf({ startedAt, utcOffsetMin }: LocalStart): number {
   return Date.parse(startedAt) + utcOffsetMin * MINUTE_MS;
 }
 
-function revised(workout: Workout, wallMs: number): Workout {
-  const revisedMs = Math.max(wallMs, Date.parse(workout.revisedAt) + 1);
-  return { ...workout, revisedAt: new Date(revisedMs).toISOString() };
-}
+export const keepsTimes = (a: Workout, b: Workout, lane: number) =>
+  isSame(logOf(a).lanes[lane]?.phases, logOf(b).lanes[lane]?.phases);
 
-/** The plan and what was recorded stay. A confirmation lasts as long as the times that it was given for. */
+/** What was recorded stays. A confirmation lasts as long as the times that it was given for. */
 export function correctWorkout(
   workout: Workout,
-  changes: Pick<Workout, 'correction' | 'note'>,
-  wallMs: number,
+  changes: Partial<Pick<Workout, 'correction' | 'note' | 'routine'>>,
+  editId: string,
 ): Workout {
-  const changed = { ...workout, ...changes };
-  const [before, log] = [logOf(workout), logOf(changed)];
-  return revised(
-    {
-      ...workout,
-      note: changed.note,
-      correction: isSame(log, workout.recorded) ? undefined : log,
-      confirmedLanes: workout.confirmedLanes?.filter(lane =>
-        isSame(log.lanes[lane]?.phases, before.lanes[lane]?.phases),
-      ),
-    },
-    wallMs,
-  );
+  const wanted = { ...workout, ...changes };
+  const personIds = personIdsIn(workout, wanted);
+  const { now, trailOf } = trailsOf(workout, personIds);
+  const edits = { ...workout.edits };
+  const changed = visitCells(wanted, personIds, (cell, value) => {
+    if (!isSame(value, now.get(cell))) edits[cell] = [...trailOf(cell), editId];
+    return value;
+  });
+  return {
+    ...changed,
+    edits,
+    confirmedLanes: workout.confirmedLanes?.filter(lane => keepsTimes(workout, changed, lane)),
+  };
 }
 
 export const withLane = (
@@ -51,20 +50,16 @@ export const withLane = (
 export function revertWorkout(
   workout: Workout,
   index: number | undefined,
-  wallMs: number,
+  editId: string,
 ): Workout {
   const correction =
     index === undefined
       ? undefined
       : withLane(logOf(workout), index, lane => workout.recorded.lanes[index] ?? lane);
-  return correctWorkout(workout, { correction }, wallMs);
+  return correctWorkout(workout, { correction }, editId);
 }
 
-export function confirmWorkout(
-  workout: Workout,
-  lanes: readonly number[],
-  wallMs: number,
-): Workout {
+export function confirmWorkout(workout: Workout, lanes: readonly number[]): Workout {
   const confirmedLanes = [...new Set([...(workout.confirmedLanes ?? []), ...lanes])];
-  return revised({ ...workout, confirmedLanes }, wallMs);
+  return { ...workout, confirmedLanes };
 }

@@ -1,19 +1,9 @@
-import { sum } from '../collections';
 import { spansBackFrom } from '../live/spans';
 import { OWNER_ID } from '../plan/people';
 import { exercisesOf } from '../plan/routine';
-import { breakdownOf } from '../record/breakdown';
 import { confirmWorkout } from '../record/revision';
 import { bestLike, compared, historyOf, onDay, raceOn, two } from '../testing/days';
-import {
-  corrected,
-  people,
-  play,
-  raceOf,
-  routineOf,
-  splitsScript,
-  START_MS,
-} from '../testing/workouts';
+import { corrected, people, play, raceOf, routineOf, splitsScript } from '../testing/workouts';
 import { bestFor, newBestSplits, standingAt } from './bests';
 import { stationsUnlike } from './compare';
 import { doubtsOf } from './doubts';
@@ -76,11 +66,11 @@ describe('bests', () => {
 
   test('have differences that add up, transitions included', () => {
     const best = onDay(1, two, [60, 'endPhase', 5, 'next', 60, 'next']);
-    const rows = breakdownOf(onDay(2, two, splitsScript([61, 61]))).splits.map(split =>
-      differencesOf(split, referenceOf(undefined, resultOf(best))),
+    const result = resultOf(onDay(2, two, [61, 'endPhase', 2, 'next', 61, 'next']));
+    const rows = result.splits.map(split =>
+      differencesOf(split, result, referenceOf(undefined, resultOf(best))),
     );
-    expect(rows).toEqual([{ phase: 1, transition: -5 }, { phase: 1 }]);
-    expect(sum(rows.flatMap(row => [row.phase, row.transition ?? 0]))).toBe(122 - 125);
+    expect(rows).toEqual([{ phase: 1, transition: -3 }, { phase: 1 }]);
   });
 
   test('the live gap is on the total clock at each split', () => {
@@ -158,7 +148,7 @@ describe('a doubtful result', () => {
       onDay(2, two, splitsScript([60, 1])),
     ];
     const bestWith = workout => bestLike(first, historyOf([first, workout])).id;
-    const confirmed = confirmWorkout(slip, [0], START_MS);
+    const confirmed = confirmWorkout(slip, [0]);
     expect(
       [
         slip,

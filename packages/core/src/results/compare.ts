@@ -8,7 +8,7 @@ import { asksTheSame, spelledOut, stepsOf, type Step } from '../plan/steps';
 import { isComparable, type Split } from '../record/breakdown';
 import { wholeSeconds } from '../seconds';
 import { newestFirst, type Digest } from './digest';
-import { isComplete, type Result } from './result';
+import { hasAllTransitions, isComplete, type Result } from './result';
 
 export const COMPARE_COUNT = { min: 2, max: 5 } as const;
 
@@ -39,10 +39,12 @@ export type Comparison = {
   exercises: ComparedExercise[];
   /** Whether each workout asked for other work than the oldest. */
   differs: boolean[];
-  /** None unless each could have had some. */
+  /** None unless one of them timed any. There is a figure for those that timed all. */
   transitions?: ComparedTotal;
   /** The times that count. */
   counted: ComparedTotal;
+  /** Whether the newest has any row that can be set against the oldest. */
+  hasSwings: boolean;
   won?: Swing;
   lost?: Swing;
 };
@@ -118,15 +120,15 @@ export function compareResults(
   const exercises = matchExercises(results);
   const signatures = results.map(({ workout }) => signatureOf(workout.routine));
   const differs = signatures.map(signature => signature !== signatures[0]);
-  const transitions = results.every(({ splits }) =>
-    splits.some(({ step }) => step.followUp === 'transition'),
-  )
-    ? compareTotal(results, ({ breakdown }) => breakdown.seconds.transition)
+  const transitions = results.some(({ breakdown }) => breakdown.seconds.transition > 0)
+    ? compareTotal(results, result =>
+        hasAllTransitions(result) ? result.breakdown.seconds.transition : undefined,
+      )
     : undefined;
-  const swings: Swing[] = [
-    ...exercises.map(({ step, differences }) => ({ step, seconds: differences.at(-1) ?? 0 })),
-    { seconds: transitions?.at(-1)?.difference ?? 0 },
-  ];
+  const swings = [
+    ...exercises.map(({ step, differences }) => ({ step, seconds: differences.at(-1) })),
+    { seconds: transitions?.at(-1)?.difference },
+  ].filter((swing): swing is Swing => swing.seconds !== undefined);
   return {
     comparison: {
       results,
@@ -135,6 +137,7 @@ export function compareResults(
       differs,
       transitions,
       counted: compareTotal(results, ({ ms }) => ms && wholeSeconds(ms), differs),
+      hasSwings: swings.length > 0,
       won: minBy(
         swings.filter(swing => swing.seconds < 0),
         swing => swing.seconds,

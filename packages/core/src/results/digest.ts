@@ -1,4 +1,4 @@
-import { derivedFrom, groupBy } from '../collections';
+import { derivedFrom, firstOfEach, sum } from '../collections';
 import type { LocalStart, Mode, Person, Scaling, Workout } from '../formats/schemas';
 import { hasPerson, peopleKey } from '../plan/people';
 import { exercisesOf, fixedLengthMs } from '../plan/routine';
@@ -7,7 +7,7 @@ import { runMetersOf } from '../plan/steps';
 import { isComparable, type Extent } from '../record/breakdown';
 import { logOf } from '../record/revision';
 import { doubtsOf } from './doubts';
-import { resultOf, resultsInClass, type Address, type Result } from './result';
+import { hasAllTransitions, resultOf, resultsInClass, type Address, type Result } from './result';
 
 /** Raise it when a digest's fields or their meaning change; stored ones are then made anew. */
 export const DIGEST_VERSION = 5;
@@ -21,6 +21,8 @@ type Figures = Extent &
     runMeters: number;
     /** By step; 0 where there is no time to set against another. */
     splitsMs: number[];
+    /** Where all of them were timed. */
+    transitionsMs?: number;
     /** Doubtful whatever the history holds. */
     isImplausible: boolean;
   };
@@ -37,7 +39,8 @@ export type Digest = LocalStart &
     /** Their distinct names. None for a race, whose names depend on the language. */
     exercises: string[];
     signature: string;
-    hasFixedLength: boolean;
+    hasFixedLength: boolean; /** The start before any correction. */
+    recordedAt: string;
     isEntered?: true;
     /** Of a class, each result in it. */
     parts?: Figures[];
@@ -72,6 +75,9 @@ function figuresOf(result: Result): Figures {
     splitsMs: splits.some(isComparable)
       ? splits.map(split => (isComparable(split) ? split.ms : 0))
       : [],
+    transitionsMs: hasAllTransitions(result)
+      ? sum(splits.map(({ transition }) => transition?.ms ?? 0))
+      : undefined,
     isImplausible: doubtsOf(result).length > 0,
   };
 }
@@ -95,6 +101,7 @@ export function digestOf(workout: Workout): Digest {
     isEntered,
     exercises: [...new Set(exercisesOf(routine).flatMap(item => (item.slot ? [] : item.name)))],
     signature: signatureOf(routine),
+    recordedAt: workout.recorded.startedAt,
     hasFixedLength: fixedLengthMs(routine) !== undefined,
     runMeters: Math.max(...[whole, ...parts].map(({ runMeters }) => runMeters)),
     parts: parts.length > 0 ? parts : undefined,
@@ -131,12 +138,10 @@ export function digestAt(
 
 /** Everybody in the history under their latest name, those who trained last first. */
 export const peopleIn = derivedFrom((history: readonly Digest[]): Person[] =>
-  [
-    ...groupBy(
-      history.flatMap(({ people }) => people),
-      ({ id }) => id,
-    ).values(),
-  ].flatMap(same => same.slice(0, 1)),
+  firstOfEach(
+    history.flatMap(({ people }) => people),
+    ({ id }) => id,
+  ),
 );
 
 /** One person's results, and those of their teams. */

@@ -41,7 +41,7 @@ test.each([
 
 test('a confirmation lasts only as long as the times that it was given for', () => {
   const slipped = onDay(1, two, [1, ann, ben, 60, ann, ben], apart(0));
-  const confirmed = confirmWorkout(slipped, [0, 1], START_MS);
+  const confirmed = confirmWorkout(slipped, [0, 1]);
   const changed = corrected(confirmed, { '1/e1 phase': '50' }, { personId: 'Ann' });
   const doubtful = workout =>
     rankingOf(workout, historyOf([workout])).map(({ isDoubtful }) => isDoubtful);

@@ -1,16 +1,17 @@
-import { derivedFrom } from '../collections';
+import { derivedFrom, minBy, sum } from '../collections';
 import type { SplitPlan } from '../formats/schemas';
-import type { LaneProgress } from '../live/lane';
-import { isExercise, spansBackFrom, type ClosedSpan } from '../live/spans';
+import { countedMsOf, type LaneProgress } from '../live/lane';
+import { isExercise, spansBackFrom, type ClosedSpan, type Span } from '../live/spans';
 import { isForTime } from '../plan/steps';
 import type { Split } from '../record/breakdown';
 import { wholeSeconds } from '../seconds';
-import type { Result } from './result';
+import { hasAllTransitions, type Result } from './result';
 
 /** What a workout is measured against, in shown seconds. `endSeconds` is the time that counts up to a phase's end. */
 export type Reference = {
   kind: 'goal' | 'best';
-  totalSeconds: number;
+  totalSeconds: number; /** Where all of them were timed or planned. */
+  transitionSeconds?: number;
   splits: { seconds: number; transition?: number; endSeconds: number }[];
 };
 
@@ -23,7 +24,13 @@ const referenceToBest = derivedFrom((best: Result): Reference => {
     sheetsMs += transition.ms;
     return { seconds, endSeconds };
   });
-  return { kind: 'best', totalSeconds: best.breakdown.seconds.counted, splits };
+  const { counted, transition } = best.breakdown.seconds;
+  return {
+    kind: 'best',
+    totalSeconds: counted,
+    transitionSeconds: hasAllTransitions(best) ? transition : undefined,
+    splits,
+  };
 });
 
 const referenceToGoal = derivedFrom((plan: SplitPlan): Reference => {
@@ -33,7 +40,12 @@ const referenceToGoal = derivedFrom((plan: SplitPlan): Reference => {
     totalSeconds = endSeconds + transition;
     return { seconds, transition: transition || undefined, endSeconds };
   });
-  return { kind: 'goal', totalSeconds, splits };
+  return {
+    kind: 'goal',
+    totalSeconds,
+    transitionSeconds: sum(splits.map(({ transition = 0 }) => transition)) || undefined,
+    splits,
+  };
 });
 
 /** One leads at a time: the goal if there is one, else the best. */
@@ -53,32 +65,67 @@ export function gapAtSplit(
   return other && wholeSeconds(countedMs) - other.endSeconds;
 }
 
-/**
- * The gap at the latest split, and the finish that it points to. The gap is
- * carried on over what is left, by as much as the part that is done weighs.
- */
-export function outlookOf({ last }: LaneProgress, reference: Reference) {
-  const { totalSeconds, splits } = reference;
-  const [latest] = spansBackFrom(last, isExercise, 1);
-  const gap = latest && gapAtSplit(latest, reference);
-  if (!latest || gap === undefined) return { gap, finishSeconds: totalSeconds };
-  const shareLeft = 1 - (splits[latest.step.index]?.endSeconds ?? 0) / (totalSeconds || 1);
-  return { gap, finishSeconds: Math.round(totalSeconds + gap * (1 + shareLeft)) };
+/** When the reference was through with a span. A transition that it lacks lay in its next phase. */
+function dueSecondsOf({ kind, step }: Span, { splits }: Reference): number | undefined {
+  const own = splits[step.index];
+  if (kind === 'phase') return own?.endSeconds;
+  if (kind !== 'transition') return undefined;
+  return own?.transition
+    ? own.endSeconds + own.transition
+    : splits.slice(step.index + 1).find(({ seconds }) => seconds)?.endSeconds;
 }
 
-/** Those of a workout that is all for time add up to the difference of the results. */
+/**
+ * The gap at the latest split, which grows once the reference has been passed, and the finish
+ * that it points to. The gap is carried on over what is left, by as much as the part that is done weighs.
+ */
+export function outlookOf(lane: LaneProgress, reference: Reference, clock: number) {
+  const { open, last } = lane;
+  const { totalSeconds } = reference;
+  const nowMs = countedMsOf(lane) + (open && open.kind !== 'sheet' ? clock - open.start.clock : 0);
+  const standingIn = (span: Span | undefined, ms = 0) => {
+    const due = span && dueSecondsOf(span, reference);
+    return due === undefined ? [] : [{ due, gap: wholeSeconds(ms) - due }];
+  };
+  const [latest] = spansBackFrom(last, isExercise, 1);
+  const worst = minBy(
+    [
+      ...standingIn(latest, latest?.countedMs),
+      ...standingIn(last, last?.countedMs),
+      ...standingIn(open, nowMs),
+    ],
+    ({ gap }) => -gap,
+  );
+  if (!worst || (!latest && worst.gap <= 0)) return { gap: undefined, finishSeconds: totalSeconds };
+  const shareLeft = 1 - worst.due / (totalSeconds || 1);
+  const finishSeconds = Math.round(totalSeconds + worst.gap * (1 + shareLeft));
+  return { gap: worst.gap, finishSeconds: Math.max(finishSeconds, wholeSeconds(nowMs)) };
+}
+
+/** Only where both sides timed them all. */
+export function transitionsAgainst(
+  result: Result,
+  { transitionSeconds }: Reference,
+): number | undefined {
+  return transitionSeconds !== undefined && hasAllTransitions(result)
+    ? result.breakdown.seconds.transition - transitionSeconds
+    : undefined;
+}
+
 export function differencesOf(
   split: Split,
+  result: Result,
   reference: Reference,
 ): { phase?: number; transition?: number } {
-  const other = reference.splits[split.step.index];
-  if (split.status !== 'done' || !other) return {};
-  const hasTransition =
-    split.step.followUp !== 'sheet' && (split.transition ?? other.transition) !== undefined;
+  const { step, status, seconds, transition } = split;
+  const other = reference.splits[step.index];
+  if (status !== 'done' || !other) return {};
+  const hasTransitions = transitionsAgainst(result, reference) !== undefined;
   return {
-    phase: isForTime(split.step) ? split.seconds - other.seconds : undefined,
-    transition: hasTransition
-      ? (split.transition?.seconds ?? 0) - (other.transition ?? 0)
-      : undefined,
+    phase: isForTime(step) ? seconds - other.seconds : undefined,
+    transition:
+      hasTransitions && transition && other.transition !== undefined
+        ? transition.seconds - other.transition
+        : undefined,
   };
 }

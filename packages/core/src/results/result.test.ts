@@ -35,6 +35,7 @@ test('time in value sheets is no part of a result, a comparison or the gap on Li
   const { gap } = outlookOf(
     play(circuit, splitsScript([30.6, 70, 30])),
     referenceOf(undefined, resultOf(quick)),
+    130_600,
   );
   expect([counted[1], won, lost, gap]).toEqual([
     { seconds: 60, difference: 0 },
@@ -76,7 +77,7 @@ describe('an exercise with a time as its target', () => {
     expect(digestOf(workouts[1]).splitsMs).toEqual([30_000, 0, 30_000, 0]);
     expect(repeatsOf(second).map(({ step }) => step.item.name)).toEqual(['Row']);
     expect(compared(workouts).comparison.won).toBeUndefined();
-    expect(differencesOf(second.splits[3], referenceOf(undefined, first))).toEqual({});
+    expect(differencesOf(second.splits[3], second, referenceOf(undefined, first))).toEqual({});
   });
 
   test('is doubtful at three times its target, and the next honest one is not', () => {

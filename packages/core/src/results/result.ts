@@ -1,4 +1,4 @@
-import { derivedFrom, isSame, minBy, sum } from '../collections';
+import { derivedFrom, groupBy, isSame, minBy, sum } from '../collections';
 import type {
   LocalStart,
   Person,
@@ -11,6 +11,7 @@ import type {
   Workout,
 } from '../formats/schemas';
 import { hasPerson, peopleOf } from '../plan/people';
+import { isRace } from '../plan/race';
 import { isRest } from '../plan/routine';
 import { isShortOfTime, stepsOf } from '../plan/steps';
 import { followsTemplate } from '../plan/template';
@@ -226,3 +227,16 @@ export function repeatOf(
 /** What shared phases took beyond someone's own splits. */
 export const secondsWithGroup = ({ splits }: Result) =>
   sum(splits.map(({ part, seconds }) => (part?.seconds ?? 0) - seconds));
+
+/** Only then are they a gain or a loss. In a race, one on either side of each station is enough. */
+export const hasAllTransitions = derivedFrom(({ splits, workout }: Result): boolean => {
+  const toDo = splits.filter(({ step }) => !step.skipped);
+  const legs = groupBy(toDo, ({ step }) =>
+    isRace(workout.routine) ? Math.floor(step.index / 2) : step.index,
+  );
+  const followed = [...legs.values()].slice(0, -1);
+  return (
+    followed.length > 0 &&
+    followed.every(leg => leg.some(({ transition }) => transition?.kind === 'transition'))
+  );
+});

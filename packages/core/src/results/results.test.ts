@@ -1,4 +1,4 @@
-import { daysLeft, deletionAt, isExpired } from '../record/trash';
+import { daysLeft, isExpired } from '../record/trash';
 import { DAY_MS, formatDifference, formatSeconds } from '../seconds';
 import { compared, onDay, raceOn, two } from '../testing/days';
 import { routineOf, splitsScript, START_MS } from '../testing/workouts';
@@ -72,13 +72,13 @@ describe('a comparison', () => {
       full,
       onDay(2, three, [60, 'next', 5, 'finish']),
     ]).comparison;
-    expect([won, counted[1], transitions[1]]).toEqual([undefined, { seconds: 65 }, { seconds: 0 }]);
+    expect([won, counted[1], transitions[1]]).toEqual([undefined, { seconds: 65 }, {}]);
   });
 
   test('transitions can be where most time was lost', () => {
     const { lost } = compared([
-      onDay(1, two, splitsScript([60, 60])),
-      onDay(2, two, [61, 'endPhase', 30, 'next', 60, 'next']),
+      onDay(1, two, [60, 'endPhase', 5, 'next', 60, 'next']),
+      onDay(2, two, [61, 'endPhase', 35, 'next', 60, 'next']),
     ]).comparison;
     expect(lost).toEqual({ seconds: 30 });
   });
@@ -111,10 +111,11 @@ describe('a comparison', () => {
 
   test('claims no gain where the targets differ', () => {
     const run = value => routineOf('station', [{ name: 'Run', target: { value, unit: 'meters' } }]);
-    const { won, exercises, counted } = compared([
+    const { won, exercises, counted, hasSwings } = compared([
       onDay(1, run(1000), [250, 'next']),
       onDay(2, run(400), [100, 'next']),
     ]).comparison;
+    expect(hasSwings).toBe(false);
     expect([won, exercises[0].varies, exercises[0].differences[1], counted[1]]).toEqual([
       undefined,
       true,
@@ -158,6 +159,7 @@ test.each([
   [30, 0, false],
   [30.001, 0, true],
 ])('%d days after deletion, %i days are left and expiry is %s', (days, left, expired) => {
-  const args = [deletionAt(START_MS), START_MS + days * DAY_MS];
+  const deletedAt = new Date(START_MS).toISOString();
+  const args = [{ deletedAt }, deletedAt, START_MS + days * DAY_MS];
   expect([daysLeft(...args), isExpired(...args)]).toEqual([left, expired]);
 });

@@ -84,6 +84,8 @@ export function workoutOf(routine, script, options) {
   return completeSession(session, progress);
 }
 
+const newEditId = idSource('edit');
+
 /** The workout after typing these fields on the correction screen and saving. */
 export function corrected(workout, typed, { personId, ...changes } = {}) {
   const { value, problems } = readCorrection({
@@ -92,7 +94,7 @@ export function corrected(workout, typed, { personId, ...changes } = {}) {
     ...changes,
   });
   if (problems) throw new Error(JSON.stringify(problems));
-  return correctWorkout(workout, value, START_MS);
+  return correctWorkout(workout, value, newEditId());
 }
 
 /** A script that spends these seconds on each phase. */

@@ -64,20 +64,6 @@ export function FigureRow({ kind = 'time', store, field, textOf, ...props }: Fig
   return <FieldRow inputMode={kind === 'time' ? 'numeric' : 'decimal'} {...input} {...props} />;
 }
 
-/** Of an entered result. */
-export function TransitionsRow(props: Omit<Binding, 'field'> & { testID: string }) {
-  const { t } = useWords();
-  return (
-    <FigureRow
-      field="transitions"
-      title={t('workout.transitions')}
-      detail={t('entry.together')}
-      enterKeyHint="done"
-      {...props}
-    />
-  );
-}
-
 type SaveBarProps = {
   store: ResultForm;
   onSave: () => void; /** Whose total it shows. */

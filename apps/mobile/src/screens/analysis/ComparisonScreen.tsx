@@ -97,20 +97,31 @@ function Swings({ comparison, labels, newest }: Props & { newest: Result }) {
           isRace(routine) && scaling(routine),
         )}
       </Text>
-      {(['won', 'lost'] as const).map(side => (
-        <View key={side}>
-          <Text variant="overline" tone="chalk-soft">
-            {t(`analysis.${side}`)}
-          </Text>
-          <Text
-            variant="dialog"
-            tone={side === 'won' && comparison.won ? 'gain-bright' : 'chalk'}
-            testID={`time-${side}`}
-          >
-            {describe(comparison[side])}
-          </Text>
-        </View>
-      ))}
+      {!comparison.hasSwings && (
+        <Text tone="chalk" testID="nothing-comparable">
+          {t('analysis.nothingComparable')}
+        </Text>
+      )}
+      {comparison.hasSwings &&
+        (['won', 'lost'] as const).map(side => (
+          <View key={side}>
+            <Text variant="overline" tone="chalk-soft">
+              {t(`analysis.${side}`)}
+            </Text>
+            <Text
+              variant="dialog"
+              tone={side === 'won' && comparison.won ? 'gain-bright' : 'chalk'}
+              testID={`time-${side}`}
+            >
+              {describe(comparison[side])}
+            </Text>
+          </View>
+        ))}
+      {comparison.transitions?.some(({ seconds }) => seconds === undefined) && (
+        <Text variant="caption" tone="chalk-soft">
+          {t('analysis.untimedTransitions')}
+        </Text>
+      )}
     </HeroCard>
   );
 }

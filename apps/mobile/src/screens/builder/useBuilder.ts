@@ -16,6 +16,7 @@ import {
   goalIn,
   rememberGoal,
   rememberLineUp,
+  rememberRaceSetup,
   rememberRoutine,
   usePreferences,
 } from '@/stores/preferences';
@@ -66,7 +67,8 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
     [store, knownGoal],
   );
 
-  function keepGoal() {
+  function rememberRace(routine: Routine) {
+    rememberRaceSetup(routine);
     const state = store.getState();
     const { goal } = goalOf(state);
     if (state.goal && goal) rememberGoal(people.participants, goal);
@@ -89,7 +91,7 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
     const routine = store.read();
     const who = routine && people.read();
     if (!routine || !who) return;
-    keepGoal();
+    rememberRace(routine);
     const startAs = (attemptedId?: string) =>
       startWorkout({ routine, ...who, templateId: attemptedId }, () =>
         leave(() => navigation.replace('Live')),
@@ -115,7 +117,7 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
     saveThen(routine, shownId => {
       if (who) rememberLineUp(who, routine);
       rememberRoutine(routine);
-      keepGoal();
+      rememberRace(routine);
       leave(() => navigation.popTo('Tabs', { screen: 'Templates', params: { shownId } }));
     });
   }

@@ -14,6 +14,7 @@ import { PageTurner } from '@/components/layout/PageTurner';
 import { PAGE_CLASS, PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { LineUpEditor } from '@/components/people/LineUpEditor';
 import { useLineUp } from '@/components/people/useLineUp';
+import { newId } from '@/device/ids';
 import { useInputs } from '@/hooks/useInputs';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import { useRoster } from '@/hooks/useRoster';
@@ -67,7 +68,7 @@ function Correction({ result, stepId, kept }: Routes['Correction'] & { result: R
     if (!whose) return setPage(0);
     const correction = withLanePeople(logOf(corrected), lane ?? -1, whose);
     if (people.edited) rememberPeople(whose);
-    saveWorkout(correctWorkout(workout, { ...corrected, correction }, Date.now()));
+    saveWorkout(correctWorkout(workout, { ...corrected, correction }, newId()));
     leave(() => navigation.goBack());
   }
 

@@ -1,9 +1,8 @@
-import { breakdownOf } from '@tracker/core/record/breakdown';
 import { logOf } from '@tracker/core/record/revision';
-import { formatSeconds } from '@tracker/core/seconds';
 import { Card } from '@tracker/ui';
 import { View } from 'react-native';
-import { DateField, TextField, TransitionsRow } from '@/components/form/ResultFields';
+import { OfficialDivision, OfficialTimes } from '@/components/form/OfficialFields';
+import { DateField, TextField } from '@/components/form/ResultFields';
 import { useWords } from '@/i18n/words';
 import type { CorrectionStore } from './correctionStore';
 
@@ -45,11 +44,19 @@ export function Details({ store }: { store: CorrectionStore }) {
         testID="edit-note"
       />
       {store.workout.isEntered && (
-        <TransitionsRow
-          store={store}
-          textOf={workout => formatSeconds(breakdownOf(workout).seconds.transition)}
-          testID="edit-transitions"
-        />
+        <>
+          <OfficialDivision
+            store={store}
+            testID="edit"
+            onChange={change =>
+              store.edit(draft => ({
+                ...draft,
+                workout: { ...draft.workout, routine: change(draft.workout.routine) },
+              }))
+            }
+          />
+          <OfficialTimes store={store} testID="edit" />
+        </>
       )}
     </Card>
   );

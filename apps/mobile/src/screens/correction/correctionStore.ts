@@ -46,10 +46,7 @@ export function createCorrectionStore(
     contentOf: ({ draft }: { draft: CorrectionDraft }): SavedCorrection => ({
       workoutId,
       personId,
-      settled:
-        draft.workout === workout
-          ? undefined
-          : { correction: draft.workout.correction, note: draft.workout.note },
+      settled: draft.workout === workout ? undefined : draft.workout,
       typed: draft.typed,
       cuts: draft.cuts,
       missedTap: draft.missedTap && { stepId: draft.missedTap.step.id, of: draft.missedTap.of },

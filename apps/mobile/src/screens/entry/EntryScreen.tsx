@@ -1,19 +1,21 @@
-import { LOAD_PRESETS } from '@tracker/core/draft/presets';
-import { withDivision } from '@tracker/core/plan/race';
 import { stepsToDo } from '@tracker/core/plan/steps';
 import { entryField } from '@tracker/core/record/entry';
-import { Card, Choice, Disclosure, Field, Note } from '@tracker/ui';
+import { withLanePeople } from '@tracker/core/record/people';
+import { Card, Disclosure, Field, Note } from '@tracker/ui';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { DateField, FigureRow, SaveBar, TransitionsRow } from '@/components/form/ResultFields';
+import { OfficialDivision, OfficialTimes } from '@/components/form/OfficialFields';
+import { DateField, FigureRow, SaveBar } from '@/components/form/ResultFields';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
+import { LineUpEditor } from '@/components/people/LineUpEditor';
+import { useLineUp } from '@/components/people/useLineUp';
 import { ScalingFields } from '@/components/workout/ScalingFields';
 import { useInputs } from '@/hooks/useInputs';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { saveWorkout } from '@/stores/history';
-import { usePreferences } from '@/stores/preferences';
+import { rememberPeople, usePreferences } from '@/stores/preferences';
 import { contentToKeep, createEntryStore, PASTE_FIELD, type EntryStore } from './entryStore';
 
 type Props = { store: EntryStore };
@@ -23,24 +25,13 @@ const PASTE_BOX = { height: 72 };
 const useRoutine = (store: EntryStore) => useStore(store, ({ draft }) => draft.routine);
 
 function Race({ store }: Props) {
-  const { t, scaling } = useWords();
+  const { scaling } = useWords();
   const routine = useRoutine(store);
   return (
     <>
       <Card>
         <DateField store={store} testID="result-date" />
-        <Choice
-          label={t('race.division')}
-          options={LOAD_PRESETS.map(value => ({
-            value,
-            label: t(`race.${value}`),
-            testID: `result-${value}`,
-          }))}
-          value={routine.division ?? 'noLoads'}
-          onChange={preset =>
-            store.editRoutine(race => withDivision(race, preset === 'noLoads' ? undefined : preset))
-          }
-        />
+        <OfficialDivision store={store} testID="result" onChange={store.editRoutine} />
       </Card>
       <Disclosure icon="race" title={scaling(routine)} testID="result-scaling">
         <ScalingFields
@@ -102,7 +93,7 @@ function Times({ store }: Props) {
           />
         );
       })}
-      <TransitionsRow store={store} testID="result-transitions" />
+      <OfficialTimes store={store} testID="result" />
     </Card>
   );
 }
@@ -117,17 +108,21 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
       inputs,
     ),
   );
+  const people = useLineUp({ kept: route.params?.kept.people });
   const leave = useKeptForm({
     name: 'entry',
     store,
     contentOf: ({ draft }) => contentToKeep(draft),
+    people: people.edited,
   });
   const pasteProblem = useStore(store, ({ draft }) => draft.pasteProblem);
 
   function save() {
     const { workout } = store.submit();
-    if (!workout) return;
-    saveWorkout(workout);
+    const who = workout && people.read();
+    if (!workout || !who) return;
+    rememberPeople(who.people);
+    saveWorkout({ ...workout, recorded: withLanePeople(workout.recorded, 0, who.people) });
     leave(() => navigation.replace('Summary', { workoutId: workout.id }));
   }
 
@@ -138,6 +133,7 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
     >
       <ScrollBody>
         <Race store={store} />
+        <LineUpEditor title={t('correction.whose')} state={people} />
         <PasteBox store={store} />
         <Times store={store} />
       </ScrollBody>

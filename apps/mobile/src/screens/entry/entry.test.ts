@@ -1,14 +1,16 @@
 import { withDivision } from '@tracker/core/plan/race';
 import { exercisesOf } from '@tracker/core/plan/routine';
 import { breakdownOf } from '@tracker/core/record/breakdown';
+import { isCoherent } from '@tracker/core/record/coherence';
 import { readEntry } from '@tracker/core/record/entry';
 import { readPastedSplits } from '@tracker/core/record/pastedSplits';
 import { bestFor } from '@tracker/core/results/bests';
-import { formatSeconds } from '@tracker/core/seconds';
+import { resultOf } from '@tracker/core/results/result';
+import { formatMs, formatSeconds } from '@tracker/core/seconds';
 import { expectSoundTimes } from '@tracker/core/testing/arbitraries';
 import { historyOf } from '@tracker/core/testing/days';
 import { hasRecordings, recordedRaces } from '@tracker/core/testing/recordings';
-import { people, raceOf } from '@tracker/core/testing/workouts';
+import { corrected, people, raceOf } from '@tracker/core/testing/workouts';
 import { labelWords } from '@/i18n/languages';
 
 const now = { startedAt: '2027-03-10T08:00:00.000Z', utcOffsetMin: 60 };
@@ -105,7 +107,9 @@ describe('pasted splits', () => {
     ],
     ['with the breaks lost', lines(english).join(' ')],
     ['with a label that is not known', lines(english.with(7, 'BBJ')).join('\n')],
-  ])('%s', (_, text) => expect(paste(text)).toEqual({ value: fields }));
+  ])('%s', (_, text) =>
+    expect(paste(text)).toEqual({ value: { ...fields, transitions: '', finish: '' } }),
+  );
 
   test.each([
     [[...times, '6:37']],
@@ -115,7 +119,10 @@ describe('pasted splits', () => {
     [[...times, '6:37', 'Endzeit: 1:24:37']],
     [[...lines(english), 'Run total 38:32', 'Overall 1:24:37']],
   ])('may hold the transitions', list =>
-    expect(paste(list.join('\n')).value).toEqual({ ...fields, transitions: '6:37' }),
+    expect(breakdownOf(enter(paste(list.join('\n')).value).value).seconds).toMatchObject({
+      transition: 397,
+      total: 5077,
+    }),
   );
 
   test.each([
@@ -134,10 +141,83 @@ describe('pasted splits', () => {
     expect(paste(list.join('\n'))).toEqual({ problem }),
   );
 
+  const page = [
+    'Kowalski, Brown',
+    '12:04:37',
+    'Start wave 10:40',
+    'Start time 10:40:00',
+    'Date 14.11.2026',
+    'Penalty 00:02:00',
+    'Overall Time 01:24:33',
+    ...lines(english, (label, time) => `${label}\t00:0${time}\t–`),
+    'Roxzone Time 00:06:37',
+    'Run Total 00:38:32',
+    'Best Run Lap 00:04:00',
+    'Rox In\t10:44:00\t00:04:00\t04:00',
+    '1000m SkiErg In\t10:44:05\t00:04:05\t00:05',
+    'Total time\t12:04:33\t01:24:33\t05:45',
+  ];
+
+  test.each(['\n', ' '])('may be a whole page, with %j between its lines', separator => {
+    expect(paste(page.join(separator)).value).toEqual({
+      ...fields,
+      transitions: '6:37',
+      finish: '1:24:33',
+    });
+    expect(
+      paste(page.filter(line => !/^(Overall|Roxzone)/.test(line)).join(separator)).value,
+    ).toEqual({ ...fields, transitions: '', finish: '' });
+  });
+
   test('of a skipped phase are refused', () => {
     expect(paste(lines(english).join('\n'), raceOf(0, 100)).problem).toEqual({
       code: 'pastedSkipped',
       line: 2,
     });
+  });
+});
+
+describe('an official finish time', () => {
+  const splits = '505 442 453 350 520 609 518 413 900 521 651 306 515 648 433 804'.split(' ');
+  const official = (finish, transitions) =>
+    enter({ ...paste(splits.join('\n')).value, finish, transitions });
+
+  test.each([
+    ['1:35:38', '7:18', 430],
+    ['1:36:06', '7:18', 458],
+    ['1:37:46', '', 558],
+    ['1:28:20', '', 0],
+  ])('of %s with transitions of %j is the result', (finish, transitions, seconds) => {
+    const workout = official(finish, transitions).value;
+    expectSoundTimes(workout);
+    expect([formatMs(resultOf(workout).ms), breakdownOf(workout).seconds.transition]).toEqual([
+      finish,
+      seconds,
+    ]);
+  });
+
+  test.each([
+    ['1:36:07', '7:18', { code: 'offFinish', seconds: 5746 }],
+    ['1:28:07', '', { code: 'underSplits', seconds: 5308 }],
+  ])('of %s with transitions of %j is pointed out', (finish, transitions, problem) => {
+    expect(official(finish, transitions).problems).toEqual({ finish: problem });
+  });
+
+  test('stands through a corrected split, and can itself be corrected or cleared', () => {
+    const workout = official('1:35:38', '7:18').value;
+    const changes = [
+      {},
+      { '1/e-1 phase': '5:15' },
+      { finish: '13540' },
+      { finish: '', transitions: '7:18' },
+    ];
+    const after = changes.map(typed => corrected(workout, typed));
+    expect(after.map(one => formatMs(resultOf(one).ms))).toEqual([
+      '1:35:38',
+      '1:35:38',
+      '1:35:40',
+      '1:35:46',
+    ]);
+    expect([after[0].correction, after.every(isCoherent)]).toEqual([undefined, true]);
   });
 });

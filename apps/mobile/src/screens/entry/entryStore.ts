@@ -4,7 +4,8 @@ import type { Problem } from '@tracker/core/input/text';
 import { OWNER_ID } from '@tracker/core/plan/people';
 import { raceExercises, withDivision } from '@tracker/core/plan/race';
 import { readEntry, type EntryDraft } from '@tracker/core/record/entry';
-import { looksLikeSplits, readPastedSplits } from '@tracker/core/record/pastedSplits';
+import { readPastedSplits } from '@tracker/core/record/pastedSplits';
+import { looksLikeSplits } from '@tracker/core/record/pastedTimes';
 import { localStartOf } from '@tracker/core/seconds';
 import { createResultForm } from '@/components/form/resultForm';
 import { newId } from '@/device/ids';
@@ -59,7 +60,7 @@ export function createEntryStore({ name, owner, division, kept }: Origin, inputs
   };
   const form = createResultForm(
     first,
-    kept && { ...first, ...kept },
+    kept && { ...first, ...kept, people: first.people },
     { read: readEntry, withText },
     inputs,
   );

@@ -34,7 +34,7 @@ export function TrashScreen() {
         <WorkoutLine digest={item.digest} />
       </View>
       <Text variant="label" tone="flame-text">
-        {t('history.daysLeft', { days: daysLeft(item.deletion, openedMs) })}
+        {t('history.daysLeft', { days: daysLeft(item.deletion, item.digest.recordedAt, openedMs) })}
       </Text>
       <View className="flex-row flex-wrap gap-2">
         <Button

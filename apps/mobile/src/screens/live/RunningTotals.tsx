@@ -7,7 +7,7 @@ import { formatDifference, formatSeconds } from '@tracker/core/seconds';
 import { Text, type TextProps } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useClockText, useTotalText } from '@/hooks/useClockText';
+import { useClockText, useOnTheSecond } from '@/hooks/useClockText';
 import { useWords } from '@/i18n/words';
 import type { Room } from './PhaseHeading';
 import { useLaneClock } from './useLane';
@@ -65,18 +65,27 @@ function Round({ rounds, variant }: Size & { rounds: number }) {
   );
 }
 
-function ProjectedFinish({ reference }: { reference: Reference }) {
+function useOutlook<Figure extends 'gap' | 'finishSeconds'>(reference: Reference, figure: Figure) {
   const progress = useShown(live => live.progress);
+  const lane = leadOf(progress);
+  return useOnTheSecond(
+    progress,
+    lane.origin?.clock,
+    clock => outlookOf(lane, reference, clock)[figure],
+  );
+}
+
+function ProjectedFinish({ reference }: { reference: Reference }) {
   return (
     <Text variant="dialog" tone="chalk" tabular className="leading-9" testID="live-projected">
-      {useTotalText(progress, outlookOf(leadOf(progress), reference).finishSeconds)}
+      {formatSeconds(useOutlook(reference, 'finishSeconds'))}
     </Text>
   );
 }
 
 function Outlook({ reference }: { reference: Reference }) {
   const { t } = useWords();
-  const gap = useShown(({ lane }) => outlookOf(lane, reference).gap);
+  const gap = useOutlook(reference, 'gap');
   const { kind, totalSeconds } = reference;
   const standing = gap === undefined ? 'Total' : gap < 0 ? 'Ahead' : gap > 0 ? 'Behind' : 'Level';
   return (

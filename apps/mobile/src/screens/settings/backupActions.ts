@@ -1,9 +1,22 @@
 import type { Backup } from '@tracker/core/exchange/readBackup';
+import type { Person } from '@tracker/core/formats/schemas';
+import { OWNER_ID } from '@tracker/core/plan/people';
 import { toast } from 'sonner-native';
 import { create } from 'zustand';
+import { knownOwnerId } from '@/data/people';
+import type { RestoreTally } from '@/data/restore';
 import type { Words } from '@/i18n/words';
-import { openBackup, restoreBackup, saveBackup, type OpenedBackup } from '@/services/backup';
+import { navigationRef } from '@/navigation/routes';
+import {
+  openBackup,
+  restoreBackup,
+  saveBackup,
+  tryRestoring,
+  type RestoreChoices,
+} from '@/services/backup';
 import { shareHistoryCsv } from '@/services/csv';
+import { database } from '@/stores/database';
+import { usePreferences } from '@/stores/preferences';
 import { askFirst } from '@/stores/question';
 import {
   changesRecords,
@@ -54,9 +67,9 @@ export const exportHistory = (words: Words) =>
     return warnings.length > 0 ? { isProblem: true, linesIn: () => warnings } : undefined;
   });
 
-const merge = (words: Words, backup: Backup, keepsPreferences: boolean) =>
+const merge = (words: Words, backup: Backup, choices: RestoreChoices) =>
   attempt(words, 'notRestored', async () => {
-    const tally = await restoreBackup(backup, { keepsPreferences });
+    const tally = await restoreBackup(backup, choices);
     return {
       isProblem: tally.isIncomplete || backup.damaged > 0,
       linesIn: now => [
@@ -66,10 +79,36 @@ const merge = (words: Words, backup: Backup, keepsPreferences: boolean) =>
     };
   });
 
+const MOST_NAMED = 5;
+
+function settleConflicts(
+  words: Words,
+  backup: Backup,
+  { conflicts }: RestoreTally,
+  choices: RestoreChoices,
+) {
+  if (conflicts.length === 0) return merge(words, backup, choices);
+  const { t } = words;
+  const list =
+    conflicts.slice(0, MOST_NAMED).join(', ') + (conflicts.length > MOST_NAMED ? ', …' : '');
+  askFirst({
+    title: t('backup.conflict'),
+    body: t('backup.conflictBody', { list }),
+    confirmLabel: t('backup.keepOwn'),
+    otherLabel: t('backup.takeCopy'),
+    onConfirm: () => merge(words, backup, choices),
+    onOther: () => merge(words, backup, { ...choices, prefersCopy: true }),
+  });
+}
+
 /** Asks only if there is something to restore. */
-function offer(words: Words, { backup, trial }: OpenedBackup): Outcome | undefined {
+async function offer(words: Words, backup: Backup, owner: Person): Promise<Outcome | undefined> {
+  const trial = await tryRestoring(backup, owner);
   const describe = (now: Words) => [contentLine(now, backup), ...tallyLines(now, trial, backup)];
-  const [hasRecords, hasSettings] = [changesRecords(trial), trial.preferences.length > 0];
+  const [hasRecords, hasSettings] = [
+    changesRecords(trial) || trial.conflicts.length > 0,
+    trial.preferences.length > 0,
+  ];
   if (!hasRecords && !hasSettings)
     return {
       isProblem: backup.damaged > 0,
@@ -80,9 +119,35 @@ function offer(words: Words, { backup, trial }: OpenedBackup): Outcome | undefin
     title: t('backup.restoreQuestion'),
     body: [...describe(words), t('backup.neverDeletes')].join('\n'),
     confirmLabel: t('backup.restore'),
-    onConfirm: () => merge(words, backup, false),
+    onConfirm: () => settleConflicts(words, backup, trial, { owner }),
     otherLabel: hasRecords && hasSettings ? t('backup.withoutSettings') : undefined,
-    onOther: () => merge(words, backup, true),
+    onOther: () => settleConflicts(words, backup, trial, { owner, keepsPreferences: true }),
+  });
+  return undefined;
+}
+
+export const offerAs = (words: Words, backup: Backup, owner: Person) =>
+  attempt(words, 'notRead', () => offer(words, backup, owner));
+
+/** A backup whose owner is being named. */
+export const useUnclaimedBackup = create<{ backup?: Backup }>(() => ({}));
+
+function findOwner(words: Words, backup: Backup): Promise<Outcome | undefined> | undefined {
+  const { t } = words;
+  const me = { id: OWNER_ID, name: t('common.me') };
+  const ownerId = knownOwnerId(database, backup);
+  const owner = [me, ...usePreferences.getState().people].find(({ id }) => id === ownerId);
+  if (owner) return offer(words, backup, owner);
+  askFirst({
+    title: t('backup.whose'),
+    body: `${contentLine(words, backup)} ${t('backup.whoseBody')}`,
+    confirmLabel: t('backup.mine'),
+    otherLabel: t('backup.someoneElses'),
+    onConfirm: () => offerAs(words, backup, me),
+    onOther() {
+      useUnclaimedBackup.setState({ backup });
+      navigationRef.navigate('BackupOwner');
+    },
   });
   return undefined;
 }
@@ -90,7 +155,7 @@ function offer(words: Words, { backup, trial }: OpenedBackup): Outcome | undefin
 export const chooseBackup = (words: Words) =>
   attempt(words, 'notRead', async () => {
     const opened = await openBackup();
-    if (typeof opened !== 'string') return opened && offer(words, opened);
+    if (typeof opened !== 'string') return opened && findOwner(words, opened);
     return {
       isProblem: true,
       linesIn: ({ t }) => [

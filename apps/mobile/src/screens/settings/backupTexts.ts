@@ -14,7 +14,8 @@ const SETTING_NAMES: Partial<
   Record<keyof Preferences, 'sound' | 'voice' | 'countdown' | 'language'>
 > = { soundOn: 'sound', voiceOn: 'voice', longPreStart: 'countdown', language: 'language' };
 
-type Counted = 'leftOut' | 'damaged' | 'expired' | 'intoTrash' | 'leftInTrash' | 'beside';
+type Counted =
+  'people' | 'leftOut' | 'damaged' | 'expired' | 'intoTrash' | 'leftInTrash' | 'beside';
 
 const counted = ({ t }: Words, what: Counted, count: number) =>
   count > 0 && t(`backup.${what}`, { count, days: TRASH_DAYS });
@@ -35,8 +36,8 @@ function amounts({ t }: Words, workouts: number, templates: number): string {
   return parts.join(', ');
 }
 
-export const changesRecords = ({ workouts, templates }: RestoreTally) =>
-  workouts.new + workouts.repaired + workouts.newer + sum(Object.values(templates)) > 0;
+export const changesRecords = ({ workouts, templates, people }: RestoreTally) =>
+  people + workouts.new + workouts.repaired + workouts.newer + sum(Object.values(templates)) > 0;
 
 export function contentLine(words: Words, { madeAt, workouts, templates }: Backup): string {
   const content = amounts(words, workouts.size, templates.size) || words.t('backup.onlySettings');
@@ -57,6 +58,7 @@ export function tallyLines(words: Words, tally: RestoreTally, { damaged }: Backu
     added !== '' && t('backup.added', { list: added }),
     updated !== '' && t('backup.updated', { list: updated }),
     settings.length > 0 && t('backup.settings', { list: [...new Set(settings)].join(', ') }),
+    counted(words, 'people', tally.people),
     counted(words, 'intoTrash', tally.intoTrash),
     counted(words, 'beside', templates.beside),
     counted(words, 'leftInTrash', tally.leftInTrash),

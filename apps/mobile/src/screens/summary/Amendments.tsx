@@ -5,6 +5,7 @@ import type { Result } from '@tracker/core/results/result';
 import { formatMs, formatSeconds } from '@tracker/core/seconds';
 import { Button, Card, Note } from '@tracker/ui';
 import { View } from 'react-native';
+import { newId } from '@/device/ids';
 import { useDigests } from '@/hooks/useDigests';
 import { dotted, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
@@ -24,14 +25,13 @@ const confirm = ({ workout }: Result, doubts: Doubts) =>
     confirmWorkout(
       workout,
       doubts.flatMap(({ whose }) => whose.lane ?? []),
-      Date.now(),
     ),
   );
 
 /** One lane of several goes back by itself. */
 const revert = ({ workout, lane }: Result) =>
   saveWorkout(
-    revertWorkout(workout, workout.recorded.lanes.length > 1 ? lane : undefined, Date.now()),
+    revertWorkout(workout, workout.recorded.lanes.length > 1 ? lane : undefined, newId()),
   );
 
 function DoubtNote({ result, doubts }: { result: Result; doubts: Doubts }) {

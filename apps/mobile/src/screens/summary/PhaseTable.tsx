@@ -2,7 +2,7 @@ import { fixedLengthMs, roundsOf } from '@tracker/core/plan/routine';
 import { isComparable, type Split } from '@tracker/core/record/breakdown';
 import { intervalFigures } from '@tracker/core/results/intervals';
 import { paceOf } from '@tracker/core/results/pace';
-import { differencesOf, type Reference } from '@tracker/core/results/reference';
+import { differencesOf, transitionsAgainst, type Reference } from '@tracker/core/results/reference';
 import { secondsWithGroup, type Result } from '@tracker/core/results/result';
 import { formatSeconds } from '@tracker/core/seconds';
 import { Card, Disclosure, Divider, Meter, Text, Touchable, ValueRow } from '@tracker/ui';
@@ -21,7 +21,7 @@ type PhaseRowProps = {
 };
 
 type FollowUpProps = {
-  kind: 'rest' | 'transition';
+  kind: 'rest' | 'transition' | 'transitions';
   label: string;
   seconds: number;
   difference?: number;
@@ -47,19 +47,18 @@ function FollowUp({ kind, label, seconds, difference }: FollowUpProps) {
   );
 }
 
-/** Also where only the best had one, so that the differences add up. */
 function TransitionRow({
-  split: { step, transition },
+  split: { transition },
   result,
   difference,
 }: Pick<PhaseRowProps, 'split' | 'result'> & { difference?: number }) {
   const { t } = useWords();
-  if (result.workout.isEntered || (!transition && difference === undefined)) return null;
+  if (result.workout.isEntered || !transition) return null;
   return (
     <FollowUp
       kind="transition"
-      label={t(`workout.${step.followUp ?? 'transition'}`)}
-      seconds={transition?.seconds ?? 0}
+      label={t(`workout.${transition.kind}`)}
+      seconds={transition.seconds}
       difference={difference}
     />
   );
@@ -85,7 +84,7 @@ function PhaseRow({ split, result, longestMs, reference, isBestSplit }: PhaseRow
   const { step, status, seconds } = split;
   if (step.kind === 'rest')
     return <FollowUp kind="rest" label={t('workout.rest')} seconds={seconds} />;
-  const differences = reference ? differencesOf(split, reference) : {};
+  const differences = reference ? differencesOf(split, result, reference) : {};
   const detail = dotted(describeSplit(words, split, result), isBestSplit && t('summary.bestSplit'));
   const tone = split.part ? 'ink' : 'ink-faint';
   const hasTrend = isComparable(split);
@@ -132,6 +131,7 @@ function PhaseRows({ result, reference, bestSplits }: PhaseTableProps) {
     splits,
     breakdown: { seconds },
   } = result;
+  const transitionsDifference = reference && transitionsAgainst(result, reference);
   const withGroup = secondsWithGroup(result);
   const { shown, more } = useGrowingList(
     splits.filter(split => split.part ?? split.step.kind !== 'rest'),
@@ -153,8 +153,13 @@ function PhaseRows({ result, reference, bestSplits }: PhaseTableProps) {
       </View>
       {more}
       <Divider />
-      {result.workout.isEntered && (
-        <ValueRow label={t('workout.transitions')} value={formatSeconds(seconds.transition)} />
+      {(result.workout.isEntered || transitionsDifference !== undefined) && (
+        <FollowUp
+          kind="transitions"
+          label={t('workout.transitions')}
+          seconds={seconds.transition}
+          difference={transitionsDifference}
+        />
       )}
       {withGroup > 0 && (
         <ValueRow label={t('summary.withGroup')} value={formatSeconds(withGroup)} />

@@ -1,17 +1,15 @@
-import { fieldOfRace, fullDistanceSeconds, largestLosses } from '@tracker/core/results/raceReview';
+import { fieldOfRace, fullDistanceSeconds, weakSpotsOf } from '@tracker/core/results/raceReview';
 import type { Result } from '@tracker/core/results/result';
 import { formatDifference, formatSeconds } from '@tracker/core/seconds';
 import { Card, Figure, Text, ValueRow } from '@tracker/ui';
 import { useWords } from '@/i18n/words';
-import { goalIn, usePreferences } from '@/stores/preferences';
 
 /** Where the time went, and what a scaled race says about the full one. */
 export function RaceReview({ result }: { result: Result }) {
   const { t, stepLabel } = useWords();
-  const chosen = usePreferences(preferences => goalIn(preferences, result.people)?.field);
-  const field = fieldOfRace(result, chosen);
-  const losses = largestLosses(result, field);
-  const estimate = fullDistanceSeconds(result, field);
+  const field = fieldOfRace(result);
+  const losses = weakSpotsOf(result);
+  const estimate = fullDistanceSeconds(result);
   return (
     <>
       {losses.length > 0 && (

@@ -11,6 +11,7 @@ import { useLineUp } from '@/components/people/useLineUp';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
+import { rememberRaceSetup } from '@/stores/preferences';
 import { addTemplate, addTemplateCopy, useTemplates } from '@/stores/templates';
 import { Starters } from './Starters';
 import { TemplateItem } from './TemplateItem';
@@ -33,7 +34,9 @@ export function TemplatesScreen({
 
   function start({ id: templateId, routine }: Template) {
     const who = people.read();
-    if (who) startWorkout({ templateId, routine, ...who }, () => navigation.navigate('Live'));
+    if (!who) return;
+    rememberRaceSetup(routine);
+    startWorkout({ templateId, routine, ...who }, () => navigation.navigate('Live'));
   }
 
   return (

@@ -1,14 +1,15 @@
 import { sum } from '@tracker/core/collections';
 import { readDraft } from '@tracker/core/draft/draft';
 import { goalField, withOwnSplit } from '@tracker/core/draft/goalDraft';
-import type { GoalDraft } from '@tracker/core/formats/draftSchemas';
-import { RACE_FIELDS } from '@tracker/core/formats/schemas';
+import { withDivisionChosen } from '@tracker/core/draft/presets';
+import { DIVISIONS, type Division } from '@tracker/core/formats/schemas';
 import { segmentsOf, type Segment } from '@tracker/core/plan/goal';
+import { fieldOfDivision } from '@tracker/core/plan/race';
 import { formatSeconds } from '@tracker/core/seconds';
-import { Button, Card, Choice, Disclosure, Field, FieldError, Text } from '@tracker/ui';
-import { View } from 'react-native';
+import { Button, Card, Disclosure, Field, Text } from '@tracker/ui';
 import { useStore } from 'zustand';
 import { FieldRow, tidyTime, useTyping } from '@/components/form/FieldRow';
+import { DivisionChoice } from '@/components/workout/DivisionChoice';
 import { dotted, useWords } from '@/i18n/words';
 import { goalDraftOf, goalOf, problemsOf, type DraftState, type DraftStore } from '../draftStore';
 
@@ -25,43 +26,46 @@ function useGoalField(store: DraftStore, field: string) {
   return { ...typing, error, ref: store.inputs.register(field) };
 }
 
+/** Someone's goal keeps its field until a division is chosen for them. */
+function shownDivision(state: DraftState): Division | undefined {
+  const { goal } = goalOf(state);
+  const { division } = state.draft;
+  return goal?.seconds && goal.field
+    ? [division, ...DIVISIONS].find(other => fieldOfDivision(other) === goal.field)
+    : division;
+}
+
+function RaceDivision({ store }: Props) {
+  function choose(division: Division) {
+    store.edit(withDivisionChosen(store.getState().draft, division));
+    store.editGoal(goal => ({ ...goal, field: fieldOfDivision(division) }));
+  }
+  return (
+    <DivisionChoice value={useStore(store, shownDivision)} onChange={choose} testID="goal-field" />
+  );
+}
+
 export function GoalCard({ store }: Props) {
   const { t } = useWords();
   const time = useStore(store, state => goalDraftOf(state).time);
-  const field = useStore(store, state => goalDraftOf(state).field);
+
   const { hasFocus, error, ...input } = useGoalField(store, 'goal');
-  const change = (changes: Partial<GoalDraft>) => store.editGoal(goal => ({ ...goal, ...changes }));
+
   return (
     <Card>
-      <View className="flex-row flex-wrap items-end gap-2">
-        <Field
-          className="grow basis-24"
-          label={t('goal.timeLabel')}
-          caption={t('goal.time')}
-          placeholder="h:mm:ss"
-          inputMode="numeric"
-          selectTextOnFocus
-          testID="goal-time"
-          isInvalid={error !== undefined}
-          value={hasFocus ? time : tidyTime(time)}
-          onChangeText={typed => change({ time: typed })}
-          {...input}
-        />
-        <View className="grow-2 basis-52">
-          <Choice
-            layout="track"
-            label={t('goal.field')}
-            options={RACE_FIELDS.map(value => ({
-              value,
-              label: t(`goal.${value}`),
-              testID: `goal-field-${value}`,
-            }))}
-            value={field}
-            onChange={chosen => change({ field: chosen })}
-          />
-        </View>
-      </View>
-      <FieldError>{error}</FieldError>
+      <RaceDivision store={store} />
+      <Field
+        label={t('goal.timeLabel')}
+        caption={t('goal.time')}
+        placeholder="h:mm:ss"
+        inputMode="numeric"
+        selectTextOnFocus
+        testID="goal-time"
+        error={error}
+        value={hasFocus ? time : tidyTime(time)}
+        onChangeText={typed => store.editGoal(goal => ({ ...goal, time: typed }))}
+        {...input}
+      />
     </Card>
   );
 }

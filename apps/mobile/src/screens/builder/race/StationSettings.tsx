@@ -1,14 +1,14 @@
 import { fieldOf } from '@tracker/core/draft/draft';
 import {
+  followsDivision,
   hasOwnBases,
-  LOAD_PRESETS,
-  loadPresetOf,
-  withLoadPreset,
+  loadsNameOf,
+  withDivisionLoads,
   withStandardBases,
 } from '@tracker/core/draft/presets';
 import type { DraftRow } from '@tracker/core/formats/draftSchemas';
 import { isLoadPerHand, standardOf } from '@tracker/core/plan/race';
-import { Button, Choice, Disclosure, Text } from '@tracker/ui';
+import { Button, Disclosure, Text, Toggle } from '@tracker/ui';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { dotted, useWords } from '@/i18n/words';
@@ -48,22 +48,23 @@ export function StationSettings({ store }: { store: DraftStore }) {
   const rows = useStore(store, ({ draft }) => draft.rows);
   const problems = useStore(store, problemsOf);
   const stations = rows.filter(row => row.kind === 'station');
-  const preset = useStore(store, ({ draft }) => loadPresetOf(draft));
+  const preset = useStore(store, ({ draft }) => loadsNameOf(draft));
+  const isFollowing = useStore(store, ({ draft }) => followsDivision(draft));
   return (
     <Disclosure
       icon="station"
       title={t('race.setup')}
-      caption={dotted(t(`race.${preset ?? 'ownLoads'}`), hasOwnBases(rows) && t('race.ownBases'))}
+      caption={dotted(t(`race.${preset}`), hasOwnBases(rows) && t('race.ownBases'))}
       mustOpen={stations.some(
         row => problems?.[fieldOf(row, 'target')] ?? problems?.[fieldOf(row, 'load')],
       )}
       testID="race-settings"
     >
-      <Choice
-        label={t('race.division')}
-        options={LOAD_PRESETS.map(value => ({ value, label: t(`race.${value}`) }))}
-        value={preset}
-        onChange={name => store.edit(withLoadPreset(rows, name))}
+      <Toggle
+        label={t('race.divisionLoads')}
+        isOn={isFollowing}
+        onChange={isOn => store.edit(withDivisionLoads(store.getState().draft, isOn))}
+        testID="division-loads"
       />
       <Text variant="caption" tone="ink-faint">
         {t('race.loadsNeverScale')}
