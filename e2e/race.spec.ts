@@ -1,7 +1,7 @@
 import { exercisesOf } from '@tracker/core/plan/routine';
 import { formatSeconds } from '@tracker/core/seconds';
 import { hasRecordings, recordedRaces } from '@tracker/core/testing/recordings';
-import { raceOf } from '@tracker/core/testing/workouts';
+import { kg, raceOf } from '@tracker/core/testing/workouts';
 import { expect, test } from './support/app';
 import { daysAgo, raceScript, record } from './support/athlete';
 
@@ -79,7 +79,7 @@ test('a comparison keeps to one scaling, leaves out the trash, labels odd races 
 }) => {
   await app.open(database => {
     const heavy = raceOf();
-    exercisesOf(heavy)[3].loadKg = 202;
+    exercisesOf(heavy)[3].load = kg(202);
     record(database, raceOf(), raceScript(), 9);
     record(database, heavy, raceScript(), 8);
     record(database, raceOf(100, 50), raceScript(), 7);

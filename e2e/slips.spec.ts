@@ -1,5 +1,5 @@
 import { exercisesOf } from '@tracker/core/plan/routine';
-import { people, raceOf, routineOf, splitsScript } from '@tracker/core/testing/workouts';
+import { kg, people, raceOf, routineOf, splitsScript } from '@tracker/core/testing/workouts';
 import { expect, test } from './support/app';
 import { record } from './support/athlete';
 
@@ -251,7 +251,9 @@ test('a workout restored from the Trash does not make a sixth choice', async ({ 
 test('a race from a template is remembered, with its division', async ({ app }) => {
   const loads = { sledPush: 152, sledPull: 103, carry: 24, lunges: 20, wallBalls: 6 };
   const race = { ...raceOf(), division: 'proWomen' };
-  exercisesOf(race).forEach(exercise => (exercise.loadKg = loads[exercise.slot]));
+  exercisesOf(race).forEach(
+    exercise => (exercise.load = loads[exercise.slot] && kg(loads[exercise.slot])),
+  );
   await app.open(database => database.templates.create(race));
   await app.tap('tab-templates', 'template-start', 'live-leave', 'tab-home', 'mode-race');
   await app.shows({ 'race-settings': /Pro women/ });

@@ -43,6 +43,7 @@ const NAMES = {
   settings: 'Settings',
   share: 'Share2',
   silent: 'VolumeX',
+  skip: 'SkipForward',
   sound: 'Volume2',
   spreadsheet: 'Sheet',
   station: 'Dumbbell',

@@ -85,11 +85,14 @@ function drive(page, url) {
     stored: () => page.evaluate(() => ({ ...localStorage })),
     beeps: () => page.evaluate(() => window.beeps),
     said: () => page.evaluate(() => window.said),
+    /** An exercise is its name, or that and its target. */
     async build(mode, names = [], people = []) {
       await app.tap(`mode-${mode}`);
       for (const [index, name] of names.entries()) {
         if (index > 0) await app.tap('add-exercise');
-        await id('exercise-name').nth(index).fill(name);
+        const [text, target] = [name].flat();
+        await id('exercise-name').nth(index).fill(text);
+        if (target) await id('exercise-target').last().fill(target);
       }
       if (people.length > 0) await app.addPeople(people);
     },

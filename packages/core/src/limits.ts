@@ -6,7 +6,12 @@ export const LIMITS = {
   exercises: 100,
   participants: 12,
   amount: 100_000,
-  rounds: { station: 20, circuit: 20, interval: 99 },
+  /** Exercises to do, over all rounds. */
+  steps: 9900,
+  exerciseNote: 40,
+  sets: 20,
+  blockSeconds: 6 * 3600,
+  rounds: { station: 99, circuit: 20, interval: 99 },
   workSec: { min: 5, max: 600 },
   restSec: { min: 0, max: 600 },
   percent: { min: 0, max: 200, step: 5 },

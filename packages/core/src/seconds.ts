@@ -41,7 +41,8 @@ export function formatMs(ms: number): string {
   return formatSeconds(wholeSeconds(ms));
 }
 
+export const signOf = (value: number) => (value === 0 ? '±' : value < 0 ? '−' : '+');
+
 export function formatDifference(seconds: number): string {
-  const sign = seconds === 0 ? '±' : seconds < 0 ? '−' : '+';
-  return sign + formatSeconds(Math.abs(seconds));
+  return signOf(seconds) + formatSeconds(Math.abs(seconds));
 }

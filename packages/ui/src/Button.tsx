@@ -15,8 +15,10 @@ const LOOKS = {
 const SIZES = {
   icon: { box: 'size-11', text: 'label', icon: 20 },
   small: { box: 'min-h-11 min-w-11 flex-row gap-1.5 px-3', text: 'label', icon: 16 },
+  tight: { box: 'min-h-11 min-w-11 flex-row gap-0.5 px-1.5', text: 'label', icon: 14 },
   medium: { box: 'min-h-13 flex-row gap-2 px-4 py-1', text: 'body', icon: 20 },
   stacked: { box: 'h-16 gap-0.5 px-1', text: 'caption', icon: 22 },
+  narrow: { box: 'h-16 gap-0.5', text: 'small', icon: 22 },
   giant: { box: 'h-24 flex-row gap-3 px-6', text: 'title', icon: 30 },
 } satisfies Record<string, { box: string; text: TextProps['variant']; icon: number }>;
 
@@ -40,7 +42,7 @@ export function Button({
 }: ButtonProps) {
   const { box, tone } = LOOKS[look];
   const metrics = SIZES[size];
-  const hasFixedHeight = size === 'stacked' || size === 'giant';
+  const hasFixedHeight = size === 'stacked' || size === 'narrow' || size === 'giant';
   return (
     <Touchable
       role="button"

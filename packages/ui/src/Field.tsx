@@ -12,6 +12,8 @@ export type InputProps = TextInputProps & {
   unit?: string;
   /** A cell of a grid, which has no room for padding. */
   isNarrow?: boolean;
+  /** It reads as text until it is tapped. */
+  isBare?: boolean;
   /** One line of text that takes more lines rather than being cut off. */
   wraps?: boolean;
   ref?: Ref<TextInput>;
@@ -33,6 +35,7 @@ export function Input({
   isInvalid = false,
   unit,
   isNarrow,
+  isBare,
   wraps,
   className = 'w-full',
   ...props
@@ -50,7 +53,7 @@ export function Input({
       maxFontSizeMultiplier={1.6}
       placeholderTextColor={palette['ink-faint']}
       // The margin is room for the message when a browser scrolls to the field.
-      className={`${FONT_CLASS} min-h-11 min-w-0 border bg-shade py-2.5 text-body font-medium text-ink web:scroll-mb-32 web:resize-none ${shape} ${wraps ? 'web:field-sizing-content' : ''} ${isInvalid ? 'border-flame-text' : 'border-line'} ${unit ? 'w-full' : className}`}
+      className={`${FONT_CLASS} min-h-11 min-w-0 border ${isBare ? '' : 'bg-shade'} py-2.5 text-body font-medium text-ink web:scroll-mb-32 web:resize-none ${shape} ${wraps ? 'web:field-sizing-content' : ''} ${isInvalid ? 'border-flame-text' : isBare ? 'border-card' : 'border-line'} ${unit ? 'w-full' : className}`}
       {...props}
       {...(wraps && wrappingProps(props))}
     />

@@ -29,7 +29,7 @@ test('backup 1 restores whole', () => {
   expect(eachResultOf(station).map(({ splits }) => splits[0].ms)).toEqual([100_000, 90_000]);
   expect(race).toMatchObject({ confirmedLanes: [0], routine: { division: 'proWomen' } });
   expect(circuit.recorded.values).toEqual({ '1/Me': [20], '2/Me': [12.5] });
-  expect([emom.routine.blocks[0].isOnTheClock, breakdownOf(emom).seconds.work]).toEqual([true, 41]);
+  expect([emom.routine.blocks[0].clocks, breakdownOf(emom).seconds.work]).toEqual(['exercise', 41]);
   expect(database.trash.deletionOf('interval')).toEqual({ deletedAt: '2027-03-02T00:00:00.000Z' });
   expect(database.templates.list()).toMatchObject([{ id: station.templateId, frozen: true }]);
   expect(database.preferences.read()).toMatchObject({

@@ -103,7 +103,7 @@ describe('format 1', () => {
     const [race, frozen] = database.templates.list();
     expect([
       race.frozen,
-      exercisesOf(race.routine)[3].loadKg,
+      exercisesOf(race.routine)[3].load.value,
       frozen.frozen,
       exercisesOf(frozen.routine)[0].name,
     ]).toEqual([false, 152, true, 'Lauf 🏃']);

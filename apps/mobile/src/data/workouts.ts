@@ -1,12 +1,12 @@
 import type { Workout } from '@tracker/core/formats/schemas';
-import { COHERENT_WORKOUT } from '@tracker/core/record/coherence';
+import { BOUNDED_WORKOUT } from '@tracker/core/record/coherence';
 import type { Digest } from '@tracker/core/results/digest';
 import { aboutWorkout, createTable, type Storage } from './table';
 import { createWorkoutIndex } from './workoutIndex';
 
 /** Completed workouts, those in the trash included. */
 export function createWorkouts(storage: Storage) {
-  const records = createTable(storage, 'workouts', 'workout', COHERENT_WORKOUT);
+  const records = createTable(storage, 'workouts', 'workout', BOUNDED_WORKOUT);
   const index = createWorkoutIndex(storage, records);
   // A digest is replaced with its workout, and figures derived from a workout are kept with the object.
   const opened = new WeakMap<Digest, Workout>();

@@ -4,6 +4,7 @@ import { exercisesOf } from '@tracker/core/plan/routine';
 import { referenceOf } from '@tracker/core/results/reference';
 import { resultOf } from '@tracker/core/results/result';
 import {
+  kg,
   people,
   play,
   raceOf,
@@ -52,7 +53,7 @@ test.each([
 
 describe('a race', () => {
   const race = raceOf();
-  exercisesOf(race)[11].loadKg = 24.5;
+  exercisesOf(race)[11].load = kg(24.5);
   const best = workoutOf(race, splitsScript([300, 200, 300, 200, 314, ...Array(11).fill(200)]));
   const script = splitsScript([300, 200, 300, 200, 320]);
 

@@ -1,34 +1,22 @@
 import { memoised } from '@tracker/core/collections';
-import type {
-  Item,
-  LocalStart,
-  Person,
-  Scaling,
-  Target,
-  Workout,
-} from '@tracker/core/formats/schemas';
+import type { LocalStart, Person, Scaling, Workout } from '@tracker/core/formats/schemas';
 import type { Problem } from '@tracker/core/input/text';
 import { isOwner } from '@tracker/core/plan/people';
-import { isLoadPerHand } from '@tracker/core/plan/race';
-import type { Step } from '@tracker/core/plan/steps';
 import { endedEarly, type Extent } from '@tracker/core/record/breakdown';
 import { localMsOf } from '@tracker/core/record/revision';
 import { reasonsOf, type Result } from '@tracker/core/results/result';
-import { formatMs, formatSeconds } from '@tracker/core/seconds';
+import type { Change, Outcome, Score } from '@tracker/core/results/score';
+import { formatDifference, formatMs, formatSeconds, signOf } from '@tracker/core/seconds';
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES, type Language } from './languages';
+import { createPlanWords } from './planWords';
 
 export const DASH = '–';
 
 export const timeOrDash = (ms: number | undefined) => (ms === undefined ? DASH : formatMs(ms));
-
-/** Joins the parts that are present. */
-export function dotted(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** As a clock showed it where the workout was done, wherever the phone is now. */
 const localText = (start: LocalStart) => new Date(localMsOf(start)).toISOString();
@@ -36,10 +24,8 @@ const localText = (start: LocalStart) => new Date(localMsOf(start)).toISOString(
 const timeOfDay = (start: LocalStart) => localText(start).slice(11, 16);
 
 export function createWords(t: TFunction, language: Language) {
-  const number = (value: number) => String(value).replace('.', t('language.decimal'));
-  const target = ({ value, unit }: Target) => `${number(value)} ${t(`workout.${unit}`)}`;
-  const exerciseName = ({ name, slot }: Pick<Item, 'name' | 'slot'>) =>
-    slot ? t(`exercises.${slot}`) : name || t('workout.work');
+  const planWords = createPlanWords(t);
+  const { number } = planWords;
   const person = (someone: Person) => (isOwner(someone) ? t('common.me') : someone.name);
 
   /** At noon, which no change to summer time skips. */
@@ -53,39 +39,27 @@ export function createWords(t: TFunction, language: Language) {
   }
   const weekday = localDate('weekday');
 
-  function load(exercise: Pick<Item, 'slot' | 'loadKg'>): string | undefined {
-    if (!exercise.loadKg) return undefined;
-    return (isLoadPerHand(exercise) ? '2 × ' : '') + target({ value: exercise.loadKg, unit: 'kg' });
+  function score({ rounds, amount, isMissing }: Score): string {
+    const text = isMissing && amount === 0 ? DASH : number(amount);
+    return rounds === undefined ? text : `${rounds} + ${text}`;
   }
 
-  const stepName = ({ kind, item }: Step) =>
-    kind === 'rest' || kind === 'whole' ? t(`workout.${kind}`) : exerciseName(item);
-
-  const stepTarget = ({ target: amount, durationMs }: Step) =>
-    dotted(
-      amount && target(amount),
-      !!durationMs && target({ value: durationMs / 1000, unit: 'seconds' }),
-    ) || undefined;
-
-  /** Tells the namesakes in a round apart. */
-  const numberedName = (step: Step) =>
-    step.repeat ? `${stepName(step)} ${step.repeat}` : stepName(step);
+  function change({ by, unit }: Change): string {
+    if (unit === 'seconds') return formatDifference(by);
+    return (
+      signOf(by) +
+      (unit === 'rounds' ? t('workout.rounds', { count: Math.abs(by) }) : number(Math.abs(by)))
+    );
+  }
 
   return {
+    ...planWords,
     t,
     language,
-    number,
-    target,
-    load,
-    exerciseName,
-    stepName,
-    numberedName,
-    stepTarget,
-    /** Target and load. */
-    stepDemand: (step: Step) => dotted(stepTarget(step), load(step.item)),
-    /** Tells the rounds and repeats of an exercise apart. */
-    stepLabel: (step: Step, rounds = step.rounds) =>
-      dotted(rounds > 1 && t('workout.roundShort', { round: step.round }), numberedName(step)),
+    score,
+    change,
+    /** The one figure of a result. */
+    outcome: (own: Outcome) => (own.score ? score(own.score) : timeOrDash(own.ms)),
     /** Why a result is not the total. */
     reasons: (result: Result) =>
       reasonsOf(result).map(({ reason, seconds }) =>
@@ -94,8 +68,13 @@ export function createWords(t: TFunction, language: Language) {
     kilometres: (meters: number) => `${number(Math.round(meters / 10) / 100)} km`,
     scaling: ({ stationPct, runPct }: Scaling) => t('workout.scaling', { stationPct, runPct }),
     /** Nothing for a workout that was done in full. */
-    earlyEnd: ({ reached, planned }: Extent) =>
-      endedEarly({ reached, planned }) ? t('workout.endedEarly', { reached, planned }) : undefined,
+    earlyEnd: ({ reached, planned, cause }: Extent) =>
+      endedEarly({ reached, planned })
+        ? t(`workout.${cause === 'skipped' ? 'someSkipped' : (cause ?? 'endedEarly')}`, {
+            reached,
+            planned,
+          })
+        : undefined,
     person,
     people: (people: readonly Person[]) => people.map(person).join(', '),
     problem: (problem: Problem | undefined) =>

@@ -9,7 +9,8 @@ import { addressOf, attemptsOn, historyOfPerson } from '@tracker/core/results/di
 import { rankingOf } from '@tracker/core/results/ranking';
 import { resultOf } from '@tracker/core/results/result';
 import { exerciseTrend } from '@tracker/core/results/trend';
-import { options, routines, scripts } from '@tracker/core/testing/arbitraries';
+import { listRoutines, options, scripts } from '@tracker/core/testing/arbitraries';
+import { blockRoutines } from '@tracker/core/testing/blocks';
 import { historyOf } from '@tracker/core/testing/days';
 import { PLAIN_CSV, rowsIn } from '@tracker/core/testing/exchange';
 import { people, workoutOf } from '@tracker/core/testing/workouts';
@@ -42,18 +43,20 @@ function resultByHand({ routine, recorded: { lanes } }, personId) {
   const stepOf = ({ stepId }) => stepWithId(routine, stepId);
   const last = phases.find(phase => stepOf(phase).isFinal);
   const countedMs = phase =>
-    Math.max(phase.ms, last && isRest(stepOf(phase)) ? stepOf(phase).durationMs : 0) +
-    (routine.mode === 'circuit' ? 0 : (phase.transition?.ms ?? 0));
+    Math.max(
+      phase.ms,
+      (last || phase !== phases.at(-1)) && isRest(stepOf(phase)) ? stepOf(phase).durationMs : 0,
+    ) + (routine.mode === 'circuit' ? 0 : (phase.transition?.ms ?? 0));
   if (peopleOf(lanes).length > 1 && (!last || last.cut)) return undefined;
   if (!phases.some(({ marks }) => marks)) return sum(phases.map(countedMs));
-  const markMs = last.marks?.[personId];
+  const markMs = last.marks?.[personId] ?? (routine.mode === 'interval' ? last.ms : undefined);
   return markMs && markMs + sum(phases.slice(0, phases.indexOf(last)).map(countedMs));
 }
 
 test('History, Summary, ranking, trend, comparison, story and CSV agree on each person’s result', () => {
   const seen = new Set();
   fc.assert(
-    fc.property(routines, scripts, endings, groups, (routine, script, ending, group) => {
+    fc.property(listRoutines, scripts, endings, groups, (routine, script, ending, group) => {
       const isChip = entry => entry.mark !== undefined;
       const taps = [
         ...script.flat(),
@@ -81,7 +84,7 @@ test('History, Summary, ranking, trend, comparison, story and CSV agree on each 
           fromSeconds(result.ms && result.breakdown.seconds.counted),
           timeOrDash(rankingOf(workout, history).find(({ person }) => person.id === id).result.ms),
           timeOrDash(attemptsOn('t', result.people, history)[0].ms),
-          fromSeconds(compareResults([result, result]).comparison.counted[0].seconds),
+          words.outcome(compareResults([result, result]).comparison.results[0]),
           storyContent(words, result).headline,
           ...csvRows
             .filter(({ person }) => person === name)
@@ -94,7 +97,7 @@ test('History, Summary, ranking, trend, comparison, story and CSV agree on each 
             history,
             () => workout,
           );
-          expect(efforts.find(effort => effort.step.id === step.id).ms).toBe(ms);
+          expect(efforts.find(effort => effort.step.id === step.id).value).toBe(ms);
         }
         if (result.ms)
           seen.add(
@@ -112,4 +115,38 @@ test('History, Summary, ranking, trend, comparison, story and CSV agree on each 
   );
   // Alone, as a team and marked in four modes; at their own pace, with and without splits, in two.
   expect(seen.size).toBe(16);
+});
+
+test('so they do for blocks, with their scores', () => {
+  const amounts = text =>
+    Object.fromEntries([1, 2, 3].map(round => [`${round}/Ann`, Array(18).fill(text)]));
+  fc.assert(
+    fc.property(
+      blockRoutines,
+      scripts,
+      groups,
+      fc.constantFrom('', '7'),
+      (routine, script, group, text) => {
+        const workout = workoutOf(routine, [...script.flat(), 'resume', 200, 'finish'], {
+          ...group,
+          typed: amounts(text),
+        });
+        const history = JSON.parse(JSON.stringify(historyOf([workout])));
+        const result = resultOf(workout, 'Ann');
+        const [cells] = rowsIn(
+          csvHeading(PLAIN_CSV) + csvLines(result, { ...PLAIN_CSV, score: words.score }),
+        );
+        const shown = [
+          words.outcome(historyOfPerson(history, 'Ann')[0]),
+          words.outcome(
+            rankingOf(workout, history).find(({ person }) => person.id === 'Ann').result,
+          ),
+          storyContent(words, result).headline,
+          cells.score.replace("'", '') ||
+            timeOrDash(cells.result ? cells.result * 1000 : undefined),
+        ];
+        expect(new Set(shown)).toEqual(new Set([words.outcome(result)]));
+      },
+    ),
+  );
 });

@@ -11,7 +11,7 @@ import { useHistory } from '@/stores/history';
 import { runInSlices } from './longWork';
 
 /** A long history asks for the same few words a hundred thousand times. */
-function csvLanguageOf({ t, number, person, numberedName }: Words): CsvLanguage {
+function csvLanguageOf({ t, number, person, numberedName, score }: Words): CsvLanguage {
   return {
     separator: t('backup.csv.separator'),
     number: memoised(number),
@@ -19,6 +19,7 @@ function csvLanguageOf({ t, number, person, numberedName }: Words): CsvLanguage 
     term: memoised(term => t(term === 'done' ? 'backup.csv.done' : `workout.${term}`)),
     person,
     phase: numberedName,
+    score,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { SavedSession, Session } from '@tracker/core/formats/schemas';
 import { cueForTap } from '@tracker/core/live/cues';
 import { deadlineOf, leadOf, progressOf, type Progress } from '@tracker/core/live/progress';
+import { withAdditions } from '@tracker/core/live/roundValues';
 import {
   applyCommand,
   recoverSession,
@@ -14,7 +15,7 @@ import { setAlarm } from '@/device/alarm';
 import { onForegroundChange } from '@/device/clock';
 import { newId } from '@/device/ids';
 import { database } from '@/stores/database';
-import { findDigest, refreshHistory } from '@/stores/history';
+import { findDigest, openWorkout, refreshHistory } from '@/stores/history';
 import { useLive, type Completion, type Live } from '@/stores/live';
 import { useIsMuted } from '@/stores/mute';
 import { goalIn, rememberLineUp, rememberRoutine, usePreferences } from '@/stores/preferences';
@@ -144,8 +145,9 @@ export function reopenWorkout(): boolean {
   const completed = useLive.getState().completion?.reopening?.session;
   if (!completed) return false;
   const checkpoint = checkpointNow();
+  const workout = openWorkout(findDigest(completed.id));
   const session = reopenSession(
-    { ...completed, note: findDigest(completed.id)?.note },
+    workout ? withAdditions(completed, workout) : completed,
     checkpoint.at,
   );
   database.reopen({ ...session, checkpoint });

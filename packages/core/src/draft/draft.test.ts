@@ -3,8 +3,9 @@ import { isOwner } from '../plan/people';
 import { exercisesOf } from '../plan/routine';
 import { copyRoutine } from '../plan/template';
 import { idSource, people, routineOf } from '../testing/workouts';
-import { draftFrom, readDraft } from './draft';
-import { blankRow, newDraft, withKind, withName, withNextUnit } from './edits';
+import { readDraft } from './draft';
+import { blankRow, newDraft, withKind, withName, withUnit } from './edits';
+import { draftFrom } from './fromRoutine';
 import { readLineUp } from './lineUp';
 import { loadsNameOf, withDivisionChosen } from './presets';
 
@@ -105,18 +106,15 @@ describe('a draft', () => {
 
 describe('the unit of a row', () => {
   const named = name => row => withName(row, name, ['run']);
+  const unit = value => row => withUnit(row, value);
   const kind = value => row => withKind(row, value);
   test.each([
     ['the name Run', [named('Run')], 'meters'],
     ['renaming a run', [named('Run'), named('Hill sprint')], 'meters'],
     ['a switch to Run', [kind('run')], 'meters'],
     ['a name that only began with Run', [named('Run'), named('Runner lunges')], 'reps'],
-    [
-      'choosing kg and switching twice',
-      [withNextUnit, withNextUnit, kind('run'), kind('station')],
-      'kg',
-    ],
-    ['choosing reps and switching to Run', [...Array(4).fill(withNextUnit), kind('run')], 'meters'],
+    ['choosing kg and switching twice', [unit('kg'), kind('run'), kind('station')], 'kg'],
+    ['choosing reps and switching to Run', [unit('reps'), kind('run')], 'meters'],
   ])('after typing 400 and %s', (_, edits, unit) => {
     const typed = { ...blankRow('row'), target: '400' };
     expect(edits.reduce((row, edit) => ({ ...row, ...edit(row) }), typed).unit).toBe(unit);

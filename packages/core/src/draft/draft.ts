@@ -1,129 +1,172 @@
 import { derivedFrom } from '../collections';
 import type { Draft, DraftRow } from '../formats/draftSchemas';
-import type { Item, Routine, Unit } from '../formats/schemas';
+import type { Block, Item, Routine } from '../formats/schemas';
 import { createForm, type Form, type FormReading } from '../input/form';
-import {
-  isBlank,
-  readName,
-  readNumber,
-  readOptionalNumber,
-  VALUE_RULE,
-  type NumberRule,
-} from '../input/text';
+import { isBlank, readName, readNumber, type Problem } from '../input/text';
+import { readDuration, readPositiveDuration } from '../input/units';
 import { LIMITS } from '../limits';
-import { isRace } from '../plan/race';
-import { isRest, restAfter, restSecAfter } from '../plan/routine';
+import { countedBlocks, exercisesIn, hasRounds, isPlain, isRest } from '../plan/routine';
 import { plannedCount } from '../plan/steps';
 import { FORMS } from './forms';
+import { readRow } from './readRow';
+import {
+  BLOCK_FIELDS,
+  fieldOf,
+  isExerciseRow,
+  isHeader,
+  rowsThatCount,
+  takesOneTap,
+  type RowField,
+} from './rows';
 
-export type RowField = 'name' | 'target' | 'load' | 'work' | 'rest';
+type Settings = Omit<Block, 'items'>;
 
-const POSITIVE_RULE: NumberRule = { min: 0.01, max: LIMITS.amount };
-const RACE_BASE_RULE: NumberRule = { ...VALUE_RULE, whole: true };
+const readCount = (typed: string, max: number) => readNumber(typed, { min: 1, max, whole: true });
 
-export function fieldOf(row: Pick<DraftRow, 'id'>, field: RowField): string {
-  return `${row.id}.${field}`;
+/** Blank and 0 are none. */
+const takeTime = (form: Form, field: string, typed = '', bareUnit?: 'minutes') =>
+  (!isBlank(typed) && form.take(field, readDuration(typed, bareUnit))) || undefined;
+
+function readHeader(form: Form, header: DraftRow): Settings {
+  const { type = 'rounds', role, rounds = '', cap = '', every = '' } = header;
+  const has = (field: RowField) => BLOCK_FIELDS[type].some(own => own === field);
+  const at = (field: RowField) => fieldOf(header, field);
+  const isOpen = type === 'amrap' || undefined;
+  return {
+    isOpen,
+    rounds:
+      (has('rounds') && form.take(at('rounds'), readCount(rounds, LIMITS.rounds.station))) || 1,
+    ...(has('every')
+      ? {
+          clocks: type === 'emom' ? 'exercise' : 'round',
+          everySec: form.take(at('every'), readPositiveDuration(every)),
+        }
+      : {
+          capSec: isOpen
+            ? form.take(at('cap'), readPositiveDuration(cap, 'minutes'))
+            : takeTime(form, at('cap'), cap, 'minutes'),
+          restBetweenSec: takeTime(form, at('between'), header.between),
+        }),
+    restAfterSec: takeTime(form, at('after'), header.after),
+    isOneTap: takesOneTap(header) || undefined,
+    role,
+  };
 }
 
-export function usualUnit(kind: Item['kind']): Unit {
-  return kind === 'run' ? 'meters' : 'reps';
+/** A ladder sets rounds that were left at one. A max exercise needs a step of its own. */
+function blockOf(form: Form, settings: Settings, items: Item[]): Block {
+  const { isOpen, everySec = Infinity } = settings;
+  const rungs = items.find(({ ladder }) => ladder)?.ladder?.length;
+  const rounds = settings.rounds === 1 && !isOpen ? (rungs ?? 1) : settings.rounds;
+  for (const item of items) {
+    const { ladder, durationSec = 0 } = item;
+    const field = fieldOf(item, 'target');
+    if (ladder && ladder.length !== rounds)
+      form.refuse(
+        field,
+        isOpen
+          ? { code: 'noLadder' }
+          : { code: 'ladderLength', found: ladder.length, wanted: rounds },
+      );
+    if (durationSec > everySec && !isRest(item))
+      form.refuse(field, { code: 'overClock', seconds: everySec });
+  }
+  return {
+    ...settings,
+    items,
+    rounds,
+    isOneTap: items.some(({ maxUnit }) => maxUnit) ? undefined : settings.isOneTap,
+  };
 }
 
-export function isBlankRow(row: DraftRow): boolean {
-  return isBlank(row.name) && isBlank(row.target) && isBlank(row.load);
+/** An interval's sets are copies of its one block. */
+function asSets(form: Form, { sets = '', setRest }: Draft, block: Block): Block[] {
+  const count = (!isBlank(sets) && form.take('sets', readCount(sets, LIMITS.sets))) || 1;
+  const restAfterSec = count > 1 ? takeTime(form, 'setRest', setRest) : undefined;
+  return Array.from({ length: count }, (_, set) => ({
+    ...block,
+    items:
+      set === 0 ? block.items : block.items.map(item => ({ ...item, id: `${set}.${item.id}` })),
+    restAfterSec: set < count - 1 ? restAfterSec : undefined,
+  }));
 }
 
-/** An interval needs no name. Among named ones, a blank row counts only with a timing of its own. */
-export function rowsThatCount(draft: Draft): DraftRow[] {
-  const { rows } = draft;
-  const { isTimed } = FORMS[draft.mode];
-  if (isTimed && rows.every(row => isBlank(row.name))) return rows;
-  return rows.filter((row, index) => {
-    const { work, rest } = rows[index - 1] ?? rows[index + 1] ?? row;
-    return !isBlankRow(row) || (isTimed && (row.work !== work || row.rest !== rest));
+/** Each header with the rows under it. Those above the first have none. */
+export function sectionsOf(rows: readonly DraftRow[]) {
+  const sections: { header?: DraftRow; rows: DraftRow[] }[] = [{ rows: [] }];
+  for (const row of rows) {
+    if (isHeader(row)) sections.push({ header: row, rows: [] });
+    else sections.at(-1)?.rows.push(row);
+  }
+  return sections;
+}
+
+function listSettings(form: Form, draft: Draft): Settings {
+  const { mostRounds, isTimed, asksForValues } = FORMS[draft.mode];
+  return {
+    rounds: (mostRounds > 1 && form.take('rounds', readCount(draft.rounds, mostRounds))) || 1,
+    asksForValues,
+    clocks: isTimed && draft.isEmom && 'exercise',
+    rotates: (isTimed && draft.rotates) || undefined,
+  };
+}
+
+/** As far as it can be read. */
+export function readSection(
+  draft: Draft,
+  { header, rows }: ReturnType<typeof sectionsOf>[number],
+  form = createForm(),
+): Block {
+  const settings = header ? readHeader(form, header) : listSettings(form, draft);
+  return blockOf(
+    form,
+    settings,
+    rows.flatMap(row => form.include(readRow(row, draft.mode))),
+  );
+}
+
+function readBlocks(form: Form, draft: Draft, rows: readonly DraftRow[]): Block[] {
+  return sectionsOf(rows).flatMap((section, _, all) => {
+    const { header } = section;
+    if (!header && section.rows.length === 0 && all.length > 1) return [];
+    const block = readSection(draft, section, form);
+    if (header && exercisesIn(block).length === 0 && (hasRounds(block) || !isPlain(block)))
+      form.refuse(fieldOf(header, 'name'), { code: 'emptyBlock' });
+    if (header && block.items.length === 0) return [];
+    return FORMS[draft.mode].isTimed ? asSets(form, draft, block) : block;
   });
 }
 
-export function rowFrom(exercise: Item, restSec = 20): DraftRow {
-  const { id, name, kind, slot, target } = exercise;
-  return {
-    id,
-    name,
-    kind: kind === 'run' ? kind : 'station',
-    slot,
-    unit: target?.unit ?? usualUnit(kind),
-    hasOwnUnit: target !== undefined && target.unit !== usualUnit(kind),
-    target: String(target?.value ?? ''),
-    load: String(exercise.loadKg ?? ''),
-    work: String(exercise.durationSec ?? 40),
-    rest: String(restSec),
-  };
+function problemWith(routine: Routine, rows: readonly DraftRow[]): Problem | undefined {
+  if (rows.filter(row => !isHeader(row)).length > LIMITS.exercises)
+    return { code: 'tooMany', max: LIMITS.exercises };
+  if (plannedCount(routine) > LIMITS.steps) return { code: 'tooManySteps', max: LIMITS.steps };
+  if (plannedCount(routine) === 0) return { code: 'nothingToDo' };
+  return countedBlocks(routine).flatMap(exercisesIn).length === 0
+    ? { code: 'nothingCounts' }
+    : undefined;
 }
 
-export function draftFrom({ blocks: [{ items, rounds, isOnTheClock }], ...rest }: Routine): Draft {
-  const rows = items
-    .filter(item => !isRest(item))
-    .map(item => rowFrom(item, item.durationSec && restSecAfter(item, items)));
-  return {
-    ...rest,
-    isEmom: isOnTheClock,
-    awaitsLoads: rest.division === undefined,
-    rounds: String(rounds),
-    rows,
-  };
-}
-
-/** Its exercise, and any rest after it. */
-function readRow(form: Form, row: DraftRow, draft: Draft): Item[] {
-  const { isTimed } = FORMS[draft.mode];
-  const isNameless = isTimed && isBlank(row.name);
-  const name = isNameless
-    ? ''
-    : (form.take(fieldOf(row, 'name'), readName(row.name, LIMITS.exerciseName)) ?? '');
-  const exercise: Item = { id: row.id, name, kind: row.kind };
-  const take = (field: RowField, rule: NumberRule, read: typeof readOptionalNumber = readNumber) =>
-    form.take(fieldOf(row, field), read(row[field], rule));
-
-  if (isTimed) exercise.durationSec = take('work', { ...LIMITS.workSec, whole: true });
-  const restSec = isTimed && take('rest', { ...LIMITS.restSec, whole: true });
-  const value = isRace(draft)
-    ? take('target', RACE_BASE_RULE)
-    : take('target', POSITIVE_RULE, readOptionalNumber);
-  if (value !== undefined) exercise.target = { value, unit: row.unit };
-  const loadKg = isTimed ? undefined : take('load', VALUE_RULE, readOptionalNumber);
-  if (loadKg) exercise.loadKg = loadKg;
-  if (row.slot) exercise.slot = row.slot;
-  return restSec ? [exercise, restAfter(exercise, restSec)] : [exercise];
-}
-
-/** Problems are keyed `name`, `rounds`, `rows` or by `fieldOf`. Rows left blank are passed over. */
+/** Problems are keyed by the draft's own fields, `rows` or `fieldOf`. Rows left blank are passed over. */
 export const readDraft = derivedFrom((draft: Draft): FormReading<Routine> => {
   const { mode, stationPct, runPct, division } = draft;
-  const { mostRounds, isTimed, asksForValues } = FORMS[mode];
   const form = createForm();
   const name = form.take('name', readName(draft.name, LIMITS.routineName)) ?? '';
-  const rounds =
-    mostRounds > 1
-      ? form.take('rounds', readNumber(draft.rounds, { min: 1, max: mostRounds, whole: true }))
-      : 1;
-
   const rows = rowsThatCount(draft);
-  const [firstRow] = draft.rows;
-  if (rows.length === 0)
-    form.refuse(firstRow ? fieldOf(firstRow, 'name') : 'rows', { code: 'noExercise' });
-  if (rows.length > LIMITS.exercises)
-    form.refuse('rows', { code: 'tooMany', max: LIMITS.exercises });
-
-  const items = rows.flatMap(row => readRow(form, row, draft));
-  const block = {
-    items,
-    rounds: rounds ?? 1,
-    asksForValues,
-    isOnTheClock: isTimed && draft.isEmom,
+  const [first = { items: [], rounds: 1 }, ...others] = readBlocks(form, draft, rows);
+  const routine: Routine = {
+    name,
+    mode,
+    blocks: [first, ...others],
+    stationPct,
+    runPct,
+    division,
+    hasPreStart: FORMS[mode].isTimed,
   };
-  const routine: Routine = { name, mode, blocks: [block], stationPct, runPct, division };
-  if (rows.length > 0 && plannedCount(routine) === 0) {
-    form.refuse('rows', { code: 'nothingToDo' });
-  }
+  const blank = draft.rows.find(isExerciseRow);
+  const problem = problemWith(routine, rows);
+  if (!rows.some(isExerciseRow))
+    form.refuse(blank ? fieldOf(blank, 'name') : 'rows', { code: 'noExercise' });
+  else if (problem) form.refuse('rows', problem);
   return form.close(routine);
 });

@@ -1,11 +1,17 @@
 import { clamp } from '../collections';
-import type { Draft, DraftRow } from '../formats/draftSchemas';
-import { UNITS, type Item, type Mode, type Routine } from '../formats/schemas';
+import type { Draft, DraftRow, TypedUnit } from '../formats/draftSchemas';
+import type { Item, Mode, Routine } from '../formats/schemas';
 import { isBlank, nameKey } from '../input/text';
+import { isTime, splitUnit } from '../input/units';
 import { LIMITS } from '../limits';
-import { isRace, raceExercises } from '../plan/race';
-import { isBlankRow, rowFrom, usualUnit } from './draft';
+import { isRace, loadOf, raceExercises } from '../plan/race';
+import { stepsOf } from '../plan/steps';
+import { formatSeconds } from '../seconds';
+import { sectionsOf } from './draft';
 import { FORMS } from './forms';
+import { headerFrom, rowFrom } from './fromRoutine';
+import { readRow } from './readRow';
+import { isBlankRow, isHeader, loadUnitOf, unitOf, usualUnit } from './rows';
 
 const usualRounds = (mode: Mode) => String(FORMS[mode].usualRounds);
 
@@ -70,8 +76,71 @@ export function withName(
     : { name };
 }
 
-export function withNextUnit({ unit }: DraftRow): Partial<DraftRow> {
-  return { unit: UNITS[(UNITS.indexOf(unit) + 1) % UNITS.length], hasOwnUnit: true };
+/** It replaces a unit that was typed with the number. */
+export function withUnit(row: DraftRow, unit: TypedUnit): Partial<DraftRow> {
+  const { text } = splitUnit(row.target);
+  return {
+    unit,
+    hasOwnUnit: true,
+    target: row.isMax ? row.target : text.includes(':') && !isTime(unit) ? '' : text,
+  };
+}
+
+export const withOtherLoadUnit = (row: DraftRow): Partial<DraftRow> => ({
+  loadUnit: loadUnitOf(row) === 'kg' ? 'lb' : 'kg',
+  load: splitUnit(row.load).text,
+});
+
+/** A time stays, as the time in which the most is to be done. */
+export function withMax(row: DraftRow, isMax: boolean): Partial<DraftRow> {
+  const seconds = readRow({ ...row, waitsForNext: false }, 'station').preview[0]?.durationSec;
+  const unit = isTime(unitOf(row)) ? usualUnit(row.kind) : unitOf(row);
+  return { isMax, unit, target: seconds ? formatSeconds(seconds) : '' };
+}
+
+/** The rows above the first header get one, which takes over the rounds. */
+export function withFirstHeader(
+  { rows, rounds }: Draft,
+  id: string,
+): Pick<Draft, 'rows' | 'rounds'> {
+  return rows[0] && isHeader(rows[0])
+    ? { rows, rounds }
+    : { rounds: '1', rows: [{ ...headerFrom(id), rounds }, ...rows] };
+}
+
+/** A block at the end, with a row for its first exercise. */
+export function withNewBlock(draft: Draft, header: DraftRow, newId: () => string): Partial<Draft> {
+  const rows = draft.rows.slice(0, draft.rows.findLastIndex(row => !isBlankRow(row)) + 1);
+  const above = rows.length > 0 ? withFirstHeader({ ...draft, rows }, newId()) : { rows };
+  return { ...above, rows: [...above.rows, header, blankRow(newId())] };
+}
+
+export const lacksRunBefore = (row: DraftRow, index: number, rows: readonly DraftRow[]) =>
+  row.kind === 'station' && !isBlankRow(row) && rows[index - 1]?.kind !== 'run';
+
+/** A copy of the list's first run, or else `run`, goes before each station that does not follow one. */
+export function withRunBeforeEach(rows: DraftRow[], run: Item, newId: () => string): DraftRow[] {
+  const model = rows.find(row => row.kind === 'run') ?? rowFrom(run);
+  return rows.flatMap((row, index) =>
+    lacksRunBefore(row, index, rows) ? [{ ...model, id: newId() }, row] : [row],
+  );
+}
+
+export const RACE_PARTS = { wholeRace: [0, 16], firstHalf: [0, 8], lastHalf: [8, 16] } as const;
+
+/** Part of a race as plain rows, with its targets as they are scaled. */
+export function rowsOfRace(
+  race: Routine,
+  part: keyof typeof RACE_PARTS,
+  nameOf: (item: Item) => string,
+  newId: () => string,
+): DraftRow[] {
+  return stepsOf(race)
+    .slice(...RACE_PARTS[part])
+    .filter(({ skipped }) => !skipped)
+    .map(({ item, target }) =>
+      rowFrom({ id: newId(), name: nameOf(item), kind: item.kind, target, load: loadOf(item) }),
+    );
 }
 
 export function moveRow(rows: readonly DraftRow[], from: number, to: number): DraftRow[] {
@@ -81,13 +150,16 @@ export function moveRow(rows: readonly DraftRow[], from: number, to: number): Dr
 }
 
 export function isFull(rows: readonly DraftRow[]): boolean {
-  return rows.length >= LIMITS.exercises;
+  return rows.filter(row => !isHeader(row)).length >= LIMITS.exercises;
 }
 
-export function duplicateRow(rows: DraftRow[], id: string, copyId: string): DraftRow[] {
-  return isFull(rows)
-    ? rows
-    : rows.flatMap(row => (row.id === id ? [row, { ...row, id: copyId }] : [row]));
+/** A header takes its block along. */
+export function duplicateRow(rows: DraftRow[], id: string, newId: () => string): DraftRow[] {
+  const from = rows.findIndex(row => row.id === id);
+  const until =
+    from + 1 + (sectionsOf(rows).find(({ header }) => header?.id === id)?.rows.length ?? 0);
+  const copies = rows.slice(from, until).map(row => ({ ...row, id: newId() }));
+  return isFull(rows) ? rows : [...rows.slice(0, until), ...copies, ...rows.slice(until)];
 }
 
 /** Completes the row being typed in, or else fills a blank row, or else adds one. What is typed is kept. */
@@ -97,15 +169,20 @@ export function takeSuggestion(
   typingId: string | undefined,
   newRowId: string,
 ): DraftRow[] {
-  const { name, kind, unit, hasOwnUnit, target, load } = rowFrom(suggestion);
-  const suggested = { name, kind, unit, hasOwnUnit, target, load };
+  const { name, kind, unit, hasOwnUnit, target, load, loadUnit, isMax } = rowFrom({
+    ...suggestion,
+    ladder: undefined,
+  });
+  const suggested = { name, kind, unit, hasOwnUnit, target, isMax };
   const row = rows.find(({ id }) => id === typingId) ?? rows.find(isBlankRow);
   if (row)
     return changeRow(rows, row.id, () => ({
       ...(isBlank(row.target)
         ? suggested
         : { name, ...withKind(row, kind), ...(!row.hasOwnUnit && { unit, hasOwnUnit }) }),
-      load: isBlank(row.load) ? load : row.load,
+      ...(isBlank(row.load) && { load, loadUnit }),
     }));
-  return isFull(rows) ? rows : [...rows, { ...blankRow(newRowId, rows.at(-1)), ...suggested }];
+  return isFull(rows)
+    ? rows
+    : [...rows, { ...blankRow(newRowId, rows.at(-1)), ...suggested, load, loadUnit }];
 }

@@ -1,12 +1,14 @@
 import { parse } from 'valibot';
 import { MODES, routineSchema } from '../formats/schemas';
-import { exercisesOf, fixedLengthMs } from '../plan/routine';
+import { fixedLengthMs } from '../plan/length';
+import { exercisesOf } from '../plan/routine';
 import { signatureOf } from '../plan/signature';
 import { stepsOf } from '../plan/steps';
-import { idSource, routineOf } from '../testing/workouts';
+import { idSource, kg, routineOf } from '../testing/workouts';
 import { asLastGiven, rememberExercises } from './catalogue';
-import { draftFrom, readDraft } from './draft';
+import { readDraft } from './draft';
 import { blankRow, newDraft, takeSuggestion, withMode } from './edits';
+import { draftFrom } from './fromRoutine';
 import { timingPresetOf, withTimingPreset } from './presets';
 import { starterRoutines } from './starters';
 
@@ -23,7 +25,7 @@ test('a station workout takes rounds and loads, and a load makes it another work
     });
   const routine = read(' 6,5 ').value;
   expect(stepsOf(routine)).toHaveLength(8);
-  expect(exercisesOf(routine)[1]).toMatchObject({ target: reps(25), loadKg: 6.5 });
+  expect(exercisesOf(routine)[1]).toMatchObject({ target: reps(25), load: kg(6.5) });
   expect(signatureOf(read('9').value)).not.toBe(signatureOf(routine));
   expect(read('heavy').problems).toEqual({ 'b.load': { code: 'notNumber' } });
 });
@@ -44,7 +46,7 @@ describe('a suggestion', () => {
       { name: 'wallballs', target: reps(25), loadKg: 6 },
     ]);
     const used = rememberExercises(itemsOf(['Wall Balls', '']), rememberExercises(first, []));
-    expect(used).toMatchObject([{ target: reps(25), loadKg: 6 }]);
+    expect(used).toMatchObject([{ target: reps(25), load: kg(6) }]);
     const inDraft = itemsOf([{ name: 'Wall balls', target: reps(10) }, 'Wall balls']);
     expect(asLastGiven(used[0], inDraft).target).toEqual(reps(10));
   });
@@ -71,9 +73,9 @@ describe('an interval', () => {
       'emom',
     ]);
     expect(draftFrom(readDraft(emom).value).isEmom).toBe(true);
-    expect(readDraft(withPreset(emom, 'tabata')).value.blocks[0].isOnTheClock).toBeUndefined();
+    expect(readDraft(withPreset(emom, 'tabata')).value.blocks[0].clocks).toBeUndefined();
     const circuit = withMode({ ...emom, rows: [row('a', { name: 'Row' })] }, 'circuit');
-    expect(readDraft(circuit).value.blocks[0].isOnTheClock).toBeUndefined();
+    expect(readDraft(circuit).value.blocks[0].clocks).toBeUndefined();
   });
 
   test('a row that does not count takes none of a preset’s rounds', () => {

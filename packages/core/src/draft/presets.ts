@@ -2,7 +2,7 @@ import type { Draft, DraftRow } from '../formats/draftSchemas';
 import type { Division } from '../formats/schemas';
 import { isBlank } from '../input/text';
 import { standardOf } from '../plan/race';
-import { rowsThatCount } from './draft';
+import { rowsShown, rowsThatCount } from './rows';
 
 export const SCALING_PRESETS = [
   { name: 'full', stationPct: 100, runPct: 100 },
@@ -62,8 +62,9 @@ export const TIMING_PRESETS = {
 export type TimingPreset = keyof typeof TIMING_PRESETS | 'ownTiming';
 
 /** An EMOM stays one with other times, such as every 90 seconds. */
-export function timingPresetOf({ rows, isEmom }: Draft): TimingPreset {
-  if (isEmom) return 'emom';
+export function timingPresetOf(draft: Draft): TimingPreset {
+  const rows = rowsShown(draft);
+  if (draft.isEmom) return 'emom';
   const { work, rest } = TIMING_PRESETS.tabata;
   const isTabata = rows.every(row => Number(row.work) === work && Number(row.rest) === rest);
   return isTabata && rows.length > 0 ? 'tabata' : 'ownTiming';

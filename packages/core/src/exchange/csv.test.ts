@@ -1,12 +1,20 @@
 import fc from 'fast-check';
 import { sum } from '../collections';
 import { exercisesOf } from '../plan/routine';
-import { breakdownOf } from '../record/breakdown';
+import { breakdownOf, hasRow } from '../record/breakdown';
 import { resultOf, resultsInClass } from '../results/result';
 import { wholeSeconds } from '../seconds';
 import { options, routines, scripts } from '../testing/arbitraries';
 import { PLAIN_CSV, rowsIn } from '../testing/exchange';
-import { corrected, people, raceOf, routineOf, splitsScript, workoutOf } from '../testing/workouts';
+import {
+  corrected,
+  kg,
+  people,
+  raceOf,
+  routineOf,
+  splitsScript,
+  workoutOf,
+} from '../testing/workouts';
 import { csvHeading, csvLines } from './csv';
 
 const ENDING = ['resume', 6, 'finish', 'finish'];
@@ -34,7 +42,7 @@ function expectToAddUp(rows, { seconds, splits }) {
   });
   expect(rows.filter(({ kind }) => kind !== 'rest').map(row => row.seconds)).toEqual(
     splits
-      .filter(({ step }) => step.kind !== 'rest')
+      .filter(split => hasRow(split) && split.step.kind !== 'rest')
       .map(split => (split.status === 'notReached' ? '' : String(split.seconds))),
   );
 }
@@ -44,7 +52,8 @@ test('each person’s rows add up to the Summary', () => {
     fc.property(routines, scripts, (routine, script) => {
       const workout = workoutOf(routine, [...script.flat(), ...ENDING], options);
       for (const participant of options.participants) {
-        const { splits, ms: finishMs } = resultOf(workout, participant.id);
+        const { splits, ms, score } = resultOf(workout, participant.id);
+        const finishMs = score ? undefined : ms;
         const rows = rowsOf(workout).filter(row => row.person === participant.name);
         expectToAddUp(rows, breakdownOf(workout));
         expect(filled(rows, 'ownSeconds')).toEqual(
@@ -58,7 +67,7 @@ test('each person’s rows add up to the Summary', () => {
 
 test('a row holds the local date, names, percentages, target, load, seconds and pauses', () => {
   const race = raceOf(50, 0);
-  exercisesOf(race)[3].loadKg = 102.5;
+  exercisesOf(race)[3].load = kg(102.5);
   const script = [100, 'next', 40, 'pause', 30, 'resume', 5, 'endPhase', 15, 'next', 9, 'finish'];
   const rows = rowsOf(workoutOf(race, script, { utcOffsetMin: -600 }));
   expect(rows[3]).toEqual({
@@ -67,6 +76,7 @@ test('a row holds the local date, names, percentages, target, load, seconds and 
     ...{ kind: 'station', status: 'done', target: '25', unit: 'meters', load: '102.5' },
     ...{ seconds: '45', transition: '0', detected: '15', manual: '30', total: '90' },
     ...{ value: '', ownSeconds: '', finishSeconds: '', corrected: '', note: '', result: '169' },
+    ...{ score: '', block: '1', exerciseNote: '' },
   });
   expect(rows.slice(4, 8).map(({ status, seconds }) => [status, seconds])).toEqual([
     ['skipped', '0'],

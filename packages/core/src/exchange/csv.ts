@@ -1,10 +1,12 @@
 import Papa from 'papaparse';
 import type { Mode, Person, Target, Unit } from '../formats/schemas';
+import { kilogramsOf } from '../plan/amounts';
 import { isRace } from '../plan/race';
-import type { Step } from '../plan/steps';
+import { rotated, type Step } from '../plan/steps';
 import type { Split } from '../record/breakdown';
 import { localMsOf } from '../record/revision';
 import type { Result } from '../results/result';
+import type { Score } from '../results/score';
 import { csvRowsOf } from './csvRows';
 
 const COLUMNS = [
@@ -34,6 +36,9 @@ const COLUMNS = [
   'note',
   'id',
   'result',
+  'score',
+  'block',
+  'exerciseNote',
 ] as const;
 
 export type CsvColumn = (typeof COLUMNS)[number];
@@ -46,6 +51,7 @@ export type CsvLanguage = {
   term(term: Mode | Unit | Exclude<Step['kind'], 'whole'> | Split['status'] | 'corrected'): string;
   person(person: Person): string;
   phase(step: Step): string;
+  score(score: Score): string;
 };
 
 type Cells = Partial<Record<CsvColumn, string | number>>;
@@ -93,14 +99,16 @@ function resultCells(result: Result, language: CsvLanguage): Cells {
 function stepCells(step: Step, language: CsvLanguage): Cells {
   if (step.kind === 'whole') return { phase: language.phase(step) };
   const target = targetOf(step);
-  const { loadKg } = step.item;
+  const { load, note, maxUnit } = step.item;
+  const unit = maxUnit ?? target?.unit;
   return {
     round: step.round,
     phase: asText(language.phase(step)),
     kind: language.term(step.kind),
-    target: target && language.number(target.value),
-    unit: target && language.term(target.unit),
-    load: loadKg === undefined || step.kind === 'rest' ? undefined : language.number(loadKg),
+    target: target && !maxUnit ? language.number(target.value) : undefined,
+    unit: unit && language.term(unit),
+    load: load && language.number(kilogramsOf(load)),
+    exerciseNote: note && asText(note),
   };
 }
 
@@ -111,8 +119,8 @@ export function csvHeading(language: CsvLanguage): string {
 /** A line for each person and phase. */
 export function csvLines(result: Result, language: CsvLanguage): string {
   const common = resultCells(result, language);
-  const rows = csvRowsOf(result).map(({ line, person, value, ...own }) => {
-    const step = stepCells(line.step, language);
+  const rows = csvRowsOf(result).map(({ line, person, seat, value, score, ...own }) => {
+    const step = stepCells(rotated(line.step, seat), language);
     const cells: Cells = {
       person: asText(language.person(person)),
       status: language.term(line.status),
@@ -122,6 +130,10 @@ export function csvLines(result: Result, language: CsvLanguage): string {
       manual: line.manual,
       total: line.total,
       value: value === undefined ? undefined : language.number(value),
+      score:
+        score &&
+        (score.rounds === undefined ? language.score(score) : asText(language.score(score))),
+      block: result.workout.routine.blocks.indexOf(line.step.block) + 1 || undefined,
       ...own,
     };
     return COLUMNS.map(column => cells[column] ?? step[column] ?? common[column]);

@@ -2,7 +2,7 @@ import { parse } from 'valibot';
 import { FORMATS } from '../formats/records';
 import { raceExercises } from '../plan/race';
 import { exercisesOf } from '../plan/routine';
-import { idSource, routineOf } from '../testing/workouts';
+import { idSource, kg, routineOf } from '../testing/workouts';
 import { portablePreferences, preferenceChanges } from './mergePreferences';
 
 const preferences = choices => parse(FORMATS.preferences.schema, choices);
@@ -51,7 +51,7 @@ test('a list that is added later merges by name without a rule of its own', () =
 test('a race’s loads and their division come from one phone', () => {
   const raceStations = raceExercises(idSource()).filter(({ kind }) => kind === 'station');
   const copy = {
-    raceStations: raceStations.map(station => ({ ...station, loadKg: 9 })),
+    raceStations: raceStations.map(station => ({ ...station, load: kg(9) })),
     raceDivision: 'proMen',
   };
   expect(changes({}, copy)).toEqual(copy);

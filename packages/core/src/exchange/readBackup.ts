@@ -2,8 +2,9 @@ import * as v from 'valibot';
 import { parsed, upgrade } from '../formats/format';
 import { FORMATS, type Preferences } from '../formats/records';
 import type { Deletion, Template, Workout } from '../formats/schemas';
+import { isWithinLimits } from '../plan/routine';
 import { followsTemplate } from '../plan/template';
-import { COHERENT_WORKOUT } from '../record/coherence';
+import { BOUNDED_WORKOUT, isCoherent } from '../record/coherence';
 import type { BackupKind } from './backupFile';
 import { readBackupFrame, type BackupRefusal } from './backupFrame';
 import { hasFallenBack } from './mergePreferences';
@@ -35,13 +36,13 @@ const READERS: Record<BackupKind, (backup: Backup, id: string, record: unknown) 
   },
   template({ templates }, id, record) {
     const template = upgrade(FORMATS.template, record)?.row;
-    if (template?.id !== id) return false;
+    if (template?.id !== id || !isWithinLimits(template.routine)) return false;
     if (!templates.get(id)?.frozen) templates.set(id, template);
     return true;
   },
   workout({ workouts }, id, record) {
-    const workout = upgrade(COHERENT_WORKOUT, record)?.row;
-    if (workout?.id !== id) return false;
+    const workout = upgrade(BOUNDED_WORKOUT, record)?.row;
+    if (workout?.id !== id || !isCoherent(workout)) return false;
     const twin = workouts.get(id);
     workouts.set(id, twin ? mergeWorkout(twin, workout).workout : workout);
     return true;

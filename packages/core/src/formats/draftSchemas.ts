@@ -1,17 +1,47 @@
 import * as v from 'valibot';
-import { goalSchema, itemSchema, routineSchema, UNITS, workoutSchema } from './schemas';
+import {
+  goalSchema,
+  itemSchema,
+  LOAD_UNITS,
+  ROLES,
+  routineSchema,
+  UNITS,
+  workoutSchema,
+} from './schemas';
 
+export const BLOCK_TYPES = ['rounds', 'amrap', 'emom', 'every'] as const;
+
+/** Minutes are stored as seconds. */
+export const TYPED_UNITS = [...UNITS, 'minutes'] as const;
+
+const typed = v.optional(v.string());
+const choice = v.optional(v.boolean());
+
+/** An exercise, a rest, or the header of the block that the rows below it make. */
 const draftRowSchema = v.object({
   ...v.pick(itemSchema, ['id', 'slot']).entries,
   name: v.string(),
-  kind: v.picklist(['station', 'run']),
-  unit: v.picklist(UNITS),
+  kind: v.picklist(['station', 'run', 'rest', 'block']),
+  unit: v.picklist(TYPED_UNITS),
   /** The unit was chosen, rather than following the kind. */
   hasOwnUnit: v.boolean(),
   target: v.string(),
   load: v.string(),
   work: v.string(),
   rest: v.string(),
+  note: typed,
+  loadUnit: v.optional(v.picklist(LOAD_UNITS)),
+  /** Its unit is then what is counted, and its target the time for that. */
+  isMax: choice,
+  waitsForNext: choice,
+  type: v.optional(v.picklist(BLOCK_TYPES)),
+  rounds: typed,
+  between: typed,
+  cap: typed,
+  every: typed,
+  after: typed,
+  isOneTap: choice,
+  role: v.optional(v.picklist(ROLES)),
 });
 
 const goalDraftSchema = v.object({
@@ -22,12 +52,15 @@ const goalDraftSchema = v.object({
 
 /** A builder's content, with every field as typed. */
 const draftSchema = v.object({
-  ...v.omit(routineSchema, ['blocks', 'isFinishOnly']).entries,
+  ...v.omit(routineSchema, ['blocks', 'isFinishOnly', 'hasPreStart']).entries,
   name: v.string(),
   isEmom: v.optional(v.literal(true)),
   /** Of a race: it has no loads yet, but takes those of the division that is chosen. */
   awaitsLoads: v.optional(v.boolean()),
   rounds: v.string(),
+  sets: typed,
+  setRest: typed,
+  rotates: choice,
   rows: v.array(draftRowSchema),
 });
 
@@ -79,6 +112,8 @@ export const savedCorrectionSchema = v.object({
 
 export type Draft = v.InferOutput<typeof draftSchema>;
 export type DraftRow = v.InferOutput<typeof draftRowSchema>;
+export type TypedUnit = DraftRow['unit'];
+export type BlockType = (typeof BLOCK_TYPES)[number];
 export type LineUp = v.InferOutput<typeof lineUpSchema>;
 export type GoalDraft = v.InferOutput<typeof goalDraftSchema>;
 export type SavedBuilder = v.InferOutput<typeof savedBuilderSchema>;

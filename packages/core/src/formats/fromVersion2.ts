@@ -3,7 +3,7 @@ import { hashOf } from '../hash';
 
 // These describe stored data as it was, so they use none of today's types or rules.
 
-type Exercise = { id: string; workSec?: number; restSec?: number };
+type Exercise = { id: string; workSec?: number; restSec?: number; loadKg?: number };
 type Routine = { name: string; mode: string; exercises: Exercise[]; rounds: number; isEmom?: true };
 type Person = { name: string; isOwner?: true; key?: string };
 type Participant = Person & { id: string };
@@ -69,16 +69,24 @@ function idsOf(plan: Plan) {
   return { idOf, rekeyed };
 }
 
+const withLoad = <Old extends Exercise>(exercise: Old) => ({
+  ...exercise,
+  load: exercise.loadKg ? { value: exercise.loadKg, unit: 'kg' } : undefined,
+});
+
 function routineOf({ exercises, rounds, isEmom, ...routine }: Routine, ownPace?: Plan['ownPace']) {
-  const items = exercises.flatMap(({ workSec = 0, restSec = 0, ...exercise }): object[] => {
-    if (routine.mode !== 'interval') return [exercise];
-    const rest = { id: `${exercise.id}/rest`, name: '', kind: 'rest', durationSec: restSec };
-    return [{ ...exercise, durationSec: workSec }, ...(restSec > 0 ? [rest] : [])];
-  });
+  const items = exercises
+    .map(withLoad)
+    .flatMap(({ workSec = 0, restSec = 0, ...exercise }): object[] => {
+      if (routine.mode !== 'interval') return [exercise];
+      const rest = { id: `${exercise.id}/rest`, name: '', kind: 'rest', durationSec: restSec };
+      return [{ ...exercise, durationSec: workSec }, ...(restSec > 0 ? [rest] : [])];
+    });
   const asksForValues = routine.mode === 'circuit' || undefined;
   return {
     ...routine,
-    blocks: [{ items, rounds, isOnTheClock: isEmom, asksForValues }],
+    blocks: [{ items, rounds, clocks: isEmom && 'exercise', asksForValues }],
+    hasPreStart: routine.mode === 'interval' || undefined,
     isFinishOnly: ownPace?.isFinishOnly,
   };
 }
@@ -174,7 +182,8 @@ const CHOICES: Record<string, (choice: never) => unknown> = {
   people: (people: Person[]) => people.map(personOf),
   lastGroup: (keys: string[]) => keys.map(idOfKey),
   usedExercises: (used: Exercise[]) =>
-    used.map(exercise => ({ ...exercise, durationSec: exercise.workSec })),
+    used.map(exercise => ({ ...withLoad(exercise), durationSec: exercise.workSec })),
+  raceStations: (stations: Exercise[]) => stations.map(withLoad),
   raceGoals: (goals: Record<string, unknown>) =>
     Object.fromEntries(
       Object.entries(goals).map(([keys, goal]) => [

@@ -2,7 +2,9 @@ import * as v from 'valibot';
 import { hasAtMost, LIMITS } from '../limits';
 
 export const MODES = ['station', 'circuit', 'race', 'interval'] as const;
-export const UNITS = ['reps', 'meters', 'kg', 'seconds'] as const;
+export const UNITS = ['reps', 'meters', 'km', 'miles', 'calories', 'kg', 'seconds'] as const;
+export const LOAD_UNITS = ['kg', 'lb'] as const;
+export const ROLES = ['warmUp', 'coolDown'] as const;
 export const RACE_STATIONS = [
   'ski',
   'sledPush',
@@ -39,15 +41,25 @@ export const instantSchema = v.pipe(
   v.check(text => text[10] === 'T' && text.endsWith('Z') && !Number.isNaN(Date.parse(text))),
 );
 
+const plannedSeconds = v.optional(upTo(LIMITS.blockSeconds));
+
 /** An exercise or a rest. */
 export const itemSchema = v.object({
   id,
   name: text(LIMITS.exerciseName),
   kind: v.picklist(['station', 'run', 'rest']),
   target: v.optional(v.object({ value: amount, unit: v.picklist(UNITS) })),
+  /** The target's value in each round. */
+  ladder: v.optional(v.pipe(v.array(amount), v.maxLength(LIMITS.rounds.station))),
+  /** Of a max exercise, which has an amount to be reported and no target. */
+  maxUnit: v.optional(v.picklist(UNITS)),
   /** It ends by itself after this long; otherwise a tap ends it. */
-  durationSec: v.optional(upTo(LIMITS.workSec.max)),
-  loadKg: v.optional(amount),
+  durationSec: plannedSeconds,
+  /** With `count`, that many of this weight. */
+  load: v.optional(
+    v.object({ value: amount, unit: v.picklist(LOAD_UNITS), count: v.optional(upTo(9)) }),
+  ),
+  note: v.optional(text(LIMITS.exerciseNote)),
   /** Names a race exercise in any language. */
   slot: v.optional(v.picklist(['run', ...RACE_STATIONS])),
 });
@@ -55,9 +67,23 @@ export const itemSchema = v.object({
 const blockSchema = v.object({
   /** Each exercise may have a rest. */
   items: v.pipe(v.array(itemSchema), v.minLength(1), v.maxLength(2 * LIMITS.exercises)),
-  rounds: v.pipe(count, v.minValue(1), v.maxValue(LIMITS.rounds.interval)),
-  /** Each exercise starts by the clock, and what is left of its time is rest. */
-  isOnTheClock: flag,
+  /** Of an open block: the most that there can be, or in a workout those that were begun. */
+  rounds: v.pipe(count, v.minValue(1), v.maxValue(LIMITS.steps)),
+  /** An AMRAP: rounds go on until the cap. */
+  isOpen: flag,
+  capSec: plannedSeconds,
+  /** Between rounds, and after the block. Each takes the place of a rest that ends the round. */
+  restBetweenSec: plannedSeconds,
+  restAfterSec: plannedSeconds,
+  /** What starts by the clock. The time that it leaves is one rest. */
+  clocks: v.optional(v.picklist(['exercise', 'round'])),
+  /** From one such start to the next. Without it, that is the exercise's own duration. */
+  everySec: plannedSeconds,
+  isOneTap: flag,
+  /** It is timed and kept, but no part of the result. */
+  role: v.optional(v.picklist(ROLES)),
+  /** In a group, each person starts on another exercise. */
+  rotates: flag,
   /** A sheet takes values after each round. */
   asksForValues: flag,
 });
@@ -72,6 +98,8 @@ export const routineSchema = v.object({
   runPct: upTo(LIMITS.percent.max),
   /** Of a race: whom it is set against, and whose loads are standard. */
   division: v.optional(v.picklist(DIVISIONS)),
+  /** It begins with a countdown. */
+  hasPreStart: flag,
   /** All of it is one step. That is the same work, and no part of a template. */
   isFinishOnly: flag,
 });
@@ -139,7 +167,7 @@ const startShape = {
 /** `at` is milliseconds since Start, pauses included. */
 export const eventSchema = v.variant('type', [
   v.object({
-    type: v.picklist(['next', 'endPhase', 'resume', 'undo', 'redo', 'keptGoing']),
+    type: v.picklist(['next', 'endPhase', 'skip', 'resume', 'undo', 'redo', 'keptGoing']),
     at: milliseconds,
   }),
   v.object({
@@ -150,7 +178,7 @@ export const eventSchema = v.variant('type', [
   }),
   v.object({ type: v.literal('pause'), at: milliseconds, recovered: flag }),
   v.object({
-    type: v.picklist(['mark', 'unmark']),
+    type: v.picklist(['mark', 'unmark', 'skipFor']),
     at: milliseconds,
     participantId: v.string(),
     /** It belongs to the phase that had just ended. */
@@ -193,6 +221,10 @@ const phaseSchema = v.object({
   marks: v.optional(v.record(v.string(), count)),
   /** Finish stopped it, or the user says that it was not finished. */
   cut: flag,
+  /** It was passed over. The time until then is its transition. */
+  isSkipped: flag,
+  /** Its block's cap fell in it. */
+  isCapped: flag,
   /** The transition or value sheet that followed. */
   transition: v.optional(stretchSchema),
 });
@@ -242,6 +274,7 @@ export type SplitPlan = v.InferOutput<typeof splitPlanSchema>;
 export type Item = v.InferOutput<typeof itemSchema>;
 export type Block = v.InferOutput<typeof blockSchema>;
 export type Target = NonNullable<Item['target']>;
+export type Load = NonNullable<Item['load']>;
 export type Routine = v.InferOutput<typeof routineSchema>;
 export type Scaling = Pick<Routine, 'stationPct' | 'runPct'>;
 export type Template = v.InferOutput<typeof templateSchema>;

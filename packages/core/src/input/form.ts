@@ -18,6 +18,10 @@ export function createForm() {
       if (reading.problem) problems[field] = reading.problem;
       return reading.value;
     },
+    include<Value>(part: FormReading<Value>): Value {
+      Object.assign(problems, part.problems);
+      return part.preview;
+    },
     refuse(field: string, problem: Problem) {
       problems[field] = problem;
     },

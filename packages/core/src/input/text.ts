@@ -21,30 +21,43 @@ export type Problem =
         | 'nobody'
         | 'zeroTime'
         | 'noRaceTime'
-        | 'noRoom';
+        | 'noRoom'
+        | 'notUnit'
+        | 'emptyBlock'
+        | 'nothingCounts'
+        | 'noLadder';
     }
-  | { code: 'tooLong' | 'tooMany'; max: number }
-  | { code: 'pastedCount'; found: number; wanted: number }
+  | { code: 'tooLong' | 'tooMany' | 'tooManySteps'; max: number }
+  | { code: 'pastedCount' | 'ladderLength'; found: number; wanted: number }
   | {
       code: 'pastedNoTime' | 'pastedTwoTimes' | 'pastedTwice' | 'pastedOrder' | 'pastedSkipped';
       line: number;
     }
   | { code: 'outOfRange'; min: number; max: number }
   | {
-      code: 'overLongest' | 'overPhase' | 'splitCutOff' | 'overBoth' | 'offFinish' | 'underSplits';
+      code:
+        | 'overLongest'
+        | 'overPhase'
+        | 'splitCutOff'
+        | 'overBoth'
+        | 'offFinish'
+        | 'underSplits'
+        | 'overClock';
       seconds: number;
     };
 
 export type Reading<Value> =
   { value: Value; problem?: undefined } | { value?: undefined; problem: Problem };
 
-export type NumberRule = { min: number; max: number; whole?: boolean };
+/** With `hasThousands`, the unit leaves no doubt that `1,000` and `1.000` are a thousand. */
+export type NumberRule = { min: number; max: number; whole?: boolean; hasThousands?: boolean };
 
 export const VALUE_RULE: NumberRule = { min: 0, max: LIMITS.amount };
 
 export const LONGEST_NUMBER = 32;
 const SPACED_THOUSANDS = /^\d{1,3}([ '’]\d{3})+([.,]\d*)?$/;
 const PUNCTUATED_THOUSANDS = /^[1-9]\d{0,2}([.,]\d{3})+([.,]\d+)?$/;
+const WHOLE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const DECIMAL = /^\+?(\d+[.,]?\d*|[.,]\d+)$/;
 
 /** Only full-width forms and spaces: normalising everything would read 10² as 102. */
@@ -54,20 +67,25 @@ export function plainForm(typed: string): string {
 
 export const isNegative = (text: string) => /^[-−–]\s*[\d.,]/.test(text);
 
-function parseDecimal(typed: string): Reading<number> {
+function parseDecimal(typed: string, hasThousands = false): Reading<number> {
   const text = plainForm(typed);
   if (isNegative(text)) return { problem: { code: 'negative' } };
+  if (hasThousands && WHOLE_THOUSANDS.test(text))
+    return { value: Number(text.replace(/[.,]/, '')) };
   if (PUNCTUATED_THOUSANDS.test(text)) return { problem: { code: 'ambiguous' } };
   const digits = SPACED_THOUSANDS.test(text) ? text.replace(/[ '’]/g, '') : text;
   if (!DECIMAL.test(digits)) return { problem: { code: 'notNumber' } };
   return { value: Number(digits.replace(',', '.')) };
 }
 
-export function readNumber(typed: string, { min, max, whole }: NumberRule): Reading<number> {
+export function readNumber(
+  typed: string,
+  { min, max, whole, hasThousands }: NumberRule,
+): Reading<number> {
   const text = typed.trim();
   if (text === '') return { problem: { code: 'required' } };
   if (text.length > LONGEST_NUMBER) return { problem: { code: 'tooLong', max: LONGEST_NUMBER } };
-  const { value, problem } = parseDecimal(text);
+  const { value, problem } = parseDecimal(text, hasThousands);
   if (problem) return { problem };
   if (whole && !Number.isInteger(value)) return { problem: { code: 'notWhole' } };
   if (value < min || value > max) return { problem: { code: 'outOfRange', min, max } };

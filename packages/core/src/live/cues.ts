@@ -1,7 +1,7 @@
 import type { Session } from '../formats/schemas';
 import { laneIndexOf } from '../plan/people';
 import { nextDue, openSpanOf, progressOf, type Progress } from './progress';
-import { countdownOf, isExercise, type Span } from './spans';
+import { countdownOf, dueClockOf, isExercise, type Span } from './spans';
 
 const COUNTED_SECONDS = [3, 2, 1];
 /** Later than this, as after a spell of sleep, a cue would mislead. */
@@ -28,30 +28,40 @@ export function cuesAhead(session: Session, at: number): Cue[] {
   const { lanes, pause, pausedMs } = progress;
   // A class's countdowns would drown each other out, so only what ends by itself is signalled.
   const timed = lanes.length > 1 ? nextDue(progress) : lanes[0];
-  if (!timed) return [];
-  const { open } = timed;
-  const index = lanes.indexOf(timed);
-  const lane = session.lanes.some(({ delayMs }) => delayMs) ? index : undefined;
-  const lengthMs = open && countdownOf(open);
-  if (!open || pause || lengthMs === undefined) return [];
+  const open = timed?.open;
+  if (!open || pause) return [];
+  const dueClock = dueClockOf(open);
+  const cueAt = (clock: number, kind: CueKind): Cue => ({ at: clock + pausedMs, kind, progress });
+  const countTo = (clock: number) =>
+    COUNTED_SECONDS.map(seconds => cueAt(clock - seconds * 1000, 'count'));
 
-  const endAt = open.start.clock + lengthMs + pausedMs;
-  const before = (ms: number, kind: CueKind): Cue => ({ at: endAt - ms, kind, progress });
-  const after = open.lengthMs === undefined ? undefined : progressOf(session, endAt);
-  return [
+  const lengthMs = countdownOf(open) ?? Infinity;
+  const zeroClock = open.start.clock + lengthMs;
+  const within = [
     ...(isExercise(open) && lengthMs >= SHORTEST_WITH_HALFWAY_MS
-      ? [before(Math.round(lengthMs / 2), 'halfway')]
+      ? [cueAt(open.start.clock + Math.floor(lengthMs / 2), 'halfway')]
       : []),
-    ...COUNTED_SECONDS.map(seconds => before(seconds * 1000, 'count')),
-    after
-      ? {
-          at: endAt,
-          kind: switchKind(after.lanes[index]?.open),
-          progress: after,
-          lane,
-        }
-      : before(0, 'zero'),
-  ].filter(cue => cue.at > at);
+    ...countTo(zeroClock),
+    cueAt(zeroClock, 'zero'),
+  ].filter(cue => countTo(dueClock).every(count => cue.at < count.at));
+
+  function switchCue(): Cue {
+    const after = progressOf(session, dueClock + pausedMs);
+    const switching = lanes.flatMap((lane, index) =>
+      dueClockOf(lane.open) === dueClock ? index : [],
+    );
+    const [index = 0] = switching;
+    const next = after.lanes[index]?.open;
+    const kind = !next && openSpanOf(after) ? 'next' : switchKind(next);
+    return {
+      ...cueAt(dueClock, kind),
+      progress: after,
+      lane: lanes.length > 1 && switching.length === 1 ? index : undefined,
+    };
+  }
+  return [...within, ...(dueClock < Infinity ? [...countTo(dueClock), switchCue()] : [])].filter(
+    cue => cue.at > at,
+  );
 }
 
 export const isLateFor = (cue: Cue, at: number) => at - cue.at >= LATEST_MS;
@@ -74,7 +84,7 @@ function cueForLaneTap(
 ): Cue | undefined {
   const tap = events.at(-1);
   const kind = openSpanOf(progress) ? 'next' : 'end';
-  if (tap?.type === 'mark')
+  if (tap?.type === 'mark' || tap?.type === 'skipFor')
     return { at, kind, progress, lane: laneIndexOf(lanes, tap.participantId) };
   return kind === 'end' ? { at, kind, progress } : undefined;
 }

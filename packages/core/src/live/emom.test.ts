@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { fixedLengthMs } from '../plan/routine';
 import { breakdownOf } from '../record/breakdown';
 import { completeSession } from '../record/complete';
 import { heartReport } from '../results/heart';
@@ -8,7 +7,7 @@ import { resultOf } from '../results/result';
 import { expectSoundTimes, options, scripts } from '../testing/arbitraries';
 import { corrected, play, routineOf, START_MS, workoutOf } from '../testing/workouts';
 import { cuesAhead } from './cues';
-import { isExercise, plannedMsFrom, spansBackFrom } from './spans';
+import { horizonOf, isExercise, spansBackFrom } from './spans';
 
 const emomOf = (rounds, restSec = 0) =>
   routineOf('interval', [{ name: 'Swings', workSec: 60, restSec }], { rounds, isEmom: true });
@@ -17,7 +16,7 @@ test('being done early rests until the minute is over, and another tap changes n
   const routine = emomOf(3);
   const { session, open, at } = play(routine, [5, 35, 'next', 5, 'next']);
   expect(open).toMatchObject({ step: { kind: 'rest' }, lengthMs: 25_000 });
-  expect(plannedMsFrom(fixedLengthMs(routine), open)).toBe(145_000);
+  expect(horizonOf(routine, open).ms).toBe(145_000);
   expect(cuesAhead(session, at).at(-1)).toMatchObject({ at: 65_000, kind: 'work' });
 });
 

@@ -1,6 +1,7 @@
 import type { Routine } from '../formats/schemas';
-import { stepAfter, type Step } from '../plan/steps';
-import { upcomingStep, wouldCut, type ClosedSpan, type Moment, type Span } from './spans';
+import { isRest } from '../plan/routine';
+import { countedMsIn, stepAfter, stepAt, type Step } from '../plan/steps';
+import { isExercise, wouldCut, type ClosedSpan, type Moment, type Span } from './spans';
 
 /** Where the people of one lane stand. */
 export type LaneProgress = {
@@ -13,9 +14,12 @@ export type LaneProgress = {
 
 export const countedMsOf = ({ last }: LaneProgress) => last?.countedMs ?? 0;
 
-function closed(lane: LaneProgress, open: Span, end: Moment): ClosedSpan {
-  const ms = open.kind === 'sheet' ? 0 : end.clock - open.start.clock;
-  return { ...open, end, countedMs: countedMsOf(lane) + ms, previous: lane.last };
+type Ending = Pick<ClosedSpan, 'cut' | 'isSkipped' | 'isCapped'>;
+
+function closed(lane: LaneProgress, open: Span, end: Moment, ending: Ending): ClosedSpan {
+  const place = { step: open.step, of: open.kind === 'phase' ? open.kind : 'transition' } as const;
+  const ms = countedMsIn(place, end.clock - open.start.clock, ending.isCapped);
+  return { ...open, ...ending, end, countedMs: countedMsOf(lane) + ms, previous: lane.last };
 }
 
 /** A step of no length gives no phase. */
@@ -23,13 +27,29 @@ function phaseFrom(
   routine: Routine,
   step: Step | undefined,
   start: Moment,
-  leftMs = 0,
+  before?: Span,
 ): Span | undefined {
   if (!step) return undefined;
-  const lengthMs = step.durationMs === undefined ? undefined : step.durationMs + leftMs;
-  return lengthMs === 0
-    ? phaseFrom(routine, stepAfter(routine, step), start)
-    : { kind: 'phase', step, start, lengthMs, marks: {} };
+  const { section, windowMs, durationMs, fillsTime } = step;
+  const running = before?.step.section === section ? before : undefined;
+  const capClock = running?.capClock ?? (section.capMs && start.clock + section.capMs);
+  const windowClock = windowMs ? start.clock + windowMs : running?.windowClock;
+  const untilClock = fillsTime ? (windowClock ?? capClock) : undefined;
+  const lengthMs = untilClock === undefined ? durationMs : untilClock - start.clock;
+  const span: Span = { kind: 'phase', step, start, lengthMs, capClock, windowClock, marks: {} };
+  return lengthMs === 0 ? phaseFrom(routine, stepAfter(routine, step), start, span) : span;
+}
+
+/** The cap passes over what is left of the block, and the clock over what is left before its next start. */
+function stepFollowing(routine: Routine, span: Span, clock: number): Step | undefined {
+  const { step, capClock, windowClock } = span;
+  const { until } = step.section;
+  if (clock === capClock) return stepAt(routine, until);
+  let next = stepAfter(routine, step);
+  while (clock === windowClock && next && next.index < until && !next.windowMs)
+    next = stepAfter(routine, next);
+  // After a block's last exercise there is no start to wait for.
+  return next?.durationMs === 0 && next.index === until - 1 ? stepAt(routine, until) : next;
 }
 
 function spanAfter(
@@ -38,17 +58,30 @@ function spanAfter(
   start: Moment,
   viaTransition: boolean,
 ): Span | undefined {
-  const { kind, step, lengthMs = 0 } = span;
-  if (kind === 'preStart') return phaseFrom(routine, step, start);
-  const goesOn = upcomingStep(routine, span) !== undefined;
+  const { kind, step } = span;
+  const next = stepFollowing(routine, span, start.clock);
   const isFollowed =
     step.followUp === 'sheet'
       ? step.inRound.position === step.inRound.count
-      : viaTransition && goesOn;
-  if (kind === 'phase' && step.followUp && isFollowed)
-    return { kind: step.followUp, step, start, marks: {} };
-  const leftMs = step.isOnTheClock ? span.start.clock + lengthMs - start.clock : 0;
-  return goesOn ? phaseFrom(routine, stepAfter(routine, step), start, leftMs) : undefined;
+      : viaTransition && next && !isRest(next);
+  if (kind !== 'phase' || !step.followUp || !isFollowed)
+    return phaseFrom(routine, next, start, span);
+  const capClock = next?.section === step.section ? span.capClock : undefined;
+  return { kind: step.followUp, step, start, capClock, marks: {} };
+}
+
+/** The cap stops an exercise, and so does the clock unless it was the last before the next start. */
+function endingOf(span: Span, next: Span | undefined, clock: number): Ending {
+  const { step, start, lengthMs = Infinity, capClock, windowClock } = span;
+  const isCapped =
+    clock === capClock ||
+    (step.block.isOpen && next?.step.section !== step.section && capClock !== undefined);
+  const isStopped =
+    clock === capClock || (clock === windowClock && step.inRound.position < step.inRound.count);
+  return {
+    isCapped: isCapped || undefined,
+    cut: (isStopped && isExercise(span) && clock < start.clock + lengthMs) || undefined,
+  };
 }
 
 export function startLane(routine: Routine, waitMs: number): LaneProgress {
@@ -62,20 +95,28 @@ export function movedOn(
   lane: LaneProgress,
   routine: Routine,
   end: Moment,
-  viaTransition = false,
+  how: 'next' | 'endPhase' | 'skip' = 'next',
 ): LaneProgress {
   const { open } = lane;
   if (!open) return lane;
-  const next = spanAfter(routine, open, end, viaTransition);
-  return open.kind === 'preStart'
-    ? { open: next, origin: end }
-    : { ...lane, open: next, last: closed(lane, open, end) };
+  if (open.kind === 'preStart') return { open: phaseFrom(routine, open.step, end), origin: end };
+  const next = spanAfter(routine, open, end, how === 'endPhase');
+  const ending = { ...endingOf(open, next, end.clock), isSkipped: how === 'skip' || undefined };
+  return { ...lane, open: next, last: closed(lane, open, end, ending) };
 }
 
 /** The time since goes to the reopened span. */
 export function movedBack(lane: LaneProgress): LaneProgress {
   if (!lane.last) return lane;
-  const { end: _end, countedMs: _counted, previous, ...open } = lane.last;
+  const {
+    end: _end,
+    countedMs: _counted,
+    cut: _cut,
+    isSkipped: _skipped,
+    isCapped: _capped,
+    previous,
+    ...open
+  } = lane.last;
   return { ...lane, open, last: previous };
 }
 
@@ -84,7 +125,9 @@ export function stopped(lane: LaneProgress, end: Moment, isCut: boolean): LanePr
   if (!open) return lane;
   return {
     origin,
-    last: { ...closed(lane, open, end), cut: isCut || wouldCut(open) || undefined },
+    last: closed(lane, open, end, {
+      cut: (isCut && isExercise(open)) || wouldCut(open) || undefined,
+    }),
   };
 }
 

@@ -39,7 +39,7 @@ const table = (workout, history = [workout]) =>
     place,
     person.name,
     ms && ms / 1000,
-    change,
+    change?.by,
   ]);
 
 (hasRecordings ? test : test.skip)(

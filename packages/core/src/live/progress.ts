@@ -11,7 +11,7 @@ import {
   withMark,
   type LaneProgress,
 } from './lane';
-import { clockAt, type Moment } from './spans';
+import { clockAt, dueClockOf, type Moment } from './spans';
 
 export type Progress = {
   lanes: readonly LaneProgress[];
@@ -34,20 +34,17 @@ export function leadOf({ lanes }: Progress): LaneProgress {
 /** Absent once the workout is complete. */
 export const openSpanOf = (progress: Progress) => leadOf(progress).open;
 
-const dueClockOf = ({ open }: LaneProgress) =>
-  (open?.start.clock ?? 0) + (open?.lengthMs ?? Infinity);
-
 /** The lane whose span will be the next to end by itself. */
 export const nextDue = ({ lanes }: Progress) =>
   minBy(
-    lanes.filter(({ open }) => open?.lengthMs),
-    dueClockOf,
+    lanes.filter(({ open }) => dueClockOf(open) < Infinity),
+    ({ open }) => dueClockOf(open),
   );
 
 /** When that will be, unless the workout is paused. */
 export function deadlineOf(progress: Progress): number | undefined {
   const lane = progress.pause ? undefined : nextDue(progress);
-  return lane && dueClockOf(lane) + progress.pausedMs;
+  return lane && dueClockOf(lane.open) + progress.pausedMs;
 }
 
 /** When the clock first showed this. After an Undo, that may be before the latest pauses. */
@@ -61,7 +58,7 @@ function momentOf({ pauses }: Progress, clock: number): Moment {
 
 /** Each boundary comes from the plan, so a late or missing tick cannot move it. */
 function pastDeadlines(progress: Progress, routine: Routine, at: number): Progress {
-  const isDue = (lane: LaneProgress) => dueClockOf(lane) <= clockAt(progress, at);
+  const isDue = (lane: LaneProgress) => dueClockOf(lane.open) <= clockAt(progress, at);
   if (!progress.lanes.some(isDue)) return progress;
   let { undo } = progress;
   const lanes = progress.lanes.map(first => {
@@ -69,7 +66,7 @@ function pastDeadlines(progress: Progress, routine: Routine, at: number): Progre
     while (isDue(lane)) {
       // Somebody's start is no switch.
       if (lane.origin) undo = undefined;
-      lane = movedOn(lane, routine, momentOf(progress, dueClockOf(lane)));
+      lane = movedOn(lane, routine, momentOf(progress, dueClockOf(lane.open)));
     }
     return lane;
   });
@@ -87,12 +84,15 @@ function afterChip(
   const { type, participantId, late } = event;
   const { open, last } = lane;
   if (late && last) return { ...lane, last: withMark(last, participantId, last.end.clock) };
-  if (people.length === 1) return type === 'mark' ? movedOn(lane, routine, now) : movedBack(lane);
+  if (people.length === 1)
+    return type === 'unmark'
+      ? movedBack(lane)
+      : movedOn(lane, routine, now, type === 'mark' ? 'next' : 'skip');
 
   if (!open) return lane;
   const marked = withMark(open, participantId, type === 'mark' ? now.clock : undefined);
   return open.lengthMs === undefined && people.every(({ id }) => id in marked.marks)
-    ? movedOn({ ...lane, open: marked }, routine, now, true)
+    ? movedOn({ ...lane, open: marked }, routine, now, 'endPhase')
     : { ...lane, open: marked };
 }
 
@@ -111,13 +111,17 @@ function afterEvent(progress: Progress, session: Session, event: SessionEvent): 
     return tapped((lane, people) =>
       hasPerson(people, event.participantId) ? afterChip(lane, people, routine, event, now) : lane,
     );
+
   switch (event.type) {
     case 'next':
     case 'endPhase':
-      return tapped(lane => movedOn(lane, routine, now, event.type === 'endPhase'));
+    case 'skip': {
+      const { type } = event;
+      return tapped(lane => movedOn(lane, routine, now, type));
+    }
     case 'finish':
       // Of several lanes, only its own tap finishes each.
-      return tapped(lane => stopped(lane, now, event.cut ?? lanes.length > 1));
+      return tapped(lane => stopped(lane, now, event.cut === true || lanes.length > 1));
     case 'lastSheet':
       return tapped(lane => withLastSheet(lane, now, event.cut === true));
     case 'undo':

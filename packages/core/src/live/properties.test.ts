@@ -12,7 +12,7 @@ import {
   scripts,
 } from '../testing/arbitraries';
 import { two } from '../testing/days';
-import { play, routineOf } from '../testing/workouts';
+import { commandOf, play, routineOf } from '../testing/workouts';
 import { progressOf } from './progress';
 import { applyCommand } from './session';
 import { clockAt } from './spans';
@@ -38,11 +38,7 @@ test('saving and restoring at every event changes nothing', () => {
       let { session, at } = play(routine, [], options);
       for (const [wait, command] of script) {
         at += Math.round(wait * 1000);
-        session = applyCommand(
-          session,
-          command.mark ? { type: 'mark', participantId: command.mark } : { type: command },
-          at,
-        );
+        session = applyCommand(session, commandOf(command), at);
         session = parse(savedSessionSchema, JSON.parse(JSON.stringify(session)));
       }
       expect(progressOf(session, at)).toEqual(play(routine, script.flat(), options).progress);

@@ -1,7 +1,13 @@
-import type { Person, Plan, SavedSession, Session, SessionEvent } from '../formats/schemas';
+import type {
+  Person,
+  Plan,
+  Routine,
+  SavedSession,
+  Session,
+  SessionEvent,
+} from '../formats/schemas';
 import { laneIndexOf, peopleOf } from '../plan/people';
 import { asksForValues, isRest } from '../plan/routine';
-import { stepAfter } from '../plan/steps';
 import { localStartOf, MINUTE_MS } from '../seconds';
 import type { LaneProgress } from './lane';
 import {
@@ -14,7 +20,7 @@ import {
   type Progress,
 } from './progress';
 import { firstRefusedCell } from './roundValues';
-import { isExercise } from './spans';
+import { isExercise, type Span } from './spans';
 
 /** A tap this soon after an advance was meant for the phase before. */
 const LATE_TAP_MS = 500;
@@ -23,17 +29,17 @@ export const REOPENING_MS = 10 * MINUTE_MS;
 
 export const PRE_START_MS = { countdown: 5000, long: 10_000 };
 
-type ChipCommand = { type: 'mark' | 'unmark'; participantId: string };
+type ChipCommand = { type: 'mark' | 'unmark' | 'skipFor'; participantId: string };
 
 export type Command =
-  | { type: 'next' | 'endPhase' | 'undo' | 'redo' | 'pause' | 'resume' | 'keptGoing' }
+  | { type: 'next' | 'endPhase' | 'skip' | 'undo' | 'redo' | 'pause' | 'resume' | 'keptGoing' }
   | { type: 'finish'; cut?: true }
   | ChipCommand;
 
 /** The long pre-start is time to stow the phone. A countdown has its own instead. */
 export function startSession(plan: Plan, id: string, now: Date, hasLongPreStart = false): Session {
   const longMs = hasLongPreStart ? PRE_START_MS.long : 0;
-  const preStartMs = stepAfter(plan.routine)?.durationMs ? PRE_START_MS.countdown : longMs;
+  const preStartMs = plan.routine.hasPreStart ? PRE_START_MS.countdown : longMs;
   return { ...plan, id, ...localStartOf(now), preStartMs, events: [], typed: {} };
 }
 
@@ -43,9 +49,16 @@ export function showsSheet(progress: Progress): boolean {
   return open?.kind === 'sheet' && (!progress.pause || open.isLastSheet === true);
 }
 
+const waitsForClock = ({ step }: Span) => isRest(step) && step.fillsTime === true;
+
+/** Whether it has End phase and Skip. An interval's work and a circuit's exercises have only Next. */
+export const hasStations = (routine: Routine) => !routine.hasPreStart && !asksForValues(routine);
+export const isSkippable = (routine: Routine, span: Span | undefined) =>
+  span !== undefined && isExercise(span) && hasStations(routine);
+
 /** Whether a tap on the chip of someone in this lane would count. */
 export const isUnderWay = ({ open }: LaneProgress, { pause }: Progress) =>
-  !pause && open !== undefined && isExercise(open);
+  !pause && open?.kind === 'phase' && !waitsForClock(open);
 
 /** Whether a control makes sense in this state. */
 export function allows(session: Session, progress: Progress, type: Command['type']): boolean {
@@ -56,10 +69,11 @@ export function allows(session: Session, progress: Progress, type: Command['type
   // No sheet is passed with a value that cannot be read.
   const isReadable = () => !showsSheet(progress) || !firstRefusedCell(session, open.step.round);
   const rules: Record<Command['type'], () => boolean> = {
-    next: () => movesAll && !(open.step.isOnTheClock && isRest(open.step)) && isReadable(),
+    next: () => movesAll && !waitsForClock(open) && isReadable(),
     endPhase: () => movesAll && isExercise(open) && open.step.followUp === 'transition',
-    mark: () =>
-      peopleOf(session.lanes).length > 1 && lanes.some(lane => isUnderWay(lane, progress)),
+    skip: () => movesAll && isSkippable(session.routine, open),
+    skipFor: () => !pause && lanes.length > 1,
+    mark: () => !pause && isExercise(open),
     unmark: () => lanes.length > 1 && lanes.some(({ last }) => last),
     undo: () => undo !== undefined,
     redo: () => redo !== undefined && isReadable(),
@@ -92,17 +106,26 @@ function markFor(
     return last && isExercise(last) && !(participantId in last.marks)
       ? { type: 'mark', participantId, at, late: true }
       : undefined;
-  if (!open || !isUnderWay(lane, progress)) return undefined;
+  if (!open || progress.pause || !isExercise(open)) return undefined;
   return { type: participantId in open.marks ? 'unmark' : 'mark', participantId, at };
 }
 
-function eventForChip({ lanes }: Session, progress: Progress, command: ChipCommand, at: number) {
+function eventForChip(
+  { lanes, routine }: Session,
+  progress: Progress,
+  command: ChipCommand,
+  at: number,
+) {
   const index = laneIndexOf(lanes, command.participantId);
   const lane = progress.lanes[index];
   if (!lane || !openSpanOf(progress)) return undefined;
   if (lanes[index]?.people.length !== 1) return markFor(lane, progress, command.participantId, at);
-  const counts =
-    command.type === 'mark' ? isUnderWay(lane, progress) && !isLate(lane, at) : lane.last;
+  const movesOn = isUnderWay(lane, progress) && !isLate(lane, at);
+  const counts = {
+    mark: movesOn,
+    skipFor: movesOn && isSkippable(routine, lane.open),
+    unmark: lane.last,
+  }[command.type];
   return counts ? { ...command, at } : undefined;
 }
 
@@ -112,7 +135,7 @@ function eventFor(session: Session, command: Command, at: number): SessionEvent 
   const { type } = command;
   const lane = leadOf(progress);
   if (!allows(session, progress, type)) return undefined;
-  if ((type === 'next' || type === 'endPhase') && isLate(lane, at)) return undefined;
+  if (['next', 'endPhase', 'skip'].includes(type) && isLate(lane, at)) return undefined;
   return command.type === 'finish' && asksForValues(session.routine) && !showsSheet(progress)
     ? { ...command, type: 'lastSheet', at }
     : { ...command, at };

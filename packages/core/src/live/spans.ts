@@ -1,4 +1,5 @@
 import type { Routine } from '../formats/schemas';
+import { fixedLengthMs, plannedMsAfter } from '../plan/length';
 import { isRest } from '../plan/routine';
 import { stepAfter, type Step } from '../plan/steps';
 
@@ -12,6 +13,9 @@ export type Span = {
   start: Moment;
   /** After this it ends by itself. */
   lengthMs?: number;
+  /** On the clock: when its block's cap falls, and when the next start by the clock is. Either ends it too. */
+  capClock?: number;
+  windowClock?: number;
   /** The split of each person who is marked. */
   marks: Readonly<Record<string, number>>;
   /** Finish opened this sheet, so nothing follows it. */
@@ -21,9 +25,11 @@ export type Span = {
 /** They form a chain, so that closing one more copies none. */
 export type ClosedSpan = Span & {
   end: Moment;
-  /** The lane's time up to its end, without value sheets. */
+  /** The lane's time up to its end, as it counts for the result. */
   countedMs: number;
   cut?: true;
+  isSkipped?: true;
+  isCapped?: true;
   previous?: ClosedSpan;
 };
 
@@ -56,9 +62,29 @@ export function spansBackFrom(
 export const countdownOf = ({ kind, step, lengthMs }: Span) =>
   lengthMs ?? (kind === 'phase' ? step.holdMs : undefined);
 
-/** From the start of a span to the end of a workout of fixed length; a pre-start is no part of it. */
-export function plannedMsFrom(fullMs: number, { kind, step, lengthMs = 0 }: Span): number {
-  return kind === 'preStart' ? fullMs : fullMs - step.dueMs - (step.durationMs ?? 0) + lengthMs;
+/** When it ends by itself, if no tap comes first. */
+export const dueClockOf = (span: Span | undefined) =>
+  span
+    ? Math.min(
+        span.start.clock + (span.lengthMs ?? Infinity),
+        span.capClock ?? Infinity,
+        span.windowClock ?? Infinity,
+      )
+    : Infinity;
+
+/** What Live counts down to beside the phase's own clock, from the start of this span. */
+export function horizonOf(
+  routine: Routine,
+  span: Span,
+): { kind: 'cap' | 'window' | 'end'; ms: number } | undefined {
+  const { kind, step, start, lengthMs, capClock, windowClock } = span;
+  if (windowClock !== undefined && lengthMs === undefined)
+    return { kind: 'window', ms: windowClock - start.clock };
+  if (capClock !== undefined) return { kind: 'cap', ms: capClock - start.clock };
+  const afterMs = plannedMsAfter(routine)[step.index];
+  if (afterMs === undefined) return undefined;
+  const ownMs = windowClock === undefined ? (lengthMs ?? 0) : windowClock - start.clock;
+  return { kind: 'end', ms: kind === 'preStart' ? (fixedLengthMs(routine) ?? 0) : ownMs + afterMs };
 }
 
 /** A rest that only takes what is left is not announced. */

@@ -3,14 +3,14 @@ import type { Goal, RaceField, Routine, SplitPlan } from '../formats/schemas';
 import { apportion } from '../seconds';
 import { fieldOfDivision, isRace, RUN_TARGET, standardOf } from './race';
 import { typicalShares } from './raceField';
-import { spelledOut, stepsOf, type Place } from './steps';
+import { stepsOf, withSplits, type Place } from './steps';
 
 /** A phase or transition of a race. `scale` is its share of the standard distance; 0 where it falls away. */
 export type Segment = Place & { id: string; scale: number };
 
 /** The 16 phases and the 7 transitions, in order. A transition counts in full wherever it is taken. */
 export const segmentsOf = derivedFrom((routine: Routine): Segment[] =>
-  spelledOut(stepsOf(routine)).flatMap((step, index, steps) => {
+  stepsOf(withSplits(routine)).flatMap((step, index, steps) => {
     const standard = standardOf(step.item)?.target ?? RUN_TARGET;
     const phase: Segment = {
       id: `${index}`,
@@ -71,7 +71,7 @@ export function splitPlanOf(routine: Routine, goal: Goal | undefined): SplitPlan
   return {
     goalSeconds: goal.seconds,
     field: goal.field ?? fieldOfDivision(routine.division),
-    splits: spelledOut(stepsOf(routine)).map(({ index }) => [
+    splits: stepsOf(withSplits(routine)).map(({ index }) => [
       secondsOf(`${index}`),
       secondsOf(`${index}t`),
     ]),

@@ -1,7 +1,8 @@
 import type { Goal, Lane, Pace, Person, Plan, Routine } from '../formats/schemas';
 import { splitPlanOf } from './goal';
 import { peopleOf } from './people';
-import { asksForValues, fixedLengthMs } from './routine';
+import { asksForValues, hasScore, isCountdown, mostOpenRounds, withOpenRounds } from './routine';
+import type { Step } from './steps';
 
 /** Without a pace they share one lane. */
 export type Who = { people: Person[]; pace?: Pace };
@@ -9,8 +10,12 @@ export type Who = { people: Person[]; pace?: Pace };
 export type Wanted = Omit<Plan, 'lanes' | 'name'> & Who & { name?: string };
 
 /** A sheet, like a clock that ends the steps, is one for everybody. */
-export const allowsOwnPace = (routine: Routine) =>
-  !asksForValues(routine) && fixedLengthMs(routine) === undefined;
+export const allowsOwnPace = (routine: Routine) => !asksForValues(routine) && !isCountdown(routine);
+
+/** One tap can stand for it only where nothing but the time counts, and all of that. */
+const allowsFinishOnly = (routine: Routine) =>
+  !hasScore(routine) &&
+  !routine.blocks.some(({ role, capSec, clocks }) => role ?? capSec ?? clocks);
 
 /** Who did a workout, and how. */
 export function whoOf({ isFinishOnly }: Routine, lanes: readonly Lane[]): Who {
@@ -28,13 +33,12 @@ export function planOf(
 ): Plan {
   const goal = goalOf(people);
   const pace = allowsOwnPace(routine) ? wanted.pace : undefined;
+  const isFinishOnly = allowsFinishOnly(routine) ? pace?.isFinishOnly : undefined;
+  const timed = isFinishOnly === routine.isFinishOnly ? routine : { ...routine, isFinishOnly };
   return {
     templateId,
     name,
-    routine:
-      pace?.isFinishOnly === routine.isFinishOnly
-        ? routine
-        : { ...routine, isFinishOnly: pace?.isFinishOnly },
+    routine: withOpenRounds(timed, () => mostOpenRounds(routine)),
     splitPlan: goal ? splitPlanOf(routine, goal) : splitPlan,
     lanes: pace
       ? people.map((person, place) => ({
@@ -45,3 +49,6 @@ export function planOf(
       : [{ people }],
   };
 }
+
+export const isRotating = ({ lanes }: Plan, { block }: Step) =>
+  block.rotates === true && peopleOf(lanes).length > 1;

@@ -1,8 +1,17 @@
-import { draftFrom, readDraft } from '../draft/draft';
+import { readDraft } from '../draft/draft';
+import { draftFrom } from '../draft/fromRoutine';
 import { breakdownOf } from '../record/breakdown';
 import { paceOf, slowdownOf } from '../results/pace';
 import { hasRecordings, recordedRaces } from '../testing/recordings';
-import { idSource, play, raceOf, routineOf, splitsScript, workoutOf } from '../testing/workouts';
+import {
+  idSource,
+  kg,
+  play,
+  raceOf,
+  routineOf,
+  splitsScript,
+  workoutOf,
+} from '../testing/workouts';
 import { raceExercises } from './race';
 import { stepsOf } from './steps';
 
@@ -66,13 +75,13 @@ test('remembered bases and loads return under new ids, and loads never scale', (
     name: 'Sled push',
     kind: 'station',
     target: { value: 30, unit: 'meters' },
-    loadKg: 152,
+    load: kg(152),
   };
   const [, , , step] = stepsOf({
     ...raceOf(50, 100),
     blocks: [{ rounds: 1, items: raceExercises(idSource(), [sled]) }],
   });
-  expect([step.item.id, step.target.value, step.item.loadKg]).toEqual(['id-4', 15, 152]);
+  expect([step.item.id, step.target.value, step.item.load.value]).toEqual(['id-4', 15, 152]);
 });
 
 test('the slowdown is per kilometre, from the first run to the last', () => {

@@ -44,6 +44,10 @@ export function isLoadPerHand({ slot }: Pick<Item, 'slot'>): boolean {
   return slot === 'carry';
 }
 
+/** A race's carry is given for each hand. */
+export const loadOf = ({ slot, load }: Pick<Item, 'slot' | 'load'>) =>
+  load && isLoadPerHand({ slot }) ? { ...load, count: 2 } : load;
+
 /** The 16 exercises of a race, with the bases and loads of `remembered` where it has them. */
 export function raceExercises(newId: () => string, remembered: readonly Item[] = []): Item[] {
   return RACE_STATIONS.flatMap((slot): Item[] => {
@@ -63,10 +67,10 @@ export function raceExercises(newId: () => string, remembered: readonly Item[] =
 
 /** The race with the loads of a division, or with none. */
 export function withDivision(race: Routine, division: Division | undefined): Routine {
-  const items = exercisesOf(race).map(exercise => ({
-    ...exercise,
-    loadKg: division && standardOf(exercise)?.loads?.[division],
-  }));
+  const items = exercisesOf(race).map((exercise): Item => {
+    const value = division && standardOf(exercise)?.loads?.[division];
+    return { ...exercise, load: value ? { value, unit: 'kg' } : undefined };
+  });
   return { ...race, division, blocks: [{ items, rounds: 1 }] };
 }
 

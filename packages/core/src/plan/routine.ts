@@ -1,5 +1,7 @@
-import { derivedFrom, sum } from '../collections';
-import type { Item, Routine, Scaling, Target } from '../formats/schemas';
+import { derivedFrom, isSame, sum } from '../collections';
+import type { Block, Item, Routine, Scaling, Target } from '../formats/schemas';
+import { LIMITS } from '../limits';
+import { metersOf } from './amounts';
 
 export const isRest = ({ kind }: { kind: string }) => kind === 'rest';
 
@@ -15,31 +17,92 @@ export function restSecAfter(item: Item, items: readonly Item[]): number {
   return (next && isRest(next) && next.durationSec) || 0;
 }
 
+/** `work` is an exercise that ends by itself. */
+export const kindOf = (item: Item) =>
+  item.durationSec === undefined || isRest(item) ? item.kind : 'work';
+
+export const exercisesIn = derivedFrom(({ items }: Block) => items.filter(item => !isRest(item)));
+
 /** Each once, however many rounds there are. */
-export const exercisesOf = derivedFrom(({ blocks }: Routine) =>
-  blocks.flatMap(({ items }) => items.filter(item => !isRest(item))),
-);
+export const exercisesOf = derivedFrom(({ blocks }: Routine) => blocks.flatMap(exercisesIn));
 
 export const roundsOf = ({ blocks }: Routine) => Math.max(...blocks.map(({ rounds }) => rounds));
 
+export const hasRounds = ({ rounds, isOpen }: Block) => rounds > 1 || isOpen === true;
+
 export const asksForValues = ({ blocks }: Routine) => blocks.some(block => block.asksForValues);
 
-export const overAllRounds = ({ blocks }: Routine, amountOf: (item: Item) => number) =>
-  sum(blocks.map(({ items, rounds }) => rounds * sum(items.map(amountOf))));
+export const countedBlocks = ({ blocks }: Routine) => blocks.filter(({ role }) => !role);
 
-/** Where every item ends by itself. The plan then sets the length, so there is no best. */
-export const fixedLengthMs = derivedFrom((routine: Routine) =>
-  routine.blocks.every(({ items }) => items.every(item => item.durationSec !== undefined))
-    ? overAllRounds(routine, ({ durationSec = 0 }) => durationSec * 1000)
-    : undefined,
+export const hasScore = derivedFrom((routine: Routine) =>
+  countedBlocks(routine).some(
+    ({ isOpen, items }) => isOpen ?? items.some(({ maxUnit }) => maxUnit),
+  ),
 );
 
-export function scaledTarget(
-  { kind, target }: Item,
+const endsByItself = ({ durationSec }: Item) => durationSec !== undefined;
+
+/** It runs from start to end without a tap. */
+export const isCountdown = ({ blocks }: Routine) =>
+  blocks.every(({ items }) => items.every(endsByItself));
+
+/** Being faster does not shorten it. */
+export function hasFixedLength({ items, isOpen, clocks, capSec }: Block): boolean {
+  const fillsCap = capSec !== undefined && items.some(item => item.maxUnit && !endsByItself(item));
+  return isOpen === true || clocks !== undefined || fillsCap || items.every(endsByItself);
+}
+
+/** With the rung of its ladder and the race's percentage applied. */
+export function targetIn(
+  round: number,
+  { kind, target, ladder }: Item,
   { runPct, stationPct }: Scaling,
 ): Target | undefined {
   const percent = kind === 'run' ? runPct : stationPct;
-  return target && percent !== 100
-    ? { ...target, value: Math.round((target.value * percent) / 100) }
-    : target;
+  if (!target || (percent === 100 && !ladder)) return target;
+  return { ...target, value: ladder?.[round - 1] ?? Math.round((target.value * percent) / 100) };
 }
+
+export const isToDo = (item: Item, scaling: Scaling) =>
+  !isRest(item) && targetIn(1, item, scaling)?.value !== 0;
+
+/** The exercises to do and the metres to run. An open block counts with one round. */
+export function sizeOf(routine: Routine) {
+  const size = { exercises: 0, runMeters: 0 };
+  for (const { items, rounds, isOpen } of routine.blocks)
+    for (const item of items.filter(other => isToDo(other, routine))) {
+      const count = isOpen ? 1 : rounds;
+      size.exercises += count;
+      for (let round = 1; kindOf(item) === 'run' && round <= count; round++)
+        size.runMeters += metersOf(targetIn(round, item, routine));
+    }
+  return size;
+}
+
+/** The same routine unless it has an open block. */
+export function withOpenRounds(routine: Routine, roundsFor: (block: Block) => number): Routine {
+  if (!routine.blocks.some(({ isOpen }) => isOpen)) return routine;
+  const blocks = routine.blocks.map(block =>
+    block.isOpen ? { ...block, rounds: roundsFor(block) } : block,
+  );
+  return { ...routine, blocks: blocks as Routine['blocks'] };
+}
+
+export const mostOpenRounds = (routine: Routine) =>
+  Math.floor(LIMITS.steps / sum(routine.blocks.map(({ items }) => items.length)));
+
+export const isWithinLimits = (routine: Routine) =>
+  routine.blocks.length <= LIMITS.exercises &&
+  routine.blocks.every(({ isOpen, capSec }) => !isOpen || capSec) &&
+  sum(routine.blocks.map(block => block.rounds * (exercisesIn(block).length || 1))) <= LIMITS.steps;
+
+export const isPlain = ({
+  items: _items,
+  rounds: _rounds,
+  asksForValues: _asks,
+  ...settings
+}: Block) => isSame(settings, {});
+
+/** Nothing but rounds of one list, which needs no header. */
+export const isPlainList = ({ blocks }: Pick<Routine, 'blocks'>) =>
+  blocks.length === 1 && blocks.every(isPlain);

@@ -1,211 +1,182 @@
-import { derivedFrom, groupBy, sum } from '../collections';
-import type { Block, Item, Routine, Target } from '../formats/schemas';
-import { exerciseKey } from '../input/text';
-import { isRest, overAllRounds, restAfter, scaledTarget } from './routine';
+import { derivedFrom, memoised, sum } from '../collections';
+import type { Block, Routine, Scaling } from '../formats/schemas';
+import { stepsInRound, type RoundStep } from './round';
+import { exercisesIn, isRest, isToDo, restAfter } from './routine';
 
 /** One item in one round, with all that the engine needs to know of it. */
-export type Step = {
+export type Step = RoundStep & {
   /** Stored in phases, so it never changes for a routine. */
   id: string;
   index: number;
-  /** `work` is an exercise that ends by itself, and `whole` stands for all the steps. */
-  kind: Item['kind'] | 'work' | 'whole';
-  item: Item;
+  /** Its place beside other attempts, which may have had more rounds of an open block before it. */
+  column: number;
+  block: Block;
   round: number;
-  rounds: number;
-  /** Which one this is, where a round has several exercises of this name. */
-  repeat?: number;
-  /** How many exercises there are to do up to and including this one. */
+  /** Its block's cap counts from the first of these steps, and ends them all. */
+  section: { from: number; until: number; capMs?: number };
+  /** How many exercises there are to do up to and including this one. An open block counts as one. */
   position: number;
-  /** The same within its round, and how many that has. */
-  inRound: { position: number; count: number };
-  /** The last exercise to do, or the rest after it. */
+  /** The last exercise that counts, or anything after it. */
   isFinal: boolean;
-  target?: Target;
-  skipped: boolean;
-  /** After this it ends by itself. */
-  durationMs?: number;
-  /** The durations of all the steps before it. */
-  dueMs: number;
-  /** Of an exercise whose target is a time. Ended sooner, it was stopped early. */
-  holdMs?: number;
-  /** What such an exercise leaves of its duration goes to the rest after it, which no tap ends. */
-  isOnTheClock?: true;
-  /** What time after it is. A sheet follows each round, and a transition End phase. */
-  followUp?: 'sheet' | 'transition';
-  /** The steps that a whole stands for. */
-  covers?: readonly Step[];
 };
 
 /** A step's phase, or the transition after it. */
 export type Place = { step: Step; of: 'phase' | 'transition' };
 
-const isToDo = (item: Item, routine: Routine) =>
-  !isRest(item) && scaledTarget(item, routine)?.value !== 0;
+const countIn = (block: Block, scaling: Scaling) =>
+  block.isOpen ? 1 : block.rounds * block.items.filter(item => isToDo(item, scaling)).length;
 
-/** How many exercises there are to do: rests and skipped ones do not count. */
+/** The last `position`. */
 export const plannedCount = derivedFrom((routine: Routine) =>
-  overAllRounds(routine, item => Number(isToDo(item, routine))),
+  sum(routine.blocks.map(block => countIn(block, routine))),
 );
 
-/** On the clock, every exercise has a rest to take what is left. */
-function itemsOf({ items, isOnTheClock }: Block): Item[] {
-  return items.flatMap((item, index) =>
-    isOnTheClock && !isRest(item) && items[index + 1]?.kind !== 'rest'
-      ? [item, restAfter(item, 0)]
-      : [item],
-  );
-}
-
-export const kindOf = (item: Item): Step['kind'] =>
-  item.durationSec === undefined || isRest(item) ? item.kind : 'work';
-
-function timingOf(item: Item, target: Target | undefined, { isOnTheClock }: Block) {
-  const durationMs = item.durationSec === undefined ? undefined : item.durationSec * 1000;
-  const kind = kindOf(item);
-  const holdMs =
-    target?.unit === 'seconds'
-      ? Math.min(Math.ceil(target.value) * 1000, durationMs ?? Infinity)
-      : kind === 'work' && !isOnTheClock
-        ? durationMs
-        : undefined;
-  return { kind, durationMs, holdMs, isOnTheClock };
-}
-
-/** What the steps of a block have in common from round to round. */
-function roundOf(block: Block, routine: Routine) {
-  const items = itemsOf(block);
-  const namesakes = groupBy(
-    items.filter(item => !isRest(item)),
-    ({ name }) => exerciseKey(name),
-  );
-  const repeats = new Map(
-    [...namesakes.values()]
-      .filter(same => same.length > 1)
-      .flatMap(same => same.map((item, index) => [item, index + 1] as const)),
-  );
-  const count = items.filter(item => isToDo(item, routine)).length;
-  const followUpOf = (item: Item): Step['followUp'] => {
-    if (block.asksForValues) return 'sheet';
-    return item.durationSec === undefined ? 'transition' : undefined;
-  };
-  let position = 0;
-  return items.map(item => {
-    const target = scaledTarget(item, routine);
-    position += Number(isToDo(item, routine));
-    return {
-      ...timingOf(item, target, block),
-      item,
-      target,
-      skipped: target?.value === 0,
-      rounds: block.rounds,
-      repeat: repeats.get(item),
-      inRound: { position, count },
-      followUp: followUpOf(item),
+/** Where each block's steps lie, found from its first and last rounds alone. */
+function layOutBlocks(routine: Routine) {
+  const next = { index: 0, position: 0, column: 0, openColumn: 0 };
+  let finalPosition = 0;
+  const blocks = routine.blocks.map(block => {
+    const roundOf = memoised((round: number) => stepsInRound(block, round, routine));
+    const [start, width] = [{ ...next }, roundOf(1).length];
+    const count = width * (block.rounds - 1) + roundOf(block.rounds).length;
+    const rests = block.restAfterSec ? 1 : 0;
+    next.index += count + rests;
+    next.position += countIn(block, routine);
+    next.column += (block.isOpen ? 0 : count) + rests;
+    next.openColumn += block.isOpen ? width : 0;
+    if (!block.role) finalPosition = next.position;
+    const section = {
+      from: start.index,
+      until: start.index + count,
+      capMs: block.capSec && block.capSec * 1000,
     };
+    return { block, roundOf, width, section, start, end: { ...next } };
   });
+  return { blocks, all: next, finalPosition };
 }
 
-function* makeSteps(routine: Routine): Generator<Step, undefined> {
-  const planned = plannedCount(routine);
-  let [index, position, dueMs] = [0, 0, 0];
-  for (const block of routine.blocks) {
-    const shapes = roundOf(block, routine);
-    for (let round = 1; round <= block.rounds; round++) {
-      const before = position;
-      for (const shape of shapes) {
-        position = before + shape.inRound.position;
-        const id = `${round}/${shape.item.id}`;
-        yield {
-          ...shape,
-          id,
-          index: index++,
-          round,
-          position,
-          dueMs,
-          isFinal: position === planned,
-        };
-        dueMs += shape.durationMs ?? 0;
-      }
-    }
+function makeStep(
+  { blocks, all, finalPosition }: ReturnType<typeof layOutBlocks>,
+  index: number,
+): Step | undefined {
+  const place = blocks.findIndex(({ end }) => index < end.index);
+  const layout = blocks[place];
+  if (!layout) return undefined;
+  const { block, roundOf, width, section, start, end } = layout;
+  if (index === section.until) {
+    const { restAfterSec = 0, rounds: round } = block;
+    const item = restAfter({ id: `block ${place}` }, restAfterSec);
+    return {
+      kind: 'rest',
+      item,
+      inRound: { position: 0, count: 0 },
+      skipped: false,
+      durationMs: restAfterSec * 1000,
+      id: item.id,
+      index,
+      column: end.column - 1,
+      block,
+      round,
+      section: { from: index, until: index + 1 },
+      position: end.position,
+      isFinal: end.position >= finalPosition,
+    };
   }
-}
-
-function* makeWhole(routine: Routine): Generator<Step, undefined> {
-  yield {
-    id: 'whole',
-    index: 0,
-    kind: 'whole',
-    item: { id: 'whole', name: '', kind: 'station' },
-    round: 1,
-    rounds: 1,
-    position: plannedCount(routine),
-    inRound: { position: 1, count: 1 },
-    isFinal: true,
-    skipped: false,
-    dueMs: 0,
-    covers: [...makeSteps(routine)],
+  const before = Math.min(Math.floor((index - start.index) / width), block.rounds - 1);
+  const offset = index - start.index - before * width;
+  const own = roundOf(before + 1)[offset];
+  if (!own) return undefined;
+  const position = block.isOpen
+    ? end.position
+    : start.position + before * own.inRound.count + own.inRound.position;
+  return {
+    ...own,
+    id: `${before + 1}/${own.item.id}`,
+    index,
+    column: block.isOpen
+      ? all.column + before * all.openColumn + start.openColumn + offset
+      : start.column + index - start.index,
+    block,
+    round: before + 1,
+    section,
+    position,
+    isFinal: block.isOpen ? position > finalPosition : position >= finalPosition,
   };
 }
 
-/** A step is made when it is first asked for, and is the same object from then on. */
-const stepsUpTo = derivedFrom((routine: Routine) => {
-  const made: Step[] = [];
-  const source = (routine.isFinishOnly ? makeWhole : makeSteps)(routine);
-  return (index: number): readonly Step[] => {
-    while (made.length <= index) {
-      const step = source.next().value;
-      if (!step) break;
-      made.push(step);
-    }
-    return made;
-  };
+/** The routine with a step for each item, also where only its finish is timed. */
+export const withSplits = derivedFrom((routine: Routine): Routine =>
+  routine.isFinishOnly ? { ...routine, isFinishOnly: undefined } : routine,
+);
+
+const wholeOf = (routine: Routine): Step => ({
+  kind: 'whole',
+  item: { id: 'whole', name: '', kind: 'station' },
+  inRound: { position: 1, count: 1 },
+  skipped: false,
+  covers: stepsOf(withSplits(routine)),
+  id: 'whole',
+  index: 0,
+  column: 0,
+  block: { items: [], rounds: 1 },
+  round: 1,
+  section: { from: 0, until: 1 },
+  position: plannedCount(routine),
+  isFinal: true,
 });
 
-export const stepsOf = (routine: Routine) => stepsUpTo(routine)(Infinity);
+const stepMakerOf = derivedFrom((routine: Routine): ((index: number) => Step | undefined) => {
+  if (routine.isFinishOnly) return memoised(index => (index === 0 ? wholeOf(routine) : undefined));
+  const layout = layOutBlocks(routine);
+  return memoised(index => makeStep(layout, index));
+});
+
+/** A step is made when it is first asked for, and is the same object from then on. */
+export const stepAt = (routine: Routine, index: number) => stepMakerOf(routine)(index);
+
+export const stepsOf = derivedFrom((routine: Routine): readonly Step[] => {
+  const steps: Step[] = [];
+  for (let step = stepAt(routine, 0); step; step = stepAt(routine, steps.length)) steps.push(step);
+  return steps;
+});
 
 export const stepsToDo = (routine: Routine) => stepsOf(routine).filter(step => !step.skipped);
 
 export const stepWithId = (routine: Routine, stepId: string | undefined) =>
   stepsOf(routine).find(({ id }) => id === stepId);
 
-/** With a whole replaced by the steps that it stands for. */
-export const spelledOut = (steps: readonly Step[]) => steps.flatMap(step => step.covers ?? step);
-
 /** The first step to do after `step`, or the first of all without one. */
 export function stepAfter(routine: Routine, step?: Step): Step | undefined {
-  const index = (step?.index ?? -1) + 1;
-  const next = stepsUpTo(routine)(index)[index];
+  const next = stepAt(routine, (step?.index ?? -1) + 1);
   return next?.skipped ? stepAfter(routine, next) : next;
 }
 
-/** Whether less time is better. A rest, or an exercise with a time as its target, has no best, fade or difference. */
-export const isForTime = (step: Step) => !isRest(step) && step.holdMs === undefined;
+/** Whether less time is better. Anything else has no best time, fade or difference. */
+export const isForTime = (step: Step) =>
+  !isRest(step) && step.holdMs === undefined && !step.item.maxUnit && !step.block.role;
 
 /** Nobody taps on the very second. */
 export const HOLD_SLACK_MS = 2000;
 
 export const isShortOfTime = ({ holdMs = 0 }: Step, ms: number) => ms < holdMs - HOLD_SLACK_MS;
 
-export function runMetersOf(steps: readonly Step[]): number {
-  return sum(
-    spelledOut(steps).map(({ kind, target }) =>
-      kind === 'run' && target?.unit === 'meters' ? target.value : 0,
-    ),
-  );
+/** What a phase or transition adds to the result. A rest that a tap cut short counts in full. */
+export function countedMsIn({ step, of }: Place, ms: number, wasStopped = false): number {
+  if (step.block.role) return 0;
+  if (of === 'transition') return step.followUp === 'sheet' || step.isFinal ? 0 : ms;
+  const isOwed = isRest(step) && !step.isOnClock && !wasStopped;
+  return isOwed ? Math.max(ms, step.durationMs ?? 0) : ms;
 }
 
-/** Equal for steps that are the same exercise with the same target and load. */
-export function demandKey({ item, target }: Step): string {
-  return JSON.stringify([exerciseKey(item.name), target?.value, target?.unit, item.loadKg]);
+/** What the person at this place of a rotating group does in a step. */
+export function rotated(step: Step, seat: number): Step {
+  const exercises = exercisesIn(step.block);
+  const item = exercises[(step.inRound.position - 1 + seat) % exercises.length];
+  return step.block.rotates && item && !isRest(step)
+    ? { ...step, item, target: item.target, repeat: undefined }
+    : step;
 }
 
-/** Whether two steps ask for as much, so that their times can be set against each other. */
-export function asksTheSame(a: Step, b: Step): boolean {
-  return (
-    a.target?.value === b.target?.value &&
-    a.target?.unit === b.target?.unit &&
-    a.durationMs === b.durationMs &&
-    a.item.loadKg === b.item.loadKg
-  );
-}
+/** A round of one tap whose exercises need no listing, since they are those of the round before. */
+export const isAsBefore = ({ kind, round, block }: Step) =>
+  kind === 'round' && round > 1 && !block.items.some(({ ladder }) => ladder);

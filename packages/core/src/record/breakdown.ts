@@ -1,14 +1,8 @@
 import { derivedFrom, groupBy, sum } from '../collections';
-import type { Phase, Routine, Stretch, Workout } from '../formats/schemas';
+import type { Block, Phase, Routine, Stretch, Workout } from '../formats/schemas';
+import { spelledOut } from '../plan/round';
 import { isRest } from '../plan/routine';
-import {
-  isForTime,
-  isShortOfTime,
-  plannedCount,
-  spelledOut,
-  stepsOf,
-  type Step,
-} from '../plan/steps';
+import { countedMsIn, isForTime, isShortOfTime, stepsOf, type Step } from '../plan/steps';
 import { apportion, wholeSeconds, type TimeRange } from '../seconds';
 import { logOf } from './revision';
 
@@ -23,6 +17,8 @@ export type Part = TimeRange & {
   clockMs: number;
   manualPauses: TimeRange[];
   isDetectedPause: boolean;
+  /** Towards the result. */
+  counts: boolean;
 };
 
 /** A step and what became of it. `unmarked` is someone's shared phase in which their chip was not tapped. */
@@ -32,6 +28,9 @@ export type Split = {
   ms: number;
   seconds: number;
   marks?: Phase['marks'];
+  isCapped?: true;
+  /** The time that counts, up to the end of its phase. */
+  countedMs?: number;
   part?: Part;
   /** The transition or value sheet that followed. */
   transition?: Part;
@@ -39,16 +38,16 @@ export type Split = {
 
 /**
  * `net` is the total less manual pauses: what the Live clock showed.
- * `counted` also leaves out value sheets, and has every rest in full.
+ * `counted` also leaves out value sheets, warm-up and cool-down, and has every rest in full.
  */
 type Totals = Record<'total' | 'net' | 'counted' | 'active' | 'manual' | 'detected', number>;
 
-/** It ended early if fewer exercises were reached than planned. */
-export type Extent = { reached: number; planned: number };
+/** It fell short if fewer exercises that count were reached than planned. Without a `cause` it ended early. */
+export type Extent = { reached: number; planned: number; cause?: 'capped' | 'skipped' };
 
 export type Breakdown = Extent & {
   ms: Totals;
-  seconds: Totals & Record<Exclude<Part['kind'], 'whole'>, number>;
+  seconds: Totals & Record<Exclude<Part['kind'], 'whole' | 'round'> | 'uncounted', number>;
   splits: Split[];
   /** The last round that was begun. */
   rounds: number;
@@ -77,9 +76,9 @@ function shareSeconds(
 function layOut(routine: Routine, phases: readonly Phase[], wait: Stretch | undefined) {
   const byStep = new Map(phases.map(phase => [phase.stepId, phase]));
   const parts: Part[] = [];
-  let [endMs, clockMs] = [0, 0];
+  let [endMs, clockMs, countedMs] = [0, 0, 0];
 
-  function place({ ms, pauses = [] }: Stretch, kind: Part['kind']): Part {
+  function place({ ms, pauses = [] }: Stretch, kind: Part['kind'], counts = true): Part {
     const startMs = endMs;
     const manualPauses = pauses.map(pause => {
       const pausedFrom = endMs + pause.afterMs;
@@ -89,7 +88,17 @@ function layOut(routine: Routine, phases: readonly Phase[], wait: Stretch | unde
     endMs += ms;
     const isDetectedPause =
       kind === 'sheet' || (kind === 'transition' && ms > LONGEST_ACTIVE_TRANSITION_MS);
-    const part = { kind, startMs, endMs, clockMs, ms, seconds: 0, manualPauses, isDetectedPause };
+    const part = {
+      kind,
+      startMs,
+      endMs,
+      clockMs,
+      ms,
+      seconds: 0,
+      manualPauses,
+      isDetectedPause,
+      counts,
+    };
     clockMs += ms;
     parts.push(part);
     return part;
@@ -99,52 +108,85 @@ function layOut(routine: Routine, phases: readonly Phase[], wait: Stretch | unde
   const splits = stepsOf(routine).map((step): Split => {
     const phase = byStep.get(step.id);
     if (!phase) return { step, status: step.skipped ? 'skipped' : 'notReached', ms: 0, seconds: 0 };
+    const wasStopped = phase.isCapped ?? (phase === phases.at(-1) && !step.isFinal);
+    const upToEndMs = countedMs + countedMsIn({ step, of: 'phase' }, phase.ms, wasStopped);
+    countedMs =
+      upToEndMs +
+      countedMsIn(
+        { step, of: phase.isSkipped ? 'phase' : 'transition' },
+        phase.transition?.ms ?? 0,
+      );
     return {
       step,
-      status: phase.cut || isShortOfTime(step, phase.ms) ? 'cut' : 'done',
+      countedMs: upToEndMs,
+      isCapped: phase.isCapped,
+      status: phase.isSkipped
+        ? 'skipped'
+        : phase.cut || isShortOfTime(step, phase.ms)
+          ? 'cut'
+          : 'done',
       ms: phase.ms,
       seconds: 0,
       marks: phase.marks,
-      part: place(phase, step.kind),
-      transition: phase.transition && place(phase.transition, step.followUp ?? 'transition'),
+      part: place(phase, step.kind, !step.block.role),
+      transition:
+        phase.transition &&
+        place(phase.transition, step.followUp ?? 'transition', countedMs > upToEndMs),
     };
   });
-  return { parts, splits, totalMs: endMs };
+  return { parts, splits, totalMs: endMs, countedMs };
 }
 
 const exerciseCountOf = (splits: readonly Split[]) =>
   spelledOut(splits.map(({ step }) => step)).filter(step => !step.skipped && !isRest(step)).length;
 
-/** The exercises begun; or, if all were, those that were not stopped early. */
-export function reachedOf(splits: readonly Split[], planned: number): number {
-  const begun = splits.filter(({ part }) => part);
-  const count = exerciseCountOf(begun);
-  return count < planned
-    ? count
-    : count - exerciseCountOf(begun.filter(({ status }) => status === 'cut'));
-}
-
-/** Skipping a rest gains nothing. A workout that never got to its last exercise has just the time that it took. */
-function restSkippedMs(splits: readonly Split[]): number {
-  if (!splits.some(({ step, part }) => step.isFinal && part)) return 0;
-  return sum(
-    splits.map(({ step, part }) =>
-      part && isRest(step) ? Math.max(0, (step.durationMs ?? 0) - part.ms) : 0,
-    ),
+/** Of a workout that ended early, the exercises begun; of any other, those finished. An open block is one, finished at its cap. */
+export function extentOf(all: readonly Split[]): Extent {
+  const splits = all.filter(({ step }) => !step.block.role);
+  const closed = splits.filter(({ step }) => !step.block.isOpen);
+  const countOf = (matches: (split: Split) => unknown, openMatches = matches) =>
+    exerciseCountOf(closed.filter(matches)) +
+    new Set(
+      splits
+        .filter(split => split.step.block.isOpen && openMatches(split))
+        .map(({ step }) => step.block),
+    ).size;
+  const planned = countOf(() => true);
+  const begun = countOf(({ part }) => part);
+  const done = countOf(
+    ({ status }) => status === 'done' || status === 'unmarked',
+    ({ isCapped }) => isCapped,
   );
+  const passedOver = countOf(({ part, status }) => part && status === 'skipped');
+  const cappedBlocks = closed.filter(({ isCapped }) => isCapped).map(({ step }) => step.block);
+  if (
+    closed.some(
+      ({ step, status }) =>
+        cappedBlocks.includes(step.block) &&
+        !isRest(step) &&
+        (status === 'cut' || status === 'notReached'),
+    )
+  )
+    return { planned, reached: done, cause: 'capped' };
+  if (begun < planned) return { planned, reached: begun };
+  return passedOver > 0
+    ? { planned, reached: Math.min(done, planned - passedOver), cause: 'skipped' }
+    : { planned, reached: done };
 }
 
 /** From the lane's own start, or with its `wait` from the first lane's. */
 export function breakDown(routine: Routine, phases: readonly Phase[], wait?: Stretch): Breakdown {
-  const { parts, splits, totalMs } = layOut(routine, phases, wait);
+  const { parts, splits, totalMs, countedMs } = layOut(routine, phases, wait);
   const ofKind = (kind: Part['kind']) => parts.filter(part => part.kind === kind);
-  const trained = parts.filter(part => part.kind !== 'sheet');
+  const trained = parts.filter(part => part.counts);
   const [netMs, trainedMs] = [msOf(parts), msOf(trained)];
   shareSeconds(wholeSeconds(trainedMs), trained);
-  shareSeconds(wholeSeconds(netMs) - wholeSeconds(trainedMs), ofKind('sheet'));
+  shareSeconds(
+    wholeSeconds(netMs) - wholeSeconds(trainedMs),
+    parts.filter(part => !part.counts),
+  );
   splits.forEach(split => (split.seconds = split.part?.seconds ?? 0));
 
-  const countedMs = trainedMs + restSkippedMs(splits);
   const detectedParts = parts.filter(part => part.isDetectedPause);
   const totals = (total: number, net: number, counted: number, detected: number): Totals => ({
     total,
@@ -154,7 +196,7 @@ export function breakDown(routine: Routine, phases: readonly Phase[], wait?: Str
     manual: total - net,
     active: net - detected,
   });
-  const planned = plannedCount(routine);
+
   return {
     ms: totals(totalMs, netMs, countedMs, msOf(detectedParts)),
     seconds: {
@@ -170,11 +212,11 @@ export function breakDown(routine: Routine, phases: readonly Phase[], wait?: Str
       rest: secondsOf(ofKind('rest')),
       transition: secondsOf(ofKind('transition')),
       sheet: secondsOf(ofKind('sheet')),
+      uncounted: secondsOf(parts.filter(part => !part.counts)),
     },
     splits,
     rounds: splits.findLast(split => split.part)?.step.round ?? 0,
-    reached: reachedOf(splits, planned),
-    planned,
+    ...extentOf(splits),
   };
 }
 
@@ -191,3 +233,14 @@ export function endedEarly({ reached, planned }: Extent): boolean {
 
 /** Whether its time can be set against another. */
 export const isComparable = ({ status, step }: Split) => status === 'done' && isForTime(step);
+
+/** Rests and open rounds that were not reached are not worth a row. */
+export const hasRow = ({ step, part }: Split) =>
+  part !== undefined || !(isRest(step) || (step.block.isOpen && step.round > 1));
+
+export const secondsInBlock = ({ splits }: Breakdown, block: Block) =>
+  sum(
+    splits
+      .filter(({ step }) => step.block === block)
+      .map(({ seconds, transition }) => seconds + (transition?.seconds ?? 0)),
+  );

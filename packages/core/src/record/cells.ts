@@ -3,7 +3,8 @@ import type { Log, Phase, Routine, TimedLane, Workout } from '../formats/schemas
 import { hashOf } from '../hash';
 import { rowKey } from '../live/roundValues';
 import { peopleOf } from '../plan/people';
-import { asksForValues, exercisesOf, roundsOf } from '../plan/routine';
+import { valueColumnCount } from '../plan/reports';
+import { asksForValues, hasScore, roundsOf } from '../plan/routine';
 import { stepsOf } from '../plan/steps';
 
 /** Each thing in a workout that can be changed by itself. */
@@ -24,7 +25,15 @@ function visitLane(
   const byStep = new Map(lane.phases.map(phase => [phase.stepId, phase]));
   const phases = stepsOf(routine).flatMap(({ id: stepId }): Phase | [] => {
     const [cell, phase] = [`${index} ${stepId}`, byStep.get(stepId)];
-    const time = visit(`${cell} time`, phase && { ms: phase.ms, pauses: phase.pauses });
+    const time = visit(
+      `${cell} time`,
+      phase && {
+        ms: phase.ms,
+        pauses: phase.pauses,
+        isSkipped: phase.isSkipped,
+        isCapped: phase.isCapped,
+      },
+    );
     const cut = visit(`${cell} cut`, phase?.cut);
     const transition = visit(`${cell} transition`, phase?.transition);
     const marks = present(
@@ -47,11 +56,11 @@ function visitLane(
 export function visitCells(workout: Workout, personIds: readonly string[], visit: Visit): Workout {
   const { routine, recorded, correction: log = recorded } = workout;
   const rowKeys = Array.from(
-    { length: asksForValues(routine) ? roundsOf(routine) : 0 },
+    { length: asksForValues(routine) || hasScore(routine) ? roundsOf(routine) : 0 },
     (_, index) => personIds.map(participantId => rowKey({ round: index + 1, participantId })),
   );
   const rows = rowKeys.flat().map(key => {
-    const row = exercisesOf(routine).map((_, column) =>
+    const row = Array.from({ length: valueColumnCount(routine) }, (_, column) =>
       visit(`value ${column} ${key}`, log.values[key]?.[column] ?? null),
     );
     return [key, row.some(value => value !== null) ? row : undefined] as const;

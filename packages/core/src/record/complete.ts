@@ -1,8 +1,9 @@
-import type { Phase, Session, Stretch, TimedLane, Workout } from '../formats/schemas';
+import type { Block, Phase, Session, Stretch, TimedLane, Workout } from '../formats/schemas';
 import type { LaneProgress } from '../live/lane';
-import { leadOf, type Progress } from '../live/progress';
+import type { Progress } from '../live/progress';
 import { roundValuesOf } from '../live/roundValues';
 import { spansBackFrom, type ClosedSpan } from '../live/spans';
+import { withOpenRounds } from '../plan/routine';
 import type { TimeRange } from '../seconds';
 
 function stretchOf(
@@ -23,17 +24,21 @@ function stretchOf(
 function phasesOf({ last }: LaneProgress, { pauses }: Progress): Phase[] {
   const phases: Phase[] = [];
   for (const span of spansBackFrom(last).reverse()) {
-    const { kind, step, marks, cut } = span;
+    const { kind, step, marks, cut, isSkipped, isCapped } = span;
     const stretch = stretchOf(span, pauses);
     const previous = phases.at(-1);
-    if (kind === 'phase')
+    if (isSkipped)
+      phases.push({ stepId: step.id, ms: 0, isSkipped, isCapped, transition: stretch });
+    else if (kind === 'phase')
       phases.push({
         stepId: step.id,
         ...stretch,
         ...(Object.keys(marks).length > 0 && { marks }),
-        ...(cut && { cut }),
+        cut,
+        isCapped,
       });
-    else if (previous && span.end.at > span.start.at) previous.transition = stretch;
+    else if (previous && span.end.at > span.start.at)
+      Object.assign(previous, { transition: stretch, isCapped });
   }
   return phases;
 }
@@ -56,12 +61,14 @@ function timedLanes({ lanes }: Session, progress: Progress): TimedLane[] {
 /** The record of a session whose progress has no open span left. */
 export function completeSession(session: Session, progress: Progress): Workout {
   const { id, templateId, routine, name, note, splitPlan, utcOffsetMin } = session;
-  const { last } = leadOf(progress);
+  const steps = progress.lanes.flatMap(({ last }) => spansBackFrom(last)).map(({ step }) => step);
+  const roundsIn = (block: Block) =>
+    steps.reduce((most, step) => (step.block === block ? Math.max(most, step.round) : most), 1);
   const startedMs = Date.parse(session.startedAt) + (progress.lanes[0]?.origin?.at ?? 0);
   return {
     id,
     templateId,
-    routine,
+    routine: withOpenRounds(routine, roundsIn),
     splitPlan,
     note,
     recorded: {
@@ -69,7 +76,7 @@ export function completeSession(session: Session, progress: Progress): Workout {
       startedAt: new Date(startedMs).toISOString(),
       utcOffsetMin,
       lanes: timedLanes(session, progress),
-      values: roundValuesOf(session, last?.step.round ?? 0),
+      values: roundValuesOf(session, Math.max(...routine.blocks.map(roundsIn))),
     },
   };
 }

@@ -29,6 +29,7 @@ const pairedFields = derivedFrom(
 /** If Finish stopped a phase whose end was missed, it was really the next one that it stopped. */
 function handOver({ cut }: Phase, step: Step, next: Phase | undefined): [Phase['cut'], Phase] {
   if (next) return [cut, next];
+  if (step.fillsTime) return [cut, { stepId: step.id, ms: 0 }];
   return [undefined, { stepId: step.id, ms: 0, cut: step.isFinal ? undefined : cut }];
 }
 
@@ -121,6 +122,7 @@ function readPhase(form: Form, draft: CorrectionDraft, step: Step, before: Phase
   );
   return {
     ...phase,
+    isSkipped: phase.ms > 0 ? undefined : phase.isSkipped,
     marks: readMarks(form, draft, step, before, phase),
     cut: (draft.cuts[step.id] ?? (phase.cut && !isTypedAsFinished(draft, step))) || undefined,
     transition: transition.ms + pausedMsOf(transition) > 0 ? transition : undefined,

@@ -4,39 +4,40 @@ import { createForm, type Form, type FormReading } from '../input/form';
 import { isBlank, readName } from '../input/text';
 import { readDate, readTimeOfDay } from '../input/time';
 import { LIMITS } from '../limits';
-import { readRoundValue, rowKey } from '../live/roundValues';
+import { readRoundValue, withValue } from '../live/roundValues';
+import { peopleOf } from '../plan/people';
+import { reportsOf, type Report } from '../plan/reports';
 import { exercisesOf } from '../plan/routine';
 import { stepsOf, stepWithId, type Place } from '../plan/steps';
 import { DAY_MS, formatSeconds, MINUTE_MS } from '../seconds';
 import { breakdownOf } from './breakdown';
 import { readPhases } from './correctedPhases';
-import {
-  FIELDS,
-  pairFrom,
-  pairsOf,
-  peopleToCorrect,
-  type CorrectionDraft,
-} from './correctionDraft';
+import { FIELDS, pairFrom, pairsOf, type CorrectionDraft } from './correctionDraft';
 import { readOfficialTime } from './officialTime';
-import { localMsOf, logOf, withLane } from './revision';
+import { withLane } from './people';
+import { localMsOf, logOf } from './revision';
 
-/** Only of the rounds that were begun. */
-function readValues(form: Form, draft: CorrectionDraft, phases: readonly Phase[]): Log['values'] {
-  const { workout, typed } = draft;
+/** A circuit's, of the rounds that were begun, and the amounts of a score. */
+function readValues(
+  form: Form,
+  { workout, typed }: CorrectionDraft,
+  phases: readonly Phase[],
+): Log['values'] {
   const { routine } = workout;
-  const values = { ...logOf(workout).values };
+  const { lanes, values: before } = logOf(workout);
+  let values = before;
   const rounds = stepWithId(routine, phases.at(-1)?.stepId)?.round ?? 0;
-  for (const step of stepsOf(routine).filter(({ round }) => round <= rounds)) {
-    for (const { id: participantId } of peopleToCorrect(draft)) {
-      const field = FIELDS.value(step, participantId);
+  const cells = stepsOf(routine).flatMap<Omit<Report, 'kind'> & { kind?: string }>(step =>
+    step.followUp === 'sheet' && step.round <= rounds
+      ? { step, round: step.round, column: exercisesOf(routine).indexOf(step.item) }
+      : reportsOf(routine, step),
+  );
+  for (const { kind, step, round, column } of cells) {
+    for (const { id: participantId } of peopleOf(lanes)) {
+      const field = FIELDS.value(step, participantId, kind);
       if (!(field in typed)) continue;
-      const value = form.take(field, readRoundValue(typed[field])) ?? null;
-      const key = rowKey({ round: step.round, participantId });
-      const row = exercisesOf(routine).map((exercise, column) =>
-        exercise === step.item ? value : (values[key]?.[column] ?? null),
-      );
-      if (row.some(cell => cell !== null)) values[key] = row;
-      else delete values[key];
+      const value = form.take(field, readRoundValue(typed[field], routine, column));
+      values = withValue(values, routine, { round, participantId, column }, value);
     }
   }
   return values;

@@ -23,7 +23,7 @@ export const FIELDS = {
   time: ({ step, of }: Place) => `${step.id} ${of}`,
   pause: ({ step, of }: Place) => `${step.id} ${of} pause`,
   split: (step: Step, personId: string) => `${step.id} split ${personId}`,
-  value: (step: Step, personId: string) => `${step.id} value ${personId}`,
+  value: (step: Step, personId: string, kind = 'value') => `${step.id} ${kind} ${personId}`,
 };
 
 export const isFieldOf = (step: Step, field: string) => field.startsWith(`${step.id} `);
@@ -64,10 +64,17 @@ export function pairFrom(routine: Routine, place: Place | undefined): Pair[] {
 
 /** Those of a missed tap, and each exercise on the clock with its rest, unless the workout ended with it. */
 export function pairsOf({ workout, lane, missedTap }: CorrectionDraft): Pair[] {
-  const onTheClock = breakdownOf(workout, lane)
-    .splits.filter(({ part }) => part)
-    .slice(0, -1)
-    .filter(({ step }) => step.isOnTheClock && !isRest(step))
-    .map(({ step }): Place => ({ step, of: 'phase' }));
-  return [missedTap, ...onTheClock].flatMap(place => pairFrom(workout.routine, place));
+  const { splits } = breakdownOf(workout, lane);
+  const pairs = pairFrom(workout.routine, missedTap);
+  let rest: Step | undefined;
+  for (const { step } of splits.slice(0, splits.findLastIndex(({ part }) => part) + 1).reverse()) {
+    const isLastOfBlock = step.durationMs === 0 && step.index === step.section.until - 1;
+    if (isRest(step) && step.fillsTime) rest = isLastOfBlock ? undefined : step;
+    else if (rest?.section === step.section)
+      pairs.push([
+        { step, of: 'phase' },
+        { step: rest, of: 'phase' },
+      ]);
+  }
+  return pairs;
 }

@@ -78,7 +78,7 @@ describe('any sequence of corrections', () => {
         const place = placeIn(workout, edit);
         fc.pre(
           partAt(breakdownOf(workout), place) !== undefined &&
-            !place.step.isOnTheClock &&
+            !place.step.block.clocks &&
             place.step.index < stepsOf(workout.routine).length - 2,
         );
         const linked = withMissedTap(startCorrection(resultOf(workout), Infinity), place);

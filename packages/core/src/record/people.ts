@@ -1,6 +1,5 @@
-import type { Log, Person, Workout } from '../formats/schemas';
+import type { Log, Person, TimedLane, Workout } from '../formats/schemas';
 import { hasPerson, peopleOf } from '../plan/people';
-import { withLane } from './revision';
 
 /** Marks, values and their edits have keys that end in a person's id. */
 export const personIdIn = (key: string) => key.slice(key.lastIndexOf('/') + 1);
@@ -14,7 +13,10 @@ function rekeyedBy<Value>(table: Record<string, Value>, idFor: (id: string) => s
 }
 
 /** Gives each person's marks and values to whoever `personFor` names, and drops those of anyone for whom it names nobody. */
-function withPeopleReplaced(log: Log, personFor: (person: Person) => Person | undefined): Log {
+export function withPeopleReplaced(
+  log: Log,
+  personFor: (person: Person) => Person | undefined,
+): Log {
   const ids = new Map(peopleOf(log.lanes).map(person => [person.id, personFor(person)?.id]));
   const rekeyed = <Value>(table: Record<string, Value>) => rekeyedBy(table, id => ids.get(id));
   const lanes = log.lanes.map(lane => ({
@@ -26,6 +28,15 @@ function withPeopleReplaced(log: Log, personFor: (person: Person) => Person | un
   }));
   return { ...log, lanes, values: rekeyed(log.values) ?? {} };
 }
+
+export const withLane = (
+  log: Log,
+  index: number | undefined,
+  change: (lane: TimedLane) => TimedLane,
+): Log => ({
+  ...log,
+  lanes: log.lanes.map((lane, other) => (other === index ? change(lane) : lane)),
+});
 
 /** Changes whose a lane is. Those who join take over from those who leave, in order. */
 export function withLanePeople(log: Log, index: number, people: readonly Person[]): Log {

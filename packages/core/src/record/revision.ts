@@ -1,7 +1,10 @@
 import { isSame } from '../collections';
-import type { LocalStart, Log, TimedLane, Workout } from '../formats/schemas';
+import type { LocalStart, Log, Workout } from '../formats/schemas';
+import { hasPerson, peopleOf } from '../plan/people';
+import { hasScore } from '../plan/routine';
 import { MINUTE_MS } from '../seconds';
 import { personIdsIn, trailsOf, visitCells } from './cells';
+import { withLane, withLanePeople, withPeopleReplaced } from './people';
 
 /** What counts: the correction if there is one. */
 export function logOf({ recorded, correction }: Workout): Log {
@@ -27,7 +30,7 @@ export function correctWorkout(
   const { now, trailOf } = trailsOf(workout, personIds);
   const edits = { ...workout.edits };
   const changed = visitCells(wanted, personIds, (cell, value) => {
-    if (!isSame(value, now.get(cell))) edits[cell] = [...trailOf(cell), editId];
+    if (!isSame(value, now.get(cell))) edits[cell] = [...new Set([...trailOf(cell), editId])];
     return value;
   });
   return {
@@ -37,14 +40,23 @@ export function correctWorkout(
   };
 }
 
-export const withLane = (
-  log: Log,
-  index: number | undefined,
-  change: (lane: TimedLane) => TimedLane,
-): Log => ({
-  ...log,
-  lanes: log.lanes.map((lane, other) => (other === index ? change(lane) : lane)),
-});
+/** A score's amounts may be typed at any time, so they are no correction. */
+function uncorrectedLog(workout: Workout): Log {
+  return hasScore(workout.routine)
+    ? { ...workout.recorded, values: valuesFor(workout.recorded, logOf(workout)) }
+    : workout.recorded;
+}
+
+export const isCorrected = (workout: Workout) =>
+  workout.correction !== undefined && !isSame(workout.correction, uncorrectedLog(workout));
+
+/** Those of `from`, for whoever has the same place in `log`. */
+function valuesFor(log: Log, from: Log): Log['values'] {
+  const [before, after] = [peopleOf(from.lanes), peopleOf(log.lanes)];
+  return withPeopleReplaced(from, person =>
+    hasPerson(after, person.id) ? person : after[before.indexOf(person)],
+  ).values;
+}
 
 /** Back to what was recorded: in one lane, or else in everything. */
 export function revertWorkout(
@@ -52,10 +64,10 @@ export function revertWorkout(
   index: number | undefined,
   editId: string,
 ): Workout {
-  const correction =
-    index === undefined
-      ? undefined
-      : withLane(logOf(workout), index, lane => workout.recorded.lanes[index] ?? lane);
+  const before = workout.recorded.lanes[index ?? -1];
+  const correction = before
+    ? withLane(withLanePeople(logOf(workout), index ?? -1, before.people), index, () => before)
+    : uncorrectedLog(workout);
   return correctWorkout(workout, { correction }, editId);
 }
 

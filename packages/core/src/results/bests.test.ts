@@ -3,7 +3,7 @@ import { OWNER_ID } from '../plan/people';
 import { exercisesOf } from '../plan/routine';
 import { confirmWorkout } from '../record/revision';
 import { bestLike, compared, historyOf, onDay, raceOn, two } from '../testing/days';
-import { corrected, people, play, raceOf, routineOf, splitsScript } from '../testing/workouts';
+import { corrected, kg, people, play, raceOf, routineOf, splitsScript } from '../testing/workouts';
 import { bestFor, newBestSplits, standingAt } from './bests';
 import { stationsUnlike } from './compare';
 import { doubtsOf } from './doubts';
@@ -57,7 +57,7 @@ describe('bests', () => {
 
   test('take no notice of the loads of skipped stations', () => {
     const loaded = raceOf(0, 25);
-    exercisesOf(loaded)[3].loadKg = 152;
+    exercisesOf(loaded)[3].load = kg(152);
     const [plain, other] = [raceOn(1, 0, 25), onDay(2, loaded, splitsScript(Array(8).fill(60)))];
     expect(bestLike(other, historyOf([plain])).id).toBe('day-1');
     expect(compared([plain, other]).comparison.differs).toEqual([false, false]);

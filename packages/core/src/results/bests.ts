@@ -7,6 +7,7 @@ import { isComparable, type Split } from '../record/breakdown';
 import { digestAt, partsOf, resultsIn, type Digest } from './digest';
 import { doubtsOf, isUnlikeBest } from './doubts';
 import { isComplete, resultsInClass, type Address, type Result } from './result';
+import { beats } from './score';
 
 /** A result that was done in full. */
 export type Timed = Digest & { ms: number };
@@ -22,7 +23,9 @@ const contestOf = (entry: Pick<Digest, 'signature' | 'peopleKey'>) =>
 
 /** Shared phases take as long as the slowest, and a countdown as long as its plan. */
 const canBeBest = (digest: Digest): digest is Timed =>
-  digest.kind === 'own' && !digest.hasFixedLength && isComplete(digest);
+  digest.kind === 'own' &&
+  (digest.score !== undefined || !digest.hasFixedLength) &&
+  isComplete(digest);
 
 const isDoubtful = (digest: Digest, best: Digest | undefined) =>
   digest.isImplausible || (!digest.isConfirmed && best !== undefined && isUnlikeBest(digest, best));
@@ -33,7 +36,7 @@ const faster = (a = 0, b = 0) => (a > 0 && b > 0 ? Math.min(a, b) : a || b);
 function improved({ best, bestSplitsMs = [], count = 0 }: Partial<Bests>, digest: Timed): Bests {
   const { splitsMs } = digest;
   return {
-    best: best && best.ms <= digest.ms ? best : digest,
+    best: best && !beats(digest, best) ? best : digest,
     bestSplitsMs:
       splitsMs.length > 0
         ? splitsMs.map((ms, step) => faster(ms, bestSplitsMs[step]))
@@ -110,7 +113,7 @@ export function newBestSplits(result: Result, { bestSplitsMs, isDoubtful }: Stan
   return result.splits.filter(
     split =>
       isComparable(split) &&
-      Math.max(split.ms, split.seconds * 1000 - 1) < (bestSplitsMs?.[split.step.index] ?? 0),
+      Math.max(split.ms, split.seconds * 1000 - 1) < (bestSplitsMs?.[split.step.column] ?? 0),
   );
 }
 

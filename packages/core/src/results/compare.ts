@@ -2,13 +2,14 @@ import { groupBy, minBy } from '../collections';
 import type { Routine, Scaling } from '../formats/schemas';
 import { exerciseKey } from '../input/text';
 import { isRace, scalingKey } from '../plan/race';
-import { roundsOf } from '../plan/routine';
+import { asksTheSame } from '../plan/round';
+import { hasRounds, isRest } from '../plan/routine';
 import { signatureOf } from '../plan/signature';
-import { asksTheSame, spelledOut, stepsOf, type Step } from '../plan/steps';
-import { isComparable, type Split } from '../record/breakdown';
-import { wholeSeconds } from '../seconds';
+import { stepsOf, withSplits, type Step } from '../plan/steps';
+import { hasRow, isComparable, type Split } from '../record/breakdown';
 import { newestFirst, type Digest } from './digest';
 import { hasAllTransitions, isComplete, type Result } from './result';
+import { changeOf, type Change } from './score';
 
 export const COMPARE_COUNT = { min: 2, max: 5 } as const;
 
@@ -28,21 +29,20 @@ export type ComparedExercise = {
 /** The newest workout's difference in one row of the table; without a step, that of the transitions. */
 export type Swing = { step?: Step; seconds: number };
 
-/** A workout that ended early has no difference: it did less. Nor has the total of one that did other work. */
+/** A workout that ended early has no difference: it did less.  */
 export type ComparedTotal = { seconds?: number; difference?: number }[];
 
 export type Comparison = {
   /** Oldest first. */
   results: Result[];
-  /** The most that any of them has. */
-  rounds: number;
+
   exercises: ComparedExercise[];
   /** Whether each workout asked for other work than the oldest. */
   differs: boolean[];
   /** None unless one of them timed any. There is a figure for those that timed all. */
   transitions?: ComparedTotal;
-  /** The times that count. */
-  counted: ComparedTotal;
+  /** Each result against the oldest, where both did the same work in full. */
+  changes: (Change | undefined)[];
   /** Whether the newest has any row that can be set against the oldest. */
   hasSwings: boolean;
   won?: Swing;
@@ -62,47 +62,43 @@ function matchExercises(results: readonly Result[]): ComparedExercise[] {
   results.forEach((result, column) => {
     for (const split of result.splits) {
       const { step } = split;
-      if (step.kind === 'rest') continue;
-      const key = `${step.round}/${step.repeat ?? 1}/${exerciseKey(step.item.name)}`;
+      if (isRest(step) || !hasRow(split)) continue;
+      const key = `${result.workout.routine.blocks.indexOf(step.block)}/${step.round}/${step.repeat ?? 1}/${exerciseKey(step.item.name)}`;
       const row = rows.get(key) ?? { key, step, splits: results.map(() => undefined) };
-      // The row is numbered if any of the workouts repeats the exercise.
-      if (step.repeat) row.step = step;
+      // The row is numbered if any of the workouts repeats the exercise, or has rounds.
+      if (step.repeat ?? hasRounds(step.block)) row.step = step;
       row.splits[column] = split;
       rows.set(key, row);
     }
   });
-  return [...rows.values()].map(row => {
-    const [oldest] = row.splits;
-    const differences = row.splits.map((split, column) =>
-      column > 0 &&
-      split &&
-      oldest &&
-      [split, oldest].every(isComparable) &&
-      asksTheSame(split.step, oldest.step)
-        ? split.seconds - oldest.seconds
-        : undefined,
-    );
-    const varies = row.splits.some(split => split && !asksTheSame(split.step, row.step));
-    return { ...row, varies, differences };
-  });
+  // A later attempt may have more rounds of an open block.
+  const blockOf = ({ key }: { key: string }) => parseInt(key);
+  return [...rows.values()]
+    .sort((a, b) => blockOf(a) - blockOf(b))
+    .map(row => {
+      const [oldest] = row.splits;
+      const differences = row.splits.map((split, column) =>
+        column > 0 &&
+        split &&
+        oldest &&
+        [split, oldest].every(isComparable) &&
+        asksTheSame(split.step, oldest.step)
+          ? split.seconds - oldest.seconds
+          : undefined,
+      );
+      const varies = row.splits.some(split => split && !asksTheSame(split.step, row.step));
+      return { ...row, varies, differences };
+    });
 }
 
-function compareTotal(
-  results: readonly Result[],
-  secondsOf: (result: Result) => number | undefined,
-  differs: readonly boolean[] = [],
-): ComparedTotal {
+function compareTransitions(results: readonly Result[]): ComparedTotal {
+  const secondsOf = (result: Result) =>
+    hasAllTransitions(result) ? result.breakdown.seconds.transition : undefined;
   const [oldest] = results;
   const first = oldest && isComplete(oldest) ? secondsOf(oldest) : undefined;
   return results.map((result, column) => {
     const seconds = secondsOf(result);
-    if (
-      first === undefined ||
-      seconds === undefined ||
-      column === 0 ||
-      differs[column] ||
-      !isComplete(result)
-    )
+    if (first === undefined || seconds === undefined || column === 0 || !isComplete(result))
       return { seconds };
     return { seconds, difference: seconds - first };
   });
@@ -121,9 +117,7 @@ export function compareResults(
   const signatures = results.map(({ workout }) => signatureOf(workout.routine));
   const differs = signatures.map(signature => signature !== signatures[0]);
   const transitions = results.some(({ breakdown }) => breakdown.seconds.transition > 0)
-    ? compareTotal(results, result =>
-        hasAllTransitions(result) ? result.breakdown.seconds.transition : undefined,
-      )
+    ? compareTransitions(results)
     : undefined;
   const swings = [
     ...exercises.map(({ step, differences }) => ({ step, seconds: differences.at(-1) })),
@@ -132,11 +126,15 @@ export function compareResults(
   return {
     comparison: {
       results,
-      rounds: Math.max(...results.map(({ workout }) => roundsOf(workout.routine))),
+
       exercises,
       differs,
       transitions,
-      counted: compareTotal(results, ({ ms }) => ms && wholeSeconds(ms), differs),
+      changes: results.map((result, column, [oldest = result]) =>
+        column > 0 && !differs[column] && isComplete(oldest) && isComplete(result)
+          ? changeOf(result, oldest)
+          : undefined,
+      ),
       hasSwings: swings.length > 0,
       won: minBy(
         swings.filter(swing => swing.seconds < 0),
@@ -152,8 +150,8 @@ export function compareResults(
 
 /** The stations of a race that ask for another amount or load than those of `other`. */
 export function stationsUnlike(routine: Routine, other: Routine): Step[] {
-  const others = spelledOut(stepsOf(other));
-  return spelledOut(stepsOf(routine)).filter(step => {
+  const others = stepsOf(withSplits(other));
+  return stepsOf(withSplits(routine)).filter(step => {
     const counterpart = others[step.index];
     return (
       !counterpart || !((step.skipped && counterpart.skipped) || asksTheSame(step, counterpart))

@@ -1,25 +1,29 @@
 import { derivedFrom, firstOfEach, sum } from '../collections';
 import type { LocalStart, Mode, Person, Scaling, Workout } from '../formats/schemas';
 import { hasPerson, peopleKey } from '../plan/people';
-import { exercisesOf, fixedLengthMs } from '../plan/routine';
+import { runMetersOf } from '../plan/round';
+import { countedBlocks, exercisesOf, hasFixedLength } from '../plan/routine';
 import { signatureOf } from '../plan/signature';
-import { runMetersOf } from '../plan/steps';
+import type { Step } from '../plan/steps';
 import { isComparable, type Extent } from '../record/breakdown';
 import { logOf } from '../record/revision';
 import { doubtsOf } from './doubts';
 import { hasAllTransitions, resultOf, resultsInClass, type Address, type Result } from './result';
+import { reportedIn, type Outcome } from './score';
 
 /** Raise it when a digest's fields or their meaning change; stored ones are then made anew. */
 export const DIGEST_VERSION = 5;
 
 type Figures = Extent &
+  Outcome &
   Pick<Result, 'kind' | 'personId' | 'people' | 'isCorrected' | 'isConfirmed'> & {
-    ms?: number;
     peopleKey: string;
     /** The time spent training. */
     netMs: number;
     runMeters: number;
-    /** By step; 0 where there is no time to set against another. */
+    /** By column, of max exercises. */
+    amounts?: number[];
+    /** By column; 0 where there is no time to set against another. */
     splitsMs: number[];
     /** Where all of them were timed. */
     transitionsMs?: number;
@@ -39,12 +43,19 @@ export type Digest = LocalStart &
     /** Their distinct names. None for a race, whose names depend on the language. */
     exercises: string[];
     signature: string;
-    hasFixedLength: boolean; /** The start before any correction. */
+    hasFixedLength: boolean;
+    /** The start before any correction. */
     recordedAt: string;
     isEntered?: true;
     /** Of a class, each result in it. */
     parts?: Figures[];
   };
+
+function byColumn(entries: readonly { step: Step; value?: number }[]): number[] {
+  const values: number[] = [];
+  for (const { step, value = 0 } of entries) values[step.column] = value;
+  return Array.from(values, value => value ?? 0);
+}
 
 function figuresOf(result: Result): Figures {
   const {
@@ -52,8 +63,10 @@ function figuresOf(result: Result): Figures {
     personId,
     people,
     ms,
+    score,
     reached,
     planned,
+    cause,
     breakdown,
     splits,
     isCorrected,
@@ -65,16 +78,23 @@ function figuresOf(result: Result): Figures {
     personId,
     people,
     ms,
+    score,
     reached,
     planned,
+    cause,
     isCorrected,
     isConfirmed,
     peopleKey: peopleKey(people),
     netMs: breakdown.ms.net,
     runMeters: runMetersOf(done.map(({ step }) => step)),
-    splitsMs: splits.some(isComparable)
-      ? splits.map(split => (isComparable(split) ? split.ms : 0))
-      : [],
+    splitsMs: byColumn(splits.filter(isComparable).map(({ step, ms: value }) => ({ step, value }))),
+    amounts:
+      score &&
+      byColumn(
+        reportedIn(result.workout, splits, people[0]?.id ?? '').filter(
+          report => report.kind === 'max',
+        ),
+      ),
     transitionsMs: hasAllTransitions(result)
       ? sum(splits.map(({ transition }) => transition?.ms ?? 0))
       : undefined,
@@ -102,7 +122,7 @@ export function digestOf(workout: Workout): Digest {
     exercises: [...new Set(exercisesOf(routine).flatMap(item => (item.slot ? [] : item.name)))],
     signature: signatureOf(routine),
     recordedAt: workout.recorded.startedAt,
-    hasFixedLength: fixedLengthMs(routine) !== undefined,
+    hasFixedLength: countedBlocks(routine).every(hasFixedLength),
     runMeters: Math.max(...[whole, ...parts].map(({ runMeters }) => runMeters)),
     parts: parts.length > 0 ? parts : undefined,
   };
@@ -113,9 +133,13 @@ export const addressOf = ({ id, personId }: Digest): Address => ({ workoutId: id
 /** The results in a class, or else the workout's one. */
 export const partsOf = derivedFrom(
   (digest: Digest): Digest[] =>
-    digest.parts?.map(part => ({ ...digest, ms: undefined, parts: undefined, ...part })) ?? [
-      digest,
-    ],
+    digest.parts?.map(part => ({
+      ...digest,
+      ms: undefined,
+      cause: undefined,
+      parts: undefined,
+      ...part,
+    })) ?? [digest],
 );
 
 /** The history with each class replaced by its people's results. */

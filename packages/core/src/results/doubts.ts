@@ -1,8 +1,10 @@
 import { sum } from '../collections';
-import { HOLD_SLACK_MS, runMetersOf, type Step } from '../plan/steps';
+import { runMetersOf, type RoundStep } from '../plan/round';
+import { HOLD_SLACK_MS } from '../plan/steps';
 import { isComparable, type Extent, type Split } from '../record/breakdown';
 import { HOUR_MS } from '../seconds';
 import { isComplete, type Result } from './result';
+import type { Outcome } from './score';
 
 const SHORTEST_MS = 2000;
 const LONGEST_MS = { run: 3 * HOUR_MS, other: HOUR_MS };
@@ -12,7 +14,7 @@ const MOST_TIMES_OFF = 3;
 /** `bestMs` is given where only the comparison with the best raises the doubt. */
 export type Doubt = { split: Split; bestMs?: number; isTransition?: true };
 
-type Times = { splitsMs: readonly number[]; ms?: number };
+type Times = Outcome & { splitsMs: readonly number[] };
 
 /** A time of 0 stands for none. */
 function isOutOfLine(ms = 0, bestMs = 0): boolean {
@@ -21,12 +23,13 @@ function isOutOfLine(ms = 0, bestMs = 0): boolean {
 
 /** Split by split, or by the finish where there are none. */
 export function isUnlikeBest(own: Times & Extent, best: Times): boolean {
-  if (own.splitsMs.length === 0) return isComplete(own) && isOutOfLine(own.ms, best.ms);
+  if (own.splitsMs.length === 0)
+    return isComplete(own) && !own.score && isOutOfLine(own.ms, best.ms);
   return own.splitsMs.some((ms, step) => isOutOfLine(ms, best.splitsMs[step]));
 }
 
 /** What a step can take. No tap sets the length of one that ends by itself. */
-function limitsOf(step: Step): { leastMs: number; mostMs: number } {
+function limitsOf(step: RoundStep): { leastMs: number; mostMs: number } {
   const { kind, covers, durationMs, holdMs } = step;
   if (covers) {
     const limits = covers.filter(({ skipped }) => !skipped).map(limitsOf);
@@ -35,7 +38,7 @@ function limitsOf(step: Step): { leastMs: number; mostMs: number } {
       mostMs: sum(limits.map(({ mostMs }) => mostMs)),
     };
   }
-  if (durationMs !== undefined) return { leastMs: 0, mostMs: Infinity };
+  if (durationMs !== undefined || step.item.maxUnit) return { leastMs: 0, mostMs: Infinity };
   if (holdMs !== undefined)
     return { leastMs: holdMs - HOLD_SLACK_MS, mostMs: holdMs * MOST_TIMES_OFF - 1 };
   return {
@@ -55,13 +58,14 @@ export function doubtsOf({ isConfirmed, lane, breakdown, splits }: Result, best?
   if (isConfirmed || lane === undefined) return [];
   return breakdown.splits.flatMap((shared): Doubt | Doubt[] => {
     const { step, transition } = shared;
+    if (step.block.role) return [];
     const split = splits[step.index] ?? shared;
     // Whoever waits for the others also has the whole phase in their time.
     const implausible = [split, shared].find(isImplausible);
     if (implausible) return { split: implausible };
     if (transition?.kind === 'transition' && transition.ms > LONGEST_MS.other)
       return { split, isTransition: true };
-    const bestMs = step.covers ? best?.ms : best?.splitsMs[step.index];
+    const bestMs = step.kind === 'whole' ? best?.ms : best?.splitsMs[step.column];
     return isComparable(split) && isOutOfLine(split.ms, bestMs) ? { split, bestMs } : [];
   });
 }

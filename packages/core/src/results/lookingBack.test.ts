@@ -133,7 +133,7 @@ describe('the trend of an exercise', () => {
     const open = ({ id }) => workouts.find(workout => workout.id === id);
     const subject = { routine, step: stepsOf(routine)[index], people: people('Me') };
     const { efforts, best } = exerciseTrend(subject, historyOf(workouts), open);
-    return { times: efforts.map(({ ms }) => ms / 1000), best: best.ms / 1000 };
+    return { times: efforts.map(({ value }) => value / 1000), best: best.value / 1000 };
   }
 
   test('has one person, target and load, from any workout; a doubtful time is not its best', () => {

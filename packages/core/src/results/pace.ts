@@ -1,3 +1,4 @@
+import { metersOf } from '../plan/amounts';
 import type { Split } from '../record/breakdown';
 
 /** Seconds per kilometre, for a finished run with a distance. */
@@ -8,9 +9,10 @@ export function paceOf({
   seconds,
 }: Pick<Split, 'step' | 'status' | 'ms' | 'seconds'>): number | undefined {
   const { kind, target } = step;
-  if (status !== 'done' || kind !== 'run' || target?.unit !== 'meters') return undefined;
+  const meters = metersOf(target);
+  if (status !== 'done' || kind !== 'run' || meters === 0) return undefined;
   // From a kilometre up the shown time is exact enough, and a 4:19 kilometre must not read 4:20 /km.
-  return Math.round((target.value >= 1000 ? seconds * 1000 : ms) / target.value);
+  return Math.round((meters >= 1000 ? seconds * 1000 : ms) / meters);
 }
 
 /** How much slower (+) the last run was than the first, in seconds per kilometre and in percent. */

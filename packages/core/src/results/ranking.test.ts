@@ -34,7 +34,7 @@ test.each([
   const workouts = [60, 4000, 50].map((seconds, day) =>
     onDay(day, two, scriptOf(seconds), options),
   );
-  expect(rankingOf(workouts[2], historyOf(workouts)).map(({ change }) => change)).toEqual([
+  expect(rankingOf(workouts[2], historyOf(workouts)).map(({ change }) => change.by)).toEqual([
     -10, -10,
   ]);
 });

@@ -3,31 +3,39 @@ import type { SplitPlan } from '../formats/schemas';
 import { countedMsOf, type LaneProgress } from '../live/lane';
 import { isExercise, spansBackFrom, type ClosedSpan, type Span } from '../live/spans';
 import { isForTime } from '../plan/steps';
-import type { Split } from '../record/breakdown';
+import { isComparable, type Split } from '../record/breakdown';
 import { wholeSeconds } from '../seconds';
 import { hasAllTransitions, type Result } from './result';
+import type { Score } from './score';
 
 /** What a workout is measured against, in shown seconds. `endSeconds` is the time that counts up to a phase's end. */
 export type Reference = {
   kind: 'goal' | 'best';
-  totalSeconds: number; /** Where all of them were timed or planned. */
+  totalSeconds: number;
+  /** Where all of them were timed or planned. */
   transitionSeconds?: number;
-  splits: { seconds: number; transition?: number; endSeconds: number }[];
+  score?: Score;
+  /** By column. */
+  splits: ({ seconds: number; transition?: number; endSeconds: number } | undefined)[];
 };
 
 const referenceToBest = derivedFrom((best: Result): Reference => {
-  let sheetsMs = 0;
-  const splits = best.splits.map(({ part, transition, seconds }) => {
-    const endSeconds = part ? wholeSeconds(part.clockMs + part.ms - sheetsMs) : 0;
-    if (transition?.kind !== 'sheet')
-      return { seconds, endSeconds, transition: transition?.seconds };
-    sheetsMs += transition.ms;
-    return { seconds, endSeconds };
-  });
+  const splits: Reference['splits'] = [];
+  // Where a score decides, being ahead means something only in what is done for time.
+  const leading = best.splits.filter(split =>
+    best.score ? isComparable(split) : !split.step.block.role,
+  );
+  for (const { step, seconds, transition, countedMs = 0 } of leading)
+    splits[step.column] = {
+      seconds,
+      endSeconds: wholeSeconds(countedMs),
+      transition: transition?.counts ? transition.seconds : undefined,
+    };
   const { counted, transition } = best.breakdown.seconds;
   return {
     kind: 'best',
     totalSeconds: counted,
+    score: best.score,
     transitionSeconds: hasAllTransitions(best) ? transition : undefined,
     splits,
   };
@@ -61,18 +69,18 @@ export function gapAtSplit(
   { step, countedMs }: ClosedSpan,
   reference: Reference,
 ): number | undefined {
-  const other = reference.splits[step.index];
+  const other = reference.splits[step.column];
   return other && wholeSeconds(countedMs) - other.endSeconds;
 }
 
 /** When the reference was through with a span. A transition that it lacks lay in its next phase. */
 function dueSecondsOf({ kind, step }: Span, { splits }: Reference): number | undefined {
-  const own = splits[step.index];
+  const own = splits[step.column];
   if (kind === 'phase') return own?.endSeconds;
   if (kind !== 'transition') return undefined;
   return own?.transition
     ? own.endSeconds + own.transition
-    : splits.slice(step.index + 1).find(({ seconds }) => seconds)?.endSeconds;
+    : splits.slice(step.column + 1).find(next => next?.seconds)?.endSeconds;
 }
 
 /**
@@ -118,7 +126,7 @@ export function differencesOf(
   reference: Reference,
 ): { phase?: number; transition?: number } {
   const { step, status, seconds, transition } = split;
-  const other = reference.splits[step.index];
+  const other = reference.splits[step.column];
   if (status !== 'done' || !other) return {};
   const hasTransitions = transitionsAgainst(result, reference) !== undefined;
   return {

@@ -1,5 +1,7 @@
 import { groupBy, sum } from '../collections';
-import { demandKey, type Step } from '../plan/steps';
+import { demandKey } from '../plan/round';
+import { hasRounds } from '../plan/routine';
+import type { Step } from '../plan/steps';
 import { isComparable } from '../record/breakdown';
 import type { Result } from './result';
 
@@ -17,14 +19,14 @@ export function repeatsOf(result: Result): Repeat[] {
   const done = result.splits.filter(isComparable);
   const groups = groupBy(
     done,
-    ({ step }) => demandKey(step) + (step.rounds > 1 ? (step.repeat ?? '') : ''),
+    ({ step }) => demandKey(step) + (hasRounds(step.block) ? (step.repeat ?? '') : ''),
   );
   return [...groups].flatMap(([key, splits]) => {
     const [first, last] = [splits[0], splits.at(-1)];
     if (!first || !last || first === last) return [];
     return {
       key,
-      step: first.step.rounds > 1 ? first.step : { ...first.step, repeat: undefined },
+      step: hasRounds(first.step.block) ? first.step : { ...first.step, repeat: undefined },
       count: splits.length,
       averageSeconds: Math.round(sum(splits.map(({ seconds }) => seconds)) / splits.length),
       fadeSeconds: last.seconds - first.seconds,

@@ -6,27 +6,30 @@ import type {
   Plan,
   Routine,
   SplitPlan,
+  Target,
   Template,
   TimedLane,
   Workout,
 } from '../formats/schemas';
+import { valueIn } from '../live/roundValues';
 import { hasPerson, peopleOf } from '../plan/people';
 import { isRace } from '../plan/race';
-import { isRest } from '../plan/routine';
-import { isShortOfTime, stepsOf } from '../plan/steps';
+import { reportsOf } from '../plan/reports';
+import { isShortOfTime, stepsOf, stepWithId, type Step } from '../plan/steps';
 import { followsTemplate } from '../plan/template';
 import {
   breakDown,
   breakdownOf,
   endedEarly,
-  reachedOf,
+  extentOf,
   type Breakdown,
   type Extent,
   type Split,
 } from '../record/breakdown';
-import { logOf } from '../record/revision';
+import { isCorrected, logOf } from '../record/revision';
 import { pausedMsOf } from '../record/stretches';
 import { wholeSeconds } from '../seconds';
+import { scoreOf, type Outcome, type Score } from './score';
 
 /** Without a person it is the workout as a whole. */
 export type Address = { workoutId: string; personId?: string };
@@ -47,6 +50,8 @@ export type Result = Address &
     lane: number | undefined;
     /** The time that counts. Someone who did not finish has one only if they trained alone. */
     ms: number | undefined;
+    /** It takes the place of the time. A class has none. */
+    score?: Score;
     /** Of their lane, up to their finish. */
     breakdown: Breakdown;
     /** Their own time for each step. None where only the finish was timed. */
@@ -57,20 +62,22 @@ export type Result = Address &
   };
 
 /** Done in full, so that it can be set against others. */
-export function isComplete<Figures extends Extent & { ms?: number }>(
+export function isComplete<Figures extends Extent & Outcome>(
   figures: Figures,
 ): figures is Figures & { ms: number } {
-  return figures.ms !== undefined && !endedEarly(figures);
+  return figures.ms !== undefined && !endedEarly(figures) && !figures.score?.isMissing;
 }
 
 /** From the first lane's start to this one's, pauses included. */
 export const waitMsOf = ({ wait }: TimedLane) => (wait ? wait.ms + pausedMsOf(wait) : 0);
 
-/** That of the last exercise, unless the workout was stopped in it or before. */
+/** That of the last exercise that counts, unless the workout was stopped in it or before. */
 function finishingPhase(routine: Routine, { phases }: TimedLane): Phase | undefined {
   const stepId = stepsOf(routine).find(({ isFinal }) => isFinal)?.id;
   return phases.findLast(phase => phase.stepId === stepId && !phase.cut);
 }
+
+const extentIn = ({ reached, planned, cause }: Extent): Extent => ({ reached, planned, cause });
 
 function laneResult(workout: Workout, lane: TimedLane, index: number): Result {
   const { name, startedAt, utcOffsetMin, lanes } = logOf(workout);
@@ -85,24 +92,23 @@ function laneResult(workout: Workout, lane: TimedLane, index: number): Result {
     people: lane.people,
     lane: index,
     ms: breakdown.ms.counted,
-    reached: breakdown.reached,
-    planned: breakdown.planned,
+    score: scoreOf(workout, breakdown.splits, lane.people[0]?.id ?? ''),
+    ...extentIn(breakdown),
     breakdown,
-    splits: breakdown.splits.filter(({ step }) => !step.covers),
+    splits: breakdown.splits.filter(({ step }) => step.kind !== 'whole'),
     splitPlan: lane.splitPlan ?? workout.splitPlan,
     // The name and the date are a class's, and no correction of one lane.
     isCorrected:
-      lanes.length > 1
-        ? !isSame(lane, workout.recorded.lanes[index])
-        : workout.correction !== undefined,
+      lanes.length > 1 ? !isSame(lane, workout.recorded.lanes[index]) : isCorrected(workout),
     isConfirmed: workout.confirmedLanes?.includes(index) ?? false,
   };
 }
 
 function markedSplit(split: Split, personId: string): Split {
   const { step, part, marks } = split;
-  if (!part || isRest(step)) return split;
   const ms = marks?.[personId];
+  if (!part || split.status === 'skipped' || (ms === undefined && step.durationMs !== undefined))
+    return split;
   if (ms === undefined) return { ...split, status: 'unmarked', ms: 0, seconds: 0 };
   return {
     ...split,
@@ -115,7 +121,10 @@ function markedSplit(split: Split, personId: string): Split {
 function markedResult(shared: Result, lane: TimedLane, person: Person): Result {
   const { routine } = shared.workout;
   const last = finishingPhase(routine, lane);
-  const ms = last?.marks?.[person.id];
+  // What ends by itself needs no mark.
+  const ms =
+    last?.marks?.[person.id] ??
+    (stepWithId(routine, last?.stepId)?.durationMs ? last?.ms : undefined);
   const own =
     last && ms !== undefined
       ? breakDown(routine, [
@@ -136,9 +145,24 @@ function markedResult(shared: Result, lane: TimedLane, person: Person): Result {
     personId: person.id,
     people: [person],
     ms: own?.ms.counted,
-    reached: Math.min(breakdown.reached, reachedOf(splits, shared.planned)),
+    ...extentIn(minBy([breakdown, extentOf(splits)], ({ reached }) => reached) ?? breakdown),
     breakdown,
     splits,
+  };
+}
+
+/** Each has a score of their own. The rounds are the group's, unless anybody was marked. */
+function scoredResult(shared: Result, hasMarks: boolean, person: Person): Result {
+  const splits = hasMarks
+    ? shared.splits.map(split => markedSplit(split, person.id))
+    : shared.splits;
+  return {
+    ...shared,
+    kind: 'marked',
+    personId: person.id,
+    people: [person],
+    splits,
+    score: scoreOf(shared.workout, splits, person.id),
   };
 }
 
@@ -157,19 +181,23 @@ function classOfLanes(first: Result, parts: readonly Result[]): Result {
     people: peopleOf(lanes),
     lane: undefined,
     ms: breakdown.ms.counted,
-    reached: Math.max(...parts.map(({ reached }) => reached)),
+    score: undefined,
+    ...extentIn(minBy(parts, ({ reached }) => -reached) ?? first),
     breakdown,
     splits: [],
     splitPlan: undefined,
-    isCorrected: workout.correction !== undefined,
+    isCorrected: isCorrected(workout),
   };
 }
 
 /** People who finished with Next alone did it together, and have one result. */
 function resultsInLane(shared: Result, lane: TimedLane): Result[] {
   const { people, phases } = lane;
-  const isFinished = finishingPhase(shared.workout.routine, lane) !== undefined;
-  if (people.length > 1 && (!isFinished || phases.some(({ marks }) => marks)))
+  const hasMarks = phases.some(({ marks }) => marks);
+  if (people.length > 1 && shared.score)
+    return people.map(person => scoredResult(shared, hasMarks, person));
+  const isFinished = (shared.score ?? finishingPhase(shared.workout.routine, lane)) !== undefined;
+  if (people.length > 1 && (!isFinished || hasMarks))
     return people.map(person => markedResult(shared, lane, person));
   return [{ ...shared, personId: people[0]?.id, ms: isFinished ? shared.ms : undefined }];
 }
@@ -184,7 +212,8 @@ const allOf = derivedFrom((workout: Workout): { whole: Result; parts: Result[] }
   if (!first) throw new Error('A workout has at least one lane');
   if (parts.length === 1) return { whole: first, parts: [] };
   return {
-    whole: lanes.length > 1 ? classOfLanes(first, parts) : { ...first, kind: 'class' },
+    whole:
+      lanes.length > 1 ? classOfLanes(first, parts) : { ...first, kind: 'class', score: undefined },
     parts,
   };
 });
@@ -198,11 +227,16 @@ export function resultOf(workout: Workout, personId?: string): Result {
 }
 
 /** Why the time that counts is not the total. */
-export function reasonsOf({ ms, breakdown: { seconds } }: Result) {
-  if (ms === undefined) return [];
-  const { manual, sheet, counted, net } = seconds;
-  const amounts = { manual, sheet, skippedRest: counted - (net - sheet) };
-  return (['manual', 'sheet', 'skippedRest'] as const).flatMap(reason =>
+export function reasonsOf({ ms, score, breakdown: { seconds } }: Result) {
+  if (ms === undefined || score) return [];
+  const { manual, sheet, counted, uncounted, net } = seconds;
+  const amounts = {
+    manual,
+    sheet,
+    warmUp: uncounted - sheet,
+    skippedRest: counted - (net - uncounted),
+  };
+  return (['manual', 'sheet', 'warmUp', 'skippedRest'] as const).flatMap(reason =>
     amounts[reason] > 0 ? { reason, seconds: amounts[reason] } : [],
   );
 }
@@ -230,7 +264,13 @@ export const secondsWithGroup = ({ splits }: Result) =>
 
 /** Only then are they a gain or a loss. In a race, one on either side of each station is enough. */
 export const hasAllTransitions = derivedFrom(({ splits, workout }: Result): boolean => {
-  const toDo = splits.filter(({ step }) => !step.skipped);
+  const toDo = splits.filter(
+    ({ step }) =>
+      !step.skipped &&
+      !step.block.role &&
+      step.followUp &&
+      splits[step.index + 1]?.step.kind !== 'rest',
+  );
   const legs = groupBy(toDo, ({ step }) =>
     isRace(workout.routine) ? Math.floor(step.index / 2) : step.index,
   );
@@ -240,3 +280,16 @@ export const hasAllTransitions = derivedFrom(({ splits, workout }: Result): bool
     followed.every(leg => leg.some(({ transition }) => transition?.kind === 'transition'))
   );
 });
+
+/** What was reported for a max exercise. */
+export function amountIn(
+  { workout, score, people: [person] }: Result,
+  step: Step,
+): Target | undefined {
+  const unit = step.item.maxUnit;
+  const report =
+    score && unit && reportsOf(workout.routine, step).find(({ kind }) => kind === 'max');
+  const value =
+    report && person && valueIn(logOf(workout).values, { ...report, participantId: person.id });
+  return unit && value !== undefined ? { value, unit } : undefined;
+}

@@ -2,12 +2,13 @@ import { groupBy, minBy } from '../collections';
 import type { Person, Routine, Workout } from '../formats/schemas';
 import { peopleKey } from '../plan/people';
 import { isRace, scalingKey } from '../plan/race';
-import { demandKey, stepsOf, type Step } from '../plan/steps';
+import { demandKey } from '../plan/round';
+import { stepsOf, type Step } from '../plan/steps';
 import { standingOf } from './bests';
 import { newestFirst, resultsIn, type Digest } from './digest';
 
-/** One time that a person finished an exercise. */
-export type Effort = { digest: Digest; step: Step; ms: number; isDoubtful: boolean };
+/** One time that a person finished an exercise. `value` is its milliseconds, or a max exercise's amount. */
+export type Effort = { digest: Digest; step: Step; value: number; isDoubtful: boolean };
 
 type Subject = { routine: Routine; step: Step; people: readonly Person[] };
 type Open = (digest: Digest) => Workout | undefined;
@@ -23,19 +24,20 @@ export function exerciseTrend(
   open: Open,
 ) {
   const [key, demand] = [peopleKey(people), demandKey(step)];
+  const isMax = step.item.maxUnit !== undefined;
+  const valuesOf = (digest: Digest) => (isMax ? (digest.amounts ?? []) : digest.splitsMs);
   const candidates = resultsIn(history).filter(
     digest =>
       digest.peopleKey === key &&
-      digest.splitsMs.length > 0 &&
+      valuesOf(digest).length > 0 &&
       leagueOf(digest) === leagueOf(routine),
   );
-  // Workouts with one signature have the same steps, so only one of them is opened.
+  // Workouts with one signature have the same steps, so only the one that got furthest is opened.
   const efforts = [...groupBy(candidates, ({ signature }) => signature).values()]
     .flatMap(alike => {
-      const sample = alike.reduce<Workout | undefined>(
-        (found, digest) => found ?? open(digest),
-        undefined,
-      );
+      const sample = [...alike]
+        .sort((a, b) => valuesOf(b).length - valuesOf(a).length)
+        .reduce<Workout | undefined>((found, digest) => found ?? open(digest), undefined);
       const steps = (sample ? stepsOf(sample.routine) : []).filter(
         other => demandKey(other) === demand,
       );
@@ -45,13 +47,13 @@ export function exerciseTrend(
         return steps.map((own): Effort => ({
           digest,
           step: own,
-          ms: digest.splitsMs[own.index] ?? 0,
+          value: valuesOf(digest)[own.column] ?? 0,
           isDoubtful,
         }));
       });
     })
-    .filter(({ ms }) => ms > 0)
+    .filter(({ value }) => value > 0)
     .sort((a, b) => newestFirst(a.digest, b.digest) || b.step.index - a.step.index);
   const sound = efforts.filter(({ isDoubtful }) => !isDoubtful).reverse();
-  return { efforts, best: minBy(sound, ({ ms }) => ms) };
+  return { efforts, best: minBy(sound, ({ value }) => (isMax ? -value : value)) };
 }

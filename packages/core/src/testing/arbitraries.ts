@@ -4,6 +4,7 @@ import { sum } from '../collections';
 import { workoutSchema } from '../formats/schemas';
 import { distributionOf } from '../results/distribution';
 import { resultOf } from '../results/result';
+import { blockRoutines } from './blocks';
 import { people, play, raceOf, routineOf } from './workouts';
 
 const names = fc.array(fc.constantFrom('A', 'B', 'C'), { minLength: 1, maxLength: 6 });
@@ -14,7 +15,7 @@ const timed = fc.record({
   restSec: fc.constantFrom(0, 7, 30),
 });
 
-export const routines = fc.oneof(
+export const listRoutines = fc.oneof(
   fc
     .tuple(fc.constantFrom('station', 'circuit'), names, rounds)
     .map(([mode, list, count]) => routineOf(mode, list, { rounds: count })),
@@ -27,6 +28,8 @@ export const routines = fc.oneof(
     .map(([list, count, timing]) => routineOf('interval', list, { rounds: count, ...timing })),
   fc.constantFrom([0, 50], [50, 0], [100, 100]).map(scaling => raceOf(...scaling)),
 );
+
+export const routines = fc.oneof(listRoutines, blockRoutines);
 
 const waits = fc
   .oneof(fc.constantFrom(0, 499, 500, 10_000, 10_001), fc.nat(25_000))
@@ -42,12 +45,15 @@ export const commands = fc.constantFrom(
     'undo',
     'undo',
     'redo',
+    'skip',
     'pause',
     'resume',
     'resume',
   ],
   { mark: 'Ann' },
   { mark: 'Ben' },
+  { skipFor: 'Ann' },
+  { unmark: 'Ben' },
 );
 
 export const scripts = fc.array(fc.tuple(waits, commands), { maxLength: 50, size: 'max' });

@@ -19,6 +19,7 @@ export const PLAIN_CSV = {
   number: String,
   heading: column => column,
   term: term => term,
+  score: ({ rounds, amount }) => `${rounds ?? ''}r${amount}`,
 
   person: ({ name }) => name,
   phase: ({ kind, item }) => ({ rest: 'Rest', whole: 'Whole' })[kind] ?? item.name,

@@ -19,22 +19,43 @@ export function idSource(prefix = 'id') {
 
 export const people = (...names) => names.map(name => ({ id: name, name }));
 
+export const kg = value => ({ value, unit: 'kg' });
+
 /** An exercise is a name, or an object with what should differ from a plain station. */
 export function routineOf(mode, exercises, { rounds = 1, isEmom, ...changes } = {}) {
   const items = exercises.flatMap((exercise, index) => {
-    const { workSec, restSec, ...own } =
+    const { workSec, restSec, loadKg, ...own } =
       typeof exercise === 'string' ? { name: exercise } : exercise;
-    const item = { id: `e${index}`, kind: 'station', durationSec: workSec, ...own };
+    const item = {
+      id: `e${index}`,
+      kind: 'station',
+      durationSec: workSec,
+      load: loadKg && kg(loadKg),
+      ...own,
+    };
     return restSec ? [item, restAfter(item, restSec)] : [item];
   });
-  const block = { items, rounds, isOnTheClock: isEmom, asksForValues: FORMS[mode].asksForValues };
-  return { name: 'Test', mode, stationPct: 100, runPct: 100, blocks: [block], ...changes };
+  const block = {
+    items,
+    rounds,
+    clocks: isEmom && 'exercise',
+    asksForValues: FORMS[mode].asksForValues,
+  };
+  return {
+    name: 'Test',
+    mode,
+    stationPct: 100,
+    runPct: 100,
+    blocks: [block],
+    hasPreStart: FORMS[mode].isTimed,
+    ...changes,
+  };
 }
 
 export const raceOf = (stationPct = 100, runPct = 100) =>
   routineOf('race', raceExercises(idSource('e')), { stationPct, runPct });
 
-function commandOf(entry) {
+export function commandOf(entry) {
   if (typeof entry === 'string') return { type: entry };
   if (entry.type) return entry;
   const [[type, participantId]] = Object.entries(entry);

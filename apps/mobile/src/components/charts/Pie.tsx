@@ -3,7 +3,7 @@ import { formatSeconds } from '@tracker/core/seconds';
 import { palette, seriesColours, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
-import { dotted } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
 import { Swatch } from './Swatch';
 
 const RADIUS = 84;

@@ -3,7 +3,8 @@ import { formatSeconds } from '@tracker/core/seconds';
 import { palette, Text, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { DASH, dotted } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { DASH } from '@/i18n/words';
 import { AXIS_PROPS, NO_LABEL, TIME_AXIS_WIDTH, timeAxis, useChartWidth } from './layout';
 import { Swatch } from './Swatch';
 

@@ -3,7 +3,8 @@ import { formatSeconds } from '@tracker/core/seconds';
 import { FieldError, Input, Text, type FieldProps } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { DASH, dotted } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { DASH } from '@/i18n/words';
 
 /** Shows how `428` was read. */
 export function tidyTime(text: string): string {

@@ -66,7 +66,8 @@ export function FigureRow({ kind = 'time', store, field, textOf, ...props }: Fig
 
 type SaveBarProps = {
   store: ResultForm;
-  onSave: () => void; /** Whose total it shows. */
+  onSave: () => void;
+  /** Whose total it shows. */
   personId?: string;
   /** One that belongs to no field. */
   otherProblem?: Problem;

@@ -9,9 +9,11 @@ const cellOf = (className: string) =>
     return <View {...{ className, children, onLayout, onFocusCapture }} />;
   };
 
+export const CARD_HEIGHT = 230;
+
 const KINDS = {
   rows: { height: 68, header: { marginBottom: 6 }, Cell: cellOf('gap-2 pb-1.5') },
-  cards: { height: 230, header: { marginBottom: 12 }, Cell: cellOf('pb-3') },
+  cards: { height: CARD_HEIGHT, header: { marginBottom: 12 }, Cell: cellOf('pb-3') },
 };
 
 type ListBodyProps<Item> = FlatListProps<Item> & {

@@ -1,12 +1,21 @@
-import { formatDifference } from '@tracker/core/seconds';
+import { isGain, type Change } from '@tracker/core/results/score';
 import { Text, type TextProps } from '@tracker/ui';
+import { useWords } from '@/i18n/words';
 
-/** Seconds against another time. A gain has a colour of its own. */
-export function Difference({ seconds, ...props }: TextProps & { seconds: number | undefined }) {
-  if (seconds === undefined) return null;
+/** Against another result. A gain has a colour of its own. */
+export function ChangeText({ change, ...props }: TextProps & { change: Change | undefined }) {
+  const words = useWords();
   return (
-    <Text variant="label" tone={seconds < 0 ? 'gain' : 'ink-faint'} tabular {...props}>
-      {formatDifference(seconds)}
-    </Text>
+    change && (
+      <Text variant="label" tone={isGain(change) ? 'gain' : 'ink-faint'} tabular {...props}>
+        {words.change(change)}
+      </Text>
+    )
+  );
+}
+
+export function Difference({ seconds, ...props }: TextProps & { seconds: number | undefined }) {
+  return (
+    seconds !== undefined && <ChangeText change={{ by: seconds, unit: 'seconds' }} {...props} />
   );
 }

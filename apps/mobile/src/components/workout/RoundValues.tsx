@@ -3,7 +3,8 @@ import { percentOfTarget, rowKey } from '@tracker/core/live/roundValues';
 import { exercisesOf } from '@tracker/core/plan/routine';
 import { Text } from '@tracker/ui';
 import { View } from 'react-native';
-import { DASH, dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { DASH, useWords } from '@/i18n/words';
 
 type RoundValuesProps = {
   routine: Routine;

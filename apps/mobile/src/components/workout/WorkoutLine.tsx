@@ -6,11 +6,12 @@ import { Icon, IconTile, Text } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDigests } from '@/hooks/useDigests';
-import { dotted, timeOrDash, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { useWords } from '@/i18n/words';
 
 /** The cells of a workout's row in any list. `leading` takes the place of the mode's icon. */
 export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: ReactNode }) {
-  const { t, weekday, people, earlyEnd } = useWords();
+  const { t, weekday, people, earlyEnd, outcome } = useWords();
   const digests = useDigests();
   const { isDoubtful } = standingOf(digest, digests);
   const isMarked = isBest(digest, digests);
@@ -39,7 +40,7 @@ export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: Rea
       </View>
       <View className="items-end">
         <Text variant="dialog" tabular testID="row-time">
-          {timeOrDash(digest.ms)}
+          {outcome(digest)}
         </Text>
         {isMarked && <BestMark />}
       </View>

@@ -10,6 +10,7 @@ import {
 } from '@tracker/core/results/compare';
 import { digestAt } from '@tracker/core/results/digest';
 import type { Result } from '@tracker/core/results/result';
+import { isGain } from '@tracker/core/results/score';
 import { formatDifference } from '@tracker/core/seconds';
 import { Card, Choice, EmptyBox, HeroCard, Text } from '@tracker/ui';
 import { useState } from 'react';
@@ -18,7 +19,8 @@ import { TimeBars } from '@/components/charts/TimeBars';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { HeartPanel } from '@/components/workout/HeartPanel';
 import { useDigests } from '@/hooks/useDigests';
-import { dotted, timeOrDash, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { DASH, useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { openResult } from '@/stores/history';
 import { columnLabels, inOneLine } from './columnLabels';
@@ -28,7 +30,7 @@ import { RepeatTable, SplitTable } from './SplitTable';
 type Props = { comparison: Comparison; labels: readonly string[] };
 
 function Entrants({ comparison: { results, differs }, labels }: Props) {
-  const { t, moment, stepName, stepDemand, people, earlyEnd } = useWords();
+  const { t, moment, stepName, stepDemand, people, earlyEnd, outcome } = useWords();
   const digests = useDigests();
   const [oldest] = results;
   const namesPeople = results.some(result => !isOwnerAlone(result.people));
@@ -73,7 +75,7 @@ function Entrants({ comparison: { results, differs }, labels }: Props) {
               )}
             </View>
             <Text variant="heading" tabular testID="compared-result">
-              {timeOrDash(result.ms)}
+              {outcome(result)}
             </Text>
           </View>
         );
@@ -83,11 +85,13 @@ function Entrants({ comparison: { results, differs }, labels }: Props) {
 }
 
 function Swings({ comparison, labels, newest }: Props & { newest: Result }) {
-  const { t, stepLabel, scaling } = useWords();
+  const words = useWords();
+  const { t, stepLabel, scaling } = words;
+  const change = comparison.changes.at(-1);
   const { routine } = newest.workout;
   const describe = (swing: Swing | undefined) =>
     swing
-      ? `${swing.step ? stepLabel(swing.step, comparison.rounds) : t('workout.transitions')} ${formatDifference(swing.seconds)}`
+      ? `${swing.step ? stepLabel(swing.step) : t('workout.transitions')} ${formatDifference(swing.seconds)}`
       : t('analysis.nowhere');
   return (
     <HeroCard>
@@ -97,7 +101,21 @@ function Swings({ comparison, labels, newest }: Props & { newest: Result }) {
           isRace(routine) && scaling(routine),
         )}
       </Text>
-      {!comparison.hasSwings && (
+      {newest.score && (
+        <View>
+          <Text variant="overline" tone="chalk-soft">
+            {t('workout.score')}
+          </Text>
+          <Text
+            variant="dialog"
+            tone={change && isGain(change) ? 'gain-bright' : 'chalk'}
+            testID="score-change"
+          >
+            {change ? words.change(change) : DASH}
+          </Text>
+        </View>
+      )}
+      {!comparison.hasSwings && !newest.score && (
         <Text tone="chalk" testID="nothing-comparable">
           {t('analysis.nothingComparable')}
         </Text>

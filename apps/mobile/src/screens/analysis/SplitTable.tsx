@@ -1,29 +1,39 @@
+import { isAsBefore } from '@tracker/core/plan/steps';
 import type { Split } from '@tracker/core/record/breakdown';
-import type { ComparedExercise, ComparedTotal, Comparison } from '@tracker/core/results/compare';
+import type { ComparedExercise, Comparison } from '@tracker/core/results/compare';
 import { compareRepeats } from '@tracker/core/results/repeats';
+import { amountIn, type Result } from '@tracker/core/results/result';
+import type { Change } from '@tracker/core/results/score';
 import { formatSeconds } from '@tracker/core/seconds';
 import { Card, Icon, Text, Touchable } from '@tracker/ui';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import { TimeBars } from '@/components/charts/TimeBars';
-import { Difference } from '@/components/workout/Difference';
+import { ChangeText, Difference } from '@/components/workout/Difference';
 import { useGrowingList } from '@/hooks/useGrowingList';
-import { DASH, dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { DASH, useWords } from '@/i18n/words';
 import { inOneLine } from './columnLabels';
 
 const ROWS_PER_HEADER = 8;
 
 /** The time of a phase that was cut short is no result, and stands in brackets. */
 function figureOf(split: Split | undefined): string {
-  if (!split?.part || split.status === 'unmarked') return DASH;
+  if (!split?.part || split.status === 'unmarked' || split.status === 'skipped') return DASH;
   const time = formatSeconds(split.seconds);
   return split.status === 'cut' ? `(${time})` : time;
 }
 
-type CellProps = { figure: string; difference?: number; demand?: string; testID?: string };
+type CellProps = {
+  figure: string;
+  difference?: number;
+  change?: Change;
+  demand?: string;
+  testID?: string;
+};
 
 /** One text of several lines, since five races make a hundred of these. */
-function Cell({ figure, difference, demand, testID = 'split-cell' }: CellProps) {
+function Cell({ figure, difference, change, demand, testID = 'split-cell' }: CellProps) {
   return (
     <Text
       variant={figure.length > 5 ? 'small' : 'caption'}
@@ -32,8 +42,12 @@ function Cell({ figure, difference, demand, testID = 'split-cell' }: CellProps) 
       className="flex-1 leading-[17px]"
       testID={testID}
     >
-      {difference === undefined ? figure : `${figure}\n`}
-      <Difference variant="small" seconds={difference} />
+      {(change ?? difference) === undefined ? figure : `${figure}\n`}
+      {change ? (
+        <ChangeText variant="small" change={change} />
+      ) : (
+        <Difference variant="small" seconds={difference} />
+      )}
       {demand !== undefined && <Text variant="small" tone="ink-soft">{`\n${demand}`}</Text>}
     </Text>
   );
@@ -56,14 +70,17 @@ function Heads({ labels }: Labels) {
 
 function ExerciseLine({
   exercise,
-  rounds,
+  results,
   labels,
-}: Labels & { exercise: ComparedExercise; rounds: number }) {
-  const { t, stepLabel, stepDemand } = useWords();
+}: Labels & { exercise: ComparedExercise; results: readonly Result[] }) {
+  const { t, stepLabel, stepDemand, target } = useWords();
   const [isOpen, setIsOpen] = useState(false);
   const { step, splits, differences, varies } = exercise;
   const isSkipped = splits.every(split => split?.status === 'skipped');
-  const hasResult = splits.some(split => split?.status === 'done');
+  const hasResult = !step.item.maxUnit && splits.some(split => split?.status === 'done');
+  const amounts = results.map(
+    (result, column) => splits[column] && amountIn(result, splits[column].step),
+  );
   return (
     <View className="border-t border-line">
       <Touchable
@@ -77,8 +94,8 @@ function ExerciseLine({
         <View className="flex-row items-center gap-2">
           <Text variant="label" className="flex-1">
             {dotted(
-              stepLabel(step, rounds),
-              isSkipped ? t('workout.skipped') : !varies && stepDemand(step),
+              stepLabel(step),
+              isSkipped ? t('workout.skipped') : !varies && !isAsBefore(step) && stepDemand(step),
             )}
           </Text>
           {hasResult && <Icon name={isOpen ? 'collapse' : 'expand'} colour="ink-faint" size={16} />}
@@ -88,7 +105,7 @@ function ExerciseLine({
             {splits.map((split, column) => (
               <Cell
                 key={column}
-                figure={figureOf(split)}
+                figure={amounts[column] ? target(amounts[column]) : figureOf(split)}
                 difference={differences[column]}
                 demand={varies && split ? stepDemand(split.step) : undefined}
               />
@@ -111,17 +128,13 @@ function ExerciseLine({
   );
 }
 
-function TotalLine({ label, total }: { label: string; total: ComparedTotal }) {
+function TotalLine({ label, cells }: { label: string; cells: readonly CellProps[] }) {
   return (
     <View className="gap-0.5 border-t border-line py-2" testID="compared-total">
       <Text variant="label">{label}</Text>
       <View className="flex-row">
-        {total.map(({ seconds, difference }, column) => (
-          <Cell
-            key={column}
-            figure={seconds === undefined ? DASH : formatSeconds(seconds)}
-            difference={difference}
-          />
+        {cells.map((cell, column) => (
+          <Cell key={column} {...cell} />
         ))}
       </View>
     </View>
@@ -155,8 +168,8 @@ export function RepeatTable({ comparison: { results }, labels }: TableProps) {
 }
 
 export function SplitTable({ comparison, labels }: TableProps) {
-  const { rounds, exercises, transitions, counted } = comparison;
-  const { t } = useWords();
+  const { results, exercises, transitions, changes } = comparison;
+  const { t, outcome } = useWords();
   const { shown, more } = useGrowingList(exercises);
 
   return (
@@ -168,12 +181,26 @@ export function SplitTable({ comparison, labels }: TableProps) {
         {shown.map((exercise, row) => (
           <Fragment key={exercise.key}>
             {row % ROWS_PER_HEADER === 0 && <Heads labels={labels} />}
-            <ExerciseLine exercise={exercise} rounds={rounds} labels={labels} />
+            <ExerciseLine exercise={exercise} results={results} labels={labels} />
           </Fragment>
         ))}
         {more}
-        {transitions && <TotalLine label={t('workout.transitions')} total={transitions} />}
-        <TotalLine label={t('workout.result')} total={counted} />
+        {transitions && (
+          <TotalLine
+            label={t('workout.transitions')}
+            cells={transitions.map(({ seconds, difference }) => ({
+              figure: seconds === undefined ? DASH : formatSeconds(seconds),
+              difference,
+            }))}
+          />
+        )}
+        <TotalLine
+          label={t('workout.result')}
+          cells={results.map((result, column) => ({
+            figure: outcome(result),
+            change: changes[column],
+          }))}
+        />
       </View>
     </Card>
   );

@@ -1,40 +1,49 @@
 import { readDraft } from '@tracker/core/draft/draft';
 import { FORMS } from '@tracker/core/draft/forms';
+import { rowsShown } from '@tracker/core/draft/rows';
+import type { Mode } from '@tracker/core/formats/schemas';
 import { isRace } from '@tracker/core/plan/race';
-import { Button, Card, Field, FieldError, Note, type FieldProps } from '@tracker/ui';
+import { sizeOf } from '@tracker/core/plan/routine';
+import { Button, Card, FieldError, Note, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { PushedScreen } from '@/components/layout/Screen';
 import { LineUpEditor } from '@/components/people/LineUpEditor';
 import { ModeChoice } from '@/components/workout/ModeChoice';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
+import { DraftInput } from './DraftInput';
 import { problemsOf, useFieldError, type DraftStore } from './draftStore';
 import { ExerciseList } from './ExerciseList';
-import { IntervalTiming } from './IntervalTiming';
+import { IntervalSets, IntervalTiming } from './IntervalTiming';
 import { RaceSetup } from './race/RaceSetup';
+import { addFirstHeader } from './rowActions';
 import { useBuilder } from './useBuilder';
 
-function DraftInput({
-  store,
-  field,
-  ...props
-}: Partial<FieldProps> & { store: DraftStore; field: 'name' | 'rounds' }) {
-  const { t } = useWords();
-  const value = useStore(store, ({ draft }) => draft[field]);
-  const error = useFieldError(store, field);
-  const label = t(`builder.${field}`);
+function PlanSize({ store }: { store: DraftStore }) {
+  const { t, kilometres } = useWords();
+  const { exercises, runMeters } = useStore(
+    store,
+    useShallow(({ draft }) => sizeOf(readDraft(draft).preview)),
+  );
+  const more = useStore(store, ({ draft }) =>
+    readDraft(draft).preview.blocks.some(({ isOpen }) => isOpen),
+  )
+    ? '+'
+    : '';
+  const figure = { variant: 'caption', tabular: true } as const;
   return (
-    <Field
-      ref={store.inputs.register(field)}
-      label={label}
-      caption={label}
-      value={value}
-      error={error}
-      selectTextOnFocus
-      onChangeText={typed => store.edit({ [field]: typed })}
-      {...props}
-    />
+    <Text variant="caption" tone="ink-soft" className="-mb-1 text-center">
+      {`${t('builder.phases')} `}
+      <Text {...figure} testID="plan-phases">
+        {exercises}
+      </Text>
+      {`${more} · ${t('builder.running')} `}
+      <Text {...figure} testID="plan-run">
+        {kilometres(runMeters)}
+      </Text>
+    </Text>
   );
 }
 
@@ -51,7 +60,13 @@ function FormProblem({ store }: { store: DraftStore }) {
 }
 
 /** The message for the rounds stands below both fields, since its own is too narrow. */
-function NameAndRounds({ store, hasRounds }: { store: DraftStore; hasRounds: boolean }) {
+function NameAndRounds({ store, mode }: { store: DraftStore; mode: Mode }) {
+  const { t } = useWords();
+  const { mostRounds, hasBlocks } = FORMS[mode];
+  const hasRounds = useStore(
+    store,
+    ({ draft }) => mostRounds > 1 && rowsShown(draft)[0]?.kind !== 'block',
+  );
   const roundsError = useFieldError(store, 'rounds');
   return (
     <>
@@ -70,6 +85,17 @@ function NameAndRounds({ store, hasRounds }: { store: DraftStore; hasRounds: boo
         )}
       </View>
       <FieldError>{roundsError}</FieldError>
+      {hasRounds && hasBlocks && (
+        <Button
+          size="tight"
+          look="plain"
+          icon="interval"
+          className="-my-2 self-start"
+          label={t('builder.blockOptions')}
+          testID="block-options"
+          onPress={() => addFirstHeader(store)}
+        />
+      )}
     </>
   );
 }
@@ -78,11 +104,12 @@ export function BuilderScreen(props: ScreenProps<'Builder'>) {
   const { t } = useWords();
   const { store, people, isTemplate, start, save } = useBuilder(props);
   const mode = useStore(store, ({ draft }) => draft.mode);
-  const { isTimed, mostRounds } = FORMS[mode];
+  const { isTimed } = FORMS[mode];
 
   const footer = (
     <>
       <FormProblem store={store} />
+      <PlanSize store={store} />
       <View className="flex-row gap-2">
         <Button
           look="light"
@@ -104,14 +131,20 @@ export function BuilderScreen(props: ScreenProps<'Builder'>) {
   const lead = isTemplate ? (
     <Note icon="lock">{t('templates.willLock')}</Note>
   ) : (
-    <ModeChoice value={mode} onChange={store.switchMode} testID="builder-mode" />
+    <View className="gap-1">
+      <ModeChoice value={mode} onChange={store.switchMode} testID="builder-mode" />
+      <Text variant="caption" tone="ink-soft" className="text-center">
+        {t(`home.${mode}`)}
+      </Text>
+    </View>
   );
   const details = (
     <>
       <Card>
-        <NameAndRounds store={store} hasRounds={mostRounds > 1} />
+        <NameAndRounds store={store} mode={mode} />
         {isTimed && <IntervalTiming store={store} />}
       </Card>
+      {isTimed && <IntervalSets store={store} />}
       <LineUpEditor state={people} />
     </>
   );

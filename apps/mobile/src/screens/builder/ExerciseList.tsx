@@ -1,6 +1,9 @@
-import { moveRow } from '@tracker/core/draft/edits';
+import { isFull, lacksRunBefore, withRunBeforeEach } from '@tracker/core/draft/edits';
+import { FORMS } from '@tracker/core/draft/forms';
+import { rowsShown } from '@tracker/core/draft/rows';
 import type { Item } from '@tracker/core/formats/schemas';
 import { LIMITS } from '@tracker/core/limits';
+import { RUN_TARGET } from '@tracker/core/plan/race';
 import { Button, Note, Overline } from '@tracker/ui';
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type FlatList } from 'react-native';
@@ -9,20 +12,87 @@ import ReorderableList from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { PAGE_CLASS, renderFormScroller } from '@/components/layout/Screen';
+import { newId } from '@/device/ids';
 import { useScreenful } from '@/hooks/useScreenful';
 import { useWords } from '@/i18n/words';
 import type { DraftStore } from './draftStore';
-import { ExerciseRow } from './ExerciseRow';
-import { addRow, applySuggestion } from './rowActions';
+import { addBlock, addRest, addRow, applySuggestion, moveShownRow } from './rowActions';
+import { useRow } from './RowInput';
+import { BlockRow } from './rows/BlockRow';
+import { ExerciseRow } from './rows/ExerciseRow';
+import { RestRow } from './rows/RestRow';
+import type { RowProps } from './rows/RowFrame';
 import { Suggestions } from './Suggestions';
 
-const ROW_HEIGHT = 128;
+const ROW_HEIGHT = 50;
+
+function Row(row: RowProps) {
+  const kind = useRow(row, own => own.kind);
+  return kind === 'block' ? (
+    <BlockRow {...row} />
+  ) : kind === 'rest' ? (
+    <RestRow {...row} />
+  ) : (
+    <ExerciseRow {...row} />
+  );
+}
+
+type AddersProps = { store: DraftStore; onAdd: (action: (store: DraftStore) => void) => void };
+
+function Adders({ store, onAdd }: AddersProps) {
+  const { t } = useWords();
+  const hasBlocks = useStore(store, ({ draft }) => FORMS[draft.mode].hasBlocks);
+  const lacksRuns = useStore(store, ({ draft }) => draft.rows.filter(lacksRunBefore).length > 1);
+  if (useStore(store, ({ draft }) => isFull(draft.rows)))
+    return <Note icon="alert">{t('builder.full', { max: LIMITS.exercises })}</Note>;
+  const run: Item = { id: '', name: t('exercises.run'), kind: 'run', target: RUN_TARGET };
+  const small = { size: 'small', look: 'light', icon: 'add', className: 'grow' } as const;
+  return (
+    <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+      <Button
+        look="dark"
+        icon="add"
+        repeats
+        className="w-full"
+        label={t('builder.add')}
+        testID="add-exercise"
+        onPress={() => onAdd(addRow)}
+      />
+      {hasBlocks && (
+        <Button
+          {...small}
+          label={t('workout.rest')}
+          testID="add-rest"
+          onPress={() => onAdd(addRest)}
+        />
+      )}
+      {hasBlocks && (
+        <Button
+          {...small}
+          label={t('workout.block')}
+          testID="add-block"
+          onPress={() => onAdd(addBlock)}
+        />
+      )}
+      {hasBlocks && lacksRuns && (
+        <Button
+          {...small}
+          icon="run"
+          className="w-full"
+          label={t('builder.runBeforeEach')}
+          testID="add-runs"
+          onPress={() => store.editRows(rows => withRunBeforeEach(rows, run, newId))}
+        />
+      )}
+    </View>
+  );
+}
 
 export function ExerciseList({ store, header }: { store: DraftStore; header: ReactElement }) {
   const { t } = useWords();
   const ids = useStore(
     store,
-    useShallow(({ draft }) => draft.rows.map(row => row.id)),
+    useShallow(({ draft }) => rowsShown(draft).map(row => row.id)),
   );
   const list = useRef<FlatList<string>>(null);
   // Vertical only, so that the system's swipe back still works over the list.
@@ -30,13 +100,13 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
   const followsEnd = useRef(false);
   // The last rows of a long template mount as they come near. They then stay, so that any field can take the focus.
   const screenful = useScreenful(ROW_HEIGHT);
-  const [unseen, setUnseen] = useState(Math.max(0, ids.length - 2 * screenful));
+  const [unseen, setUnseen] = useState(Math.max(0, ids.length - screenful));
   if (useStore(store, state => state.showsProblems) && unseen > 0) setUnseen(0);
 
-  function add() {
+  function add(action: (store: DraftStore) => void) {
     followsEnd.current = true;
     setUnseen(0);
-    addRow(store);
+    action(store);
   }
 
   function suggest(exercise: Item, completesTyping: boolean) {
@@ -58,8 +128,8 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
         onEndReached={() => setUnseen(Math.max(0, unseen - screenful))}
         onEndReachedThreshold={1}
         keyExtractor={id => id}
-        renderItem={({ item, index }) => <ExerciseRow store={store} rowId={item} index={index} />}
-        onReorder={({ from, to }) => store.editRows(rows => moveRow(rows, from, to))}
+        renderItem={({ item, index }) => <Row store={store} rowId={item} index={index} />}
+        onReorder={({ from, to }) => moveShownRow(store, from, to)}
         initialNumToRender={LIMITS.exercises}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={(_, height) => {
@@ -74,18 +144,7 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
         }
         ListFooterComponent={
           <View className={`${PAGE_CLASS} px-5 pb-3`}>
-            {ids.length >= LIMITS.exercises ? (
-              <Note icon="alert">{t('builder.full', { max: LIMITS.exercises })}</Note>
-            ) : (
-              <Button
-                look="dark"
-                icon="add"
-                repeats
-                label={t('builder.add')}
-                testID="add-exercise"
-                onPress={add}
-              />
-            )}
+            <Adders store={store} onAdd={add} />
           </View>
         }
       />

@@ -1,7 +1,8 @@
 import { derivedFrom } from '@tracker/core/collections';
-import { draftFrom, readDraft } from '@tracker/core/draft/draft';
+import { readDraft } from '@tracker/core/draft/draft';
 import { newDraft, withMode } from '@tracker/core/draft/edits';
 import { FORMS } from '@tracker/core/draft/forms';
+import { draftFrom } from '@tracker/core/draft/fromRoutine';
 import { goalDraftFrom, readGoal } from '@tracker/core/draft/goalDraft';
 import {
   presetRounds,
@@ -9,6 +10,7 @@ import {
   withTimingPreset,
   type TimingPreset,
 } from '@tracker/core/draft/presets';
+import { isFieldOfRow } from '@tracker/core/draft/rows';
 import type { Draft, DraftRow, GoalDraft, SavedBuilder } from '@tracker/core/formats/draftSchemas';
 import type { Mode, Template } from '@tracker/core/formats/schemas';
 import type { Problems } from '@tracker/core/input/form';
@@ -25,6 +27,8 @@ export type DraftState = Pick<SavedBuilder, 'draft' | 'setAside' | 'goal'> & {
   rememberedGoal: GoalDraft;
   /** The row whose name is being typed. */
   typingId?: string;
+  /** The others are folded, unless they are blank or show a problem. */
+  openId?: string;
   isEdited: boolean;
   showsProblems: boolean;
 };
@@ -93,6 +97,7 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
     inputs,
     rows,
     edit,
+    open: (openId: string) => store.setState({ openId }),
     editRows: (change: (current: DraftRow[]) => DraftRow[], typingId?: string) =>
       edit({ rows: change(rows()) }, typingId),
     editGoal: (change: (goal: GoalDraft) => GoalDraft) =>
@@ -115,7 +120,11 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
     read() {
       const { problems } = allProblemsOf(store.getState());
       store.setState({ showsProblems: problems !== undefined });
-      if (problems) inputs.focus(Object.keys(problems)[0]);
+      const [field] = Object.keys(problems ?? {});
+      if (field) {
+        store.setState({ openId: rows().find(row => isFieldOfRow(row, field))?.id });
+        inputs.focus(field);
+      }
       return problems ? undefined : readDraft(store.getState().draft).value;
     },
   };

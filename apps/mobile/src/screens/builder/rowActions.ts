@@ -1,11 +1,22 @@
 import { asLastGiven } from '@tracker/core/draft/catalogue';
-import { fieldOf, readDraft, type RowField } from '@tracker/core/draft/draft';
-import { blankRow, changeRow, isFull, takeSuggestion, withName } from '@tracker/core/draft/edits';
+import { readDraft } from '@tracker/core/draft/draft';
+import {
+  blankRow,
+  changeRow,
+  isFull,
+  moveRow,
+  takeSuggestion,
+  withFirstHeader,
+  withName,
+  withNewBlock,
+} from '@tracker/core/draft/edits';
 import { FORMS } from '@tracker/core/draft/forms';
+import { headerFrom, rowFrom } from '@tracker/core/draft/fromRoutine';
+import { fieldOf, isExerciseRow, rowsShown, type RowField } from '@tracker/core/draft/rows';
 import type { DraftRow } from '@tracker/core/formats/draftSchemas';
 import type { Item } from '@tracker/core/formats/schemas';
 import { isBlank } from '@tracker/core/input/text';
-import { exercisesOf } from '@tracker/core/plan/routine';
+import { exercisesOf, isRest, restAfter } from '@tracker/core/plan/routine';
 import { newId } from '@/device/ids';
 import { RUN_WORDS } from '@/i18n/languages';
 import type { DraftStore } from './draftStore';
@@ -24,17 +35,57 @@ export function typeInRow(store: DraftStore, id: string, field: RowField, typed:
   else editRow(store, id, () => ({ [field]: typed }));
 }
 
+function openAt(store: DraftStore, row: DraftRow, field: RowField) {
+  store.open(row.id);
+  store.inputs.focus(fieldOf(row, field));
+}
+
 export function addRow(store: DraftStore) {
   if (isFull(store.rows())) return;
-  const row = blankRow(newId(), store.rows().at(-1));
+  const row = blankRow(newId(), store.rows().findLast(isExerciseRow));
   store.editRows(rows => [...rows, row]);
-  store.inputs.focus(fieldOf(row, 'name'));
+  openAt(store, row, 'name');
+}
+
+export function addRest(store: DraftStore) {
+  const row = {
+    ...(store.rows().findLast(isRest) ?? rowFrom(restAfter({ id: '' }, 60))),
+    id: newId(),
+  };
+  store.editRows(rows => [...rows, row]);
+  openAt(store, row, 'target');
+}
+
+export function addBlock(store: DraftStore) {
+  const header = headerFrom(newId());
+  store.edit(withNewBlock(store.getState().draft, header, newId));
+  openAt(store, header, 'rounds');
+}
+
+/** Makes the plain list a block. */
+export function addFirstHeader(store: DraftStore) {
+  const id = newId();
+  store.edit(withFirstHeader(store.getState().draft, id));
+  store.open(id);
+}
+
+/** By their places among the rows that are shown. */
+export function moveShownRow(store: DraftStore, from: number, to: number) {
+  const shown = rowsShown(store.getState().draft);
+  store.editRows(rows =>
+    moveRow(
+      rows,
+      rows.findIndex(row => row === shown[from]),
+      rows.findIndex(row => row === shown[to]),
+    ),
+  );
 }
 
 /** Enter in a name goes on to the next name, in a new row if need be. */
-export function submitName(store: DraftStore, index: number) {
-  const [row, next] = store.rows().slice(index);
-  if (next) store.inputs.focus(fieldOf(next, 'name'));
+export function submitName(store: DraftStore, id: string) {
+  const rows = store.rows().filter(isExerciseRow);
+  const [row, next] = rows.slice(rows.findIndex(other => other.id === id));
+  if (next) openAt(store, next, 'name');
   else if (row && !isBlank(row.name)) addRow(store);
 }
 
@@ -53,4 +104,6 @@ export function applySuggestion(store: DraftStore, exercise: Item, completesTypi
       newId(),
     ),
   );
+  const filled = store.rows().find(row => !draft.rows.includes(row));
+  if (filled) store.open(filled.id);
 }

@@ -1,7 +1,8 @@
 import { inPages } from '@tracker/core/collections';
 import { lineUpOf } from '@tracker/core/draft/lineUp';
 import { hasPerson } from '@tracker/core/plan/people';
-import { stepsToDo, type Step } from '@tracker/core/plan/steps';
+import type { Step } from '@tracker/core/plan/steps';
+import { hasRow } from '@tracker/core/record/breakdown';
 import { isFieldOf } from '@tracker/core/record/correctionDraft';
 import { withLanePeople } from '@tracker/core/record/people';
 import { correctWorkout, logOf } from '@tracker/core/record/revision';
@@ -38,7 +39,15 @@ function Correction({ result, stepId, kept }: Routes['Correction'] & { result: R
   const { workout, lane } = result;
   const inputs = useInputs();
   const [store] = useState(() => createCorrectionStore(result, kept, inputs));
-  const steps = lane === undefined ? [] : stepsToDo(workout.routine);
+  const steps =
+    lane === undefined
+      ? []
+      : store
+          .timesIn(workout)
+          .splits.filter(
+            split => !split.step.skipped && (hasRow(split) || !split.step.block.isOpen),
+          )
+          .map(({ step }) => step);
   const pages = inPages(steps, ROWS_PER_PAGE / store.people.length);
   const pageWith = (matches: (step: Step) => boolean) =>
     Math.max(

@@ -15,7 +15,7 @@ export function MissedTap({ store, step, next }: MissedTapProps) {
   const place = placeOfMissedTap(store.timesIn(store.workout), step);
   const isOn = useStore(store, ({ draft }) => draft.missedTap?.step === step);
   const isTimed = usePreview(store, workout => partAt(store.timesIn(workout), place) !== undefined);
-  if (store.workout.isEntered || step.isOnTheClock || !(isTimed || isOn)) return null;
+  if (store.workout.isEntered || step.block.clocks || !(isTimed || isOn)) return null;
 
   function toggle() {
     store.edit(draft => withMissedTap(draft, isOn ? undefined : place));

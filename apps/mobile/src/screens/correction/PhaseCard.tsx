@@ -1,16 +1,20 @@
 import type { Workout } from '@tracker/core/formats/schemas';
 import { rowKey } from '@tracker/core/live/roundValues';
+import { reportsOf } from '@tracker/core/plan/reports';
 import { asksForValues, exercisesOf } from '@tracker/core/plan/routine';
 import type { Place, Step } from '@tracker/core/plan/steps';
 import { FIELDS, partAt, pausedMsIn } from '@tracker/core/record/correctionDraft';
 import { logOf } from '@tracker/core/record/revision';
+import { resultOf } from '@tracker/core/results/result';
+import { reportedIn } from '@tracker/core/results/score';
 import { formatMs, formatSeconds } from '@tracker/core/seconds';
 import { Card, Toggle } from '@tracker/ui';
 import { useRef } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { FigureRow } from '@/components/form/ResultFields';
 import { usePreview } from '@/components/form/resultForm';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { useWords } from '@/i18n/words';
 import type { CorrectionStore } from './correctionStore';
 import { MissedTap } from './MissedTap';
 
@@ -76,6 +80,32 @@ function Values({ store, step, name }: StepProps) {
       testID="edit-value"
     />
   ));
+}
+
+function Reports({ store, step, name }: StepProps) {
+  const { person, number, reportLabel, t } = useWords();
+  return reportsOf(store.workout.routine, step).flatMap(report =>
+    store.people.map(({ id }, place) => (
+      <FigureRow
+        key={report.kind + id}
+        kind="number"
+        store={store}
+        field={FIELDS.value(step, id, report.kind)}
+        textOf={workout => {
+          const value = reportedIn(workout, resultOf(workout, id).splits, id).find(
+            own => own.step === step && own.kind === report.kind,
+          )?.value;
+          return value === undefined ? '' : number(value);
+        }}
+        owner={name}
+        title={dotted(
+          store.people.length > 1 && store.people.map(person)[place],
+          report.kind === 'max' ? t('correction.value') : reportLabel(report),
+        )}
+        testID="edit-value"
+      />
+    )),
+  );
 }
 
 function Unfinished({ store, step }: StepProps) {
@@ -167,6 +197,7 @@ export function PhaseCard({ store, step, previous, onFound }: PhaseCardProps) {
           <>
             {isExercise && <Unfinished {...props} />}
             <PauseRow store={store} place={place} name={props.name} />
+            <Reports {...props} />
             {isExercise && store.people.length > 1 && <Splits {...props} />}
           </>
         )}

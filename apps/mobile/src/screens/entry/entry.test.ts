@@ -35,7 +35,7 @@ test('a past race counts like a timed one, on its own date', () => {
     id: 'e',
     isEntered: true,
   });
-  expect(exercisesOf(routine)[3].loadKg).toBe(152);
+  expect(exercisesOf(routine)[3].load.value).toBe(152);
 });
 
 test('today’s is never in the future, and without stations the transitions still count', () => {

@@ -57,6 +57,7 @@ export function ChipGrid({ participants, mostColumns, height = 0, Chip }: ChipGr
 type PersonChipProps = ChipPlace & {
   role: 'checkbox' | 'button';
   isDone: boolean;
+  isResting?: boolean;
   /** Rather than disabled, since a tap just too late may still count. */
   isDimmed: boolean;
   onPress: () => void;
@@ -69,6 +70,7 @@ export function PersonChip({
   minHeight,
   role,
   isDone,
+  isResting,
   isDimmed,
   onPress,
   children,
@@ -81,7 +83,7 @@ export function PersonChip({
       allowsSliding
       allowsSeveral
       onPress={onPress}
-      className={`items-center justify-center rounded-tile border border-charcoal-raised px-0.5 ${isDone ? 'bg-chalk' : isDimmed ? '' : 'bg-charcoal-raised'} ${isDimmed ? '' : PRESS_CLASS}`}
+      className={`items-center justify-center rounded-tile border border-charcoal-raised px-0.5 ${isDone ? 'bg-chalk' : isResting ? 'bg-resting' : isDimmed ? '' : 'bg-charcoal-raised'} ${isDimmed ? '' : PRESS_CLASS}`}
       style={{ minHeight }}
     >
       <Text

@@ -1,18 +1,19 @@
 import { lastTapperOf } from '@tracker/core/live/session';
 import { shortNames } from '@tracker/core/plan/shortNames';
-import { Button, Text } from '@tracker/ui';
+import { Button, Text, type ButtonProps } from '@tracker/ui';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { useWords } from '@/i18n/words';
 import { ChipGrid } from './ChipGrid';
-import { Control, PauseOrResume, Redo } from './Controls';
+import { Control, PauseOrResume, Redo, useControlSize } from './Controls';
 import { RecoveryOffer } from './Hints';
 import { LaneChip } from './LaneChip';
 import { useLiveLayout } from './layout';
 import { BigClock } from './PhaseClock';
+import { armChips, useChipAction, type ChipAction } from './useChipAction';
 import { useLaneClock } from './useLane';
-import { setMovingBack, useMovingBack } from './useMovingBack';
 import { useAllows, usePeople, useShown } from './useShown';
 
 const ABOVE_CHIPS = 176;
@@ -29,17 +30,18 @@ function Standing() {
   const isPaused = useShown(({ progress }) => progress.pause !== undefined);
   const count = usePeople().length;
   const done = useShown(({ progress }) => progress.lanes.filter(lane => !lane.open).length);
-  const isMovingBack = useMovingBack();
+  const action = useChipAction();
+  const isArmed = action !== 'mark';
   return (
     <Text
       variant="overline"
-      tone={isMovingBack ? 'ink' : 'chalk-soft'}
+      tone={isArmed ? 'ink' : 'chalk-soft'}
       testID="live-status"
-      className={`overflow-hidden rounded-tile text-center ${isMovingBack ? 'bg-chalk' : ''}`}
+      className={`overflow-hidden rounded-tile text-center ${isArmed ? 'bg-chalk' : ''}`}
       aria-live="polite"
     >
-      {isMovingBack
-        ? t('people.whoGoesBack')
+      {isArmed
+        ? t(action === 'unmark' ? 'people.whoGoesBack' : 'people.whoSkips')
         : dotted(isPaused && t('live.paused'), t('people.finishedOf', { done, count }))}
     </Text>
   );
@@ -86,33 +88,45 @@ function UndoControl() {
   );
 }
 
-function WrongTap() {
-  const { t } = useWords();
-  const isOn = useMovingBack();
-  const isAllowed = useAllows('unmark');
-  useEffect(() => () => setMovingBack(false), []);
+function ArmingControl({
+  action,
+  icon,
+  ...props
+}: Pick<ButtonProps, 'icon' | 'label' | 'testID'> & { action: ChipAction }) {
+  const isOn = useChipAction() === action;
+  const isAllowed = useAllows(action);
   return (
     <Button
-      size="stacked"
+      size={useControlSize()}
       look={isOn ? 'light' : 'onDark'}
       className="flex-1"
-      icon={isOn ? 'close' : 'left'}
-      label={t('people.wrongTap')}
+      icon={isOn ? 'close' : icon}
       role="switch"
       aria-checked={isOn}
       disabled={!isOn && !isAllowed}
       allowsSliding
-      testID="live-wrong-tap"
-      onPress={() => setMovingBack(!isOn)}
+      onPress={() => armChips(isOn ? 'mark' : action)}
+      {...props}
     />
   );
 }
 
 export function ClassControls() {
+  const { t } = useWords();
+  const hasPhases = useShown(({ open }) => open.step.kind !== 'whole');
+  useEffect(() => () => armChips('mark'), []);
   return (
-    <View className="flex-row gap-1 px-4 pb-3 pt-2 web:touch-none web:contain-content">
+    <View className="flex-row gap-0.5 px-2 pb-3 pt-2 web:touch-none web:contain-content">
       <UndoControl />
-      <WrongTap />
+      <ArmingControl
+        action="unmark"
+        icon="left"
+        label={t('people.wrongTap')}
+        testID="live-wrong-tap"
+      />
+      {hasPhases && (
+        <ArmingControl action="skipFor" icon="skip" label={t('live.skip')} testID="live-skip" />
+      )}
       <PauseOrResume />
     </View>
   );

@@ -1,22 +1,30 @@
 import type { Routine } from '@tracker/core/formats/schemas';
-import type { Command } from '@tracker/core/live/session';
+import { hasStations, type Command } from '@tracker/core/live/session';
 import { isLastSpan } from '@tracker/core/live/spans';
-import { stepAfter } from '@tracker/core/plan/steps';
 import { Button, type ButtonProps } from '@tracker/ui';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
 import { moveOn } from './finish';
+import { useLiveLayout } from './layout';
 import { useAllows, useShown } from './useShown';
 
-type CommandType = Exclude<Command['type'], 'mark' | 'unmark'>;
+type CommandType = Exclude<Command['type'], 'mark' | 'unmark' | 'skipFor'>;
+
+const NARROW_WIDTH = 380;
+
+/** Four must fit beside each other, in any language. */
+export function useControlSize() {
+  const { sideWidth, clockWidth } = useLiveLayout();
+  return (sideWidth ?? clockWidth) < NARROW_WIDTH ? 'narrow' : 'stacked';
+}
 
 export function Control({ type, ...props }: ButtonProps & { type: CommandType }) {
   const isAllowed = useAllows(type);
   return (
     <Button
       disabled={!isAllowed}
-      size="stacked"
+      size={useControlSize()}
       look="onDark"
       className="flex-1"
       allowsSliding
@@ -57,7 +65,7 @@ function Next() {
   const label = useShown(({ session, open }) =>
     isLastSpan(session.routine, open)
       ? 'live.complete'
-      : open.step.isOnTheClock
+      : open.step.block.clocks
         ? 'common.done'
         : 'live.next',
   );
@@ -83,10 +91,13 @@ export function Controls({ routine, isLocked }: { routine: Routine; isLocked: bo
       className={`gap-2 px-4 pb-3 pt-2 web:touch-none ${isLocked ? 'opacity-0' : ''}`}
     >
       <Redo size="small" />
-      <View className="flex-row gap-2">
+      <View className="flex-row gap-1">
         <Control type="undo" icon="undo" label={t('common.undo')} testID="live-undo" />
+        {hasStations(routine) && (
+          <Control type="skip" icon="skip" label={t('live.skip')} testID="live-skip" />
+        )}
         <PauseOrResume />
-        {stepAfter(routine)?.followUp === 'transition' && (
+        {hasStations(routine) && (
           <Control
             type="endPhase"
             icon="endPhase"

@@ -1,15 +1,17 @@
+import type { Routine } from '@tracker/core/formats/schemas';
 import { countedMsOf } from '@tracker/core/live/lane';
 import { isUnderWay } from '@tracker/core/live/session';
-import { roundsOf } from '@tracker/core/plan/routine';
+import { stepsInRound } from '@tracker/core/plan/round';
+import { hasRounds, isRest } from '@tracker/core/plan/routine';
 import { shortNames } from '@tracker/core/plan/shortNames';
-import { stepsOf } from '@tracker/core/plan/steps';
+import type { Step } from '@tracker/core/plan/steps';
 import { formatMs } from '@tracker/core/seconds';
 import { Text, type TextProps } from '@tracker/ui';
-import { useWords } from '@/i18n/words';
+import { useWords, type Words } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
 import { PersonChip, type ChipPlace } from './ChipGrid';
+import { armChips, useChipAction } from './useChipAction';
 import { useLane, useLaneClock } from './useLane';
-import { setMovingBack, useMovingBack } from './useMovingBack';
 import { useShown } from './useShown';
 
 const TALL_CHIP = 80;
@@ -23,33 +25,42 @@ function LaneClock({ id, variant }: Pick<TextProps, 'variant'> & { id: string })
   );
 }
 
+/** Short enough for a chip, and still unlike the other exercises of its round. */
+function phaseNameOf(
+  { t, numberedName, stepLabel }: Words,
+  step: Step,
+  routine: Routine,
+  letters: number,
+): string {
+  const { kind, block, round, item } = step;
+  if (kind === 'whole') return t('live.running');
+  if (kind === 'round') return stepLabel(step);
+  const prefix = hasRounds(block) ? `${t('workout.roundShort', { round })} ` : '';
+  const exercises = stepsInRound(block, round, routine).filter(other => !isRest(other));
+  const names = shortNames(exercises.map(numberedName), letters + 2 - prefix.length);
+  return prefix + (names[exercises.findIndex(other => other.item === item)] ?? numberedName(step));
+}
+
 /** At their own pace, a tap moves the person on. */
 export function LaneChip(place: ChipPlace) {
-  const { t, numberedName } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { id } = place.participant;
   const routine = useShown(({ session }) => session.routine);
 
-  const isMovingBack = useMovingBack();
+  const action = useChipAction();
   const { step, finishMs, canMove } = useLane(id, (lane, progress) => ({
     step: lane.open?.kind === 'phase' ? lane.open.step : undefined,
     finishMs: lane.open ? undefined : countedMsOf(lane),
-    canMove: isMovingBack ? lane.last !== undefined : isUnderWay(lane, progress),
+    canMove: action === 'unmark' ? lane.last !== undefined : isUnderWay(lane, progress),
   }));
   const variant = place.minHeight >= TALL_CHIP ? 'dialog' : 'heading';
   const isDone = finishMs !== undefined;
-  const rounds = roundsOf(routine);
-  const firstRound = stepsOf(routine).filter(other => other.round === 1);
-  const names = shortNames(firstRound.map(numberedName), place.letters + (rounds > 1 ? -1 : 2));
-  const round = step && rounds > 1 ? `${t('workout.roundShort', { round: step.round })} ` : '';
-  const phase =
-    step &&
-    (step.covers
-      ? t('live.running')
-      : round + names[firstRound.findIndex(({ item }) => item === step.item)]);
+  const phase = step && phaseNameOf(words, step, routine, place.letters);
 
   function move() {
-    if (isMovingBack) setMovingBack(false);
-    send({ type: isMovingBack ? 'unmark' : 'mark', participantId: id });
+    if (action !== 'mark') armChips('mark');
+    send({ type: action, participantId: id });
   }
 
   return (
@@ -57,6 +68,7 @@ export function LaneChip(place: ChipPlace) {
       {...place}
       role="button"
       isDone={isDone}
+      isResting={step && isRest(step)}
       isDimmed={!isDone && !canMove}
       onPress={move}
     >

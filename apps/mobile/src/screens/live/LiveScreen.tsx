@@ -1,5 +1,5 @@
 import { isExercise } from '@tracker/core/live/spans';
-import { asksForValues, fixedLengthMs } from '@tracker/core/plan/routine';
+import { asksForValues, hasFixedLength, hasScore } from '@tracker/core/plan/routine';
 import { bestFor } from '@tracker/core/results/bests';
 import { referenceOf } from '@tracker/core/results/reference';
 import { TouchSurface } from '@tracker/ui';
@@ -25,6 +25,7 @@ import { PhaseClock } from './PhaseClock';
 import { PhaseHeading, UpNext, type Room } from './PhaseHeading';
 import { RoundsSoFar } from './RoundsSoFar';
 import { RunningTotals } from './RunningTotals';
+import { AmountButton, AmountSheet } from './sheet/AmountSheet';
 import { ValueSheet } from './sheet/ValueSheet';
 import { SplitsSoFar } from './SplitsSoFar';
 import { Ticks } from './Ticks';
@@ -55,6 +56,8 @@ type FrameProps = {
 };
 
 function Frame({ onLock, controls, aside, overlay, children }: FrameProps) {
+  const isScored = useShown(({ session }) => hasScore(session.routine));
+  const [isReporting, setIsReporting] = useState(false);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { isOnSide, sideWidth, height } = useLiveLayout();
   const scrollProps = {
@@ -78,11 +81,16 @@ function Frame({ onLock, controls, aside, overlay, children }: FrameProps) {
           </View>
           <View style={{ width: sideWidth }}>
             {isOnSide && <ScrollView {...scrollProps}>{aside}</ScrollView>}
+            {isScored && (
+              <View className="px-4">
+                <AmountButton onPress={() => setIsReporting(true)} />
+              </View>
+            )}
             {controls}
           </View>
         </View>
       </View>
-      {overlay}
+      {overlay || (isReporting && <AmountSheet onClose={() => setIsReporting(false)} />)}
     </TouchSurface>
   );
 }
@@ -144,7 +152,7 @@ function OneLane() {
       )}
       {reference?.kind === 'goal' && <GoalTime reference={reference} />}
       {!isOnSide && outlook}
-      {fixedLengthMs(routine) !== undefined && <SoundHint />}
+      {routine.blocks.some(hasFixedLength) && <SoundHint />}
       <LockHint />
       {hasSheets && !isChangingValues && (
         <RoundsSoFar onChangeValues={() => setIsChangingValues(true)} />

@@ -1,6 +1,10 @@
+import { isExercise, upcomingStep } from '@tracker/core/live/spans';
+import { peopleOf } from '@tracker/core/plan/people';
+import { isRotating } from '@tracker/core/plan/plan';
+import { rotated } from '@tracker/core/plan/steps';
 import { formatMs } from '@tracker/core/seconds';
 import { Text } from '@tracker/ui';
-import { DASH } from '@/i18n/words';
+import { DASH, useWords } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
 import { PersonChip, type ChipPlace } from './ChipGrid';
 import { useAllows, useShown } from './useShown';
@@ -9,6 +13,14 @@ import { useAllows, useShown } from './useShown';
 export function MarkChip(place: ChipPlace) {
   const splitMs = useShown(({ open }) => open.marks[place.participant.id]);
   const isDimmed = !useAllows('mark');
+  const { stepName } = useWords();
+  // In a rest it is where they go next.
+  const station = useShown(({ session, open }) => {
+    const step = isExercise(open) ? open.step : upcomingStep(session.routine, open);
+    return step && isRotating(session, step)
+      ? stepName(rotated(step, peopleOf(session.lanes).indexOf(place.participant)))
+      : undefined;
+  });
   const isMarked = splitMs !== undefined;
   return (
     <PersonChip
@@ -22,9 +34,12 @@ export function MarkChip(place: ChipPlace) {
         variant="caption"
         tone={isMarked ? 'ink-soft' : 'chalk-soft'}
         tabular
+        numberOfLines={1}
+        className="max-w-full"
+        testID="chip-mark"
         maxFontSizeMultiplier={1.2}
       >
-        {isMarked ? `✓ ${formatMs(splitMs)}` : DASH}
+        {isMarked ? `✓ ${formatMs(splitMs)}` : (station ?? DASH)}
       </Text>
     </PersonChip>
   );

@@ -42,21 +42,21 @@ export function BigClock({ text, isPaused, isCompact, testID }: BigClockProps) {
   );
 }
 
-export function PhaseClock({ isCompact }: { isCompact: boolean }) {
+export function usePhaseText(): string {
   const progress = useShown(live => live.progress);
   const open = useShown(live => live.open);
-  const text = useClockText({
+  return useClockText({
     progress,
     fromMs: open.start.clock,
     countdownMs: countdownOf(open),
     showsOvertime: open.lengthMs === undefined,
   });
+}
+
+export function PhaseClock({ isCompact }: { isCompact: boolean }) {
+  const text = usePhaseText();
+  const isPaused = useShown(({ progress }) => progress.pause !== undefined);
   return (
-    <BigClock
-      text={text}
-      isPaused={progress.pause !== undefined}
-      isCompact={isCompact}
-      testID="live-phase-time"
-    />
+    <BigClock text={text} isPaused={isPaused} isCompact={isCompact} testID="live-phase-time" />
   );
 }

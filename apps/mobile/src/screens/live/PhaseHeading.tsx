@@ -4,7 +4,8 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 import { announce } from '@/device/screenReader';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { useWords } from '@/i18n/words';
 import { describeSpan, describeUpcoming } from './phaseWords';
 import { usePeople, useShown } from './useShown';
 
@@ -14,6 +15,9 @@ function useStage() {
     useShallow(({ open: { kind, step, isLastSheet } }) => ({ kind, step, isLastSheet })),
   );
 }
+
+const usePlan = () =>
+  useShown(useShallow(({ session: { name, routine, lanes } }) => ({ name, routine, lanes })));
 
 type StatusProps = { status: string; position?: string; announcement: string };
 
@@ -39,6 +43,9 @@ function Status({ status, position, announcement }: StatusProps) {
   );
 }
 
+/** With more, a round's exercises run on in one paragraph. */
+const MOST_LISTED = 5;
+
 const TYPE = {
   roomy: { name: 'display', longName: 'title', longest: 13, demand: 'figure', height: 'min-h-9' },
   tight: { name: 'title', longName: 'dialog', longest: 15, demand: 'dialog', height: 'min-h-7' },
@@ -49,8 +56,12 @@ export type Room = keyof typeof TYPE;
 
 /** The name is as large as its length and the screen allow, to be read from across the floor. */
 export function PhaseHeading({ room }: { room: Room }) {
-  const routine = useShown(({ session }) => session.routine);
-  const { status, position, name, target, load } = describeSpan(useWords(), routine, useStage());
+  const plan = usePlan();
+  const { status, position, name, target, load, lines } = describeSpan(
+    useWords(),
+    plan,
+    useStage(),
+  );
   const type = TYPE[room];
   const isOneLine = room === 'crowded';
   return (
@@ -68,7 +79,7 @@ export function PhaseHeading({ room }: { room: Room }) {
           {name}
         </Text>
         <View
-          className={`flex-row justify-center gap-x-3 ${isOneLine ? '' : 'flex-wrap'} ${type.height}`}
+          className={`flex-row justify-center gap-x-3 ${isOneLine ? '' : 'flex-wrap'} ${lines ? '' : type.height}`}
         >
           <Text variant={type.demand} tone="flame-bright" tabular testID="live-phase-target">
             {target}
@@ -80,14 +91,24 @@ export function PhaseHeading({ room }: { room: Room }) {
           )}
         </View>
       </View>
+      {lines && (
+        <Text
+          variant={room === 'roomy' ? 'dialog' : 'heading'}
+          tone="flame-bright"
+          testID="live-round-list"
+          className="text-center"
+        >
+          {lines.join(room === 'roomy' && lines.length <= MOST_LISTED ? '\n' : ', ')}
+        </Text>
+      )}
     </View>
   );
 }
 
 export function UpNext() {
   const words = useWords();
-  const routine = useShown(({ session }) => session.routine);
-  const next = describeUpcoming(words, routine, useStage());
+  const plan = usePlan();
+  const next = describeUpcoming(words, plan, useStage());
   return (
     <View className="min-h-11 flex-1 flex-row items-center justify-center gap-2 rounded-input bg-charcoal-raised px-3 py-2">
       <Text variant="overline" tone="chalk-soft">

@@ -1,7 +1,7 @@
 import type { Routine } from '@tracker/core/formats/schemas';
 import { leadOf } from '@tracker/core/live/progress';
-import { plannedMsFrom } from '@tracker/core/live/spans';
-import { fixedLengthMs, roundsOf } from '@tracker/core/plan/routine';
+import { horizonOf } from '@tracker/core/live/spans';
+import { hasRounds } from '@tracker/core/plan/routine';
 import { outlookOf, type Reference } from '@tracker/core/results/reference';
 import { formatDifference, formatSeconds } from '@tracker/core/seconds';
 import { Text, type TextProps } from '@tracker/ui';
@@ -41,13 +41,13 @@ function TotalClock({ variant }: Size) {
   );
 }
 
-function TimeLeft({ fullMs, variant }: Size & { fullMs: number }) {
+function TimeLeft({ routine, variant }: Size & { routine: Routine }) {
   const progress = useShown(live => live.progress);
   const open = useShown(live => live.open);
   const text = useClockText({
     progress,
     fromMs: open.kind === 'preStart' ? undefined : open.start.clock,
-    countdownMs: plannedMsFrom(fullMs, open),
+    countdownMs: horizonOf(routine, open)?.ms,
   });
   return (
     <Text variant={variant} tone="chalk" testID="live-time-left">
@@ -56,11 +56,17 @@ function TimeLeft({ fullMs, variant }: Size & { fullMs: number }) {
   );
 }
 
-function Round({ rounds, variant }: Size & { rounds: number }) {
-  const round = useShown(({ open }) => open.step.round);
+function Round({ variant }: Size) {
+  const text = useShown(
+    ({
+      open: {
+        step: { round, block },
+      },
+    }) => (block.isOpen ? `${round}` : `${round}/${block.rounds}`),
+  );
   return (
     <Text variant={variant} tone="chalk" testID="live-round">
-      {`${round}/${rounds}`}
+      {text}
     </Text>
   );
 }
@@ -84,9 +90,9 @@ function ProjectedFinish({ reference }: { reference: Reference }) {
 }
 
 function Outlook({ reference }: { reference: Reference }) {
-  const { t } = useWords();
+  const { t, outcome } = useWords();
   const gap = useOutlook(reference, 'gap');
-  const { kind, totalSeconds } = reference;
+  const { kind, totalSeconds, score } = reference;
   const standing = gap === undefined ? 'Total' : gap < 0 ? 'Ahead' : gap > 0 ? 'Behind' : 'Level';
   return (
     <>
@@ -96,7 +102,7 @@ function Outlook({ reference }: { reference: Reference }) {
           tone={standing === 'Ahead' ? 'gain-bright' : 'chalk'}
           testID="live-gap"
         >
-          {gap === undefined ? formatSeconds(totalSeconds) : formatDifference(gap)}
+          {gap === undefined ? outcome({ ms: totalSeconds * 1000, score }) : formatDifference(gap)}
         </Text>
       </Labelled>
       {kind === 'goal' && gap !== undefined && (
@@ -117,26 +123,29 @@ type RunningTotalsProps = {
 /** A countdown leads with its round and the time left, to be read from across a gym. */
 export function RunningTotals({ routine, reference, room }: RunningTotalsProps) {
   const { t } = useWords();
-  const [fullMs, rounds] = [fixedLengthMs(routine), roundsOf(routine)];
-  const isCountdown = fullMs !== undefined;
+  const horizon = useShown(({ open }) => horizonOf(routine, open)?.kind);
+  const showsRound = useShown(
+    ({ open: { step } }) => hasRounds(step.block) && step.kind !== 'round',
+  );
+  const countsDown = horizon !== undefined;
   const usual = room === 'crowded' ? 'dialog' : 'figure';
-  const variant = isCountdown && room === 'roomy' ? 'display' : usual;
+  const variant = countsDown && !reference && room === 'roomy' ? 'display' : usual;
   return (
     <View className="flex-row flex-wrap gap-x-2">
-      {rounds > 1 && (
+      {showsRound && (
         <Labelled label={t('live.round')}>
-          <Round rounds={rounds} variant={variant} />
+          <Round variant={variant} />
         </Labelled>
       )}
-      {isCountdown && (
-        <Labelled label={t('live.left')}>
-          <TimeLeft fullMs={fullMs} variant={variant} />
+      {horizon && (
+        <Labelled label={t(`live.${horizon}`)}>
+          <TimeLeft routine={routine} variant={variant} />
         </Labelled>
       )}
       <Labelled label={t('workout.total')}>
         <TotalClock
           variant={
-            isCountdown || (room !== 'roomy' && reference?.kind === 'goal') ? 'dialog' : usual
+            countsDown || (room !== 'roomy' && reference?.kind === 'goal') ? 'dialog' : usual
           }
         />
       </Labelled>

@@ -39,7 +39,11 @@ export function SplitsSoFar({ reference }: SplitsSoFarProps) {
   const last = useShown(({ lane }) => lane.last);
   const { t } = useWords();
   const [showsAll, setShowsAll] = useState(false);
-  const splits = spansBackFrom(last, isExercise, showsAll ? Infinity : LATEST_SHOWN + 1);
+  const splits = spansBackFrom(
+    last,
+    span => isExercise(span) && !span.isSkipped,
+    showsAll ? Infinity : LATEST_SHOWN + 1,
+  );
   if (splits.length === 0) return null;
   const shown = showsAll ? splits : splits.slice(0, LATEST_SHOWN);
   return (

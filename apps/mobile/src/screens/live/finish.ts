@@ -10,6 +10,7 @@ import { checkValues } from './sheet/refusedValue';
 
 const QUESTIONS = {
   early: 'finishEarly',
+  coolDown: 'finishCoolDown',
   lastPhase: 'finishLastPhase',
   unmarked: 'finishUnmarked',
   underWay: 'finishUnderWay',

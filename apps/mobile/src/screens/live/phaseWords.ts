@@ -1,9 +1,11 @@
-import { RACE_STATIONS, type Routine } from '@tracker/core/formats/schemas';
+import { RACE_STATIONS, type Plan, type Routine } from '@tracker/core/formats/schemas';
 import { upcomingStep } from '@tracker/core/live/spans';
+import { isRotating } from '@tracker/core/plan/plan';
 import { isRace } from '@tracker/core/plan/race';
-import { isRest } from '@tracker/core/plan/routine';
+import { hasRounds, isRest } from '@tracker/core/plan/routine';
 import type { Step } from '@tracker/core/plan/steps';
-import { dotted, type Words } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import type { Words } from '@/i18n/words';
 
 type Stage = Parameters<typeof upcomingStep>[1];
 
@@ -12,21 +14,38 @@ const raceCount = ({ index }: Step) => ({
   count: RACE_STATIONS.length,
 });
 
+const roundOf = (t: Words['t'], { round, block }: Step) =>
+  t(block.isOpen ? 'live.roundNumber' : 'live.roundOf', { round, count: block.rounds });
+
 function positionOf({ t }: Words, routine: Routine, step: Step): string {
-  const { rounds, inRound } = step;
+  const { block, inRound, kind } = step;
   if (isRace(routine)) return step.kind === 'station' ? t('live.stationOf', raceCount(step)) : '';
 
   return dotted(
-    rounds > 1 && t('live.roundOf', { round: step.round, count: rounds }),
-    inRound.count > 1 && t('live.position', inRound),
+    block.role && t(`workout.${block.role}`),
+    kind !== 'round' && hasRounds(block) && roundOf(t, step),
+    kind !== 'round' && inRound.count > 1 && t('live.position', inRound),
   );
 }
 
 const nameOf = ({ t, stepName }: Words, step: Step) =>
-  step.item.slot === 'run' ? t('live.runOf', raceCount(step)) : stepName(step);
+  step.item.slot === 'run'
+    ? t('live.runOf', raceCount(step))
+    : step.kind === 'round'
+      ? roundOf(t, step)
+      : stepName(step);
+
+type SpanWords = {
+  status: string;
+  name: string;
+  position?: string;
+  target?: string;
+  load?: string;
+  lines?: string[];
+};
 
 /** What the Live screen says about the open span. */
-export function describeSpan(words: Words, routine: Routine, { kind, step }: Stage) {
+export function describeSpan(words: Words, plan: Plan, { kind, step }: Stage): SpanWords {
   const { t } = words;
   if (kind === 'preStart') return { status: t('live.preStart'), name: t('live.getReady') };
   if (kind !== 'phase')
@@ -34,18 +53,26 @@ export function describeSpan(words: Words, routine: Routine, { kind, step }: Sta
       status: t('live.between'),
       name: t(`workout.${kind}`),
     };
+  const place = {
+    status: t(
+      step.kind === 'work' || step.kind === 'rest' ? `workout.${step.kind}` : 'live.running',
+    ),
+    position: positionOf(words, plan.routine, step),
+  };
+  if (isRotating(plan, step) && !isRest(step)) return { ...place, name: t('live.rotate') };
   return {
-    status: t(step.durationMs !== undefined ? `workout.${step.kind}` : 'live.running'),
-    position: positionOf(words, routine, step),
+    ...place,
     name: nameOf(words, step),
-    // On the clock, a rest is as long as what is left.
-    target: step.isOnTheClock && isRest(step) ? undefined : words.stepTarget(step),
-    load: words.load(step.item),
+    target: words.stepTarget(step),
+    load: dotted(words.load(step.item), step.item.note) || undefined,
+    lines: step.kind === 'round' ? words.roundLines(step) : undefined,
   };
 }
 
-export function describeUpcoming(words: Words, routine: Routine, stage: Stage): string | undefined {
-  const step = upcomingStep(routine, stage);
+export function describeUpcoming(words: Words, plan: Plan, stage: Stage): string | undefined {
+  const step = upcomingStep(plan.routine, stage);
+  if (step?.kind === 'round') return nameOf(words, step);
+  if (step && isRotating(plan, step) && !isRest(step)) return words.t('spoken.rotate');
   // No line breaks between a number and its unit.
   return step && dotted(nameOf(words, step), words.stepDemand(step).replace(/(\d) /g, '$1\u00a0'));
 }

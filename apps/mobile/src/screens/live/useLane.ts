@@ -1,5 +1,6 @@
 import type { LaneProgress } from '@tracker/core/live/lane';
 import type { Progress } from '@tracker/core/live/progress';
+import { dueClockOf } from '@tracker/core/live/spans';
 import { laneIndexOf } from '@tracker/core/plan/people';
 import { useShallow } from 'zustand/shallow';
 import { useClockText } from '@/hooks/useClockText';
@@ -17,20 +18,19 @@ export function useLane<Part extends object>(
   );
 }
 
-/** The total clock. A person's first counts down to their start. */
+/** The total clock. A person's counts down instead to whatever will move them on: their start, a rest's end or a cap. */
 export function useLaneClock(id?: string): string {
-  const { pausedAt, pausedMs, originMs, waitMs } = useLane(
+  const { pausedAt, pausedMs, originMs, dueClock } = useLane(
     id,
     ({ origin, open }, { pause, pausedMs }) => ({
       pausedAt: pause?.at,
       pausedMs,
       originMs: origin?.clock,
-      waitMs: id === undefined ? undefined : open?.lengthMs,
+      dueClock: id === undefined ? Infinity : dueClockOf(open),
     }),
   );
   return useClockText({
     progress: { pausedMs, pause: pausedAt === undefined ? undefined : { at: pausedAt } },
-    fromMs: waitMs === undefined ? originMs : 0,
-    countdownMs: waitMs,
+    ...(dueClock < Infinity ? { fromMs: 0, countdownMs: dueClock } : { fromMs: originMs }),
   });
 }

@@ -1,13 +1,14 @@
 import { minBy } from '@tracker/core/collections';
 import { isOwnerAlone } from '@tracker/core/plan/people';
 import { isRace } from '@tracker/core/plan/race';
-import { fixedLengthMs } from '@tracker/core/plan/routine';
+import { hasScore, isCountdown, isRest } from '@tracker/core/plan/routine';
 import type { Split } from '@tracker/core/record/breakdown';
 import { intervalFigures } from '@tracker/core/results/intervals';
 import { rankingOf } from '@tracker/core/results/ranking';
-import type { Result } from '@tracker/core/results/result';
-import { formatSeconds, wholeSeconds } from '@tracker/core/seconds';
-import { dotted, timeOrDash, type Words } from '@/i18n/words';
+import { amountIn, type Result } from '@tracker/core/results/result';
+import { formatSeconds } from '@tracker/core/seconds';
+import { dotted } from '@/i18n/planWords';
+import type { Words } from '@/i18n/words';
 
 export type StoryContent = {
   mode: string;
@@ -29,40 +30,53 @@ function keySplits(splits: readonly Split[]): Split[] {
     .sort((a, b) => a.step.index - b.step.index);
 }
 
-type Time = [label: string, seconds: number];
+type Line = StoryContent['lines'][number];
 
-const finished = ({ splits }: Result) => splits.filter(({ status }) => status === 'done');
+const timeLines = (times: [label: string, seconds: number][]) =>
+  times
+    .filter(([, seconds]) => seconds > 0)
+    .map(([label, seconds]): Line => [label, formatSeconds(seconds)]);
 
-function raceTimes({ t }: Words, result: Result): Time[] {
+const finished = ({ splits }: Result) =>
+  splits.filter(({ status, step }) => status === 'done' && !isRest(step) && !step.block.role);
+
+function raceLines({ t }: Words, result: Result): Line[] {
   const { seconds } = result.breakdown;
   const runs = finished(result).filter(({ step }) => step.kind === 'run');
-  return [
+  return timeLines([
     [t('workout.runs'), seconds.run],
     [t('workout.stations'), seconds.station],
     [t('workout.transitions'), seconds.transition],
     [t('story.fastestRun'), minBy(runs, ({ ms }) => ms)?.seconds ?? 0],
-  ];
+  ]);
 }
+
+const countdownLines = ({ t }: Words, result: Result): Line[] => [
+  [t('builder.rounds'), String(intervalFigures(result).rounds)],
+  ...timeLines(
+    (['work', 'rest'] as const).map(kind => [t(`workout.${kind}`), result.breakdown.seconds[kind]]),
+  ),
+];
 
 const leaders = (words: Words, { workout }: Result) =>
   rankingOf(workout, [])
     .filter(({ place }) => place)
     .slice(0, MOST_LINES)
-    .map(({ place, person, result }): Time => [
+    .map(({ place, person, result }): Line => [
       `${place}. ${words.person(person)}`,
-      wholeSeconds(result.ms ?? 0),
+      words.outcome(result),
     ]);
 
-function timesOf(words: Words, result: Result): Time[] {
+function linesOf(words: Words, result: Result): Line[] {
   const { routine } = result.workout;
-  if (fixedLengthMs(routine))
-    return (['work', 'rest'] as const).map(kind => [
-      words.t(`workout.${kind}`),
-      result.breakdown.seconds[kind],
-    ]);
-  if (result.lane === undefined) return leaders(words, result);
-  if (isRace(routine) && result.kind !== 'marked') return raceTimes(words, result);
-  return keySplits(finished(result)).map(({ step, seconds }) => [words.stepLabel(step), seconds]);
+  if (result.lane === undefined || (result.kind === 'class' && hasScore(routine)))
+    return leaders(words, result);
+  if (isCountdown(routine) && !hasScore(routine)) return countdownLines(words, result);
+  if (isRace(routine) && result.kind !== 'marked') return raceLines(words, result);
+  return keySplits(finished(result)).map(({ step, seconds }) => {
+    const amount = amountIn(result, step);
+    return [words.stepLabel(step), amount ? words.target(amount) : formatSeconds(seconds)];
+  });
 }
 
 export function storyContent(
@@ -77,13 +91,9 @@ export function storyContent(
     people,
     breakdown,
   } = result;
-  const lines = timesOf(words, result)
-    .filter(([, time]) => time > 0)
-    .map(([label, time]): [string, string] => [label, formatSeconds(time)]);
-  if (fixedLengthMs(routine))
-    lines.unshift([t('builder.rounds'), String(intervalFigures(result).rounds)]);
+  const lines = linesOf(words, result);
   const reasons = words.reasons(result);
-  if (reasons.length > 0)
+  if (reasons.length > 0 || result.score)
     lines.unshift([t('workout.total'), formatSeconds(breakdown.seconds.total)]);
   if (maxBpm !== undefined)
     lines.push([
@@ -104,7 +114,7 @@ export function storyContent(
     date: day(result),
     name: result.name,
     note: notes.filter(Boolean).join('\n') || undefined,
-    headline: timeOrDash(result.ms),
+    headline: words.outcome(result),
     lines,
   };
 }

@@ -1,21 +1,21 @@
-import { roundsOf } from '@tracker/core/plan/routine';
 import { intervalFigures } from '@tracker/core/results/intervals';
 import type { Result } from '@tracker/core/results/result';
 import { formatSeconds } from '@tracker/core/seconds';
 import { Card, Figure, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { useWords } from '@/i18n/words';
 
 export function IntervalFigures({ result }: { result: Result }) {
   const { t, numberedName, stepDemand } = useWords();
   const { seconds } = result.breakdown;
-  const { rounds, exercises } = intervalFigures(result);
+  const { rounds, plannedRounds, exercises } = intervalFigures(result);
   return (
     <Card>
       <View className="flex-row flex-wrap gap-3">
         <Figure
           label={t('builder.rounds')}
-          value={`${rounds}/${roundsOf(result.workout.routine)}`}
+          value={`${rounds}/${plannedRounds}`}
           testID="summary-rounds"
         />
         {(['work', 'rest'] as const).map(kind => (

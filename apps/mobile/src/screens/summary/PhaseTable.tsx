@@ -1,15 +1,19 @@
-import { fixedLengthMs, roundsOf } from '@tracker/core/plan/routine';
-import { isComparable, type Split } from '@tracker/core/record/breakdown';
+import type { Block } from '@tracker/core/formats/schemas';
+import { hasScore, isCountdown, isPlainList, roundsOf } from '@tracker/core/plan/routine';
+import { isAsBefore } from '@tracker/core/plan/steps';
+import { hasRow, isComparable, secondsInBlock, type Split } from '@tracker/core/record/breakdown';
 import { intervalFigures } from '@tracker/core/results/intervals';
 import { paceOf } from '@tracker/core/results/pace';
 import { differencesOf, transitionsAgainst, type Reference } from '@tracker/core/results/reference';
-import { secondsWithGroup, type Result } from '@tracker/core/results/result';
+import { amountIn, secondsWithGroup, type Result } from '@tracker/core/results/result';
 import { formatSeconds } from '@tracker/core/seconds';
 import { Card, Disclosure, Divider, Meter, Text, Touchable, ValueRow } from '@tracker/ui';
+import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Difference } from '@/components/workout/Difference';
 import { useGrowingList } from '@/hooks/useGrowingList';
-import { DASH, dotted, useWords, type Words } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { DASH, useWords, type Words } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 
 type PhaseRowProps = {
@@ -57,37 +61,45 @@ function TransitionRow({
   return (
     <FollowUp
       kind="transition"
-      label={t(`workout.${transition.kind}`)}
+      label={t(transition.kind === 'sheet' ? 'workout.sheet' : 'workout.transition')}
       seconds={transition.seconds}
       difference={difference}
     />
   );
 }
 
-function describeSplit({ t, stepDemand }: Words, split: Split, { splitPlan }: Result): string {
+function describeSplit({ t, stepDemand, target }: Words, split: Split, result: Result): string {
   const { step, status } = split;
   const pace = paceOf(split);
-  const [planned = 0] = splitPlan?.splits[step.index] ?? [];
+  const [planned = 0] = result.splitPlan?.splits[step.index] ?? [];
+  const reported = amountIn(result, step);
   return dotted(
     status !== 'done' && t(`workout.${status}`),
-    status !== 'skipped' && stepDemand(step),
+    reported && target(reported),
+    // A round's exercises are listed once.
+    status !== 'skipped' && !isAsBefore(step) && stepDemand(step),
     pace !== undefined && t('summary.pace', { pace: formatSeconds(pace) }),
     planned > 0 && `${t('goal.short')} ${formatSeconds(planned)}`,
   );
 }
+
+const isPassedOver = ({ status, step }: Split) => status === 'skipped' && !step.skipped;
+
+const hasNoTime = (split: Split) =>
+  split.status === 'notReached' || split.status === 'unmarked' || isPassedOver(split);
 
 function PhaseRow({ split, result, longestMs, reference, isBestSplit }: PhaseRowProps) {
   const words = useWords();
   const { t, stepLabel } = words;
   const navigation = useAppNavigation();
   const { workoutId, personId } = result;
-  const { step, status, seconds } = split;
+  const { step, seconds } = split;
   if (step.kind === 'rest')
     return <FollowUp kind="rest" label={t('workout.rest')} seconds={seconds} />;
   const differences = reference ? differencesOf(split, result, reference) : {};
   const detail = dotted(describeSplit(words, split, result), isBestSplit && t('summary.bestSplit'));
-  const tone = split.part ? 'ink' : 'ink-faint';
-  const hasTrend = isComparable(split);
+  const tone = split.part && !isPassedOver(split) ? 'ink' : 'ink-faint';
+  const hasTrend = isComparable(split) || (step.item.maxUnit !== undefined && !step.block.role);
   return (
     <View className="gap-1" testID="phase-row">
       <Touchable
@@ -107,7 +119,7 @@ function PhaseRow({ split, result, longestMs, reference, isBestSplit }: PhaseRow
         </View>
         <Difference seconds={differences.phase} testID="phase-difference" />
         <Text variant="heading" tone={tone} tabular testID="phase-time">
-          {status === 'notReached' || status === 'unmarked' ? DASH : formatSeconds(seconds)}
+          {hasNoTime(split) ? DASH : formatSeconds(seconds)}
         </Text>
         <Text aria-hidden variant="heading" tone="ink-faint" className="-ml-1 w-3">
           {hasTrend ? '›' : ''}
@@ -115,6 +127,19 @@ function PhaseRow({ split, result, longestMs, reference, isBestSplit }: PhaseRow
       </Touchable>
       {split.part && <Meter share={split.ms / longestMs} isAccent={step.kind !== 'run'} />}
       <TransitionRow split={split} result={result} difference={differences.transition} />
+    </View>
+  );
+}
+
+function BlockHeading({ block, result }: { block: Block; result: Result }) {
+  const { t, blockLine } = useWords();
+  const number = result.workout.routine.blocks.indexOf(block) + 1;
+  return (
+    <View className="-mx-2 mt-1 rounded-tile bg-shade py-1.5 pl-2 pr-7" testID="summary-block">
+      <ValueRow
+        label={blockLine(block) || `${t('workout.block')} ${number}`}
+        value={formatSeconds(secondsInBlock(result.breakdown, block))}
+      />
     </View>
   );
 }
@@ -132,23 +157,26 @@ function PhaseRows({ result, reference, bestSplits }: PhaseTableProps) {
     breakdown: { seconds },
   } = result;
   const transitionsDifference = reference && transitionsAgainst(result, reference);
+  const namesBlocks = !isPlainList(result.workout.routine);
   const withGroup = secondsWithGroup(result);
-  const { shown, more } = useGrowingList(
-    splits.filter(split => split.part ?? split.step.kind !== 'rest'),
-  );
+  const { shown, more } = useGrowingList(splits.filter(hasRow));
   const longestMs = splits.reduce((longest, { ms }) => Math.max(longest, ms), 0);
   return (
     <>
       <View className="gap-1.5">
-        {shown.map(split => (
-          <PhaseRow
-            key={split.step.index}
-            split={split}
-            result={result}
-            longestMs={longestMs}
-            isBestSplit={bestSplits.includes(split)}
-            reference={reference}
-          />
+        {shown.map((split, row) => (
+          <Fragment key={split.step.index}>
+            {namesBlocks && split.step.block !== shown[row - 1]?.step.block && (
+              <BlockHeading block={split.step.block} result={result} />
+            )}
+            <PhaseRow
+              split={split}
+              result={result}
+              longestMs={longestMs}
+              isBestSplit={bestSplits.includes(split)}
+              reference={reference}
+            />
+          </Fragment>
         ))}
       </View>
       {more}
@@ -178,7 +206,8 @@ export function PhaseTable(props: PhaseTableProps) {
   const { result, reference } = props;
   const { routine } = result.workout;
   const isRepetitive =
-    fixedLengthMs(routine) !== undefined &&
+    isCountdown(routine) &&
+    !hasScore(routine) &&
     roundsOf(routine) > 1 &&
     intervalFigures(result).isAsPlanned;
   return isRepetitive ? (

@@ -6,11 +6,12 @@ import { rankingOf, type Ranked } from '@tracker/core/results/ranking';
 import { Card, Icon, Text, Touchable, ValueRow } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Difference } from '@/components/workout/Difference';
+import { ChangeText } from '@/components/workout/Difference';
 import { RoundValues } from '@/components/workout/RoundValues';
 import { useDigests } from '@/hooks/useDigests';
 import { useGrowingList } from '@/hooks/useGrowingList';
-import { dotted, timeOrDash, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { timeOrDash, useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 
 /** Past these, rows start folded, so that the table can be taken in at a glance. */
@@ -59,7 +60,7 @@ function PersonDetails({ workout, ranked: { person, result } }: Props & { ranked
 
 /** At their own pace a person has a Summary of their own; with shared phases their splits unfold here. */
 function RankRow({ workout, ranked, startsOpen }: Props & { ranked: Ranked; startsOpen: boolean }) {
-  const { t, person, earlyEnd } = useWords();
+  const { t, person, earlyEnd, outcome } = useWords();
   const navigation = useAppNavigation();
   const { result, place, change, isDoubtful } = ranked;
   const { workoutId, personId, kind } = result;
@@ -93,9 +94,9 @@ function RankRow({ workout, ranked, startsOpen }: Props & { ranked: Ranked; star
         </View>
         <View className="items-end">
           <Text variant="heading" tabular testID="person-finish">
-            {timeOrDash(result.ms)}
+            {outcome(result)}
           </Text>
-          <Difference variant="caption" seconds={change} testID="person-change" />
+          <ChangeText variant="caption" change={change} testID="person-change" />
         </View>
         <Icon
           name={hasOwnLane ? 'forward' : isOpen ? 'collapse' : 'expand'}

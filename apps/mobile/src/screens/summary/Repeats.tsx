@@ -4,7 +4,8 @@ import { formatSeconds } from '@tracker/core/seconds';
 import { Card, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { Difference } from '@/components/workout/Difference';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { useWords } from '@/i18n/words';
 
 export function Repeats({ result }: { result: Result }) {
   const { t, numberedName, stepDemand } = useWords();

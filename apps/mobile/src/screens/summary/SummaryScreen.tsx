@@ -1,5 +1,5 @@
 import { isRace } from '@tracker/core/plan/race';
-import { asksForValues, fixedLengthMs } from '@tracker/core/plan/routine';
+import { asksForValues, hasScore, isCountdown } from '@tracker/core/plan/routine';
 import { newBestSplits, standingAt, type Standing } from '@tracker/core/results/bests';
 import { referenceOf } from '@tracker/core/results/reference';
 import { resultsInClass, type Result } from '@tracker/core/results/result';
@@ -13,6 +13,7 @@ import { moveToTrash, openResult, useResult } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { Actions } from './Actions';
 import { Amendments } from './Amendments';
+import { Amounts } from './Amounts';
 import { IntervalFigures } from './IntervalFigures';
 import { PhaseTable } from './PhaseTable';
 import { RaceFigures } from './RaceFigures';
@@ -40,7 +41,7 @@ function StepFigures({ result, best, standing }: StepFiguresProps) {
       {hasRaceTotals && <RaceFigures result={result} bestSplits={bestSplits} />}
       {hasRaceTotals && !standing.isDoubtful && <RaceReview result={result} />}
       {!isRace(routine) && <Repeats result={result} />}
-      {fixedLengthMs(routine) !== undefined && <IntervalFigures result={result} />}
+      {isCountdown(routine) && !hasScore(routine) && <IntervalFigures result={result} />}
       <PhaseTable
         result={result}
         reference={referenceOf(result.splitPlan, best)}
@@ -70,6 +71,7 @@ function Report({ result }: { result: Result }) {
   const ranksFirst = ranking && resultsInClass(workout).some(({ ms }) => ms !== undefined);
   return (
     <>
+      {hasScore(workout.routine) && <Amounts result={result} />}
       {ranksFirst && ranking}
       <Totals result={result} best={best} />
       <Amendments result={result} />

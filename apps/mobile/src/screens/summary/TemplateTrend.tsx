@@ -1,14 +1,18 @@
 import { bestFor, standingOf } from '@tracker/core/results/bests';
 import { attemptsOn, type Digest } from '@tracker/core/results/digest';
 import type { Result } from '@tracker/core/results/result';
+import type { Outcome } from '@tracker/core/results/score';
 import { Card, Meter, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
-import { dotted, timeOrDash, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { useWords } from '@/i18n/words';
 
 const MOST_ATTEMPTS = 8;
 
+const sizeOfOutcome = ({ score, ms = 0 }: Outcome) => score?.rounds ?? score?.amount ?? ms;
+
 export function TemplateTrend({ result, history }: { result: Result; history: readonly Digest[] }) {
-  const { t, day, earlyEnd } = useWords();
+  const { t, day, earlyEnd, outcome } = useWords();
   const { templateId, routine } = result.workout;
   const all = attemptsOn(templateId, result.people, history);
   const attempts = all.slice(all.findIndex(({ id }) => id === result.workoutId));
@@ -17,7 +21,7 @@ export function TemplateTrend({ result, history }: { result: Result; history: re
     .slice(0, MOST_ATTEMPTS)
     .map((digest, age) => ({ digest, number: attempts.length - age }))
     .reverse();
-  const longestMs = Math.max(...shown.map(({ digest }) => digest.ms ?? 0));
+  const largest = Math.max(...shown.map(({ digest }) => sizeOfOutcome(digest)));
   const best = bestFor(routine, result.people, history);
   return (
     <Card title={t('summary.trend')} testID="summary-trend">
@@ -31,10 +35,13 @@ export function TemplateTrend({ result, history }: { result: Result; history: re
               earlyEnd(digest),
               standingOf(digest, history).isDoubtful && t('workout.doubtful'),
             )}
-            value={timeOrDash(digest.ms)}
+            value={outcome(digest)}
             testID="attempt-time"
           />
-          <Meter share={(digest.ms ?? 0) / longestMs} isAccent={digest.id === result.workoutId} />
+          <Meter
+            share={sizeOfOutcome(digest) / largest}
+            isAccent={digest.id === result.workoutId}
+          />
         </View>
       ))}
     </Card>

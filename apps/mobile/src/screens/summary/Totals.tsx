@@ -1,24 +1,28 @@
 import { plannedTotal } from '@tracker/core/plan/goal';
 import { isOwnerAlone } from '@tracker/core/plan/people';
 import { isRace } from '@tracker/core/plan/race';
-import type { Result } from '@tracker/core/results/result';
+import { isComplete, type Result } from '@tracker/core/results/result';
+import { beats, changeOf, isGain } from '@tracker/core/results/score';
 import { formatDifference, formatSeconds } from '@tracker/core/seconds';
 import { Figure, HeroCard, Note, Text } from '@tracker/ui';
 import { View } from 'react-native';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { useWords } from '@/i18n/words';
 
 type Props = { result: Result };
 
 function AgainstBest({ result, best }: Props & { best: Result }) {
-  const { t } = useWords();
-  const [own, other] = [result.breakdown, best.breakdown];
-  const isNewBest = own.ms.counted < other.ms.counted;
-  const difference = own.seconds.counted - other.seconds.counted;
-  const winning = difference < 0 ? 'newBest' : 'narrowBest';
-  const trailing = isOwnerAlone(result.people) ? 'againstBest' : 'againstTheirBest';
-  const text = t(`summary.${isNewBest ? winning : trailing}`, {
-    difference: formatDifference(difference),
-    best: formatSeconds(other.seconds.counted),
+  const words = useWords();
+  const [isNewBest, change] = [beats(result, best), changeOf(result, best)];
+  const winning = result.score ? 'newBestScore' : isGain(change) ? 'newBest' : 'narrowBest';
+  const trailing = result.score
+    ? 'againstBestScore'
+    : isOwnerAlone(result.people)
+      ? 'againstBest'
+      : 'againstTheirBest';
+  const text = words.t(`summary.${isNewBest ? winning : trailing}`, {
+    difference: words.change(change),
+    best: words.outcome(best),
   });
   return (
     <Note
@@ -48,9 +52,8 @@ function AgainstGoal({ result }: Props) {
 }
 
 function Headline({ result, reasons }: Props & { reasons: readonly string[] }) {
-  const { t } = useWords();
-  const { total, counted } = result.breakdown.seconds;
-  const figure = reasons.length > 0 ? 'result' : 'total';
+  const { t, outcome } = useWords();
+  const figure = result.score ? 'score' : reasons.length > 0 ? 'result' : 'total';
   return (
     <View>
       <Text variant="overline" tone="chalk-soft">
@@ -61,7 +64,7 @@ function Headline({ result, reasons }: Props & { reasons: readonly string[] }) {
         )}
       </Text>
       <Text variant="display" tone="chalk" testID={`summary-${figure}`}>
-        {formatSeconds(figure === 'total' ? total : counted)}
+        {figure === 'total' ? formatSeconds(result.breakdown.seconds.total) : outcome(result)}
       </Text>
       {reasons.length > 0 && (
         <Text variant="caption" tone="chalk-soft" testID="summary-reason">
@@ -110,7 +113,7 @@ export function Totals({ result, best }: Props & { best: Result | undefined }) {
       <Headline result={result} reasons={reasons} />
       <View className="gap-2">
         <View className="flex-row flex-wrap gap-3">
-          {reasons.length > 0 && (
+          {(reasons.length > 0 || result.score) && (
             <Figure
               isOnDark
               label={t('workout.total')}
@@ -149,7 +152,7 @@ export function Totals({ result, best }: Props & { best: Result | undefined }) {
       ) : (
         <>
           <AgainstGoal result={result} />
-          {best && <AgainstBest result={result} best={best} />}
+          {best && isComplete(result) && <AgainstBest result={result} best={best} />}
         </>
       )}
     </HeroCard>

@@ -2,11 +2,11 @@ import type { Person, Template } from '@tracker/core/formats/schemas';
 import { editRefusal } from '@tracker/core/plan/template';
 import { bestFor, standingOf } from '@tracker/core/results/bests';
 import { attemptsOn } from '@tracker/core/results/digest';
-import { formatMs } from '@tracker/core/seconds';
 import { Badge, Button, Icon, IconTile, Note, PressableCard, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { useDigests } from '@/hooks/useDigests';
-import { dotted, timeOrDash, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { useWords } from '@/i18n/words';
 import { useLive } from '@/stores/live';
 import { askFirst } from '@/stores/question';
 import { deleteTemplate } from '@/stores/templates';
@@ -24,7 +24,7 @@ type TemplateItemProps = TrackRecordProps & {
 
 /** The best and the last are those of whoever is about to train. */
 function TrackRecord({ template, participants }: TrackRecordProps) {
-  const { t, earlyEnd } = useWords();
+  const { t, earlyEnd, outcome } = useWords();
   const digests = useDigests();
   const attempts = digests.filter(digest => digest.templateId === template.id);
   const [last] = attemptsOn(template.id, participants, attempts);
@@ -33,11 +33,11 @@ function TrackRecord({ template, participants }: TrackRecordProps) {
   return (
     <>
       {attempts.length > 0 && <Badge>{t('templates.done', { count: attempts.length })}</Badge>}
-      {best && <Badge>{t('templates.best', { time: formatMs(best.ms) })}</Badge>}
+      {best && <Badge>{t('templates.best', { time: outcome(best) })}</Badge>}
       {last && (
         <Badge>
           {dotted(
-            t('templates.last', { time: timeOrDash(last.ms) }),
+            t('templates.last', { time: outcome(last) }),
             earlyEnd(last),
             standingOf(last, digests).isDoubtful && t('workout.doubtful'),
           )}

@@ -2,12 +2,13 @@ import type { RouteProp } from '@react-navigation/native';
 import { withFirst } from '@tracker/core/collections';
 import type { Template } from '@tracker/core/formats/schemas';
 import { Button, EmptyBox } from '@tracker/ui';
-import { useEffect, useRef } from 'react';
-import { View, type FlatList } from 'react-native';
-import { ListBody } from '@/components/layout/ListBody';
+import { useEffect, useRef, useState } from 'react';
+import type { FlatList } from 'react-native';
+import { CARD_HEIGHT, ListBody } from '@/components/layout/ListBody';
 import { renderFormScroller, TabScreen } from '@/components/layout/Screen';
 import { LineUpEditor } from '@/components/people/LineUpEditor';
 import { useLineUp } from '@/components/people/useLineUp';
+import { useScreenful } from '@/hooks/useScreenful';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation, type TabRoutes } from '@/navigation/routes';
@@ -25,6 +26,8 @@ export function TemplatesScreen({
   const navigation = useAppNavigation();
   // The one to be shown goes first, where it is in view however long the list is.
   const templates = withFirst(useTemplates(), ({ id }) => id === params?.shownId);
+  const screenful = useScreenful(CARD_HEIGHT);
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
   const list = useRef<FlatList<Template>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [params]);
   const show = ({ id }: Template) =>
@@ -64,16 +67,19 @@ export function TemplatesScreen({
         )}
         ListHeaderComponent={templates.length > 0 ? <LineUpEditor state={people} /> : null}
         ListEmptyComponent={
-          <View className="gap-2">
-            <EmptyBox icon="templates" title={t('templates.empty')}>
-              <Button
-                look="dark"
-                label={t('templates.build')}
-                onPress={() => navigation.navigate('Builder', { mode: 'station' })}
-              />
-            </EmptyBox>
-            <Starters onChoose={routine => show(addTemplate(routine))} />
-          </View>
+          <EmptyBox icon="templates" title={t('templates.empty')}>
+            <Button
+              look="dark"
+              label={t('templates.build')}
+              onPress={() => navigation.navigate('Builder', { mode: 'station' })}
+            />
+          </EmptyBox>
+        }
+        onEndReached={() => setHasReachedEnd(true)}
+        ListFooterComponent={
+          hasReachedEnd || templates.length < screenful ? (
+            <Starters templates={templates} onChoose={routine => show(addTemplate(routine))} />
+          ) : null
         }
       />
     </TabScreen>

@@ -1,41 +1,33 @@
-import type { Routine } from '@tracker/core/formats/schemas';
+import type { Block, Routine } from '@tracker/core/formats/schemas';
+import { fixedLengthMs } from '@tracker/core/plan/length';
 import { isRace } from '@tracker/core/plan/race';
-import { exercisesOf, fixedLengthMs, restSecAfter, roundsOf } from '@tracker/core/plan/routine';
+import { exercisesOf } from '@tracker/core/plan/routine';
 import { formatMs } from '@tracker/core/seconds';
-import { dotted, type Words } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import type { Words } from '@/i18n/words';
 
 export function describeRoutine(
-  { t, scaling, target, load, exerciseName }: Words,
+  { t, scaling, load, exerciseName, itemDemand, blockLine }: Words,
   routine: Routine,
 ) {
-  const [exercises, rounds, fullMs] = [
-    exercisesOf(routine),
-    roundsOf(routine),
-    fixedLengthMs(routine),
-  ];
+  const { blocks } = routine;
   if (isRace(routine)) {
-    const loads = exercises.flatMap(exercise =>
-      exercise.loadKg ? `${exerciseName(exercise)} ${load(exercise)}` : [],
+    const loads = exercisesOf(routine).flatMap(item =>
+      item.load ? `${exerciseName(item)} ${load(item)}` : [],
     );
     return { size: scaling(routine), content: loads.join(', ') || t('race.noLoads') };
   }
-  const items = routine.blocks.flatMap(block => block.items);
-  const lines = exercises.map(exercise => {
-    const demand = dotted(
-      exercise.target && target(exercise.target),
-      load(exercise),
-      exercise.durationSec !== undefined &&
-        `${exercise.durationSec}/${restSecAfter(exercise, items)} s`,
-    );
-    return `${exerciseName(exercise)} ${demand}`.trim();
-  });
+  const fullMs = fixedLengthMs(routine);
+  const itemsOf = ({ items }: Block) =>
+    items.map(item => `${exerciseName(item)} ${itemDemand(item)}`.trim()).join(', ');
   return {
     size: dotted(
-      routine.blocks.some(block => block.isOnTheClock) && t('builder.emom'),
-      t('workout.exercises', { count: exercises.length }),
-      rounds > 1 && t('workout.rounds', { count: rounds }),
+      t('workout.exercises', { count: exercisesOf(routine).length }),
+      blocks.length === 1 && blockLine(blocks[0]),
       fullMs !== undefined && formatMs(fullMs),
     ),
-    content: lines.join(', '),
+    content: blocks
+      .map(block => dotted(blocks.length > 1 && blockLine(block), itemsOf(block)))
+      .join('\n'),
   };
 }

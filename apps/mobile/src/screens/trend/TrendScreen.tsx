@@ -1,5 +1,6 @@
 import { isOwnerAlone } from '@tracker/core/plan/people';
 import { isRace } from '@tracker/core/plan/race';
+import { hasRounds } from '@tracker/core/plan/routine';
 import { stepWithId, type Step } from '@tracker/core/plan/steps';
 import { resultOf, type Result } from '@tracker/core/results/result';
 import { exerciseTrend, type Effort } from '@tracker/core/results/trend';
@@ -13,16 +14,21 @@ import { PushedScreen } from '@/components/layout/Screen';
 import { PersonChoice } from '@/components/people/PersonChoice';
 import { BestMark } from '@/components/workout/WorkoutLine';
 import { useDigests } from '@/hooks/useDigests';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { useWords, type Words } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { openWorkout, useResult } from '@/stores/history';
 
 type EffortRowProps = { effort: Effort; isBest: boolean; isOrigin: boolean };
 
+const figureOf = ({ target }: Words, { step, value }: Effort) =>
+  step.item.maxUnit ? target({ value, unit: step.item.maxUnit }) : formatMs(value);
+
 function EffortRow({ effort, isBest, isOrigin }: EffortRowProps) {
   const { digest, step, isDoubtful } = effort;
-  const { t, day, stepLabel } = useWords();
-  const isOneOfMany = step.rounds > 1 || step.repeat !== undefined;
+  const words = useWords();
+  const { t, day, stepLabel } = words;
+  const isOneOfMany = hasRounds(step.block) || step.repeat !== undefined;
   return (
     <View
       testID="trend-row"
@@ -36,14 +42,15 @@ function EffortRow({ effort, isBest, isOrigin }: EffortRowProps) {
       </View>
       {isBest && <BestMark />}
       <Text variant="dialog" tabular testID="trend-time">
-        {formatMs(effort.ms)}
+        {figureOf(words, effort)}
       </Text>
     </View>
   );
 }
 
 function Trend({ result, step }: { result: Result; step: Step }) {
-  const { t, day, people: namesOf, scaling, stepName, stepDemand } = useWords();
+  const words = useWords();
+  const { t, day, people: namesOf, scaling, stepName, stepDemand } = words;
   const { workout } = result;
   const { routine } = workout;
   const history = useDigests();
@@ -65,9 +72,12 @@ function Trend({ result, step }: { result: Result; step: Step }) {
       {result.kind === 'class' && (
         <PersonChoice people={result.people} value={personId} onChange={setPersonId} />
       )}
-      {first && last && first !== last && (
+      {first && last && first !== last && !step.item.maxUnit && (
         <TimeTrend
-          points={charted.map(effort => ({ seconds: effort.ms / 1000, isBest: effort === best }))}
+          points={charted.map(effort => ({
+            seconds: effort.value / 1000,
+            isBest: effort === best,
+          }))}
           from={day(first.digest)}
           to={day(last.digest)}
         />
@@ -75,7 +85,7 @@ function Trend({ result, step }: { result: Result; step: Step }) {
       {best && first !== last && (
         <ValueRow
           label={dotted(t('workout.best'), day(best.digest))}
-          value={formatMs(best.ms)}
+          value={figureOf(words, best)}
           testID="trend-best"
         />
       )}

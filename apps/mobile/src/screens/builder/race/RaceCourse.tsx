@@ -1,12 +1,14 @@
 import { sum } from '@tracker/core/collections';
 import { readDraft } from '@tracker/core/draft/draft';
 import { segmentsOf } from '@tracker/core/plan/goal';
-import { runMetersOf, stepsOf, type Step } from '@tracker/core/plan/steps';
+import { runMetersOf } from '@tracker/core/plan/round';
+import { stepsOf, type Step } from '@tracker/core/plan/steps';
 import { formatSeconds } from '@tracker/core/seconds';
 import { Card, Text, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { DASH, dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { DASH, useWords } from '@/i18n/words';
 import { goalOf, type DraftState, type DraftStore } from '../draftStore';
 
 /** A step has no target while its base cannot be read. */
@@ -90,7 +92,7 @@ function RunningDistance({ store }: { store: DraftStore }) {
 function CoursePhase(props: PhaseProps) {
   const { load, exerciseName } = useWords();
   const slot = useStep(props, step => step.item.slot);
-  const loadKg = useStep(props, step => step.item.loadKg);
+  const weight = useStep(props, step => load(step.item));
   const name = exerciseName({ name: '', slot });
   const number = Math.floor(props.index / 2) + 1;
   return (
@@ -98,7 +100,7 @@ function CoursePhase(props: PhaseProps) {
       className={`justify-center px-2 py-1 ${slot === 'run' ? 'w-[38%]' : 'w-[61%] grow'} ${number % 2 === 1 ? 'bg-shade' : ''}`}
     >
       <Text variant="caption" tone="ink-soft">
-        {slot === 'run' ? `${name} ${number}` : dotted(name, load({ slot, loadKg }))}
+        {slot === 'run' ? `${name} ${number}` : dotted(name, weight)}
       </Text>
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <ScaledTarget {...props} />

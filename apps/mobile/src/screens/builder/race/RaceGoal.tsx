@@ -10,7 +10,8 @@ import { Button, Card, Disclosure, Field, Text } from '@tracker/ui';
 import { useStore } from 'zustand';
 import { FieldRow, tidyTime, useTyping } from '@/components/form/FieldRow';
 import { DivisionChoice } from '@/components/workout/DivisionChoice';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { useWords } from '@/i18n/words';
 import { goalDraftOf, goalOf, problemsOf, type DraftState, type DraftStore } from '../draftStore';
 
 type Props = { store: DraftStore };

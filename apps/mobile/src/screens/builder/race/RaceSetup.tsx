@@ -1,9 +1,14 @@
-import { Card } from '@tracker/ui';
+import type { RACE_PARTS } from '@tracker/core/draft/edits';
+import { rowsOfRace } from '@tracker/core/draft/edits';
+import { isBlankRow } from '@tracker/core/draft/rows';
+import { Button, Card, Disclosure } from '@tracker/ui';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { ScrollBody } from '@/components/layout/Screen';
 import { ScalingFields } from '@/components/workout/ScalingFields';
+import { newId } from '@/device/ids';
+import { useWords } from '@/i18n/words';
 import type { DraftStore } from '../draftStore';
 import { RaceCourse } from './RaceCourse';
 import { GoalCard, OwnSplits } from './RaceGoal';
@@ -16,6 +21,40 @@ function Scaling({ store }: { store: DraftStore }) {
   );
   return (
     <ScalingFields {...scaling} onChange={change => store.edit(change(store.getState().draft))} />
+  );
+}
+
+function AsStations({ store }: { store: DraftStore }) {
+  const { t, exerciseName } = useWords();
+
+  function open(part: keyof typeof RACE_PARTS) {
+    const race = store.read();
+    if (!race) return;
+    store.switchMode('station');
+    store.editRows(rows => [
+      ...rows.filter(row => !isBlankRow(row)),
+      ...rowsOfRace(race, part, exerciseName, newId),
+    ]);
+  }
+
+  return (
+    <Disclosure
+      icon="edit"
+      title={t('race.asStations')}
+      caption={t('race.asStationsHint')}
+      testID="race-as-stations"
+    >
+      {(['wholeRace', 'firstHalf', 'lastHalf'] as const).map(part => (
+        <Button
+          key={part}
+          size="small"
+          look="soft"
+          label={t(`race.${part}`)}
+          testID={`race-${part}`}
+          onPress={() => open(part)}
+        />
+      ))}
+    </Disclosure>
   );
 }
 
@@ -33,6 +72,7 @@ export function RaceSetup({ store, header, footer }: RaceSetupProps) {
       <RaceCourse store={store} />
       <OwnSplits store={store} />
       {footer}
+      <AsStations store={store} />
     </ScrollBody>
   );
 }

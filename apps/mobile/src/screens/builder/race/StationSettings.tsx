@@ -1,4 +1,3 @@
-import { fieldOf } from '@tracker/core/draft/draft';
 import {
   followsDivision,
   hasOwnBases,
@@ -6,12 +5,14 @@ import {
   withDivisionLoads,
   withStandardBases,
 } from '@tracker/core/draft/presets';
+import { fieldOf } from '@tracker/core/draft/rows';
 import type { DraftRow } from '@tracker/core/formats/draftSchemas';
 import { isLoadPerHand, standardOf } from '@tracker/core/plan/race';
 import { Button, Disclosure, Text, Toggle } from '@tracker/ui';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { useWords } from '@/i18n/words';
 import { problemsOf, type DraftStore } from '../draftStore';
 import { RowErrors, RowInput } from '../RowInput';
 

@@ -1,11 +1,12 @@
 import type { Item, Person } from '@tracker/core/formats/schemas';
-import { readRoundValue, rowKey, type ValueCell } from '@tracker/core/live/roundValues';
+import { readingsIn, rowKey, type ValueCell } from '@tracker/core/live/roundValues';
 import { shortNames } from '@tracker/core/plan/shortNames';
 import { FieldError, Input, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { FieldRow } from '@/components/form/FieldRow';
 import type { Inputs } from '@/hooks/useInputs';
-import { DASH, dotted, useWords } from '@/i18n/words';
+import { dotted } from '@/i18n/planWords';
+import { DASH, useWords } from '@/i18n/words';
 import { useShown } from '../useShown';
 import { useValueField, type ValueFieldProps } from './useValueField';
 
@@ -65,12 +66,10 @@ function GridCell({ label, ...field }: ValueFieldProps & { label: string }) {
 
 function RowProblem({ row }: { row: Omit<ValueCell, 'column'> }) {
   const { problem } = useWords();
-  const typed = useShown(({ session }) => session.typed[rowKey(row)]);
-  return (
-    <FieldError>
-      {problem(typed?.map(text => readRoundValue(text).problem).find(Boolean))}
-    </FieldError>
+  const found = useShown(
+    ({ session: { routine, typed } }) => readingsIn(routine)(typed[rowKey(row)] ?? []).problem,
   );
+  return <FieldError>{problem(found)}</FieldError>;
 }
 
 /** Stays above a group's rows as they scroll. */

@@ -2,6 +2,7 @@ import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-she
 import { showsSheet } from '@tracker/core/live/session';
 import { upcomingStep } from '@tracker/core/live/spans';
 import { palette } from '@tracker/ui';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +21,7 @@ const TOP_BAR_HEIGHT = 56;
 const Backdrop = ({ style }: BottomSheetBackgroundProps) => <View style={style} />;
 
 /** Only its buttons close it, so no swipe can skip a round's values. */
-function Sheet(props: SheetContentProps) {
+export function Sheet({ children }: { children: ReactNode }) {
   const { top } = useSafeAreaInsets();
   return (
     <BottomSheet
@@ -38,10 +39,16 @@ function Sheet(props: SheetContentProps) {
       accessibilityRole="none"
       accessibilityLabel={null}
     >
-      <SheetContent {...props} />
+      {children}
     </BottomSheet>
   );
 }
+
+const RoundSheet = (props: SheetContentProps) => (
+  <Sheet>
+    <SheetContent {...props} />
+  </Sheet>
+);
 
 type ValueSheetProps = {
   /** Opens it during a round, to change earlier values while the clock runs. */
@@ -58,11 +65,11 @@ export function ValueSheet({ isChanging, onChanged }: ValueSheetProps) {
   if (!step)
     return (
       isChanging && (
-        <Sheet lastRound={entered} done={{ label: t('common.done'), onPress: onChanged }} />
+        <RoundSheet lastRound={entered} done={{ label: t('common.done'), onPress: onChanged }} />
       )
     );
   return (
-    <Sheet
+    <RoundSheet
       key={step.round}
       lastRound={step.round}
       done={{

@@ -13,7 +13,7 @@ import { useLive } from '@/stores/live';
 
 export const inputName = (cell: ValueCell) => `${rowKey(cell)}/${cell.column}`;
 
-function storedText(cell: ValueCell): string {
+export function storedText(cell: ValueCell): string {
   const { live } = useLive.getState();
   return live ? typedIn(live.session, cell) : '';
 }
@@ -23,13 +23,13 @@ export type ValueFieldProps = { cell: ValueCell; nextCell: ValueCell | undefined
 /** A field that holds its own text, so that a keystroke renders one field however large the class. */
 export function useValueField({ cell, nextCell, inputs }: ValueFieldProps) {
   const { number, problem } = useWords();
+  const [routine] = useState(() => useLive.getState().live?.session.routine);
+  const read = (typed: string) => routine && readRoundValue(typed, routine, cell.column);
   const [text, setText] = useState(() => storedText(cell));
-  const [before] = useState(
-    () => readRoundValue(storedText({ ...cell, round: cell.round - 1 })).value,
-  );
+  const [before] = useState(() => read(storedText({ ...cell, round: cell.round - 1 }))?.value);
   return {
     lastRound: before === undefined ? undefined : number(before),
-    error: problem(readRoundValue(text).problem),
+    error: problem(read(text)?.problem),
     input: {
       ref: inputs.register(inputName(cell)),
       placeholder: DASH,
