@@ -100,7 +100,7 @@ test('every mode keeps what its builder held', async ({ app }) => {
   for (const text of [
     /Stations 110\s% · Runs 90\s%Sled push 99 kg/,
     /3 roundsSquats 15 reps/,
-    /7 rounds · 2:55Burpees 25\/0 s/,
+    /7 rounds · 2:55Burpees 25 s/,
   ]) {
     await expect(app.id('template-row').filter({ hasText: text })).toBeVisible();
   }

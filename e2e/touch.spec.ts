@@ -110,9 +110,9 @@ test('in a belt a long hold is Next and the lock stays; lifting the finger that 
 });
 
 test('the builder scrolls by its rows and reorders by their grips', async ({ app }) => {
-  await app.build('station', ['A', 'B', 'C', 'D', 'E']);
+  await app.build('station', [...'ABCDEFGH']);
   await app.wait(1);
-  await finger(app, app.id('exercise-grip').nth(3), { dy: -140 });
+  await finger(app, app.id('exercise-grip').nth(3), { dy: -55 });
   await app.wait(1);
   await expect(app.id('exercise-name').nth(2)).toHaveValue('D');
   await expect(app.id('builder-name')).not.toBeInViewport();

@@ -1,5 +1,5 @@
 import { identifyPeople } from '@tracker/core/exchange/identifyPeople';
-import { withIdsReplaced } from '@tracker/core/exchange/mergePeople';
+import { withIdsReplaced, withoutJoined } from '@tracker/core/exchange/mergePeople';
 import type { Backup } from '@tracker/core/exchange/readBackup';
 import { defaultPreferences } from '@tracker/core/formats/records';
 import type { Person, Workout } from '@tracker/core/formats/schemas';
@@ -70,7 +70,7 @@ export function joinPeople(
   preferences.write({
     ...before,
     ...withIdsReplaced(before, idFor),
-    people: before.people.filter(({ id }) => id !== fromId),
+    people: withoutJoined(before.people, fromId, intoId),
     aliases: Object.fromEntries(aliases),
   });
   return true;

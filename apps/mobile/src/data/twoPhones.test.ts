@@ -149,6 +149,17 @@ test('two people can be joined unless they trained together, and an older backup
   ]);
 });
 
+test('the name of someone who was joined does not come back with a backup', () => {
+  const here = newPhone();
+  train(here, 'first', ['Ann']);
+  train(here, 'second', ['Anna']);
+  rename(here, 'Ann', 'Annie');
+  const older = backupOf(here);
+  joinPeople(here, named(here, 'Annie').id, named(here, 'Anna').id);
+  restoreInto(here, older);
+  expect(namesOn(here)).toEqual(['Anna']);
+});
+
 test('nobody here makes way for the file’s people', () => {
   const full = people(
     ...Array.from({ length: LIMITS.rememberedPeople }, (_, place) => `P${place}`),

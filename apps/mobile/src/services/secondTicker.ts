@@ -6,14 +6,11 @@ const clocks = new Set<Clock>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 let stopListening: (() => void) | undefined;
 
-function schedule() {
+function tick() {
   clearTimeout(timer);
   const waitsMs = [...clocks].map(({ elapsedMs }) => 1000 - (elapsedMs() % 1000));
   if (waitsMs.length > 0) timer = setTimeout(tick, Math.min(...waitsMs));
-}
 
-function tick() {
-  schedule();
   clocks.forEach(({ repaint }) => repaint());
 }
 
@@ -22,7 +19,8 @@ export function everySecond(elapsedMs: () => number, repaint: () => void): () =>
   const clock = { elapsedMs, repaint };
   clocks.add(clock);
   stopListening ??= onForegroundChange(tick);
-  schedule();
+  // Another clock's second may have been due just now.
+  tick();
   return () => {
     clocks.delete(clock);
     if (clocks.size > 0) return;

@@ -127,7 +127,12 @@ describe('a division', () => {
   const nextAfter = routine =>
     newDraft('race', '', { ...routine, exercises: exercisesOf(routine) }, idSource());
 
-  test('that shares its loads with another comes back as itself', () => {
+  test('of doubles leaves the loads as they are', () => {
+const men = chosen(fresh, 'openMen');
+expect(chosen(men, 'doubles').rows).toEqual(men.rows);
+});
+
+test('that shares its loads with another comes back as itself', () => {
     const routine = readDraft(chosen(fresh, 'proWomen')).value;
     expect([fresh, draftFrom(routine), nextAfter(routine)].map(loadsNameOf)).toEqual([
       'noLoads',

@@ -38,11 +38,13 @@ export function withDivisionLoads({ rows, division }: Draft, isOn: boolean): Par
   };
 }
 
-/** Loads of the user's own stay, and so does racing without any. */
+/** Loads of the user's own stay, and so does racing without any. Doubles have no loads of their own. */
 export function withDivisionChosen(draft: Draft, division: Division): Partial<Draft> {
   return {
     division,
-    ...(followsDivision(draft) && withDivisionLoads({ ...draft, division }, true)),
+    ...(followsDivision(draft) &&
+      division !== 'doubles' &&
+      withDivisionLoads({ ...draft, division }, true)),
   };
 }
 

@@ -24,7 +24,10 @@ export function mergePeople(
 ): PeopleMerge {
   const conflicts: string[] = [];
   const renamed = own.map(person => {
-    const other = copy.find(({ id }) => id === person.id);
+    // Two in the file may have been joined here.
+    const other = copy.find(
+      ({ id, renames }) => id === person.id && laterOf(person.renames, renames) !== 'own',
+    );
     const later = laterOf(person.renames, other?.renames);
     const isConflict = later === 'neither' && person.name !== other?.name;
     if (isConflict) conflicts.push(person.name);
@@ -63,4 +66,20 @@ export function withIdsReplaced(
     raceGoals: Object.fromEntries(goals.map(({ newKey, goal }) => [newKey, goal])),
     lastGroup: [...new Set(lastGroup.map(idFor))],
   };
+}
+
+/** The name that stays comes after all that the other had, so that no backup brings one of those back. */
+export function withoutJoined(
+  people: readonly RememberedPerson[],
+  fromId: string,
+  intoId: string,
+): RememberedPerson[] {
+  const earlier = people.find(({ id }) => id === fromId)?.renames;
+  return people
+    .filter(({ id }) => id !== fromId)
+    .map(person =>
+      person.id === intoId && earlier
+        ? { ...person, renames: [...earlier, ...(person.renames ?? [])] }
+        : person,
+    );
 }

@@ -1,8 +1,9 @@
 import { isSame } from '../collections';
 import type { Person, Workout } from '../formats/schemas';
 import { peopleOf } from '../plan/people';
-import { personIdsIn, trailsOf, visitCells } from '../record/cells';
+import { isDerived, isDetail, personIdsIn, trailsOf, visitCells } from '../record/cells';
 import { isCoherent } from '../record/coherence';
+import { fittedToFinish } from '../record/officialTime';
 import { withPeopleKnownAs } from '../record/people';
 import { keepsTimes } from '../record/revision';
 import { laterOf } from './lineage';
@@ -22,30 +23,48 @@ export function withPeopleAsIn(
   );
 }
 
-/** Keeps every change that only one side made. Where both changed the same thing, `prefersCopy` decides. */
-export function mergeWorkout(own: Workout, copy: Workout, prefersCopy = false): WorkoutMerge {
-  if (isSame(own, copy)) return { workout: own, hasConflict: false };
+/** With `asOne`, all but the details come from one side. */
+function mergeCells(
+  own: Workout,
+  copy: Workout,
+  prefersCopy: boolean,
+  asOne = false,
+): WorkoutMerge {
   const personIds = personIdsIn(own, copy);
   const [here, there] = [trailsOf(own, personIds), trailsOf(copy, personIds)];
   const taken: Record<string, string[]> = {};
-  let hasConflict = false;
+  const conflicts: string[] = [];
   const merged = visitCells(own, personIds, <Value>(cell: string, value: Value) => {
-    const later = laterOf(here.trailOf(cell), there.trailOf(cell));
+    const later =
+      asOne && !isDetail(cell) ? 'neither' : laterOf(here.trailOf(cell), there.trailOf(cell));
     const isConflict = later === 'neither' && !isSame(value, there.now.get(cell));
-    hasConflict ||= isConflict;
+    if (isConflict) conflicts.push(cell);
     if (later !== 'copy' && !(isConflict && prefersCopy)) return value;
     taken[cell] = there.trailOf(cell);
     return there.now.get(cell) as Value;
   });
-  // Changes that do not fit together, such as a split beyond its shortened phase, are a conflict of the whole.
-  if (!isCoherent(merged))
-    return { workout: prefersCopy && isCoherent(copy) ? copy : own, hasConflict: true };
+  const correction = merged.correction && fittedToFinish(merged.routine, merged.correction);
+  return {
+    workout: isSame(taken, {}) ? own : { ...merged, correction, edits: { ...own.edits, ...taken } },
+    hasConflict: conflicts.some(cell => !isDerived(merged, cell)),
+  };
+}
+
+/** Keeps every change that only one side made. Where both changed the same thing, `prefersCopy` decides. */
+export function mergeWorkout(own: Workout, copy: Workout, prefersCopy = false): WorkoutMerge {
+  if (isSame(own, copy)) return { workout: own, hasConflict: false };
+  const byCell = mergeCells(own, copy, prefersCopy);
+  // Times that do not fit together, such as a split beyond its shortened phase, are one conflict.
+  const { workout: merged, hasConflict } = isCoherent(byCell.workout)
+    ? byCell
+    : mergeCells(own, copy, prefersCopy, true);
+  if (!isCoherent(merged)) return { workout: own, hasConflict: true };
   const confirmed = [own, copy].flatMap(side =>
     (side.confirmedLanes ?? []).filter(lane => keepsTimes(side, merged, lane)),
   );
   return {
     workout: {
-      ...(isSame(taken, {}) ? own : { ...merged, edits: { ...own.edits, ...taken } }),
+      ...merged,
       confirmedLanes: confirmed.length > 0 ? [...new Set(confirmed)] : own.confirmedLanes && [],
     },
     hasConflict,

@@ -5,13 +5,14 @@ import { stepsOf } from '../plan/steps';
 import { endedEarly, hasRow } from '../record/breakdown';
 import { FIELDS } from '../record/correctionDraft';
 import { bestFor } from '../results/bests';
+import { doubtsOf } from '../results/doubts';
 import { rankingOf } from '../results/ranking';
 import { isComplete, reasonsOf, resultOf } from '../results/result';
 import { reportedIn } from '../results/score';
 import { exerciseTrend } from '../results/trend';
 import { blocksOf, MAX } from '../testing/blocks';
 import { bestLike, compared, historyOf, onDay, two } from '../testing/days';
-import { corrected, people, play, splitsScript, workoutOf } from '../testing/workouts';
+import { corrected, people, play, routineOf, splitsScript, workoutOf } from '../testing/workouts';
 import { questionBefore } from './questions';
 
 const amrap = blocksOf(
@@ -249,4 +250,19 @@ test('a skipped exercise has no time, and the workout is no best', () => {
   expect(table(workout)).toEqual(['skipped 0', 60]);
   expect(resultOf(workout)).toMatchObject({ ms: 63_000, cause: 'skipped', reached: 1 });
   expect(bestLike(workout, historyOf([workout]))).toBeUndefined();
+});
+
+test('a workout of holds alone has no best', () => {
+  const plank = routineOf('station', [{ name: 'Plank', target: { value: 60, unit: 'seconds' } }]);
+  const workout = onDay(0, plank, [58, 'next']);
+  expect([isComplete(resultOf(workout)), bestLike(workout, historyOf([workout]))]).toEqual([
+    true,
+    undefined,
+  ]);
+});
+
+test('Done after a second of an EMOM’s minute is doubtful', () => {
+  const emom = blocksOf({ type: 'emom', rounds: '2' }, ['Row', '12 cal']);
+  const doubts = doubtsOf(resultOf(workoutOf(emom, [1, 'next', 89, 'next'])));
+  expect(doubts.map(({ split }) => split.seconds)).toEqual([1]);
 });

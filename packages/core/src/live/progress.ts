@@ -60,17 +60,17 @@ function momentOf({ pauses }: Progress, clock: number): Moment {
 function pastDeadlines(progress: Progress, routine: Routine, at: number): Progress {
   const isDue = (lane: LaneProgress) => dueClockOf(lane.open) <= clockAt(progress, at);
   if (!progress.lanes.some(isDue)) return progress;
-  let { undo } = progress;
+  let { undo, redo } = progress;
   const lanes = progress.lanes.map(first => {
     let lane = first;
     while (isDue(lane)) {
       // Somebody's start is no switch.
-      if (lane.origin) undo = undefined;
+      if (lane.origin) undo = redo = undefined;
       lane = movedOn(lane, routine, momentOf(progress, dueClockOf(lane.open)));
     }
     return lane;
   });
-  return { ...progress, lanes, undo };
+  return { ...progress, lanes, undo, redo };
 }
 
 /** A lane moves on once all its people are marked. One person alone needs no marks for that. */

@@ -60,13 +60,13 @@ test('no command makes the workout clock jump, and it stands still in a pause', 
   );
 });
 
-test('an Undo that is taken back, however much later, has changed no time', () => {
+test('an Undo that is taken back has changed no time', () => {
   const paces = fc.constantFrom(undefined, { gapSec: 7 });
   fc.assert(
     fc.property(routines, scripts, paces, fc.nat(99), (routine, script, ownPace, seconds) => {
       const after = (...ending) =>
         play(routine, [...script.slice(0, 12).flat(), ...ending], { ...options, ownPace });
-      fc.pre(!!after().open && !!after().progress.undo && !!after('undo', seconds).open);
+      fc.pre(!!after().open && !!after().progress.undo && !!after('undo', seconds).progress.redo);
       expect(after('undo', seconds, 'pause', 'redo').progress.lanes).toEqual(
         after(seconds, 'pause').progress.lanes,
       );
@@ -74,7 +74,11 @@ test('an Undo that is taken back, however much later, has changed no time', () =
   );
 });
 
-test('an Undo can be taken back only until the next tap', () => {
+test('an Undo can be taken back only until the next tap or switch', () => {
+  const tabata = routineOf('interval', [{ name: 'A', workSec: 20, restSec: 10 }], { rounds: 8 });
+  expect(
+    [10, 30].map(seconds => !!play(tabata, [7, 'next', 1, 'undo', seconds]).progress.redo),
+  ).toEqual([true, false]);
   const canRedo = script =>
     play(two, [5, 'next', 5, 'undo', ...script], options).progress.redo !== undefined;
   expect([['pause', 'resume'], [{ mark: 'Ann' }]].map(canRedo)).toEqual([true, false]);

@@ -1,8 +1,9 @@
 import type { Session } from '../formats/schemas';
 import { peopleOf } from '../plan/people';
+import { hasScore } from '../plan/routine';
 import { isShortOfTime } from '../plan/steps';
 import { openSpanOf, progressOf } from './progress';
-import { clockAt, isExercise, wouldCut, type Span } from './spans';
+import { clockAt, isExercise, wouldCut, type ClosedSpan, type Span } from './spans';
 
 /**
  * `early`: exercises would be left out. `lastPhase`: only the user knows whether it was finished.
@@ -12,10 +13,25 @@ export type EndQuestion = 'early' | 'lastPhase' | 'unmarked' | 'underWay' | 'coo
 
 export type EndingTap = 'next' | 'endPhase' | 'finish';
 
-function leavesSomeUnmarked({ lanes }: Session, { step, marks, lengthMs }: Span): boolean {
-  const marked = Object.keys(marks).length;
+const hasMarksSoFar = (span: Span & Pick<ClosedSpan, 'previous'>): boolean => {
+  for (let other: typeof span | undefined = span; other; other = other.previous)
+    if (Object.keys(other.marks).length > 0) return true;
+  return false;
+};
+
+/** A team that is timed with Next alone needs no marks, and nor does a score. */
+function leavesSomeUnmarked(
+  { routine, lanes }: Session,
+  open: Span,
+  previous?: ClosedSpan,
+): boolean {
+  const { step, marks, lengthMs } = open;
+  const isFinish = step.isFinal && !step.block.role && !lengthMs && !hasScore(routine);
   return (
-    step.isFinal && !step.block.role && !lengthMs && marked > 0 && marked < peopleOf(lanes).length
+    isFinish &&
+    Object.keys(marks).length < peopleOf(lanes).length &&
+    isExercise(open) &&
+    hasMarksSoFar({ ...open, previous })
   );
 }
 
@@ -29,7 +45,9 @@ export function questionBefore(
   const open = openSpanOf(progress);
   if (!open || open.isLastSheet) return undefined;
   const { step, start } = open;
-  const unmarked = leavesSomeUnmarked(session, open) ? 'unmarked' : undefined;
+  const unmarked = leavesSomeUnmarked(session, open, progress.lanes[0]?.last)
+    ? 'unmarked'
+    : undefined;
   if (type !== 'finish') return unmarked;
   if (session.lanes.length > 1) return 'underWay';
   if (step.isFinal && step.block.role) return 'coolDown';

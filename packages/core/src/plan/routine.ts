@@ -52,6 +52,14 @@ export function hasFixedLength({ items, isOpen, clocks, capSec }: Block): boolea
   return isOpen === true || clocks !== undefined || fillsCap || items.every(endsByItself);
 }
 
+/** Nothing that counts can be done faster: it has a fixed length, or only times to hold. */
+export const takesItsTime = (routine: Routine) =>
+  countedBlocks(routine).every(
+    block =>
+      hasFixedLength(block) ||
+      block.items.every(item => endsByItself(item) || item.target?.unit === 'seconds'),
+  );
+
 /** With the rung of its ladder and the race's percentage applied. */
 export function targetIn(
   round: number,

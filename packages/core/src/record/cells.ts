@@ -81,6 +81,13 @@ export function visitCells(workout: Workout, personIds: readonly string[], visit
   };
 }
 
+/** It fits any times. */
+export const isDetail = (cell: string) => ['name', 'start', 'division', 'note'].includes(cell);
+
+/** Under an official finish time, the transitions follow from the splits. */
+export const isDerived = ({ recorded, correction = recorded }: Workout, cell: string) =>
+  correction.officialSeconds !== undefined && cell.endsWith(' transition');
+
 export function cellsOf(workout: Workout, personIds: readonly string[]): Cells {
   const cells = new Map<string, unknown>();
   visitCells(workout, personIds, (cell, value) => {

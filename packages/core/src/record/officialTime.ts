@@ -1,14 +1,17 @@
 import { sum } from '../collections';
-import type { Phase, Routine } from '../formats/schemas';
+import type { Log, Phase, Routine } from '../formats/schemas';
 import type { Form } from '../input/form';
 import { isBlank } from '../input/text';
 import { readPositiveTime, readTimeOrZero } from '../input/time';
 import { segmentsOf } from '../plan/goal';
 import { stepsToDo } from '../plan/steps';
 import { apportion, wholeSeconds } from '../seconds';
+import { withLane } from './people';
 
 /** Published splits are rounded one by one. */
 export const ROUNDING_SECONDS = 20;
+
+const secondsIn = (phases: readonly Phase[]) => wholeSeconds(sum(phases.map(({ ms }) => ms)));
 
 const evenShares = (seconds: number, count: number) =>
   apportion(seconds, Array<number>(count).fill((seconds * 1000) / count));
@@ -45,11 +48,21 @@ export function readOfficialTime(
   const officialSeconds = isBlank(finish)
     ? undefined
     : form.take('finish', readPositiveTime(finish));
-  const splitSeconds = wholeSeconds(sum(phases.map(({ ms }) => ms)));
+  const splitSeconds = secondsIn(phases);
   const left = officialSeconds === undefined ? typedSeconds : officialSeconds - splitSeconds;
   if (left < -ROUNDING_SECONDS)
     form.refuse('finish', { code: 'underSplits', seconds: splitSeconds });
   else if (!isBlank(transitions) && Math.abs(left - typedSeconds) > ROUNDING_SECONDS)
     form.refuse('finish', { code: 'offFinish', seconds: splitSeconds + typedSeconds });
   return { phases: withTransitions(routine, phases, left), officialSeconds };
+}
+
+/** With transitions that take what the finish time leaves, if there is one and the splits fit in it. */
+export function fittedToFinish(routine: Routine, log: Log): Log {
+  return withLane(log, 0, lane => {
+    const left = (log.officialSeconds ?? -Infinity) - secondsIn(lane.phases);
+    return left < -ROUNDING_SECONDS
+      ? lane
+      : { ...lane, phases: withTransitions(routine, lane.phases, left) };
+  });
 }

@@ -79,9 +79,27 @@ function problemIn(times: readonly Found[]): Problem | undefined {
 
 const isTotal = ({ field }: Found) => field === 'total';
 
-/** Every split has a label, so whatever has none that is known is passed over. */
+/** The shortest stretch that has every split. */
+function tableIn(times: readonly Found[], fields: readonly string[]): readonly Found[] {
+  const places = new Map<string, number>();
+  let table = { from: 0, until: times.length };
+  for (const [index, { field = '' }] of times.entries()) {
+    if (fields.includes(field)) places.set(field, index);
+    const from = Math.min(...places.values());
+    if (places.size === fields.length && index + 1 - from < table.until - table.from)
+      table = { from, until: index + 1 };
+  }
+  return times.slice(table.from, table.until);
+}
+
+/** Every split has a label. Any label that their table lacks, such as "Slowest run", is passed over. */
 function readPage(times: readonly Found[], fields: readonly string[]): Reading<Seconds> {
-  const splits = times.filter(time => time.field !== undefined && !isTotal(time));
+  const labelled = times.filter(time => time.field !== undefined && !isTotal(time));
+  const labels = new Set(tableIn(labelled, fields).map(({ label }) => nameKey(label)));
+  const splits = labelled.filter(
+    ({ field, label, isSkipped }) =>
+      field === 'transitions' || isSkipped === true || labels.has(nameKey(label)),
+  );
   const problem = problemIn(splits);
   return problem ? { problem } : assign(splits, fields);
 }

@@ -2,7 +2,7 @@ import { derivedFrom, firstOfEach, sum } from '../collections';
 import type { LocalStart, Mode, Person, Scaling, Workout } from '../formats/schemas';
 import { hasPerson, peopleKey } from '../plan/people';
 import { runMetersOf } from '../plan/round';
-import { countedBlocks, exercisesOf, hasFixedLength } from '../plan/routine';
+import { exercisesOf, takesItsTime } from '../plan/routine';
 import { signatureOf } from '../plan/signature';
 import type { Step } from '../plan/steps';
 import { isComparable, type Extent } from '../record/breakdown';
@@ -122,7 +122,7 @@ export function digestOf(workout: Workout): Digest {
     exercises: [...new Set(exercisesOf(routine).flatMap(item => (item.slot ? [] : item.name)))],
     signature: signatureOf(routine),
     recordedAt: workout.recorded.startedAt,
-    hasFixedLength: countedBlocks(routine).every(hasFixedLength),
+    hasFixedLength: takesItsTime(routine),
     runMeters: Math.max(...[whole, ...parts].map(({ runMeters }) => runMeters)),
     parts: parts.length > 0 ? parts : undefined,
   };

@@ -1,5 +1,6 @@
 import { sum } from '../collections';
 import { runMetersOf, type RoundStep } from '../plan/round';
+import { isRest } from '../plan/routine';
 import { HOLD_SLACK_MS } from '../plan/steps';
 import { isComparable, type Extent, type Split } from '../record/breakdown';
 import { HOUR_MS } from '../seconds';
@@ -28,7 +29,7 @@ export function isUnlikeBest(own: Times & Extent, best: Times): boolean {
   return own.splitsMs.some((ms, step) => isOutOfLine(ms, best.splitsMs[step]));
 }
 
-/** What a step can take. No tap sets the length of one that ends by itself. */
+/** What a step can take. One that ends by itself cannot be too long. */
 function limitsOf(step: RoundStep): { leastMs: number; mostMs: number } {
   const { kind, covers, durationMs, holdMs } = step;
   if (covers) {
@@ -38,7 +39,8 @@ function limitsOf(step: RoundStep): { leastMs: number; mostMs: number } {
       mostMs: sum(limits.map(({ mostMs }) => mostMs)),
     };
   }
-  if (durationMs !== undefined || step.item.maxUnit) return { leastMs: 0, mostMs: Infinity };
+  if (isRest(step) || step.item.maxUnit) return { leastMs: 0, mostMs: Infinity };
+  if (durationMs !== undefined) return { leastMs: holdMs ? 0 : SHORTEST_MS, mostMs: Infinity };
   if (holdMs !== undefined)
     return { leastMs: holdMs - HOLD_SLACK_MS, mostMs: holdMs * MOST_TIMES_OFF - 1 };
   return {

@@ -194,10 +194,11 @@ function classOfLanes(first: Result, parts: readonly Result[]): Result {
 function resultsInLane(shared: Result, lane: TimedLane): Result[] {
   const { people, phases } = lane;
   const hasMarks = phases.some(({ marks }) => marks);
-  if (people.length > 1 && shared.score)
-    return people.map(person => scoredResult(shared, hasMarks, person));
+  const asRecorded = shared.workout.recorded.lanes[shared.lane ?? 0] ?? lane;
+  const isGroup = people.length > 1 || (hasMarks && asRecorded.people.length > 1);
+  if (isGroup && shared.score) return people.map(person => scoredResult(shared, hasMarks, person));
   const isFinished = (shared.score ?? finishingPhase(shared.workout.routine, lane)) !== undefined;
-  if (people.length > 1 && (!isFinished || hasMarks))
+  if (isGroup && (!isFinished || hasMarks))
     return people.map(person => markedResult(shared, lane, person));
   return [{ ...shared, personId: people[0]?.id, ms: isFinished ? shared.ms : undefined }];
 }
@@ -210,7 +211,12 @@ const allOf = derivedFrom((workout: Workout): { whole: Result; parts: Result[] }
   const parts = lanes.flatMap(({ lane, result }) => resultsInLane(result, lane));
   const first = lanes[0]?.result;
   if (!first) throw new Error('A workout has at least one lane');
-  if (parts.length === 1) return { whole: first, parts: [] };
+  // The last one left of a class keeps their marks.
+  if (parts.length === 1)
+    return {
+      whole: { ...(parts.find(({ kind }) => kind === 'marked') ?? first), personId: undefined },
+      parts: [],
+    };
   return {
     whole:
       lanes.length > 1 ? classOfLanes(first, parts) : { ...first, kind: 'class', score: undefined },
@@ -249,7 +255,9 @@ export function repeatOf(
   const { templateId, routine } = workout;
   const template =
     templates.find(({ id }) => id === templateId) ??
-    templates.find(other => followsTemplate({ ...routine, name }, other));
+    templates.find(other =>
+      [routine, { ...routine, name }].some(done => followsTemplate(done, other)),
+    );
   return {
     name,
     templateId: template?.id ?? templateId,

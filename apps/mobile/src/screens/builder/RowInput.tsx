@@ -40,7 +40,10 @@ export function RowInput({
     value,
     isInvalid: error !== undefined,
     onFocus: () => store.open(rowId),
-    onChangeText: (typed: string) => typeInRow(store, rowId, field, typed),
+    onChangeText(typed: string) {
+      store.open(rowId);
+      typeInRow(store, rowId, field, typed);
+    },
     ...props,
   };
   return props.caption ? <Field {...input} /> : <Input {...input} />;

@@ -97,7 +97,8 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
     inputs,
     rows,
     edit,
-    open: (openId: string) => store.setState({ openId }),
+    open: (openId: string) =>
+      store.setState(state => (state.openId === openId ? state : { openId })),
     editRows: (change: (current: DraftRow[]) => DraftRow[], typingId?: string) =>
       edit({ rows: change(rows()) }, typingId),
     editGoal: (change: (goal: GoalDraft) => GoalDraft) =>

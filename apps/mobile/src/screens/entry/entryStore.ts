@@ -14,20 +14,22 @@ import { labelWords } from '@/i18n/languages';
 
 export const PASTE_FIELD = 'paste';
 
-type Draft = EntryDraft & { pasteProblem?: Problem };
+type Draft = EntryDraft & { pasteProblem?: Problem; typedFinish?: string };
 
 export type EntryStore = ReturnType<typeof createEntryStore>;
 
-/** Splits can be pasted into their own box or into any time. What cannot be read changes no time. */
+/** Splits can be pasted into their own box or into any time. What cannot be read changes no time, and a typed finish stays unless the paste has one. */
 function withText(draft: Draft, field: string, text: string): Draft {
   const typed = { ...draft.typed, [field]: text };
   const isPaste =
     field === PASTE_FIELD ? text.trim() !== '' : field !== 'date' && looksLikeSplits(text);
-  if (!isPaste) return { ...draft, typed, pasteProblem: undefined };
+  const typedFinish = field === 'finish' && !isPaste ? text : draft.typedFinish;
+  if (!isPaste) return { ...draft, typed, typedFinish, pasteProblem: undefined };
   const { value, problem } = readPastedSplits(text, draft.routine, labelWords);
+  const kept = value?.finish === '' && typedFinish ? { finish: typedFinish } : undefined;
   return {
     ...draft,
-    typed: { ...(field === PASTE_FIELD ? typed : draft.typed), ...value },
+    typed: { ...(field === PASTE_FIELD ? typed : draft.typed), ...value, ...kept },
     pasteProblem: problem,
   };
 }

@@ -1,3 +1,4 @@
+import { asNamedNow } from '@tracker/core/draft/roster';
 import type { Workout } from '@tracker/core/formats/schemas';
 import { isSomeoneElse } from '@tracker/core/plan/people';
 import { followsTemplate } from '@tracker/core/plan/template';
@@ -5,6 +6,7 @@ import { logOf } from '@tracker/core/record/revision';
 import type { Result } from '@tracker/core/results/result';
 import { Button } from '@tracker/ui';
 import { View } from 'react-native';
+import { useRoster } from '@/hooks/useRoster';
 import { useRepeatWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
@@ -40,6 +42,7 @@ export function Actions({ result }: { result: Result }) {
   const { t, people } = useWords();
   const navigation = useAppNavigation();
   const repeatWorkout = useRepeatWorkout();
+  const roster = useRoster();
   const { workout, workoutId, personId } = result;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -67,7 +70,9 @@ export function Actions({ result }: { result: Result }) {
         icon="again"
         label={
           isSomeoneElse(result.people)
-            ? t('summary.againFor', { people: people(result.people) })
+            ? t('summary.againFor', {
+                people: people(result.people.map(person => asNamedNow(person, roster))),
+              })
             : t('summary.again')
         }
         testID="summary-again"

@@ -49,7 +49,7 @@ function PersonDetails({ workout, ranked: { person, result } }: Props & { ranked
         />
       ))}
       {more}
-      {shown.length === 0 && !hasSheets && (
+      {shown.length === 0 && !hasSheets && !result.workout.isEntered && (
         <Text variant="caption" tone="ink-faint">
           {t(result.kind === 'own' ? 'people.together' : 'trend.noneHint')}
         </Text>
