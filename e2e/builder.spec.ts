@@ -31,7 +31,8 @@ test('six suggestions make a six-exercise workout, and used exercises come first
 test('a name that says run makes it a run in metres', async ({ app }) => {
   await app.build('station', ['Hill run', 'Crunches']);
   await app.shows({ 'exercise-unit': 'reps' });
-  await app.tap('row-line', 'exercise-tools');
+  await app.tap('row-line');
+  await app.tapAgain('exercise-tools');
   await app.shows({ 'exercise-unit': 'm' });
   await expect(app.id('exercise-kind')).toBeChecked();
 });
@@ -54,7 +55,7 @@ test('rows move by button and by drag, and can be duplicated and removed', async
     ['Move up', 'CBCA'],
     ['Remove', 'BCA'],
   ]) {
-    await app.button(button).click();
+    await app.tapAgain(app.button(button));
     await valuesOf(app, 'exercise-name').toEqual([...order]);
   }
 });

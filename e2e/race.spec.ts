@@ -52,7 +52,7 @@ test('loads never scale, and bases and loads are remembered until they are reset
   await app.tap('mode-race', 'race-settings');
   await expect(app.text('Farmers carry · 2 × 24 kg')).toBeVisible();
   await expect(app.id('race-target').first()).toHaveValue('0');
-  await app.button('Reset base targets').click();
+  await app.tapAgain(app.button('Reset base targets'));
   await expect(app.id('race-target').first()).toHaveValue('1000');
 });
 

@@ -31,9 +31,9 @@ test('an official result keeps its finish time, division and pair, also in Corre
   await expect(app.text('Splits and transitions add up to 1:35:46.').first()).toBeVisible();
   await paste('Start time 10:40:00');
   await app.shows({ 'result-total': '1:28:28' });
-await app.id('result-finish').fill('1:35:00');
-await paste();
-await app.shows({ 'result-total': '1:35:00' });
+  await app.id('result-finish').fill('1:35:00');
+  await paste();
+  await app.shows({ 'result-total': '1:35:00' });
   await paste('Overall Time 01:35:38', 'Roxzone Time 00:07:18');
   await app.tapAgain('result-save');
   await app.shows({

@@ -116,7 +116,7 @@ test('the builder scrolls by its rows and reorders by their grips', async ({ app
   await app.wait(1);
   await expect(app.id('exercise-name').nth(2)).toHaveValue('D');
   await expect(app.id('builder-name')).not.toBeInViewport();
-  await finger(app, app.id('exercise-tools').nth(1), { dy: 400 });
+  await finger(app, app.id('row-line').nth(1), { dy: 500 });
   await expect(app.id('builder-name')).toBeInViewport();
 });
 

@@ -14,7 +14,7 @@ const fonts = Object.entries({ 500: 'Medium', 600: 'SemiBold', 700: 'Bold', 800:
 const config: ExpoConfig = {
   name: 'Interval Workout Tracker',
   slug: 'interval-workout-tracker',
-  version: '1.1.1',
+  version: '1.2.0',
   // The navigator keeps a phone upright everywhere but on Live.
   orientation: 'default',
   userInterfaceStyle: 'light',
