@@ -237,7 +237,7 @@ const timedLaneSchema = v.object({
 });
 
 /** What happened: all that a correction can change. */
-export const logSchema = v.object({
+const logSchema = v.object({
   name: text(LIMITS.routineName),
   ...startShape,
   lanes: v.pipe(v.array(timedLaneSchema), v.minLength(1)),

@@ -53,7 +53,7 @@ const waitsForClock = ({ step }: Span) => isRest(step) && step.fillsTime === tru
 
 /** Whether it has End phase and Skip. An interval's work and a circuit's exercises have only Next. */
 export const hasStations = (routine: Routine) => !routine.hasPreStart && !asksForValues(routine);
-export const isSkippable = (routine: Routine, span: Span | undefined) =>
+const isSkippable = (routine: Routine, span: Span | undefined) =>
   span !== undefined && isExercise(span) && hasStations(routine);
 
 /** Whether a tap on the chip of someone in this lane would count. */

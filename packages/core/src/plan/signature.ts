@@ -5,20 +5,18 @@ import { exerciseKey } from '../input/text';
 import { amountsOf } from './amounts';
 import { isRest, isToDo, kindOf, targetIn } from './routine';
 
+const RULES = [
+  'capSec',
+  'restBetweenSec',
+  'restAfterSec',
+  'clocks',
+  'everySec',
+  'isOneTap',
+  'role',
+] as const;
+
 function workIn(block: Block, scaling: Scaling) {
-  const {
-    items,
-    rounds,
-    isOpen,
-    capSec,
-    restBetweenSec,
-    restAfterSec,
-    clocks,
-    everySec,
-    isOneTap,
-    role,
-  } = block;
-  const demands = items
+  const demands = block.items
     .filter(item => isRest(item) || isToDo(item, scaling))
     .map(item => [
       exerciseKey(item.name),
@@ -27,17 +25,7 @@ function workIn(block: Block, scaling: Scaling) {
       item.ladder?.map((_, index) => amountsOf({ target: targetIn(index + 1, item, scaling) })),
       item.durationSec,
     ]);
-  return [
-    isOpen ?? rounds,
-    capSec,
-    restBetweenSec,
-    restAfterSec,
-    clocks,
-    everySec,
-    isOneTap,
-    role,
-    demands,
-  ];
+  return [block.isOpen ?? block.rounds, ...RULES.map(rule => block[rule]), demands];
 }
 
 /** Equal for routines that ask for the same work, whatever they are called and whatever they skip. */

@@ -88,7 +88,7 @@ export const isDetail = (cell: string) => ['name', 'start', 'division', 'note'].
 export const isDerived = ({ recorded, correction = recorded }: Workout, cell: string) =>
   correction.officialSeconds !== undefined && cell.endsWith(' transition');
 
-export function cellsOf(workout: Workout, personIds: readonly string[]): Cells {
+function cellsOf(workout: Workout, personIds: readonly string[]): Cells {
   const cells = new Map<string, unknown>();
   visitCells(workout, personIds, (cell, value) => {
     cells.set(cell, value);

@@ -15,7 +15,7 @@ import { RowErrors, RowInput, useRow, type RowPlace } from '../RowInput';
 import { Folded, RowFrame, useIsOpen, type RowProps } from './RowFrame';
 
 /** These have the colon of a time or the dash of a ladder. */
-export const AMOUNT_KEYBOARD = Platform.select({
+const AMOUNT_KEYBOARD = Platform.select({
   ios: 'numbers-and-punctuation',
   android: 'numeric',
 } as const);
