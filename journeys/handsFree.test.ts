@@ -39,7 +39,10 @@ test('a locked phone counts down a rest and a max exercise, whose amount is type
   await play(50, 'next', 1);
   await app.lockFor(300);
   expect(handset.heard.slice(-8)).toEqual([...COUNT, 'work', ...COUNT, 'end']);
-  expect([handset.said.at(-2), isHolding()]).toEqual([expect.stringMatching(/^Burpees.*2 minutes/), false]);
+  expect([handset.said.at(-2), isHolding()]).toEqual([
+    expect.stringMatching(/^Burpees.*2 minutes/),
+    false,
+  ]);
   await app.type('round-input', '31');
   app.shows({ 'summary-total': '3:20', 'summary-score': '31 reps' });
 });

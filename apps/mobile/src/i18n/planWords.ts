@@ -1,8 +1,8 @@
-import type { Block, Item, Load, Target, Unit } from '@tracker/core/formats/schemas';
+import type { Block, Item, Load, Routine, Target, Unit } from '@tracker/core/formats/schemas';
 import { loadOf } from '@tracker/core/plan/race';
 import type { Report } from '@tracker/core/plan/reports';
 import type { RoundStep } from '@tracker/core/plan/round';
-import { hasRounds, isRest } from '@tracker/core/plan/routine';
+import { countedBlocks, hasRounds, isRest } from '@tracker/core/plan/routine';
 import type { Step } from '@tracker/core/plan/steps';
 import { formatSeconds } from '@tracker/core/seconds';
 import type { TFunction } from 'i18next';
@@ -107,8 +107,18 @@ export function createPlanWords(t: TFunction) {
     );
   }
 
+  /** Its role, or which one it is of several that count. */
+  function blockPlace(routine: Routine, block: Block): string | undefined {
+    const counted = countedBlocks(routine);
+    if (block.role) return t(`workout.${block.role}`);
+    return counted.length > 1 && counted.includes(block)
+      ? t('live.blockOf', { position: counted.indexOf(block) + 1, count: counted.length })
+      : undefined;
+  }
+
   return {
     number,
+    blockPlace,
     target,
     load,
     exerciseName,

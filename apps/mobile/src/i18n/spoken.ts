@@ -1,8 +1,14 @@
-import type { Load, Plan, Target, Unit } from '@tracker/core/formats/schemas';
+import type { Load, Plan, Routine, Target, Unit } from '@tracker/core/formats/schemas';
 import type { Cue } from '@tracker/core/live/cues';
 import { countedMsOf, type LaneProgress } from '@tracker/core/live/lane';
 import { leadOf, type Progress } from '@tracker/core/live/progress';
-import { isExercise, msOfSpan, upcomingStep, type Span } from '@tracker/core/live/spans';
+import {
+  isExercise,
+  msOfSpan,
+  spansBackFrom,
+  upcomingStep,
+  type Span,
+} from '@tracker/core/live/spans';
 import { isRotating } from '@tracker/core/plan/plan';
 import { loadOf } from '@tracker/core/plan/race';
 import type { RoundStep } from '@tracker/core/plan/round';
@@ -89,13 +95,14 @@ function spokenStep(words: Words, step: RoundStep): string {
 /** What a block or a round begins with. */
 function spokenOpening(
   words: Words,
+  routine: Routine,
   { block, round, kind, inRound, index, section }: Step,
 ): Sentence {
   const { t } = words;
   const time = spokenLength(words, section.capMs);
   if (index === section.from)
     return sentences(
-      block.role && t(`workout.${block.role}`),
+      words.blockPlace(routine, block),
       time && t(block.isOpen ? 'spoken.amrap' : 'spoken.cap', { time }),
     );
   if (round === 1 || (inRound.position > 1 && kind !== 'round')) return undefined;
@@ -119,7 +126,10 @@ function whatToDo(words: Words, plan: Plan, open: Span): string {
   const { t } = words;
   const { routine } = plan;
   if (isExercise(open))
-    return sentences(spokenOpening(words, open.step), spokenExercise(words, plan, open.step));
+    return sentences(
+      spokenOpening(words, routine, open.step),
+      spokenExercise(words, plan, open.step),
+    );
   if (open.kind === 'sheet') return t('spoken.enterValues');
   const upcoming = upcomingStep(routine, open);
   const next = upcoming?.kind === 'rest' ? stepAfter(routine, upcoming) : upcoming;
@@ -149,7 +159,10 @@ function splitIn(words: Words, { last: span }: LaneProgress, reference: Referenc
   )
     return {};
   return {
-    split: listed(words.numberedName(span.step), spokenTime(words, wholeSeconds(msOfSpan(span)))),
+    split: listed(
+      span.step.kind === 'round' ? words.t('spoken.roundTime') : words.numberedName(span.step),
+      spokenTime(words, wholeSeconds(msOfSpan(span))),
+    ),
     gap: reference && spokenGap(words, gapAtSplit(span, reference)),
   };
 }
@@ -169,7 +182,11 @@ const spokenTotal = (words: Words, { routine }: Plan, lane: LaneProgress) =>
 function spokenCap({ t }: Words, { last }: LaneProgress): Sentence {
   if (!last?.isCapped) return undefined;
   const { block, round, inRound } = last.step;
-  const count = last.cut || inRound.position < inRound.count ? round - 1 : round;
+  const short = spansBackFrom(
+    last,
+    span => span.step.block === block && !!(span.isSkipped ?? span.cut),
+  ).map(({ step }) => step.round);
+  const count = round - new Set(inRound.position < inRound.count ? [...short, round] : short).size;
   return listed(t('spoken.zero'), block.isOpen && t('workout.rounds', { count }));
 }
 

@@ -40,8 +40,17 @@ export function createWords(t: TFunction, language: Language) {
   const weekday = localDate('weekday');
 
   function score({ rounds, amount, isMissing }: Score): string {
-    const text = isMissing && amount === 0 ? DASH : number(amount);
+    const text = !isMissing ? number(amount) : amount > 0 ? `${number(amount)} + ?` : DASH;
     return rounds === undefined ? text : `${rounds} + ${text}`;
+  }
+
+  /** Nothing for a workout that was done in full. An AMRAP's score says how far it came. */
+  function earlyEnd({ reached, planned, cause, score: own }: Extent & Outcome): string | undefined {
+    if (!endedEarly({ reached, planned })) return undefined;
+    const how = t(`workout.${cause === 'skipped' ? 'someSkipped' : (cause ?? 'endedEarly')}`);
+    return own?.rounds === undefined
+      ? `${how}, ${t('live.position', { position: reached, count: planned })}`
+      : how;
   }
 
   function change({ by, unit }: Change): string {
@@ -67,14 +76,7 @@ export function createWords(t: TFunction, language: Language) {
       ),
     kilometres: (meters: number) => `${number(Math.round(meters / 10) / 100)} km`,
     scaling: ({ stationPct, runPct }: Scaling) => t('workout.scaling', { stationPct, runPct }),
-    /** Nothing for a workout that was done in full. */
-    earlyEnd: ({ reached, planned, cause }: Extent) =>
-      endedEarly({ reached, planned })
-        ? t(`workout.${cause === 'skipped' ? 'someSkipped' : (cause ?? 'endedEarly')}`, {
-            reached,
-            planned,
-          })
-        : undefined,
+    earlyEnd,
     person,
     people: (people: readonly Person[]) => people.map(person).join(', '),
     problem: (problem: Problem | undefined) =>

@@ -11,14 +11,14 @@ import { useHistory } from '@/stores/history';
 import { runInSlices } from './longWork';
 
 /** A long history asks for the same few words a hundred thousand times. */
-function csvLanguageOf({ t, number, person, numberedName, score }: Words): CsvLanguage {
+function csvLanguageOf({ t, number, person, numberedName, roundLines, score }: Words): CsvLanguage {
   return {
     separator: t('backup.csv.separator'),
     number: memoised(number),
     heading: column => t(`backup.csv.${column}`),
     term: memoised(term => t(term === 'done' ? 'backup.csv.done' : `workout.${term}`)),
     person,
-    phase: numberedName,
+    phase: step => (step.kind === 'round' ? roundLines(step).join(', ') : numberedName(step)),
     score,
   };
 }

@@ -128,11 +128,11 @@ describe('a division', () => {
     newDraft('race', '', { ...routine, exercises: exercisesOf(routine) }, idSource());
 
   test('of doubles leaves the loads as they are', () => {
-const men = chosen(fresh, 'openMen');
-expect(chosen(men, 'doubles').rows).toEqual(men.rows);
-});
+    const men = chosen(fresh, 'openMen');
+    expect(chosen(men, 'doubles').rows).toEqual(men.rows);
+  });
 
-test('that shares its loads with another comes back as itself', () => {
+  test('that shares its loads with another comes back as itself', () => {
     const routine = readDraft(chosen(fresh, 'proWomen')).value;
     expect([fresh, draftFrom(routine), nextAfter(routine)].map(loadsNameOf)).toEqual([
       'noLoads',

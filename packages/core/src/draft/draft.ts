@@ -1,11 +1,18 @@
-import { derivedFrom } from '../collections';
+import { derivedFrom, sum } from '../collections';
 import type { Draft, DraftRow } from '../formats/draftSchemas';
 import type { Block, Item, Routine } from '../formats/schemas';
 import { createForm, type Form, type FormReading } from '../input/form';
 import { isBlank, readName, readNumber, type Problem } from '../input/text';
 import { readDuration, readPositiveDuration } from '../input/units';
 import { LIMITS } from '../limits';
-import { countedBlocks, exercisesIn, hasRounds, isPlain, isRest } from '../plan/routine';
+import {
+  countedBlocks,
+  exercisesIn,
+  hasRounds,
+  isPlain,
+  isRest,
+  takesWhatIsLeft,
+} from '../plan/routine';
 import { plannedCount } from '../plan/steps';
 import { FORMS } from './forms';
 import { readRow } from './readRow';
@@ -71,12 +78,28 @@ function blockOf(form: Form, settings: Settings, items: Item[]): Block {
     if (durationSec > everySec && !isRest(item))
       form.refuse(field, { code: 'overClock', seconds: everySec });
   }
-  return {
-    ...settings,
-    items,
-    rounds,
-    isOneTap: items.some(({ maxUnit }) => maxUnit) ? undefined : settings.isOneTap,
-  };
+  const isOneTap = items.some(({ maxUnit }) => maxUnit) ? undefined : settings.isOneTap;
+  return asSingleRound({ ...settings, items, rounds, isOneTap });
+}
+
+/** An AMRAP whose max exercise takes what is left has one round, and the rest of a single round comes after it. */
+function asSingleRound(block: Block): Block {
+  const { isOpen, items, rounds, restBetweenSec, restAfterSec = restBetweenSec } = block;
+  return (isOpen ? items.some(takesWhatIsLeft) : rounds === 1)
+    ? { ...block, isOpen: undefined, restBetweenSec: undefined, restAfterSec }
+    : block;
+}
+
+/** No rest follows the last round of all. */
+function asLastBlock(block: Block): Block {
+  const { items, rounds, clocks, restBetweenSec } = block;
+  const end = items.findLastIndex(item => !isRest(item)) + 1;
+  const closingSec = sum(items.slice(end).map(({ durationSec = 0 }) => durationSec));
+  const between =
+    end > 0 && closingSec > 0 && rounds > 1 && !clocks
+      ? { items: items.slice(0, end), restBetweenSec: restBetweenSec ?? closingSec }
+      : undefined;
+  return { ...block, ...between, restAfterSec: undefined };
 }
 
 /** An interval's sets are copies of its one block. */
@@ -126,7 +149,7 @@ export function readSection(
 }
 
 function readBlocks(form: Form, draft: Draft, rows: readonly DraftRow[]): Block[] {
-  return sectionsOf(rows).flatMap((section, _, all) => {
+  const blocks = sectionsOf(rows).flatMap((section, _, all) => {
     const { header } = section;
     if (!header && section.rows.length === 0 && all.length > 1) return [];
     const block = readSection(draft, section, form);
@@ -135,6 +158,9 @@ function readBlocks(form: Form, draft: Draft, rows: readonly DraftRow[]): Block[
     if (header && block.items.length === 0) return [];
     return FORMS[draft.mode].isTimed ? asSets(form, draft, block) : block;
   });
+  return blocks.map(block =>
+    FORMS[draft.mode].hasBlocks && block === blocks.at(-1) ? asLastBlock(block) : block,
+  );
 }
 
 function problemWith(routine: Routine, rows: readonly DraftRow[]): Problem | undefined {

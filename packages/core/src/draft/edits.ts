@@ -4,7 +4,7 @@ import type { Item, Mode, Routine } from '../formats/schemas';
 import { isBlank, nameKey } from '../input/text';
 import { isTime, splitUnit } from '../input/units';
 import { LIMITS } from '../limits';
-import { isRace, loadOf, raceExercises } from '../plan/race';
+import { isRace, loadOf, raceExercises, RUN_TARGET } from '../plan/race';
 import { stepsOf } from '../plan/steps';
 import { formatSeconds } from '../seconds';
 import { sectionsOf } from './draft';
@@ -118,9 +118,14 @@ export function withNewBlock(draft: Draft, header: DraftRow, newId: () => string
 export const lacksRunBefore = (row: DraftRow, index: number, rows: readonly DraftRow[]) =>
   row.kind === 'station' && !isBlankRow(row) && rows[index - 1]?.kind !== 'run';
 
-/** A copy of the list's first run, or else `run`, goes before each station that does not follow one. */
-export function withRunBeforeEach(rows: DraftRow[], run: Item, newId: () => string): DraftRow[] {
-  const model = rows.find(row => row.kind === 'run') ?? rowFrom(run);
+/** The list's first run, or else the race's. */
+export const usualRun = (rows: readonly DraftRow[], name: string) =>
+  rows.find(row => row.kind === 'run') ??
+  rowFrom({ id: '', name, kind: 'run', target: RUN_TARGET });
+
+/** A copy of the usual run goes before each station that does not follow one. */
+export function withRunBeforeEach(rows: DraftRow[], name: string, newId: () => string): DraftRow[] {
+  const model = usualRun(rows, name);
   return rows.flatMap((row, index) =>
     lacksRunBefore(row, index, rows) ? [{ ...model, id: newId() }, row] : [row],
   );

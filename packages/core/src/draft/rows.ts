@@ -63,10 +63,10 @@ export const loadUnitOf = ({ load, loadUnit = 'kg' }: DraftRow) =>
 export const takesOneTap = ({ type, isOneTap }: DraftRow) =>
   type !== 'emom' && (isOneTap ?? type === 'amrap');
 
-/** The fields of each type of block, beside the rest after it. */
+/** The main fields of each type of block. */
 export const BLOCK_FIELDS = {
   rounds: ['rounds', 'between', 'cap'],
-  amrap: ['cap', 'between'],
+  amrap: ['cap', 'after'],
   emom: ['rounds', 'every'],
   every: ['rounds', 'every'],
 } as const satisfies Record<BlockType, RowField[]>;

@@ -42,7 +42,8 @@ export type Problem =
         | 'overBoth'
         | 'offFinish'
         | 'underSplits'
-        | 'overClock';
+        | 'overClock'
+        | 'fewSeconds';
       seconds: number;
     };
 

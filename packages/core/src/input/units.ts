@@ -54,7 +54,7 @@ export function splitUnit(typed: string): {
   };
 }
 
-/** Seconds, from `2:00`, `90 s` or `1,5 min`. A bare number is in `bareUnit`; without one its digits fill from the right. */
+/** Seconds, from `2:00`, `90 s` or `1,5 min`. A bare number is in `bareUnit`; without one its digits fill from the right, and 1 to 5 could be minutes. */
 export function readDuration(typed: string, bareUnit?: 'seconds' | 'minutes'): Reading<number> {
   const { text, unit = bareUnit } = splitUnit(typed);
   if (unit && !isTime(unit)) return { problem: { code: 'notTime' } };
@@ -62,6 +62,7 @@ export function readDuration(typed: string, bareUnit?: 'seconds' | 'minutes'): R
   const { value, problem } = isNumber ? readNumber(text, VALUE_RULE) : readTime(text);
   if (problem) return { problem };
   const seconds = Math.round(isNumber && unit === 'minutes' ? value * 60 : value);
+  if (!unit && /^\s*[1-5]\s*$/.test(text)) return { problem: { code: 'fewSeconds', seconds } };
   return seconds > LIMITS.blockSeconds
     ? { problem: { code: 'overLongest', seconds: LIMITS.blockSeconds } }
     : { value: seconds };

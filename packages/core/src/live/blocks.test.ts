@@ -10,7 +10,7 @@ import { rankingOf } from '../results/ranking';
 import { isComplete, reasonsOf, resultOf } from '../results/result';
 import { reportedIn } from '../results/score';
 import { exerciseTrend } from '../results/trend';
-import { blocksOf, MAX } from '../testing/blocks';
+import { blocksOf, MAX, typedBlocks } from '../testing/blocks';
 import { bestLike, compared, historyOf, onDay, two } from '../testing/days';
 import { corrected, people, play, routineOf, splitsScript, workoutOf } from '../testing/workouts';
 import { questionBefore } from './questions';
@@ -234,6 +234,17 @@ describe('on the clock', () => {
     expect(fixedLengthMs(emom)).toBe(360_000);
   });
 
+  test.each([
+    ['', 20],
+    ['1:00', 80],
+  ])(
+    'the next block waits for the last minute, in one rest with the %j after it',
+    (after, rest) => {
+      const day = blocksOf({ type: 'emom', after }, ['Row', '12 cal'], {}, ['Run', '400']);
+      expect(table(workoutOf(day, [40, 'next', rest + 90, 'next']))).toEqual([40, rest, 90]);
+    },
+  );
+
   test('a rest that the clock cuts short adds nothing to the result', () => {
     const every = blocksOf(
       { type: 'every', every: '1:00', rounds: '2' },
@@ -265,4 +276,21 @@ test('Done after a second of an EMOM’s minute is doubtful', () => {
   const emom = blocksOf({ type: 'emom', rounds: '2' }, ['Row', '12 cal']);
   const doubts = doubtsOf(resultOf(workoutOf(emom, [1, 'next', 89, 'next'])));
   expect(doubts.map(({ split }) => split.seconds)).toEqual([1]);
+});
+
+test('an AMRAP that ends in a max exercise is scored by that, and has its rest afterwards', () => {
+  const part = [{ type: 'amrap', cap: '6', between: '1:30' }, ['Run', '500'], ['Row', '', MAX]];
+  const workout = workoutOf(blocksOf(...part, ...part), [120, 'next', 460, 'next', 999]);
+  expect(table(workout)).toEqual([120, 240, 90, 130, 230]);
+  expect(resultOf(reporting(workout, '40', '30')).score).toEqual({ amount: 70 });
+});
+
+test('a rest row does not follow the last round of all', () => {
+  const day = blocksOf({ rounds: '2' }, ['Run', '400'], { rest: '60s' });
+  expect(table(workoutOf(day, [90, 'next', 155, 'next']))).toEqual([90, 60, 95]);
+});
+
+test('a bare 3 is asked about, where it could be minutes', () => {
+  const { problems } = typedBlocks({ type: 'every', every: '3' }, ['Run', '400'], { rest: '2' });
+  expect(Object.values(problems).map(({ code }) => code)).toEqual(['fewSeconds', 'fewSeconds']);
 });

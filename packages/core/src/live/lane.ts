@@ -48,8 +48,8 @@ function stepFollowing(routine: Routine, span: Span, clock: number): Step | unde
   let next = stepAfter(routine, step);
   while (clock === windowClock && next && next.index < until && !next.windowMs)
     next = stepAfter(routine, next);
-  // After a block's last exercise there is no start to wait for.
-  return next?.durationMs === 0 && next.index === until - 1 ? stepAt(routine, until) : next;
+  // After the last exercise of all there is no start to wait for.
+  return next?.durationMs === 0 && !stepAfter(routine, next) ? undefined : next;
 }
 
 function spanAfter(

@@ -3,7 +3,7 @@ import { peopleOf } from '../plan/people';
 import { hasScore } from '../plan/routine';
 import { isShortOfTime } from '../plan/steps';
 import { openSpanOf, progressOf } from './progress';
-import { clockAt, isExercise, wouldCut, type ClosedSpan, type Span } from './spans';
+import { clockAt, isExercise, spansBackFrom, wouldCut, type ClosedSpan, type Span } from './spans';
 
 /**
  * `early`: exercises would be left out. `lastPhase`: only the user knows whether it was finished.
@@ -13,11 +13,7 @@ export type EndQuestion = 'early' | 'lastPhase' | 'unmarked' | 'underWay' | 'coo
 
 export type EndingTap = 'next' | 'endPhase' | 'finish';
 
-const hasMarksSoFar = (span: Span & Pick<ClosedSpan, 'previous'>): boolean => {
-  for (let other: typeof span | undefined = span; other; other = other.previous)
-    if (Object.keys(other.marks).length > 0) return true;
-  return false;
-};
+const hasMarks = ({ marks }: Span) => Object.keys(marks).length > 0;
 
 /** A team that is timed with Next alone needs no marks, and nor does a score. */
 function leavesSomeUnmarked(
@@ -31,7 +27,7 @@ function leavesSomeUnmarked(
     isFinish &&
     Object.keys(marks).length < peopleOf(lanes).length &&
     isExercise(open) &&
-    hasMarksSoFar({ ...open, previous })
+    [open, ...spansBackFrom(previous)].some(hasMarks)
   );
 }
 

@@ -26,11 +26,9 @@ export function reportsOf(routine: Routine, step: Step): Report[] {
   if (!block.isOpen || !section.capMs || index !== section.from) return own;
   const column =
     exercises.length + 2 * routine.blocks.filter(({ isOpen }) => isOpen).indexOf(block);
-  // A max exercise that fills the time leaves no round half done.
-  const hasExtra = !block.items.some(({ maxUnit, durationSec }) => maxUnit && !durationSec);
   return [
     { kind: 'rounds', step, round, column },
-    ...(hasExtra ? [{ kind: 'extra', step, round, column: column + 1 } as const] : []),
+    { kind: 'extra', step, round, column: column + 1 },
     ...own,
   ];
 }

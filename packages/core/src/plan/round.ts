@@ -110,16 +110,28 @@ function asWindow(steps: readonly RoundStep[], windowMs: number): RoundStep[] {
   );
 }
 
-function onTheClock(steps: RoundStep[], { clocks, everySec = 0 }: Block): RoundStep[] {
+/** `afterMs` is added to the last exercise's turn. */
+function onTheClock(
+  steps: RoundStep[],
+  { clocks, everySec = 0 }: Block,
+  afterMs: number,
+): RoundStep[] {
   if (clocks !== 'exercise') return clocks ? asWindow(steps, everySec * 1000) : steps;
   const turns = [...groupBy(steps, ({ inRound }) => inRound.position).values()];
   const plannedMs = (step: RoundStep) =>
     (!isRest(step) && everySec * 1000) || (step.durationMs ?? 0);
-  return turns.flatMap(turn => asWindow(turn, sum(turn.map(plannedMs))));
+  return turns.flatMap(turn =>
+    asWindow(turn, sum(turn.map(plannedMs)) + (turn === turns.at(-1) ? afterMs : 0)),
+  );
 }
 
+/** The rest after an EMOM is one with what is left of its last minute. */
+export const ownRestSecAfter = ({ clocks, restAfterSec = 0 }: Block) =>
+  clocks === 'exercise' ? 0 : restAfterSec;
+
 export function stepsInRound(block: Block, round: number, scaling: Scaling): RoundStep[] {
-  const items = itemsIn(block, round === block.rounds && !block.isOpen);
+  const isLast = round === block.rounds && !block.isOpen;
+  const items = itemsIn(block, isLast);
   const count = items.filter(item => isToDo(item, scaling)).length;
   let position = 0;
   const steps = items.map((item): RoundStep => {
@@ -136,7 +148,8 @@ export function stepsInRound(block: Block, round: number, scaling: Scaling): Rou
       followUp: followUpOf(item, block),
     };
   });
-  return onTheClock(block.isOneTap ? asOneTap(steps, block) : steps, block);
+  const afterMs = isLast ? (block.restAfterSec ?? 0) * 1000 : 0;
+  return onTheClock(block.isOneTap ? asOneTap(steps, block) : steps, block, afterMs);
 }
 
 /** With each round or whole replaced by the steps that it stands for. */

@@ -42,13 +42,16 @@ export const hasScore = derivedFrom((routine: Routine) =>
 
 const endsByItself = ({ durationSec }: Item) => durationSec !== undefined;
 
+/** A max exercise without a time of its own. */
+export const takesWhatIsLeft = (item: Item) => item.maxUnit !== undefined && !endsByItself(item);
+
 /** It runs from start to end without a tap. */
 export const isCountdown = ({ blocks }: Routine) =>
   blocks.every(({ items }) => items.every(endsByItself));
 
 /** Being faster does not shorten it. */
 export function hasFixedLength({ items, isOpen, clocks, capSec }: Block): boolean {
-  const fillsCap = capSec !== undefined && items.some(item => item.maxUnit && !endsByItself(item));
+  const fillsCap = capSec !== undefined && items.some(takesWhatIsLeft);
   return isOpen === true || clocks !== undefined || fillsCap || items.every(endsByItself);
 }
 

@@ -1,6 +1,6 @@
 import { derivedFrom, memoised, sum } from '../collections';
 import type { Block, Routine, Scaling } from '../formats/schemas';
-import { stepsInRound, type RoundStep } from './round';
+import { ownRestSecAfter, stepsInRound, type RoundStep } from './round';
 import { exercisesIn, isRest, isToDo, restAfter } from './routine';
 
 /** One item in one round, with all that the engine needs to know of it. */
@@ -39,7 +39,7 @@ function layOutBlocks(routine: Routine) {
     const roundOf = memoised((round: number) => stepsInRound(block, round, routine));
     const [start, width] = [{ ...next }, roundOf(1).length];
     const count = width * (block.rounds - 1) + roundOf(block.rounds).length;
-    const rests = block.restAfterSec ? 1 : 0;
+    const rests = ownRestSecAfter(block) ? 1 : 0;
     next.index += count + rests;
     next.position += countIn(block, routine);
     next.column += (block.isOpen ? 0 : count) + rests;

@@ -8,7 +8,7 @@ import { PageTurner } from '@/components/layout/PageTurner';
 import { dotted } from '@/i18n/planWords';
 import { useWords } from '@/i18n/words';
 
-const FIELDS_PER_PAGE = 24;
+const FIELDS_PER_PAGE = 48;
 
 type Amounts = {
   routine: Routine;
@@ -57,9 +57,6 @@ export function AmountFields({ entries, ...amounts }: AmountFieldsProps) {
   const isInGroup = entries.some(({ person }) => person.id !== entries[0]?.person.id);
   return (
     <>
-      {pages.length > 1 && (
-        <PageTurner page={page} count={pages.length} onChange={setPage} testID="amounts-page" />
-      )}
       {pages[page]?.map(entry => (
         <AmountField
           key={`${entry.report.round} ${entry.report.column} ${entry.person.id}`}
@@ -68,6 +65,9 @@ export function AmountFields({ entries, ...amounts }: AmountFieldsProps) {
           {...amounts}
         />
       ))}
+      {pages.length > 1 && (
+        <PageTurner page={page} count={pages.length} onChange={setPage} testID="amounts-page" />
+      )}
     </>
   );
 }

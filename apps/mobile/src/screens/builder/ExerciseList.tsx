@@ -1,9 +1,9 @@
-import { isFull, lacksRunBefore, withRunBeforeEach } from '@tracker/core/draft/edits';
+import { isFull, lacksRunBefore, usualRun, withRunBeforeEach } from '@tracker/core/draft/edits';
 import { FORMS } from '@tracker/core/draft/forms';
+import { readRow } from '@tracker/core/draft/readRow';
 import { rowsShown } from '@tracker/core/draft/rows';
 import type { Item } from '@tracker/core/formats/schemas';
 import { LIMITS } from '@tracker/core/limits';
-import { RUN_TARGET } from '@tracker/core/plan/race';
 import { Button, Note, Overline } from '@tracker/ui';
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type FlatList } from 'react-native';
@@ -14,6 +14,7 @@ import { useShallow } from 'zustand/shallow';
 import { PAGE_CLASS, renderFormScroller } from '@/components/layout/Screen';
 import { newId } from '@/device/ids';
 import { useScreenful } from '@/hooks/useScreenful';
+import { dotted } from '@/i18n/planWords';
 import { useWords } from '@/i18n/words';
 import type { DraftStore } from './draftStore';
 import { addBlock, addRest, addRow, applySuggestion, moveShownRow } from './rowActions';
@@ -39,13 +40,33 @@ function Row(row: RowProps) {
 
 type AddersProps = { store: DraftStore; onAdd: (action: (store: DraftStore) => void) => void };
 
+function RunAdder({ store }: { store: DraftStore }) {
+  const { t, itemDemand } = useWords();
+  const name = t('exercises.run');
+  const run = useStore(store, ({ draft: { rows, mode } }) => {
+    const row = usualRun(rows, name);
+    return dotted(row.name, ...(readRow(row, mode).value ?? []).map(itemDemand));
+  });
+  return (
+    <Button
+      size="small"
+      look="light"
+      icon="run"
+      className="w-full"
+      label={t('builder.runBeforeEach', { run })}
+      testID="add-runs"
+      onPress={() => store.editRows(rows => withRunBeforeEach(rows, name, newId))}
+    />
+  );
+}
+
 function Adders({ store, onAdd }: AddersProps) {
   const { t } = useWords();
   const hasBlocks = useStore(store, ({ draft }) => FORMS[draft.mode].hasBlocks);
   const lacksRuns = useStore(store, ({ draft }) => draft.rows.filter(lacksRunBefore).length > 1);
   if (useStore(store, ({ draft }) => isFull(draft.rows)))
     return <Note icon="alert">{t('builder.full', { max: LIMITS.exercises })}</Note>;
-  const run: Item = { id: '', name: t('exercises.run'), kind: 'run', target: RUN_TARGET };
+
   const small = { size: 'small', look: 'light', icon: 'add', className: 'grow' } as const;
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1.5">
@@ -74,16 +95,7 @@ function Adders({ store, onAdd }: AddersProps) {
           onPress={() => onAdd(addBlock)}
         />
       )}
-      {hasBlocks && lacksRuns && (
-        <Button
-          {...small}
-          icon="run"
-          className="w-full"
-          label={t('builder.runBeforeEach')}
-          testID="add-runs"
-          onPress={() => store.editRows(rows => withRunBeforeEach(rows, run, newId))}
-        />
-      )}
+      {hasBlocks && lacksRuns && <RunAdder store={store} />}
     </View>
   );
 }

@@ -163,7 +163,7 @@ export function PhaseCard({ store, step, previous, onFound }: PhaseCardProps) {
   const props = {
     store,
     step,
-    name: step.covers ? t('summary.finishTime') : stepLabel(step),
+    name: step.kind === 'whole' ? t('summary.finishTime') : stepLabel(step),
   };
   const isTimed = usePreview(
     store,

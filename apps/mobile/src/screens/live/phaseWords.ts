@@ -17,12 +17,12 @@ const raceCount = ({ index }: Step) => ({
 const roundOf = (t: Words['t'], { round, block }: Step) =>
   t(block.isOpen ? 'live.roundNumber' : 'live.roundOf', { round, count: block.rounds });
 
-function positionOf({ t }: Words, routine: Routine, step: Step): string {
+function positionOf({ t, blockPlace }: Words, routine: Routine, step: Step): string {
   const { block, inRound, kind } = step;
   if (isRace(routine)) return step.kind === 'station' ? t('live.stationOf', raceCount(step)) : '';
 
   return dotted(
-    block.role && t(`workout.${block.role}`),
+    blockPlace(routine, block),
     kind !== 'round' && hasRounds(block) && roundOf(t, step),
     kind !== 'round' && inRound.count > 1 && t('live.position', inRound),
   );

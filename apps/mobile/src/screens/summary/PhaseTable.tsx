@@ -74,7 +74,8 @@ function describeSplit({ t, stepDemand, target }: Words, split: Split, result: R
   const [planned = 0] = result.splitPlan?.splits[step.index] ?? [];
   const reported = amountIn(result, step);
   return dotted(
-    status !== 'done' && t(`workout.${status}`),
+    status !== 'done' &&
+      t(status === 'cut' && split.isCapped ? 'workout.atCap' : `workout.${status}`),
     reported && target(reported),
     // A round's exercises are listed once.
     status !== 'skipped' && !isAsBefore(step) && stepDemand(step),

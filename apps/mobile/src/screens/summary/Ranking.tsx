@@ -1,5 +1,5 @@
 import type { Workout } from '@tracker/core/formats/schemas';
-import { asksForValues, isRest } from '@tracker/core/plan/routine';
+import { asksForValues, isCountdown, isRest } from '@tracker/core/plan/routine';
 import { breakdownOf } from '@tracker/core/record/breakdown';
 import { logOf } from '@tracker/core/record/revision';
 import { rankingOf, type Ranked } from '@tracker/core/results/ranking';
@@ -49,7 +49,7 @@ function PersonDetails({ workout, ranked: { person, result } }: Props & { ranked
         />
       ))}
       {more}
-      {shown.length === 0 && !hasSheets && !result.workout.isEntered && (
+      {shown.length === 0 && !hasSheets && !workout.isEntered && !isCountdown(workout.routine) && (
         <Text variant="caption" tone="ink-faint">
           {t(result.kind === 'own' ? 'people.together' : 'trend.noneHint')}
         </Text>

@@ -9,6 +9,9 @@ import { editRow } from '../rowActions';
 import { DurationInput, RowErrors, RowInput, useRow, type RowPlace } from '../RowInput';
 import { Folded, RowFrame, useIsOpen, type RowProps } from './RowFrame';
 
+/** The one that is not among the main fields. */
+const otherRestOf = (type: DraftRow['type']) => (type === 'amrap' ? 'between' : 'after');
+
 function Fields(row: RowPlace) {
   const { t } = useWords();
   const { store, rowId } = row;
@@ -46,7 +49,7 @@ function Fields(row: RowPlace) {
           );
         })}
       </View>
-      <RowErrors {...row} fields={['name', ...BLOCK_FIELDS[type], 'after']} />
+      <RowErrors {...row} fields={['name', ...BLOCK_FIELDS[type], otherRestOf(type)]} />
       <Text variant="caption" tone="ink-faint" className="px-1">
         {t(`builder.${type}Hint`)}
       </Text>
@@ -67,19 +70,21 @@ function Fields(row: RowPlace) {
 
 function Extras(row: RowPlace) {
   const { t } = useWords();
+  const rest = otherRestOf(useRow(row, header => header.type));
+  const label = t(rest === 'after' ? 'builder.after' : 'builder.betweenRounds');
   const isOneTap = useRow(row, header =>
     header.type === 'emom' ? undefined : takesOneTap(header),
   );
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <Text className="flex-1">{t('builder.after')}</Text>
+        <Text className="flex-1">{label}</Text>
         <DurationInput
           {...row}
-          field="after"
+          field={rest}
           className="w-24"
-          label={t('builder.after')}
-          testID="block-after"
+          label={label}
+          testID={`block-${rest}`}
         />
       </View>
       {isOneTap !== undefined && (

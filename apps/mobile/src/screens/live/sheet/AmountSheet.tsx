@@ -17,10 +17,11 @@ import { useShown } from '../useShown';
 import { storedText } from './useValueField';
 import { Sheet } from './ValueSheet';
 
-/** Whether there is anything to report by now, and anybody who is resting. */
+/** Whether there is anything to report by now, and anybody who is resting or whom no tap times. */
 function offersAmounts({ session, progress: { lanes } }: Live): boolean {
   return (
-    lanes.some(({ open }) => !open || !isExercise(open)) && reportsSoFar(session, lanes).length > 0
+    lanes.some(({ open }) => !open || !isExercise(open) || open.step.item.maxUnit) &&
+    reportsSoFar(session, lanes).length > 0
   );
 }
 
