@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { fixedLengthMs } from '../plan/length';
 import { sizeOf } from '../plan/routine';
 import { stepsOf } from '../plan/steps';
