@@ -113,7 +113,7 @@ test('Skip gives no time, alone or for one person of a class', async ({ app }) =
   await app.open();
   await app.startStations('Sled push', 'Row');
   await app.play(3, 'skip', 60, 'next');
-  await app.shows({ 'phase-time': ['–', '1:00'], 'summary-total': '1:03' });
+  await app.shows({ 'phase-time': ['0:00', '1:00'], 'summary-total': '1:03' });
   await app.tap('summary-home');
   await app.build('station', ['Sled push', 'Row'], ['Ann', 'Ben']);
   await app.tapAgain('own-pace');

@@ -43,6 +43,7 @@ export type Problem =
         | 'offFinish'
         | 'underSplits'
         | 'overClock'
+        | 'overCap'
         | 'fewSeconds';
       seconds: number;
     };

@@ -293,3 +293,13 @@ test('a bare 3 is asked about, where it could be minutes', () => {
   const { problems } = typedBlocks({ type: 'every', every: '3' }, ['Run', '400'], { rest: '2' });
   expect(Object.values(problems).map(({ code }) => code)).toEqual(['fewSeconds', 'fewSeconds']);
 });
+
+test('a correction cannot take a block past its cap', () => {
+  const workout = workoutOf(
+    blocksOf({ rounds: '2', cap: '5' }, ['Row', '500m']),
+    splitsScript([100, 110]),
+  );
+  const field = FIELDS.time({ step: stepsOf(workout.routine)[0], of: 'phase' });
+  expect(resultOf(corrected(workout, { [field]: '3:10' })).ms).toBe(300_000);
+  expect(() => corrected(workout, { [field]: '3:11' })).toThrow('overCap');
+});

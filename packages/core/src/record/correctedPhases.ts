@@ -1,11 +1,11 @@
-import { derivedFrom } from '../collections';
+import { derivedFrom, groupBy, sum } from '../collections';
 import type { Phase, Stretch, TimedLane } from '../formats/schemas';
 import type { Form } from '../input/form';
 import { isBlank } from '../input/text';
 import { readTime, readTimeOrZero } from '../input/time';
 import { stepAfter, stepsOf, type Place, type Step } from '../plan/steps';
 import { wholeSeconds } from '../seconds';
-import { breakdownOf } from './breakdown';
+import { breakDown, breakdownOf } from './breakdown';
 import {
   FIELDS,
   pairsOf,
@@ -127,6 +127,28 @@ function readPhase(form: Form, draft: CorrectionDraft, step: Step, before: Phase
     cut: (draft.cuts[step.id] ?? (phase.cut && !isTypedAsFinished(draft, step))) || undefined,
     transition: transition.ms + pausedMsOf(transition) > 0 ? transition : undefined,
   };
+}
+
+/** A shown time may be rounded up, so each one that is typed may add a second. */
+export function checkCaps(
+  form: Form,
+  { workout, typed }: CorrectionDraft,
+  phases: readonly Phase[],
+) {
+  const { splits } = breakDown(workout.routine, phases);
+  for (const [{ capMs = Infinity }, own] of groupBy(splits, ({ step }) => step.section)) {
+    const fields = own
+      .flatMap(({ step }) => [
+        FIELDS.time({ step, of: 'phase' }),
+        FIELDS.time({ step, of: 'transition' }),
+      ])
+      .filter(field => field in typed);
+    if (
+      sum(own.map(({ ms, transition }) => ms + (transition?.ms ?? 0))) >=
+      capMs + fields.length * 1000
+    )
+      fields.forEach(field => form.refuse(field, { code: 'overCap', seconds: capMs / 1000 }));
+  }
 }
 
 /** A phase that was never reached may be given a time, and lose it again. */

@@ -11,7 +11,7 @@ import { exercisesOf } from '../plan/routine';
 import { stepsOf, stepWithId, type Place } from '../plan/steps';
 import { DAY_MS, formatSeconds, MINUTE_MS } from '../seconds';
 import { breakdownOf } from './breakdown';
-import { readPhases } from './correctedPhases';
+import { checkCaps, readPhases } from './correctedPhases';
 import { FIELDS, pairFrom, pairsOf, type CorrectionDraft } from './correctionDraft';
 import { readOfficialTime } from './officialTime';
 import { withLane } from './people';
@@ -85,6 +85,7 @@ export const readCorrection = derivedFrom((draft: CorrectionDraft): FormReading<
   const noteText = typed.note ?? workout.note ?? '';
   const note = isBlank(noteText) ? undefined : form.take('note', readName(noteText, LIMITS.note));
   const timed = readPhases(form, draft);
+  if (workout.routine.blocks.some(({ capSec }) => capSec)) checkCaps(form, draft, timed);
   const { phases, officialSeconds } = workout.isEntered
     ? readOfficialTime(form, workout.routine, timed, officialTexts(draft))
     : { phases: timed, officialSeconds: undefined };

@@ -86,8 +86,7 @@ function describeSplit({ t, stepDemand, target }: Words, split: Split, result: R
 
 const isPassedOver = ({ status, step }: Split) => status === 'skipped' && !step.skipped;
 
-const hasNoTime = (split: Split) =>
-  split.status === 'notReached' || split.status === 'unmarked' || isPassedOver(split);
+const hasNoTime = ({ status }: Split) => status === 'notReached' || status === 'unmarked';
 
 function PhaseRow({ split, result, longestMs, reference, isBestSplit }: PhaseRowProps) {
   const words = useWords();
