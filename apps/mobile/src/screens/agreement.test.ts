@@ -42,10 +42,11 @@ function resultByHand({ routine, recorded: { lanes } }, personId) {
   const { phases } = lanes[laneIndexOf(lanes, personId)];
   const stepOf = ({ stepId }) => stepWithId(routine, stepId);
   const last = phases.find(phase => stepOf(phase).isFinal);
+  const isOwed = phase => isRest(stepOf(phase)) && !stepOf(phase).block.clocks;
   const countedMs = phase =>
     Math.max(
       phase.ms,
-      (last || phase !== phases.at(-1)) && isRest(stepOf(phase)) ? stepOf(phase).durationMs : 0,
+      (last || phase !== phases.at(-1)) && isOwed(phase) ? stepOf(phase).durationMs : 0,
     ) + (routine.mode === 'circuit' ? 0 : (phase.transition?.ms ?? 0));
   if (peopleOf(lanes).length > 1 && (!last || last.cut)) return undefined;
   if (!phases.some(({ marks }) => marks)) return sum(phases.map(countedMs));
