@@ -1,3 +1,4 @@
+import { isSame } from '@tracker/core/collections';
 import { corrected, play, routineOf, splitsScript } from '@tracker/core/testing/workouts';
 import fc from 'fast-check';
 import { launchOn, memoryDisk, relaunch } from './testing/memoryDisk';
@@ -25,7 +26,8 @@ function finish(world, script) {
   world.database.run(
     play(live.routine, script, { id: live.id, templateId: live.templateId }).session,
   );
-  if (world.database.templates.read(live.templateId))
+  // An edit that never reached the disk is lost in a kill, and its workout then is of no template.
+  if (isSame(world.database.templates.read(live.templateId)?.routine, live.routine))
     world.frozen.set(live.templateId, live.routine);
 }
 
