@@ -21,11 +21,12 @@ function positionOf({ t, blockPlace }: Words, routine: Routine, step: Step): str
   const { block, inRound, kind } = step;
   if (isRace(routine)) return step.kind === 'station' ? t('live.stationOf', raceCount(step)) : '';
 
-  return dotted(
-    blockPlace(routine, block),
+  const inBlock = dotted(
     kind !== 'round' && hasRounds(block) && roundOf(t, step),
     kind !== 'round' && inRound.count > 1 && t('live.position', inRound),
   );
+  // Both do not fit on a phone's line, which would break inside a count.
+  return [blockPlace(routine, block), inBlock].filter(Boolean).join('\n');
 }
 
 const nameOf = ({ t, stepName }: Words, step: Step) =>
