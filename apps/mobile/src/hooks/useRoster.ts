@@ -1,4 +1,4 @@
-import type { Roster } from '@tracker/core/draft/roster';
+import { asNamedNow, type Roster } from '@tracker/core/draft/roster';
 import type { Person } from '@tracker/core/formats/schemas';
 import { OWNER_ID } from '@tracker/core/plan/people';
 import { OWNER_NAMES } from '@/i18n/languages';
@@ -15,3 +15,9 @@ export const useOwner = (): Person => ({ id: OWNER_ID, name: useWords().t('commo
 
 /** The owner and the remembered people. */
 export const useEverybody = (): Person[] => [useOwner(), ...useRoster().people];
+
+/** A result keeps the names that it had, and doing it again takes today's. */
+export function useNamesNow() {
+  const roster = useRoster();
+  return (people: readonly Person[]) => people.map(person => asNamedNow(person, roster));
+}

@@ -1,4 +1,3 @@
-import { asNamedNow } from '@tracker/core/draft/roster';
 import type { Wanted } from '@tracker/core/plan/plan';
 import { repeatOf, type Result } from '@tracker/core/results/result';
 import { Keyboard } from 'react-native';
@@ -7,7 +6,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { startWorkout } from '@/services/liveRunner';
 import { askFirst } from '@/stores/question';
 import { listTemplates } from '@/stores/templates';
-import { useRoster } from './useRoster';
+import { useNamesNow } from './useRoster';
 
 /** Starts a plan and calls `onStarted`, or offers the way back to the workout that is already live. */
 export function useStartWorkout() {
@@ -29,11 +28,11 @@ export function useStartWorkout() {
 export function useRepeatWorkout() {
   const navigation = useAppNavigation();
   const startWorkout = useStartWorkout();
-  const roster = useRoster();
+  const namedNow = useNamesNow();
   return (result: Result, onStarted: () => void) => {
     const { workoutId, personId } = result;
     if (result.people.length > 1) return navigation.navigate('LineUp', { workoutId, personId });
-    const people = result.people.map(person => asNamedNow(person, roster));
+    const people = namedNow(result.people);
     startWorkout({ ...repeatOf(result, listTemplates()), people }, onStarted);
   };
 }

@@ -85,21 +85,22 @@ function Values({ store, step, name }: StepProps) {
 function Reports({ store, step, name }: StepProps) {
   const { person, number, reportLabel, t } = useWords();
   return reportsOf(store.workout.routine, step).flatMap(report =>
-    store.people.map(({ id }, place) => (
+    store.people.map(participant => (
       <FigureRow
-        key={report.kind + id}
+        key={report.kind + participant.id}
         kind="number"
         store={store}
-        field={FIELDS.value(step, id, report.kind)}
+        field={FIELDS.value(step, participant.id, report.kind)}
         textOf={workout => {
-          const value = reportedIn(workout, resultOf(workout, id).splits, id).find(
+          const { splits } = resultOf(workout, participant.id);
+          const value = reportedIn(workout, splits, participant.id).find(
             own => own.step === step && own.kind === report.kind,
           )?.value;
           return value === undefined ? '' : number(value);
         }}
         owner={name}
         title={dotted(
-          store.people.length > 1 && store.people.map(person)[place],
+          store.people.length > 1 && person(participant),
           report.kind === 'max' ? t('correction.value') : reportLabel(report),
         )}
         testID="edit-value"

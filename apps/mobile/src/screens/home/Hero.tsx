@@ -1,4 +1,3 @@
-import { asNamedNow } from '@tracker/core/draft/roster';
 import { isSomeoneElse } from '@tracker/core/plan/people';
 import type { Digest } from '@tracker/core/results/digest';
 import { recentWeeks, weekOf } from '@tracker/core/results/weeks';
@@ -8,7 +7,7 @@ import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { onForegroundChange } from '@/device/clock';
 import { useDigests } from '@/hooks/useDigests';
-import { useRoster } from '@/hooks/useRoster';
+import { useNamesNow } from '@/hooks/useRoster';
 import { useRepeatWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
@@ -68,7 +67,7 @@ function LastWorkout({ digest }: { digest: Digest }) {
   const { t, people } = useWords();
   const navigation = useAppNavigation();
   const repeatWorkout = useRepeatWorkout();
-  const roster = useRoster();
+  const namedNow = useNamesNow();
 
   function start() {
     const result = openResult(digest);
@@ -86,7 +85,7 @@ function LastWorkout({ digest }: { digest: Digest }) {
       <Text tone="chalk" numberOfLines={1} className="shrink">
         {t(isSomeoneElse(digest.people) ? 'home.againFor' : 'home.again', {
           name: digest.name,
-          people: people(digest.people.map(person => asNamedNow(person, roster))),
+          people: people(namedNow(digest.people)),
         })}
       </Text>
     </Touchable>

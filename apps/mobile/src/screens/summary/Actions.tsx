@@ -1,4 +1,3 @@
-import { asNamedNow } from '@tracker/core/draft/roster';
 import type { Workout } from '@tracker/core/formats/schemas';
 import { isSomeoneElse } from '@tracker/core/plan/people';
 import { followsTemplate } from '@tracker/core/plan/template';
@@ -6,7 +5,7 @@ import { logOf } from '@tracker/core/record/revision';
 import type { Result } from '@tracker/core/results/result';
 import { Button } from '@tracker/ui';
 import { View } from 'react-native';
-import { useRoster } from '@/hooks/useRoster';
+import { useNamesNow } from '@/hooks/useRoster';
 import { useRepeatWorkout } from '@/hooks/useStartWorkout';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
@@ -42,7 +41,7 @@ export function Actions({ result }: { result: Result }) {
   const { t, people } = useWords();
   const navigation = useAppNavigation();
   const repeatWorkout = useRepeatWorkout();
-  const roster = useRoster();
+  const namedNow = useNamesNow();
   const { workout, workoutId, personId } = result;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -71,7 +70,7 @@ export function Actions({ result }: { result: Result }) {
         label={
           isSomeoneElse(result.people)
             ? t('summary.againFor', {
-                people: people(result.people.map(person => asNamedNow(person, roster))),
+                people: people(namedNow(result.people)),
               })
             : t('summary.again')
         }
