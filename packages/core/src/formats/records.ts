@@ -41,6 +41,8 @@ const preferencesSchema = v.object({
   healthPermission: v.fallback(v.picklist(['notAsked', 'granted', 'denied']), 'notAsked'),
   /** For the builder's suggestions, latest first. */
   usedExercises: v.fallback(listOf(itemSchema, LIMITS.rememberedExercises), []),
+  /** Which figure of a pair such as `95/65 lb` a pasted workout takes. */
+  pairSide: v.fallback(v.optional(v.picklist(['first', 'second'])), undefined),
   /** The bases and loads of the latest race. */
   raceStations: v.fallback(listOf(itemSchema, LIMITS.rememberedExercises), []),
   raceDivision: v.fallback(v.optional(v.picklist(DIVISIONS)), undefined),

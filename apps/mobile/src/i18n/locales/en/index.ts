@@ -13,6 +13,7 @@ import language from './language.json';
 import live from './live.json';
 import pasteWords from './pasteWords.json';
 import people from './people.json';
+import phone from './phone.json';
 import problems from './problems.json';
 import race from './race.json';
 import settings from './settings.json';
@@ -21,6 +22,7 @@ import starters from './starters.json';
 import story from './story.json';
 import summary from './summary.json';
 import templates from './templates.json';
+import text from './text.json';
 import trend from './trend.json';
 import workout from './workout.json';
 
@@ -40,6 +42,7 @@ export const en = {
   live,
   pasteWords,
   people,
+  phone,
   problems,
   race,
   settings,
@@ -48,6 +51,7 @@ export const en = {
   story,
   summary,
   templates,
+  text,
   trend,
   workout,
 };
