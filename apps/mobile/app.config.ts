@@ -24,6 +24,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // The navigator sets the status bar for each screen.
+    infoPlist: { UIViewControllerBasedStatusBarAppearance: true },
   },
   android: {
     package: APP_ID,

@@ -94,6 +94,11 @@ test('iOS starts the app from a scene', () => {
   expect(read('ios/IntervalWorkoutTracker/AppDelegate.swift')).not.toContain('startReactNative');
 });
 
+test('iOS lets each screen set the status bar', () => {
+  const info = plist.parse(read('ios/IntervalWorkoutTracker/Info.plist'));
+  expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
+});
+
 test('both systems get the four weights of the font', () => {
   expect(plist.parse(read('ios/IntervalWorkoutTracker/Info.plist')).UIAppFonts).toHaveLength(4);
   expect(

@@ -30,11 +30,13 @@ const STACK_OPTIONS = {
   headerShown: false,
   fullScreenGestureEnabled: false,
   orientation: IS_TABLET ? 'all' : 'portrait_up',
+  statusBarStyle: 'dark',
 } as const;
 // A wet thumb must not swipe the timer away.
 const LIVE_OPTIONS = {
   gestureEnabled: false,
   orientation: 'default',
+  statusBarStyle: 'light',
   contentStyle: { backgroundColor: palette.charcoal },
 } as const;
 

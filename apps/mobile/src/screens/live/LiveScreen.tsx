@@ -3,7 +3,6 @@ import { asksForValues, hasFixedLength, hasScore } from '@tracker/core/plan/rout
 import { bestFor } from '@tracker/core/results/bests';
 import { referenceOf } from '@tracker/core/results/reference';
 import { TouchSurface } from '@tracker/ui';
-import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -69,7 +68,6 @@ function Frame({ onLock, controls, aside, overlay, children }: FrameProps) {
   return (
     <TouchSurface testID="live-surface">
       <Backdrop />
-      <StatusBar style="light" />
       <View
         className={`flex-1 ${isOnSide ? '' : PAGE_CLASS}`}
         style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
