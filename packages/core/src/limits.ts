@@ -8,7 +8,7 @@ export const LIMITS = {
   amount: 100_000,
   /** Exercises to do, over all rounds. */
   steps: 9900,
-  exerciseNote: 40,
+  exerciseNote: 80,
   sets: 20,
   blockSeconds: 6 * 3600,
   rounds: { station: 99, circuit: 20, interval: 99 },

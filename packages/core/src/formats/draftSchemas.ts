@@ -54,6 +54,7 @@ const goalDraftSchema = v.object({
 const draftSchema = v.object({
   ...v.omit(routineSchema, ['blocks', 'isFinishOnly', 'hasPreStart']).entries,
   name: v.string(),
+  note: typed,
   isEmom: v.optional(v.literal(true)),
   /** Of a race: it has no loads yet, but takes those of the division that is chosen. */
   awaitsLoads: v.optional(v.boolean()),
@@ -88,6 +89,8 @@ export const savedBuilderSchema = v.object({
   setAside: v.optional(draftSchema),
   people: v.optional(lineUpSchema),
   goal: v.optional(goalDraftSchema),
+  /** What stands in the Text view, while that is open. */
+  text: typed,
 });
 
 /** The same for the form of a past race. */

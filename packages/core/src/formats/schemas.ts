@@ -96,6 +96,8 @@ export const routineSchema = v.object({
   blocks: v.tupleWithRest([blockSchema], blockSchema),
   stationPct: upTo(LIMITS.percent.max),
   runPct: upTo(LIMITS.percent.max),
+  /** What holds for all of it, such as "wear a vest". */
+  note: v.optional(text(LIMITS.note)),
   /** Of a race: whom it is set against, and whose loads are standard. */
   division: v.optional(v.picklist(DIVISIONS)),
   /** It begins with a countdown. */

@@ -1,0 +1,7 @@
+import { setStringAsync } from 'expo-clipboard';
+import type * as phone from './shareText';
+
+export const shareText: typeof phone.shareText = async text => {
+  if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text');
+  return 'copied';
+};
