@@ -41,7 +41,7 @@ const APP_LAYERS = [
 const CORE_LAYERS = [
   ['exchange'],
   ['results'],
-  ['record'],
+  ['record', 'text'],
   ['draft', 'live'],
   ['plan'],
   ['input'],

@@ -14,18 +14,27 @@ export type InputProps = TextInputProps & {
   isNarrow?: boolean;
   /** It reads as text until it is tapped. */
   isBare?: boolean;
+  /** Many lines on the page's ground. It grows with them, and then scrolls. */
+  isPage?: boolean;
   /** One line of text that takes more lines rather than being cut off. */
   wraps?: boolean;
+  /** Takes a paste of several lines, which a field that wraps would otherwise join. */
+  onPasteLines?: (text: string) => void;
   ref?: Ref<TextInput>;
 };
 
-function wrappingProps({ onChangeText }: TextInputProps): TextInputProps {
+const PAGE_CLASS = 'max-h-56 min-h-36 bg-card align-top web:field-sizing-content';
+
+function wrappingProps({ onChangeText, onPasteLines }: Omit<InputProps, 'label'>): TextInputProps {
   return {
     multiline: true,
     scrollEnabled: false,
     // Without this, Enter breaks the line in a browser.
     blurOnSubmit: true,
-    onChangeText: text => onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
+    onChangeText: text =>
+      onPasteLines && /[\r\n]/.test(text.trim())
+        ? onPasteLines(text)
+        : onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
   };
 }
 
@@ -36,7 +45,9 @@ export function Input({
   unit,
   isNarrow,
   isBare,
+  isPage,
   wraps,
+  onPasteLines,
   className = 'w-full',
   ...props
 }: InputProps) {
@@ -53,9 +64,9 @@ export function Input({
       maxFontSizeMultiplier={1.6}
       placeholderTextColor={palette['ink-faint']}
       // The margin is room for the message when a browser scrolls to the field.
-      className={`${FONT_CLASS} min-h-11 min-w-0 border ${isBare ? '' : 'bg-shade'} py-2.5 text-body font-medium text-ink web:scroll-mb-32 web:resize-none ${shape} ${wraps ? 'web:field-sizing-content' : ''} ${isInvalid ? 'border-flame-text' : isBare ? 'border-card' : 'border-line'} ${unit ? 'w-full' : className}`}
+      className={`${FONT_CLASS} min-w-0 border ${isPage ? PAGE_CLASS : isBare ? 'min-h-11' : 'min-h-11 bg-shade'} py-2.5 text-body font-medium text-ink web:scroll-mb-32 web:resize-none ${shape} ${wraps ? 'web:field-sizing-content' : ''} ${isInvalid ? 'border-flame-text' : isBare ? 'border-card' : 'border-line'} ${unit ? 'w-full' : className}`}
       {...props}
-      {...(wraps && wrappingProps(props))}
+      {...(wraps && wrappingProps({ ...props, onPasteLines }))}
     />
   );
   if (!unit) return input;

@@ -1,7 +1,8 @@
 import { Share } from 'react-native';
 
-/** Opens the share sheet, which tells the user itself how it went. */
-export async function shareText(message: string): Promise<'offered' | 'copied'> {
+/** A browser copies instead. */
+export const HAS_SHARE_SHEET: boolean = true;
+
+export async function shareText(message: string) {
   await Share.share({ message });
-  return 'offered';
 }

@@ -14,6 +14,8 @@ type KeptForm<Name extends FormName, State> = {
   contentOf: (state: State) => FormContents[Name];
   /** Its line-up, once that is edited. */
   people?: LineUp;
+  /** While a view lies over the form, Back closes that instead. */
+  onBack?: () => void;
 };
 
 /** Keeps edits through a kill, and asks before they are lost. Returns a way to leave without the question, once they are used. */
@@ -22,6 +24,7 @@ export function useKeptForm<Name extends FormName, State extends { isEdited: boo
   store,
   contentOf,
   people,
+  onBack,
 }: KeptForm<Name, State>) {
   const { t } = useWords();
   const navigation = useAppNavigation();
@@ -38,13 +41,14 @@ export function useKeptForm<Name extends FormName, State extends { isEdited: boo
     return store.subscribe(keep);
   }, [hasEdits, name, store, contentOf, people]);
 
-  usePreventRemove(hasEdits, ({ data }) => {
+  usePreventRemove(hasEdits || onBack !== undefined, ({ data }) => {
     function leave() {
       isReleased.current = true;
       forgetForm(name);
       navigation.dispatch(data.action);
     }
     if (isReleased.current) return leave();
+    if (onBack) return onBack();
     askFirst({
       title: t('builder.leave'),
       body: t(`${name}.leaveBody`),

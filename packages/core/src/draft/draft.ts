@@ -178,10 +178,14 @@ export const readDraft = derivedFrom((draft: Draft): FormReading<Routine> => {
   const { mode, stationPct, runPct, division } = draft;
   const form = createForm();
   const name = form.take('name', readName(draft.name, LIMITS.routineName)) ?? '';
+  const note = isBlank(draft.note ?? '')
+    ? undefined
+    : form.take('note', readName(draft.note ?? '', LIMITS.note));
   const rows = rowsThatCount(draft);
   const [first = { items: [], rounds: 1 }, ...others] = readBlocks(form, draft, rows);
   const routine: Routine = {
     name,
+    note,
     mode,
     blocks: [first, ...others],
     stationPct,

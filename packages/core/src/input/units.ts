@@ -12,7 +12,7 @@ import {
 import { readTime } from './time';
 
 /** As people write them, in English and German. */
-const UNIT_WORDS: Record<TypedUnit | 'lb', string> = {
+export const UNIT_WORDS: Record<TypedUnit | 'lb', string> = {
   reps: 'x × rep reps wdh wiederholungen',
   meters: 'm meter meters metre metres',
   km: 'k km kilometer kilometers kilometre kilometres',

@@ -19,6 +19,8 @@ import { ExerciseList } from './ExerciseList';
 import { IntervalSets, IntervalTiming } from './IntervalTiming';
 import { RaceSetup } from './race/RaceSetup';
 import { addFirstHeader } from './rowActions';
+import { openText } from './text/textActions';
+import { TextView } from './text/TextView';
 import { useBuilder } from './useBuilder';
 
 function PlanSize({ store }: { store: DraftStore }) {
@@ -71,7 +73,14 @@ function NameAndRounds({ store, mode }: { store: DraftStore; mode: Mode }) {
   return (
     <>
       <View className="flex-row gap-2">
-        <DraftInput store={store} field="name" testID="builder-name" className="flex-1" wraps />
+        <DraftInput
+          store={store}
+          field="name"
+          testID="builder-name"
+          className="flex-1"
+          wraps
+          onPasteLines={isRace({ mode }) ? undefined : store.editText}
+        />
         {hasRounds && (
           <DraftInput
             store={store}
@@ -101,10 +110,14 @@ function NameAndRounds({ store, mode }: { store: DraftStore; mode: Mode }) {
 }
 
 export function BuilderScreen(props: ScreenProps<'Builder'>) {
-  const { t } = useWords();
-  const { store, people, isTemplate, start, save } = useBuilder(props);
+  const words = useWords();
+  const { t } = words;
+  const { store, showsText, people, start, save } = useBuilder(props);
+  const { isTemplate } = store;
+  const hasNote = useStore(store, ({ draft }) => draft.note !== undefined);
   const mode = useStore(store, ({ draft }) => draft.mode);
   const { isTimed } = FORMS[mode];
+  if (showsText) return <TextView store={store} onStart={start} />;
 
   const footer = (
     <>
@@ -143,13 +156,36 @@ export function BuilderScreen(props: ScreenProps<'Builder'>) {
       <Card>
         <NameAndRounds store={store} mode={mode} />
         {isTimed && <IntervalTiming store={store} />}
+        {hasNote && (
+          <DraftInput
+            store={store}
+            field="note"
+            testID="builder-note"
+            multiline
+            selectTextOnFocus={false}
+          />
+        )}
       </Card>
       {isTimed && <IntervalSets store={store} />}
       <LineUpEditor state={people} />
     </>
   );
+  const toText = !isRace({ mode }) && (
+    <Button
+      size="small"
+      look="light"
+      icon="text"
+      label={t('text.text')}
+      testID="builder-text"
+      onPress={() => openText(store, words)}
+    />
+  );
   return (
-    <PushedScreen title={t(isTemplate ? 'builder.editTitle' : 'builder.title')} footer={footer}>
+    <PushedScreen
+      title={t(isTemplate ? 'builder.editTitle' : 'builder.title')}
+      action={toText}
+      footer={footer}
+    >
       {isRace({ mode }) ? (
         <RaceSetup store={store} header={lead} footer={details} />
       ) : (

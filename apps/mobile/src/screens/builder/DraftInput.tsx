@@ -5,14 +5,14 @@ import { useFieldError, type DraftStore } from './draftStore';
 
 type DraftInputProps = Partial<FieldProps> & {
   store: DraftStore;
-  field: 'name' | 'rounds' | 'sets' | 'setRest';
+  field: 'name' | 'note' | 'rounds' | 'sets' | 'setRest';
 };
 
 export function DraftInput({ store, field, ...props }: DraftInputProps) {
   const { t } = useWords();
   const value = useStore(store, ({ draft }) => draft[field] ?? '');
   const error = useFieldError(store, field);
-  const label = t(`builder.${field}`);
+  const label = t(field === 'note' ? 'text.note' : `builder.${field}`);
   return (
     <Field
       ref={store.inputs.register(field)}

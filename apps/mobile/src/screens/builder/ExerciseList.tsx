@@ -24,6 +24,7 @@ import { ExerciseRow } from './rows/ExerciseRow';
 import { RestRow } from './rows/RestRow';
 import type { RowProps } from './rows/RowFrame';
 import { Suggestions } from './Suggestions';
+import { isEmptyDraft, pasteText } from './text/textActions';
 
 const ROW_HEIGHT = 50;
 
@@ -100,8 +101,28 @@ function Adders({ store, onAdd }: AddersProps) {
   );
 }
 
+/** An empty list offers to take what was copied. */
+function ListHeading({ store }: { store: DraftStore }) {
+  const words = useWords();
+  const isEmpty = useStore(store, ({ draft }) => isEmptyDraft(draft));
+  return (
+    <View className="-mb-2 -mt-1 min-h-11 flex-row items-center justify-between">
+      <Overline>{words.t('builder.exercises')}</Overline>
+      {isEmpty && (
+        <Button
+          size="small"
+          look="soft"
+          icon="paste"
+          label={words.t('text.pasteWorkout')}
+          testID="builder-paste"
+          onPress={() => void pasteText(store, words)}
+        />
+      )}
+    </View>
+  );
+}
+
 export function ExerciseList({ store, header }: { store: DraftStore; header: ReactElement }) {
-  const { t } = useWords();
   const ids = useStore(
     store,
     useShallow(({ draft }) => rowsShown(draft).map(row => row.id)),
@@ -151,7 +172,7 @@ export function ExerciseList({ store, header }: { store: DraftStore; header: Rea
         ListHeaderComponent={
           <View className={`${PAGE_CLASS} gap-3 px-5 py-3`}>
             {header}
-            <Overline>{t('builder.exercises')}</Overline>
+            <ListHeading store={store} />
           </View>
         }
         ListFooterComponent={

@@ -22,7 +22,7 @@ import type { Inputs } from '@/hooks/useInputs';
 import { useWords } from '@/i18n/words';
 import { usePreferences } from '@/stores/preferences';
 
-export type DraftState = Pick<SavedBuilder, 'draft' | 'setAside' | 'goal'> & {
+export type DraftState = Pick<SavedBuilder, 'draft' | 'setAside' | 'goal' | 'text'> & {
   /** That of the people in the list, which stands until a goal is typed. */
   rememberedGoal: GoalDraft;
   /** The row whose name is being typed. */
@@ -76,6 +76,7 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
     draft: kept?.draft ?? (template ? draftFrom(template.routine) : fresh(firstMode)),
     setAside: kept?.setAside,
     goal: kept?.goal,
+    text: kept?.text,
     rememberedGoal: goalDraftFrom(undefined),
     isEdited: kept !== undefined,
     showsProblems: false,
@@ -95,12 +96,16 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
   return {
     ...store,
     inputs,
+    defaultName,
+    isTemplate: template !== undefined,
     rows,
     edit,
     open: (openId: string) =>
       store.setState(state => (state.openId === openId ? state : { openId })),
     editRows: (change: (current: DraftRow[]) => DraftRow[], typingId?: string) =>
       edit({ rows: change(rows()) }, typingId),
+    /** Opens the Text view if need be. */
+    editText: (text: string) => store.setState({ text, isEdited: true }),
     editGoal: (change: (goal: GoalDraft) => GoalDraft) =>
       store.setState(state => ({ goal: change(goalDraftOf(state)), isEdited: true })),
     chooseTiming(preset: TimingPreset) {

@@ -23,10 +23,12 @@ import {
 import { askFirst } from '@/stores/question';
 import { addTemplate, addTemplateCopy, readTemplate, updateTemplate } from '@/stores/templates';
 import { createDraftStore, goalOf } from './draftStore';
+import { closeText } from './text/textActions';
 
 /** The builder's content, kept through a kill, and the two ways to use it. */
 export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { mode, templateId, kept } = route.params;
   const [template] = useState(() =>
     templateId === undefined ? undefined : readTemplate(templateId),
@@ -47,17 +49,20 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
     first,
     kept: kept?.people,
   });
+  const showsText = useStore(store, ({ text }) => text !== undefined);
   const leave = useKeptForm({
     name: 'builder',
     store,
-    contentOf: ({ draft, setAside, goal }) => ({
+    contentOf: ({ draft, setAside, goal, text }) => ({
       templateId,
       draft,
       setAside,
       goal,
+      text,
       people: first,
     }),
     people: people.edited,
+    onBack: showsText ? () => closeText(store, words) : undefined,
   });
   const startWorkout = useStartWorkout();
 
@@ -122,5 +127,5 @@ export function useBuilder({ route, navigation }: ScreenProps<'Builder'>) {
     });
   }
 
-  return { store, people, isTemplate: template !== undefined, start, save };
+  return { store, showsText, people, start, save };
 }

@@ -13,8 +13,8 @@ export function ShareText({ result }: { result: Result }) {
     <Button
       look="light"
       className="grow"
-      icon="copy"
-      label={words.t('text.open')}
+      icon="text"
+      label={words.t('text.text')}
       testID="summary-text"
       onPress={() => share(resultText(words, result, history))}
     />

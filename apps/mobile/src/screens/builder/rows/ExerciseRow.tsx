@@ -214,6 +214,7 @@ export function ExerciseRow(row: RowProps) {
         enterKeyHint="next"
         submitBehavior="submit"
         wraps
+        onPasteLines={store.editText}
         onSubmitEditing={() => submitName(store, rowId)}
       />
       {!isOpen && <DemandLine {...row} />}
