@@ -20,8 +20,9 @@ const any = (...values: unknown[]) => values.some(Boolean);
 function inRounds(section: Laid, items: Item[], maker: Maker): Block[] {
   const { settings, betweenSec, setRestSec, afterSec } = section;
   const { rounds = settings.ladder?.length, sets, capSec, totalSec } = settings;
-  if (totalSec) maker.doubt(spotOf(section), 'order');
   const count = (rounds && sets) ?? 1;
+  const hasTwoRests = count === 1 && setRestSec && any(betweenSec, items.slice(-1).some(isRest));
+  if (totalSec || hasTwoRests) maker.doubt(spotOf(section), 'order');
   const restBetweenSec = betweenSec ?? (count > 1 ? undefined : setRestSec);
   return copies(
     { items, rounds: rounds ?? sets ?? 1, capSec, restBetweenSec },

@@ -10,10 +10,12 @@ const MOST_PIECES = 8;
 /** "Then", and a name such as "Part B", end a block. "Min 1:" and "Station 1:" number its exercises. */
 const MARKERS = [
   ['then', 'then'],
+  ['minute colon', 'minute'],
   ['minute count colon|comma|close?', 'minute'],
   ['count minute colon', 'minute'],
   ['turn comma|colon', 'minute'],
   ['station count colon|comma|close?', 'station'],
+  ['scale count colon', 'station'],
   ['part|round|heading count|letter $', 'part'],
   ['part|heading $', 'part'],
 ] as const;
@@ -60,6 +62,7 @@ function pieceAt(tokens: readonly Token[], start: number, isRun = false): Token[
 /** Such as the `2 km` of `6x800m + 2 km`. */
 const needsNoName = ({ amount, times }: Exercise, before: Exercise) =>
   !!before.amount &&
+  !amount?.isConverted &&
   (!!times || isDistance(amount) || [amount, before.amount].every(own => is(own, 'time')));
 
 /** Whether what follows a separator says more of the same exercise, rather than being the next. */
@@ -92,10 +95,10 @@ export function clauseAt(tokens: readonly Token[], start: number, isList: boolea
 function isTitlePiece(tokens: readonly Token[], at: number, piece: readonly Token[]): boolean {
   if (piece.length === 0 || headingAt(tokens, at) || markerAt(tokens, at)?.type === 'then')
     return false;
-  if (has(piece, 'title|heading')) return !has(piece, 'amount');
+  if (has(piece, 'title|heading')) return !has(piece, 'amount|times') && !is(piece[0], 'count');
   const { exercise } = clauseAt(tokens, at, false, false);
   const isExercise = hasAmount(exercise) && isKnownExercise(exercise.name);
-  return !isExercise && !has(piece, `${AMOUNTS}|odd|max|load|rest|part|${STRUCTURE_WORDS}`);
+  return !isExercise && !has(piece, `${AMOUNTS}|odd|max|load|unit|rest|part|${STRUCTURE_WORDS}`);
 }
 
 /** How many tokens of a text's first line come before it says what to do. */

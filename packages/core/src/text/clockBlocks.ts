@@ -142,14 +142,15 @@ export function onAndOff(section: Laid, maker: Maker, isInterval: boolean): Bloc
   const { settings, entries, betweenSec, afterSec, setRestSec: restSec = betweenSec } = section;
   const { isTabata, isEmom, rotates, sets } = settings;
   const turns = entries.map(entry => timedItems(entry, settings, maker, isInterval));
+  const items = turns.flat();
+  const given = roundsIn(section, secondsIn(items), maker);
   if (isOneByOne(section, maker))
-    return turns.map((items, index) => ({
-      items,
-      rounds: settings.rounds ?? sets ?? TABATA_ROUNDS,
+    return turns.map((own, index) => ({
+      items: own,
+      rounds: given ?? sets ?? TABATA_ROUNDS,
       restAfterSec: index < turns.length - 1 ? restSec : afterSec,
     }));
-  const items = turns.flat();
-  const rounds = roundsIn(section, secondsIn(items), maker) ?? (isTabata && TABATA_ROUNDS);
+  const rounds = given ?? (isTabata && TABATA_ROUNDS);
   const count = rounds ?? sets ?? 1;
   const [each, all] = rounds && sets ? [rounds, sets] : restSec ? [1, count] : [count, 1];
   return copies(

@@ -1,4 +1,4 @@
-import { hasStructure, opensBlock, type Settings } from './headings';
+import { hasStructure, opensBlock } from './headings';
 import {
   addSettings,
   begin,
@@ -61,8 +61,8 @@ function joinsOpen(outline: Outline, entry: Entry): boolean {
 }
 
 /** Where no heading gives rounds, `6x800m` and `21-15-9 thrusters` make a section of their own. */
-export function addExercise(outline: Outline, entry: Entry, role: Settings['role']) {
-  const { times: rounds, amount } = entry.exercise;
+export function addExercise(outline: Outline, entry: Entry) {
+  const { times: rounds, amount, role } = entry.exercise;
   const ladder = amount?.rungs;
   if (role || !joinsOpen(outline, entry)) begin(outline, outline.outerRole);
   else outline.open.end = undefined;

@@ -18,6 +18,8 @@ export type Exercise = Pick<Item, 'name' | 'load'> & {
   isRest?: boolean;
   restSec?: number;
   isRun?: boolean;
+  /** "2 km cool-down" is that run's alone. */
+  role?: Settings['role'];
   /** A rest, a jog or an easy minute, which may lie between repeats. */
   isRecovery?: boolean;
   /** Its name stood in quotes, or the user has said that it is an exercise. */
@@ -43,12 +45,13 @@ export type Exercise = Pick<Item, 'name' | 'load'> & {
   doubt?: Doubt;
 };
 
-export const AMOUNTS = 'count|time|amount|ladder';
+export const AMOUNTS = 'count|time|amount|ladder|range';
 export const STRUCTURE_WORDS = 'then|every|each|before|after|between|round|rounds|sets|repeat';
 const ORDER_WORDS = `${STRUCTURE_WORDS}|order|amrap|emom|tabata|cap|inTurn|rest|score|part`;
 const FIGURES = `${AMOUNTS}|load|detail|odd`;
 const NOTE_WORDS = 'easy|effort|measure|scale|target';
 const SMALL_WORDS = 'filler|for|in|with|at|and|comma|colon|slash|times';
+const NAME_WORDS = 'word|jog|quoted|rest|work';
 const MOST_NAME_WORDS = 6;
 const LEAST_BARE_REST_SEC = 10;
 
@@ -73,9 +76,9 @@ function addNote(exercise: Exercise, tokens: readonly Token[]) {
 }
 
 function takeSpread(tokens: Token[]): Spread | undefined {
-  const [where = take(tokens, 'between each? $')[0], , scope] = take(
+  const [where = take(tokens, 'between')[0] ?? take(tokens, 'after each $')[0], , scope] = take(
     tokens,
-    'before|after|between each|every? round|rounds|sets|station|scale|part|amrap',
+    'before|after|between each|every? round|rounds|sets|station|scale|part|amrap|measure|heading',
   );
   return (
     where && { where: where.kind as Spread['where'], of: SCOPES[scope?.kind ?? 'round'] ?? 'round' }
@@ -104,9 +107,14 @@ function takeLoad(exercise: Exercise, tokens: Token[], mostCount: number) {
 function takeFlags(exercise: Exercise, tokens: Token[]) {
   exercise.spread ??= takeSpread(tokens);
   if (take(tokens, 'waits')[0]) exercise.waits = true;
+  exercise.role ??= take(tokens, 'warmUp|coolDown')[0]?.kind as Settings['role'];
   if (take(tokens, 'in|for|with? fills')[1]) Object.assign(exercise, { isMax: true, fills: true });
   const [kind] = take(tokens, 'asRun|asStation');
   if (kind) exercise.isRun = kind.kind === 'asRun';
+  takeMax(exercise, tokens);
+}
+
+function takeMax(exercise: Exercise, tokens: Token[]) {
   const [, , counted] = take(tokens, 'for|max max? unit|minute');
   if (counted ?? take(tokens, 'max')[0]) exercise.isMax = true;
   const [{ unit } = counted ?? { unit: undefined }] = take(
@@ -121,8 +129,9 @@ function takeFlags(exercise: Exercise, tokens: Token[]) {
 function takeAmount(exercise: Exercise, tokens: Token[], kinds: string) {
   const [count = take(tokens, 'times count sets?')[1]] = take(tokens, 'count times|sets times?');
   const [amount] = take(tokens, kinds, token => token.kind !== 'detail');
-  exercise.amount = amount ?? count;
-  if (amount && count && count.value !== 1) exercise.times = count.value;
+  const isSets = amount ?? exercise.isMax;
+  exercise.amount = isSets ? amount : count;
+  if (isSets && count && count.value !== 1) exercise.times = count.value;
 }
 
 function doubtIn(tokens: readonly Token[]): Doubt | undefined {
@@ -130,15 +139,24 @@ function doubtIn(tokens: readonly Token[]): Doubt | undefined {
   return has(tokens, 'odd') ? 'amount' : has(tokens, 'prose|aside|note') ? 'unclear' : undefined;
 }
 
-/** A second amount with words of its own is more work, not a remark. */
-const isMoreWork = (tokens: readonly Token[]) =>
-  tokens.some(
-    (token, index) =>
-      is(token, 'count|time|amount') &&
-      !token.pair &&
-      !token.isConverted &&
-      is(tokens[index + 1], 'word|jog'),
+/** A second amount with words of its own, or a second load, is more than a remark. */
+function isMoreWork(tokens: readonly Token[], { load }: Exercise): boolean {
+  const hasOwnWords = (token: Token, index: number) =>
+    is(token, 'count|time|amount') &&
+    !token.pair &&
+    !token.isConverted &&
+    is(tokens[index + 1], 'word|jog');
+  const isTimeOf =
+    has(tokens, 'time') && has(tokens, 'word|jog') && !has(tokens, 'at|in|target|measure');
+  return (
+    isTimeOf ||
+    tokens.some(
+      (token, index) =>
+        hasOwnWords(token, index) ||
+        (is(token, 'load') && !token.isConverted && token.unit === load?.unit),
+    )
   );
+}
 
 /** An aside that is wholly a timing, a weight to be moved or a recovery. */
 function wholeAside(tokens: Token[]): Partial<Exercise> | undefined {
@@ -168,7 +186,7 @@ function readAside(exercise: Exercise, tokens: Token[]) {
   if (!exercise.amount && tokens.every(token => is(token, `${AMOUNTS}|easy|effort|filler|times`)))
     takeAmount(exercise, tokens, AMOUNTS);
   const remark = tokens.filter(token => !is(token, 'odd|prose|aside|note|each'));
-  exercise.doubt ??= isMoreWork(tokens) ? 'order' : doubtIn(remark);
+  exercise.doubt ??= isMoreWork(tokens, exercise) ? 'order' : doubtIn(remark);
   addNote(exercise, tokens);
 }
 
@@ -190,12 +208,19 @@ function partsOf(tokens: readonly Token[]): Token[][] {
   return parts;
 }
 
-/** The first words are its name, but for those such as "easy" around them. */
+const isName = (tokens: readonly Token[]) =>
+  tokens.length === 0 ||
+  (has(tokens, NAME_WORDS) && tokens.length <= (has(tokens, 'quoted') ? 1 : MOST_NAME_WORDS));
+
+/** The words on one side of the amount are its name, but for those such as "easy" around them. */
 function readName(exercise: Exercise, words: Token[]) {
   const amountAt = exercise.amount?.from ?? -1;
   const core = (tokens: Token[]) => trimmed(tokens, `${SMALL_WORDS}|${NOTE_WORDS}`);
   const before = core(words.filter(({ from }) => from < amountAt));
-  const own = before.length > 0 ? before : core(words.filter(({ from }) => from > amountAt));
+  const after = core(words.filter(({ from }) => from > amountAt));
+  const own =
+    [before, after].find(side => isKnownExercise(spell(side))) ??
+    (before.length > 0 ? before : after);
   // A letter alone is a pace: "2 km E".
   const name = spell(own).length === 1 && !has(own, 'quoted') ? [] : own;
   exercise.name = spell(name);
@@ -209,19 +234,18 @@ function readName(exercise: Exercise, words: Token[]) {
     exercise,
     words.filter(({ from }) => from > last),
   );
-  if (
-    name.length > MOST_NAME_WORDS ||
-    (name.length > 1 && has(name, 'quoted')) ||
-    has(words, 'sign')
-  )
-    exercise.doubt ??= 'unclear';
+  if (has(words, 'sign') || !isName(name)) exercise.doubt ??= 'unclear';
 }
+
+/** Without a name, `3'` is no length. */
+const isTimeAlone = ({ kind, looseSec }: Token) =>
+  kind === 'time' || (kind === 'detail' && !!looseSec);
 
 /** A time of jogging is a rest where it lies between other things. */
 function isRest(tokens: readonly Token[], isBetween: boolean): boolean {
   const kinds = `rest|time|count|detail|odd|jog|${NOTE_WORDS}|${SMALL_WORDS}`;
   const isOnlyThat = tokens.every(token => is(token, kinds) || (token.looseSec ?? Infinity) <= 600);
-  return isOnlyThat && (has(tokens, 'rest') || (isBetween && has(tokens, 'time')));
+  return isOnlyThat && (has(tokens, 'rest') || (isBetween && tokens.some(isTimeAlone)));
 }
 
 function readRest(exercise: Exercise, tokens: Token[]) {
@@ -237,6 +261,17 @@ function readRest(exercise: Exercise, tokens: Token[]) {
 }
 
 function readWork(exercise: Exercise, tokens: Token[]) {
+  const prime = has(tokens, NAME_WORDS)
+    ? -1
+    : tokens.findIndex(token => token.looseSec && isTimeAlone(token));
+  if (prime >= 0)
+    tokens[prime] = {
+      ...(tokens[prime] as Token),
+      kind: 'time',
+      unit: 'seconds',
+      value: secondsOf(tokens[prime]),
+      looseSec: undefined,
+    };
   takeLoad(exercise, tokens, 2);
   addNote(exercise, take(tokens, 'scale count|odd') as Token[]);
   takeAmount(exercise, tokens, `${AMOUNTS}|pair`);
@@ -248,7 +283,9 @@ function readWork(exercise: Exercise, tokens: Token[]) {
     isEasyRun || has(tokens, 'jog') || (is(amount, 'time') && has(tokens, 'easy'));
   const figures = tokens.filter(token => is(token, FIGURES));
   // `50' lunge` and `30" plank` could have a length or a time.
-  const isUnsure = has(figures, AMOUNTS) || (!amount && figures.some(({ looseSec }) => looseSec));
+  const isUnsure = figures.some(token =>
+    amount ? is(token, AMOUNTS) && !(is(token, 'count') && token.pair) : token.looseSec,
+  );
   exercise.doubt = isUnsure
     ? 'amount'
     : doubtIn(tokens.filter(token => !isEasyRun || token.kind !== 'rest'));
@@ -260,9 +297,12 @@ function readWork(exercise: Exercise, tokens: Token[]) {
 }
 
 /** "Time: 4 minutes" and "Week 1" look like exercises, unless those are told by their names. */
-function isLookalike({ name, amount, isSure, isMax }: Exercise, first: Token | undefined): boolean {
-  const isAfterName = amount !== first && is(amount, 'count|time') && !is(first, 'count');
-  return isAfterName && name !== '' && !isSure && !isMax && !isKnownExercise(name);
+function isLookalike({ name, amount, isSure, isMax }: Exercise, tokens: readonly Token[]): boolean {
+  const isAfterName =
+    amount &&
+    is(tokens[0], 'word|title|heading') &&
+    !(is(amount, 'count|range') && has(tokens, 'times'));
+  return !!isAfterName && !isSure && !isMax && !isKnownExercise(name);
 }
 
 export function readExercise(tokens: readonly Token[], isBetween = false): Exercise {
@@ -272,6 +312,6 @@ export function readExercise(tokens: readonly Token[], isBetween = false): Exerc
   if (isRest(main, isBetween || exercise.spread !== undefined)) readRest(exercise, main);
   else readWork(exercise, main);
   for (const aside of asides) if (aside.length > 0) readAside(exercise, aside);
-  if (!has(tokens, 'times') && isLookalike(exercise, tokens[0])) exercise.doubt ??= 'unclear';
+  if (isLookalike(exercise, tokens)) exercise.doubt ??= 'unclear';
   return exercise;
 }

@@ -10,8 +10,8 @@ import { keyOf, MEANINGS, NUMBER_WORDS, UNITS_BY_WORD, type WrittenUnit } from '
 export type Side = 'first' | 'second';
 
 export type Figure = {
-  /** A `detail`, such as a height or a pace, is only a note. `odd` could mean several things. */
-  kind: 'count' | 'time' | 'amount' | 'load' | 'ladder' | 'detail' | 'odd';
+  /** A `detail`, such as a height or a pace, and a `range` are only notes. `odd` could mean several things. */
+  kind: 'count' | 'time' | 'amount' | 'load' | 'ladder' | 'range' | 'detail' | 'odd';
   /** With the chosen side of a pair that has a unit. */
   text: string;
   value: number;
@@ -154,19 +154,23 @@ function asPair(
   return {
     ...figure,
     // `10/10 reps` is ten on each side.
-    kind: first === second && figure.kind === 'amount' ? 'odd' : figure.kind,
+    kind: first === second && figure.kind !== 'time' ? 'odd' : figure.kind,
     value,
     text: word ? `${number}${/\p{L}/u.test(word) ? ' ' : ''}${word}` : figure.text,
     pair: { text: figure.text, values },
   };
 }
 
-/** `8-10` is a range rather than a ladder of two, which takes an arrow. */
+/** `8-10` is a range rather than a ladder of two, which takes an arrow. `11/01/2027` is a date. */
 function asLadder(figure: Figure, rungs: number[]): Figure {
-  const isLadder = figure.text.includes('→') || (rungs.length > 2 && figure.kind !== 'load');
-  return figure.kind === 'detail'
-    ? figure
-    : { ...figure, kind: isLadder ? 'ladder' : 'odd', rungs };
+  const { kind, text } = figure;
+  const [first = 0, second = 0] = rungs;
+  if (kind === 'detail') return figure;
+  if (text.includes('→')) return { ...figure, kind: 'ladder', rungs };
+  if (kind === 'load' || /[-/](?:0\d|20[1-9]\d)\b/.test(text)) return { ...figure, kind: 'odd' };
+  return rungs.length > 2
+    ? { ...figure, kind: 'ladder', rungs }
+    : { ...figure, kind: first < second ? 'range' : 'odd' };
 }
 
 /** The number, pair or ladder that starts here, with its unit. */

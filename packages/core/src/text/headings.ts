@@ -44,8 +44,7 @@ const EMOM = { isEmom: true, everySec: 60 } as const;
 /** These also end an exercise's name: "100 burpees for time". The first that fits counts. */
 const ANYWHERE: Phrase[] = [
   ['forTime', () => ({ isForTime: true })],
-  ['warmUp', () => ({ role: 'warmUp' })],
-  ['coolDown', () => ({ role: 'coolDown' })],
+
   ['once', () => ({ isOnce: true })],
   [
     'times? count times? rounds',
@@ -70,8 +69,13 @@ const LEADING: Phrase[] = [
   ['time comma? amrap', time => ({ amrapSec: secondsOf(time) })],
   ['time comma? emom', time => ({ ...EMOM, totalSec: secondsOf(time) })],
   ['time cap', time => ({ capSec: secondsOf(time) })],
+  ['warmUp|coolDown', role => ({ role: role?.kind as Block['role'] })],
   ...ANYWHERE,
   ['emom', () => EMOM],
+  [
+    'on time times count',
+    (_, time, __, count) => ({ everySec: secondsOf(time), rounds: count?.value, isRepeat: true }),
+  ],
   ['every time emom?', (_, time) => ({ everySec: secondsOf(time) })],
   ['times? count round|sets', (_, count, word) => roundsOrSets(count, word)],
   ['rounds|sets number', (word, count) => roundsOrSets(count, word)],
@@ -81,10 +85,14 @@ const LEADING: Phrase[] = [
   ],
   ['count times repeat', count => ({ rounds: count?.value, isRepeat: true })],
   ['times count $', (_, count) => ({ rounds: count?.value, isRepeat: true })],
-  ['time|count on slash|comma|and? time|count rest', (on, _, __, off) => timing(on, off)],
-  ['on time|count slash|comma|and? rest time|count', (_, on, __, ___, off) => timing(on, off)],
-  ['pair on slash? rest', pair => ({ timing: pair?.pair?.values })],
+  ['time|count on|work slash|comma|and? time|count rest', (on, _, __, off) => timing(on, off)],
+  ['on|work time|count slash|comma|and? rest time|count', (_, on, __, ___, off) => timing(on, off)],
+  ['pair on|work slash? rest', pair => ({ timing: pair?.pair?.values })],
   ['pair times count', (pair, _, count) => ({ timing: pair?.pair?.values, rounds: count?.value })],
+  [
+    'pair comma count rounds',
+    (pair, _, count) => ({ timing: pair?.pair?.values, rounds: count?.value }),
+  ],
   ['timePair $', pair => ({ timing: pair?.pair?.values })],
   [
     'count? tabata open? pair?',
@@ -131,7 +139,8 @@ export function headingAt(tokens: readonly Token[], at: number): Heading | undef
   const { end = at, found: [count, word] = [] } = matchAt(tokens, at, 'count times|sets') ?? {};
   const next = count && firstOf(LEADING, tokens, end);
   const amountAt = end + Number(is(tokens[end], 'filler|times'));
-  if (!next && is(word, 'sets') && is(tokens[amountAt], 'count|time|amount|odd')) return undefined;
+  if (!next && is(word, 'sets') && is(tokens[amountAt], 'count|time|amount|range|odd|max'))
+    return undefined;
   const isRepeat = is(word, 'times') && (next ?? matchAt(tokens, at, 'count times $'));
   return (
     firstOf(LEADING, tokens, at) ??

@@ -2,17 +2,20 @@ import type { Item, Unit } from '../formats/schemas';
 import { toHundredths } from '../plan/amounts';
 import type { Doubt, Exercise } from './exercise';
 import { isTimed, type Settings } from './headings';
-import { is, isDistance } from './tokens';
+import { is, isDistance, type Token } from './tokens';
 import { isMachine, isWorkWord, namesRun, type Written } from './vocabulary';
 
 /** Below these, `Run 20` could be minutes, `Row 100` calories, and `Plank 2m` minutes. */
 const LEAST_METERS = { run: 100, machine: 200, written: 6 };
 
+const LONGEST_LANE = 50;
+
 /** Without a name, a distance is a run. A time takes its name from "Warm-up" or "hard". */
 function named(exercise: Exercise, settings: Settings, written: Written): Exercise {
   const { name, notes, amount, recovery, isRepeated } = exercise;
   if (name || !amount) return exercise;
-  if (isDistance(amount)) return { ...exercise, name: written.run };
+  const isTrack = isRepeated && amount.kind === 'count' && amount.value >= LEAST_METERS.run;
+  if (isDistance(amount) || isTrack) return { ...exercise, name: written.run };
   if (amount.kind !== 'time') return exercise;
   if (settings.role) return { ...exercise, name: written[settings.role] };
   if (/^\p{L}[\p{L} ]+$/u.test(notes[0] ?? ''))
@@ -20,13 +23,19 @@ function named(exercise: Exercise, settings: Settings, written: Written): Exerci
   return recovery || isRepeated ? { ...exercise, name: written.work } : exercise;
 }
 
-/** A bare pair beside a ladder or a timing is a load without its unit. */
-function withoutBareLoad(exercise: Exercise, settings: Settings): Exercise {
+/** A range is a note. So is a bare pair beside a ladder or a timing, which is a load without its unit. */
+function withClearAmount(exercise: Exercise, settings: Settings): Exercise {
   const { amount, notes, unit } = exercise;
-  return amount?.pair && is(amount, 'count') && !unit && (settings.ladder ?? isTimed(settings))
+  const isLoad =
+    amount?.pair && is(amount, 'count') && !unit && (settings.ladder ?? isTimed(settings));
+  return amount && (isLoad || amount.kind === 'range')
     ? { ...exercise, amount: undefined, notes: [amount.text, ...notes] }
     : exercise;
 }
+
+/** `Plank 2m` may be minutes, and `30:30` seconds on and off. */
+const couldBeOther = ({ value, looseSec, text }: Token) =>
+  (!!looseSec && value < LEAST_METERS.written) || /^[2-5]\d:[1-5][05]$/.test(text);
 
 type Demand = Pick<Item, 'target' | 'ladder' | 'maxUnit' | 'durationSec'> & { doubt?: Doubt };
 
@@ -56,12 +65,12 @@ function targetOf(exercise: Exercise, settings: Settings, ladder: number[] | und
   const [value] = values;
   if (value === undefined) return {};
   const unit = unitOf(exercise, settings, values);
-  const isShort = amount?.looseSec && value < LEAST_METERS.written;
+
   return {
     target: { value: toHundredths(value * times), unit: unit ?? 'reps' },
     ladder,
     durationSec: unit === 'seconds' && !waits ? value : undefined,
-    doubt: !unit || isShort ? 'amount' : undefined,
+    doubt: !unit || (amount && couldBeOther(amount)) ? 'amount' : undefined,
   };
 }
 
@@ -82,6 +91,9 @@ function noteOf({ amount, times, notes, recovery }: Exercise): string | undefine
   return [original, ...notes, ...ofRest].filter(Boolean).join(', ') || undefined;
 }
 
+const isLength = (amount: Token | undefined) =>
+  amount?.unit === 'meters' && amount.value <= LONGEST_LANE;
+
 /** Inside a block, `2x12.5m` is one distance. Sets inside rounds are more than blocks can say. */
 export function itemOf(
   id: string,
@@ -90,11 +102,11 @@ export function itemOf(
   written: Written,
 ): Item & { doubt?: Doubt } {
   if (own.isRest) return { id, name: '', kind: 'rest', durationSec: own.restSec };
-  const exercise = named(withoutBareLoad(own, settings), settings, written);
+  const exercise = withClearAmount(named(own, settings, written), settings);
   const { name, amount, times, load, isSure, recovery, isRun = namesRun(name) } = exercise;
   const { doubt, ...demand } = demandOf({ ...exercise, isRun }, settings);
   const isUnnamed = isTimed(settings) && !isSure && isWorkWord(name);
-  const isNested = times && (!isDistance(amount) || recovery);
+  const isNested = times && (recovery ?? !isLength(amount));
   return {
     id,
     name: isUnnamed ? '' : name,

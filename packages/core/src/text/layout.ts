@@ -14,6 +14,9 @@ const isOnClock = (settings: Settings) =>
 
 const isExercise = ({ exercise }: Entry) => !exercise.isRest;
 
+const hasAmounts = ({ entries }: Section) =>
+  entries.some(entry => isExercise(entry) && hasAmount(entry.exercise));
+
 const isList = ({ settings }: Section) => !hasStructure(settings) && !settings.role;
 
 /** A buy-in, a list and a cash-out are one list, unless they are named apart. */
@@ -40,10 +43,11 @@ function joined(sections: readonly Section[]): Section[] {
   return all;
 }
 
-/** "1 km run before each station", "30 s rest between exercises". */
-function withEachStation(entries: Entry[], spread: Entry): Entry[] {
-  const where = spread.exercise.spread?.where;
-  const last = entries.findLast(isExercise);
+/** "1 km run before each station". Over rounds, "30 s rest between exercises" also follows the last. */
+function withEachStation({ entries, settings }: Section, spread: Entry): Entry[] {
+  const { spread: { where } = {}, isRest } = spread.exercise;
+  const last =
+    isRest && (settings.rounds ?? settings.sets) ? undefined : entries.findLast(isExercise);
   return entries.flatMap(entry => {
     if (!isExercise(entry) || entry.exercise.spread || (where === 'between' && entry === last))
       return entry;
@@ -60,7 +64,7 @@ function place(laid: Laid, entry: Entry): boolean {
   } = entry.exercise;
   const key = of === 'round' ? 'betweenSec' : 'setRestSec';
   if (isRest && restSec === undefined) return false;
-  if (of === 'station') laid.entries = withEachStation(laid.entries, entry);
+  if (of === 'station') laid.entries = withEachStation(laid, entry);
   else if (of === 'block') return !!isRest;
   else if (!hasStructure(laid.settings)) return false;
   else if (where === 'between' || (isRest && of === 'sets'))
@@ -86,7 +90,9 @@ function withRecoveries(section: Section): Section {
 /** A rest before the next block is no part of a clock's round. Under plain rounds it could be either. */
 function withClosingRest(section: Section, next: Section, asker: Asker): Section {
   const { entries, settings, endsParagraph, restAfter, heading } = section;
-  const last = entries.at(-1);
+  const last = section.spreads.some(({ exercise }) => exercise.spread?.where === 'after')
+    ? undefined
+    : entries.at(-1);
   if (!last?.exercise.restSec || last.marker || restAfter || !hasStructure(settings))
     return section;
   const isClear = endsParagraph || next.label || last.line === heading?.line;
@@ -94,19 +100,22 @@ function withClosingRest(section: Section, next: Section, asker: Asker): Section
   return isAfter ? { ...section, entries: entries.slice(0, -1), restAfter: last } : section;
 }
 
-/** An unknown name without an amount is an exercise only in a list whose heading says how much to do. */
-function checkNames({ entries, settings, heading }: Section, asker: Asker) {
+/** A name alone is an exercise in a list whose heading says how much to do, or among other known names alone. */
+function checkNames(section: Section, isAllNames: boolean, asker: Asker) {
+  const { entries, settings, heading } = section;
   const givesAmounts = settings.ladder ?? settings.role ?? isTimed(settings);
+  const takesNames =
+    givesAmounts ||
+    isAllNames ||
+    settings.everySec ||
+    (hasStructure(settings) && !hasAmounts(section));
   entries.forEach((entry, index) => {
     const { exercise, line, marker, follows } = entry;
     if ([exercise.isSure, hasAmount(exercise), exercise.unit, marker].some(Boolean)) return;
     const above = entries[index - 1]?.line.index;
     const isRemark = line === heading?.line && (follows ?? 'comma') === 'comma';
     const isListed = above === undefined ? !isRemark : line.index - above <= 1;
-    // "50 burpees, squats" may give both the same amount.
-    const sharesAmount =
-      above === line.index && !givesAmounts && entries.some(other => other.exercise.amount);
-    if (sharesAmount || !((givesAmounts && isListed) || isKnownExercise(exercise.name)))
+    if (!takesNames || !((givesAmounts && isListed) || isKnownExercise(exercise.name)))
       asker.doubt(entry, 'unclear');
   });
 }
@@ -117,8 +126,11 @@ function checkScope(section: Section, counted: readonly Section[], asker: Asker)
   if ([counted.length < 2, label, settings.role].some(Boolean)) return;
   const hasOwnEnd = (other: Section) => other.settings.capSec ?? isOnClock(other.settings);
   if (cap && !counted.every(hasOwnEnd)) asker.doubt(cap, 'order');
-  for (const entry of spreads)
-    if (entry.exercise.spread?.of === 'station' && isList(section)) asker.doubt(entry, 'order');
+  const above = counted[counted.indexOf(section) - 1];
+  const followsSets = section.isOwn && above?.isOwn && above.spreads.length === 0;
+  const isForAll = ({ exercise: { spread }, line }: Entry) =>
+    spread?.of === 'station' ? isList(section) : followsSets && spread && line !== heading?.line;
+  for (const entry of spreads.filter(isForAll)) asker.doubt(entry, 'order');
   const repeatsClock =
     (settings.amrapSec ?? settings.windowSec) && (settings.rounds ?? settings.sets);
   if (repeatsClock && heading && counted.at(-1) !== section) asker.doubt(heading, 'order');
@@ -141,7 +153,7 @@ function withEntries(section: Section, asker: Asker): Section[] {
       { ...section, entries: [{ ...heading, exercise: { name: '', notes: [], isSure: true } }] },
     ];
   if (heading && Object.keys(settings).some(key => key !== 'isForTime' && key !== 'role'))
-    asker.doubt(heading, 'unclear');
+    asker.doubt(heading, settings.everySec ? 'order' : 'unclear');
   for (const entry of spreads) asker.doubt(entry, 'unclear');
   return [];
 }
@@ -149,11 +161,12 @@ function withEntries(section: Section, asker: Asker): Section[] {
 export function layOut(all: readonly Section[], asker: Asker): Laid[] {
   const sections = joined(all.flatMap(section => withEntries(section, asker)));
   const counted = sections.filter(({ settings }) => !settings.role);
+  const isAllNames = !sections.some(hasAmounts);
   const blockRest = sections
     .flatMap(({ spreads }) => spreads)
     .find(({ exercise }) => exercise.spread?.of === 'block');
   return sections.map((section, index) => {
-    checkNames(section, asker);
+    checkNames(section, isAllNames, asker);
     checkScope(section, counted, asker);
     const next = sections[index + 1];
     const laid: Laid = withRecoveries(next ? withClosingRest(section, next, asker) : section);

@@ -2,13 +2,14 @@ import { plainForm } from '../input/text';
 import { clauseAt, isRunTogether, markerAt, SEPARATORS, titleLength, type Marker } from './clauses';
 import { hasAmount, type Doubt, type Exercise } from './exercise';
 import type { Side } from './figures';
-import { headingAt, type Settings } from './headings';
-import { is, spell, tokensOf, type Token } from './tokens';
+import { headingAt, isTimed, type Settings } from './headings';
+import { is, isDistance, spell, tokensOf, type Token } from './tokens';
+import { isKnownExercise } from './vocabulary';
 
 /** `at` is where it starts in its line's text. */
 export type Statement = { at: number } & (
   | { type: 'heading'; settings: Settings }
-  | { type: 'exercise'; exercise: Exercise; role?: Settings['role']; follows?: Token['kind'] }
+  | { type: 'exercise'; exercise: Exercise; follows?: Token['kind'] }
   | { type: Marker }
 );
 
@@ -29,23 +30,22 @@ export type Line = {
   doubt?: { at: number; reason: Doubt };
 };
 
+/** A chat's time stamp and sender, ornaments, and then a dash, a number or a letter. */
 const BULLET =
-  /^[\s\p{So}\p{Sk}\p{Cf}\ufe0f*_#>]*(?:([-–—•·‣◦+=~]+>?)|(\(?\d{1,2}(?:[.:](?!\d)|\)|\ufe0f?\u20e3)(?! ?min\b))|(\(?[a-h](?:[.):]|$)))?[\s*_]*/iu;
+  /^(?:\[[\d/.,: apm]{8,24}\] [^:]{1,30}: )?[\s\p{So}\p{Sk}\p{Cf}\ufe0f*_#>]*(?:([-–—•·‣◦+=~]+>?)|(\(?\d{1,2}(?:[.:](?!\d)|\)|\ufe0f?\u20e3)|\d [-–](?= \d+ ?\p{L}))|(\(?[a-h](?:[.):]|$)))?[\s*_]*/iu;
 const LINE_BREAK = /\r\n|[\n-\r\x85\u2028\u2029]/;
 const FOOTNOTE = /^\s*\*+[^\s*][^*]*$/;
 const FOOTNOTE_MARK = /^[^*]+\*+\s*(?:\(|$)/;
 
-function readHeading({ statements }: Line, settings: Settings, at: number, isJoined: boolean) {
-  const last = statements.at(-1);
-  // "2 km cool-down" is that run's alone.
-  if (settings.role && isJoined && last?.type === 'exercise')
-    return void (last.role = settings.role);
-  // "3 rounds in 20 minutes" is a cap, whereas a line of its own gives each round that time.
-  const isCap = settings.windowSec && statements.some(({ type }) => type === 'heading');
+function readHeading({ statements }: Line, settings: Settings, at: number) {
+  const { windowSec } = settings;
+  const earlier = statements.flatMap(own => (own.type === 'heading' ? own.settings : []));
+  // After other words, "in 20 minutes" is all of it. On a line of its own it is each round's time.
+  const ofAll = earlier.some(isTimed) ? { totalSec: windowSec } : { capSec: windowSec };
   statements.push({
     type: 'heading',
     at,
-    settings: isCap ? { capSec: settings.windowSec } : settings,
+    settings: windowSec && earlier.length > 0 ? ofAll : settings,
   });
 }
 
@@ -58,8 +58,21 @@ function withOwnRoles(statements: Statement[]): Statement[] {
   if (statements.filter((_, index) => roleAt(index)).length < 2) return statements;
   return statements.flatMap((own, index) => {
     if (roleAt(index)) return [];
-    return own.type === 'exercise' ? { ...own, role: roleAt(index - 1) } : own;
+    return own.type === 'exercise'
+      ? { ...own, exercise: { ...own.exercise, role: roleAt(index - 1) ?? own.exercise.role } }
+      : own;
   });
+}
+
+/** In "run 2 min, walk 1 min x 8" the count may be the walk's or the line's. */
+function repeatsEither(statements: readonly Statement[], tokens: readonly Token[]): Line['doubt'] {
+  const [before, last] = statements.slice(-2);
+  if (before?.type !== 'exercise' || last?.type !== 'exercise' || !last.exercise.times)
+    return undefined;
+  const isPlain = !before.exercise.times && !before.exercise.role;
+  return isPlain && is(tokens.at(-2), 'times') && last.exercise.amount !== tokens.at(-1)
+    ? { at: statements[0]?.at ?? 0, reason: 'order' }
+    : undefined;
 }
 
 function readStatements(line: Line, tokens: readonly Token[], start: number) {
@@ -72,7 +85,7 @@ function readStatements(line: Line, tokens: readonly Token[], start: number) {
     const at = start === 0 && statements.length === 0 ? 0 : token.from;
     const isLink = is(token, 'with|for|in') && (index > 0 || headingAt(tokens, 1));
     if (heading) {
-      readHeading(line, heading.settings, at, !is(before, SEPARATORS));
+      readHeading(line, heading.settings, at);
       [index, isList] = [heading.end, true];
     } else if (marker) {
       statements.push({ type: marker.type, at });
@@ -108,7 +121,8 @@ export function readLine(written: string, index: number, side: Side, mayBeTitle 
   const start = mayBeTitle && !bullet ? titleLength(tokens) : 0;
   if (start > 0) line.title = spell(tokens.slice(0, start));
   readStatements(line, tokens, start);
-  return { ...line, statements: withOwnRoles(line.statements) };
+  const statements = withOwnRoles(line.statements);
+  return { ...line, statements, doubt: repeatsEither(statements, tokens) ?? line.doubt };
 }
 
 const onlyExercise = ({ statements: [first, second], doubt }: Line) =>
@@ -117,16 +131,25 @@ const onlyExercise = ({ statements: [first, second], doubt }: Line) =>
 /** "Back squat", and under it "3 x 5". */
 function isAmountOf(above: Line, below: Line): boolean {
   const [named, first] = [onlyExercise(above), below.statements[0]];
-  if (!named?.name || hasAmount(named) || above.title || first?.type !== 'exercise') return false;
-  return !first.exercise.name && !!first.exercise.amount;
+  const isName = named
+    ? named.name && !hasAmount(named)
+    : above.title === above.text && isKnownExercise(above.text);
+  if (!isName || first?.type !== 'exercise') return false;
+  // A distance may be a run of its own.
+  return (
+    !first.exercise.name &&
+    !!first.exercise.amount &&
+    (!!named || !isDistance(first.exercise.amount))
+  );
 }
 
 /** The first line may be a title, but not in a list of bare names. */
 function titleIndex(all: readonly string[]): number {
   const first = all.findIndex(written => /[\p{L}\d"]/u.test(written));
   const [line = '', next = ''] = all.slice(first);
-  const isApart = line.includes(':') || /^\s*(?:[-*•]|$)/.test(next);
-  return isApart || all.some(written => /\d/.test(written)) ? first : -1;
+  const isBareName = (written: string) =>
+    /^\s*\p{L}[^\d:]*$/u.test(written) && isKnownExercise(written);
+  return isBareName(line) && isBareName(next) ? -1 : first;
 }
 
 const isAsideLabel = ({ opens, closes }: Line) => opens === 'aside' && closes === 'colon';

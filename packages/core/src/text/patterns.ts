@@ -17,7 +17,7 @@ const TESTS: Record<string, (token: Token, next: Token | undefined) => boolean> 
 };
 
 const SKIPPED = 'filler|for|in|colon';
-const ENDS = `${SKIPPED}|comma|open|close|then|forTime|with|amrap|emom`;
+const ENDS = `${SKIPPED}|comma|open|close|then|forTime|with|times|amrap|emom`;
 const MOST_SKIPPED = 3;
 
 const placesOf = memoised((pattern: string) =>

@@ -43,6 +43,11 @@ describe('an exercise', () => {
     ['50 yd bear crawl', 'bear crawl 45.72 meters (50 yd)'],
     ['100 ft sled pull', 'sled pull 30.48 meters (100 ft)'],
     ['20 swings (1.5 pood)', 'swings 20 reps with 24 kg (1.5 pood)'],
+    ['40 wall balls, 20 lb to 10 ft', 'wall balls 40 reps with 20 lb (to 10 ft)'],
+    ['8-10 pull-ups', 'pull-ups (8-10)'],
+    ['15 swings 53/35', 'swings 15 reps (53/35)'],
+    ['1 Min. so viele Burpees wie möglich', 'Burpees max reps for 1:00'],
+    ['[11/01/2027, 06:15] Coach: 400m run', '>run 400 meters'],
     ['3 rope climbs (15 ft)', 'rope climbs 3 reps (15 ft)'],
     ['10 "Rest-pause (3 rounds)"', 'Rest-pause (3 rounds) 10 reps'],
   ])('%s', (text, item) => expectReading(text, `[1x] ${item}`));
@@ -75,6 +80,7 @@ describe('a block', () => {
     ['EMOM 12: 10 dips + 20 squats', '12x, clocks round, everySec 60'],
     ['E2MOM 12\n10 dips\n20 squats', '6x, clocks round, everySec 120'],
     ['Alle 3 Minuten für 18 Minuten\n10 dips\n20 squats', '6x, clocks round, everySec 180'],
+    ['On the 3:00 x 5\n10 dips\n20 squats', '5x, clocks round, everySec 180'],
     ['Every 1:30 x 8\n10 dips\n20 squats', '8x, clocks round, everySec 90'],
   ])('%j', (text, rules) => expectReading(text, `[${rules}] ${PAIR}`));
 });
@@ -92,6 +98,16 @@ test.each([
     '[6x, restBetweenSec 120] >Run 800 meters (2 min jog)',
     '[1x, role coolDown] >Run 2 km',
   ],
+  [
+    "10 min warm up jog\n12 x 400 w/ 2' jog",
+    '[1x, role warmUp] >jog 600 seconds for 10:00',
+    "[12x, restBetweenSec 120] >Run 400 meters (2' jog)",
+  ],
+  [
+    'EMOM 4\n1. Minute: 12 Dips\n2. Minute: Pause',
+    '[2x, clocks exercise, everySec 60] Dips 12 reps; rest for 1:00',
+  ],
+  ['Thrusters\nPull-ups\n9-6-3', '[3x] Thrusters 9-6-3 reps; Pull-ups 9-6-3 reps'],
   ['5 x 1000 m, 400 m Trabpause', '[5x] >Run 1000 meters; >Trabpause 400 meters'],
   ['10 x 1 min hard / 1 min easy', '[10x] hard 60 seconds for 1:00; easy 60 seconds for 1:00'],
   ['Rowing intervals\n5 x 500m, 1 min rest', '[5x, restBetweenSec 60] Rowing 500 meters'],

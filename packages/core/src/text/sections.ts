@@ -121,7 +121,7 @@ function addStatement(text: Text, line: Line, statements: readonly Statement[], 
   if (statement.type === 'then') addThen(text, spot, statements[index + 1]);
   if (statement.type === 'part') addLabel(text, 'part');
   if (statement.type !== 'exercise') return;
-  const { exercise, follows, role } = statement;
+  const { exercise, follows } = statement;
   const entry = {
     ...spot,
     exercise,
@@ -130,7 +130,7 @@ function addStatement(text: Text, line: Line, statements: readonly Statement[], 
   };
   if (exercise.spread) addSpread(text, entry);
   else if (exercise.isRest) addRest(text, entry, before === 'then');
-  else addExercise(text, entry, role);
+  else addExercise(text, entry);
 }
 
 /** A heading with its exercises on its own line ends there. With just one, more may follow. */
@@ -169,7 +169,7 @@ function isClosing({ open, held }: Text, line: Line, [next, afterNext]: readonly
   const isUnder = isFilled(open) && !open.endsParagraph;
   const isAlone = isFilled(open) || !open.heading;
   if (!next) return isAlone;
-  if (!says(line, opensBlock)) return isUnder || (!next.text && isAlone);
+  if (!says(line, opensBlock)) return isUnder || (next.statements.length === 0 && isAlone);
   const [endsParagraph, isBeforeWork] = [
     !next.text,
     isWork((next.text ? next : afterNext)?.statements[0]),

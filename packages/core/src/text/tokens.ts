@@ -30,6 +30,7 @@ const LETTERS = /\p{L}[\p{L}\p{M}]*/uy;
 const WORD = /\p{L}[\p{L}\p{M}\d]*(?:[-'’]\p{L}[\p{L}\p{M}\d]*)*/uy;
 const NEXT_WORD = /\.|\/\p{L}?|[ -]?(?:&|\p{L}+(?:['’]\p{L}+)?)/uy;
 const GOES_ON = /\p{L}|[-'’]\p{L}/uy;
+const SIGN = /[-–—>]+|./suy;
 const MOST_WORDS = 7;
 
 type Found = Partial<Token> & { kind: Token['kind']; end: number };
@@ -45,7 +46,7 @@ function phraseAt(line: string, at: number): Found | undefined {
     if (kind && !matchFrom(GOES_ON, line, end)[0]) found = { kind, end };
   }
   // The E of "E2MOM" is a word, but not that of "2 km E".
-  return found?.end === at + 1 && found.kind !== 'filler' && !/\d/.test(line.charAt(at + 1))
+  return found?.end === at + 1 && found.kind !== 'filler' && !/[\d:]/.test(line.charAt(at + 1))
     ? undefined
     : found;
 }
@@ -67,8 +68,8 @@ function wordAt(line: string, at: number): Found | undefined {
 }
 
 function markAt(line: string, at: number): Found {
-  const sign = String.fromCodePoint(line.codePointAt(at) ?? 0);
-  const [, kind = 'sign'] = MARKS.find(([signs]) => signs.includes(sign)) ?? [];
+  const [sign = ''] = matchFrom(SIGN, line, at);
+  const [, kind = 'sign'] = MARKS.find(([signs]) => signs.includes(sign.charAt(0))) ?? [];
   return { kind, end: at + sign.length };
 }
 
@@ -104,4 +105,4 @@ export const has = (tokens: readonly Token[], kinds: string) =>
   tokens.some(token => is(token, kinds));
 
 export const isDistance = (token: Token | undefined) =>
-  is(token, 'amount|ladder') && ['meters', 'km', 'miles'].includes(token?.unit ?? '');
+  is(token, 'amount|ladder|range') && ['meters', 'km', 'miles'].includes(token?.unit ?? '');

@@ -3,7 +3,7 @@ import { FORMS } from '../draft/forms';
 import type { Block, Item, Load, Routine, Target } from '../formats/schemas';
 import { plainForm } from '../input/text';
 import { amountsOf } from '../plan/amounts';
-import { exercisesIn, isRest, restSecAfter } from '../plan/routine';
+import { exercisesIn, exercisesOf, isRest, restSecAfter } from '../plan/routine';
 import { formatSeconds } from '../seconds';
 import { itemOf } from './items';
 import { linesOf, readLine } from './lines';
@@ -93,10 +93,11 @@ function readsBack(written: Written, text: string, item: Item): boolean {
     doubt,
     statements: [own, other],
   } = readLine(`- ${text}`, 0, 'first');
-  if (doubt || other || own?.type !== 'exercise' || own.role) return false;
+  if (doubt || other || own?.type !== 'exercise') return false;
   const { exercise } = own;
   const read = itemOf('', exercise, {}, written);
   const isAltered = [
+    exercise.role,
     exercise.times,
     exercise.spread,
     exercise.recovery,
@@ -116,8 +117,8 @@ function readsBack(written: Written, text: string, item: Item): boolean {
 }
 
 /** As plainly as it can be said. A name or note that would be read as something else goes in quotes. */
-function exerciseLine(written: Written, item: Item, more: string | false, isAmrap = false) {
-  const isDoubtful = !item.target && !item.maxUnit && (isAmrap || !isKnownExercise(item.name));
+function exerciseLine(written: Written, item: Item, more: string | false, takesNames: boolean) {
+  const isDoubtful = !item.target && !item.maxUnit && (!takesNames || !isKnownExercise(item.name));
   const ways: Quoting[] =
     isDoubtful || isWorkWord(item.name) ? [{ name: true }] : [{}, { note: true }, { name: true }];
   const quotes = ways.find(way =>
@@ -149,7 +150,7 @@ function intervalLines(written: Written, [block, ...sets]: Routine['blocks']): s
       ({ name, target, load, note, kind }) => !(name || target || load || note) && kind !== 'run',
     );
   const lines = exercises.map(
-    item => `- ${exerciseLine(written, item, timingOf(item) !== usual && timingOf(item))}`,
+    item => `- ${exerciseLine(written, item, timingOf(item) !== usual && timingOf(item), true)}`,
   );
   return [heading, ...(isUnnamed ? [] : lines)];
 }
@@ -185,6 +186,8 @@ function blockLines(written: Written, routine: Routine, block: Block, index: num
     !isOpen && capSec && filled(written.cap, time(capSec)),
     !isOneTap !== !isOneTapUsual && written[isOneTap ? 'oneTap' : 'eachTap'],
   );
+  const takesNames =
+    !isOpen && exercisesOf(routine).every(({ target, maxUnit }) => !target && !maxUnit);
   const lines = items.map((item, place) => {
     const bullet = isByMinutes(block) ? filled(written.minute, place + 1) : '-';
     const closesRound = structure && !isByMinutes(block) && place === items.length - 1;
@@ -192,7 +195,7 @@ function blockLines(written: Written, routine: Routine, block: Block, index: num
       return `${bullet} ${filled(closesRound ? written.restEachRound : written.rest, time(item.durationSec ?? 0))}`;
     const waits =
       FORMS[routine.mode].hasBlocks && item.target?.unit === 'seconds' && !item.durationSec;
-    return `${bullet} ${exerciseLine(written, item, !!waits && written.waits, isOpen)}`;
+    return `${bullet} ${exerciseLine(written, item, !!waits && written.waits, takesNames)}`;
   });
   return [
     capitalised(heading) || [],

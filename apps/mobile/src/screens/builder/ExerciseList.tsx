@@ -106,13 +106,14 @@ function ListHeading({ store }: { store: DraftStore }) {
   const words = useWords();
   const isEmpty = useStore(store, ({ draft }) => isEmptyDraft(draft));
   return (
-    <View className="-mb-2 -mt-1 min-h-11 flex-row items-center justify-between">
+    <View className="-mb-3 -mt-3 min-h-13 flex-row items-center justify-between">
       <Overline>{words.t('builder.exercises')}</Overline>
       {isEmpty && (
         <Button
           size="small"
-          look="soft"
+          look="plain"
           icon="paste"
+          className="-mr-2 mt-2"
           label={words.t('text.pasteWorkout')}
           testID="builder-paste"
           onPress={() => void pasteText(store, words)}
