@@ -5,7 +5,7 @@ import { enUS as enDates } from 'date-fns/locale/en-US';
 import { de } from './locales/de';
 import { en } from './locales/en';
 
-/** A new language is a folder in `locales` and a line here. The type checker finds a missing text. */
+/** A new language is a folder in `locales`, a line here, and a table in the core's `text/languages`. The type checker finds a missing text. */
 export const LANGUAGES = {
   en: { translation: en, dates: enDates },
   de: { translation: de, dates: deDates },
@@ -17,11 +17,6 @@ export const isLanguage = (code: string): code is Language => Object.hasOwn(LANG
 
 /** What the phone's owner is called, in every language. */
 export const OWNER_NAMES = Object.values(LANGUAGES).map(({ translation }) => translation.common.me);
-
-/** Words that make an exercise a run, in every language. */
-export const RUN_WORDS = Object.values(LANGUAGES).flatMap(({ translation }) =>
-  translation.language.runWords.split(' '),
-);
 
 /** What marks the label of a pasted split, in every language. */
 export const labelWords: LabelWords = kind =>

@@ -6,6 +6,10 @@ const FOLDER = process.env.RECORDINGS_DIR ?? path.resolve('../shared/data');
 
 export const hasRecordings = existsSync(path.join(FOLDER, 'race-splits.csv'));
 
+/** Published workouts, as people wrote them. */
+export const readWorkouts = name =>
+  readFileSync(path.join(FOLDER, `${name}.txt`), 'utf8').split(/^---\n/m);
+
 /** Rows of numbers, without the header. */
 export function readRecording(name) {
   const [, ...lines] = readFileSync(path.join(FOLDER, `${name}.csv`), 'utf8')

@@ -43,13 +43,17 @@ export const NUMBER_WORDS = new Map(
   ALL.flatMap(({ numbers }) => listed(numbers).map((word, index) => [word, index + 1])),
 );
 
-const [RUNS, MACHINES, STEMS] = (['runs', 'machines', 'exercises'] as const).map(list =>
-  ALL.flatMap(language => listed(language[list])),
-) as [string[], string[], string[]];
+const inAll = (list: 'runs' | 'machines' | 'exercises') =>
+  ALL.flatMap(language => listed(language[list]));
+
+/** Words that make an exercise a run. */
+export const RUN_WORDS = inAll('runs');
+const [MACHINES, STEMS] = [inAll('machines'), inAll('exercises')];
 
 const wordsIn = (text: string) => text.match(/\p{L}+/gu) ?? [];
 
-export const namesRun = (name: string) => wordsIn(keyOf(name)).some(word => RUNS.includes(word));
+export const namesRun = (name: string) =>
+  wordsIn(keyOf(name)).some(word => RUN_WORDS.includes(word));
 
 export const machineIn = (text: string) =>
   wordsIn(text).find(word => MACHINES.includes(keyOf(word)));

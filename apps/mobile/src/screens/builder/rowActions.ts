@@ -17,8 +17,8 @@ import type { DraftRow } from '@tracker/core/formats/draftSchemas';
 import type { Item } from '@tracker/core/formats/schemas';
 import { isBlank } from '@tracker/core/input/text';
 import { exercisesOf, isRest, restAfter } from '@tracker/core/plan/routine';
+import { RUN_WORDS } from '@tracker/core/text/vocabulary';
 import { newId } from '@/device/ids';
-import { RUN_WORDS } from '@/i18n/languages';
 import type { DraftStore } from './draftStore';
 
 export function editRow(
