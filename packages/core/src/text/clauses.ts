@@ -1,7 +1,14 @@
-import { AMOUNTS, hasAmount, readExercise, STRUCTURE_WORDS, type Exercise } from './exercise';
+import {
+  AMOUNTS,
+  hasAmount,
+  isLookalike,
+  readExercise,
+  STRUCTURE_WORDS,
+  type Exercise,
+} from './exercise';
 import { headingAt, trailingHeadingAt } from './headings';
 import { matchAt } from './patterns';
-import { has, is, isDistance, type Token } from './tokens';
+import { has, is, isDistance, spell, type Token } from './tokens';
 import { isKnownExercise } from './vocabulary';
 
 export const SEPARATORS = 'comma|and|slash|colon';
@@ -33,7 +40,7 @@ export function markerAt(tokens: readonly Token[], at: number) {
 }
 
 const startsExercise = (tokens: readonly Token[], at: number) =>
-  is(tokens[at], AMOUNTS) && is(tokens[at + 1], 'word') && !is(tokens[at - 1], 'times');
+  is(tokens[at], AMOUNTS) && is(tokens[at + 1], 'word|effort') && !is(tokens[at - 1], 'times');
 
 /** A line that lost its breaks has several amounts in a row, each with its own words. */
 export const isRunTogether = (tokens: readonly Token[]) =>
@@ -76,6 +83,10 @@ function goesOn(before: Exercise, separator: Token, after: Exercise, isList: boo
   return !isNext || (hasAmount(before) && !isKnownExercise(after.name));
 }
 
+/** ", 20 lb ball" and ", 10 ft target" say more of what went before. */
+const describes = (piece: readonly Token[], { amount }: Exercise) =>
+  is(piece[0], 'load|detail') || (!!amount && !!piece[0]?.isConverted && !has(piece, 'word'));
+
 /** One exercise, with what is said of it after commas. */
 export function clauseAt(tokens: readonly Token[], start: number, isList: boolean, isRun: boolean) {
   const own = pieceAt(tokens, start, isRun);
@@ -83,7 +94,11 @@ export function clauseAt(tokens: readonly Token[], start: number, isList: boolea
   for (let pieces = 1; pieces < MOST_PIECES && is(tokens[end], SEPARATORS); pieces++) {
     const [separator, piece] = [tokens[end] as Token, pieceAt(tokens, end + 1, isRun)];
     const isOther = headingAt(tokens, end + 1) ?? markerAt(tokens, end + 1) ?? piece.length === 0;
-    if (isOther || !goesOn(exercise, separator, readExercise(piece), isList)) break;
+    if (
+      isOther ||
+      !(describes(piece, exercise) || goesOn(exercise, separator, readExercise(piece), isList))
+    )
+      break;
     const isOnePhrase =
       is(separator, 'colon') || exercise.isRest || (!exercise.name && !exercise.times);
     own.push(...(isOnePhrase ? [] : [separator]), ...piece);
@@ -97,6 +112,13 @@ function isTitlePiece(tokens: readonly Token[], at: number, piece: readonly Toke
     return false;
   if (has(piece, 'title|heading')) return !has(piece, 'amount|times') && !is(piece[0], 'count');
   const { exercise } = clauseAt(tokens, at, false, false);
+  // "Open 24.1", and the year of a date.
+  if (
+    at > 0
+      ? /^20\d\d$/.test(spell(piece))
+      : is(exercise.amount, 'count') && isLookalike(exercise, piece)
+  )
+    return true;
   const isExercise = hasAmount(exercise) && isKnownExercise(exercise.name);
   return !isExercise && !has(piece, `${AMOUNTS}|odd|max|load|unit|rest|part|${STRUCTURE_WORDS}`);
 }

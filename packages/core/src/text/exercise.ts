@@ -47,7 +47,7 @@ export type Exercise = Pick<Item, 'name' | 'load'> & {
 
 export const AMOUNTS = 'count|time|amount|ladder|range';
 export const STRUCTURE_WORDS = 'then|every|each|before|after|between|round|rounds|sets|repeat';
-const ORDER_WORDS = `${STRUCTURE_WORDS}|order|amrap|emom|tabata|cap|inTurn|rest|score|part`;
+const ORDER_WORDS = `${STRUCTURE_WORDS}|order|or|amrap|emom|tabata|cap|inTurn|rest|score|part`;
 const FIGURES = `${AMOUNTS}|load|detail|odd`;
 const NOTE_WORDS = 'easy|effort|measure|scale|target';
 const SMALL_WORDS = 'filler|for|in|with|at|and|comma|colon|slash|times';
@@ -136,18 +136,22 @@ function takeAmount(exercise: Exercise, tokens: Token[], kinds: string) {
 
 function doubtIn(tokens: readonly Token[]): Doubt | undefined {
   if (has(tokens, ORDER_WORDS)) return 'order';
-  return has(tokens, 'odd') ? 'amount' : has(tokens, 'prose|aside|note') ? 'unclear' : undefined;
+  return has(tokens, 'odd')
+    ? 'amount'
+    : has(tokens, 'prose|aside|note|title')
+      ? 'unclear'
+      : undefined;
 }
 
 /** A second amount with words of its own, or a second load, is more than a remark. */
-function isMoreWork(tokens: readonly Token[], { load }: Exercise): boolean {
+function isMoreWork(tokens: readonly Token[], { load, amount }: Exercise): boolean {
   const hasOwnWords = (token: Token, index: number) =>
     is(token, 'count|time|amount') &&
     !token.pair &&
     !token.isConverted &&
     is(tokens[index + 1], 'word|jog');
-  const isTimeOf =
-    has(tokens, 'time') && has(tokens, 'word|jog') && !has(tokens, 'at|in|target|measure');
+  const isPace = has(tokens, 'at|target|measure') || (has(tokens, 'in') && isDistance(amount));
+  const isTimeOf = has(tokens, 'time') && has(tokens, 'word|jog|in') && !isPace;
   return (
     isTimeOf ||
     tokens.some(
@@ -185,7 +189,7 @@ function readAside(exercise: Exercise, tokens: Token[]) {
   takeLoad(exercise, tokens, 9);
   if (!exercise.amount && tokens.every(token => is(token, `${AMOUNTS}|easy|effort|filler|times`)))
     takeAmount(exercise, tokens, AMOUNTS);
-  const remark = tokens.filter(token => !is(token, 'odd|prose|aside|note|each'));
+  const remark = tokens.filter(token => !is(token, 'odd|prose|aside|note|title|each|or'));
   exercise.doubt ??= isMoreWork(tokens, exercise) ? 'order' : doubtIn(remark);
   addNote(exercise, tokens);
 }
@@ -210,7 +214,10 @@ function partsOf(tokens: readonly Token[]): Token[][] {
 
 const isName = (tokens: readonly Token[]) =>
   tokens.length === 0 ||
-  (has(tokens, NAME_WORDS) && tokens.length <= (has(tokens, 'quoted') ? 1 : MOST_NAME_WORDS));
+  (has(tokens, NAME_WORDS) &&
+    (has(tokens, 'quoted')
+      ? tokens.length === 1
+      : spell(tokens).split(' ').length <= MOST_NAME_WORDS));
 
 /** The words on one side of the amount are its name, but for those such as "easy" around them. */
 function readName(exercise: Exercise, words: Token[]) {
@@ -243,21 +250,19 @@ const isTimeAlone = ({ kind, looseSec }: Token) =>
 
 /** A time of jogging is a rest where it lies between other things. */
 function isRest(tokens: readonly Token[], isBetween: boolean): boolean {
-  const kinds = `rest|time|count|detail|odd|jog|${NOTE_WORDS}|${SMALL_WORDS}`;
+  const kinds = `rest|time|count|range|detail|odd|jog|${NOTE_WORDS}|${SMALL_WORDS}`;
   const isOnlyThat = tokens.every(token => is(token, kinds) || (token.looseSec ?? Infinity) <= 600);
   return isOnlyThat && (has(tokens, 'rest') || (isBetween && tokens.some(isTimeAlone)));
 }
 
+/** Of `2-3 min` it takes the longer time, which Next can end sooner. */
 function readRest(exercise: Exercise, tokens: Token[]) {
-  const whole = spell(trimmed(tokens));
-  const [time] = take(
-    tokens,
-    'time|count',
-    token => !is(token, 'count') || token.value >= LEAST_BARE_REST_SEC,
-  );
+  if (has(tokens, `range|jog|${NOTE_WORDS}`)) exercise.notes.push(spell(trimmed(tokens)));
+  const isTime = ({ kind, unit, value }: Token) =>
+    kind === 'count' ? value >= LEAST_BARE_REST_SEC : kind !== 'range' || unit === 'seconds';
+  const [time] = take(tokens, 'time|count|range', isTime);
   Object.assign(exercise, { isRest: true, isRecovery: true, restSec: time && secondsOf(time) });
   if (has(tokens, `${FIGURES}|times`)) exercise.doubt = 'amount';
-  if (has(tokens, `jog|${NOTE_WORDS}`)) exercise.notes.push(whole);
 }
 
 function readWork(exercise: Exercise, tokens: Token[]) {
@@ -297,7 +302,10 @@ function readWork(exercise: Exercise, tokens: Token[]) {
 }
 
 /** "Time: 4 minutes" and "Week 1" look like exercises, unless those are told by their names. */
-function isLookalike({ name, amount, isSure, isMax }: Exercise, tokens: readonly Token[]): boolean {
+export function isLookalike(
+  { name, amount, isSure, isMax }: Exercise,
+  tokens: readonly Token[],
+): boolean {
   const isAfterName =
     amount &&
     is(tokens[0], 'word|title|heading') &&

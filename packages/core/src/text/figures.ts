@@ -52,7 +52,7 @@ const NUMBER = [
   String.raw`(?:${[...NUMBER_WORDS.keys()].join('|')})(?=[ -](?:${UNIT}|${COUNTED})(?!\p{L}))`,
 ].join('|');
 const WORD_END = String.raw`(?:(?=x ?\d)|(?![\p{L}\d]))(?:(?<=\p{L}{3})\.(?= ?["\p{L}]|[,)]|$))?`;
-const PACE = String.raw` ?(?:/|per |pro ) ?(?:km|k|mi|mile|500 ?m|500)(?![\p{L}\d])`;
+const PACE = String.raw`(?: ?(?:/|per |pro ) ?(?:km|k|mi|mile)|/500(?: ?m)?)(?![\p{L}\d])`;
 const PART = new RegExp(`(${NUMBER})(?:(?! ["'])[ -]?(${UNIT})${WORD_END})?(${PACE})?`, 'iuy');
 const MINUTES_AND_SECONDS = new RegExp(
   String.raw`([1-5]) ?(?:${wordsFor(UNITS_BY_WORD, ['minutes'])}) ?([0-5]\d) ?(?:${wordsFor(UNITS_BY_WORD, ['seconds'])})${WORD_END}`,
@@ -170,7 +170,7 @@ function asLadder(figure: Figure, rungs: number[]): Figure {
   if (kind === 'load' || /[-/](?:0\d|20[1-9]\d)\b/.test(text)) return { ...figure, kind: 'odd' };
   return rungs.length > 2
     ? { ...figure, kind: 'ladder', rungs }
-    : { ...figure, kind: first < second ? 'range' : 'odd' };
+    : { ...figure, kind: first < second ? 'range' : 'odd', value: second };
 }
 
 /** The number, pair or ladder that starts here, with its unit. */

@@ -80,7 +80,7 @@ const LEADING: Phrase[] = [
   ['times? count round|sets', (_, count, word) => roundsOrSets(count, word)],
   ['rounds|sets number', (word, count) => roundsOrSets(count, word)],
   [
-    'repeat times? count times|rounds? repeat?',
+    'repeat times? count times|rounds? repeat? $',
     (_, __, count) => ({ rounds: count?.value, isRepeat: true }),
   ],
   ['count times repeat', count => ({ rounds: count?.value, isRepeat: true })],
@@ -111,7 +111,7 @@ const LEADING: Phrase[] = [
     (_, __, unit, ___, other) => ({ isScored: true, unit: other ? undefined : unitOf(unit) }),
   ],
   ['for time $', (_, time) => ({ totalSec: secondsOf(time) })],
-  ['in time $', (_, time) => ({ windowSec: secondsOf(time) })],
+  ['in|on time $', (_, time) => ({ windowSec: secondsOf(time) })],
   ['count station $', count => ({ stations: count?.value })],
   ['inTurn $', () => ({ isInTurn: true })],
   ['circuit $', () => ({ isCircuit: true })],

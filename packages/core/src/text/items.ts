@@ -33,9 +33,9 @@ function withClearAmount(exercise: Exercise, settings: Settings): Exercise {
     : exercise;
 }
 
-/** `Plank 2m` may be minutes, and `30:30` seconds on and off. */
-const couldBeOther = ({ value, looseSec, text }: Token) =>
-  (!!looseSec && value < LEAST_METERS.written) || /^[2-5]\d:[1-5][05]$/.test(text);
+/** `Plank 2m` may be minutes, `15 ft rope climb` a height, and `30:30` seconds on and off. */
+const couldBeOther = ({ value, looseSec, isConverted, text }: Token) =>
+  (!!(looseSec ?? isConverted) && value < LEAST_METERS.written) || /^[2-5]\d:[1-5][05]$/.test(text);
 
 type Demand = Pick<Item, 'target' | 'ladder' | 'maxUnit' | 'durationSec'> & { doubt?: Doubt };
 

@@ -100,6 +100,12 @@ function withClosingRest(section: Section, next: Section, asker: Asker): Section
   return isAfter ? { ...section, entries: entries.slice(0, -1), restAfter: last } : section;
 }
 
+/** A line in quotes may be a remark, unless it is in a list or the user has said otherwise. */
+const speaksForItself = ({ exercise, line }: Entry) =>
+  hasAmount(exercise) ||
+  !!exercise.unit ||
+  (!!exercise.isSure && (!!line.bullet || line.opens !== 'quoted'));
+
 /** A name alone is an exercise in a list whose heading says how much to do, or among other known names alone. */
 function checkNames(section: Section, isAllNames: boolean, asker: Asker) {
   const { entries, settings, heading } = section;
@@ -110,12 +116,15 @@ function checkNames(section: Section, isAllNames: boolean, asker: Asker) {
     settings.everySec ||
     (hasStructure(settings) && !hasAmounts(section));
   entries.forEach((entry, index) => {
-    const { exercise, line, marker, follows } = entry;
-    if ([exercise.isSure, hasAmount(exercise), exercise.unit, marker].some(Boolean)) return;
-    const above = entries[index - 1]?.line.index;
-    const isRemark = line === heading?.line && (follows ?? 'comma') === 'comma';
-    const isListed = above === undefined ? !isRemark : line.index - above <= 1;
-    if (!takesNames || !((givesAmounts && isListed) || isKnownExercise(exercise.name)))
+    const { exercise, line, marker, follows, isAfterBlank } = entry;
+    if (marker ?? speaksForItself(entry)) return;
+    const isRemark = index === 0 && line === heading?.line && (follows ?? 'comma') === 'comma';
+    const isListed = !isRemark && !(index > 0 && isAfterBlank);
+    if (
+      !takesNames ||
+      (isRemark && hasStructure(settings) && !givesAmounts) ||
+      !((givesAmounts && isListed) || isKnownExercise(exercise.name))
+    )
       asker.doubt(entry, 'unclear');
   });
 }

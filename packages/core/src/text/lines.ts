@@ -175,5 +175,9 @@ export function linesOf(text: string, side: Side): Line[] {
       );
     else if (line.text || line.bullet === 'letter' || above?.text) lines.push(line);
   });
-  return lines.at(-1)?.text === '' ? lines.slice(0, -1) : lines;
+  // A page that has a blank line after every line means nothing by them.
+  const isDoubleSpaced = lines.every((line, index) => !line.text || !lines[index + 1]?.text);
+  return lines.filter(
+    (line, index) => line.text || line.bullet || (!isDoubleSpaced && index < lines.length - 1),
+  );
 }

@@ -9,6 +9,7 @@ export type Entry = Spot & {
   marker?: 'minute' | 'station';
   /** The kind of token before it. */
   follows?: string;
+  isAfterBlank?: boolean;
 };
 
 /** A heading and what stands under it. */

@@ -156,6 +156,8 @@ test.each([
     '[1x] >run 400 meters',
     '[2x, restBetweenSec 15] burpees 30 seconds for 0:30',
   ],
+  ['For time\n\n9-6-3\n\nDips\n\nSquats', '[3x] Dips 9-6-3 reps; Squats 9-6-3 reps'],
+  ['On a 4 minute clock:\n400m run\nMax dips', '[1x, capSec 240] >run 400 meters; dips max reps'],
   ['Burpees\nSquats\nLunges', '[1x] Burpees; Squats; Lunges'],
   ['3 rounds 400 meter run 10 dips 20 squats', `[3x] >run 400 meters; ${PAIR}`],
 ])('%j', expectReading);
@@ -195,6 +197,7 @@ test.each([
   ['Burpee hell, for time\n10 dips', 'Burpee hell'],
   ['Burpees: 20\n10 dips', 'Untitled'],
   ['For time\n10 dips', 'Untitled'],
+  ['Open 24.1\n10 dips', 'Open 24.1'],
 ])('the title of %j is %s', (text, name) => expect(read(text).routine.name).toBe(name));
 
 test('one answer settles every pair, in targets, loads and heights', () => {
@@ -212,3 +215,8 @@ test('a bare distance is named in the language of the app', () =>
   expect(blocksAsText(read('400m', { language: 'de' }).routine)).toEqual([
     '[1x] >Lauf 400 meters',
   ]));
+
+test('a rest of 2–3 minutes lasts three, and the note says so', () => {
+  const { routine } = read('3 rounds: 1km run, 30 wall balls, 2–3 min rest');
+  expect([routine.blocks[0].restBetweenSec, routine.note]).toEqual([180, '2–3 min rest']);
+});

@@ -64,7 +64,7 @@ function settled({ line, at }: Spot, question: Question, side: Side): Line {
   if (answerTo(question) === 'exercise')
     statements.push({ type: 'exercise', at, exercise: asExercise(question.text, side) });
   else if (line.closes === 'colon' && at === 0) statements.push({ type: 'then', at });
-  return { ...line, statements, doubt: undefined };
+  return { ...line, statements, opens: undefined, doubt: undefined };
 }
 
 /** A bare distance is a run, or is done on the machine in the title. Undefined where it could be either. */

@@ -126,6 +126,7 @@ function addStatement(text: Text, line: Line, statements: readonly Statement[], 
     ...spot,
     exercise,
     follows,
+    isAfterBlank: text.open.endsParagraph,
     marker: before === 'minute' || before === 'station' ? before : undefined,
   };
   if (exercise.spread) addSpread(text, entry);
