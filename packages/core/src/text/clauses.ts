@@ -120,7 +120,10 @@ function isTitlePiece(tokens: readonly Token[], at: number, piece: readonly Toke
   )
     return true;
   const isExercise = hasAmount(exercise) && isKnownExercise(exercise.name);
-  return !isExercise && !has(piece, `${AMOUNTS}|odd|max|load|unit|rest|part|${STRUCTURE_WORDS}`);
+  return (
+    !isExercise &&
+    !has(piece, `${AMOUNTS}|odd|max|load|unit|rest|part|warmUp|coolDown|${STRUCTURE_WORDS}`)
+  );
 }
 
 /** How many tokens of a text's first line come before it says what to do. */

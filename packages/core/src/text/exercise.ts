@@ -47,7 +47,7 @@ export type Exercise = Pick<Item, 'name' | 'load'> & {
 
 export const AMOUNTS = 'count|time|amount|ladder|range';
 export const STRUCTURE_WORDS = 'then|every|each|before|after|between|round|rounds|sets|repeat';
-const ORDER_WORDS = `${STRUCTURE_WORDS}|order|or|amrap|emom|tabata|cap|inTurn|rest|score|part`;
+const ORDER_WORDS = `${STRUCTURE_WORDS}|order|amrap|emom|tabata|cap|inTurn|rest|score|part`;
 const FIGURES = `${AMOUNTS}|load|detail|odd`;
 const NOTE_WORDS = 'easy|effort|measure|scale|target';
 const SMALL_WORDS = 'filler|for|in|with|at|and|comma|colon|slash|times';
@@ -120,7 +120,7 @@ function takeMax(exercise: Exercise, tokens: Token[]) {
   const [{ unit } = counted ?? { unit: undefined }] = take(
     tokens,
     'unit',
-    word => tokens.length === 1 || word.unit === 'calories',
+    word => (tokens.length === 1 && word.text.length > 1) || word.unit === 'calories',
   ) as Token[];
   if (unit) exercise.unit = unit === 'lb' ? 'kg' : unit;
 }
@@ -143,8 +143,8 @@ function doubtIn(tokens: readonly Token[]): Doubt | undefined {
       : undefined;
 }
 
-/** A second amount with words of its own, or a second load, is more than a remark. */
-function isMoreWork(tokens: readonly Token[], { load, amount }: Exercise): boolean {
+/** A second amount with words of its own is more than a remark. */
+function isMoreWork(tokens: readonly Token[], { amount }: Exercise): boolean {
   const hasOwnWords = (token: Token, index: number) =>
     is(token, 'count|time|amount') &&
     !token.pair &&
@@ -152,14 +152,7 @@ function isMoreWork(tokens: readonly Token[], { load, amount }: Exercise): boole
     is(tokens[index + 1], 'word|jog');
   const isPace = has(tokens, 'at|target|measure') || (has(tokens, 'in') && isDistance(amount));
   const isTimeOf = has(tokens, 'time') && has(tokens, 'word|jog|in') && !isPace;
-  return (
-    isTimeOf ||
-    tokens.some(
-      (token, index) =>
-        hasOwnWords(token, index) ||
-        (is(token, 'load') && !token.isConverted && token.unit === load?.unit),
-    )
-  );
+  return isTimeOf || tokens.some(hasOwnWords);
 }
 
 /** An aside that is wholly a timing, a weight to be moved or a recovery. */
@@ -189,7 +182,7 @@ function readAside(exercise: Exercise, tokens: Token[]) {
   takeLoad(exercise, tokens, 9);
   if (!exercise.amount && tokens.every(token => is(token, `${AMOUNTS}|easy|effort|filler|times`)))
     takeAmount(exercise, tokens, AMOUNTS);
-  const remark = tokens.filter(token => !is(token, 'odd|prose|aside|note|title|each|or'));
+  const remark = tokens.filter(token => !is(token, 'odd|prose|aside|note|title|each'));
   exercise.doubt ??= isMoreWork(tokens, exercise) ? 'order' : doubtIn(remark);
   addNote(exercise, tokens);
 }
@@ -313,9 +306,19 @@ export function isLookalike(
   return !!isAfterName && !isSure && !isMax && !isKnownExercise(name);
 }
 
+/** Of "24 kg for men, 16 kg for women" neither is the load, and both are the note. */
+function withoutRivalLoads(tokens: readonly Token[]): readonly Token[] {
+  const [first, second] = tokens.filter(
+    (token, index) => is(token, 'load') && !token.isConverted && !is(tokens[index - 1], 'target'),
+  );
+  return second && first?.unit === second.unit
+    ? tokens.map(token => (is(token, 'load') ? { ...token, kind: 'detail' } : token))
+    : tokens;
+}
+
 export function readExercise(tokens: readonly Token[], isBetween = false): Exercise {
   const exercise: Exercise = { name: '', notes: [] };
-  const [main = [], ...asides] = partsOf(tokens);
+  const [main = [], ...asides] = partsOf(withoutRivalLoads(tokens));
   takeFlags(exercise, main);
   if (isRest(main, isBetween || exercise.spread !== undefined)) readRest(exercise, main);
   else readWork(exercise, main);

@@ -10,7 +10,7 @@ import { keyOf, MEANINGS, NUMBER_WORDS, UNITS_BY_WORD, type WrittenUnit } from '
 export type Side = 'first' | 'second';
 
 export type Figure = {
-  /** A `detail`, such as a height or a pace, and a `range` are only notes. `odd` could mean several things. */
+  /** A `detail`, such as a height or a pace, and a `range` or laps are only notes. `odd` could mean several things. */
   kind: 'count' | 'time' | 'amount' | 'load' | 'ladder' | 'range' | 'detail' | 'odd';
   /** With the chosen side of a pair that has a unit. */
   text: string;
@@ -48,17 +48,18 @@ const UNIT = `${wordsFor(UNITS_BY_WORD)}|[’′”″]`;
 const COUNTED = wordsFor(MEANINGS, ['round', 'rounds', 'sets', 'tabata', 'times']);
 const NUMBER = [
   String.raw`(?:\d{1,3}(?::\d\d)?|(?<![\p{L}\d])):\d\d(?!\d)`,
-  String.raw`(?:\d+|(?<!\S)\.\d+)(?:[.,]\d+|['’]\d{3}| 000)*|[½¼¾]`,
+  String.raw`(?:\d+|(?<![^\s/(])\.\d+)(?:[.,]\d+|['’]\d{3}| 000)*|[½¼¾]`,
   String.raw`(?:${[...NUMBER_WORDS.keys()].join('|')})(?=[ -](?:${UNIT}|${COUNTED})(?!\p{L}))`,
 ].join('|');
 const WORD_END = String.raw`(?:(?=x ?\d)|(?![\p{L}\d]))(?:(?<=\p{L}{3})\.(?= ?["\p{L}]|[,)]|$))?`;
 const PACE = String.raw`(?: ?(?:/|per |pro ) ?(?:km|k|mi|mile)|/500(?: ?m)?)(?![\p{L}\d])`;
 const PART = new RegExp(`(${NUMBER})(?:(?! ["'])[ -]?(${UNIT})${WORD_END})?(${PACE})?`, 'iuy');
 const MINUTES_AND_SECONDS = new RegExp(
-  String.raw`([1-5]) ?(?:${wordsFor(UNITS_BY_WORD, ['minutes'])}) ?([0-5]\d) ?(?:${wordsFor(UNITS_BY_WORD, ['seconds'])})${WORD_END}`,
+  String.raw`([1-5]|\d\d?(?=\D+\d\d\D{0,9}$)) ?(?:${wordsFor(UNITS_BY_WORD, ['minutes'])}) ?([0-5]\d) ?(?:${wordsFor(UNITS_BY_WORD, ['seconds'])})${WORD_END}`,
   'iuy',
 );
-const JOINT = /(?: ?[-–—→] ?| ?\/ ?(?:[12] ?[x×] ?)?)(?=[\d:])/y;
+const HYPHENATED = /-\p{L}/uy;
+const JOINT = /(?: ?[-–—→] ?| ?\/ ?(?:[12] ?[x×] ?)?)(?=[\d:]|\.\d)/y;
 
 /** One number of a pair or a ladder, and what joins it to the one before. */
 type Part = { number: string; word: string; unit?: WrittenUnit; joint: string; end: number };
@@ -134,10 +135,13 @@ function valueOf({ number, unit: own }: Part, shared: WrittenUnit | undefined): 
 }
 
 export const storedUnitOf = (unit: WrittenUnit | undefined) =>
-  unit === 'detail' ? undefined : ((unit && CONVERSIONS[unit]?.[0]) ?? (unit as Figure['unit']));
+  unit === 'detail' || unit === 'laps'
+    ? undefined
+    : ((unit && CONVERSIONS[unit]?.[0]) ?? (unit as Figure['unit']));
 
 function kindOf(unit: WrittenUnit | undefined): Figure['kind'] {
   const stored = storedUnitOf(unit);
+  if (unit === 'laps') return 'range';
   return stored ? (KINDS[stored] ?? 'amount') : unit ? 'detail' : 'count';
 }
 
@@ -181,7 +185,8 @@ export function figureAt(
 ): (Figure & { end: number }) | undefined {
   const parts = partsAt(line, at);
   const last = parts.at(-1);
-  if (!last) return undefined;
+  // The 45 of "45-degree press" is part of a name.
+  if (!last || (!last.unit && matchFrom(HYPHENATED, line, last.end)[0])) return undefined;
   const { unit, word, end } = last;
   const values = parts.map(part => valueOf(part, unit));
   const [value = NaN] = values;

@@ -106,7 +106,7 @@ const speaksForItself = ({ exercise, line }: Entry) =>
   !!exercise.unit ||
   (!!exercise.isSure && (!!line.bullet || line.opens !== 'quoted'));
 
-/** A name alone is an exercise in a list whose heading says how much to do, or among other known names alone. */
+/** A name alone is an exercise in a list whose heading says how much to do, and a known one also in any list of names. */
 function checkNames(section: Section, isAllNames: boolean, asker: Asker) {
   const { entries, settings, heading } = section;
   const givesAmounts = settings.ladder ?? settings.role ?? isTimed(settings);
@@ -117,15 +117,18 @@ function checkNames(section: Section, isAllNames: boolean, asker: Asker) {
     (hasStructure(settings) && !hasAmounts(section));
   entries.forEach((entry, index) => {
     const { exercise, line, marker, follows, isAfterBlank } = entry;
-    if (marker ?? speaksForItself(entry)) return;
-    const isRemark = index === 0 && line === heading?.line && (follows ?? 'comma') === 'comma';
-    const isListed = !isRemark && !(index > 0 && isAfterBlank);
-    if (
-      !takesNames ||
-      (isRemark && hasStructure(settings) && !givesAmounts) ||
-      !((givesAmounts && isListed) || isKnownExercise(exercise.name))
-    )
-      asker.doubt(entry, 'unclear');
+    // Such as "be brave" after "4 rounds,".
+    const isRemark =
+      index === 0 ? line === heading?.line && (follows ?? 'comma') === 'comma' : isAfterBlank;
+    const isAmongNames =
+      (takesNames || line.bullet) && !(isRemark && hasStructure(settings) && !givesAmounts);
+    const isListed = [
+      marker,
+      speaksForItself(entry),
+      givesAmounts && !isRemark,
+      isAmongNames && isKnownExercise(exercise.name),
+    ];
+    if (!isListed.some(Boolean)) asker.doubt(entry, 'unclear');
   });
 }
 

@@ -22,7 +22,6 @@ describe('a line that could be misread is marked, and the rest stays', () => {
     'Run 2 min, walk 1 min x 8',
     '30:30 bike',
     '4 x 400m',
-    '20 wall balls (women 4 kg, men 6 kg)',
     'Twenty squats',
     'Stretch',
     '"As fast as you dare"',

@@ -26,8 +26,8 @@ const MARKS: [string, Token['kind']][] = [
 /** Spaces, emoji, and stars that multiply nothing. */
 const IGNORED = /(?:[\s\p{So}\p{Sk}\p{Cf}\ufe0f_]|\*(?! ?\d)|(?<!\d ?)\*)*/uy;
 const QUOTED = /(?<![\p{L}\d])(?:"((?:[^"]|"")*)"|[“„]([^“”„]*)[”“])/uy;
-const LETTERS = /\p{L}[\p{L}\p{M}]*/uy;
-const WORD = /\p{L}[\p{L}\p{M}\d]*(?:[-'’]\p{L}[\p{L}\p{M}\d]*)*/uy;
+const LETTERS = /\p{L}[\p{L}\p{M}]*|\d+(?=-\p{L})/uy;
+const WORD = /[\p{L}\d][\p{L}\p{M}\d]*(?:[-'’]\p{L}[\p{L}\p{M}\d]*)*/uy;
 const NEXT_WORD = /\.|\/\p{L}?|[ -]?(?:&|\p{L}+(?:['’]\p{L}+)?)/uy;
 const GOES_ON = /\p{L}|[-'’]\p{L}/uy;
 const SIGN = /[-–—>]+|./suy;
