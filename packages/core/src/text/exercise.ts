@@ -80,6 +80,9 @@ function takeSpread(tokens: Token[]): Spread | undefined {
     tokens,
     'before|after|between each|every? round|rounds|sets|station|scale|part|amrap|measure|heading',
   );
+  // "1 min rest each round".
+  if (!where && has(tokens, 'rest') && take(tokens, 'each|every round')[0])
+    return { where: 'after', of: 'round' };
   return (
     where && { where: where.kind as Spread['where'], of: SCOPES[scope?.kind ?? 'round'] ?? 'round' }
   );

@@ -65,6 +65,7 @@ describe('a block', () => {
     ['4 rounds, 90s rest between\n10 dips\n20 squats', '4x, restBetweenSec 90'],
     ['Vier Runden auf Zeit:\n• 10 dips\n• 20 squats\n2 Min. Pause', '4x, restBetweenSec 120'],
     ['4 RFT: 10 dips, 20 squats', '4x'],
+    ['4 Runden: 10 dips, 20 squats\n1 Min. Pause pro Runde', '4x, restBetweenSec 60'],
     ['4 rounds for time 10 dips and 20 squats', '4x'],
     ['4 x (10 dips + 20 squats)', '4x'],
     ['(10 dips + 20 squats) x 4, rest 1:00', '4x, restBetweenSec 60'],
