@@ -32,28 +32,45 @@ test('it measures true time through sleep and changes of the date in the foregro
     days: fc.integer({ min: -999, max: 999 }),
     behind: fc.nat(1e4),
     asleep: fc.nat(1e7),
+    isReadAway: fc.boolean(),
   });
   fc.assert(
     fc.property(fc.array(spell), spells => {
       const { clock, pass, shift } = phone();
       let elapsed = 0;
-      for (const { awake, days, behind, asleep } of spells) {
+      for (const { awake, days, behind, asleep, isReadAway } of spells) {
         pass(awake);
         shift(days * DAY_MS);
         clock.leave();
         pass(behind);
         shift(asleep);
-        clock.return();
         elapsed += awake + behind + asleep;
+        if (isReadAway) expect(clock.now()).toBe(elapsed);
+        clock.return();
         expect(clock.now()).toBe(elapsed);
       }
     }),
   );
 });
 
+test('sleep counts before the return, and jitter between the sources does not add up', () => {
+  const { clock, pass, shift } = phone();
+  clock.leave();
+  pass(5000);
+  shift(60_000);
+  expect(clock.now()).toBe(65_000);
+  for (let reading = 0; reading < 1000; reading++) {
+    shift(reading % 2 ? 1 : -1);
+    clock.now();
+  }
+  clock.return();
+  expect(clock.now()).toBe(65_000);
+});
+
 test.each([
   ['set back', [[-HOUR_MS]], 0],
-  ['set ahead and back again', [[HOUR_MS, -HOUR_MS]], 0],
+  ['set ahead, which looks like sleep, and back again', [[HOUR_MS, -HOUR_MS]], HOUR_MS],
+  ['set back before a sleep', [[-HOUR_MS, 7000]], 7000],
   ['a year back, and put right in a later spell', [[-YEAR_MS], [YEAR_MS + 7000]], 7000],
   ['a year back, with sleep before it is put right', [[-YEAR_MS], [HOUR_MS], [YEAR_MS]], HOUR_MS],
   ['an hour back, and put right to the minute', [[-HOUR_MS], [HOUR_MS - 40_000]], 0],

@@ -17,8 +17,8 @@ function undoesSetback(jumpMs: number, setbackMs: number): boolean {
 
 /**
  * Whole milliseconds that never run backwards. The monotonic source ignores a
- * changed date but stands still while a phone sleeps, so on `return` the wall
- * clock makes up what it missed since `leave`.
+ * changed date but stands still while a phone sleeps, so from `leave` to `return`
+ * the wall clock makes up what it missed.
  */
 export function createSteadyClock({ monotonicMs, wallMs }: Sources) {
   const monotonic = () => Math.round(monotonicMs());
@@ -37,15 +37,23 @@ export function createSteadyClock({ monotonicMs, wallMs }: Sources) {
     return passedMs;
   }
 
-  function settle() {
-    const jumpMs = wallOffset() - settledOffset;
+  function settle(jumpMs = wallOffset() - settledOffset) {
     settledOffset += jumpMs;
     if (isAway) sleptMs += timePassedIn(jumpMs);
     else driftMs += jumpMs;
   }
 
+  /** A small step back is left to cancel out, or the two sources' jitter would add up with every reading. */
+  function addSleep() {
+    const jumpMs = wallOffset() - settledOffset;
+    if (jumpMs > 0 || jumpMs <= -LEAST_SETBACK_MS) settle(jumpMs);
+  }
+
   return {
-    now: () => monotonic() + sleptMs,
+    now() {
+      if (isAway) addSleep();
+      return monotonic() + sleptMs;
+    },
     leave() {
       if (!isAway) settle();
       isAway = true;
