@@ -6,7 +6,12 @@ import { nameKey } from '../input/text';
 type Key = keyof Preferences;
 
 /** True of one phone only. */
-const DEVICE_ONLY: readonly Key[] = ['heartRateEnabled', 'healthPermission', 'lastBackupAt'];
+const DEVICE_ONLY: readonly Key[] = [
+  'heartRateEnabled',
+  'healthPermission',
+  'hasAskedToNotify',
+  'lastBackupAt',
+];
 
 /** These say who is who. They are merged first, also where the settings are left out. */
 const OF_PEOPLE: readonly Key[] = ['people', 'aliases', 'phoneId'];

@@ -38,7 +38,11 @@ const preferencesSchema = v.object({
   /** A language's code, or `system`. */
   language: v.fallback(v.string(), 'system'),
   heartRateEnabled: v.fallback(v.boolean(), false),
-  healthPermission: v.fallback(v.picklist(['notAsked', 'granted', 'denied']), 'notAsked'),
+  healthPermission: v.fallback(
+    v.picklist(['notAsked', 'granted', 'denied', 'undisclosed']),
+    'notAsked',
+  ),
+  hasAskedToNotify: v.fallback(v.optional(v.boolean()), undefined),
   /** For the builder's suggestions, latest first. */
   usedExercises: v.fallback(listOf(itemSchema, LIMITS.rememberedExercises), []),
   /** Which figure of a pair such as `95/65 lb` a pasted workout takes. */
