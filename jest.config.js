@@ -4,11 +4,14 @@ const { journeysOn } = require('./journeys/setUp/project');
 
 const DEVICE_TESTING = path.join(__dirname, 'apps/mobile/src/device/testing');
 
-// Each file in this folder stands in for the library of its name.
-const standIns = readdirSync(path.join(DEVICE_TESTING, 'libraries')).map(file => [
-  `^${path.parse(file).name}$`,
-  path.join(DEVICE_TESTING, 'libraries', file),
-]);
+// Each file in this folder stands in for the library of its path.
+const LIBRARIES = path.join(DEVICE_TESTING, 'libraries');
+const standIns = readdirSync(LIBRARIES, { recursive: true })
+  .filter(file => path.extname(file))
+  .map(file => [
+    `^${file.replace(/\.\w+$/, '').replaceAll(path.sep, '/')}$`,
+    path.join(LIBRARIES, file),
+  ]);
 
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1', ...Object.fromEntries(standIns) },

@@ -68,4 +68,9 @@ await page.setContent(
   `<html style="background:${palette.charcoal};overflow:hidden"><body style="margin:0;scale:1.25">${mark}`,
 );
 await page.screenshot({ path: `${ASSETS}/icon.png` });
+// Android draws only its outline, in the status bar, so it has no margin.
+await page.setViewportSize({ width: 96, height: 96 });
+const cropped = mark.replace('0 0 1024 1024', '212 200 600 600');
+await page.setContent(`<body style="margin:0;filter:brightness(0) invert(1)">${cropped}`);
+await page.screenshot({ path: `${ASSETS}/notification.png`, omitBackground: true });
 await browser.close();
