@@ -28,6 +28,18 @@ jest.mock('react-native/Libraries/Share/Share', () => ({
   default: jest.requireActual('@/device/testing/shareSheet').Share,
 }));
 
+jest.mock('react-native/Libraries/Vibration/Vibration', () => ({
+  default: jest.requireActual('@/device/testing/vibrator').Vibration,
+}));
+
+jest.mock('react-native/Libraries/Utilities/Platform', () => {
+  const { handset } = jest.requireActual('@/device/testing/handset');
+  const actual = jest.requireActual('react-native/Libraries/Utilities/Platform');
+  if (actual.default.OS === 'android')
+    Object.defineProperty(actual.default, 'Version', { get: () => handset.version });
+  return actual;
+});
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

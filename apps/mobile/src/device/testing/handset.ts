@@ -20,7 +20,9 @@ export function resetHandset(settings = {}) {
     photoToPick: undefined,
     /** `{ bytes, size }`; without one, the picker is cancelled. */
     documentToPick: undefined,
+    /** Also the folder picker. */
     cancelsSharing: false,
+    /** Sent from the share sheet, or written to a picked folder. */
     sharedFiles: [],
     disk: new Map(),
     rewrittenFiles: [],
@@ -33,6 +35,11 @@ export function resetHandset(settings = {}) {
       { identifier: 'en-us-x-sfg-local', language: 'en-US' },
     ],
     permissionRequests: [],
+    /** What the user will say to notifications, or a promise of it. */
+    notificationAnswer: true,
+    notificationQuestions: 0,
+    /** Set by a fault that no JavaScript could catch. */
+    nativeCrash: undefined,
     images: new Map(),
     savedImages: [],
     sharedImages: [],
@@ -49,7 +56,11 @@ export function endProcess() {
     appState: 'active',
     players: new Set(),
     looping: new Set(),
-    serviceTitle: undefined,
+    isLocked: false,
+    hasLostActivity: false,
+    service: undefined,
+    notification: undefined,
+    tasks: new Set(),
     listeners: new Set(),
   });
 }

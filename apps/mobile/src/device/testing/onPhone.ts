@@ -9,6 +9,7 @@ export function onPhone(os, settings) {
     Platform: { OS: os, Version: handset.version },
     PixelRatio: { get: () => handset.density },
     Share: jest.requireActual('./shareSheet').Share,
+    Vibration: jest.requireActual('./vibrator').Vibration,
     AppState: {
       get currentState() {
         return handset.appState;

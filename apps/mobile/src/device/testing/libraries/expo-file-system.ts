@@ -3,7 +3,7 @@ import { fileSystem } from '../secureDevice';
 
 const { sync, promised } = nativeCalls('expo-file-system');
 
-export const { Directory, Paths } = fileSystem;
+export const { Paths } = fileSystem;
 
 export class File extends fileSystem.File {
   bytes = promised(() => super.bytes());
@@ -14,4 +14,26 @@ export class File extends fileSystem.File {
     super.write(bytes.subarray(0, handset.freeBytes));
   });
   delete = sync(() => super.delete());
+}
+
+/** After FileSystemFile.kt and SAFDocumentFile.kt: it exists at once, and a stream writes all or throws. */
+function createDocument(name, mimeType) {
+  const document = { name, mimeType, bytes: Buffer.alloc(0) };
+  handset.sharedFiles.push(document);
+  return {
+    // As a cloud's provider may say at first.
+    size: 0,
+    write(bytes) {
+      if (handset.isDiskFull || bytes.length > handset.freeBytes) throw new Error('ENOSPC');
+      document.bytes = Buffer.from(bytes);
+    },
+    delete: () => void handset.sharedFiles.splice(handset.sharedFiles.indexOf(document), 1),
+  };
+}
+
+export class Directory extends fileSystem.Directory {
+  static pickDirectoryAsync = promised(() => {
+    if (!handset.cancelsSharing) return { createFile: createDocument };
+    throw Object.assign(new Error('Cancelled by the user'), { code: 'ERR_PICKER_CANCELLED' });
+  });
 }

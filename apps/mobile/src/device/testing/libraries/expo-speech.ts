@@ -3,16 +3,48 @@ import { handset, nativeCalls } from '../handset';
 
 const { sync, promised } = nativeCalls('expo-speech');
 
-export const getAvailableVoicesAsync = promised(() => handset.voices);
+const ENGINE_START_MS = 20;
+
+/** Android's engine starts at its first use. This is what waits for its callback. */
+let delayed = handset.os === 'android' ? [] : undefined;
+
+function onInit() {
+  const calls = delayed;
+  delayed = undefined;
+  try {
+    calls.forEach(call => call());
+  } catch (error) {
+    handset.nativeCrash = error.message;
+  }
+}
+
+function onceStarted(call) {
+  if (!delayed) return call();
+  if (delayed.push(call) === 1) setTimeout(onInit, ENGINE_START_MS);
+}
+
+/** Android's list is null for some engines, and for all once the activity's end has shut them down. */
+function voices() {
+  if (!handset.voices || handset.hasLostActivity) throw new Error('Unable to get voices');
+  return handset.voices;
+}
+
+export const getAvailableVoicesAsync = promised(
+  () => new Promise(resolve => onceStarted(() => resolve(voices()))),
+);
 
 export const stop = promised(() => void (handset.queuedSpeech = []));
 
 /** Utterances queue up. Android takes its default voice, here the first, unless a known one is named. */
-export const speak = sync((text, { voice }) => {
-  const speaker =
-    handset.voices.find(({ identifier }) => identifier === voice) ?? handset.voices[0];
-  if (handset.os === 'android' && speaker.identifier.endsWith('-network'))
-    handset.sentToNetwork = text;
-  handset.queuedSpeech = [...(handset.queuedSpeech ?? []), text];
-  handset.said.push(text);
-});
+export const speak = sync((text, { voice, onDone }) =>
+  onceStarted(() => {
+    if (handset.hasLostActivity) return;
+    if (!text) return void (handset.ignoresEmptySpeech || onDone?.());
+    const speaker =
+      handset.voices.find(({ identifier }) => identifier === voice) ?? handset.voices[0];
+    if (handset.os === 'android' && speaker.identifier.endsWith('-network'))
+      handset.sentToNetwork = text;
+    handset.queuedSpeech = [...(handset.queuedSpeech ?? []), text];
+    handset.said.push(text);
+  }),
+);
