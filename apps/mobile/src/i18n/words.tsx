@@ -8,7 +8,7 @@ import { reasonsOf, type Result } from '@tracker/core/results/result';
 import type { Change, Outcome, Score } from '@tracker/core/results/score';
 import { formatDifference, formatMs, formatSeconds, signOf } from '@tracker/core/seconds';
 import { format } from 'date-fns/format';
-import type { TFunction } from 'i18next';
+import i18next, { type TFunction } from 'i18next';
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES, type Language } from './languages';
@@ -100,6 +100,9 @@ export function createWords(t: TFunction, language: Language) {
 }
 
 export type Words = ReturnType<typeof createWords>;
+
+/** For code outside React. */
+export const wordsNow = () => createWords(i18next.t, i18next.language as Language);
 
 /** i18next takes longer over a text than React over the component that shows it. */
 function remembering(t: TFunction): TFunction {
