@@ -1,12 +1,12 @@
 import type { Routine } from '@tracker/core/formats/schemas';
 import { hasStations, type Command } from '@tracker/core/live/session';
-import { isLastSpan } from '@tracker/core/live/spans';
 import { Button, type ButtonProps } from '@tracker/ui';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
 import { moveOn } from './finish';
 import { useLiveLayout } from './layout';
+import { nextLabelOf } from './phaseWords';
 import { useAllows, useShown } from './useShown';
 
 type CommandType = Exclude<Command['type'], 'mark' | 'unmark' | 'skipFor'>;
@@ -62,13 +62,7 @@ export function Redo({ size }: Pick<ButtonProps, 'size'>) {
 
 function Next() {
   const { t } = useWords();
-  const label = useShown(({ session, open }) =>
-    isLastSpan(session.routine, open)
-      ? 'live.complete'
-      : open.step.block.clocks
-        ? 'common.done'
-        : 'live.next',
-  );
+  const label = useShown(({ session, open }) => nextLabelOf(session.routine, open));
   return (
     <Control
       type="next"

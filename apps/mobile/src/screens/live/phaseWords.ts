@@ -1,5 +1,5 @@
 import { RACE_STATIONS, type Plan, type Routine } from '@tracker/core/formats/schemas';
-import { upcomingStep } from '@tracker/core/live/spans';
+import { isLastSpan, upcomingStep, type Span } from '@tracker/core/live/spans';
 import { isRotating } from '@tracker/core/plan/plan';
 import { isRace } from '@tracker/core/plan/race';
 import { hasRounds, isRest } from '@tracker/core/plan/routine';
@@ -76,4 +76,12 @@ export function describeUpcoming(words: Words, plan: Plan, stage: Stage): string
   if (step && isRotating(plan, step) && !isRest(step)) return words.t('spoken.rotate');
   // No line breaks between a number and its unit.
   return step && dotted(nameOf(words, step), words.stepDemand(step).replace(/(\d) /g, '$1\u00a0'));
+}
+
+/** What Next is called. */
+export function nextLabelOf(routine: Routine, open: Span) {
+  if (open.kind === 'sheet')
+    return upcomingStep(routine, open) ? 'live.nextRound' : 'live.complete';
+  if (isLastSpan(routine, open)) return 'live.complete';
+  return open.step.block.clocks ? 'common.done' : 'live.next';
 }
