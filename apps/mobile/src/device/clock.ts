@@ -7,8 +7,10 @@ export const steadyClock = createSteadyClock({
   wallMs: () => Date.now(),
 });
 
-// 'unknown' is reported for a moment at launch, in the foreground.
-if (AppState.currentState === 'background') steadyClock.leave();
+/** Not while it is 'inactive' behind a system sheet, or 'unknown' for a moment at launch. */
+export const isOutOfSight = () => AppState.currentState === 'background';
+
+if (isOutOfSight()) steadyClock.leave();
 AppState.addEventListener('change', state =>
   state === 'active' ? steadyClock.return() : steadyClock.leave(),
 );
@@ -17,4 +19,10 @@ AppState.addEventListener('change', state =>
 export function onForegroundChange(listener: (isForeground: boolean) => void): () => void {
   const subscription = AppState.addEventListener('change', state => listener(state === 'active'));
   return () => subscription.remove();
+}
+
+/** Calls back now and on each return to the foreground, for what the user may change elsewhere. Gives a way to stop. */
+export function onEachVisit(listener: () => void): () => void {
+  listener();
+  return onForegroundChange(isForeground => isForeground && listener());
 }

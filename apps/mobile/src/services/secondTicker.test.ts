@@ -1,6 +1,9 @@
 import { everySecond } from './secondTicker';
 
-jest.mock('@/device/clock', () => ({ onForegroundChange: () => () => {} }));
+jest.mock('@/device/clock', () => ({
+  isOutOfSight: () => false,
+  onForegroundChange: () => () => {},
+}));
 
 test('a clock that joins just as another’s second is due does not cost it that second', () => {
   jest.useFakeTimers();

@@ -1,4 +1,4 @@
-import { onForegroundChange } from '@/device/clock';
+import { isOutOfSight, onForegroundChange } from '@/device/clock';
 
 type Clock = { elapsedMs: () => number; repaint: () => void };
 
@@ -8,6 +8,7 @@ let stopListening: (() => void) | undefined;
 
 function tick() {
   clearTimeout(timer);
+  if (isOutOfSight()) return;
   const waitsMs = [...clocks].map(({ elapsedMs }) => 1000 - (elapsedMs() % 1000));
   if (waitsMs.length > 0) timer = setTimeout(tick, Math.min(...waitsMs));
 
