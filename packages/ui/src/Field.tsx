@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { createContext, use, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { noteTyping } from './doubleTap';
 import { FONT_CLASS, Text } from './Text';
@@ -24,6 +24,11 @@ export type InputProps = TextInputProps & {
 };
 
 const PAGE_CLASS = 'max-h-56 min-h-36 bg-card align-top web:field-sizing-content';
+
+type KeyLabels = Partial<Record<NonNullable<TextInputProps['enterKeyHint']>, string>>;
+
+/** iOS's number pad has no Enter. React Native adds a button for it, in English unless it is given a label. */
+export const EnterKeyLabels = createContext<KeyLabels>({});
 
 function wrappingProps({ onChangeText, onPasteLines }: Omit<InputProps, 'label'>): TextInputProps {
   return {
@@ -51,6 +56,7 @@ export function Input({
   className = 'w-full',
   ...props
 }: InputProps) {
+  const keyLabels = use(EnterKeyLabels);
   const shape = isNarrow
     ? 'rounded-tile px-0 text-center'
     : `rounded-input pl-2.5 ${unit ? 'pr-6' : 'pr-2'}`;
@@ -61,6 +67,7 @@ export function Input({
       aria-invalid={isInvalid}
       autoCorrect={false}
       autoComplete="off"
+      inputAccessoryViewButtonLabel={props.enterKeyHint && keyLabels[props.enterKeyHint]}
       maxFontSizeMultiplier={1.6}
       placeholderTextColor={palette['ink-faint']}
       // The margin is room for the message when a browser scrolls to the field.
