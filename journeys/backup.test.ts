@@ -1,8 +1,10 @@
 import { rowsIn } from '@tracker/core/testing/exchange';
 import { seriesOf } from '@/device/testing/healthConnect';
 import { phone } from '@/device/testing/secureDevice';
-import { app, handset, testOn } from './support/app';
+import { app, handset, OS } from './support/app';
 import { completeStations } from './support/workouts';
+
+const HANDS_OVER = OS === 'ios' ? 'expo-sharing' : 'expo-file-system';
 
 const pick = (bytes, size = bytes?.length) => (handset.documentToPick = { bytes, size });
 
@@ -18,7 +20,7 @@ async function moveToNewPhone() {
   await app.tap('link-settings');
 }
 
-test('a backup goes to the share sheet, and restores on a new phone once it has room', async () => {
+test('a backup is handed over, and restores on a new phone once it has room', async () => {
   await openSettingsAfterWorkout();
   await app.tap('backup-save');
   app.shows({ 'backup-last': /^Last backup: \d+ Mar 2027/ });
@@ -53,14 +55,16 @@ test('CSV goes to the share sheet with its byte-order mark, and one file of a ki
     { Person: 'Me', Phase: 'Row', Seconds: '10' },
     { Person: 'Me', Phase: 'Ski', Seconds: '5' },
   ]);
-  expect([...phone.files.keys()].map(uri => uri.split('.').at(-1))).toEqual(['json', 'csv']);
+  expect([...phone.files.keys()].map(uri => uri.split('.').at(-1))).toEqual(
+    OS === 'ios' ? ['json', 'csv'] : ['csv'],
+  );
 });
 
 test('a file that cannot be written or shared says so, and is no last backup', async () => {
   await openSettingsAfterWorkout();
   for (const fault of [
     { isDiskFull: true },
-    { faults: { 'expo-sharing': 'refuses' } },
+    { faults: { [HANDS_OVER]: 'refuses' } },
     { faults: { 'expo-file-system': 'throws' } },
   ]) {
     Object.assign(handset, { isDiskFull: false, faults: {} }, fault);
@@ -71,14 +75,14 @@ test('a file that cannot be written or shared says so, and is no last backup', a
     });
   }
   // A sheet that never answers must not leave the buttons disabled.
-  handset.faults = { 'expo-sharing': 'hangs' };
+  handset.faults = { [HANDS_OVER]: 'hangs' };
   await app.tap('backup-save');
   handset.faults = {};
   await app.tap('backup-save');
   expect(handset.sharedFiles).toHaveLength(1);
 });
 
-testOn('ios')('a share sheet that is cancelled says nothing, and is no last backup', async () => {
+test('a backup that is cancelled says nothing, and is no last backup', async () => {
   await openSettingsAfterWorkout();
   handset.cancelsSharing = true;
   await app.tap('backup-save');
@@ -105,7 +109,7 @@ test('a picker that is cancelled says nothing; a file that is huge or will not o
   app.shows({ 'backup-outcome': /could not be opened/ });
 });
 
-testOn('android')('no export holds a heart value, or a figure derived from one', async () => {
+test('no export holds a heart value, or a figure derived from one', async () => {
   await app.open();
   await app.tap('link-settings', 'setting-heart');
   await app.back();

@@ -6,15 +6,18 @@ const BACKUP = { name: 'backup.json', kind: 'json', text: '{"name":"Übung"}' };
 
 beforeEach(() => phone.files.clear());
 
-test.each(['ios', 'android'])('%s shares a file only if all of it fitted on the disk', async os => {
-  onPhone(os, { freeBytes: 16 });
-  const { handOver } = jest.requireActual('.');
-  await expect(handOver(BACKUP)).rejects.toThrow();
-  expect(phone.files.size).toBe(0);
-  handset.freeBytes = 17;
-  await handOver(BACKUP);
-  expect(handset.sharedFiles.map(({ bytes }) => String(bytes))).toEqual([BACKUP.text]);
-});
+test.each(['ios', 'android'])(
+  '%s hands a backup over only if all of it fitted on the disk',
+  async os => {
+    onPhone(os, { freeBytes: 16 });
+    const { handOver } = jest.requireActual('.');
+    await expect(handOver(BACKUP)).rejects.toThrow();
+    expect([phone.files.size, handset.sharedFiles]).toEqual([0, []]);
+    handset.freeBytes = 17;
+    await handOver(BACKUP);
+    expect(handset.sharedFiles.map(({ bytes }) => String(bytes))).toEqual([BACKUP.text]);
+  },
+);
 
 describe.each([
   ['foreign', 2],
