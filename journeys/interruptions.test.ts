@@ -28,7 +28,7 @@ test('the lock holds against Back and a tap, takes a hold as Next, and yields to
   app.shows({ 'live-phase-name': 'Row', 'live-unlock': 'Slide to unlock' });
   await app.hold('live-hold', 3);
   app.shows({ 'live-phase-name': 'Ski', 'live-unlock': 'Slide to unlock' });
-  expect(handset.felt).toEqual(['heavy']);
+  expect(handset.felt).toEqual([OS === 'android' ? 400 : 'heavy']);
   await app.slide('live-unlock', 200);
   app.shows({ 'live-unlock': [] });
   await play('lock');

@@ -12,7 +12,10 @@ test('stations, with a transition and a pause', async () => {
   expect(handset.isScreenKeptOn).toBe(true);
   await play('end-phase', 3, 'next', 4, 'pause', 5, 'resume', 4, 'next');
   app.shows({ 'summary-total': '0:28', 'summary-active': '0:23', 'phase-time': ['0:12', '0:08'] });
-  expect([handset.isScreenKeptOn, handset.felt.at(-1)]).toEqual([false, 'success']);
+  expect([handset.isScreenKeptOn, handset.felt.at(-1)]).toEqual([
+    false,
+    handset.os === 'ios' ? 'success' : [0, 400, 150, 400, 150, 400],
+  ]);
   await app.tap('summary-home', 'tab-history');
   app.shows({ 'history-row': /0:23/ });
 });
