@@ -1,5 +1,5 @@
 import { seriesOf } from '@/device/testing/healthConnect';
-import { app, handset, testOn } from './support/app';
+import { app, handset, OS, testOn } from './support/app';
 import { completeStations, play, startInterval, startStations } from './support/workouts';
 
 const WORKOUT_LIBRARIES = [
@@ -9,6 +9,7 @@ const WORKOUT_LIBRARIES = [
   'expo-keep-awake',
   'expo-localization',
   'expo-speech',
+  'react-native-notify-kit',
   'react-native-volume-manager',
 ];
 
@@ -30,6 +31,8 @@ describe.each(['refuses', 'throws', 'hangs'])('when a library %s', fault => {
     breakOnly(fault, ...WORKOUT_LIBRARIES);
     await app.open();
     await startInterval();
+    // A question about notifications that never ends costs one more tap.
+    if (fault === 'hangs' && OS === 'android') await app.tap('builder-start');
     await expectIntervalToBeKept();
   });
 
@@ -52,7 +55,7 @@ describe.each(['refuses', 'throws', 'hangs'])('when a library %s', fault => {
     expect([handset.savedImages, handset.sharedImages]).toEqual([[], []]);
   });
 
-  testOn('android')('a Summary does not wait for heart rate', async () => {
+  test('a Summary does not wait for heart rate', async () => {
     await app.open();
     await app.tap('link-settings', 'setting-heart');
     await app.back();
@@ -61,6 +64,7 @@ describe.each(['refuses', 'throws', 'hangs'])('when a library %s', fault => {
     await play(10, 'next');
     for (const library of [
       'react-native-health-connect',
+      '@kingstinct/react-native-healthkit',
       'expo-secure-store',
       'expo-file-system',
       'expo-crypto',

@@ -1,8 +1,10 @@
 import { format } from 'node:util';
+import { hasRecordings } from '@tracker/core/testing/recordings';
 import { Platform } from 'react-native';
 import { emit, handset, resetHandset } from '@/device/testing/handset';
 import { phone as secureDevice } from '@/device/testing/secureDevice';
-import { killProcess, rendering, startProcess } from './process';
+import { doze, lock } from './locked';
+import { killProcess, openWindow, rendering, startProcess } from './process';
 import {
   eventOf,
   layOutNewViews,
@@ -18,6 +20,9 @@ export { handset };
 
 export const { OS } = Platform;
 export const testOn = os => (os === OS ? test : () => {});
+
+/** Reported as skipped where the real recordings are absent. */
+export const testWithRecordingsOn = os => (os === OS && !hasRecordings ? test.skip : testOn(os));
 
 const START_MS = Date.parse('2027-03-10T09:00:00Z');
 /** A press sooner than this after the last could be taken for a double tap. */
@@ -83,36 +88,24 @@ export const app = {
     jest.setSystemTime(Date.now() + seconds * 1000);
     await settle(() => emit('appState', 'active'));
   },
-  /**
-   * A locked phone that runs only while sound plays. Android stops all timers, and
-   * the sound too without its service; a playing player goes on reporting.
-   */
-  async lockFor(seconds) {
-    await settle(() => emit('appState', 'background'));
-    const untilMs = Date.now() + seconds * 1000;
-    const runsTimers = OS === 'ios';
-    const monotonic = jest.spyOn(performance, 'now');
-    let nowMs = performance.now();
-    while (
-      handset.looping.size > 0 &&
-      (runsTimers || handset.serviceTitle) &&
-      Date.now() < untilMs
-    ) {
-      const stepMs = Math.min(500, ...[...handset.looping].map(player => player.updateInterval));
-      await rendering.act(async () => {
-        if (runsTimers) return jest.advanceTimersByTimeAsync(stepMs);
-        jest.setSystemTime(Date.now() + stepMs);
-        monotonic.mockReturnValue((nowMs += stepMs));
-        for (const player of handset.looping) player.report({ playing: true });
-      });
-    }
-    monotonic.mockRestore();
-    // The stopped timers fire late, on return.
-    const wallMs = Math.max(untilMs, Date.now());
-    if (!runsTimers)
-      await rendering.act(async () => jest.advanceTimersByTime(nowMs - performance.now()));
-    jest.setSystemTime(wallMs);
+  async unlock() {
+    handset.isLocked = false;
     await settle(() => emit('appState', 'active'));
+  },
+  async lockFor(seconds) {
+    await lock();
+    await doze(seconds);
+    await app.unlock();
+  },
+  /** Android ends the activity, but not the process, which has a service. */
+  async swipeAway() {
+    await lock();
+    rendering.screen.unmount();
+    handset.hasLostActivity = true;
+  },
+  async reopen() {
+    openWindow();
+    await app.unlock();
   },
   async slide(target, distance) {
     for (const [handler, pageX] of [
@@ -141,5 +134,5 @@ beforeEach(() => {
 
 afterEach(() => {
   killProcess();
-  expect(consoleErrors).toEqual([]);
+  expect([consoleErrors, handset.nativeCrash]).toEqual([[], undefined]);
 });

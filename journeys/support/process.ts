@@ -13,6 +13,11 @@ export function startProcess(wallMs) {
   jest.useFakeTimers({ now: wallMs, doNotFake: ['nextTick', 'queueMicrotask'] });
 
   jest.requireActual('../../apps/mobile/index');
+  openWindow();
+}
+
+/** Mounts the app, also in a process that has outlived its last window. */
+export function openWindow() {
   const [[App]] = jest.requireMock('expo/src/launch/registerRootComponent').mock.calls;
   rendering.render(jest.requireActual('react').createElement(App));
 }

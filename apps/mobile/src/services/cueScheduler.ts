@@ -1,9 +1,10 @@
 import type { Session } from '@tracker/core/formats/schemas';
 import { cueDue, cuesAhead, isLateFor, type Cue } from '@tracker/core/live/cues';
+import { create } from 'zustand';
 import { afterShowing } from '@/device/afterShowing';
 import { setAlarm } from '@/device/alarm';
 import { onForegroundChange } from '@/device/clock';
-import { holdAudio } from '@/device/sound/hold';
+import { holdForCues } from '@/device/sound/hold';
 import { stopSpeaking } from '@/device/speech';
 import { useIsMuted } from '@/stores/mute';
 import { usePreferences } from '@/stores/preferences';
@@ -17,9 +18,12 @@ const LAST_CUE_MS = 3000;
 let session: Session | undefined;
 /** The cues up to here are played or passed over. */
 let doneAt = 0;
-/** When the latest timed cue will have been heard out. */
+/** When the latest timed cue, or the end's, will have been heard out. */
 let soundsUntil = 0;
 let cancelAlarm: (() => void) | undefined;
+
+/** Whether a cue lies ahead or is still being heard. */
+export const useHasCues = create(() => false);
 
 function play(cue: Cue) {
   const played = session;
@@ -30,13 +34,13 @@ function schedule() {
   cancelAlarm?.();
   const [next] = session ? cuesAhead(session, doneAt) : [];
   const soundingMs = soundsUntil - liveNow();
-  if (!next && soundingMs > 0) {
-    cancelAlarm = setAlarm(schedule, soundingMs);
-    return;
-  }
-  cancelAlarm = next && setAlarm(playWhatIsDue, next.at - liveNow());
-  const title = next && isAudible() ? session?.name : undefined;
-  afterShowing(() => holdAudio(title));
+  const isFading = !next && soundingMs > 0;
+  cancelAlarm = isFading
+    ? setAlarm(schedule, soundingMs)
+    : next && setAlarm(playWhatIsDue, next.at - liveNow());
+  if (!isFading) afterShowing(() => holdForCues(next !== undefined, isAudible()));
+  // Last, so that the hold is let go before whatever ends with the cues.
+  useHasCues.setState(isFading || next !== undefined);
 }
 
 export function playWhatIsDue() {
@@ -52,7 +56,8 @@ export function playWhatIsDue() {
 
 /** Plays `answer` now, and from `fromAt` on the session's timed cues. Without `fromAt` their timing is as it was. */
 export function followSession(next: Session, fromAt = doneAt, answer?: Cue) {
-  [session, doneAt, soundsUntil] = [next, fromAt, 0];
+  [session, doneAt] = [next, fromAt];
+  soundsUntil = answer?.kind === 'end' ? answer.at + LAST_CUE_MS : 0;
   if (answer) play(answer);
   schedule();
 }

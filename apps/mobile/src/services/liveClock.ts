@@ -7,6 +7,8 @@ let originMs = 0;
 /** Milliseconds since Start, pauses included. */
 export const liveNow = () => steadyClock.now() - originMs;
 
+export const steadyMsOf = (at: number) => originMs + at;
+
 export const checkpointNow = (): Checkpoint => ({ at: liveNow(), ...steadyClock.stamp() });
 
 /** From 0, or from where an earlier launch left off plus the time since. */

@@ -35,7 +35,7 @@ function scheduleTick() {
     live && !live.progress.pause
       ? Math.min(liveNow() + CHECKPOINT_MS, deadlineOf(live.progress) ?? Infinity)
       : completion?.reopening?.untilAt;
-  cancelTick = dueAt === undefined ? undefined : setAlarm(tick, dueAt - liveNow());
+  cancelTick = dueAt === undefined ? undefined : setAlarm(catchUp, dueAt - liveNow());
 }
 
 function publish(live: Live | undefined, completion?: Completion) {
@@ -80,7 +80,7 @@ export const endReopening = () =>
   }));
 
 /** Saves a checkpoint and passes what is due. It adds no time of its own. */
-function tick() {
+export function catchUp() {
   const { live, completion } = useLive.getState();
   if (live) {
     const at = save(live.session, live.session);
@@ -141,7 +141,7 @@ export function abortWorkout() {
 
 /** Takes back the tap that completed the last workout. False once that is too late. */
 export function reopenWorkout(): boolean {
-  tick();
+  catchUp();
   const completed = useLive.getState().completion?.reopening?.session;
   if (!completed) return false;
   const checkpoint = checkpointNow();
@@ -159,7 +159,7 @@ export function reopenWorkout(): boolean {
 /** Once, at launch, with the workout that a kill interrupted. */
 export function startRunner(saved: SavedSession | undefined) {
   onForegroundChange(isForeground => {
-    tick();
+    catchUp();
     // A browser drops the wake lock whenever the page is hidden.
     if (isForeground && useLive.getState().live) matchDeviceToWorkout();
   });

@@ -34,6 +34,12 @@ test('a beep that has finished starts again without waiting for a rewind', async
   expect(handset.heard).toEqual(['work', 'work']);
 });
 
+test('Android beeps although it is refused the speakerphone', async () => {
+  soundOn('android', { refusesSpeakerphone: true }).playBeep('work');
+  await pass();
+  expect(handset.heard).toEqual(['work']);
+});
+
 test('a call swallows its beeps, and they return after it', async () => {
   const { playBeep, prepareBeeps } = soundOn('ios', { isOnCall: true });
   await prepareBeeps();
