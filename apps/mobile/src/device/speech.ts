@@ -1,5 +1,6 @@
 import { getAvailableVoicesAsync, speak, stop, type Voice, type WebVoice } from 'expo-speech';
 import { Platform } from 'react-native';
+import { setAlarm } from './alarm';
 import { bestEffort } from './bestEffort';
 import { deviceRegion } from './locale';
 
@@ -8,6 +9,13 @@ const ANDROID_OWN_VOICE = /-local$|-SMT/;
 /** Words that have waited longer than this for the speech engine would mislead. */
 const LONGEST_WAIT_MS = 1500;
 
+/** Not every engine may report on words that are empty. */
+const LONGEST_START_MS = 5000;
+
+/** `voiceStopped`: Android's engine was shut down with the app's window, for as long as the process lives. */
+export type VoiceState = 'ready' | 'noVoice' | 'voiceStopped';
+
+let engineStart: Promise<void> | undefined;
 /** Counts the requests, so that one which is overtaken says nothing. */
 let latest = 0;
 
@@ -16,8 +24,23 @@ function isOnDevice(voice: Voice): boolean {
   return Platform.OS === 'ios' || ANDROID_OWN_VOICE.test(voice.identifier);
 }
 
+/**
+ * Asked for voices while it starts, Android's engine answers in a callback where a failure ends the app.
+ * Empty words wait there safely, and whatever becomes of them shows that it has started.
+ */
+function startEngine(): Promise<void> {
+  return new Promise(resolve => {
+    const done = () => resolve();
+    setAlarm(done, LONGEST_START_MS);
+    void bestEffort(() =>
+      speak('', { onStart: done, onDone: done, onStopped: done, onError: done }),
+    );
+  });
+}
+
 /** Asked each time: given a voice that is gone, the library falls back to any other. */
 async function ownVoiceFor(language: string): Promise<Voice | undefined> {
+  if (Platform.OS === 'android') await (engineStart ??= startEngine());
   const voices = (await getAvailableVoicesAsync()).filter(
     voice => voice.language.toLowerCase().startsWith(language) && isOnDevice(voice),
   );
@@ -30,8 +53,11 @@ async function ownVoiceFor(language: string): Promise<Voice | undefined> {
 }
 
 /** Also starts the speech engine. A browser without any voice never answers. */
-export async function hasOwnVoice(language: string): Promise<boolean> {
-  return (await bestEffort(() => ownVoiceFor(language))) !== undefined;
+export function voiceState(language: string): Promise<VoiceState> {
+  return ownVoiceFor(language).then(
+    voice => (voice ? 'ready' : 'noVoice'),
+    () => (Platform.OS === 'android' ? 'voiceStopped' : 'noVoice'),
+  );
 }
 
 export function stopSpeaking() {

@@ -9,11 +9,10 @@ import { afterShowing } from '@/device/afterShowing';
 import { buzz } from '@/device/haptics';
 import { playBeep, prepareBeeps } from '@/device/sound';
 import type { Beep } from '@/device/sound/beeps';
-import { hasOwnVoice, say } from '@/device/speech';
+import { say, voiceState } from '@/device/speech';
 import { keepScreenOn } from '@/device/wake';
-import type { Language } from '@/i18n/languages';
 import { hasWords, spokenCue } from '@/i18n/spoken';
-import { createWords } from '@/i18n/words';
+import { wordsNow } from '@/i18n/words';
 import { openResult, useHistory } from '@/stores/history';
 import { useLive } from '@/stores/live';
 import { useIsMuted } from '@/stores/mute';
@@ -44,7 +43,7 @@ export function matchDeviceToWorkout() {
     const isLive = useLive.getState().live !== undefined;
     keepScreenOn(isLive);
     if (isLive && isAudible()) void prepareBeeps();
-    if (isLive && hasVoiceOn()) void hasOwnVoice(i18next.language);
+    if (isLive && hasVoiceOn()) void voiceState(i18next.language);
   });
 }
 
@@ -56,8 +55,7 @@ function wordsFor(session: Session, cue: Cue): string {
   const best = openSpanOf(cue.progress)
     ? bestFor(session.routine, peopleOf(session.lanes), digests)
     : standingAt({ workoutId: session.id }, digests).best;
-  const words = createWords(i18next.t, i18next.language as Language);
-  return spokenCue(words, session, cue, referenceOf(session.splitPlan, openResult(best)));
+  return spokenCue(wordsNow(), session, cue, referenceOf(session.splitPlan, openResult(best)));
 }
 
 /** Its tone, its words and its haptic. */

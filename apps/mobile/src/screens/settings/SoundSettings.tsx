@@ -1,8 +1,8 @@
 import { PRE_START_MS } from '@tracker/core/live/session';
 import { Divider, Note, Toggle } from '@tracker/ui';
 import { useEffect, useState } from 'react';
-import { onForegroundChange } from '@/device/clock';
-import { hasOwnVoice } from '@/device/speech';
+import { onEachVisit } from '@/device/clock';
+import { voiceState, type VoiceState } from '@/device/speech';
 import { useWords } from '@/i18n/words';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
@@ -11,22 +11,21 @@ const PATIENCE_MS = 1000;
 
 function NoVoiceNote({ language }: { language: string }) {
   const { t } = useWords();
-  const [hasVoice, setHasVoice] = useState<boolean>();
+  const [state, setState] = useState<VoiceState>();
   useEffect(() => {
-    const check = () => void hasOwnVoice(language).then(setHasVoice);
-    check();
-    const timer = setTimeout(() => setHasVoice(known => known ?? false), PATIENCE_MS);
+    const timer = setTimeout(() => setState(known => known ?? 'noVoice'), PATIENCE_MS);
     // The user may have left to install one.
-    const stopListening = onForegroundChange(isForeground => isForeground && check());
+    const stopListening = onEachVisit(() => void voiceState(language).then(setState));
     return () => {
       clearTimeout(timer);
       stopListening();
     };
   }, [language]);
   return (
-    hasVoice === false && (
+    state !== undefined &&
+    state !== 'ready' && (
       <Note icon="silent" look="accent" testID="setting-no-voice">
-        {t('settings.noVoice')}
+        {t(`settings.${state}`)}
       </Note>
     )
   );
