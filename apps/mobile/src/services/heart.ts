@@ -16,6 +16,9 @@ import { setPreferences, usePreferences } from '@/stores/preferences';
 /** `report` is missing when there are no samples; `hasFailed` says that there may be some all the same. */
 export type HeartResult = { report?: HeartReport; hasFailed?: boolean };
 
+/** Whether the switch may be on. */
+export const mayRead = (access: HeartAccess) => access === 'granted' || access === 'undisclosed';
+
 function noteAccess(access: HeartAccess) {
   if (access === 'unavailable' || access === usePreferences.getState().healthPermission) return;
   setPreferences({ healthPermission: access });
@@ -24,7 +27,7 @@ function noteAccess(access: HeartAccess) {
 export async function enableHeartRate(): Promise<HeartAccess> {
   const access = await heartSource.requestAccess();
   noteAccess(access);
-  setPreferences({ heartRateEnabled: access === 'granted' });
+  setPreferences({ heartRateEnabled: mayRead(access) });
   return access;
 }
 
@@ -39,7 +42,7 @@ export async function checkHeartAccess(): Promise<HeartAccess> {
 export const openHealthSettings = () => heartSource.openSettings();
 
 /**
- * Undefined when heart rate is off, denied or unavailable. The health store is
+ * Undefined when heart rate is off or not known to be granted. The health store is
  * read every time, because watches sync late; it never replaces more with less.
  */
 export async function loadHeart(result: Result): Promise<HeartResult | undefined> {

@@ -1,8 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { writeWhole } from '../writeWhole';
 
-// The Android backup rules let only the mmkv folder leave the phone.
-const folder = () => new Directory(Paths.document, 'heart');
+// Android's backup rules let only the mmkv folder leave the phone. iCloud takes all but the caches.
+const folder = () => new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'heart');
 const fileOf = (workoutId: string) => new File(folder(), `${workoutId}.bin`);
 const partOf = (workoutId: string) => new File(folder(), `${workoutId}.part`);
 

@@ -1,5 +1,3 @@
-import { groupBy } from '@tracker/core/collections';
-import { bestCovered, type HeartSample } from '@tracker/core/results/heart';
 import {
   getGrantedPermissions,
   getSdkStatus,
@@ -11,6 +9,7 @@ import {
   type RecordResult,
 } from 'react-native-health-connect';
 import { bestEffort } from '../bestEffort';
+import { bestRecording, type Beat } from './recordings';
 import type { HeartAccess, HeartSource } from './types';
 
 const PERMISSION = { accessType: 'read', recordType: 'HeartRate' } as const;
@@ -59,14 +58,12 @@ async function readSeries(startMs: number, endMs: number): Promise<Series[]> {
   return series;
 }
 
-function samplesWithin(series: readonly Series[], startMs: number, endMs: number): HeartSample[] {
-  const byTime = new Map<number, HeartSample>();
-  for (const { time, beatsPerMinute: bpm } of series.flatMap(record => record.samples)) {
-    const timeMs = Date.parse(time);
-    if (timeMs >= startMs && timeMs <= endMs) byTime.set(timeMs, { timeMs, bpm });
-  }
-  return [...byTime.values()].sort((a, b) => a.timeMs - b.timeMs);
-}
+const beatsOf = ({ samples, metadata }: Series): Beat[] =>
+  samples.map(({ time, beatsPerMinute }) => ({
+    timeMs: Date.parse(time),
+    bpm: beatsPerMinute,
+    origin: metadata?.dataOrigin,
+  }));
 
 export const heartSource: HeartSource = {
   access,
@@ -76,17 +73,8 @@ export const heartSource: HeartSource = {
     if (status !== 'granted') return { status };
     const [startMs, endMs] = [Date.parse(start), Date.parse(end)];
     try {
-      // Several apps may have written the same beats.
-      const origins = groupBy(
-        await readSeries(startMs, endMs),
-        record => record.metadata?.dataOrigin,
-      );
-      return {
-        status,
-        samples: bestCovered(
-          [...origins.values()].map(series => samplesWithin(series, startMs, endMs)),
-        ),
-      };
+      const beats = (await readSeries(startMs, endMs)).flatMap(beatsOf);
+      return { status, samples: bestRecording(beats, startMs, endMs) };
     } catch {
       // Either the grant was revoked during the read, or the store is busy.
       const statusNow = await access();

@@ -1,6 +1,6 @@
 import type { HeartSource } from './types';
 
-/** iOS and browsers have no health store that the app reads. */
+/** A browser has no health store. */
 export const heartSource: HeartSource = {
   access: () => Promise.resolve('unavailable'),
   requestAccess: () => Promise.resolve('unavailable'),

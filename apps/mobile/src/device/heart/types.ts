@@ -1,10 +1,11 @@
 import type { HeartSample } from '@tracker/core/results/heart';
 
-export type HeartAccess = 'granted' | 'denied' | 'unavailable';
+/** `undisclosed`: the user was asked, and either said no or has no heart rate stored. iOS does not tell which. */
+export type HeartAccess = 'granted' | 'denied' | 'undisclosed' | 'notAsked' | 'unavailable';
 
 export type HeartReading =
   | { status: 'granted'; samples: HeartSample[]; hasFailed?: true }
-  | { status: 'denied' | 'unavailable' };
+  | { status: Exclude<HeartAccess, 'granted'> };
 
 /** The device's health store, read-only. No method rejects. */
 export type HeartSource = {

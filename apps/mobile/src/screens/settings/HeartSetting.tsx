@@ -1,8 +1,9 @@
 import { Button, Divider, Text, Toggle } from '@tracker/ui';
 import { useEffect, useState } from 'react';
-import { onForegroundChange } from '@/device/clock';
+import { Platform } from 'react-native';
+import { onEachVisit } from '@/device/clock';
 import { useWords } from '@/i18n/words';
-import { checkHeartAccess, enableHeartRate, openHealthSettings } from '@/services/heart';
+import { checkHeartAccess, enableHeartRate, mayRead, openHealthSettings } from '@/services/heart';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
 export function HeartSetting() {
@@ -10,21 +11,24 @@ export function HeartSetting() {
   const { heartRateEnabled, healthPermission } = usePreferences();
   const [isUnavailable, setIsUnavailable] = useState(false);
 
-  useEffect(() => {
-    const check = () =>
-      void checkHeartAccess().then(access => setIsUnavailable(access === 'unavailable'));
-    check();
-    return onForegroundChange(isForeground => isForeground && check());
-  }, []);
+  useEffect(
+    () =>
+      onEachVisit(
+        () => void checkHeartAccess().then(access => setIsUnavailable(access === 'unavailable')),
+      ),
+    [],
+  );
 
   const status = isUnavailable ? 'unavailable' : healthPermission;
+  const needsHelp = status === 'denied' || status === 'undisclosed';
+  const store = Platform.OS === 'ios' ? 'appleHealth' : 'healthConnect';
   return (
     <>
       <Divider />
       <Toggle
         label={t('heart.title')}
         caption={t(`settings.${status}`)}
-        isOn={heartRateEnabled && status === 'granted'}
+        isOn={heartRateEnabled && mayRead(status)}
         isDisabled={isUnavailable}
         onChange={isOn =>
           isOn ? void enableHeartRate() : setPreferences({ heartRateEnabled: false })
@@ -33,14 +37,14 @@ export function HeartSetting() {
       />
       {!isUnavailable && (
         <Text variant="caption" tone="ink-soft">
-          {t(status === 'denied' ? 'settings.howToEnable' : 'settings.heartUse')}
+          {t(needsHelp ? `settings.${store}.howToEnable` : 'settings.heartUse')}
         </Text>
       )}
-      {status === 'denied' && (
+      {needsHelp && (
         <Button
           size="small"
           look="soft"
-          label={t('settings.openHealth')}
+          label={t(`settings.${store}.open`)}
           onPress={openHealthSettings}
         />
       )}

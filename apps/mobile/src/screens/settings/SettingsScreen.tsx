@@ -7,6 +7,8 @@ import { useStorageHealth } from '@/stores/database';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 import { BackupSettings } from './BackupSettings';
 import { HeartSetting } from './HeartSetting';
+import { LockScreenNote } from './LockScreenNote';
+import { PrivacyPolicy } from './PrivacyPolicy';
 import { SoundSettings } from './SoundSettings';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { translation }]) => ({
@@ -30,8 +32,10 @@ export function SettingsScreen() {
         )}
         <Card>
           <SoundSettings />
+          <LockScreenNote />
           <HeartSetting />
         </Card>
+        <PrivacyPolicy />
         <BackupSettings />
         <Card title={t('settings.language')}>
           <Choice
