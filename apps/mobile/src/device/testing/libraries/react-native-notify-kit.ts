@@ -74,7 +74,6 @@ function authorizationStatus() {
   return handset.notificationConsent === false ? 0 : -1;
 }
 
-// eslint-disable-next-line import/no-anonymous-default-export
 export default {
   registerForegroundService: runner => void (runService = runner),
   onBackgroundEvent: observer => void (onBackgroundEvent = observer),
