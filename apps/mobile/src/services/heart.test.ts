@@ -23,7 +23,6 @@ jest.mock(
 );
 jest.mock('expo-file-system', () => jest.requireActual('@/device/testing/secureDevice').fileSystem);
 jest.mock('@/device/heart/source', () => jest.requireActual('@/device/heart/source.android'));
-jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('@/data/mmkv', () => ({
   mmkv: jest.requireActual('@/data/testing/memoryDisk').memoryDisk(),
 }));

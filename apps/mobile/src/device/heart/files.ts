@@ -1,9 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
 import { writeWhole } from '../writeWhole';
 
 // Android's backup rules let only the mmkv folder leave the phone. iCloud takes all but the caches.
-const folder = () => new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'heart');
+const folder = () =>
+  new Directory(process.env.EXPO_OS === 'ios' ? Paths.cache : Paths.document, 'heart');
 const fileOf = (workoutId: string) => new File(folder(), `${workoutId}.bin`);
 const partOf = (workoutId: string) => new File(folder(), `${workoutId}.part`);
 
