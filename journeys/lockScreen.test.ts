@@ -153,6 +153,17 @@ onAndroid('a tap withdraws a Finish that was left unanswered before it', async (
   app.shows({ 'dialog-confirm': [], 'live-phase-name': 'Ski' });
 });
 
+onAndroid('a date that is set back costs no split that was tapped on the lock screen', async () => {
+  await startStations('Row', 'Ski');
+  await lock();
+  await playLocked(400, 'Next', 2);
+  jest.setSystemTime(Date.now() - 3_600_000);
+  // The screen is lit while the date is changed.
+  await lock();
+  await playLocked(20, 'Complete');
+  expect(storedSplitsMs()).toEqual([400_000, 22_000]);
+});
+
 onAndroid('a class at their own pace has its count and total, no Next and no names', async () => {
   await startWithAnn('own-pace');
   await play(30);

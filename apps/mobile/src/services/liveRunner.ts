@@ -12,7 +12,7 @@ import {
 } from '@tracker/core/live/session';
 import { planOf, type Wanted } from '@tracker/core/plan/plan';
 import { setAlarm } from '@/device/alarm';
-import { onForegroundChange } from '@/device/clock';
+import { onForegroundChange, steadyClock } from '@/device/clock';
 import { newId } from '@/device/ids';
 import { database } from '@/stores/database';
 import { findDigest, openWorkout, refreshHistory } from '@/stores/history';
@@ -39,6 +39,7 @@ function scheduleTick() {
 }
 
 function publish(live: Live | undefined, completion?: Completion) {
+  steadyClock.keep();
   const before = useLive.getState().live;
   useLive.setState({ live, completion, ended: live ? undefined : before });
   scheduleTick();

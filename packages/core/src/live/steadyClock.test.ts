@@ -67,9 +67,20 @@ test('sleep counts before the return, and jitter between the sources does not ad
   expect(clock.now()).toBe(65_000);
 });
 
+test('a date set back takes nothing from before the last thing that was timed', () => {
+  const { clock, shift } = phone();
+  clock.leave();
+  shift(60_000);
+  const tappedAt = clock.now();
+  clock.keep();
+  shift(-HOUR_MS);
+  expect([tappedAt, clock.now()]).toEqual([60_000, 60_000]);
+});
+
 test.each([
   ['set back', [[-HOUR_MS]], 0],
-  ['set ahead, which looks like sleep, and back again', [[HOUR_MS, -HOUR_MS]], HOUR_MS],
+  ['set ahead and back again', [[HOUR_MS, -HOUR_MS]], 0],
+  ['set back after a sleep in an earlier spell', [[7000], [-HOUR_MS]], 7000],
   ['set back before a sleep', [[-HOUR_MS, 7000]], 7000],
   ['a year back, and put right in a later spell', [[-YEAR_MS], [YEAR_MS + 7000]], 7000],
   ['a year back, with sleep before it is put right', [[-YEAR_MS], [HOUR_MS], [YEAR_MS]], HOUR_MS],

@@ -16,9 +16,9 @@ function undoesSetback(jumpMs: number, setbackMs: number): boolean {
 }
 
 /**
- * Whole milliseconds that never run backwards. The monotonic source ignores a
- * changed date but stands still while a phone sleeps, so from `leave` to `return`
- * the wall clock makes up what it missed.
+ * Whole milliseconds. The monotonic source ignores a changed date but stands still while a phone
+ * sleeps, so from `leave` to `return` the wall clock makes up what it missed. It runs backwards only
+ * there, when a date that was taken for sleep is put right, and never past `keep`.
  */
 export function createSteadyClock({ monotonicMs, wallMs }: Sources) {
   const monotonic = () => Math.round(monotonicMs());
@@ -26,6 +26,8 @@ export function createSteadyClock({ monotonicMs, wallMs }: Sources) {
   const wallOffset = () => wallMs() - monotonic();
   let settledOffset = wallOffset();
   let sleptMs = 0;
+  /** The part of it that may yet turn out to be a date set ahead. */
+  let unsureMs = 0;
   /** How far the date is known to have been moved. */
   let driftMs = 0;
   let isAway = false;
@@ -39,8 +41,11 @@ export function createSteadyClock({ monotonicMs, wallMs }: Sources) {
 
   function settle(jumpMs = wallOffset() - settledOffset) {
     settledOffset += jumpMs;
-    if (isAway) sleptMs += timePassedIn(jumpMs);
-    else driftMs += jumpMs;
+    if (!isAway) return void (driftMs += jumpMs);
+    const undoneMs = jumpMs <= -LEAST_SETBACK_MS ? Math.min(unsureMs, -jumpMs) : 0;
+    const addedMs = timePassedIn(jumpMs + undoneMs) - undoneMs;
+    sleptMs += addedMs;
+    unsureMs += addedMs;
   }
 
   /** A small step back is left to cancel out, or the two sources' jitter would add up with every reading. */
@@ -54,6 +59,10 @@ export function createSteadyClock({ monotonicMs, wallMs }: Sources) {
       if (isAway) addSleep();
       return monotonic() + sleptMs;
     },
+    /** Something has been timed by the clock as it stands. */
+    keep() {
+      unsureMs = 0;
+    },
     leave() {
       if (!isAway) settle();
       isAway = true;
@@ -61,6 +70,7 @@ export function createSteadyClock({ monotonicMs, wallMs }: Sources) {
     return() {
       settle();
       isAway = false;
+      unsureMs = 0;
     },
     /** The wall time of `now`, to be stored. */
     stamp(): Stamp {
