@@ -12,16 +12,11 @@ import {
   splitsScript,
   workoutOf,
 } from '@tracker/core/testing/workouts';
-import { createInstance } from 'i18next';
-import { LANGUAGES } from './languages';
-import { spokenCue, spokenTime } from './spoken';
-import { createWords } from './words';
 
-const [en, de] = ['en', 'de'].map(lng => {
-  const i18n = createInstance();
-  i18n.init({ lng, resources: LANGUAGES, initAsync: false, interpolation: { escapeValue: false } });
-  return createWords(i18n.t, lng);
-});
+import { spokenCue, spokenTime } from './spoken';
+import { wordsIn } from './testing/words';
+
+const [en, de] = ['en', 'de'].map(wordsIn);
 
 /** What each language says for the last tap of a script. */
 function saidAfter(routine, script, best, options) {
