@@ -104,6 +104,11 @@ export function createDraftStore({ mode: firstMode, template, kept, defaultName,
       store.setState(state => (state.openId === openId ? state : { openId })),
     editRows: (change: (current: DraftRow[]) => DraftRow[], typingId?: string) =>
       edit({ rows: change(rows()) }, typingId),
+    /** With its problems in view, since nobody has typed them into their fields. */
+    replace(draft: Draft) {
+      hasPresetRounds = false;
+      store.setState({ draft, openId: undefined, showsProblems: !readDraft(draft).value });
+    },
     /** Opens the Text view if need be. */
     editText: (text: string) => store.setState({ text, isEdited: true }),
     editGoal: (change: (goal: GoalDraft) => GoalDraft) =>

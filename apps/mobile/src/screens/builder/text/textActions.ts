@@ -36,8 +36,7 @@ function isNew(store: DraftStore, words: Words): boolean {
 }
 
 export function fillForm(store: DraftStore, words: Words, draft: Draft | undefined) {
-  if (draft && isNew(store, words))
-    store.setState({ draft, openId: undefined, showsProblems: !readDraft(draft).value });
+  if (draft && isNew(store, words)) store.replace(draft);
   store.setState({ text: undefined });
 }
 
