@@ -1,13 +1,7 @@
-import {
-  AMOUNTS,
-  hasAmount,
-  isLookalike,
-  readExercise,
-  STRUCTURE_WORDS,
-  type Exercise,
-} from './exercise';
+import { AMOUNTS, hasAmount, STRUCTURE_WORDS, type Exercise } from './exercise';
 import { headingAt, trailingHeadingAt } from './headings';
 import { matchAt } from './patterns';
+import { isLookalike, readExercise } from './readExercise';
 import { has, is, isDistance, spell, type Token } from './tokens';
 import { isKnownExercise } from './vocabulary';
 
@@ -46,20 +40,20 @@ const startsExercise = (tokens: readonly Token[], at: number) =>
 export const isRunTogether = (tokens: readonly Token[]) =>
   !has(tokens, 'comma|and') && tokens.filter((_, at) => startsExercise(tokens, at)).length > 2;
 
-function endsPiece(tokens: readonly Token[], at: number, isRun: boolean): boolean {
+function endsPiece(tokens: readonly Token[], at: number, isUnbroken: boolean): boolean {
   const inBracket = is(tokens[at], 'open') ? at + (is(tokens[at + 1], 'filler') ? 2 : 1) : at;
   return (
     is(tokens[at], `${SEPARATORS}|then`) ||
-    (isRun && startsExercise(tokens, at)) ||
+    (isUnbroken && startsExercise(tokens, at)) ||
     trailingHeadingAt(tokens, inBracket) !== undefined
   );
 }
 
 /** Up to the next separator or heading that is outside brackets. */
-function pieceAt(tokens: readonly Token[], start: number, isRun = false): Token[] {
+function pieceAt(tokens: readonly Token[], start: number, isUnbroken = false): Token[] {
   let [depth, end] = [0, start];
   for (; end < tokens.length; end++) {
-    if (depth === 0 && end > start && endsPiece(tokens, end, isRun)) break;
+    if (depth === 0 && end > start && endsPiece(tokens, end, isUnbroken)) break;
     depth += Number(is(tokens[end], 'open')) - Number(is(tokens[end], 'close'));
     if (depth < 0) break;
   }
@@ -88,11 +82,16 @@ const describes = (piece: readonly Token[], { amount }: Exercise) =>
   is(piece[0], 'load|detail') || (!!amount && !!piece[0]?.isConverted && !has(piece, 'word'));
 
 /** One exercise, with what is said of it after commas. */
-export function clauseAt(tokens: readonly Token[], start: number, isList: boolean, isRun: boolean) {
-  const own = pieceAt(tokens, start, isRun);
+export function clauseAt(
+  tokens: readonly Token[],
+  start: number,
+  isList: boolean,
+  isUnbroken: boolean,
+) {
+  const own = pieceAt(tokens, start, isUnbroken);
   let [exercise, end] = [readExercise(own), start + own.length];
   for (let pieces = 1; pieces < MOST_PIECES && is(tokens[end], SEPARATORS); pieces++) {
-    const [separator, piece] = [tokens[end] as Token, pieceAt(tokens, end + 1, isRun)];
+    const [separator, piece] = [tokens[end] as Token, pieceAt(tokens, end + 1, isUnbroken)];
     const isOther = headingAt(tokens, end + 1) ?? markerAt(tokens, end + 1) ?? piece.length === 0;
     if (
       isOther ||
@@ -113,11 +112,8 @@ function isTitlePiece(tokens: readonly Token[], at: number, piece: readonly Toke
   if (has(piece, 'title|heading')) return !has(piece, 'amount|times') && !is(piece[0], 'count');
   const { exercise } = clauseAt(tokens, at, false, false);
   // "Open 24.1", and the year of a date.
-  if (
-    at > 0
-      ? /^20\d\d$/.test(spell(piece))
-      : is(exercise.amount, 'count') && isLookalike(exercise, piece)
-  )
+  const isYear = at > 0 && /^20\d\d$/.test(spell(piece));
+  if (isYear || (at === 0 && is(exercise.amount, 'count') && isLookalike(exercise, piece)))
     return true;
   const isExercise = hasAmount(exercise) && isKnownExercise(exercise.name);
   return (

@@ -77,7 +77,7 @@ function repeatsEither(statements: readonly Statement[], tokens: readonly Token[
 
 function readStatements(line: Line, tokens: readonly Token[], start: number) {
   const { statements } = line;
-  const isRun = isRunTogether(tokens);
+  const isUnbroken = isRunTogether(tokens);
   let isList = false;
   for (let index = start; index < tokens.length;) {
     const [token, before] = [tokens[index] as Token, tokens[index - 1]];
@@ -92,7 +92,7 @@ function readStatements(line: Line, tokens: readonly Token[], start: number) {
       index = marker.end;
     } else if (isLink || is(token, `${SEPARATORS}|filler|open|close`)) index++;
     else {
-      const { exercise, end } = clauseAt(tokens, index, isList, isRun);
+      const { exercise, end } = clauseAt(tokens, index, isList, isUnbroken);
       if (exercise.doubt) return void (line.doubt = { at, reason: exercise.doubt });
       statements.push({ type: 'exercise', at, exercise, follows: before?.kind });
       index = end;
