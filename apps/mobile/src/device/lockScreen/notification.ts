@@ -12,6 +12,7 @@ import { steadyClock } from '../clock';
 import type { Card, CardTap } from './types';
 
 export const CHANNEL_ID = 'workout';
+export const NOTIFICATION_ID = 'workout';
 
 /** It makes no sound, but is not of low importance either: many lock screens hide those. */
 export const channelNamed = (name: string): AndroidChannel => ({
@@ -29,7 +30,7 @@ const asTyped = (text: string) => text.replace(/&/g, '&amp;').replace(/</g, '&lt
 
 export function notificationOf({ workout, title, body, clock, buttons }: Card): Notification {
   return {
-    id: 'workout',
+    id: NOTIFICATION_ID,
     title: asTyped(title),
     ...(title !== workout && { subtitle: asTyped(workout) }),
     ...(body && { body: asTyped(body) }),

@@ -2,7 +2,8 @@
 import notifee, { type Event } from 'react-native-notify-kit';
 import { setAlarm } from '../alarm';
 import { bestEffort } from '../bestEffort';
-import { channelNamed, notificationOf, tapOf } from './notification';
+import { isOutOfSight, onForegroundChange } from '../clock';
+import { channelNamed, NOTIFICATION_ID, notificationOf, tapOf } from './notification';
 import type { Card, CardSetUp } from './types';
 
 /** The library answers before the service has stopped, and Android ends an app whose service stops while it starts. */
@@ -11,6 +12,8 @@ const STOPPING_MS = 500;
 type Service = { ended: Promise<void>; end: () => void };
 
 let service: Service | undefined;
+/** Android may stop the service of an app in the background, and the library does not notice. */
+let mayBeStopped = false;
 let stopListening: (() => void) | undefined;
 let queue: Promise<unknown> = Promise.resolve();
 
@@ -30,34 +33,71 @@ function listen({ onTap }: CardSetUp) {
     await service?.ended;
   });
   notifee.onBackgroundEvent(event => Promise.resolve(onEvent(event)));
-  return notifee.onForegroundEvent(onEvent);
+  const stopHearingTaps = notifee.onForegroundEvent(onEvent);
+  const stopHearingChanges = onForegroundChange(() => (mayBeStopped = true));
+  return () => {
+    stopHearingTaps();
+    stopHearingChanges();
+  };
 }
 
-async function start({ workout, buttons }: Card, setUp: CardSetUp): Promise<Service> {
+const untilStopped = () => new Promise<void>(resolve => setAlarm(resolve, STOPPING_MS));
+
+/** Only its notification shows that it runs, so with notifications refused it never seems to. */
+async function seemsStopped(): Promise<boolean> {
+  if (!mayBeStopped) return false;
+  mayBeStopped = isOutOfSight();
+  return !(await notifee.getDisplayedNotifications()).some(({ id }) => id === NOTIFICATION_ID);
+}
+
+/** When the user swipes it away, the library brings back this one, so it must stay true. */
+const showFirst = ({ workout, buttons }: Card) =>
+  notifee.displayNotification(notificationOf({ workout, title: workout, buttons }));
+
+async function start(card: Card, setUp: CardSetUp): Promise<Service> {
   stopListening?.();
   stopListening = listen(setUp);
+  mayBeStopped = isOutOfSight();
   await notifee.createChannel(channelNamed(setUp.channelName));
-  // When the user swipes it away, the library brings back the first one, so that must stay true.
-  await notifee.displayNotification(notificationOf({ workout, title: workout, buttons }));
+  await showFirst(card);
   let end = () => {};
   const ended = new Promise<void>(resolve => (end = resolve));
   return { ended, end };
 }
 
+/**
+ * An update would start a stopped service outside the foreground, for which Android ends the app.
+ * A stop makes the library forget it. The old task goes on, and with it the timers.
+ */
+async function restart(card: Card) {
+  await notifee.stopForegroundService();
+  await untilStopped();
+  await showFirst(card);
+}
+
 export function showInService(card: Card, setUp: CardSetUp) {
   inTurn(async () => {
-    service ??= await start(card, setUp);
+    if (!service) service = await start(card, setUp);
+    else if (await seemsStopped()) {
+      if (isOutOfSight()) return;
+      await restart(card);
+    }
     await notifee.displayNotification(notificationOf(card));
   });
 }
 
+/** Stopping one that does not run would start it, which can end an app in the background. */
+async function stopIfSafe() {
+  if (!isOutOfSight() || !(await seemsStopped())) await notifee.stopForegroundService();
+}
+
 export function stopService() {
   inTurn(async () => {
-    // Stopping one that never started would start it, which can end an app in the background.
     if (!service) return;
     const { end } = service;
     service = undefined;
-    await notifee.stopForegroundService().finally(end);
-    await new Promise<void>(resolve => setAlarm(resolve, STOPPING_MS));
+    // The task's end alone also takes a service out of the foreground.
+    await stopIfSafe().finally(end);
+    await untilStopped();
   });
 }

@@ -19,6 +19,8 @@ let runService;
 let onBackgroundEvent;
 let hasRunTask = false;
 let stoppedAt = -Infinity;
+/** Static in the library, so it outlasts a service that Android stops. */
+let hasCurrentId = false;
 
 /** Timers run in the background for as long as a task does. */
 async function runTask(task) {
@@ -42,14 +44,20 @@ function post(notification) {
     isAllowed && channels.has(notification.android.channelId) ? notification : undefined;
 }
 
-function endService() {
+function destroyService() {
   Object.assign(handset, { service: undefined, notification: undefined });
+}
+
+function endService() {
+  hasCurrentId = false;
+  destroyService();
 }
 
 function startService(first) {
   if (handset.appState !== 'active') throw new Error('ForegroundServiceStartNotAllowedException');
-  if (performance.now() - stoppedAt < STOPPING_MS)
+  if (hasCurrentId || performance.now() - stoppedAt < STOPPING_MS)
     handset.nativeCrash = 'ForegroundServiceDidNotStartInTimeException';
+  hasCurrentId = true;
   const service = {
     tap(pressAction) {
       const { notification } = handset;
@@ -61,11 +69,14 @@ function startService(first) {
     },
     // It keeps no update, and tells the app nothing.
     dismiss: () => post(first),
+    // Its task goes on, and nothing tells the app.
+    stopBySystem: destroyService,
   };
   handset.service = service;
   void runTask(async () => {
     await runService(first);
-    if (handset.service === service) endService();
+    hasCurrentId = false;
+    if (handset.service === service) destroyService();
   });
 }
 
@@ -87,6 +98,11 @@ export default {
     post(notification);
     deliver(EventType.DELIVERED, { notification });
   }),
+  getDisplayedNotifications: promised(() =>
+    [handset.notification ?? []]
+      .flat()
+      .map(notification => ({ id: notification.id, notification })),
+  ),
   stopForegroundService: promised(() => {
     if (!handset.service && handset.appState !== 'active')
       handset.nativeCrash = 'defensive startForeground() failed';
