@@ -259,6 +259,37 @@ onAndroid('swiped away, it comes back with nothing untrue, and its Next still co
   expect(notification.read().title).toBe('Bike');
 });
 
+onAndroid(
+  'swiped away after a kill, it has a Next that waits for the gap to be settled',
+  async () => {
+    await startStations('Row', 'Ski');
+    await play(9);
+    await app.killAndRelaunch(60);
+    for (const label of ['Pause', 'Next']) {
+      notification.swipeAway();
+      await notification.tap(label);
+      await app.wait(1);
+      expect(notification.read()).toMatchObject({ body: 'Paused · 0:09', buttons: [] });
+    }
+    await play('kept-going');
+    await lock();
+    notification.swipeAway();
+    await playLocked(10, 'Next', 20, 'Complete');
+    expect(storedSplitsMs()).toEqual([81_000, 20_000]);
+  },
+);
+
+onAndroid('a Next that was brought back asks nothing while paused', async () => {
+  await startWithAnn();
+  await play(30);
+  await app.tap(app.all('participant-chip')[0]);
+  await play('pause', 1);
+  notification.swipeAway();
+  await notification.tap(notification.read().buttons[1]);
+  await app.wait(1);
+  app.shows({ 'dialog-confirm': [], 'live-status': /Paused/ });
+});
+
 for (const isAllowed of [true, false])
   onAndroid(
     `a service that Android stops starts anew on a return (shown: ${isAllowed})`,

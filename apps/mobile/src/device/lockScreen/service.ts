@@ -51,7 +51,7 @@ async function seemsStopped(): Promise<boolean> {
 }
 
 /** When the user swipes it away, the library brings back this one, so it must stay true. */
-const showFirst = ({ workout, buttons }: Card) =>
+const showFirst = ({ workout }: Card, { standingButtons: buttons }: CardSetUp) =>
   notifee.displayNotification(notificationOf({ workout, title: workout, buttons }));
 
 async function start(card: Card, setUp: CardSetUp): Promise<Service> {
@@ -59,7 +59,7 @@ async function start(card: Card, setUp: CardSetUp): Promise<Service> {
   stopListening = listen(setUp);
   mayBeStopped = isOutOfSight();
   await notifee.createChannel(channelNamed(setUp.channelName));
-  await showFirst(card);
+  await showFirst(card, setUp);
   let end = () => {};
   const ended = new Promise<void>(resolve => (end = resolve));
   return { ended, end };
@@ -69,10 +69,10 @@ async function start(card: Card, setUp: CardSetUp): Promise<Service> {
  * An update would start a stopped service outside the foreground, for which Android ends the app.
  * A stop makes the library forget it. The old task goes on, and with it the timers.
  */
-async function restart(card: Card) {
+async function restart(card: Card, setUp: CardSetUp) {
   await notifee.stopForegroundService();
   await untilStopped();
-  await showFirst(card);
+  await showFirst(card, setUp);
 }
 
 export function showInService(card: Card, setUp: CardSetUp) {
@@ -80,7 +80,7 @@ export function showInService(card: Card, setUp: CardSetUp) {
     if (!service) service = await start(card, setUp);
     else if (await seemsStopped()) {
       if (isOutOfSight()) return;
-      await restart(card);
+      await restart(card, setUp);
     }
     await notifee.displayNotification(notificationOf(card));
   });

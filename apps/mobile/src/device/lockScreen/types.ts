@@ -21,6 +21,8 @@ export type CardTap = CardButton['id'] | 'open';
 export type CardSetUp = {
   /** What the system's settings call these notifications. */
   channelName: string;
+  /** Android may bring them back at any time in place of a card's, so `onTap` must check each tap. */
+  standingButtons: CardButton[];
   onTap: (tap: CardTap) => void;
 };
 

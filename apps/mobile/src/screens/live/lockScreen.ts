@@ -1,3 +1,4 @@
+import { allows } from '@tracker/core/live/session';
 import { countsAsPress } from '@tracker/ui/src/doubleTap';
 import { afterShowing } from '@/device/afterShowing';
 import { onForegroundChange, steadyClock } from '@/device/clock';
@@ -10,7 +11,7 @@ import { catchUp, send } from '@/services/liveRunner';
 import { useLive } from '@/stores/live';
 import { withdrawQuestion } from '@/stores/question';
 import { moveOn } from './finish';
-import { cardOf, lastCardOf } from './lockScreenCard';
+import { cardOf, lastCardOf, standingButtonsOf } from './lockScreenCard';
 
 /** The card that was last handed over, as text. */
 let shown: string | undefined;
@@ -27,7 +28,11 @@ function match() {
   const card = cardNow();
   if (!card) lockScreen.hide();
   else if (JSON.stringify(card) !== shown)
-    lockScreen.show(card, { channelName: wordsNow().t('phone.channel'), onTap });
+    lockScreen.show(card, {
+      channelName: wordsNow().t('phone.channel'),
+      standingButtons: standingButtonsOf(wordsNow()),
+      onTap,
+    });
   shown = JSON.stringify(card);
 }
 
@@ -47,8 +52,11 @@ function press(tap: Exclude<CardTap, 'open'>) {
   const seen = useLive.getState().live?.open;
   catchUp();
   if (tap !== 'next') return send({ type: tap });
+  const { live } = useLive.getState();
   // A phase that has ended unseen, while the phone slept, must not take the next one with it.
-  if (useLive.getState().live?.open === seen) moveOn(wordsNow().t, 'next');
+  if (!live || live.open !== seen) return;
+  // A standing Next is also there when Live has none, and must not raise a question then.
+  if (allows(live.session, live.progress, 'next')) moveOn(wordsNow().t, 'next');
 }
 
 function onTap(tap: CardTap) {

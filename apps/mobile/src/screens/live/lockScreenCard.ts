@@ -55,6 +55,12 @@ function buttonsOf({ t }: Words, { session, progress, open }: Live): CardButton[
   return buttons.filter(({ id }) => allows(session, progress, id));
 }
 
+/** Without Resume, neither can settle the gap after a kill. */
+export const standingButtonsOf = ({ t }: Words): CardButton[] => [
+  { id: 'pause', label: t('workout.pause') },
+  { id: 'next', label: t('live.next') },
+];
+
 export function cardOf(words: Words, live: Live): Card {
   const { session, progress } = live;
   const face = (session.lanes.length > 1 ? classFace : phaseFace)(words, live);
