@@ -86,6 +86,14 @@ test('Android’s one service is the notification’s, which has its icon', () =
   );
 });
 
+test('no other app can press the notification’s buttons', () => {
+  const name = 'android:name="app.notifee.core.NotificationReceiverActivity"';
+  expect(libraryManifests().join()).toContain(name);
+  expect(read('android/app/src/main/AndroidManifest.xml')).toContain(
+    `<activity ${name} android:exported="false" tools:replace="android:exported"/>`,
+  );
+});
+
 test('iOS has a text in both languages for each request that is linked, and runs only sound in the background', () => {
   const info = readPlist('Info.plist');
   const keys = Object.keys(info)

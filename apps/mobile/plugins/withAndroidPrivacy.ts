@@ -43,6 +43,9 @@ const FILES = {
   'release/AndroidManifest.xml': RELEASE_MANIFEST,
 };
 
+/** The library exports it, which lets any app press Next. The notification's own intents need no export. */
+const TAP_RECEIVER = 'app.notifee.core.NotificationReceiverActivity';
+
 const withFiles: ConfigPlugin = config =>
   withDangerousMod(config, [
     'android',
@@ -60,6 +63,17 @@ const withAndroidPrivacy: ConfigPlugin = config =>
   withAndroidManifest(withFiles(config), mod => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
+    AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
+    application.activity = [
+      ...(application.activity ?? []).filter(({ $ }) => $['android:name'] !== TAP_RECEIVER),
+      {
+        $: {
+          'android:name': TAP_RECEIVER,
+          'android:exported': 'false',
+          'tools:replace': 'android:exported',
+        },
+      },
+    ];
     return mod;
   });
 
