@@ -2,7 +2,8 @@ import { handset } from './testing/handset';
 import { onPhone, pass } from './testing/onPhone';
 
 async function stateOnAndroid(settings, afterMs) {
-  onPhone('android', settings);
+  onPhone('android');
+  Object.assign(handset, settings);
   let state;
   void jest
     .requireActual('./speech')
@@ -19,4 +20,21 @@ test('an engine that cannot list its voices as it starts does not end the app', 
 
 test('an engine that says nothing about empty words is used all the same', async () => {
   expect(await stateOnAndroid({ ignoresEmptySpeech: true }, 5000)).toBe('ready');
+  expect(handset.said).toEqual([]);
+});
+
+test('an engine that never starts counts as stopped', async () => {
+  expect(await stateOnAndroid({ hasLostActivity: true }, 5000)).toBe('voiceStopped');
+});
+
+test('a slow engine is not asked for voices while it starts', async () => {
+  await stateOnAndroid({ engineStartMs: 8000, voices: null }, 9000);
+  expect(handset.nativeCrash).toBeUndefined();
+});
+
+test('a slow engine speaks once it has started', async () => {
+  await stateOnAndroid({ engineStartMs: 8000 }, 9000);
+  jest.requireActual('./speech').say(() => 'Rest', 'en');
+  await pass();
+  expect(handset.said).toEqual(['Rest']);
 });

@@ -9,13 +9,15 @@ const ANDROID_OWN_VOICE = /-local$|-SMT/;
 /** Words that have waited longer than this for the speech engine would mislead. */
 const LONGEST_WAIT_MS = 1500;
 
-/** Not every engine may report on words that are empty. */
+/** Not every engine may report on empty words, so after this it gets some that nobody hears. */
+const EMPTY_WORDS_WAIT_MS = 2500;
 const LONGEST_START_MS = 5000;
 
-/** `voiceStopped`: Android's engine was shut down with the app's window, for as long as the process lives. */
+/** `voiceStopped`: Android's engine has not started, or was shut down with the app's window for as long as the process lives. */
 export type VoiceState = 'ready' | 'noVoice' | 'voiceStopped';
 
 let engineStart: Promise<void> | undefined;
+let hasEngineStarted = false;
 /** Counts the requests, so that one which is overtaken says nothing. */
 let latest = 0;
 
@@ -26,21 +28,28 @@ function isOnDevice(voice: Voice): boolean {
 
 /**
  * Asked for voices while it starts, Android's engine answers in a callback where a failure ends the app.
- * Empty words wait there safely, and whatever becomes of them shows that it has started.
+ * Words wait there safely, and whatever becomes of them, however late, shows that it has started.
  */
 function startEngine(): Promise<void> {
   return new Promise(resolve => {
-    const done = () => resolve();
-    setAlarm(done, LONGEST_START_MS);
-    void bestEffort(() =>
-      speak('', { onStart: done, onDone: done, onStopped: done, onError: done }),
-    );
+    function done() {
+      hasEngineStarted = true;
+      resolve();
+    }
+    const reports = { onStart: done, onDone: done, onStopped: done, onError: done };
+    const probe = (text: string) => void bestEffort(() => speak(text, { volume: 0, ...reports }));
+    probe('');
+    setAlarm(() => hasEngineStarted || probe('1'), EMPTY_WORDS_WAIT_MS);
+    setAlarm(resolve, LONGEST_START_MS);
   });
 }
 
 /** Asked each time: given a voice that is gone, the library falls back to any other. */
 async function ownVoiceFor(language: string): Promise<Voice | undefined> {
-  if (Platform.OS === 'android') await (engineStart ??= startEngine());
+  if (Platform.OS === 'android') {
+    await (engineStart ??= startEngine());
+    if (!hasEngineStarted) throw new Error('The speech engine has not started');
+  }
   const voices = (await getAvailableVoicesAsync()).filter(
     voice => voice.language.toLowerCase().startsWith(language) && isOnDevice(voice),
   );

@@ -20,7 +20,9 @@ function onInit() {
 
 function onceStarted(call) {
   if (!delayed) return call();
-  if (delayed.push(call) === 1) setTimeout(onInit, ENGINE_START_MS);
+  // The activity's end creates the engine only to shut it down, and then it never calls back.
+  if (delayed.push(call) === 1 && !handset.hasLostActivity)
+    setTimeout(onInit, handset.engineStartMs ?? ENGINE_START_MS);
 }
 
 /** Android's list is null for some engines, and for all once the activity's end has shut them down. */
@@ -36,10 +38,11 @@ export const getAvailableVoicesAsync = promised(
 export const stop = promised(() => void (handset.queuedSpeech = []));
 
 /** Utterances queue up. Android takes its default voice, here the first, unless a known one is named. */
-export const speak = sync((text, { voice, onDone }) =>
+export const speak = sync((text, { voice, volume, onDone }) =>
   onceStarted(() => {
     if (handset.hasLostActivity) return;
     if (!text) return void (handset.ignoresEmptySpeech || onDone?.());
+    if (volume === 0) return void onDone?.();
     const speaker =
       handset.voices.find(({ identifier }) => identifier === voice) ?? handset.voices[0];
     if (handset.os === 'android' && speaker.identifier.endsWith('-network'))
