@@ -1,9 +1,9 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
+import { getVolume } from 'react-native-volume-manager';
 import { bestEffort } from '../bestEffort';
 import { loadEachBeep, type Beeper } from './beeps';
 import { createPlayer } from './player';
-import { startSilenceDetection } from './silence';
 
 function loadPlayer(asset: number) {
   // A finished sound stays at its end. Rewinding it right away lets the next beep start at once.
@@ -20,9 +20,7 @@ function loadPlayer(asset: number) {
   };
 }
 
-export async function createBeeper(): Promise<Beeper> {
-  // On iOS the volume library resets the audio category as it starts, so it goes first.
-  await bestEffort(startSilenceDetection);
+async function setMode() {
   await setAudioModeAsync({
     playsInSilentMode: true,
     interruptionMode: 'mixWithOthers',
@@ -33,5 +31,15 @@ export async function createBeeper(): Promise<Beeper> {
     // Android sets the mode and then asks for the speakerphone, for which the app has no permission.
     if (Platform.OS !== 'android') throw error;
   });
+}
+
+export async function createBeeper(): Promise<Beeper> {
+  await setMode();
+  if (Platform.OS === 'ios') {
+    // The volume library starts at its first use. It activates the session, which without the mode
+    // could stop the user's music, and resets the category. Nothing waits for its answer.
+    await bestEffort(() => void getVolume().catch(() => {}));
+    await setMode();
+  }
   return loadEachBeep(loadPlayer);
 }

@@ -1,5 +1,6 @@
 import { AppState, Platform } from 'react-native';
 import { addSilentListener, addVolumeListener, getVolume } from 'react-native-volume-manager';
+import { prepareBeeps } from '.';
 import { bestEffort } from '../bestEffort';
 
 /** On iOS the library reads the volume off a system slider, which may say 0 while it is new. */
@@ -8,13 +9,9 @@ const SLIDER_SETTLE_MS = 1000;
 /** Outlives each watcher: the library reports the switch once a process, and then only changes. */
 let isSwitchOnSilent = false;
 
-/** The library starts at its first use. Nothing waits for its answer. */
-export function startSilenceDetection() {
-  void bestEffort(() => getVolume());
-}
+type OnChange = (isSilenced: boolean) => void;
 
-/** Reports whether the media volume is at zero or an iPhone's switch is on silent. */
-export function watchSilence(onChange: (isSilenced: boolean) => void): () => void {
+function watch(onChange: OnChange): () => void {
   let isWatching = true;
   let isVolumeAtZero = false;
   const report = () => isWatching && onChange(isVolumeAtZero || isSwitchOnSilent);
@@ -46,5 +43,21 @@ export function watchSilence(onChange: (isSilenced: boolean) => void): () => voi
     clearTimeout(firstReading);
     for (const subscription of subscriptions)
       void bestEffort(async () => (await subscription)?.remove());
+  };
+}
+
+/** Reports whether the media volume is at zero or an iPhone's switch is on silent. */
+export function watchSilence(onChange: OnChange): () => void {
+  if (Platform.OS !== 'ios') return watch(onChange);
+  let isWanted = true;
+  let stop: (() => void) | undefined;
+  onChange(isSwitchOnSilent);
+  // Only the beeper starts the library without harm to the audio mode and the user's music.
+  void prepareBeeps().then(beeper => {
+    if (beeper && isWanted) stop = watch(onChange);
+  });
+  return () => {
+    isWanted = false;
+    stop?.();
   };
 }

@@ -88,6 +88,27 @@ test.each(['ios', 'android'])('%s is silenced by a volume that is already zero',
   expect(watcher.isSilenced).toBe(false);
 });
 
+test('neither a beep nor a watcher stops an iPhone’s music', async () => {
+  for (const begin of [({ playBeep }) => playBeep('work'), watch]) {
+    begin(soundOn('ios'));
+    await pass(2000);
+    expect([handset.hasStoppedMusic, handset.audioMode?.playsInSilentMode]).toEqual([
+      undefined,
+      true,
+    ]);
+  }
+});
+
+test('an iPhone is not watched without the audio mode, nor by a watcher that has stopped', async () => {
+  onPhone('ios', { faults: { 'expo-audio': 'refuses' } });
+  watch();
+  await pass(2000);
+  handset.faults = {};
+  watch().stop();
+  await pass(2000);
+  expect([handset.hasStoppedMusic, listenersOf('volume')]).toEqual([undefined, []]);
+});
+
 test('an iPhone’s new volume slider is not believed', async () => {
   onPhone('ios');
   const watcher = watch();

@@ -24,7 +24,9 @@ const starting =
   (...args) => {
     if (isIos && startedAt === undefined) {
       startedAt = Date.now();
-      // It sets the ambient category.
+      // It asks for the ambient category, with an option for recording that iOS may refuse, and
+      // activates the session either way. This assumes the worse outcome of each.
+      if (handset.audioMode?.interruptionMode !== 'mixWithOthers') handset.hasStoppedMusic = true;
       handset.audioMode = undefined;
       setInterval(pollSwitch, SWITCH_POLL_MS);
     }
