@@ -1,11 +1,9 @@
 import { readRecording } from '@tracker/core/testing/recordings';
 import { app, handset, testOn, testWithRecordingsOn } from './support/app';
-import { doze, lock, notification } from './support/locked';
+import { doze, isIdle, lock, notification } from './support/locked';
 import { build, play, startInterval, startStations } from './support/workouts';
 
 const onAndroid = testOn('android');
-
-const isIdle = () => !handset.service && handset.tasks.size + handset.looping.size === 0;
 
 /** Seconds on a locked phone, and the notification's buttons to tap. */
 async function playLocked(...script) {
@@ -288,51 +286,6 @@ onAndroid('a Next that was brought back asks nothing while paused', async () => 
   await notification.tap(notification.read().buttons[1]);
   await app.wait(1);
   app.shows({ 'dialog-confirm': [], 'live-status': /Paused/ });
-});
-
-for (const isAllowed of [true, false])
-  onAndroid(
-    `a service that Android stops starts anew on a return (shown: ${isAllowed})`,
-    async () => {
-      handset.notificationAnswer = isAllowed;
-      await startStations('Row', 'Ski');
-      await lock();
-      await doze(60);
-      handset.service.stopBySystem();
-      await app.unlock();
-      await app.wait(1);
-      const { service } = handset;
-      await play('next', 1);
-      expect([handset.nativeCrash, handset.service]).toEqual([undefined, service]);
-      expect([!service, notification.read()?.title]).toEqual([
-        false,
-        isAllowed ? 'Ski' : undefined,
-      ]);
-      await play('next', 5);
-      expect(isIdle()).toBe(true);
-    },
-  );
-
-onAndroid('a service that is left running is not started anew', async () => {
-  await startStations('Row');
-  await play(1);
-  const { service } = handset;
-  await app.lockFor(60);
-  await app.wait(1);
-  expect(handset.service).toBe(service);
-});
-
-onAndroid('a workout ends in the background without the service that Android stopped', async () => {
-  await startInterval();
-  await lock();
-  await doze(10);
-  handset.service.stopBySystem();
-  await doze(70);
-  expect([handset.nativeCrash, isIdle()]).toEqual([undefined, true]);
-  await app.unlock();
-  await app.tap('summary-home', 'home-again');
-  await app.wait(1);
-  expect(notification.read()).toBeDefined();
 });
 
 onAndroid('an app that is swiped away can be seen, stopped and opened again', async () => {

@@ -36,6 +36,8 @@ export async function doze(seconds) {
   jest.setSystemTime(untilMs);
 }
 
+export const isIdle = () => !handset.service && handset.tasks.size + handset.looping.size === 0;
+
 /** As Html.fromHtml reads it. */
 const shownText = html =>
   html
