@@ -84,6 +84,21 @@ test('the curve joins sparse samples but not the ends of a gap', () => {
   expect([curve[6], curve[13], curve[131], curve[136]]).toEqual([130, undefined, undefined, 140]);
 });
 
+test('the curve joins the samples of a watch that takes one every five minutes', () => {
+  const beats = [
+    [0, 100],
+    [300, 160],
+    [600, 140],
+    [900, 150],
+    [2700, 150],
+  ];
+  const { curve } = heartReport(
+    resultOf(workoutOf(two, splitsScript([1500, 1500]))),
+    samples(beats),
+  );
+  expect([curve[10], curve[30], curve[100], curve[180]]).toEqual([130, 150, undefined, 150]);
+});
+
 test('the figures follow corrected times, and stay with the beats when the date is corrected', () => {
   const workout = corrected(workoutOf(two, splitsScript([100, 10])), {
     '1/e0 phase': '50',

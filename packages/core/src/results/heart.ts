@@ -1,4 +1,4 @@
-import { groupBy, minBy, sum } from '../collections';
+import { clamp, groupBy, minBy, sum } from '../collections';
 import { hasPerson, OWNER_ID } from '../plan/people';
 import type { Part, Split } from '../record/breakdown';
 import { MINUTE_MS, type TimeRange } from '../seconds';
@@ -22,8 +22,8 @@ export type HeartReport = {
 
 const CURVE_POINTS = 200;
 const COVERAGE_BUCKET_MS = 30_000;
-/** Watches sample unevenly; a longer silence than this is a gap. */
-const LONGEST_STEP_MS = 2 * MINUTE_MS;
+/** A gap is a silence of several times the watch's usual step, within these bounds. */
+const GAP = { steps: 2.5, leastMs: 2 * MINUTE_MS, mostMs: 15 * MINUTE_MS };
 
 const holds = ({ startMs, endMs }: TimeRange, ms: number) => startMs <= ms && ms < endMs;
 const meanBpm = (samples: readonly HeartSample[]) =>
@@ -47,21 +47,30 @@ export function bestCovered(recordings: readonly HeartSample[][]): HeartSample[]
   return minBy(densestFirst, samples => -coverage(samples)) ?? [];
 }
 
+function longestStepMs(samples: readonly HeartSample[]): number {
+  const steps = samples
+    .slice(1)
+    .map(({ timeMs }, index) => timeMs - (samples[index]?.timeMs ?? timeMs))
+    .sort((a, b) => a - b);
+  return clamp((steps[Math.floor(steps.length / 2)] ?? 0) * GAP.steps, GAP.leastMs, GAP.mostMs);
+}
+
 function curveOf(samples: readonly HeartSample[], totalMs: number): HeartReport['curve'] {
   const pointOf = ({ timeMs }: HeartSample) => Math.floor((timeMs / totalMs) * CURVE_POINTS);
   const curve: HeartReport['curve'] = Array.from({ length: CURVE_POINTS });
+  const longestMs = longestStepMs(samples);
   samples.forEach((sample, index) => {
     const before = samples[index - 1] ?? sample;
     const [from, to] = [pointOf(before), pointOf(sample)];
     curve[to] = Math.max(curve[to] ?? 0, sample.bpm);
-    if (sample.timeMs - before.timeMs > LONGEST_STEP_MS) return;
+    if (sample.timeMs - before.timeMs > longestMs) return;
     for (let point = from + 1; point < to; point++)
       curve[point] = before.bpm + ((sample.bpm - before.bpm) * (point - from)) / (to - from);
   });
   return curve;
 }
 
-/** The beats are the phone owner's. When an entered race took place is not known. */
+/** The beats are the phone owner's. When an entered result took place is not known. */
 export const hasHeartRate = ({ people, lane, workout }: Result) =>
   hasPerson(people, OWNER_ID) && lane !== undefined && !workout.isEntered;
 

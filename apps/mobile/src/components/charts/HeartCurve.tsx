@@ -4,12 +4,13 @@ import { formatMs } from '@tracker/core/seconds';
 import { palette, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Circle, Rect } from 'react-native-svg';
 import { useWords } from '@/i18n/words';
 import { AXIS_PROPS, CHART_HEIGHT, NO_LABEL, useChartWidth } from './layout';
 
 const AXIS_WIDTH = 32;
 const BPM_STEP = 20;
+const DOT = 3;
 /** The chart leaves this much above its top rule. */
 const TOP_MARGIN = CHART_HEIGHT / 20;
 
@@ -17,10 +18,15 @@ export function HeartCurve({ breakdown, report }: { breakdown: Breakdown; report
   const { t } = useWords();
   const width = useChartWidth() - AXIS_WIDTH;
   const { splits, ms } = breakdown;
+  const { curve } = report;
   const floor =
-    Math.floor((Math.min(...report.curve.flatMap(bpm => bpm ?? [])) - 1) / BPM_STEP) * BPM_STEP;
+    Math.floor((Math.min(...curve.flatMap(bpm => bpm ?? [])) - 1) / BPM_STEP) * BPM_STEP;
   const sections = Math.ceil((report.overall.maxBpm - floor) / BPM_STEP);
   const x = (atMs: number) => (atMs / ms.total) * width;
+  // A line needs two points.
+  const loneSamples = curve.flatMap((bpm, point) =>
+    bpm !== undefined && (curve[point - 1] ?? curve[point + 1]) === undefined ? { bpm, point } : [],
+  );
   const bands = splits.flatMap(split =>
     split.part && split.step.kind !== 'rest' ? [{ split, ...split.part }] : [],
   );
@@ -39,16 +45,26 @@ export function HeartCurve({ breakdown, report }: { breakdown: Breakdown; report
               opacity={index % 2 === 0 ? 0.3 : 0.18}
             />
           ))}
+          {loneSamples.map(({ bpm, point }) => (
+            <Circle
+              key={point}
+              cx={Math.max(DOT, (point / curve.length) * width)}
+              cy={CHART_HEIGHT * (1 - (bpm - floor) / (sections * BPM_STEP))}
+              r={DOT}
+              fill={palette['flame-fill']}
+              testID="heart-sample"
+            />
+          ))}
         </Svg>
       </View>
       <LineChart
         {...AXIS_PROPS}
-        data={report.curve.map(bpm => ({
+        data={curve.map(bpm => ({
           ...NO_LABEL,
           value: bpm === undefined ? undefined : bpm - floor,
         }))}
         width={width}
-        spacing={width / report.curve.length}
+        spacing={width / curve.length}
         initialSpacing={0}
         yAxisLabelWidth={AXIS_WIDTH}
         noOfSections={sections}
