@@ -7,14 +7,15 @@ import { resultOf } from '@tracker/core/results/result';
 import { eachResultOf } from '@tracker/core/testing/workouts';
 import { readFileSync } from 'node:fs';
 import { restoreInto } from './testing/backups';
+import entries from './testing/format-3-entries-and-race-day.json';
 import format3 from './testing/format-3.json';
 import { launchOn, memoryDisk } from './testing/memoryDisk';
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-03-02T00:00:00Z') }));
 
-function restored() {
+function restored(name = 'backup-1-format-3') {
   const database = launchOn(memoryDisk());
-  restoreInto(database, readFileSync(`${__dirname}/testing/backup-1-format-3.txt`));
+  restoreInto(database, readFileSync(`${__dirname}/testing/${name}.txt`));
   return database;
 }
 
@@ -80,4 +81,25 @@ test('format 3 opens with its live workout and half-filled forms', () => {
     { typed: { finish: '135' } },
     { personId: 'p2', typed: { name: 'Mon' } },
   ]);
+});
+
+test.each([
+  ['storage', () => launchOn(memoryDisk(entries.storage))],
+  ['a backup', () => restored('backup-1-entries-and-race-day')],
+])('simple entered workouts and a race day open whole from %s', (_, open) => {
+  const database = open();
+  expect(database.workouts.list()).toMatchObject([
+    { id: 'yoga', ms: 4_500_000, isEntered: true, hasFixedLength: true, isImplausible: false },
+    { id: 'ride', ms: 5_400_000, runMeters: 0, isImplausible: false },
+    { id: 'run', name: 'Kölner Lauf', ms: 1_450_000, runMeters: 5500 },
+  ]);
+  expect(exercisesOf(database.read('ride').routine)[0].target).toEqual({
+    value: 25,
+    unit: 'miles',
+  });
+  expect(database.listed().map(({ id }) => id)).toEqual(['yoga', 'run']);
+  expect(database.preferences.read().raceGoals).toMatchObject({
+    '["Me"]': { seconds: 5100, raceDay: '2027-04-17' },
+  });
+  expect(database.heard.unreadable).toEqual([]);
 });

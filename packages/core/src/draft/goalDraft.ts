@@ -17,6 +17,7 @@ export function goalDraftFrom(goal: Goal | undefined): GoalDraft {
   return {
     time: goal?.seconds ? formatSeconds(goal.seconds) : '',
     field: goal?.field,
+    raceDay: goal?.raceDay,
     ownSplits: Object.fromEntries(splits),
   };
 }
@@ -48,7 +49,7 @@ function leavesRoom(routine: Routine, goal: Goal, fullSeconds: number): boolean 
 export function readGoal(draft: GoalDraft, routine: Routine): FormReading<Goal> {
   const form = createForm();
   const seconds = isBlank(draft.time) ? undefined : form.take('goal', readGoalTime(draft.time));
-  const goal: Goal = { seconds, field: draft.field, ownSplits: {} };
+  const goal: Goal = { seconds, field: draft.field, raceDay: draft.raceDay, ownSplits: {} };
   if (seconds === undefined) return form.close(goal);
 
   for (const segment of segmentsOf(routine)) {

@@ -1,11 +1,10 @@
-import * as v from 'valibot';
 import { firstOfEach } from '../collections';
-import { parsed, parseJson } from '../formats/format';
+
 import type { Preferences } from '../formats/records';
 import type { RememberedPerson } from '../formats/schemas';
 import { distinctName, nameKey } from '../input/text';
 import { LIMITS } from '../limits';
-import { isOwner, peopleKey } from '../plan/people';
+import { idsInKey, isOwner, peopleKey } from '../plan/people';
 import { laterOf } from './lineage';
 
 export type PeopleMerge = {
@@ -57,8 +56,7 @@ export function withIdsReplaced(
   idFor: (id: string) => string,
 ): Pick<Preferences, 'raceGoals' | 'lastGroup'> {
   const goals = Object.entries(raceGoals).map(([key, goal]) => {
-    const ids = parsed(v.array(v.string()), parseJson(key)) ?? [];
-    const newKey = peopleKey(ids.map(id => ({ id: idFor(id) })));
+    const newKey = peopleKey(idsInKey(key).map(id => ({ id: idFor(id) })));
     return { newKey, goal, hasStayed: newKey === key };
   });
   goals.sort((a, b) => Number(a.hasStayed) - Number(b.hasStayed));

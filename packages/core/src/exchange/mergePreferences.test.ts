@@ -36,6 +36,13 @@ test('lists and tables gain what they lack and keep what they have', () => {
   expect(merged.raceGoals).toEqual({ me: goal(1), ann: goal(3) });
 });
 
+test('a goal gains a race day, and keeps its own', () => {
+  const goals = (seconds, raceDay) => ({ raceGoals: { me: { seconds, raceDay, ownSplits: {} } } });
+  expect(changes(goals(1), goals(2, '2027-04-17'))).toEqual(goals(1, '2027-04-17'));
+  expect(changes(goals(1, '2027-05-01'), goals(2, '2027-04-17'))).toEqual({});
+  expect(changes(goals(1, '2027-05-01'), goals(2))).toEqual({});
+});
+
 test('the last group and its pace come from one phone', () => {
   const copy = { lastGroup: ['ann', 'ben'], lastPace: { gapSec: 10 } };
   expect([changes({ lastGroup: ['Me', 'ann'] }, copy), changes({}, copy)]).toEqual([{}, copy]);

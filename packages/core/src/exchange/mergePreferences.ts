@@ -22,6 +22,14 @@ const OWN_RULES: { [Name in Key]?: (own: Preferences, copy: Preferences) => Pref
 
   lastGroup: (own, copy) => (own.lastGroup.length > 0 ? own : copy).lastGroup,
   lastPace: (own, copy) => (own.lastGroup.length > 0 ? own : copy).lastPace,
+  // A goal stays as it is here, and gains a race day if it has none.
+  raceGoals: ({ raceGoals: own }, { raceGoals: copy }) =>
+    Object.fromEntries(
+      Object.entries({ ...own, ...copy }).map(([whose, theirs]) => {
+        const goal = (Object.hasOwn(own, whose) && own[whose]) || theirs;
+        return [whose, { ...goal, raceDay: goal.raceDay ?? theirs.raceDay }];
+      }),
+    ),
   // It says whose loads the stations have, so it comes from where they do.
   raceDivision: (own, copy) => (own.raceStations.length > 0 ? own : copy).raceDivision,
 };

@@ -46,7 +46,7 @@ const draftRowSchema = v.object({
 
 const goalDraftSchema = v.object({
   time: v.string(),
-  field: goalSchema.entries.field,
+  ...v.pick(goalSchema, ['field', 'raceDay']).entries,
   ownSplits: v.record(v.string(), v.object({ time: v.string(), scale: v.number() })),
 });
 
@@ -93,7 +93,7 @@ export const savedBuilderSchema = v.object({
   text: typed,
 });
 
-/** The same for the form of a past race. */
+/** The same for the form of a past result. */
 export const savedEntrySchema = v.object({
   id: v.string(),
   routine: routineSchema,

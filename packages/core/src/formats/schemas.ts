@@ -55,6 +55,8 @@ export const itemSchema = v.object({
   maxUnit: v.optional(v.picklist(UNITS)),
   /** It ends by itself after this long; otherwise a tap ends it. */
   durationSec: plannedSeconds,
+  /** It takes as long as it takes, as a yoga class does: less time is no better. */
+  isNotForTime: flag,
   /** With `count`, that many of this weight. */
   load: v.optional(
     v.object({ value: amount, unit: v.picklist(LOAD_UNITS), count: v.optional(upTo(9)) }),
@@ -111,6 +113,8 @@ export const goalSchema = v.object({
   /** Without it, only the field was chosen. */
   seconds: v.optional(upTo(LIMITS.goalSeconds.max)),
   field: v.optional(v.picklist(RACE_FIELDS)),
+  /** A day of the calendar, wherever the phone is. */
+  raceDay: v.optional(v.pipe(v.string(), v.isoDate())),
   /** By segment, the splits set by hand, and the share of the standard distance that they were set for. */
   ownSplits: v.record(v.string(), v.object({ seconds, scale: v.pipe(finite, v.gtValue(0)) })),
 });

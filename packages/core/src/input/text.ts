@@ -15,7 +15,7 @@ export type Problem =
         | 'notTime'
         | 'ambiguousTime'
         | 'notDate'
-        | 'ambiguousDate'
+        | 'notDistance'
         | 'notTimeOfDay'
         | 'future'
         | 'nobody'

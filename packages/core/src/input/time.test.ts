@@ -25,7 +25,7 @@ test.each([
     typed => [typed, Date.UTC(2027, 2, 31)],
   ),
   ['4.3.2027', Date.UTC(2027, 2, 4)],
-  ['4/3/2027', 'ambiguousDate'],
+  ['4/3/2027', 'notDate'],
   ...['2027-02-30', '31.13.2027', '1.1.1900', '2027111', 'today', ''].map(typed => [
     typed,
     'notDate',

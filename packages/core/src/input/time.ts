@@ -53,7 +53,7 @@ function midnightOf(year: number, month: number, day: number): Reading<number> {
     : { problem: { code: 'notDate' } };
 }
 
-/** The day's midnight in UTC, from `2027-03-31`, `31.3.2027`, or slashes in either order if only one fits. */
+/** The day's midnight in UTC, from a picker's `2027-03-31`. A form that an earlier version kept holds it as it was typed. */
 export function readDate(typed: string): Reading<number> {
   const text = compact(typed);
   const yearLast = YEAR_LAST.exec(text);
@@ -64,5 +64,5 @@ export function readDate(typed: string): Reading<number> {
   const [, first = 0, , second = 0, typedYear = 0] = yearLast.map(Number);
   const year = typedYear < 100 ? 2000 + typedYear : typedYear;
   if (yearLast[2] === '.' || first > 12 || first === second) return midnightOf(year, second, first);
-  return second > 12 ? midnightOf(year, first, second) : { problem: { code: 'ambiguousDate' } };
+  return second > 12 ? midnightOf(year, first, second) : { problem: { code: 'notDate' } };
 }

@@ -147,10 +147,8 @@ describe('an AMRAP', () => {
         '0',
       ),
     );
-    const subject = { routine, step: stepsOf(routine).at(-1), people: people('Me') };
-    const { efforts } = exerciseTrend(subject, historyOf(workouts), ({ id }) =>
-      workouts.find(workout => workout.id === id),
-    );
+    const subject = { step: stepsOf(routine).at(-1), people: people('Me') };
+    const { efforts } = exerciseTrend(subject, historyOf(workouts), []);
     expect(efforts).toMatchObject([{ value: 299_000, isDoubtful: false }, { value: 300_000 }]);
     expect(compared(workouts).comparison).toMatchObject({
       won: { seconds: -1 },

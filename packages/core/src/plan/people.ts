@@ -1,4 +1,6 @@
+import * as v from 'valibot';
 import { derivedFrom } from '../collections';
+import { parsed, parseJson } from '../formats/format';
 import type { Lane, Person } from '../formats/schemas';
 
 /** The phone's owner, whom each language calls by its own word. */
@@ -18,6 +20,8 @@ export const hasPerson = (people: readonly Person[], personId: string | undefine
 /** Equal for the same people in any order. */
 export const peopleKey = (people: readonly Pick<Person, 'id'>[]) =>
   JSON.stringify(people.map(({ id }) => id).sort());
+
+export const idsInKey = (key: string) => parsed(v.array(v.string()), parseJson(key)) ?? [];
 
 export const peopleOf = derivedFrom((lanes: readonly Lane[]) =>
   lanes.flatMap(({ people }) => people),

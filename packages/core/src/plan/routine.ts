@@ -60,7 +60,9 @@ export const takesItsTime = (routine: Routine) =>
   countedBlocks(routine).every(
     block =>
       hasFixedLength(block) ||
-      block.items.every(item => endsByItself(item) || item.target?.unit === 'seconds'),
+      block.items.every(
+        item => endsByItself(item) || item.isNotForTime || item.target?.unit === 'seconds',
+      ),
   );
 
 /** With the rung of its ladder and the race's percentage applied. */

@@ -12,7 +12,12 @@ function shortName(name: string, others: readonly string[], most: number): strin
   if (letters.length <= most) return name;
   const first = lettersOf(name.split(' ')[0] ?? '');
   const head = (length: number) =>
-    first.length <= length ? first.join('') : `${first.slice(0, length - 1).join('')}.`;
+    first.length <= length
+      ? first.join('')
+      : `${first
+          .slice(0, length - 1)
+          .join('')
+          .replace(/-$/, '')}.`;
   const shared = Math.max(0, ...others.map(other => sharedLength(letters, lettersOf(other))));
   if (shared < Math.min(first.length, most - 1)) return head(most);
 

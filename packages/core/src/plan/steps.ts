@@ -153,7 +153,11 @@ export function stepAfter(routine: Routine, step?: Step): Step | undefined {
 
 /** Whether less time is better. Anything else has no best time, fade or difference. */
 export const isForTime = (step: Step) =>
-  !isRest(step) && step.holdMs === undefined && !step.item.maxUnit && !step.block.role;
+  !isRest(step) &&
+  step.holdMs === undefined &&
+  !step.item.maxUnit &&
+  !step.item.isNotForTime &&
+  !step.block.role;
 
 /** Nobody taps on the very second. */
 export const HOLD_SLACK_MS = 2000;

@@ -16,6 +16,7 @@ import { FIELDS, pairFrom, pairsOf, type CorrectionDraft } from './correctionDra
 import { readOfficialTime } from './officialTime';
 import { withLane } from './people';
 import { localMsOf, logOf } from './revision';
+import { hasOfficialTimes, isSimpleEntry, readSimpleRoutine } from './simpleEntry';
 
 /** A circuit's, of the rounds that were begun, and the amounts of a score. */
 function readValues(
@@ -86,7 +87,7 @@ export const readCorrection = derivedFrom((draft: CorrectionDraft): FormReading<
   const note = isBlank(noteText) ? undefined : form.take('note', readName(noteText, LIMITS.note));
   const timed = readPhases(form, draft);
   if (workout.routine.blocks.some(({ capSec }) => capSec)) checkCaps(form, draft, timed);
-  const { phases, officialSeconds } = workout.isEntered
+  const { phases, officialSeconds } = hasOfficialTimes(workout)
     ? readOfficialTime(form, workout.routine, timed, officialTexts(draft))
     : { phases: timed, officialSeconds: undefined };
   const correction: Log = {
@@ -97,7 +98,10 @@ export const readCorrection = derivedFrom((draft: CorrectionDraft): FormReading<
 
     values: readValues(form, draft, phases),
   };
-  return form.close({ ...workout, correction, note });
+  const routine = isSimpleEntry(workout)
+    ? readSimpleRoutine(form, correction.name, typed, exercisesOf(workout.routine)[0])
+    : workout.routine;
+  return form.close({ ...workout, routine, correction, note });
 });
 
 export function withTypedField(

@@ -9,7 +9,7 @@ export type CorrectionDraft = {
   workout: Workout;
   /** Whose times these are. Without it, only the name, the date and the note are corrected. */
   lane: number | undefined;
-  /** By field: `name`, `note`, `date`, `timeOfDay`, an entered result's `transitions` and `finish`, or one of `FIELDS`. */
+  /** By field: `name`, `note`, `date`, `timeOfDay`, an entered result's `transitions` and `finish` or `distance` and `sport`, or one of `FIELDS`. */
   typed: Readonly<Record<string, string>>;
   /** By step id, whether the phase was left unfinished. */
   cuts: Readonly<Record<string, boolean>>;

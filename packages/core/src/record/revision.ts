@@ -16,6 +16,10 @@ export function localMsOf({ startedAt, utcOffsetMin }: LocalStart): number {
   return Date.parse(startedAt) + utcOffsetMin * MINUTE_MS;
 }
 
+/** Such as `2027-03-31`. */
+export const localDayOf = (start: LocalStart) =>
+  new Date(localMsOf(start)).toISOString().slice(0, 10);
+
 export const keepsTimes = (a: Workout, b: Workout, lane: number) =>
   isSame(logOf(a).lanes[lane]?.phases, logOf(b).lanes[lane]?.phases);
 

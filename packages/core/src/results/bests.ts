@@ -22,7 +22,7 @@ const contestOf = (entry: Pick<Digest, 'signature' | 'peopleKey'>) =>
   entry.signature + entry.peopleKey;
 
 /** Shared phases take as long as the slowest, and a countdown as long as its plan. */
-const canBeBest = (digest: Digest): digest is Timed =>
+export const canBeBest = (digest: Digest): digest is Timed =>
   digest.kind === 'own' &&
   (digest.score !== undefined || !digest.hasFixedLength) &&
   isComplete(digest);

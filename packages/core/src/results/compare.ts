@@ -41,7 +41,7 @@ export type Comparison = {
   differs: boolean[];
   /** None unless one of them timed any. There is a figure for those that timed all. */
   transitions?: ComparedTotal;
-  /** Each result against the oldest, where both did the same work in full. */
+  /** Each result against the oldest, where both did it in full: the same work, or a race at the same percentages. */
   changes: (Change | undefined)[];
   /** Whether the newest has any row that can be set against the oldest. */
   hasSwings: boolean;
@@ -131,7 +131,10 @@ export function compareResults(
       differs,
       transitions,
       changes: results.map((result, column, [oldest = result]) =>
-        column > 0 && !differs[column] && isComplete(oldest) && isComplete(result)
+        column > 0 &&
+        (!differs[column] || isRace(result.workout.routine)) &&
+        isComplete(oldest) &&
+        isComplete(result)
           ? changeOf(result, oldest)
           : undefined,
       ),

@@ -1,18 +1,19 @@
 import { derivedFrom, firstOfEach, sum } from '../collections';
 import type { LocalStart, Mode, Person, Scaling, Workout } from '../formats/schemas';
+import { demandsOf, type Demand } from '../plan/demands';
 import { hasPerson, peopleKey } from '../plan/people';
-import { runMetersOf } from '../plan/round';
-import { exercisesOf, takesItsTime } from '../plan/routine';
+import { runMetersOf, spelledOut } from '../plan/round';
+import { isRest, takesItsTime } from '../plan/routine';
 import { signatureOf } from '../plan/signature';
 import type { Step } from '../plan/steps';
 import { isComparable, type Extent } from '../record/breakdown';
-import { logOf } from '../record/revision';
+import { localMsOf, logOf } from '../record/revision';
 import { doubtsOf } from './doubts';
 import { hasAllTransitions, resultOf, resultsInClass, type Address, type Result } from './result';
 import { reportedIn, type Outcome } from './score';
 
 /** Raise it when a digest's fields or their meaning change; stored ones are then made anew. */
-export const DIGEST_VERSION = 5;
+export const DIGEST_VERSION = 6;
 
 type Figures = Extent &
   Outcome &
@@ -40,8 +41,9 @@ export type Digest = LocalStart &
     name: string;
     note?: string;
     mode: Mode;
-    /** Their distinct names. None for a race, whose names depend on the language. */
+    /** Those that anybody began, by name; in a race by slot, since its names depend on the language. */
     exercises: string[];
+    demands: Demand[];
     signature: string;
     hasFixedLength: boolean;
     /** The start before any correction. */
@@ -102,6 +104,16 @@ function figuresOf(result: Result): Figures {
   };
 }
 
+function exercisesBegunIn(results: readonly Result[]): string[] {
+  const begun = [...new Set(results.map(({ breakdown }) => breakdown))]
+    .flatMap(({ splits }) => splits)
+    .filter(({ part, status }) => part && status !== 'skipped');
+  const steps = spelledOut(begun.map(({ step }) => step)).filter(
+    step => !step.skipped && !isRest(step),
+  );
+  return [...new Set(steps.map(({ item }) => item.slot ?? item.name))];
+}
+
 export function digestOf(workout: Workout): Digest {
   const { id, templateId, routine, note, isEntered } = workout;
   const { name, startedAt, utcOffsetMin } = logOf(workout);
@@ -119,7 +131,8 @@ export function digestOf(workout: Workout): Digest {
     startedAt,
     utcOffsetMin,
     isEntered,
-    exercises: [...new Set(exercisesOf(routine).flatMap(item => (item.slot ? [] : item.name)))],
+    exercises: exercisesBegunIn([resultOf(workout), ...resultsInClass(workout)]),
+    demands: demandsOf(routine),
     signature: signatureOf(routine),
     recordedAt: workout.recorded.startedAt,
     hasFixedLength: takesItsTime(routine),
@@ -172,23 +185,23 @@ export const peopleIn = derivedFrom((history: readonly Digest[]): Person[] =>
 export const historyOfPerson = (history: readonly Digest[], personId: string) =>
   resultsIn(history).filter(({ people }) => hasPerson(people, personId));
 
-/** The results of exactly these people from a template. */
-export function attemptsOn(
-  templateId: string | undefined,
-  people: readonly Person[],
-  history: readonly Digest[],
-): Digest[] {
-  const key = peopleKey(people);
-  return history
-    .filter(digest => templateId !== undefined && digest.templateId === templateId)
-    .flatMap(digest =>
-      digest.peopleKey === key ? digest : partsOf(digest).filter(part => part.peopleKey === key),
-    );
-}
-
 type Dated = Pick<Digest, 'startedAt' | 'id'>;
 
 export function newestFirst(a: Dated, b: Dated): number {
   if (a.startedAt !== b.startedAt) return a.startedAt < b.startedAt ? 1 : -1;
   return a.id === b.id ? 0 : a.id < b.id ? 1 : -1;
 }
+
+/** Newest first by the clock on the spot, which after travel is not the order of the instants. */
+export const inLocalOrder = derivedFrom((history: readonly Digest[]) => {
+  const isBefore = (a: Digest | undefined, b: Digest) =>
+    a !== undefined && a.utcOffsetMin !== b.utcOffsetMin && localMsOf(a) < localMsOf(b);
+  // Few are out of place, and those by little, so this is one pass where a sort is many.
+  const ordered: Digest[] = [];
+  for (const digest of history) {
+    let place = ordered.length;
+    while (isBefore(ordered[place - 1], digest)) place--;
+    ordered.splice(place, 0, digest);
+  }
+  return ordered;
+});

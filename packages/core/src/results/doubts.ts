@@ -1,8 +1,10 @@
 import { sum } from '../collections';
+import type { Workout } from '../formats/schemas';
 import { runMetersOf, type RoundStep } from '../plan/round';
 import { isRest } from '../plan/routine';
 import { HOLD_SLACK_MS } from '../plan/steps';
 import { isComparable, type Extent, type Split } from '../record/breakdown';
+import { isSimpleEntry } from '../record/simpleEntry';
 import { HOUR_MS } from '../seconds';
 import { isComplete, type Result } from './result';
 import type { Outcome } from './score';
@@ -39,7 +41,8 @@ function limitsOf(step: RoundStep): { leastMs: number; mostMs: number } {
       mostMs: sum(limits.map(({ mostMs }) => mostMs)),
     };
   }
-  if (isRest(step) || step.item.maxUnit) return { leastMs: 0, mostMs: Infinity };
+  if (isRest(step) || step.item.maxUnit || step.item.isNotForTime)
+    return { leastMs: 0, mostMs: Infinity };
   if (durationMs !== undefined) return { leastMs: holdMs ? 0 : SHORTEST_MS, mostMs: Infinity };
   if (holdMs !== undefined)
     return { leastMs: holdMs - HOLD_SLACK_MS, mostMs: holdMs * MOST_TIMES_OFF - 1 };
@@ -49,21 +52,24 @@ function limitsOf(step: RoundStep): { leastMs: number; mostMs: number } {
   };
 }
 
-/** A phase that was cut short may be as short as it likes. */
-function isImplausible({ step, status, ms }: Split): boolean {
+/** A phase that was cut short may be as short as it likes, and a whole workout that was typed in as long. */
+function isImplausible({ step, status, ms }: Split, workout: Workout): boolean {
   const { leastMs, mostMs } = limitsOf(step);
-  return ms > mostMs || (status === 'done' && ms < leastMs);
+  return (ms > mostMs && !isSimpleEntry(workout)) || (status === 'done' && ms < leastMs);
 }
 
 /** The phases whose time looks like a missed or stray tap, by itself or beside the best. */
-export function doubtsOf({ isConfirmed, lane, breakdown, splits }: Result, best?: Times): Doubt[] {
+export function doubtsOf(
+  { isConfirmed, lane, breakdown, splits, workout }: Result,
+  best?: Times,
+): Doubt[] {
   if (isConfirmed || lane === undefined) return [];
   return breakdown.splits.flatMap((shared): Doubt | Doubt[] => {
     const { step, transition } = shared;
     if (step.block.role) return [];
     const split = splits[step.index] ?? shared;
     // Whoever waits for the others also has the whole phase in their time.
-    const implausible = [split, shared].find(isImplausible);
+    const implausible = [split, shared].find(own => isImplausible(own, workout));
     if (implausible) return { split: implausible };
     if (transition?.kind === 'transition' && transition.ms > LONGEST_MS.other)
       return { split, isTransition: true };

@@ -15,6 +15,10 @@ export function paceOf({
   return Math.round((meters >= 1000 ? seconds * 1000 : ms) / meters);
 }
 
+/** The same, unless the time says it already: that of one kilometre. */
+export const tellingPaceOf = (split: Parameters<typeof paceOf>[0]) =>
+  metersOf(split.step.target) === 1000 ? undefined : paceOf(split);
+
 /** How much slower (+) the last run was than the first, in seconds per kilometre and in percent. */
 export function slowdownOf(
   splits: readonly Split[],

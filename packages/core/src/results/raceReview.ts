@@ -3,8 +3,9 @@ import type { RaceField } from '../formats/schemas';
 import { segmentsOf, typicalSeconds } from '../plan/goal';
 import { fieldOfDivision } from '../plan/race';
 import { isComparable, type Split } from '../record/breakdown';
-import { isSound } from './bests';
-import type { Digest } from './digest';
+import { wholeSeconds } from '../seconds';
+import type { Timed } from './bests';
+
 import { isComplete, type Result } from './result';
 
 const MOST_LOSSES = 3;
@@ -25,13 +26,20 @@ export function fieldOfRace({ splitPlan, people, workout }: Result): RaceField |
   );
 }
 
-/** The full race's time at this pace. None for a full race, or where anything was left out. */
-export function fullDistanceSeconds(result: Result): number | undefined {
+/** The full race's time: as it was run, or else at this pace. None where anything was left out. */
+export function fullDistanceOf(
+  result: Result,
+): { seconds: number; isEstimate: boolean } | undefined {
   const phases = segmentsOf(result.workout.routine).filter(({ of }) => of === 'phase');
   if (!isComplete(result) || phases.some(({ scale }) => scale === 0)) return undefined;
-  if (phases.every(({ scale }) => scale === 1)) return undefined;
+  if (phases.every(({ scale }) => scale === 1))
+    return { seconds: wholeSeconds(result.ms), isEstimate: false };
+  if (result.splits.length === 0) return undefined;
   const fullMs = sum(phases.map(({ step, scale }) => (result.splits[step.index]?.ms ?? 0) / scale));
-  return Math.round(fullMs / 1000) + result.breakdown.seconds.transition;
+  return {
+    seconds: Math.round(fullMs / 1000) + result.breakdown.seconds.transition,
+    isEstimate: true,
+  };
 }
 
 /** Against finishers whose total over these same phases is the same. */
@@ -72,16 +80,13 @@ const fastest = (times: readonly number[]) =>
     ms => ms,
   ) ?? 0;
 
-/** Of races by the same people at one scaling, newest first: those with a result, and the best in them. 0 stands for none. */
-export function raceProgress(races: readonly Digest[], history: readonly Digest[]) {
-  const finished = races.filter(race => isSound(race, history));
+/** The best in races at one scaling. 0 stands for none. */
+export function bestOfRaces(finished: readonly Timed[]) {
   const split = finished.filter(({ splitsMs }) => splitsMs.length > 0);
   const bestSplits = (split[0]?.splitsMs ?? []).map((_, step) =>
     fastest(split.map(({ splitsMs }) => splitsMs[step] ?? 0)),
   );
   return {
-    finished,
-    best: minBy(finished, ({ ms }) => ms),
     bestSplitsMs: sum(bestSplits),
     bestTransitionsMs: fastest(split.map(({ transitionsMs = 0 }) => transitionsMs)),
     /** Their loads or base targets are not all the same. */

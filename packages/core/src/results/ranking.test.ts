@@ -13,10 +13,10 @@ const apart = gapSec => ({ ...pair, ownPace: { gapSec } });
 test('of equal times the earlier stays the best, of a workout and of an exercise', () => {
   const workouts = [1, 2].map(day => onDay(day, two, splitsScript([60, 60])));
   const history = historyOf(workouts);
-  const subject = { routine: two, step: stepsOf(two)[0], people: people('Me') };
-  const open = ({ id }) => workouts.find(workout => workout.id === id);
+  const subject = { step: stepsOf(two)[0], people: people('Me') };
+
   expect(bestLike(workouts[0], history).id).toBe('day-1');
-  expect(exerciseTrend(subject, history, open).best.digest.id).toBe('day-1');
+  expect(exerciseTrend(subject, history, []).best.digest.id).toBe('day-1');
 });
 
 test('equal shown times share a place, in the order of their milliseconds', () => {

@@ -1,7 +1,7 @@
 import type { Person, Workout } from '../formats/schemas';
 import { previousLike, standingAt } from './bests';
 import type { Digest } from './digest';
-import { isComplete, resultOf, type Result } from './result';
+import { isComplete, resultOf, resultsInClass, type Result } from './result';
 import { beats, changeOf, isGain, type Change } from './score';
 
 export type Ranked = {
@@ -13,6 +13,10 @@ export type Ranked = {
   change?: Change;
   isDoubtful: boolean;
 };
+
+/** Whether anybody in it has a result of their own. A team has only the one. */
+export const hasRanking = (workout: Workout) =>
+  resultsInClass(workout).some(({ ms, score }) => (score ?? ms) !== undefined);
 
 const doneOf = ({ splits }: Result) => splits.filter(({ status }) => status === 'done').length;
 

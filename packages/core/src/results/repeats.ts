@@ -34,6 +34,10 @@ export function repeatsOf(result: Result): Repeat[] {
   });
 }
 
+/** Without any fade, the averages are just the splits once more. */
+export const hasFade = (repeats: readonly (Repeat | undefined)[]) =>
+  repeats.some(repeat => repeat?.fadeSeconds);
+
 /** Each repeated exercise across the workouts, with a gap where one did not repeat it. */
 export function compareRepeats(results: readonly Result[]) {
   const columns = results.map(repeatsOf);

@@ -1,59 +1,96 @@
-import { groupBy, minBy } from '../collections';
-import type { Person, Routine, Workout } from '../formats/schemas';
+import { derivedFrom, memoised, minBy } from '../collections';
+import type { Person } from '../formats/schemas';
+import { bareSpelling } from '../input/spelling';
+import { amountKeyOf } from '../plan/demands';
 import { peopleKey } from '../plan/people';
-import { isRace, scalingKey } from '../plan/race';
-import { demandKey } from '../plan/round';
-import { stepsOf, type Step } from '../plan/steps';
+import type { Step } from '../plan/steps';
 import { standingOf } from './bests';
-import { newestFirst, resultsIn, type Digest } from './digest';
+import { resultsIn, type Digest } from './digest';
 
 /** One time that a person finished an exercise. `value` is its milliseconds, or a max exercise's amount. */
-export type Effort = { digest: Digest; step: Step; value: number; isDoubtful: boolean };
+export type Effort = { digest: Digest; column: number; value: number; isDoubtful: boolean };
 
-type Subject = { routine: Routine; step: Step; people: readonly Person[] };
-type Open = (digest: Digest) => Workout | undefined;
+/** The efforts at one exercise, latest first. */
+export type Trend = {
+  efforts: Effort[];
+  /** Those beyond doubt, oldest first. */
+  sound: Effort[];
+  best: Effort | undefined;
+};
 
-/** Races keep to their own percentages; all other workouts go together. */
-const leagueOf = (entry: Pick<Routine, 'mode' | 'stationPct' | 'runPct'>) =>
-  isRace(entry) ? scalingKey(entry) : '';
+/** The names that are one exercise, such as those of several languages. */
+export type Synonyms = readonly (readonly string[])[];
 
-/** Every time that a person or team did an exercise with this target and load, latest first, and the best of them. */
-export function exerciseTrend(
-  { routine, step, people }: Subject,
-  history: readonly Digest[],
-  open: Open,
-) {
-  const [key, demand] = [peopleKey(people), demandKey(step)];
-  const isMax = step.item.maxUnit !== undefined;
-  const valuesOf = (digest: Digest) => (isMax ? (digest.amounts ?? []) : digest.splitsMs);
-  const candidates = resultsIn(history).filter(
-    digest =>
-      digest.peopleKey === key &&
-      valuesOf(digest).length > 0 &&
-      leagueOf(digest) === leagueOf(routine),
-  );
-  // Workouts with one signature have the same steps, so only the one that got furthest is opened.
-  const efforts = [...groupBy(candidates, ({ signature }) => signature).values()]
-    .flatMap(alike => {
-      const sample = [...alike]
-        .sort((a, b) => valuesOf(b).length - valuesOf(a).length)
-        .reduce<Workout | undefined>((found, digest) => found ?? open(digest), undefined);
-      const steps = (sample ? stepsOf(sample.routine) : []).filter(
-        other => demandKey(other) === demand,
-      );
-      if (steps.length === 0) return [];
-      return alike.flatMap(digest => {
-        const { isDoubtful } = standingOf(digest, history);
-        return steps.map((own): Effort => ({
-          digest,
-          step: own,
-          value: valuesOf(digest)[own.column] ?? 0,
-          isDoubtful,
-        }));
-      });
-    })
-    .filter(({ value }) => value > 0)
-    .sort((a, b) => newestFirst(a.digest, b.digest) || b.step.index - a.step.index);
+/** A time of 0 stands for none, and so does an amount of 0. */
+function effortIn(digest: Digest, column: number, isDoubtful: boolean): Effort | undefined {
+  const value = digest.splitsMs[column] || digest.amounts?.[column];
+  return value ? { digest, column, value, isDoubtful } : undefined;
+}
+
+export const isAmount = ({ digest, column }: Effort) => !digest.splitsMs[column];
+
+/** Less time is better, and more of an amount. Of equal ones the first is the best. */
+export function trendOf(efforts: Effort[]): Trend {
   const sound = efforts.filter(({ isDoubtful }) => !isDoubtful).reverse();
-  return { efforts, best: minBy(sound, ({ value }) => (isMax ? -value : value)) };
+  const best = minBy(sound, effort => (isAmount(effort) ? -effort.value : effort.value));
+  return { efforts, sound, best };
+}
+
+/** One step over several attempts at its workout. */
+export const stepTrend = (
+  { column }: Step,
+  attempts: readonly Digest[],
+  history: readonly Digest[],
+) =>
+  trendOf(
+    attempts.flatMap(
+      digest => effortIn(digest, column, standingOf(digest, history).isDoubtful) ?? [],
+    ),
+  );
+
+const commonNameIn = derivedFrom((synonyms: Synonyms) => {
+  const common = new Map(
+    synonyms.flatMap(names =>
+      names.map(name => [bareSpelling(name), bareSpelling(names[0] ?? name)]),
+    ),
+  );
+  return memoised((name: string) => common.get(bareSpelling(name)) ?? bareSpelling(name));
+});
+
+/** By exercise with its amount and load, latest first: the efforts in these results. */
+export function effortsByExercise(
+  results: readonly Digest[],
+  history: readonly Digest[],
+  synonyms: Synonyms,
+): Map<string, Effort[]> {
+  const commonName = commonNameIn(synonyms);
+  const exercises = new Map<string, Effort[]>();
+  const effortsAt = memoised((_key: string): Effort[] => [], exercises);
+  const listsOf = memoised((name: string) =>
+    memoised((amount: string) => effortsAt(`${commonName(name)} ${amount}`)),
+  );
+  // Plain loops: this passes over every split of the history.
+  for (const digest of results) {
+    const { isDoubtful } = standingOf(digest, history);
+    for (const demand of digest.demands) {
+      const efforts = listsOf(demand[0])(demand[1]);
+      for (let place = demand.length - 1; place > 1; place--) {
+        const effort = effortIn(digest, demand[place] as number, isDoubtful);
+        if (effort) efforts.push(effort);
+      }
+    }
+  }
+  return exercises;
+}
+
+/** Every time that a person or team did an exercise with this amount and load, in whatever workout. */
+export function exerciseTrend(
+  { step, people }: { step: Step; people: readonly Person[] },
+  history: readonly Digest[],
+  synonyms: Synonyms,
+): Trend {
+  const whose = peopleKey(people);
+  const own = resultsIn(history).filter(digest => digest.peopleKey === whose);
+  const key = `${commonNameIn(synonyms)(step.item.name)} ${amountKeyOf(step)}`;
+  return trendOf(effortsByExercise(own, history, synonyms).get(key) ?? []);
 }
