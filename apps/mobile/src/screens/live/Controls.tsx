@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useWords } from '@/i18n/words';
 import { send } from '@/services/liveRunner';
 import { moveOn } from './finish';
+import { RecoveryOffer } from './Hints';
 import { useLiveLayout } from './layout';
 import { nextLabelOf } from './phaseWords';
 import { useAllows, useShown } from './useShown';
@@ -101,7 +102,11 @@ export function Controls({ routine, isLocked }: { routine: Routine; isLocked: bo
           />
         )}
       </View>
-      <Next />
+      <View>
+        <Next />
+        {/* Next cannot be used until it is answered, and here it pushes no clock out of view. */}
+        <RecoveryOffer className="absolute inset-x-0 bottom-0 min-h-24" />
+      </View>
     </View>
   );
 }

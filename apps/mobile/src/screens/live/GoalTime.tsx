@@ -1,4 +1,4 @@
-import { paceOf } from '@tracker/core/results/pace';
+import { tellingPaceOf } from '@tracker/core/results/pace';
 import type { Reference } from '@tracker/core/results/reference';
 import { formatSeconds } from '@tracker/core/seconds';
 import { Text } from '@tracker/ui';
@@ -14,7 +14,7 @@ export function GoalTime({ reference }: { reference: Reference }) {
   const seconds = reference.splits[step.index]?.[isTransition ? 'transition' : 'seconds'] ?? 0;
   const pace = isTransition
     ? undefined
-    : paceOf({ step, status: 'done', seconds, ms: seconds * 1000 });
+    : tellingPaceOf({ step, status: 'done', seconds, ms: seconds * 1000 });
   return (
     <View className="flex-row flex-wrap items-baseline justify-center gap-x-2">
       <Text variant="overline" tone="chalk-soft">

@@ -9,11 +9,15 @@ import { usePreferences } from '@/stores/preferences';
 import { readTemplate } from '@/stores/templates';
 import { useShown } from './useShown';
 
-function KeptGoingQuestion({ pausedAt }: { pausedAt: number }) {
+type OfferProps = { className?: string };
+
+function KeptGoingQuestion({ pausedAt, className = '' }: OfferProps & { pausedAt: number }) {
   const { t } = useWords();
   const gap = useTextSince(pausedAt);
   return (
-    <View className="gap-1.5 rounded-card bg-charcoal-raised p-2">
+    <View
+      className={`justify-center gap-1 rounded-card bg-charcoal-raised px-2 py-1.5 ${className}`}
+    >
       <Text variant="caption" tone="chalk" tabular testID="live-recovered" className="text-center">
         {t('live.recovered', { gap })}
       </Text>
@@ -27,9 +31,9 @@ function KeptGoingQuestion({ pausedAt }: { pausedAt: number }) {
   );
 }
 
-export function RecoveryOffer() {
+export function RecoveryOffer(props: OfferProps) {
   const pausedAt = useShown(({ progress: { pause } }) => (pause?.recovered ? pause.at : undefined));
-  return pausedAt !== undefined && <KeptGoingQuestion pausedAt={pausedAt} />;
+  return pausedAt !== undefined && <KeptGoingQuestion pausedAt={pausedAt} {...props} />;
 }
 
 export function SoundHint() {

@@ -15,6 +15,13 @@ import { useLane, useLaneClock } from './useLane';
 import { useShown } from './useShown';
 
 const TALL_CHIP = 80;
+/** How many letters of the phase fit where one of the name does. */
+const PHASE_LETTERS = 0.88;
+
+const TIME_TYPE = {
+  first: { tall: 'dialog', short: 'heading' },
+  second: { tall: 'body', short: 'caption' },
+} as const;
 
 function LaneClock({ id, variant }: Pick<TextProps, 'variant'> & { id: string }) {
   const text = useLaneClock(id);
@@ -37,7 +44,10 @@ function phaseNameOf(
   if (kind === 'round') return stepLabel(step);
   const prefix = hasRounds(block) ? `${t('workout.roundShort', { round })} ` : '';
   const exercises = stepsInRound(block, round, routine).filter(other => !isRest(other));
-  const names = shortNames(exercises.map(numberedName), letters + 2 - prefix.length);
+  const names = shortNames(
+    exercises.map(numberedName),
+    Math.floor(letters * PHASE_LETTERS) - prefix.length,
+  );
   return prefix + (names[exercises.findIndex(other => other.item === item)] ?? numberedName(step));
 }
 
@@ -54,9 +64,13 @@ export function LaneChip(place: ChipPlace) {
     finishMs: lane.open ? undefined : countedMsOf(lane),
     canMove: action === 'unmark' ? lane.last !== undefined : isUnderWay(lane, progress),
   }));
-  const variant = place.minHeight >= TALL_CHIP ? 'dialog' : 'heading';
+  const isTall = place.minHeight >= TALL_CHIP;
   const isDone = finishMs !== undefined;
   const phase = step && phaseNameOf(words, step, routine, place.letters);
+
+  // Without a phase to tell people apart, their time does.
+  const leadsWithPhase = step !== undefined && step.kind !== 'whole';
+  const variant = TIME_TYPE[leadsWithPhase ? 'second' : 'first'][isTall ? 'tall' : 'short'];
 
   function move() {
     if (action !== 'mark') armChips('mark');
@@ -73,9 +87,10 @@ export function LaneChip(place: ChipPlace) {
       onPress={move}
     >
       <Text
-        variant="caption"
-        tone={isDone ? 'ink-soft' : 'chalk-soft'}
+        variant={leadsWithPhase ? 'heading' : 'caption'}
+        tone={leadsWithPhase ? 'chalk' : isDone ? 'ink-soft' : 'chalk-soft'}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.1}
         testID="chip-phase"
         className="max-w-full"

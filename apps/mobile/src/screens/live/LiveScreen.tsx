@@ -16,7 +16,7 @@ import { ChipGrid } from './ChipGrid';
 import { ClassBoard, ClassControls } from './ClassBoard';
 import { Controls } from './Controls';
 import { GoalTime } from './GoalTime';
-import { LockHint, RecoveryOffer, SoundHint } from './Hints';
+import { LockHint, SoundHint } from './Hints';
 import { useLiveLayout } from './layout';
 import { MarkChip } from './MarkChip';
 import { MuteButton } from './MuteButton';
@@ -94,9 +94,10 @@ function Frame({ onLock, controls, aside, overlay, children }: FrameProps) {
 }
 
 /** A group's chips get the room that large type would take. */
-function roomFor(people: number, height: number): Room {
+function roomFor(people: number, height: number, isOnSide: boolean): Room {
   if (height >= ROOMY_HEIGHT) return people > 1 ? 'tight' : 'roomy';
-  return people > MOST_UNCROWDED ? 'crowded' : 'tight';
+  if (people > MOST_UNCROWDED) return 'crowded';
+  return height < SHORT_HEIGHT && !isOnSide ? 'short' : 'tight';
 }
 
 function OneLane() {
@@ -109,13 +110,13 @@ function OneLane() {
   const best = openResult(useHistory(({ digests }) => bestFor(routine, participants, digests)));
   const reference = referenceOf(splitPlan, best);
   const hasSheets = asksForValues(routine);
-  const room = roomFor(participants.length, height);
+  const room = roomFor(participants.length, height, isOnSide);
   const isCrowded = room === 'crowded';
   const outlook = (
     <>
       <RunningTotals routine={routine} reference={reference} room={room} />
       <View className="flex-row items-center gap-2">
-        <UpNext />
+        <UpNext room={room} />
         <MuteButton />
       </View>
     </>
@@ -136,11 +137,9 @@ function OneLane() {
     >
       <Ticks routine={routine} />
       <UnsavedNotice />
-      <RecoveryOffer />
+
       <PhaseHeading room={room} />
-      <PhaseClock
-        isCompact={participants.length > MOST_UNCROWDED || (height < SHORT_HEIGHT && !isOnSide)}
-      />
+      <PhaseClock isCompact={participants.length > MOST_UNCROWDED || room === 'short'} />
       {participants.length > 1 && (
         <ChipGrid
           participants={participants}

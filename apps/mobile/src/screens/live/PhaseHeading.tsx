@@ -49,6 +49,7 @@ const MOST_LISTED = 5;
 const TYPE = {
   roomy: { name: 'display', longName: 'title', longest: 13, demand: 'figure', height: 'min-h-9' },
   tight: { name: 'title', longName: 'dialog', longest: 15, demand: 'dialog', height: 'min-h-7' },
+  short: { name: 'dialog', longName: 'heading', longest: 21, demand: 'dialog', height: 'min-h-7' },
   crowded: { name: 'dialog', longName: 'heading', longest: 15, demand: 'heading', height: '' },
 } as const;
 
@@ -105,17 +106,24 @@ export function PhaseHeading({ room }: { room: Room }) {
   );
 }
 
-export function UpNext() {
+export function UpNext({ room }: { room: Room }) {
   const words = useWords();
   const plan = usePlan();
   const next = describeUpcoming(words, plan, useStage());
   return (
-    <View className="min-h-11 flex-1 flex-row items-center justify-center gap-2 rounded-input bg-charcoal-raised px-3 py-2">
+    <View
+      className={`min-h-11 flex-1 flex-row items-center justify-center gap-2 rounded-input bg-charcoal-raised px-3 ${room === 'short' ? 'py-0.5' : 'py-2'}`}
+    >
       <Text variant="overline" tone="chalk-soft">
         {words.t(next ? 'live.upNext' : 'live.lastPhase')}
       </Text>
       {next !== undefined && (
-        <Text variant="heading" tone="chalk" testID="live-up-next" className="min-w-0 shrink">
+        <Text
+          variant={room === 'short' ? 'label' : 'heading'}
+          tone="chalk"
+          testID="live-up-next"
+          className="min-w-0 shrink"
+        >
           {next}
         </Text>
       )}

@@ -50,7 +50,7 @@ function TimeLeft({ routine, variant }: Size & { routine: Routine }) {
     countdownMs: horizonOf(routine, open)?.ms,
   });
   return (
-    <Text variant={variant} tone="chalk" testID="live-time-left">
+    <Text variant={variant} tabular tone="chalk" testID="live-time-left">
       {text}
     </Text>
   );
@@ -83,13 +83,13 @@ function useOutlook<Figure extends 'gap' | 'finishSeconds'>(reference: Reference
 
 function ProjectedFinish({ reference }: { reference: Reference }) {
   return (
-    <Text variant="dialog" tone="chalk" tabular className="leading-9" testID="live-projected">
+    <Text variant="dialog" tone="chalk" tabular testID="live-projected">
       {formatSeconds(useOutlook(reference, 'finishSeconds'))}
     </Text>
   );
 }
 
-function Outlook({ reference }: { reference: Reference }) {
+function Outlook({ reference, variant }: Size & { reference: Reference }) {
   const { t, outcome } = useWords();
   const gap = useOutlook(reference, 'gap');
   const { kind, totalSeconds, score } = reference;
@@ -98,7 +98,8 @@ function Outlook({ reference }: { reference: Reference }) {
     <>
       <Labelled label={t(`live.${kind}${standing}`)}>
         <Text
-          variant="figure"
+          variant={variant}
+          tabular
           tone={standing === 'Ahead' ? 'gain-bright' : 'chalk'}
           testID="live-gap"
         >
@@ -128,7 +129,7 @@ export function RunningTotals({ routine, reference, room }: RunningTotalsProps) 
     ({ open: { step } }) => hasRounds(step.block) && step.kind !== 'round',
   );
   const countsDown = horizon !== undefined;
-  const usual = room === 'crowded' ? 'dialog' : 'figure';
+  const usual = room === 'crowded' || (room === 'short' && reference) ? 'dialog' : 'figure';
   const variant = countsDown && !reference && room === 'roomy' ? 'display' : usual;
   return (
     <View className="flex-row flex-wrap gap-x-2">
@@ -149,7 +150,9 @@ export function RunningTotals({ routine, reference, room }: RunningTotalsProps) 
           }
         />
       </Labelled>
-      {reference && <Outlook reference={reference} />}
+      {reference && (
+        <Outlook reference={reference} variant={room === 'short' ? 'dialog' : 'figure'} />
+      )}
     </View>
   );
 }

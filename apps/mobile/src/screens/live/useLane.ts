@@ -18,14 +18,14 @@ export function useLane<Part extends object>(
   );
 }
 
-/** The total clock. A person's counts down instead to whatever will move them on: their start, a rest's end or a cap. */
+/** The total clock. A person's is that of their phase, or counts down to whatever will move them on: their start, a rest's end or a cap. */
 export function useLaneClock(id?: string): string {
   const { pausedAt, pausedMs, originMs, dueClock } = useLane(
     id,
     ({ origin, open }, { pause, pausedMs }) => ({
       pausedAt: pause?.at,
       pausedMs,
-      originMs: origin?.clock,
+      originMs: id === undefined ? origin?.clock : open?.start.clock,
       dueClock: id === undefined ? Infinity : dueClockOf(open),
     }),
   );
