@@ -187,7 +187,7 @@ export function BuilderScreen(props: ScreenProps<'Builder'>) {
       footer={footer}
     >
       {isRace({ mode }) ? (
-        <RaceSetup store={store} header={lead} footer={details} />
+        <RaceSetup store={store} people={people} header={lead} footer={details} />
       ) : (
         <ExerciseList
           store={store}
