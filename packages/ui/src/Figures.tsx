@@ -19,10 +19,10 @@ export function IconTile({ name, label, isSmall }: IconTileProps) {
 export function Badge({ children, isAccent }: { children: string; isAccent?: boolean }) {
   return (
     <Text
-      variant="label"
+      variant={isAccent ? 'small' : 'label'}
       tabular
       tone={isAccent ? 'flame-text' : 'ink-soft'}
-      className={`max-w-full overflow-hidden rounded-tile px-2.5 py-1 ${isAccent ? 'bg-flame-tint' : 'bg-shade'}`}
+      className={`max-w-full overflow-hidden rounded-tile ${isAccent ? 'bg-flame-tint px-2 py-0.5' : 'bg-shade px-2.5 py-1'}`}
     >
       {children}
     </Text>
@@ -64,7 +64,7 @@ export function ValueRow({ label, value, isAccent, testID }: ValueRowProps) {
 export function Meter({ share, isAccent }: { share: number; isAccent?: boolean }) {
   return (
     <View
-      className={`h-1.5 rounded-full ${isAccent ? 'bg-flame' : 'bg-stone'}`}
+      className={`h-0.75 rounded-full ${isAccent ? 'bg-flame' : 'bg-stone'}`}
       style={{ width: `${Math.min(1, share || 0) * 100}%` }}
     />
   );

@@ -16,6 +16,7 @@ import { BackupOwnerScreen } from '@/screens/settings/BackupOwnerScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { StoryScreen } from '@/screens/story/StoryScreen';
 import { SummaryScreen } from '@/screens/summary/SummaryScreen';
+import { ProgressScreen } from '@/screens/trend/ProgressScreen';
 import { TrendScreen } from '@/screens/trend/TrendScreen';
 import { takeKeptForms } from '@/stores/keptForms';
 import { useLive } from '@/stores/live';
@@ -90,6 +91,7 @@ export function Navigator() {
         <Stack.Screen name="LineUp" getComponent={() => LineUpScreen} />
         <Stack.Screen name="People" getComponent={() => PeopleScreen} />
         <Stack.Screen name="Trend" getComponent={() => TrendScreen} />
+        <Stack.Screen name="Progress" getComponent={() => ProgressScreen} />
         <Stack.Screen name="Story" getComponent={() => StoryScreen} />
         <Stack.Screen name="Comparison" getComponent={() => ComparisonScreen} />
         <Stack.Screen name="Trash" getComponent={() => TrashScreen} />

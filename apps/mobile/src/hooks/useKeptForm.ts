@@ -29,10 +29,14 @@ export function useKeptForm<Name extends FormName, State extends { isEdited: boo
   const { t } = useWords();
   const navigation = useAppNavigation();
   const isReleased = useRef(false);
+  const wasKept = useRef(false);
 
   const hasEdits = useStore(store, state => state.isEdited) || people !== undefined;
 
   useEffect(() => {
+    // Edits can be saved without leaving, as a goal is.
+    if (wasKept.current && !hasEdits) forgetForm(name);
+    wasKept.current = hasEdits;
     if (!hasEdits) return;
     const keep = () =>
       isReleased.current ||

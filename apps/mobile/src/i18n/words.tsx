@@ -2,10 +2,12 @@ import { memoised } from '@tracker/core/collections';
 import type { LocalStart, Person, Scaling, Workout } from '@tracker/core/formats/schemas';
 import type { Problem } from '@tracker/core/input/text';
 import { isOwner } from '@tracker/core/plan/people';
+import type { Step } from '@tracker/core/plan/steps';
 import { endedEarly, type Extent } from '@tracker/core/record/breakdown';
-import { localMsOf } from '@tracker/core/record/revision';
+import { localDayOf, localMsOf } from '@tracker/core/record/revision';
 import { reasonsOf, type Result } from '@tracker/core/results/result';
 import type { Change, Outcome, Score } from '@tracker/core/results/score';
+import { isAmount, type Effort } from '@tracker/core/results/trend';
 import { formatDifference, formatMs, formatSeconds, signOf } from '@tracker/core/seconds';
 import { format } from 'date-fns/format';
 import i18next, { type TFunction } from 'i18next';
@@ -29,13 +31,15 @@ export function createWords(t: TFunction, language: Language) {
   const person = (someone: Person) => (isOwner(someone) ? t('common.me') : someone.name);
 
   /** At noon, which no change to summer time skips. */
-  function localDate(pattern: 'day' | 'shortDay' | 'weekday' | 'month' | 'typedDate') {
-    const written = memoised((day: string) =>
+  const dayWriter = (pattern: 'day' | 'shortDay' | 'weekday' | 'month') =>
+    memoised((day: string) =>
       format(new Date(`${day}T12:00:00`), t(`language.${pattern}`), {
         locale: LANGUAGES[language].dates,
       }),
     );
-    return (start: LocalStart) => written(localText(start).slice(0, 10));
+  function localDate(pattern: Parameters<typeof dayWriter>[0]) {
+    const written = dayWriter(pattern);
+    return (start: LocalStart) => written(localDayOf(start));
   }
   const weekday = localDate('weekday');
 
@@ -69,6 +73,9 @@ export function createWords(t: TFunction, language: Language) {
     change,
     /** The one figure of a result. */
     outcome: (own: Outcome) => (own.score ? score(own.score) : timeOrDash(own.ms)),
+    /** The time of one exercise, or what was reported for it. */
+    effort: ({ item: { maxUnit = 'reps' } }: Step, own: Effort) =>
+      isAmount(own) ? planWords.target({ value: own.value, unit: maxUnit }) : formatMs(own.value),
     /** Why a result is not the total. */
     reasons: (result: Result) =>
       reasonsOf(result).map(({ reason, seconds }) =>
@@ -94,7 +101,8 @@ export function createWords(t: TFunction, language: Language) {
     moment: (start: LocalStart, { isEntered }: Pick<Workout, 'isEntered'>) =>
       weekday(start) + (isEntered ? '' : `, ${timeOfDay(start)}`),
     month: localDate('month'),
-    typedDate: localDate('typedDate'),
+    /** Of a day such as `2027-03-31`. */
+    calendarDay: dayWriter('weekday'),
     timeOfDay,
   };
 }

@@ -13,7 +13,7 @@ import type {
   SavedCorrection,
   SavedEntry,
 } from '@tracker/core/formats/draftSchemas';
-import type { Mode } from '@tracker/core/formats/schemas';
+import type { Mode, Person } from '@tracker/core/formats/schemas';
 import type { Address } from '@tracker/core/results/result';
 
 export type TabRoutes = {
@@ -21,7 +21,8 @@ export type TabRoutes = {
   /** `shownId` is a template to bring into view. */
   Templates: { shownId: string } | undefined;
   History: undefined;
-  Analysis: Address | undefined;
+  /** `addresses` start a choice of workouts to compare. */
+  Analysis: { addresses: Address[] } | undefined;
 };
 
 export type Routes = {
@@ -37,6 +38,8 @@ export type Routes = {
   People: undefined;
   Entry: { kept: SavedEntry } | undefined;
   Trend: Address & { stepId: string };
+  /** `work` is what `resultsAt` takes. `people` are shown first, if they have any. */
+  Progress: { work: string; people: readonly Person[]; title?: string };
   Story: Address;
   Comparison: { addresses: Address[] };
   Trash: undefined;

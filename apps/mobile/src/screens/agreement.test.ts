@@ -1,13 +1,15 @@
 import { sum } from '@tracker/core/collections';
 import { csvHeading, csvLines } from '@tracker/core/exchange/csv';
-import { laneIndexOf, peopleOf } from '@tracker/core/plan/people';
+import { laneIndexOf, peopleKey, peopleOf } from '@tracker/core/plan/people';
 import { isRest } from '@tracker/core/plan/routine';
+import { signatureOf } from '@tracker/core/plan/signature';
 import { stepWithId } from '@tracker/core/plan/steps';
 import { isComparable } from '@tracker/core/record/breakdown';
 import { compareResults } from '@tracker/core/results/compare';
-import { addressOf, attemptsOn, historyOfPerson } from '@tracker/core/results/digest';
+import { addressOf, historyOfPerson } from '@tracker/core/results/digest';
 import { rankingOf } from '@tracker/core/results/ranking';
 import { resultOf } from '@tracker/core/results/result';
+import { seriesAt } from '@tracker/core/results/series';
 import { exerciseTrend } from '@tracker/core/results/trend';
 import { listRoutines, options, scripts } from '@tracker/core/testing/arbitraries';
 import { blockRoutines } from '@tracker/core/testing/blocks';
@@ -70,7 +72,7 @@ test('History, Summary, ranking, trend, comparison, story and CSV agree on each 
       const workout = workoutOf(
         routine,
         taps.filter(tap => group.participants.length > 1 || !isChip(tap)),
-        { ...group, templateId: 't' },
+        group,
       );
       // As the index stores it.
       const history = JSON.parse(JSON.stringify(historyOf([workout])));
@@ -84,7 +86,9 @@ test('History, Summary, ranking, trend, comparison, story and CSV agree on each 
           timeOrDash(row.ms),
           fromSeconds(result.ms && result.breakdown.seconds.counted),
           timeOrDash(rankingOf(workout, history).find(({ person }) => person.id === id).result.ms),
-          timeOrDash(attemptsOn('t', result.people, history)[0].ms),
+          timeOrDash(
+            seriesAt(signatureOf(routine), peopleKey(result.people), history).attempts[0].ms,
+          ),
           words.outcome(compareResults([result, result]).comparison.results[0]),
           storyContent(words, result).headline,
           ...csvRows
@@ -93,12 +97,8 @@ test('History, Summary, ranking, trend, comparison, story and CSV agree on each 
         ];
         expect(new Set(shown)).toEqual(new Set([timeOrDash(resultByHand(workout, id))]));
         for (const { step, ms } of result.splits.filter(isComparable).slice(0, 2)) {
-          const { efforts } = exerciseTrend(
-            { routine, step, people: result.people },
-            history,
-            () => workout,
-          );
-          expect(efforts.find(effort => effort.step.id === step.id).value).toBe(ms);
+          const { efforts } = exerciseTrend({ step, people: result.people }, history, []);
+          expect(efforts.find(effort => effort.column === step.column).value).toBe(ms);
         }
         if (result.ms)
           seen.add(

@@ -1,14 +1,13 @@
 import { sum } from '@tracker/core/collections';
 import { formatSeconds } from '@tracker/core/seconds';
-import { palette, seriesColours, ValueRow } from '@tracker/ui';
+import { palette, seriesColours, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
-import { dotted } from '@/i18n/planWords';
 import { Swatch } from './Swatch';
 
-const RADIUS = 84;
+const RADIUS = 48;
 
-/** No share may be zero: the library would draw it as a sliver. */
+/** No share may be zero: the library would draw it as a sliver. The legend stands beside it where there is room. */
 export function Pie({ shares }: { shares: readonly { label: string; seconds: number }[] }) {
   const slices = shares.map((share, index) => ({
     ...share,
@@ -16,8 +15,11 @@ export function Pie({ shares }: { shares: readonly { label: string; seconds: num
   }));
   const total = sum(slices.map(slice => slice.seconds));
   return (
-    <View className="gap-2" testID="chart-distribution">
-      <View aria-hidden className="pointer-events-none items-center">
+    <View
+      className="flex-row flex-wrap items-center justify-center gap-3"
+      testID="chart-distribution"
+    >
+      <View aria-hidden className="pointer-events-none">
         <PieChart
           data={slices.map(({ seconds, colour }) => ({ value: seconds, color: colour }))}
           radius={RADIUS}
@@ -25,17 +27,22 @@ export function Pie({ shares }: { shares: readonly { label: string; seconds: num
           strokeColor={palette.card}
         />
       </View>
-      {slices.map(({ colour, label, seconds }) => (
-        <View key={colour} className="flex-row items-center gap-2">
-          <Swatch colour={colour} />
-          <View className="flex-1">
-            <ValueRow
-              label={label}
-              value={dotted(`${Math.round((seconds / total) * 100)} %`, formatSeconds(seconds))}
-            />
+      <View className="shrink grow basis-48 gap-0.5">
+        {slices.map(({ colour, label, seconds }) => (
+          <View key={colour} className="flex-row items-center gap-1.5">
+            <Swatch colour={colour} />
+            <Text variant="caption" tone="ink-soft" className="flex-1">
+              {label}
+            </Text>
+            <Text variant="small" tone="ink-faint" tabular>
+              {`${Math.round((seconds / total) * 100)} %`}
+            </Text>
+            <Text variant="caption" tabular className="min-w-9 text-right">
+              {formatSeconds(seconds)}
+            </Text>
           </View>
-        </View>
-      ))}
+        ))}
+      </View>
     </View>
   );
 }

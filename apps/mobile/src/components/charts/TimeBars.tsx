@@ -18,6 +18,7 @@ export type TimeBar = {
 
 /** The chart reaches into its card's padding, so that five totals fit on a small phone. */
 const OVERHANG = 10;
+const BAR_HEIGHT = 96;
 const WIDEST_BAR = 44;
 const FIGURE_WIDTH = { digit: 7.1, colon: 3.2 };
 const RADIUS = 6;
@@ -58,12 +59,19 @@ function seriesOf(bars: readonly TimeBar[], leadWidth: number) {
 
 function figuresOf({ seconds, stacked, figure = DASH }: Omit<TimeBar, 'label'>): string[] {
   if (seconds === undefined) return [figure];
-  return (stacked === undefined ? [seconds] : [seconds, stacked]).map(formatSeconds);
+  return (stacked ? [seconds, stacked] : [seconds]).map(formatSeconds);
 }
 
+type TimeBarsProps = {
+  bars: readonly TimeBar[];
+  legend?: StackLabels; /** Where it does not fill its card. */
+  width?: number;
+};
+
 /** The figures stand under the bars as text, since the drawing says nothing to a screen reader. */
-export function TimeBars({ bars, legend }: { bars: readonly TimeBar[]; legend?: StackLabels }) {
-  const width = useChartWidth() + 2 * OVERHANG - TIME_AXIS_WIDTH;
+export function TimeBars({ bars, legend, width: outerWidth }: TimeBarsProps) {
+  const fullWidth = useChartWidth();
+  const width = (outerWidth ?? fullWidth) + 2 * OVERHANG - TIME_AXIS_WIDTH;
   const slot = width / bars.length;
   const barWidth = Math.min(WIDEST_BAR, slot * 0.7);
   const fitsUnderBars = bars.flatMap(figuresOf).every(text => widthOf(text) < slot);
@@ -81,6 +89,7 @@ export function TimeBars({ bars, legend }: { bars: readonly TimeBar[]; legend?: 
         <BarChart
           {...AXIS_PROPS}
           {...axis}
+          height={BAR_HEIGHT}
           {...seriesOf(bars, (slot - barWidth) / 2)}
           width={width}
           barWidth={barWidth}
@@ -132,7 +141,7 @@ export function TimeBars({ bars, legend }: { bars: readonly TimeBar[]; legend?: 
 
 function Legend(labels: StackLabels) {
   return (
-    <View className="flex-row justify-center gap-4 pt-2">
+    <View className="flex-row justify-center gap-3 pt-1">
       {(['lower', 'upper'] as const).map(part => (
         <View key={part} className="flex-row items-center gap-1.5">
           <Swatch colour={STACK_COLOURS[part]} />

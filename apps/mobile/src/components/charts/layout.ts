@@ -36,24 +36,30 @@ export const TIME_AXIS_WIDTH = 46;
 const MOST_SECTIONS = 4;
 const ROUND_SECONDS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1200, 1800, 3600];
 
-/** An axis of round times that spans these seconds. Values are drawn less its `floor`. */
-export function timeAxis(shortest: number, longest: number) {
-  const range = longest - shortest;
-  const step =
-    ROUND_SECONDS.find(seconds => seconds * MOST_SECTIONS >= range) ??
-    Math.ceil(range / MOST_SECTIONS / 3600) * 3600;
-  const floor = Math.floor(shortest / step) * step;
-  const noOfSections = Math.max(1, Math.ceil((longest - floor) / step));
-  return {
-    floor,
-    noOfSections,
-    maxValue: step * noOfSections,
-    yAxisLabelWidth: TIME_AXIS_WIDTH,
-    yAxisLabelTexts: Array.from({ length: noOfSections + 1 }, (_, section) =>
-      formatSeconds(floor + section * step),
-    ),
+const ROUND_AMOUNTS = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000];
+
+/** An axis in round steps, or multiples of the largest, that spans these values. They are drawn less its `floor`. */
+const axisIn =
+  (steps: readonly number[], label: (value: number) => string) => (least: number, most: number) => {
+    const [range, largest] = [most - least, Math.max(...steps)];
+    const step =
+      steps.find(size => size * MOST_SECTIONS >= range) ??
+      Math.ceil(range / MOST_SECTIONS / largest) * largest;
+    const floor = Math.floor(least / step) * step;
+    const noOfSections = Math.max(1, Math.ceil((most - floor) / step));
+    return {
+      floor,
+      noOfSections,
+      maxValue: step * noOfSections,
+      yAxisLabelWidth: TIME_AXIS_WIDTH,
+      yAxisLabelTexts: Array.from({ length: noOfSections + 1 }, (_, section) =>
+        label(floor + section * step),
+      ),
+    };
   };
-}
+
+export const timeAxis = axisIn(ROUND_SECONDS, formatSeconds);
+export const amountAxis = axisIn(ROUND_AMOUNTS, String);
 
 /** Worked out rather than measured, so that a chart draws in its first frame. */
 export function useChartWidth(): number {

@@ -1,12 +1,15 @@
 import type { Workout } from '@tracker/core/formats/schemas';
 import type { Problem } from '@tracker/core/input/text';
-import { logOf } from '@tracker/core/record/revision';
+import { readDate } from '@tracker/core/input/time';
+import { localDayOf, logOf } from '@tracker/core/record/revision';
 import { resultOf } from '@tracker/core/results/result';
 import { formatSeconds } from '@tracker/core/seconds';
 import { Button, Field, FieldError, Figure, type FieldProps } from '@tracker/ui';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/words';
+import { DayField } from './DayField';
 import { FieldRow, tidyTime, useTyping, type FieldRowProps } from './FieldRow';
 import { usePreview, type ResultForm } from './resultForm';
 
@@ -42,16 +45,27 @@ export function TextField({ store, field, textOf, ...props }: Binding & FieldPro
   return <Field caption={props.label} {...useBinding({ store, field, textOf })} {...props} />;
 }
 
-export function DateField(
-  props: Pick<Binding, 'store'> & Pick<FieldProps, 'className' | 'testID'>,
-) {
-  const { t, typedDate } = useWords();
+/** Also one that is refused, which the preview does not take. */
+function dayIn(typed = '') {
+  const { value } = readDate(typed);
+  return value === undefined ? undefined : new Date(value).toISOString().slice(0, 10);
+}
+
+export function DateField({
+  store,
+  ...props
+}: Pick<Binding, 'store'> & { className?: string; testID: string }) {
+  const { t, problem } = useWords();
   return (
-    <TextField
-      field="date"
-      textOf={workout => typedDate(logOf(workout))}
+    <DayField
       label={t('correction.date')}
-      keyboardType="numbers-and-punctuation"
+      value={useStore(
+        store,
+        ({ draft, reading }) => dayIn(draft.typed.date) ?? localDayOf(logOf(reading.preview)),
+      )}
+      max={useToday()}
+      error={useStore(store, ({ reading }) => problem(reading.problems?.date))}
+      onChange={day => store.type('date', day)}
       {...props}
     />
   );

@@ -9,7 +9,7 @@ const cellOf = (className: string) =>
     return <View {...{ className, children, onLayout, onFocusCapture }} />;
   };
 
-export const CARD_HEIGHT = 230;
+export const CARD_HEIGHT = 135;
 
 const KINDS = {
   rows: { height: 68, header: { marginBottom: 6 }, Cell: cellOf('gap-2 pb-1.5') },

@@ -17,6 +17,15 @@ export const BODY_CLASS = `${PAGE_CLASS} px-5 pb-6 pt-3`;
 /** For a virtual list that holds fields. */
 export const renderFormScroller = (props: ScrollViewProps) => <KeyboardScrollView {...props} />;
 
+/** Stays in view below a screen's body. */
+export function Footer({ children }: { children: ReactNode }) {
+  return (
+    <View className="border-t border-line">
+      <View className={`${PAGE_CLASS} gap-2 px-5 py-2`}>{children}</View>
+    </View>
+  );
+}
+
 type FrameProps = {
   header: ReactNode;
   footer?: ReactNode;
@@ -44,11 +53,7 @@ function Frame({ header, footer, bottomInset = 0, children }: FrameProps) {
         <KeyboardBar className="bg-ground">
           <TrashedBar className={PAGE_CLASS} />
           <LiveBar className={PAGE_CLASS} />
-          {footer && (
-            <View className="border-t border-line">
-              <View className={`${PAGE_CLASS} gap-2 px-5 py-2`}>{footer}</View>
-            </View>
-          )}
+          {footer && <Footer>{footer}</Footer>}
         </KeyboardBar>
       </KeyboardArea>
     </View>

@@ -16,12 +16,9 @@ export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: Rea
   const { isDoubtful } = standingOf(digest, digests);
   const isMarked = isBest(digest, digests);
 
-  const details = dotted(
-    isRace(digest) && t('workout.shortScaling', digest),
-
+  const marks = dotted(
     digest.isEntered && t('workout.entered'),
     digest.isCorrected && t('workout.corrected'),
-    !isOwnerAlone(digest.people) && people(digest.people),
   );
   const caveat = dotted(earlyEnd(digest), isDoubtful && t('workout.doubtful'));
   return (
@@ -30,8 +27,17 @@ export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: Rea
       <View className="flex-1">
         <Text numberOfLines={1}>{digest.name}</Text>
         <Text variant="caption" tone="ink-faint" numberOfLines={2}>
-          {dotted(weekday(digest), details)}
+          {dotted(
+            weekday(digest),
+            isRace(digest) && t('workout.shortScaling', digest),
+            !isOwnerAlone(digest.people) && people(digest.people),
+          )}
         </Text>
+        {marks !== '' && (
+          <Text variant="caption" tone="ink-faint" testID="row-marks">
+            {marks}
+          </Text>
+        )}
         {caveat !== '' && (
           <Text variant="caption" tone="flame-text">
             {caveat}

@@ -2,25 +2,22 @@ import type { Workout } from '@tracker/core/formats/schemas';
 import { isOwnerAlone } from '@tracker/core/plan/people';
 import { isRace } from '@tracker/core/plan/race';
 import { standingAt } from '@tracker/core/results/bests';
-import {
-  compareResults,
-  stationsUnlike,
-  type Comparison,
-  type Swing,
-} from '@tracker/core/results/compare';
+import { compareResults, stationsUnlike, type Comparison } from '@tracker/core/results/compare';
 import { digestAt } from '@tracker/core/results/digest';
 import type { Result } from '@tracker/core/results/result';
 import { isGain } from '@tracker/core/results/score';
 import { formatDifference } from '@tracker/core/seconds';
-import { Card, Choice, EmptyBox, HeroCard, Text } from '@tracker/ui';
+import { Button, Card, Choice, EmptyBox, HeroCard, Text } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useChartWidth } from '@/components/charts/layout';
 import { TimeBars } from '@/components/charts/TimeBars';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
+import { ChangeText } from '@/components/workout/Difference';
 import { HeartPanel } from '@/components/workout/HeartPanel';
 import { useDigests } from '@/hooks/useDigests';
 import { dotted } from '@/i18n/planWords';
-import { DASH, useWords } from '@/i18n/words';
+import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { openResult } from '@/stores/history';
 import { columnLabels, inOneLine } from './columnLabels';
@@ -29,7 +26,7 @@ import { RepeatTable, SplitTable } from './SplitTable';
 
 type Props = { comparison: Comparison; labels: readonly string[] };
 
-function Entrants({ comparison: { results, differs }, labels }: Props) {
+function Entrants({ comparison: { results, differs, changes }, labels }: Props) {
   const { t, moment, stepName, stepDemand, people, earlyEnd, outcome } = useWords();
   const digests = useDigests();
   const [oldest] = results;
@@ -55,9 +52,6 @@ function Entrants({ comparison: { results, differs }, labels }: Props) {
         );
         return (
           <View key={column} className="flex-row gap-3" testID="compared-workout">
-            <Text variant="label" tabular className="min-w-14 pt-0.5">
-              {labels[column]}
-            </Text>
             <View className="flex-1">
               <Text>{result.name}</Text>
               <Text variant="caption" tone="ink-faint">
@@ -74,9 +68,14 @@ function Entrants({ comparison: { results, differs }, labels }: Props) {
                 </Text>
               )}
             </View>
-            <Text variant="heading" tabular testID="compared-result">
-              {outcome(result)}
-            </Text>
+            <View className="items-end">
+              <Text variant="heading" tabular testID="compared-result">
+                {outcome(result)}
+              </Text>
+              {results.length > 2 && (
+                <ChangeText variant="caption" change={changes[column]} testID="compared-change" />
+              )}
+            </View>
           </View>
         );
       })}
@@ -84,63 +83,111 @@ function Entrants({ comparison: { results, differs }, labels }: Props) {
   );
 }
 
-function Swings({ comparison, labels, newest }: Props & { newest: Result }) {
+function Swing({ side, swing }: { side: 'won' | 'lost'; swing: Comparison['won'] }) {
+  const { t, stepLabel } = useWords();
+  if (!swing) return null;
+  return (
+    <View className="shrink grow basis-32">
+      <Text variant="overline" tone="chalk-soft">
+        {t(`analysis.${side}`)}
+      </Text>
+      <Text tone={side === 'won' ? 'gain-bright' : 'chalk'} testID={`time-${side}`}>
+        {`${swing.step ? stepLabel(swing.step) : t('workout.transitions')} ${formatDifference(swing.seconds)}`}
+      </Text>
+    </View>
+  );
+}
+
+/** The newest against the oldest: by how much, and where. */
+function Verdict({ comparison, labels, newest }: Props & { newest: Result }) {
   const words = useWords();
-  const { t, stepLabel, scaling } = words;
-  const change = comparison.changes.at(-1);
+  const { t } = words;
+  const { changes, won, lost, hasSwings, transitions } = comparison;
+  const change = changes.at(-1);
   const { routine } = newest.workout;
-  const describe = (swing: Swing | undefined) =>
-    swing
-      ? `${swing.step ? stepLabel(swing.step) : t('workout.transitions')} ${formatDifference(swing.seconds)}`
-      : t('analysis.nowhere');
+  const notes = [
+    !change && hasSwings && t('analysis.noOverall'),
+    transitions?.some(({ seconds }) => seconds === undefined) && t('analysis.untimedTransitions'),
+  ].filter(Boolean);
   return (
     <HeroCard>
-      <Text variant="label" tone="flame-bright">
-        {dotted(
-          t('analysis.against', { last: inOneLine(labels.at(-1)), first: inOneLine(labels[0]) }),
-          isRace(routine) && scaling(routine),
-        )}
-      </Text>
-      {newest.score && (
-        <View>
-          <Text variant="overline" tone="chalk-soft">
-            {t('workout.score')}
-          </Text>
+      <View>
+        <Text variant="label" tone="flame-bright">
+          {dotted(
+            t('analysis.against', { last: inOneLine(labels.at(-1)), first: inOneLine(labels[0]) }),
+            isRace(routine) && t('workout.shortScaling', routine),
+          )}
+        </Text>
+        {change && (
           <Text
-            variant="dialog"
-            tone={change && isGain(change) ? 'gain-bright' : 'chalk'}
-            testID="score-change"
+            variant="display"
+            tone={isGain(change) ? 'gain-bright' : 'chalk'}
+            testID="overall-change"
           >
-            {change ? words.change(change) : DASH}
+            {words.change(change)}
           </Text>
+        )}
+      </View>
+      {(won ?? lost) && (
+        <View className="flex-row flex-wrap gap-3">
+          <Swing side="won" swing={won} />
+          <Swing side="lost" swing={lost} />
         </View>
       )}
-      {!comparison.hasSwings && !newest.score && (
+      {!hasSwings && !change && (
         <Text tone="chalk" testID="nothing-comparable">
           {t('analysis.nothingComparable')}
         </Text>
       )}
-      {comparison.hasSwings &&
-        (['won', 'lost'] as const).map(side => (
-          <View key={side}>
-            <Text variant="overline" tone="chalk-soft">
-              {t(`analysis.${side}`)}
-            </Text>
-            <Text
-              variant="dialog"
-              tone={side === 'won' && comparison.won ? 'gain-bright' : 'chalk'}
-              testID={`time-${side}`}
-            >
-              {describe(comparison[side])}
-            </Text>
-          </View>
-        ))}
-      {comparison.transitions?.some(({ seconds }) => seconds === undefined) && (
+      {notes.length > 0 && (
         <Text variant="caption" tone="chalk-soft">
-          {t('analysis.untimedTransitions')}
+          {notes.join('\n')}
         </Text>
       )}
     </HeroCard>
+  );
+}
+
+/** What a chart needs for two bars with their times. */
+const LEAST_CHART_WIDTH = 130;
+const CHART_GAP = 28;
+
+function TotalCharts({ comparison: { results }, labels }: Props) {
+  const { t } = useWords();
+  const halfWidth = (useChartWidth() - CHART_GAP) / 2;
+  const width = results.length === 2 && halfWidth >= LEAST_CHART_WIDTH ? halfWidth : undefined;
+  const totals = results.map(({ breakdown }, column) => ({
+    ...breakdown.seconds,
+    label: labels[column] ?? '',
+  }));
+  return (
+    <Card>
+      <View className={width ? 'flex-row justify-between' : 'gap-4'}>
+        <View className="gap-2" style={{ width }} testID="chart-total">
+          <Text variant="label" role="heading">
+            {t('analysis.totalTime')}
+          </Text>
+          <TimeBars
+            width={width}
+            bars={totals.map(({ label, total }) => ({ label, seconds: total }))}
+          />
+        </View>
+        <View className="gap-2" style={{ width }} testID="chart-active">
+          <Text variant="label" role="heading">
+            {t('analysis.activeAndPause')}
+          </Text>
+          <TimeBars
+            width={width}
+            bars={totals.map(({ label, total, active }) => ({
+              label,
+              seconds: active,
+              stacked: total - active,
+            }))}
+            legend={{ lower: t('workout.active'), upper: t('workout.pause') }}
+          />
+        </View>
+      </View>
+    </Card>
   );
 }
 
@@ -170,49 +217,40 @@ function OneWorkout({ comparison: { results }, labels }: Props) {
 
 function Charts({ comparison }: { comparison: Comparison }) {
   const words = useWords();
-  const { t } = words;
   const { results } = comparison;
   const labels = columnLabels(words, results);
   const props = { comparison, labels };
   const newest = results.at(-1);
-  const totals = results.map(({ breakdown }) => breakdown.seconds);
   return (
     <>
-      {newest && <Swings {...props} newest={newest} />}
+      {newest && <Verdict {...props} newest={newest} />}
       <Entrants {...props} />
-      <Card title={t('analysis.totalTime')} testID="chart-total">
-        <TimeBars
-          bars={totals.map(({ total }, column) => ({
-            label: labels[column] ?? '',
-            seconds: total,
-          }))}
-        />
-      </Card>
-      <Card title={t('analysis.activeAndPause')} testID="chart-active">
-        <TimeBars
-          bars={totals.map(({ total, active }, column) => ({
-            label: labels[column] ?? '',
-            seconds: active,
-            stacked: total - active,
-          }))}
-          legend={{ lower: t('workout.active'), upper: t('workout.pause') }}
-        />
-      </Card>
-      <RepeatTable {...props} />
+      <TotalCharts {...props} />
+      {newest && !isRace(newest.workout.routine) && <RepeatTable {...props} />}
       <SplitTable {...props} />
       <OneWorkout {...props} />
     </>
   );
 }
 
-export function ComparisonScreen({ route }: ScreenProps<'Comparison'>) {
+export function ComparisonScreen({ route, navigation }: ScreenProps<'Comparison'>) {
   const { t } = useWords();
   const history = useDigests();
   const { comparison, refusal } = compareResults(
     route.params.addresses.flatMap(address => openResult(digestAt(address, history)) ?? []),
   );
+  const action = (
+    <Button
+      size="small"
+      look="light"
+      label={t('analysis.others')}
+      accessibilityHint={t('analysis.othersHint')}
+      testID="comparison-change"
+      onPress={() => navigation.popTo('Tabs', { screen: 'Analysis', params: { ...route.params } })}
+    />
+  );
   return (
-    <PushedScreen title={t('analysis.title')}>
+    <PushedScreen title={t('analysis.title')} action={action}>
       <ScrollBody>
         {comparison ? (
           <Charts comparison={comparison} />

@@ -1,21 +1,23 @@
 import { isAsBefore } from '@tracker/core/plan/steps';
 import type { Split } from '@tracker/core/record/breakdown';
 import type { ComparedExercise, Comparison } from '@tracker/core/results/compare';
-import { compareRepeats } from '@tracker/core/results/repeats';
+import { compareRepeats, hasFade } from '@tracker/core/results/repeats';
 import { amountIn, type Result } from '@tracker/core/results/result';
-import type { Change } from '@tracker/core/results/score';
+
 import { formatSeconds } from '@tracker/core/seconds';
-import { Card, Icon, Text, Touchable } from '@tracker/ui';
-import { Fragment, useState } from 'react';
+import { Card, Text, Touchable } from '@tracker/ui';
+import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useChartWidth } from '@/components/charts/layout';
 import { TimeBars } from '@/components/charts/TimeBars';
-import { ChangeText, Difference } from '@/components/workout/Difference';
+import { Difference } from '@/components/workout/Difference';
 import { useGrowingList } from '@/hooks/useGrowingList';
-import { dotted } from '@/i18n/planWords';
+
 import { DASH, useWords } from '@/i18n/words';
 import { inOneLine } from './columnLabels';
 
 const ROWS_PER_HEADER = 8;
+const ROW_CLASS = 'min-h-11 justify-center border-b border-line py-1';
 
 /** The time of a phase that was cut short is no result, and stands in brackets. */
 function figureOf(split: Split | undefined): string {
@@ -24,32 +26,50 @@ function figureOf(split: Split | undefined): string {
   return split.status === 'cut' ? `(${time})` : time;
 }
 
-type CellProps = {
-  figure: string;
-  difference?: number;
-  change?: Change;
-  demand?: string;
-  testID?: string;
-};
+type CellProps = { figure: string; difference?: number; demand?: string; testID?: string };
 
 /** One text of several lines, since five races make a hundred of these. */
-function Cell({ figure, difference, change, demand, testID = 'split-cell' }: CellProps) {
+function Cell({ figure, difference, demand, testID = 'split-cell' }: CellProps) {
   return (
     <Text
       variant={figure.length > 5 ? 'small' : 'caption'}
       tabular
       maxFontSizeMultiplier={1.1}
-      className="flex-1 leading-[17px]"
+      className="flex-1 text-right leading-[17px]"
       testID={testID}
     >
-      {(change ?? difference) === undefined ? figure : `${figure}\n`}
-      {change ? (
-        <ChangeText variant="small" change={change} />
-      ) : (
-        <Difference variant="small" seconds={difference} />
-      )}
+      {difference === undefined ? figure : `${figure}\n`}
+      <Difference variant="small" seconds={difference} />
       {demand !== undefined && <Text variant="small" tone="ink-soft">{`\n${demand}`}</Text>}
     </Text>
+  );
+}
+
+const COLUMN_WIDTH = 56;
+const LEAST_NAME_WIDTH = 110;
+
+type LineProps = { columns: number; name?: string; detail?: string; children: ReactNode };
+
+/** A name and its cells: in one row where both fit, and otherwise the name above. */
+function Line({ columns, name, detail, children }: LineProps) {
+  const width = columns * COLUMN_WIDTH;
+  const isOneRow = useChartWidth() - width >= LEAST_NAME_WIDTH;
+  return (
+    <View className={isOneRow ? 'flex-row items-center' : 'gap-0.5'}>
+      {(isOneRow || name !== undefined) && (
+        <Text variant="label" className={isOneRow ? 'flex-1' : ''}>
+          {name}
+          {detail ? (
+            <Text variant="caption" tone="ink-faint">
+              {(isOneRow ? '\n' : ' · ') + detail}
+            </Text>
+          ) : null}
+        </Text>
+      )}
+      <View className="flex-row" style={isOneRow && { width }}>
+        {children}
+      </View>
+    </View>
   );
 }
 
@@ -58,12 +78,14 @@ type TableProps = Labels & { comparison: Comparison };
 
 function Heads({ labels }: Labels) {
   return (
-    <View className="-mx-2 flex-row rounded-tile bg-shade px-2 py-1">
-      {labels.map((label, column) => (
-        <Text key={column} variant="small" className="flex-1">
-          {label}
-        </Text>
-      ))}
+    <View className="-mx-2 rounded-tile bg-shade px-2 py-1">
+      <Line columns={labels.length}>
+        {labels.map((label, column) => (
+          <Text key={column} variant="small" className="flex-1 text-right">
+            {label}
+          </Text>
+        ))}
+      </Line>
     </View>
   );
 }
@@ -82,27 +104,28 @@ function ExerciseLine({
     (result, column) => splits[column] && amountIn(result, splits[column].step),
   );
   return (
-    <View className="border-t border-line">
+    <>
       <Touchable
         role="button"
         aria-expanded={isOpen}
         disabled={!hasResult}
         testID="compared-exercise"
         onPress={() => setIsOpen(!isOpen)}
-        className="min-h-11 justify-center gap-0.5 py-2 active:opacity-60"
+        className={`${ROW_CLASS} active:opacity-60`}
       >
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" className="flex-1">
-            {dotted(
-              stepLabel(step),
-              isSkipped ? t('workout.skipped') : !varies && !isAsBefore(step) && stepDemand(step),
-            )}
-          </Text>
-          {hasResult && <Icon name={isOpen ? 'collapse' : 'expand'} colour="ink-faint" size={16} />}
-        </View>
-        {!isSkipped && (
-          <View className="flex-row">
-            {splits.map((split, column) => (
+        <Line
+          columns={labels.length}
+          name={stepLabel(step)}
+          detail={
+            isSkipped
+              ? t('workout.skipped')
+              : varies || isAsBefore(step)
+                ? undefined
+                : stepDemand(step)
+          }
+        >
+          {!isSkipped &&
+            splits.map((split, column) => (
               <Cell
                 key={column}
                 figure={amounts[column] ? target(amounts[column]) : figureOf(split)}
@@ -110,8 +133,7 @@ function ExerciseLine({
                 demand={varies && split ? stepDemand(split.step) : undefined}
               />
             ))}
-          </View>
-        )}
+        </Line>
       </Touchable>
       {isOpen && (
         <View className="pb-3" testID="chart-exercise">
@@ -124,52 +146,40 @@ function ExerciseLine({
           />
         </View>
       )}
-    </View>
-  );
-}
-
-function TotalLine({ label, cells }: { label: string; cells: readonly CellProps[] }) {
-  return (
-    <View className="gap-0.5 border-t border-line py-2" testID="compared-total">
-      <Text variant="label">{label}</Text>
-      <View className="flex-row">
-        {cells.map((cell, column) => (
-          <Cell key={column} {...cell} />
-        ))}
-      </View>
-    </View>
+    </>
   );
 }
 
 export function RepeatTable({ comparison: { results }, labels }: TableProps) {
   const { t, numberedName, stepDemand } = useWords();
   const rows = compareRepeats(results);
-  if (rows.length === 0) return null;
+  if (!hasFade(rows.flatMap(({ repeats }) => repeats))) return null;
   return (
     <Card title={t('summary.repeats')} caption={t('summary.repeatsHint')}>
-      <Heads labels={labels} />
-      {rows.map(({ key, step, repeats }) => (
-        <View key={key} className="gap-0.5" testID="compared-repeat">
-          <Text variant="label">{dotted(numberedName(step), stepDemand(step))}</Text>
-          <View className="flex-row">
-            {repeats.map((repeat, column) => (
-              <Cell
-                key={column}
-                figure={repeat ? formatSeconds(repeat.averageSeconds) : DASH}
-                difference={repeat?.fadeSeconds}
-                testID="repeat-cell"
-              />
-            ))}
+      <View>
+        <Heads labels={labels} />
+        {rows.map(({ key, step, repeats }) => (
+          <View key={key} className={ROW_CLASS} testID="compared-repeat">
+            <Line columns={labels.length} name={numberedName(step)} detail={stepDemand(step)}>
+              {repeats.map((repeat, column) => (
+                <Cell
+                  key={column}
+                  figure={repeat ? formatSeconds(repeat.averageSeconds) : DASH}
+                  difference={repeat?.fadeSeconds}
+                  testID="repeat-cell"
+                />
+              ))}
+            </Line>
           </View>
-        </View>
-      ))}
+        ))}
+      </View>
     </Card>
   );
 }
 
 export function SplitTable({ comparison, labels }: TableProps) {
-  const { results, exercises, transitions, changes } = comparison;
-  const { t, outcome } = useWords();
+  const { results, exercises, transitions } = comparison;
+  const { t } = useWords();
   const { shown, more } = useGrowingList(exercises);
 
   return (
@@ -186,21 +196,18 @@ export function SplitTable({ comparison, labels }: TableProps) {
         ))}
         {more}
         {transitions && (
-          <TotalLine
-            label={t('workout.transitions')}
-            cells={transitions.map(({ seconds, difference }) => ({
-              figure: seconds === undefined ? DASH : formatSeconds(seconds),
-              difference,
-            }))}
-          />
+          <View className={ROW_CLASS} testID="compared-total">
+            <Line columns={labels.length} name={t('workout.transitions')}>
+              {transitions.map(({ seconds, difference }, column) => (
+                <Cell
+                  key={column}
+                  figure={seconds === undefined ? DASH : formatSeconds(seconds)}
+                  difference={difference}
+                />
+              ))}
+            </Line>
+          </View>
         )}
-        <TotalLine
-          label={t('workout.result')}
-          cells={results.map((result, column) => ({
-            figure: outcome(result),
-            change: changes[column],
-          }))}
-        />
       </View>
     </Card>
   );

@@ -1,6 +1,8 @@
 import { logOf } from '@tracker/core/record/revision';
+import { hasOfficialTimes, isSimpleEntry } from '@tracker/core/record/simpleEntry';
 import { Card } from '@tracker/ui';
 import { View } from 'react-native';
+import { DistanceFields } from '@/components/form/DistanceFields';
 import { OfficialDivision, OfficialTimes } from '@/components/form/OfficialFields';
 import { DateField, TextField } from '@/components/form/ResultFields';
 import { useWords } from '@/i18n/words';
@@ -19,14 +21,14 @@ export function Details({ store }: { store: CorrectionStore }) {
         testID="edit-name"
       />
       <View className="flex-row gap-2">
-        <DateField store={store} className="flex-3" testID="edit-date" />
+        <DateField store={store} className="flex-1" testID="edit-date" />
         {!store.workout.isEntered && (
           <TextField
             store={store}
             field="timeOfDay"
             textOf={workout => words.timeOfDay(logOf(workout))}
             label={t('correction.timeOfDay')}
-            className="flex-2"
+            className="w-20"
             inputMode="numeric"
             selectTextOnFocus
             testID="edit-time-of-day"
@@ -43,7 +45,8 @@ export function Details({ store }: { store: CorrectionStore }) {
         autoCorrect
         testID="edit-note"
       />
-      {store.workout.isEntered && (
+      {isSimpleEntry(store.workout) && <DistanceFields store={store} testID="edit" />}
+      {hasOfficialTimes(store.workout) && (
         <>
           <OfficialDivision
             store={store}

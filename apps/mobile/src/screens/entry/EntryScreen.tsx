@@ -1,11 +1,12 @@
 import { stepsToDo } from '@tracker/core/plan/steps';
-import { entryField } from '@tracker/core/record/entry';
+import { entryField, isSimpleDraft } from '@tracker/core/record/entry';
 import { withLanePeople } from '@tracker/core/record/people';
-import { Card, Disclosure, Field, Note } from '@tracker/ui';
+import { Card, Choice, Disclosure, Field, Note } from '@tracker/ui';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { DistanceFields } from '@/components/form/DistanceFields';
 import { OfficialDivision, OfficialTimes } from '@/components/form/OfficialFields';
-import { DateField, FigureRow, SaveBar } from '@/components/form/ResultFields';
+import { DateField, FigureRow, SaveBar, TextField } from '@/components/form/ResultFields';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { LineUpEditor } from '@/components/people/LineUpEditor';
 import { useLineUp } from '@/components/people/useLineUp';
@@ -98,6 +99,32 @@ function Times({ store }: Props) {
   );
 }
 
+function SimpleWorkout({ store }: Props) {
+  const { t } = useWords();
+  return (
+    <Card>
+      <TextField
+        store={store}
+        field="name"
+        label={t('builder.name')}
+        placeholder={t('entry.nameExample')}
+        enterKeyHint="next"
+        onSubmitEditing={() => store.inputs.focus('time')}
+        testID="result-name"
+      />
+      <DateField store={store} testID="result-date" />
+      <FigureRow
+        store={store}
+        field="time"
+        title={t('entry.time')}
+        detail={t('entry.timeHint')}
+        testID="result-duration"
+      />
+      <DistanceFields store={store} testID="result" />
+    </Card>
+  );
+}
+
 export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
   const { t } = useWords();
   const inputs = useInputs();
@@ -115,7 +142,8 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
     contentOf: ({ draft }) => contentToKeep(draft),
     people: people.edited,
   });
-  const pasteProblem = useStore(store, ({ draft }) => draft.pasteProblem);
+  const isSimple = useStore(store, ({ draft }) => isSimpleDraft(draft));
+  const pasteProblem = useStore(store, ({ draft }) => (isSimple ? undefined : draft.pasteProblem));
 
   function save() {
     const { workout } = store.submit();
@@ -132,10 +160,24 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
       footer={<SaveBar store={store} onSave={save} otherProblem={pasteProblem} testID="result" />}
     >
       <ScrollBody>
-        <Race store={store} />
+        <Choice
+          layout="track"
+          label={t('entry.kind')}
+          options={[
+            { value: 'race', label: t('workout.race'), testID: 'result-kind-race' },
+            { value: 'simple', label: t('entry.simple'), testID: 'result-kind-simple' },
+          ]}
+          value={isSimple ? 'simple' : 'race'}
+          onChange={store.chooseKind}
+        />
+        {isSimple ? <SimpleWorkout store={store} /> : <Race store={store} />}
         <LineUpEditor title={t('correction.whose')} state={people} />
-        <PasteBox store={store} />
-        <Times store={store} />
+        {!isSimple && (
+          <>
+            <PasteBox store={store} />
+            <Times store={store} />
+          </>
+        )}
       </ScrollBody>
     </PushedScreen>
   );

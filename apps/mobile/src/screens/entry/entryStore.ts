@@ -3,7 +3,7 @@ import type { Division, Routine } from '@tracker/core/formats/schemas';
 import type { Problem } from '@tracker/core/input/text';
 import { OWNER_ID } from '@tracker/core/plan/people';
 import { raceExercises, withDivision } from '@tracker/core/plan/race';
-import { readEntry, type EntryDraft } from '@tracker/core/record/entry';
+import { isSimpleDraft, readEntry, type EntryDraft } from '@tracker/core/record/entry';
 import { readPastedSplits } from '@tracker/core/record/pastedSplits';
 import { looksLikeSplits } from '@tracker/core/record/pastedTimes';
 import { localStartOf } from '@tracker/core/seconds';
@@ -22,7 +22,9 @@ export type EntryStore = ReturnType<typeof createEntryStore>;
 function withText(draft: Draft, field: string, text: string): Draft {
   const typed = { ...draft.typed, [field]: text };
   const isPaste =
-    field === PASTE_FIELD ? text.trim() !== '' : field !== 'date' && looksLikeSplits(text);
+    field === PASTE_FIELD
+      ? text.trim() !== ''
+      : field !== 'date' && !isSimpleDraft(draft) && looksLikeSplits(text);
   const typedFinish = field === 'finish' && !isPaste ? text : draft.typedFinish;
   if (!isPaste) return { ...draft, typed, typedFinish, pasteProblem: undefined };
   const { value, problem } = readPastedSplits(text, draft.routine, labelWords);
@@ -69,6 +71,12 @@ export function createEntryStore({ name, owner, division, kept }: Origin, inputs
 
   return {
     ...form,
+    /** Nothing is lost by it, so it is no edit. */
+    chooseKind(kind: 'race' | 'simple') {
+      const { draft: before } = form.getState();
+      const draft = { ...before, typed: { ...before.typed, kind } };
+      form.setState({ draft, reading: readEntry(draft), wasRefused: false });
+    },
     editRoutine: (change: (routine: Routine) => Routine) =>
       form.edit(draft => {
         const changed = { ...draft, routine: change(draft.routine) };

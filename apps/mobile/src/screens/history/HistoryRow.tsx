@@ -3,14 +3,15 @@ import { Icon, PressableCard } from '@tracker/ui';
 import { useRef, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
+import { useTrash } from '@/hooks/useTrash';
 import { useAppNavigation } from '@/navigation/routes';
-import { moveToTrash } from '@/stores/history';
 
 const SWIPE = { start: 12, done: 90 };
 
 /** By the touch responder, since a gesture handler for each row was most of the cost of opening the list. */
 export function HistoryRow({ digest }: { digest: Digest }) {
   const navigation = useAppNavigation();
+  const trash = useTrash();
   const [offset, setOffset] = useState(0);
   const touch = useRef({ x: 0, y: 0, isSwipe: false });
   const leftwardOf = ({ nativeEvent }: GestureResponderEvent) =>
@@ -23,8 +24,7 @@ export function HistoryRow({ digest }: { digest: Digest }) {
 
   function isSwipe(event: GestureResponderEvent) {
     const vertical = Math.abs(event.nativeEvent.pageY - touch.current.y);
-    // One person's result goes to the trash only with its class.
-    return digest.personId === undefined && leftwardOf(event) > Math.max(SWIPE.start, 2 * vertical);
+    return leftwardOf(event) > Math.max(SWIPE.start, 2 * vertical);
   }
 
   function grant() {
@@ -35,7 +35,7 @@ export function HistoryRow({ digest }: { digest: Digest }) {
 
   function release(event: GestureResponderEvent) {
     setOffset(0);
-    if (leftwardOf(event) >= SWIPE.done) moveToTrash(digest.id);
+    if (leftwardOf(event) >= SWIPE.done) trash(addressOf(digest));
   }
 
   function open() {

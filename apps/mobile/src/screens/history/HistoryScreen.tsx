@@ -1,5 +1,5 @@
 import { RACE_STATIONS, type Mode } from '@tracker/core/formats/schemas';
-import { historyOfPerson, peopleIn, type Digest } from '@tracker/core/results/digest';
+import { historyOfPerson, inLocalOrder, peopleIn, type Digest } from '@tracker/core/results/digest';
 import { searchHistory } from '@tracker/core/results/search';
 import { Button, EmptyBox, Input, Overline } from '@tracker/ui';
 import { useState } from 'react';
@@ -17,7 +17,7 @@ import { HistoryRow } from './HistoryRow';
 export function HistoryScreen() {
   const { t, month } = useWords();
   const navigation = useAppNavigation();
-  const digests = useDigests();
+  const digests = inLocalOrder(useDigests());
   const [filter, setFilter] = useState<Mode | 'all'>('all');
   const people = peopleIn(digests);
   const [person, setPerson] = usePersonFilter(people);
@@ -28,7 +28,9 @@ export function HistoryScreen() {
     query,
     {
       people: everybody,
-      raceExercises: (['run', ...RACE_STATIONS] as const).map(slot => t(`exercises.${slot}`)),
+      raceExercises: Object.fromEntries(
+        (['run', ...RACE_STATIONS] as const).map(slot => [slot, t(`exercises.${slot}`)]),
+      ),
     },
   );
   const shown = filter === 'all' ? found : found.filter(({ mode }) => mode === filter);

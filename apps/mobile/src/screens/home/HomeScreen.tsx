@@ -1,16 +1,6 @@
 import { MODES, type Mode } from '@tracker/core/formats/schemas';
-import {
-  Card,
-  Divider,
-  EmptyBox,
-  Icon,
-  IconTile,
-  Overline,
-  PressableCard,
-  Text,
-  Touchable,
-} from '@tracker/ui';
-import { Fragment } from 'react';
+import { EmptyBox, Icon, IconTile, Overline, PressableCard, Text, Touchable } from '@tracker/ui';
+
 import { View } from 'react-native';
 import { ScrollBody, TabScreen } from '@/components/layout/Screen';
 import { WorkoutLine } from '@/components/workout/WorkoutLine';
@@ -18,6 +8,7 @@ import { useDigests } from '@/hooks/useDigests';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { Hero } from './Hero';
+import { RaceDay } from './RaceDay';
 
 const RECENT_COUNT = 3;
 
@@ -73,25 +64,22 @@ function Links() {
     ['settings', () => navigation.navigate('Settings')],
   ] as const;
   return (
-    <Card>
-      <View className="-my-3">
-        {links.map(([name, open], index) => (
-          <Fragment key={name}>
-            {index > 0 && <Divider />}
-            <Touchable
-              role="button"
-              testID={`link-${name}`}
-              onPress={open}
-              className="min-h-13 flex-row items-center gap-3 active:opacity-60"
-            >
-              <Icon name={name} colour="flame-fill" />
-              <Text className="flex-1">{t(`common.${name}`)}</Text>
-              <Icon name="forward" colour="ink-faint" size={16} />
-            </Touchable>
-          </Fragment>
-        ))}
-      </View>
-    </Card>
+    <View className="mt-1.5 flex-row flex-wrap rounded-input bg-card px-0.5">
+      {links.map(([name, open]) => (
+        <Touchable
+          key={name}
+          role="button"
+          testID={`link-${name}`}
+          onPress={open}
+          className="min-h-16 min-w-11 grow items-center justify-center gap-1 active:opacity-60"
+        >
+          <Icon name={name} colour="flame-fill" />
+          <Text variant="small" tone="ink-soft">
+            {t(`common.${name}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
   );
 }
 
@@ -101,6 +89,7 @@ export function HomeScreen() {
     <TabScreen title={t('home.title')} caption={t('home.caption')}>
       <ScrollBody>
         <Hero />
+        <RaceDay />
         <View className="flex-row flex-wrap gap-2">
           {MODES.map(mode => (
             <ModeCard key={mode} mode={mode} />
@@ -110,7 +99,7 @@ export function HomeScreen() {
         <View className="gap-1.5">
           <RecentWorkouts />
         </View>
-        <Overline>{t('home.more')}</Overline>
+
         <Links />
       </ScrollBody>
     </TabScreen>

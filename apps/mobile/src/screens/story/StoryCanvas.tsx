@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     gap: px(16),
     backgroundColor: palette['charcoal-veil'],
   },
+  lines: { gap: px(8) },
   row: { flexDirection: 'row', gap: px(32) },
   rule: {
     height: px(8),
@@ -58,6 +59,9 @@ const styles = StyleSheet.create({
   label: { ...type(44, '500', palette.chalk), flex: 1 },
   value: { ...type(44, '700', palette.chalk), fontVariant: ['tabular-nums'] },
 });
+
+/** More lines fit the picture only if each keeps to one. */
+const MOST_WRAPPED = 7;
 
 /** The panel holds seven characters at full size. */
 const totalStyle = (text: string) => type(170 * Math.min(1, 7 / text.length), '800', palette.chalk);
@@ -102,14 +106,19 @@ export function StoryCanvas({ content, photo, placement, ref, ...photoEvents }: 
           {content.headline}
         </Line>
         <View style={styles.rule} />
-        {content.lines.map(([label, value], index) => (
-          <View key={index} style={styles.row}>
-            <Line style={styles.label} numberOfLines={2}>
-              {label}
-            </Line>
-            <Line style={styles.value}>{value}</Line>
-          </View>
-        ))}
+        <View style={styles.lines}>
+          {content.lines.map(([label, value], index) => (
+            <View key={index} style={styles.row}>
+              <Line
+                style={styles.label}
+                numberOfLines={content.lines.length > MOST_WRAPPED ? 1 : 2}
+              >
+                {label}
+              </Line>
+              <Line style={styles.value}>{value}</Line>
+            </View>
+          ))}
+        </View>
       </Animated.View>
     </View>
   );

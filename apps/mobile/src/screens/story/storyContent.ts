@@ -1,10 +1,9 @@
-import { minBy } from '@tracker/core/collections';
 import { isOwnerAlone } from '@tracker/core/plan/people';
 import { isRace } from '@tracker/core/plan/race';
 import { hasScore, isCountdown, isRest } from '@tracker/core/plan/routine';
 import type { Split } from '@tracker/core/record/breakdown';
 import { intervalFigures } from '@tracker/core/results/intervals';
-import { rankingOf } from '@tracker/core/results/ranking';
+import { hasRanking, rankingOf } from '@tracker/core/results/ranking';
 import { amountIn, type Result } from '@tracker/core/results/result';
 import { formatSeconds } from '@tracker/core/seconds';
 import { dotted } from '@/i18n/planWords';
@@ -20,7 +19,6 @@ export type StoryContent = {
 };
 
 const MOST_LINES = 5;
-const MOST_NAMED = 2;
 
 /** The longest few, in the order they were done. */
 function keySplits(splits: readonly Split[]): Split[] {
@@ -40,15 +38,20 @@ const timeLines = (times: [label: string, seconds: number][]) =>
 const finished = ({ splits }: Result) =>
   splits.filter(({ status, step }) => status === 'done' && !isRest(step) && !step.block.role);
 
-function raceLines({ t }: Words, result: Result): Line[] {
+function raceLines({ t, stepLabel }: Words, result: Result): Line[] {
   const { seconds } = result.breakdown;
-  const runs = finished(result).filter(({ step }) => step.kind === 'run');
-  return timeLines([
-    [t('workout.runs'), seconds.run],
-    [t('workout.stations'), seconds.station],
-    [t('workout.transitions'), seconds.transition],
-    [t('story.fastestRun'), minBy(runs, ({ ms }) => ms)?.seconds ?? 0],
-  ]);
+  const stations = finished(result).filter(({ step }) => step.kind === 'station');
+  const splits = stations.length > 0 ? stations : finished(result);
+  const lines = splits.map(({ step, seconds: own }): Line => [stepLabel(step), formatSeconds(own)]);
+  // Someone who waited for others has no running total of their own.
+  if (result.kind === 'marked') return lines;
+  return [
+    ...lines,
+    ...timeLines([
+      [t('workout.runs'), seconds.run],
+      [t('workout.transitions'), seconds.transition],
+    ]),
+  ];
 }
 
 const countdownLines = ({ t }: Words, result: Result): Line[] => [
@@ -58,21 +61,19 @@ const countdownLines = ({ t }: Words, result: Result): Line[] => [
   ),
 ];
 
-const leaders = (words: Words, { workout }: Result) =>
-  rankingOf(workout, [])
-    .filter(({ place }) => place)
-    .slice(0, MOST_LINES)
-    .map(({ place, person, result }): Line => [
-      `${place}. ${words.person(person)}`,
-      words.outcome(result),
-    ]);
+const everybody = (words: Words, { workout }: Result) =>
+  rankingOf(workout, []).map(({ place, person, result }): Line => [
+    `${place ? `${place}. ` : ''}${words.person(person)}`,
+    words.outcome(result),
+  ]);
+
+const isRanked = ({ kind, workout }: Result) => kind === 'class' && hasRanking(workout);
 
 function linesOf(words: Words, result: Result): Line[] {
   const { routine } = result.workout;
-  if (result.lane === undefined || (result.kind === 'class' && hasScore(routine)))
-    return leaders(words, result);
+  if (isRanked(result)) return everybody(words, result);
   if (isCountdown(routine) && !hasScore(routine)) return countdownLines(words, result);
-  if (isRace(routine) && result.kind !== 'marked') return raceLines(words, result);
+  if (isRace(routine)) return raceLines(words, result);
   return keySplits(finished(result)).map(({ step, seconds }) => {
     const amount = amountIn(result, step);
     return [words.stepLabel(step), amount ? words.target(amount) : formatSeconds(seconds)];
@@ -87,7 +88,6 @@ export function storyContent(
   const { t, day, scaling, earlyEnd } = words;
   const {
     workout: { routine },
-    kind,
     people,
     breakdown,
   } = result;
@@ -101,10 +101,7 @@ export function storyContent(
       t('heart.bpm', { bpm: maxBpm }),
     ]);
   const notes = [
-    kind !== 'class' &&
-      !isOwnerAlone(people) &&
-      people.length <= MOST_NAMED &&
-      words.people(people),
+    !isRanked(result) && !isOwnerAlone(people) && words.people(people),
     isRace(routine) && scaling(routine),
     earlyEnd(result),
     ...reasons,

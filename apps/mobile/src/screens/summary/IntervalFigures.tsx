@@ -18,22 +18,26 @@ export function IntervalFigures({ result }: { result: Result }) {
           value={`${rounds}/${plannedRounds}`}
           testID="summary-rounds"
         />
-        {(['work', 'rest'] as const).map(kind => (
-          <Figure
-            key={kind}
-            label={t(`workout.${kind}`)}
-            value={formatSeconds(seconds[kind])}
-            testID={`summary-${kind}`}
+        {(['work', 'rest'] as const)
+          .filter(kind => seconds[kind] > 0)
+          .map(kind => (
+            <Figure
+              key={kind}
+              label={t(`workout.${kind}`)}
+              value={formatSeconds(seconds[kind])}
+              testID={`summary-${kind}`}
+            />
+          ))}
+      </View>
+      {/* A single one has all the work. */}
+      {exercises.length > 1 &&
+        exercises.map(({ step, seconds: workSeconds }) => (
+          <ValueRow
+            key={step.id}
+            label={dotted(numberedName(step), stepDemand(step))}
+            value={formatSeconds(workSeconds)}
           />
         ))}
-      </View>
-      {exercises.map(({ step, seconds: workSeconds }) => (
-        <ValueRow
-          key={step.id}
-          label={dotted(numberedName(step), stepDemand(step))}
-          value={formatSeconds(workSeconds)}
-        />
-      ))}
     </Card>
   );
 }

@@ -1,13 +1,14 @@
 import type { Block } from '@tracker/core/formats/schemas';
-import { hasScore, isCountdown, isPlainList, roundsOf } from '@tracker/core/plan/routine';
+import { hasTrend } from '@tracker/core/plan/demands';
+import { hasScore, isCountdown, isPlainList, isRest, roundsOf } from '@tracker/core/plan/routine';
 import { isAsBefore } from '@tracker/core/plan/steps';
-import { hasRow, isComparable, secondsInBlock, type Split } from '@tracker/core/record/breakdown';
+import { hasRow, secondsInBlock, type Split } from '@tracker/core/record/breakdown';
 import { intervalFigures } from '@tracker/core/results/intervals';
-import { paceOf } from '@tracker/core/results/pace';
+import { tellingPaceOf } from '@tracker/core/results/pace';
 import { differencesOf, transitionsAgainst, type Reference } from '@tracker/core/results/reference';
 import { amountIn, secondsWithGroup, type Result } from '@tracker/core/results/result';
 import { formatSeconds } from '@tracker/core/seconds';
-import { Card, Disclosure, Divider, Meter, Text, Touchable, ValueRow } from '@tracker/ui';
+import { Card, Disclosure, Icon, Meter, Text, Touchable, ValueRow } from '@tracker/ui';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Difference } from '@/components/workout/Difference';
@@ -31,47 +32,24 @@ type FollowUpProps = {
   difference?: number;
 };
 
+/** What lies between the exercises, in small print. */
 function FollowUp({ kind, label, seconds, difference }: FollowUpProps) {
   return (
-    <View className="flex-row items-baseline gap-3 pl-3 pr-5">
-      <Text variant="caption" tone="ink-faint" className="flex-1">
-        {label}
-      </Text>
-      <Difference variant="caption" seconds={difference} testID={`${kind}-difference`} />
-      <Text
-        variant="caption"
-        tone="ink-faint"
-        tabular
-        testID={`${kind}-time`}
-        className="min-w-9 text-right"
-      >
+    <Text variant="caption" tone="ink-faint" tabular className="ml-auto text-right">
+      {`${label} `}
+      <Text variant="caption" tone="ink-faint" tabular testID={`${kind}-time`}>
         {formatSeconds(seconds)}
       </Text>
-    </View>
-  );
-}
-
-function TransitionRow({
-  split: { transition },
-  result,
-  difference,
-}: Pick<PhaseRowProps, 'split' | 'result'> & { difference?: number }) {
-  const { t } = useWords();
-  if (result.workout.isEntered || !transition) return null;
-  return (
-    <FollowUp
-      kind="transition"
-      label={t(transition.kind === 'sheet' ? 'workout.sheet' : 'workout.transition')}
-      seconds={transition.seconds}
-      difference={difference}
-    />
+      {difference !== undefined && ' '}
+      <Difference variant="caption" seconds={difference} testID={`${kind}-difference`} />
+    </Text>
   );
 }
 
 function describeSplit({ t, stepDemand, target }: Words, split: Split, result: Result): string {
   const { step, status } = split;
-  const pace = paceOf(split);
-  const [planned = 0] = result.splitPlan?.splits[step.index] ?? [];
+  const pace = tellingPaceOf(split);
+
   const reported = amountIn(result, step);
   return dotted(
     status !== 'done' &&
@@ -80,7 +58,6 @@ function describeSplit({ t, stepDemand, target }: Words, split: Split, result: R
     // A round's exercises are listed once.
     status !== 'skipped' && !isAsBefore(step) && stepDemand(step),
     pace !== undefined && t('summary.pace', { pace: formatSeconds(pace) }),
-    planned > 0 && `${t('goal.short')} ${formatSeconds(planned)}`,
   );
 }
 
@@ -88,46 +65,71 @@ const isPassedOver = ({ status, step }: Split) => status === 'skipped' && !step.
 
 const hasNoTime = ({ status }: Split) => status === 'notReached' || status === 'unmarked';
 
+const hasEffort = ({ step, status }: Split) =>
+  hasTrend(step) && (status === 'done' || step.item.maxUnit !== undefined);
+
+function BestSplitMark() {
+  const { t } = useWords();
+  return (
+    <View accessible role="img" aria-label={t('summary.bestSplit')} testID="best-split">
+      <Icon name="best" colour="gain" size={14} />
+    </View>
+  );
+}
+
+/** An exercise and the transition after it. */
 function PhaseRow({ split, result, longestMs, reference, isBestSplit }: PhaseRowProps) {
   const words = useWords();
   const { t, stepLabel } = words;
   const navigation = useAppNavigation();
-  const { workoutId, personId } = result;
+  const { workoutId, personId, workout } = result;
   const { step, seconds } = split;
-  if (step.kind === 'rest')
-    return <FollowUp kind="rest" label={t('workout.rest')} seconds={seconds} />;
   const differences = reference ? differencesOf(split, result, reference) : {};
-  const detail = dotted(describeSplit(words, split, result), isBestSplit && t('summary.bestSplit'));
+  const transition = workout.isEntered ? undefined : split.transition;
+  const detail = describeSplit(words, split, result);
   const tone = split.part && !isPassedOver(split) ? 'ink' : 'ink-faint';
-  const hasTrend = isComparable(split) || (step.item.maxUnit !== undefined && !step.block.role);
+  const opensTrend = hasEffort(split);
   return (
-    <View className="gap-1" testID="phase-row">
-      <Touchable
-        role={hasTrend ? 'button' : undefined}
-        disabled={!hasTrend}
-        accessibilityHint={hasTrend ? t('trend.open') : undefined}
-        className="min-h-11 flex-row items-center gap-3 active:opacity-60"
-        onPress={() => navigation.navigate('Trend', { workoutId, personId, stepId: step.id })}
-      >
-        <View className="flex-1">
-          <Text tone={tone}>{stepLabel(step)}</Text>
-          {detail !== '' && (
-            <Text variant="caption" tone="ink-faint">
-              {detail}
-            </Text>
-          )}
+    <Touchable
+      role={opensTrend ? 'button' : undefined}
+      disabled={!opensTrend}
+      accessibilityHint={opensTrend ? t('trend.open') : undefined}
+      testID="phase-row"
+      className="min-h-11 justify-center gap-0.5 pt-1.5 active:opacity-60"
+      onPress={() => navigation.push('Trend', { workoutId, personId, stepId: step.id })}
+    >
+      <View className="flex-row items-center gap-1.5">
+        <View className="flex-1 flex-row items-center gap-1">
+          <Text tone={tone} className="shrink">
+            {stepLabel(step)}
+          </Text>
+          {isBestSplit && <BestSplitMark />}
         </View>
         <Difference seconds={differences.phase} testID="phase-difference" />
         <Text variant="heading" tone={tone} tabular testID="phase-time">
           {hasNoTime(split) ? DASH : formatSeconds(seconds)}
         </Text>
-        <Text aria-hidden variant="heading" tone="ink-faint" className="-ml-1 w-3">
-          {hasTrend ? '›' : ''}
+        <Text aria-hidden variant="heading" tone="ink-faint" className="w-1.5">
+          {opensTrend ? '›' : ''}
         </Text>
-      </Touchable>
+      </View>
+      <View className="-mt-0.5 flex-row flex-wrap gap-x-2 pr-3">
+        {detail !== '' && (
+          <Text variant="caption" tone="ink-faint" className="shrink">
+            {detail}
+          </Text>
+        )}
+        {transition && (
+          <FollowUp
+            kind="transition"
+            label={t(transition.kind === 'sheet' ? 'workout.sheet' : 'summary.then')}
+            seconds={transition.seconds}
+            difference={differences.transition}
+          />
+        )}
+      </View>
       {split.part && <Meter share={split.ms / longestMs} isAccent={step.kind !== 'run'} />}
-      <TransitionRow split={split} result={result} difference={differences.transition} />
-    </View>
+    </Touchable>
   );
 }
 
@@ -135,7 +137,7 @@ function BlockHeading({ block, result }: { block: Block; result: Result }) {
   const { t, blockLine } = useWords();
   const number = result.workout.routine.blocks.indexOf(block) + 1;
   return (
-    <View className="-mx-2 mt-1 rounded-tile bg-shade py-1.5 pl-2 pr-7" testID="summary-block">
+    <View className="-mx-2 mt-1 rounded-tile bg-shade py-1.5 pl-2 pr-5" testID="summary-block">
       <ValueRow
         label={blockLine(block) || `${t('workout.block')} ${number}`}
         value={formatSeconds(secondsInBlock(result.breakdown, block))}
@@ -163,39 +165,42 @@ function PhaseRows({ result, reference, bestSplits }: PhaseTableProps) {
   const longestMs = splits.reduce((longest, { ms }) => Math.max(longest, ms), 0);
   return (
     <>
-      <View className="gap-1.5">
+      <View>
         {shown.map((split, row) => (
           <Fragment key={split.step.index}>
             {namesBlocks && split.step.block !== shown[row - 1]?.step.block && (
               <BlockHeading block={split.step.block} result={result} />
             )}
-            <PhaseRow
-              split={split}
-              result={result}
-              longestMs={longestMs}
-              isBestSplit={bestSplits.includes(split)}
-              reference={reference}
-            />
+            {isRest(split.step) ? (
+              <View className="pr-3 pt-1">
+                <FollowUp kind="rest" label={t('workout.rest')} seconds={split.seconds} />
+              </View>
+            ) : (
+              <PhaseRow
+                split={split}
+                result={result}
+                longestMs={longestMs}
+                isBestSplit={bestSplits.includes(split)}
+                reference={reference}
+              />
+            )}
           </Fragment>
         ))}
       </View>
       {more}
-      <Divider />
-      {(result.workout.isEntered || transitionsDifference !== undefined) && (
-        <FollowUp
-          kind="transitions"
-          label={t('workout.transitions')}
-          seconds={seconds.transition}
-          difference={transitionsDifference}
-        />
+      {transitionsDifference !== undefined && (
+        <View className="pr-3">
+          <FollowUp
+            kind="transitions"
+            label={t('workout.transitions')}
+            seconds={seconds.transition}
+            difference={transitionsDifference}
+          />
+        </View>
       )}
       {withGroup > 0 && (
         <ValueRow label={t('summary.withGroup')} value={formatSeconds(withGroup)} />
       )}
-      {seconds.manual > 0 && (
-        <ValueRow label={t('workout.manual')} value={formatSeconds(seconds.manual)} />
-      )}
-      <ValueRow label={t('workout.total')} value={formatSeconds(seconds.total)} />
     </>
   );
 }

@@ -2,7 +2,8 @@ import type { Workout } from '@tracker/core/formats/schemas';
 import { asksForValues, isCountdown, isRest } from '@tracker/core/plan/routine';
 import { breakdownOf } from '@tracker/core/record/breakdown';
 import { logOf } from '@tracker/core/record/revision';
-import { rankingOf, type Ranked } from '@tracker/core/results/ranking';
+import { hasRanking, rankingOf, type Ranked } from '@tracker/core/results/ranking';
+
 import { Card, Icon, Text, Touchable, ValueRow } from '@tracker/ui';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -58,8 +59,10 @@ function PersonDetails({ workout, ranked: { person, result } }: Props & { ranked
   );
 }
 
+type RankRowProps = Props & { ranked: Ranked; startsOpen: boolean; showsOutcome: boolean };
+
 /** At their own pace a person has a Summary of their own; with shared phases their splits unfold here. */
-function RankRow({ workout, ranked, startsOpen }: Props & { ranked: Ranked; startsOpen: boolean }) {
+function RankRow({ workout, ranked, startsOpen, showsOutcome }: RankRowProps) {
   const { t, person, earlyEnd, outcome } = useWords();
   const navigation = useAppNavigation();
   const { result, place, change, isDoubtful } = ranked;
@@ -81,9 +84,11 @@ function RankRow({ workout, ranked, startsOpen }: Props & { ranked: Ranked; star
           hasOwnLane ? navigation.push('Summary', { workoutId, personId }) : setIsOpen(!isOpen)
         }
       >
-        <Text variant="label" tone="ink-faint" tabular className="min-w-5">
-          {place}
-        </Text>
+        {showsOutcome && (
+          <Text variant="label" tone="ink-faint" tabular className="min-w-5">
+            {place}
+          </Text>
+        )}
         <View className="flex-1">
           <Text>{person(ranked.person)}</Text>
           {caveat !== '' && (
@@ -92,12 +97,14 @@ function RankRow({ workout, ranked, startsOpen }: Props & { ranked: Ranked; star
             </Text>
           )}
         </View>
-        <View className="items-end">
-          <Text variant="heading" tabular testID="person-finish">
-            {outcome(result)}
-          </Text>
-          <ChangeText variant="caption" change={change} testID="person-change" />
-        </View>
+        {showsOutcome && (
+          <View className="items-end">
+            <Text variant="heading" tabular testID="person-finish">
+              {outcome(result)}
+            </Text>
+            <ChangeText variant="caption" change={change} testID="person-change" />
+          </View>
+        )}
         <Icon
           name={hasOwnLane ? 'forward' : isOpen ? 'collapse' : 'expand'}
           colour="ink-faint"
@@ -115,9 +122,19 @@ export function Ranking({ workout }: Props) {
   const startsOpen =
     ranking.length <= MOST_UNFOLDED.people &&
     ranking.length * breakdownOf(workout).planned <= MOST_UNFOLDED.figures;
-  const hasChanges = ranking.some(({ change }) => change !== undefined);
+  const showsOutcome = hasRanking(workout);
+  const { lanes } = logOf(workout);
+  const hasDetails =
+    asksForValues(workout.routine) ||
+    lanes.length > 1 ||
+    lanes.some(({ phases }) => phases.some(({ marks }) => marks));
+  if (!showsOutcome && !hasDetails) return null;
+  const hasChanges = showsOutcome && ranking.some(({ change }) => change !== undefined);
   return (
-    <Card title={t('people.results')} caption={hasChanges ? t('people.resultsHint') : undefined}>
+    <Card
+      title={t(showsOutcome ? 'people.results' : 'people.title')}
+      caption={hasChanges ? t('people.resultsHint') : undefined}
+    >
       <View>
         {ranking.map(ranked => (
           <RankRow
@@ -125,6 +142,7 @@ export function Ranking({ workout }: Props) {
             workout={workout}
             ranked={ranked}
             startsOpen={startsOpen}
+            showsOutcome={showsOutcome}
           />
         ))}
       </View>

@@ -1,4 +1,4 @@
-import { repeatsOf } from '@tracker/core/results/repeats';
+import { hasFade, repeatsOf } from '@tracker/core/results/repeats';
 import type { Result } from '@tracker/core/results/result';
 import { formatSeconds } from '@tracker/core/seconds';
 import { Card, Text } from '@tracker/ui';
@@ -10,7 +10,7 @@ import { useWords } from '@/i18n/words';
 export function Repeats({ result }: { result: Result }) {
   const { t, numberedName, stepDemand } = useWords();
   const repeats = repeatsOf(result);
-  if (repeats.length === 0) return null;
+  if (!hasFade(repeats)) return null;
   return (
     <Card title={t('summary.repeats')} caption={t('summary.repeatsHint')}>
       {repeats.map(({ key, step, count, averageSeconds, fadeSeconds }) => (

@@ -1,26 +1,29 @@
 import { isRace } from '@tracker/core/plan/race';
 import { asksForValues, hasScore, isCountdown } from '@tracker/core/plan/routine';
 import { newBestSplits, standingAt, type Standing } from '@tracker/core/results/bests';
+import { hasRanking } from '@tracker/core/results/ranking';
 import { referenceOf } from '@tracker/core/results/reference';
-import { resultsInClass, type Result } from '@tracker/core/results/result';
+import type { Result } from '@tracker/core/results/result';
 import { Button, Card, EmptyBox, Note, Text } from '@tracker/ui';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { HeartPanel } from '@/components/workout/HeartPanel';
 import { useDigests } from '@/hooks/useDigests';
+import { useTrash } from '@/hooks/useTrash';
 import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
-import { moveToTrash, openResult, useResult } from '@/stores/history';
+import { openResult, useResult } from '@/stores/history';
 import { useLive } from '@/stores/live';
-import { Actions } from './Actions';
-import { Amendments } from './Amendments';
+import { Actions, Reuse } from './Actions';
 import { Amounts } from './Amounts';
+import { Doubts } from './Doubts';
 import { IntervalFigures } from './IntervalFigures';
 import { PhaseTable } from './PhaseTable';
+import { ProgressLink } from './ProgressLink';
 import { RaceFigures } from './RaceFigures';
-import { RaceReview } from './RaceReview';
+
 import { PersonValues, Ranking } from './Ranking';
 import { Repeats } from './Repeats';
-import { TemplateTrend } from './TemplateTrend';
+
 import { Totals } from './Totals';
 
 type StepFiguresProps = { result: Result; best: Result | undefined; standing: Standing };
@@ -35,17 +38,16 @@ function StepFigures({ result, best, standing }: StepFiguresProps) {
   const { routine } = workout;
   // Someone who waited for others has no running or station total of their own.
   const hasRaceTotals = isRace(routine) && result.kind !== 'marked';
-  const bestSplits = newBestSplits(result, standing);
+
   return (
     <>
-      {hasRaceTotals && <RaceFigures result={result} bestSplits={bestSplits} />}
-      {hasRaceTotals && !standing.isDoubtful && <RaceReview result={result} />}
+      {hasRaceTotals && <RaceFigures result={result} isDoubtful={standing.isDoubtful} />}
       {!isRace(routine) && <Repeats result={result} />}
       {isCountdown(routine) && !hasScore(routine) && <IntervalFigures result={result} />}
       <PhaseTable
         result={result}
         reference={referenceOf(result.splitPlan, best)}
-        bestSplits={bestSplits}
+        bestSplits={newBestSplits(result, standing)}
       />
       {asksForValues(routine) && first && !second && (
         <Card title={t('summary.values')}>
@@ -67,14 +69,16 @@ function Report({ result }: { result: Result }) {
   // Only what could be a best is set against the best.
   const best = openResult(standing.isDoubtful || result.kind !== 'own' ? undefined : standing.best);
   const ranking = people.length > 1 && <Ranking workout={workout} />;
-  // A table of dashes is nothing to open with.
-  const ranksFirst = ranking && resultsInClass(workout).some(({ ms }) => ms !== undefined);
+  // Without a finish time it holds only details.
+  const ranksFirst = ranking && hasRanking(workout);
   return (
     <>
       {hasScore(workout.routine) && <Amounts result={result} />}
       {ranksFirst && ranking}
       <Totals result={result} best={best} />
-      <Amendments result={result} />
+      <Doubts result={result} />
+      <Actions result={result} />
+      <ProgressLink result={result} />
       {workout.note !== undefined && (
         <Card title={t('correction.note')}>
           <Text tone="ink-soft" testID="summary-note">
@@ -90,32 +94,27 @@ function Report({ result }: { result: Result }) {
       )}
       {result.splits.length > 0 && <StepFigures result={result} best={best} standing={standing} />}
       <HeartPanel result={result} />
-      <TemplateTrend result={result} history={digests} />
-      <Actions result={result} />
+      <Reuse result={result} />
     </>
   );
 }
 
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>) {
   const { t } = useWords();
-  const { workoutId, isFresh = false } = route.params;
+  const { isFresh = false } = route.params;
+  const trash = useTrash();
   const result = useResult(route.params);
-
-  function trash() {
-    navigation.goBack();
-    moveToTrash(workoutId);
-  }
 
   const action = (
     <>
-      {!isFresh && result?.personId === undefined && (
+      {!isFresh && (
         <Button
           size="icon"
           look="plain"
           icon="trash"
           label={t('history.moveToTrash')}
           testID="summary-trash"
-          onPress={trash}
+          onPress={() => trash(route.params, () => navigation.goBack())}
         />
       )}
       <Button

@@ -75,16 +75,53 @@ function Headline({ result, reasons }: Props & { reasons: readonly string[] }) {
   );
 }
 
+type Kind = 'total' | 'active' | 'pause' | 'manual' | 'detected';
+
+/** Without a pause, active time is the total once more and gets only a line. Of its kinds, only those that there were. */
+function Pauses({ result, showsTotal }: Props & { showsTotal: boolean }) {
+  const { t } = useWords();
+  const { seconds: own } = result.breakdown;
+  const seconds = { ...own, pause: own.manual + own.detected };
+  const main: Kind[] = showsTotal ? ['total', 'active', 'pause'] : ['active', 'pause'];
+  const small =
+    seconds.pause > 0 ? (['manual', 'detected'] as const).filter(kind => seconds[kind] > 0) : main;
+  return (
+    <View className="gap-1">
+      {seconds.pause > 0 && (
+        <View className="flex-row flex-wrap gap-3">
+          {main.map(kind => (
+            <Figure
+              key={kind}
+              isOnDark
+              label={t(`workout.${kind}`)}
+              value={formatSeconds(seconds[kind])}
+              testID={`summary-${kind}`}
+            />
+          ))}
+        </View>
+      )}
+      <View className="flex-row flex-wrap gap-x-4">
+        {small.map(kind => (
+          <Text key={kind} variant="caption" tone="chalk-soft">
+            {t(`workout.${kind}`)}{' '}
+            <Text variant="caption" tone="chalk" tabular testID={`summary-${kind}`}>
+              {formatSeconds(seconds[kind])}
+            </Text>
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 export function Totals({ result, best }: Props & { best: Result | undefined }) {
   const words = useWords();
   const { t, moment, scaling, people, earlyEnd } = words;
-  const {
-    workout,
-    breakdown: { seconds },
-  } = result;
+  const { workout } = result;
   const { routine } = workout;
   const early = earlyEnd(result) ?? (result.ms === undefined ? t('summary.noFinish') : undefined);
   const reasons = words.reasons(result);
+  const toBeat = isComplete(result) ? best : undefined;
 
   return (
     <HeroCard>
@@ -111,49 +148,18 @@ export function Totals({ result, best }: Props & { best: Result | undefined }) {
         )}
       </View>
       <Headline result={result} reasons={reasons} />
-      <View className="gap-2">
-        <View className="flex-row flex-wrap gap-3">
-          {(reasons.length > 0 || result.score) && (
-            <Figure
-              isOnDark
-              label={t('workout.total')}
-              value={formatSeconds(seconds.total)}
-              testID="summary-total"
-            />
-          )}
-          <Figure
-            isOnDark
-            label={t('workout.active')}
-            value={formatSeconds(seconds.active)}
-            testID="summary-active"
-          />
-          <Figure
-            isOnDark
-            label={t('workout.pause')}
-            value={formatSeconds(seconds.manual + seconds.detected)}
-            testID="summary-pause"
-          />
-        </View>
-        <View className="flex-row flex-wrap gap-x-4">
-          {(['manual', 'detected'] as const).map(type => (
-            <Text key={type} variant="caption" tone="chalk-soft">
-              {t(`workout.${type}`)}{' '}
-              <Text variant="caption" tone="chalk" tabular testID={`summary-${type}`}>
-                {formatSeconds(seconds[type])}
-              </Text>
-            </Text>
-          ))}
-        </View>
-      </View>
+      <Pauses result={result} showsTotal={reasons.length > 0 || result.score !== undefined} />
       {early !== undefined ? (
         <Note icon="race" look="onDark">
           {early}
         </Note>
       ) : (
-        <>
-          <AgainstGoal result={result} />
-          {best && isComplete(result) && <AgainstBest result={result} best={best} />}
-        </>
+        (result.splitPlan ?? toBeat) && (
+          <View className="gap-1.5">
+            <AgainstGoal result={result} />
+            {toBeat && <AgainstBest result={result} best={toBeat} />}
+          </View>
+        )
       )}
     </HeroCard>
   );

@@ -1,12 +1,15 @@
 import type { Person, Template } from '@tracker/core/formats/schemas';
+import { peopleKey } from '@tracker/core/plan/people';
+import { signatureOf } from '@tracker/core/plan/signature';
 import { editRefusal } from '@tracker/core/plan/template';
-import { bestFor, standingOf } from '@tracker/core/results/bests';
-import { attemptsOn } from '@tracker/core/results/digest';
-import { Badge, Button, Icon, IconTile, Note, PressableCard, Text } from '@tracker/ui';
+import { resultsAt, seriesAt, workoutCountOf } from '@tracker/core/results/series';
+import { Badge, Button, Icon, Text, Touchable } from '@tracker/ui';
 import { View } from 'react-native';
+import { seriesFigures } from '@/components/progress/ProgressRow';
 import { useDigests } from '@/hooks/useDigests';
-import { dotted } from '@/i18n/planWords';
+
 import { useWords } from '@/i18n/words';
+import { useAppNavigation } from '@/navigation/routes';
 import { useLive } from '@/stores/live';
 import { askFirst } from '@/stores/question';
 import { deleteTemplate } from '@/stores/templates';
@@ -22,30 +25,47 @@ type TemplateItemProps = TrackRecordProps & {
   onDuplicate: () => void;
 };
 
-/** The best and the last are those of whoever is about to train. */
-function TrackRecord({ template, participants }: TrackRecordProps) {
-  const { t, earlyEnd, outcome } = useWords();
-  const digests = useDigests();
-  const attempts = digests.filter(digest => digest.templateId === template.id);
-  const [last] = attemptsOn(template.id, participants, attempts);
-  const best = bestFor(template.routine, participants, digests);
-  if (attempts.length === 0 && !best) return <Badge>{t('templates.neverDone')}</Badge>;
+/** The way to its results. The last and the best are those of whoever is about to train. */
+function TrackRecord({ template: { routine }, participants }: TrackRecordProps) {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useAppNavigation();
+  const history = useDigests();
+  const work = signatureOf(routine);
+  const count = workoutCountOf(resultsAt(work, history));
+  const figures = seriesFigures(words, seriesAt(work, peopleKey(participants), history));
+  if (count === 0)
+    return (
+      <Text variant="caption" tone="ink-faint" className="flex-1 pl-2">
+        {t('templates.neverDone')}
+      </Text>
+    );
   return (
-    <>
-      {attempts.length > 0 && <Badge>{t('templates.done', { count: attempts.length })}</Badge>}
-      {best && <Badge>{t('templates.best', { time: outcome(best) })}</Badge>}
-      {last && (
-        <Badge>
-          {dotted(
-            t('templates.last', { time: outcome(last) }),
-            earlyEnd(last),
-            standingOf(last, digests).isDoubtful && t('workout.doubtful'),
-          )}
-        </Badge>
+    <Touchable
+      role="button"
+      accessibilityHint={t('trend.open')}
+      testID="template-results"
+      className="min-h-11 flex-1 justify-center rounded-tile px-2 active:bg-recessed"
+      onPress={() =>
+        navigation.navigate('Progress', { work, people: participants, title: routine.name })
+      }
+    >
+      <View className="flex-row items-center gap-0.5">
+        <Text variant="label" tone="flame-text" className="shrink">
+          {t('templates.done', { count })}
+        </Text>
+        <Icon name="forward" colour="flame-text" size={14} />
+      </View>
+      {figures !== '' && (
+        <Text variant="caption" tone="ink-soft" tabular>
+          {figures}
+        </Text>
       )}
-    </>
+    </Touchable>
   );
 }
+
+const TOOL = { size: 'icon', look: 'plain' } as const;
 
 export function TemplateItem({
   template,
@@ -75,68 +95,61 @@ export function TemplateItem({
       className={`rounded-card border-2 bg-card ${isNew ? 'border-flame' : 'border-card'}`}
       testID="template-row"
     >
-      <PressableCard
+      <Touchable
+        role="button"
         onPress={onStart}
         accessibilityHint={t('templates.tapToStart')}
         testID="template-start"
+        className="flex-row items-center gap-3 rounded-card px-3.5 py-2.5 active:bg-recessed"
       >
-        <View className="flex-row items-center gap-3">
-          <View>
-            <IconTile name={routine.mode} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="heading" numberOfLines={2}>
+            {routine.name}
+          </Text>
+          <View className="flex-row items-center gap-1.5">
+            <Badge isAccent>{t(`workout.${routine.mode}`)}</Badge>
             {frozen && (
-              <View
-                role="img"
-                aria-label={t('templates.locked')}
-                testID="template-lock"
-                className="absolute -right-1.5 -bottom-1.5 rounded-full bg-charcoal p-1"
-              >
-                <Icon name="lock" colour="chalk" size={14} />
+              <View accessible role="img" aria-label={t('templates.frozen')} testID="template-lock">
+                <Icon name="lock" colour="ink-soft" size={14} />
               </View>
             )}
-          </View>
-          <View className="flex-1">
-            <Text variant="heading">{routine.name}</Text>
-            <Text variant="caption" tone="ink-faint">
+            <Text variant="caption" tone="ink-faint" numberOfLines={1} className="flex-1">
               {size}
             </Text>
           </View>
-
-          <View className="size-11 items-center justify-center rounded-full bg-flame-fill">
-            <Icon name="play" colour="card" />
-          </View>
+          <Text
+            variant="caption"
+            tone="ink-soft"
+            numberOfLines={refusal === 'live' ? undefined : 1}
+          >
+            {refusal === 'live' ? t('templates.live') : content.replaceAll('\n', ' · ')}
+          </Text>
         </View>
-        <Text variant="caption" tone="ink-soft" numberOfLines={3}>
-          {content}
-        </Text>
-        <View className="flex-row flex-wrap gap-2">
-          <Badge isAccent>{t(`workout.${routine.mode}`)}</Badge>
-          <TrackRecord template={template} participants={participants} />
+        <View className="size-11 items-center justify-center rounded-full bg-flame-fill">
+          <Icon name="play" colour="card" />
         </View>
-        <Note icon={frozen ? 'lock' : 'edit'}>{t(`templates.${refusal ?? 'willLock'}`)}</Note>
-      </PressableCard>
-      <View className="flex-row flex-wrap gap-2 px-4 pb-4">
+      </Touchable>
+      <View className="mx-1.5 flex-row items-center border-t border-line py-0.5">
+        <TrackRecord template={template} participants={participants} />
         {!refusal && (
           <Button
-            size="small"
-            look="soft"
-            className="grow"
+            {...TOOL}
+            icon="edit"
             label={t('templates.edit')}
             testID="template-edit"
             onPress={onEdit}
           />
         )}
         <Button
-          size="small"
-          look="soft"
-          className="grow"
+          {...TOOL}
+          icon="copy"
           label={t('builder.duplicate')}
           testID="template-duplicate"
           onPress={onDuplicate}
         />
         <Button
-          size="small"
-          look="soft"
-          className="grow"
+          {...TOOL}
+          icon="trash"
           label={t('common.delete')}
           testID="template-delete"
           onPress={remove}

@@ -1,9 +1,9 @@
 import type { RouteProp } from '@react-navigation/native';
 import { withFirst } from '@tracker/core/collections';
 import type { Template } from '@tracker/core/formats/schemas';
-import { Button, EmptyBox } from '@tracker/ui';
+import { Button, EmptyBox, Note } from '@tracker/ui';
 import { useEffect, useRef, useState } from 'react';
-import type { FlatList } from 'react-native';
+import { View, type FlatList } from 'react-native';
 import { CARD_HEIGHT, ListBody } from '@/components/layout/ListBody';
 import { renderFormScroller, TabScreen } from '@/components/layout/Screen';
 import { LineUpEditor } from '@/components/people/LineUpEditor';
@@ -78,7 +78,14 @@ export function TemplatesScreen({
         onEndReached={() => setHasReachedEnd(true)}
         ListFooterComponent={
           hasReachedEnd || templates.length < screenful ? (
-            <Starters templates={templates} onChoose={routine => show(addTemplate(routine))} />
+            <View className="gap-1">
+              {templates.length > 0 && (
+                <Note icon="lock" className="px-1">
+                  {t('templates.locking')}
+                </Note>
+              )}
+              <Starters templates={templates} onChoose={routine => show(addTemplate(routine))} />
+            </View>
           ) : null
         }
       />

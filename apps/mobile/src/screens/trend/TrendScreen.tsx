@@ -1,64 +1,58 @@
+import { stepInColumn } from '@tracker/core/plan/demands';
 import { isOwnerAlone } from '@tracker/core/plan/people';
 import { isRace } from '@tracker/core/plan/race';
 import { hasRounds } from '@tracker/core/plan/routine';
 import { stepWithId, type Step } from '@tracker/core/plan/steps';
 import { resultOf, type Result } from '@tracker/core/results/result';
 import { exerciseTrend, type Effort } from '@tracker/core/results/trend';
-import { formatMs } from '@tracker/core/seconds';
-import { Card, EmptyBox, Text, ValueRow } from '@tracker/ui';
+import { Card, EmptyBox } from '@tracker/ui';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { TimeTrend } from '@/components/charts/TimeTrend';
+import { TrendChart } from '@/components/charts/TrendChart';
+import { lineOfTrend } from '@/components/charts/trendLine';
 import { ListBody } from '@/components/layout/ListBody';
 import { PushedScreen } from '@/components/layout/Screen';
 import { PersonChoice } from '@/components/people/PersonChoice';
-import { BestMark } from '@/components/workout/WorkoutLine';
 import { useDigests } from '@/hooks/useDigests';
+import { EXERCISE_SYNONYMS } from '@/i18n/exerciseSynonyms';
 import { dotted } from '@/i18n/planWords';
-import { useWords, type Words } from '@/i18n/words';
+import { useWords } from '@/i18n/words';
 import type { ScreenProps } from '@/navigation/routes';
 import { openWorkout, useResult } from '@/stores/history';
+import { Headlines } from './Headlines';
+import { TrendRow } from './TrendRow';
 
-type EffortRowProps = { effort: Effort; isBest: boolean; isOrigin: boolean };
+type EffortRowProps = { effort: Effort; figure: string; isBest: boolean; isOrigin: boolean };
 
-const figureOf = ({ target }: Words, { step, value }: Effort) =>
-  step.item.maxUnit ? target({ value, unit: step.item.maxUnit }) : formatMs(value);
-
-function EffortRow({ effort, isBest, isOrigin }: EffortRowProps) {
-  const { digest, step, isDoubtful } = effort;
-  const words = useWords();
-  const { t, day, stepLabel } = words;
-  const isOneOfMany = hasRounds(step.block) || step.repeat !== undefined;
+function EffortRow({ effort: { digest, column, isDoubtful }, ...props }: EffortRowProps) {
+  const { t, stepLabel } = useWords();
+  const routine = openWorkout(digest)?.routine;
+  const step = routine && stepInColumn(routine, column);
+  const isOneOfMany = step && (hasRounds(step.block) || step.repeat !== undefined);
   return (
-    <View
-      testID="trend-row"
-      className={`flex-row items-center gap-3 rounded-input border-2 bg-card px-3 py-2 ${isOrigin ? 'border-flame' : 'border-card'}`}
-    >
-      <View className="flex-1">
-        <Text>{day(digest)}</Text>
-        <Text variant="caption" tone="ink-faint" numberOfLines={2}>
-          {dotted(isDoubtful && t('workout.doubtful'), isOneOfMany && stepLabel(step), digest.name)}
-        </Text>
-      </View>
-      {isBest && <BestMark />}
-      <Text variant="dialog" tabular testID="trend-time">
-        {figureOf(words, effort)}
-      </Text>
-    </View>
+    <TrendRow
+      digest={digest}
+      isRace={isRace(digest)}
+      detail={dotted(
+        isOneOfMany && stepLabel(step),
+        isRace(digest) && t('workout.shortScaling', digest),
+        digest.name,
+      )}
+      caveat={isDoubtful ? t('workout.doubtful') : ''}
+      {...props}
+    />
   );
 }
 
 function Trend({ result, step }: { result: Result; step: Step }) {
   const words = useWords();
-  const { t, day, people: namesOf, scaling, stepName, stepDemand } = words;
+  const { t, day, people: namesOf, stepName, stepDemand } = words;
   const { workout } = result;
-  const { routine } = workout;
-  const history = useDigests();
   const [personId, setPersonId] = useState(result.people[0]?.id);
   const { people } = resultOf(workout, personId);
-  const { efforts, best } = exerciseTrend({ routine, step, people }, history, openWorkout);
-  const charted = efforts.filter(({ isDoubtful }) => !isDoubtful).reverse();
-  const [first, last] = [charted[0], charted.at(-1)];
+  const trend = exerciseTrend({ step, people }, useDigests(), EXERCISE_SYNONYMS);
+  const { efforts, sound, best } = trend;
+  const [first, latest] = [sound[0], sound.at(-1)];
+  const figureOf = (effort: Effort) => words.effort(step, effort);
   const header = (
     <Card
       className="mb-1.5"
@@ -66,28 +60,21 @@ function Trend({ result, step }: { result: Result; step: Step }) {
       caption={dotted(
         t('trend.count', { count: efforts.length }),
         !isOwnerAlone(result.people) && namesOf(people),
-        isRace(routine) && scaling(routine),
       )}
     >
       {result.kind === 'class' && (
         <PersonChoice people={result.people} value={personId} onChange={setPersonId} />
       )}
-      {first && last && first !== last && !step.item.maxUnit && (
-        <TimeTrend
-          points={charted.map(effort => ({
-            seconds: effort.value / 1000,
-            isBest: effort === best,
-          }))}
-          from={day(first.digest)}
-          to={day(last.digest)}
-        />
-      )}
-      {best && first !== last && (
-        <ValueRow
-          label={dotted(t('workout.best'), day(best.digest))}
-          value={figureOf(words, best)}
-          testID="trend-best"
-        />
+      {first && latest && best && first !== latest && (
+        <>
+          <Headlines
+            first={figureOf(first)}
+            latest={figureOf(latest)}
+            best={figureOf(best)}
+            testID="trend"
+          />
+          <TrendChart line={lineOfTrend(trend)} from={day(first.digest)} to={day(latest.digest)} />
+        </>
       )}
     </Card>
   );
@@ -96,12 +83,13 @@ function Trend({ result, step }: { result: Result; step: Step }) {
       <ListBody
         tabIndex={0}
         data={efforts}
-        keyExtractor={effort => `${effort.digest.id} ${effort.step.id}`}
+        keyExtractor={({ digest, column }) => `${digest.id} ${column}`}
         renderItem={({ item }) => (
           <EffortRow
             effort={item}
-            isBest={item === best && charted.length > 1}
-            isOrigin={item.digest.id === workout.id && item.step.index === step.index}
+            figure={figureOf(item)}
+            isBest={item === best && sound.length > 1}
+            isOrigin={item.digest.id === workout.id && item.column === step.column}
           />
         )}
         ListHeaderComponent={header}

@@ -1,17 +1,23 @@
-import { sum } from '@tracker/core/collections';
+import { isSame, sum } from '@tracker/core/collections';
 import { readDraft } from '@tracker/core/draft/draft';
 import { goalField, withOwnSplit } from '@tracker/core/draft/goalDraft';
 import { withDivisionChosen } from '@tracker/core/draft/presets';
+import type { GoalDraft } from '@tracker/core/formats/draftSchemas';
 import { DIVISIONS, type Division } from '@tracker/core/formats/schemas';
 import { segmentsOf, type Segment } from '@tracker/core/plan/goal';
 import { fieldOfDivision } from '@tracker/core/plan/race';
 import { formatSeconds } from '@tracker/core/seconds';
 import { Button, Card, Disclosure, Field, Text } from '@tracker/ui';
+import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
+import { DayField } from '@/components/form/DayField';
 import { FieldRow, tidyTime, useTyping } from '@/components/form/FieldRow';
+import type { LineUpState } from '@/components/people/useLineUp';
 import { DivisionChoice } from '@/components/workout/DivisionChoice';
+import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/i18n/planWords';
 import { useWords } from '@/i18n/words';
+import { rememberGoal, rememberPeople } from '@/stores/preferences';
 import { goalDraftOf, goalOf, problemsOf, type DraftState, type DraftStore } from '../draftStore';
 
 type Props = { store: DraftStore };
@@ -46,7 +52,83 @@ function RaceDivision({ store }: Props) {
   );
 }
 
-export function GoalCard({ store }: Props) {
+function RaceDayField({ store }: Props) {
+  const { t } = useWords();
+  const today = useToday();
+  // The day of a race that is over is not shown again.
+  const day = useStore(store, state => {
+    const { raceDay = '' } = goalDraftOf(state);
+    const isOver = raceDay < today && raceDay === state.rememberedGoal.raceDay;
+    return raceDay && !isOver ? raceDay : undefined;
+  });
+  const choose = (chosen: string | undefined) =>
+    store.editGoal(goal => ({ ...goal, raceDay: chosen }));
+  return (
+    <DayField
+      label={t('goal.raceDay')}
+      value={day}
+      min={today}
+      error={day !== undefined && day < today ? t('goal.dayPassed') : undefined}
+      onChange={choose}
+      testID="goal-day"
+      action={
+        day !== undefined && (
+          <Button
+            size="icon"
+            look="plain"
+            icon="close"
+            label={t('goal.clearDay')}
+            testID="goal-day-clear"
+            onPress={() => choose(undefined)}
+          />
+        )
+      }
+    />
+  );
+}
+
+type GoalCardProps = Props & { people: LineUpState };
+
+/** A division alone is no goal. */
+const isSet = ({ time, raceDay }: GoalDraft) => time !== '' || raceDay !== undefined;
+
+/** Start remembers a goal too, but a race day is mostly set from the sofa. */
+function SaveGoal({ store, people }: GoalCardProps) {
+  const { t } = useWords();
+  const isChanged = useStore(
+    store,
+    ({ goal, rememberedGoal }) =>
+      goal && !isSame(goal, rememberedGoal) && [goal, rememberedGoal].some(isSet),
+  );
+
+  function save() {
+    const { goal } = goalOf(store.getState());
+    const who = store.read() && people.read();
+    if (!who || !goal) return;
+    rememberPeople(who.people);
+    rememberGoal(who.people, goal);
+    store.setState(({ draft }) => ({
+      goal: undefined,
+      isEdited: draft !== store.getInitialState().draft,
+    }));
+    toast.success(t('goal.saved'));
+  }
+
+  return (
+    isChanged && (
+      <Button
+        size="small"
+        look="dark"
+        icon="check"
+        label={t('goal.save')}
+        testID="goal-save"
+        onPress={save}
+      />
+    )
+  );
+}
+
+export function GoalCard({ store, people }: GoalCardProps) {
   const { t } = useWords();
   const time = useStore(store, state => goalDraftOf(state).time);
 
@@ -67,6 +149,8 @@ export function GoalCard({ store }: Props) {
         onChangeText={typed => store.editGoal(goal => ({ ...goal, time: typed }))}
         {...input}
       />
+      <RaceDayField store={store} />
+      <SaveGoal store={store} people={people} />
     </Card>
   );
 }

@@ -1,11 +1,13 @@
 import type { RACE_PARTS } from '@tracker/core/draft/edits';
 import { rowsOfRace } from '@tracker/core/draft/edits';
 import { isBlankRow } from '@tracker/core/draft/rows';
+
 import { Button, Card, Disclosure } from '@tracker/ui';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { ScrollBody } from '@/components/layout/Screen';
+import type { LineUpState } from '@/components/people/useLineUp';
 import { ScalingFields } from '@/components/workout/ScalingFields';
 import { newId } from '@/device/ids';
 import { useWords } from '@/i18n/words';
@@ -58,16 +60,21 @@ function AsStations({ store }: { store: DraftStore }) {
   );
 }
 
-type RaceSetupProps = { store: DraftStore; header: ReactElement; footer: ReactElement };
+type RaceSetupProps = {
+  store: DraftStore;
+  people: LineUpState;
+  header: ReactElement;
+  footer: ReactElement;
+};
 
-export function RaceSetup({ store, header, footer }: RaceSetupProps) {
+export function RaceSetup({ store, people, header, footer }: RaceSetupProps) {
   return (
     <ScrollBody>
       {header}
       <Card>
         <Scaling store={store} />
       </Card>
-      <GoalCard store={store} />
+      <GoalCard store={store} people={people} />
       <StationSettings store={store} />
       <RaceCourse store={store} />
       <OwnSplits store={store} />

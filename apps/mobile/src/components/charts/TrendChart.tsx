@@ -1,43 +1,40 @@
-import { inPages, minBy } from '@tracker/core/collections';
 import { palette, Text } from '@tracker/ui';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
-import { AXIS_PROPS, NO_LABEL, TIME_AXIS_WIDTH, timeAxis, useChartWidth } from './layout';
+import {
+  amountAxis,
+  AXIS_PROPS,
+  NO_LABEL,
+  TIME_AXIS_WIDTH,
+  timeAxis,
+  useChartWidth,
+} from './layout';
+import { thinned, type TrendLine } from './trendLine';
 
-export type TrendPoint = { seconds: number; isBest: boolean };
+type TrendChartProps = { line: TrendLine; from: string; to: string; goalSeconds?: number };
 
-type TimeTrendProps = {
-  /** Oldest first, at least two. */
-  points: readonly TrendPoint[];
-  from: string;
-  to: string;
-  goalSeconds?: number;
-};
-
+/** The library draws a view for every point. */
 const MOST_POINTS = 60;
 const EDGE = 8;
 
-/** Of a long series, the fastest of each stretch, since the library draws a view for every point. */
-function thinned(points: readonly TrendPoint[]): TrendPoint[] {
-  return inPages(points, Math.ceil(points.length / MOST_POINTS)).flatMap(
-    stretch => minBy(stretch, ({ seconds, isBest }) => (isBest ? 0 : seconds)) ?? [],
-  );
-}
-
-/** Says nothing to a screen reader: the times must also stand as text. */
-export function TimeTrend({ points, from, to, goalSeconds }: TimeTrendProps) {
+/** Says nothing to a screen reader: the figures must also stand as text. */
+export function TrendChart({ line, from, to, goalSeconds }: TrendChartProps) {
   const width = useChartWidth() - TIME_AXIS_WIDTH;
-  const shown = thinned(points);
-  const times = [...shown.map(({ seconds }) => seconds), ...(goalSeconds ? [goalSeconds] : [])];
-  const { floor, ...axis } = timeAxis(Math.max(0, Math.min(...times) - 1), Math.max(...times));
+  const shown = thinned(line, MOST_POINTS);
+  if (shown.length < 2) return null;
+  const values = [...shown.map(({ value }) => value), ...(goalSeconds ? [goalSeconds] : [])];
+  const { floor, ...axis } = (line.isAmount ? amountAxis : timeAxis)(
+    Math.max(0, Math.min(...values) - 1),
+    Math.max(...values),
+  );
   return (
     <View aria-hidden className="pointer-events-none overflow-hidden" testID="chart-trend">
       <LineChart
         {...AXIS_PROPS}
         {...axis}
-        data={shown.map(({ seconds, isBest }) => ({
+        data={shown.map(({ value, isBest }) => ({
           ...NO_LABEL,
-          value: seconds - floor,
+          value: value - floor,
           dataPointColor: isBest ? palette.gain : palette['ink-soft'],
           dataPointRadius: isBest ? 6 : 3,
         }))}

@@ -1,0 +1,70 @@
+import { addressOf, type Digest } from '@tracker/core/results/digest';
+import { Icon, PressableCard, Text } from '@tracker/ui';
+import { View } from 'react-native';
+import { BestMark } from '@/components/workout/WorkoutLine';
+import { useWords } from '@/i18n/words';
+import { useAppNavigation } from '@/navigation/routes';
+
+type TrendRowProps = {
+  digest: Digest;
+  figure: string;
+  detail: string;
+  /** Why it is no best. */
+  caveat: string;
+  isBest: boolean;
+  isRace?: boolean;
+  /** The page was opened from it. */
+  isOrigin?: boolean;
+};
+
+/** One time that something was done, which leads to its workout. */
+export function TrendRow({
+  digest,
+  figure,
+  detail,
+  caveat,
+  isBest,
+  isRace,
+  isOrigin,
+}: TrendRowProps) {
+  const { t, weekday } = useWords();
+  const navigation = useAppNavigation();
+  return (
+    <PressableCard
+      isRow
+      testID="trend-row"
+      className={`border-2 ${isOrigin ? 'border-flame' : 'border-card'}`}
+      onPress={() => navigation.push('Summary', addressOf(digest))}
+    >
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text>{weekday(digest)}</Text>
+          {isRace && (
+            <View className="flex-row items-center gap-1" testID="race-mark">
+              <Icon name="race" colour="flame-text" size={12} />
+              <Text variant="small" tone="flame-text">
+                {t('workout.race')}
+              </Text>
+            </View>
+          )}
+        </View>
+        {detail !== '' && (
+          <Text variant="caption" tone="ink-faint" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+        {caveat !== '' && (
+          <Text variant="caption" tone="flame-text">
+            {caveat}
+          </Text>
+        )}
+      </View>
+      <View className="items-end">
+        <Text variant="dialog" tabular testID="trend-time">
+          {figure}
+        </Text>
+        {isBest && <BestMark />}
+      </View>
+    </PressableCard>
+  );
+}
