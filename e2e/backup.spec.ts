@@ -221,6 +221,7 @@ test('the CSV of a workout adds up to its Summary, and that of Settings holds al
 }) => {
   await app.open(seasonOf());
   await app.id('recent-row').first().click();
+  await app.tapAgain('summary-share');
   const { name, text } = await download(app, 'summary-csv');
   expect(name).toBe('workout-2027-03-09-1000.csv');
   const rows = rowsIn(text);
@@ -246,6 +247,7 @@ test('the Summary of one person in a class exports that person', async ({ app })
   await app.tap('recent-row');
   await app.tapAgain(app.id('person-result').last());
   await app.shows({ 'summary-total': '0:50' });
+  await app.tapAgain('summary-share');
   expect(rowsIn((await download(app, 'summary-csv')).text)).toMatchObject([
     { Person: 'Ben', Phase: 'Row', 'Total (s)': '50' },
   ]);

@@ -42,17 +42,38 @@ test('Summary, Analysis and the story show heart rate, and storage holds none of
     'heart-hottest': 'Hottest phase: Ski',
     'heart-panel': /Of the phone’s owner/,
   });
-  await app.tap('summary-story');
+  await app.tap('summary-share', 'summary-story');
   await app.untilInView('story-preview');
   await expect(app.id('story-preview')).toContainText('187 bpm');
   await app.button('Back').click();
   await app.tap('summary-compare');
-  await app.id('analysis-row').last().click();
-  await app.tap('analysis-compare');
+
   await expect(app.page.getByRole('img', { name: /Heart-rate curve/ })).toBeAttached();
   await app.page.getByRole('radio').first().click();
   await app.shows({ 'heart-panel': /No heart-rate data\./ });
   expect(JSON.stringify(await app.stored())).not.toMatch(/\b(141|145|149|173|180|187)\b/);
+});
+
+test('samples five minutes apart are joined, and a single one is a dot', async ({ app }) => {
+  const beats = [
+    [10, 120],
+    [310, 160],
+    [610, 150],
+    [910, 170],
+    [3000, 140],
+  ];
+  await openWithHeart(app, beats, database => record(database, two, splitsScript([1600, 1600]), 1));
+  const curve = app.page.getByRole('img', { name: /Heart-rate curve/ });
+  await expect(curve.getByTestId('heart-sample')).toHaveCount(1);
+  const drawnShare = await curve.evaluate(chart => {
+    const lines = [...chart.querySelectorAll('path')].filter(
+      path => path.getAttribute('stroke') === '#C2431F',
+    );
+    return (
+      Math.max(...lines.map(path => path.getBBox().width)) / chart.querySelector('svg').clientWidth
+    );
+  });
+  expect(drawnShare).toBeCloseTo(900 / 3200, 1);
 });
 
 test('a gap in the recording keeps its row and is not drawn, and a failed read says so', async ({
@@ -120,7 +141,7 @@ test('the owner’s pulse is in no other person’s Summary or story, until the 
   await openWithHeart(app, [[30, 149]], database =>
     record(database, two, splitsScript([60, 60]), 1, { participants: people('Ann') }),
   );
-  await app.tap('summary-story');
+  await app.tap('summary-share', 'summary-story');
   await expect(app.page.getByTestId('story-preview')).toHaveText(/Ann2:00Row1:00Ski1:00$/);
   await app.button('Back').click();
   await app.shows({ 'summary-total': '2:00', 'heart-panel': [] });

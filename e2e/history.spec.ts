@@ -51,7 +51,7 @@ test('Analysis takes five at most, and draws zero times, one phase and 100 phase
       record(database, routineOf('station', [' e 1']), [30, 'next'], day);
     record(database, routineOf('station', ['E0']), ['finish'], 1);
   });
-  await app.tap('tab-analysis');
+  await app.tap('tab-analysis', 'analysis-choose');
   for (const row of [0, 1, 2, 3, 5]) await app.tapAgain(app.id('analysis-row').nth(row));
   await expect(app.id('analysis-row').nth(4)).toBeDisabled();
   await app.tap('analysis-compare');
@@ -65,8 +65,8 @@ test('Analysis takes five at most, and draws zero times, one phase and 100 phase
   ]);
   await expect(app.text('This workout took under a second.')).toBeVisible();
   for (const [column, legend] of [
-    [0, /Other exercises91 % · 9:06/],
-    [1, /100 % · 0:30/],
+    [0, /Other exercises91 %9:06/],
+    [1, /100 %0:30/],
   ]) {
     await app.tapAgain(app.page.getByRole('radio').nth(column));
     await app.shows({ 'chart-distribution': legend });

@@ -1,4 +1,4 @@
-import { routineOf, splitsScript } from '@tracker/core/testing/workouts';
+import { people, raceOf, routineOf, splitsScript } from '@tracker/core/testing/workouts';
 import { expect, test } from './support/app';
 import { record, seasonOf } from './support/athlete';
 
@@ -42,13 +42,13 @@ test('History marks bests, and its search and filter set the count', async ({ ap
   for (const [typed, count] of [
     ['ann', '1 workout'],
     ['tuesday', '2 workouts'],
-    ['sledpush', '8 workouts'],
+    ['sledpush', '7 workouts'],
   ]) {
     await app.id('history-search').fill(typed);
     await expect(app.text(count)).toBeVisible();
   }
   await app.tap('history-filter-race');
-  await expect(app.text('6 workouts')).toBeVisible();
+  await expect(app.text('5 workouts')).toBeVisible();
   await app.id('history-search').fill('ann');
   await expect(app.text('No workout matches')).toBeVisible();
 });
@@ -58,10 +58,11 @@ test('one tap compares a workout with the one before, by date and with its repea
 }) => {
   await app.open(blocks);
   await app.id('recent-row').nth(1).click();
-  await app.shows({ 'summary-compare-previous': 'Compare with 1 Mar 2027' });
-  await app.tap('summary-compare-previous');
+
+  await app.tap('summary-compare');
   await expect(app.text('8 Mar against 1 Mar')).toBeVisible();
   await app.shows({
+    'overall-change': '−0:58',
     'time-won': 'R2 · Run −0:30',
     'repeat-cell': ['4:30 +0:20', '4:05 +0:10', '1:05 +0:10', '1:01 +0:02'],
   });
@@ -113,7 +114,8 @@ test('a tab that was left shows the workouts done since', async ({ app }) => {
   await app.tapAgain('summary-again');
   await app.play(230, 'next', 60, 'next', 240, 'next', 60, 'next');
   await app.tapAgain('summary-compare');
-  await expect(app.page.getByRole('checkbox', { checked: true })).toHaveText(/9:50Best/);
+  await app.tapAgain('comparison-change');
+  await expect(app.page.getByRole('checkbox', { checked: true })).toHaveText([/9:50Best/, /10:26/]);
   await app.tapAgain('tab-home');
   await app.shows({ 'row-time': ['9:50', '10:26', '10:12'] });
 });
@@ -142,11 +144,40 @@ test('a ten-hour total stays on one line of the story image', async ({ app }) =>
   });
   for (const row of [0, 1, 2]) {
     await app.id('recent-row').nth(row).click();
-    await app.tap('summary-story');
+    await app.tap('summary-share', 'summary-story');
     await app.untilInView('story-preview');
     const fits = text =>
       text.scrollWidth <= text.clientWidth &&
       text.offsetHeight < 1.5 * parseFloat(getComputedStyle(text).fontSize);
+    expect(await app.id('story-preview').getByTestId('story-total').evaluate(fits)).toBe(true);
+    await app.button('Back').click();
+    await app.tapAgain('summary-home');
+  }
+});
+
+test('a race has its stations, and a class of twelve everybody, within the picture', async ({
+  app,
+}) => {
+  const names = [...'ABCDEFGHIJKL'].map(letter => letter + 'w'.repeat(29));
+  const marks = names.slice(1).flatMap(mark => [5, { mark }]);
+  await app.open(database => {
+    record(database, raceOf(), splitsScript(Array(8).fill([300, 200]).flat()), 1);
+    const routine = routineOf('station', ['Row'], { name: 'W'.repeat(60) });
+    record(database, routine, [60, 'pause', 9, 'resume', ...marks, 5, 'next'], 2, {
+      participants: people(...names),
+    });
+  });
+  for (const [row, text] of [
+    [0, /Ski erg3:20Sled push3:20.*Wall balls3:20Runs40:00$/],
+    [1, /1\. Bw+1:05.*11\. Lw+1:55Aw+–$/],
+  ]) {
+    await app.tapAgain(app.id('recent-row').nth(row));
+    await app.tapAgain('summary-share');
+    await app.tap('summary-story');
+    await app.untilInView('story-preview');
+    await app.shows({ 'story-preview': text });
+    const fits = ({ parentElement: panel }) =>
+      panel.offsetHeight < panel.parentElement.offsetHeight;
     expect(await app.id('story-preview').getByTestId('story-total').evaluate(fits)).toBe(true);
     await app.button('Back').click();
     await app.tapAgain('summary-home');

@@ -203,14 +203,14 @@ test('a comparison numbers repeats, shows targets, and opens no chart without a 
       1,
     );
   });
-  await app.tap('tab-analysis');
+  await app.tap('tab-analysis', 'analysis-choose');
   for (const row of await app.id('analysis-row').all()) await app.tapAgain(row);
   await app.tap('analysis-compare');
   await app.shows({
     'time-won': 'Run 2 −0:05',
     'compared-exercise': [
       'Run 14:10 1000 m1:40 400 m',
-      'Run 2 · 400 m1:401:35 −0:05',
+      'Run 2 400 m1:401:35 −0:05',
       'Row1:00(0:20)',
       'Ski––',
     ],
@@ -224,7 +224,7 @@ test('the story image gives no time for a phase that Finish cut', async ({ app }
   await app.open(database =>
     record(database, routineOf('station', ['Row', 'Ski', 'Sled']), [60, 'next', 20, 'finish'], 1),
   );
-  await app.tap('recent-row', 'summary-story');
+  await app.tap('recent-row', 'summary-share', 'summary-story');
   await app.untilInView('story-preview');
   await expect(app.id('story-preview')).toHaveText(/Ended early, 2 of 31:20Row1:00$/);
 });
@@ -233,7 +233,7 @@ test('a workout restored from the Trash does not make a sixth choice', async ({ 
   await app.open(database =>
     [1, 2, 3, 4, 5, 6].forEach(days => record(database, two, splitsScript([9, 9]), days)),
   );
-  await app.tap('tab-analysis');
+  await app.tap('tab-analysis', 'analysis-choose');
   await app.tapAgain(app.id('analysis-row').first());
   await app.tap('tab-history');
   await app.tapAgain(app.id('history-row').first());

@@ -17,7 +17,7 @@ async function choosePhoto(app, buffer) {
 test.beforeEach(async ({ app }) => {
   await app.open(seasonOf());
   await app.id('recent-row').first().click();
-  await app.tap('summary-story');
+  await app.tap('summary-share', 'summary-story');
   await expect(app.id('story-save')).toBeVisible();
   await app.jump(1);
   await app.page.clock.resume();

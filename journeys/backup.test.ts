@@ -47,7 +47,14 @@ test('a backup is handed over, and restores on a new phone once it has room', as
 test('CSV goes to the share sheet with its byte-order mark, and one file of a kind is kept', async () => {
   await app.open();
   await completeStations();
-  await app.tap('summary-csv', 'summary-home', 'link-settings', 'backup-save', 'csv-export');
+  await app.tap(
+    'summary-share',
+    'summary-csv',
+    'summary-home',
+    'link-settings',
+    'backup-save',
+    'csv-export',
+  );
   const [one, , all] = handset.sharedFiles;
   expect([all.mimeType, all.bytes.toString('hex', 0, 3)]).toEqual(['text/csv', 'efbbbf']);
   expect(one.bytes).toEqual(all.bytes);
@@ -122,7 +129,14 @@ test('no export holds a heart value, or a figure derived from one', async () => 
   globalThis.healthStore.records = [seriesOf(Date.now(), beats)];
   await completeStations();
   app.shows({ 'heart-phase': ['145 / 149', '180 / 187'] });
-  await app.tap('summary-csv', 'summary-home', 'link-settings', 'backup-save', 'csv-export');
+  await app.tap(
+    'summary-share',
+    'summary-csv',
+    'summary-home',
+    'link-settings',
+    'backup-save',
+    'csv-export',
+  );
   expect(handset.sharedFiles).toHaveLength(3);
   for (const { bytes } of handset.sharedFiles)
     expect(bytes.toString()).not.toMatch(/\b(141|145|149|162|163|173|180|187)\b|heart|health|bpm/i);

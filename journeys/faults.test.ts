@@ -46,7 +46,7 @@ describe.each(['refuses', 'throws', 'hangs'])('when a library %s', fault => {
       ['expo-image-picker', 'story-photo', /cannot be opened/],
     ]) {
       breakOnly(fault, library);
-      await app.tap('summary-story', control);
+      await app.tap('summary-share', 'summary-story', control);
       expect([library, app.says(message)]).toEqual([library, fault !== 'hangs']);
       await app.back();
       await app.wait(10);

@@ -10,7 +10,7 @@ test('two attempts are compared', async () => {
   await app.tap('summary-again');
   await play(7, 'next', 5, 'next');
   await app.tap('summary-compare');
-  await app.tap(app.all('analysis-row').at(-1), 'analysis-compare');
+
   app.shows({ 'compared-exercise': [/^Row.*\n.0:03$/, /^Ski.*\n±0:00$/] });
   expect(app.all('chart-total')).toHaveLength(1);
 });
@@ -42,7 +42,7 @@ test('Back to workout takes back the last tap, and a double tap pauses once', as
 
 test('the story is saved, and shared on a photo once that has loaded', async () => {
   await completeStations();
-  await app.tap('summary-story', 'story-save');
+  await app.tap('summary-share', 'summary-story', 'story-save');
   expect([app.says('Saved to your photos'), handset.savedImages]).toEqual([true, [STORY]]);
   handset.photoToPick = 'file:///tmp/beach.jpg';
   await app.tap('story-photo');
@@ -55,6 +55,6 @@ test('the story is saved, and shared on a photo once that has loaded', async () 
 testOn('ios')('a story that may not be saved says so', async () => {
   handset.allowsPhotos = false;
   await completeStations();
-  await app.tap('summary-story', 'story-save');
+  await app.tap('summary-share', 'summary-story', 'story-save');
   expect([app.says(/may not add to your photos/), handset.savedImages]).toEqual([true, []]);
 });
