@@ -39,6 +39,7 @@ describe.each(['refuses', 'throws', 'hangs'])('when a library %s', fault => {
   test('the story says so or waits, and can be left', async () => {
     await app.open();
     await completeStations();
+    await app.tap('summary-share');
     for (const [library, control, message] of [
       ['react-native-view-shot', 'story-save', /did not work/],
       ['expo-media-library', 'story-save', /did not work/],
@@ -46,7 +47,7 @@ describe.each(['refuses', 'throws', 'hangs'])('when a library %s', fault => {
       ['expo-image-picker', 'story-photo', /cannot be opened/],
     ]) {
       breakOnly(fault, library);
-      await app.tap('summary-share', 'summary-story', control);
+      await app.tap('summary-story', control);
       expect([library, app.says(message)]).toEqual([library, fault !== 'hangs']);
       await app.back();
       await app.wait(10);

@@ -13,7 +13,7 @@ import { openWorkout } from '@/stores/history';
 
 const COLUMNS = ['first', 'latest', 'best'] as const;
 /** A race fits. */
-const FIRST_ROWS = 16;
+const PAGE_ROWS = 16;
 const CELL_CLASS = 'min-w-10 text-right';
 
 type Props = { attempts: readonly Digest[] };
@@ -74,7 +74,7 @@ export function StepTable({ attempts }: Props) {
   const sample = minBy(timed, digest => -reachOf(digest));
   const routine = timed.length > 1 && openWorkout(sample)?.routine;
   const steps = routine ? stepsOf(routine).filter(step => hasTrend(step) && !step.skipped) : [];
-  const { shown, more } = useGrowingList(steps, FIRST_ROWS);
+  const { shown, more } = useGrowingList(steps, PAGE_ROWS);
   if (!sample || steps.length < 2) return null;
   return (
     <Card>
