@@ -70,10 +70,10 @@ test('a missed Next sets no best until its boundary is moved, and the template s
   await app.shows({
     'summary-total': '2:50',
     'summary-best': 'New best: −0:10 against 3:00',
-    'summary-progress': /2×Last 2:50 · Best 2:50/,
+    'summary-progress': /2×Last\s2:50 · Best\s2:50/,
   });
   await app.tap('summary-home', 'tab-templates');
-  await app.shows({ 'template-row': /Best 2:50/ });
+  await app.shows({ 'template-row': /Best\s2:50/ });
   expect(await template()).toEqual(before);
 });
 

@@ -184,7 +184,7 @@ test('a Summary saves its workout as a template, once', async ({ app }) => {
   await app.open(database => record(database, routineOf('station', ['Row']), [50, 'next'], 1));
   for (let time = 0; time < 2; time++) {
     await app.tap('tab-home', 'recent-row', 'summary-template');
-    await app.shows({ 'template-row': [/Test.*Done 1×Last 0:50/], 'template-lock': [] });
+    await app.shows({ 'template-row': [/Test.*Done 1×Last\s0:50/], 'template-lock': [] });
   }
 });
 

@@ -77,13 +77,13 @@ test('Analysis opens on repeated workouts and exercises, and races are marked in
   await app.tap('tab-analysis');
   await app.shows({
     'overview-workout': [
-      /^Tuesday engine.*2×Last 10:12 · Best 10:12$/,
-      /^Race simulation.*100\/100 % · 5×Last 1:13:12 · Best 1:13:12$/,
+      /^Tuesday engine.*2×Last\s10:12 · Best\s10:12$/,
+      /^Race simulation.*100\/100\s% · 5×Last\s1:13:12 · Best\s1:13:12$/,
     ],
   });
   await expect(app.id('overview-workout').getByTestId('sparkline')).toHaveCount(2);
   await expect(app.id('overview-exercise').first()).toHaveText(
-    /^Rudern.*1 km · 6×Last 3:25 · Best 3:25$/,
+    /^Rudern.*1 km · 6×Last\s3:25 · Best\s3:25$/,
   );
   await app.id('overview-exercise').first().click();
   await expect(app.id('trend-row')).toHaveCount(6);

@@ -56,9 +56,9 @@ test('later attempts show the trend, and the list the best and last', async ({ a
     await app.tap('summary-again');
   }
   await complete(app, 55);
-  await app.shows({ 'summary-progress': /3×Last 1:50 · Best 1:40/, 'summary-locked': [] });
+  await app.shows({ 'summary-progress': /3×Last\s1:50 · Best\s1:40/, 'summary-locked': [] });
   await app.tap('summary-home', 'tab-templates');
-  await app.shows({ 'template-row': /Done 3×Last 1:50 · Best 1:40/ });
+  await app.shows({ 'template-row': /Done 3×Last\s1:50 · Best\s1:40/ });
 });
 
 test('deleting it while its workout is live leaves the workouts whole and comparable', async ({

@@ -1,6 +1,6 @@
 import { derivedFrom, firstOfEach, sum } from '../collections';
 import type { LocalStart, Mode, Person, Scaling, Workout } from '../formats/schemas';
-import { demandsOf, type Demand } from '../plan/demands';
+import { demandTextOf } from '../plan/demands';
 import { hasPerson, peopleKey } from '../plan/people';
 import { runMetersOf, spelledOut } from '../plan/round';
 import { isRest, takesItsTime } from '../plan/routine';
@@ -43,7 +43,8 @@ export type Digest = LocalStart &
     mode: Mode;
     /** Those that anybody began, by name; in a race by slot, since its names depend on the language. */
     exercises: string[];
-    demands: Demand[];
+    /** For `demandsIn`. */
+    demands: string;
     signature: string;
     hasFixedLength: boolean;
     /** The start before any correction. */
@@ -132,7 +133,7 @@ export function digestOf(workout: Workout): Digest {
     utcOffsetMin,
     isEntered,
     exercises: exercisesBegunIn([resultOf(workout), ...resultsInClass(workout)]),
-    demands: demandsOf(routine),
+    demands: demandTextOf(routine),
     signature: signatureOf(routine),
     recordedAt: workout.recorded.startedAt,
     hasFixedLength: takesItsTime(routine),

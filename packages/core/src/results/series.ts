@@ -79,7 +79,7 @@ const isWholeWorkout = (efforts: readonly Effort[]) =>
   efforts.every(
     ({ digest }) =>
       digest.planned === 1 &&
-      digest.demands.length === 1 &&
+      digest.splitsMs.length <= 1 &&
       digest.signature === efforts[0]?.digest.signature,
   );
 

@@ -1,7 +1,7 @@
 import { derivedFrom, memoised, minBy } from '../collections';
 import type { Person } from '../formats/schemas';
 import { bareSpelling } from '../input/spelling';
-import { amountKeyOf } from '../plan/demands';
+import { amountKeyOf, demandsIn } from '../plan/demands';
 import { peopleKey } from '../plan/people';
 import type { Step } from '../plan/steps';
 import { standingOf } from './bests';
@@ -66,18 +66,19 @@ export function effortsByExercise(
   const commonName = commonNameIn(synonyms);
   const exercises = new Map<string, Effort[]>();
   const effortsAt = memoised((_key: string): Effort[] => [], exercises);
-  const listsOf = memoised((name: string) =>
-    memoised((amount: string) => effortsAt(`${commonName(name)} ${amount}`)),
+  // Once for each routine, since this passes over every split of the history.
+  const layoutOf = memoised((demands: string) =>
+    demandsIn(demands)
+      .flatMap(({ name, amount, columns }) =>
+        columns.map(column => ({ column, efforts: effortsAt(`${commonName(name)} ${amount}`) })),
+      )
+      .sort((a, b) => b.column - a.column),
   );
-  // Plain loops: this passes over every split of the history.
   for (const digest of results) {
     const { isDoubtful } = standingOf(digest, history);
-    for (const demand of digest.demands) {
-      const efforts = listsOf(demand[0])(demand[1]);
-      for (let place = demand.length - 1; place > 1; place--) {
-        const effort = effortIn(digest, demand[place] as number, isDoubtful);
-        if (effort) efforts.push(effort);
-      }
+    for (const { column, efforts } of layoutOf(digest.demands)) {
+      const effort = effortIn(digest, column, isDoubtful);
+      if (effort) efforts.push(effort);
     }
   }
   return exercises;

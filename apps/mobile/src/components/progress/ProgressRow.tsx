@@ -45,12 +45,14 @@ export function ProgressRow({ title, detail, count, figures, line, ...props }: P
   return (
     <PressableCard isRow accessibilityHint={t('trend.open')} {...props}>
       <View className="flex-1 pl-1">
-        <Text numberOfLines={3}>
-          {title}
-          <Text variant="caption" tone="ink-faint">
-            {`  ${dotted(detail, `${count}×`)}`}
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text numberOfLines={2} className="max-w-full">
+            {title}
           </Text>
-        </Text>
+          <Text variant="caption" tone="ink-faint" numberOfLines={2} className="max-w-full">
+            {dotted(detail, `${count}×`)}
+          </Text>
+        </View>
         {figures !== '' && (
           <Text variant="caption" tone="ink-soft" tabular>
             {figures}

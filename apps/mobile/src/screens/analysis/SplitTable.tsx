@@ -195,7 +195,7 @@ export function SplitTable({ comparison, labels }: TableProps) {
           </Fragment>
         ))}
         {more}
-        {transitions && (
+        {transitions?.some(({ seconds }) => seconds !== undefined) && (
           <View className={ROW_CLASS} testID="compared-total">
             <Line columns={labels.length} name={t('workout.transitions')}>
               {transitions.map(({ seconds, difference }, column) => (

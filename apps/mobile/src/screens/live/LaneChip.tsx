@@ -15,12 +15,11 @@ import { useLane, useLaneClock } from './useLane';
 import { useShown } from './useShown';
 
 const TALL_CHIP = 80;
-/** How many letters of the phase fit where one of the name does. */
-const PHASE_LETTERS = 0.88;
 
-const TIME_TYPE = {
-  first: { tall: 'dialog', short: 'heading' },
-  second: { tall: 'body', short: 'caption' },
+/** `letters` is how many of the phase fit where one of the name does. */
+const SIZES = {
+  tall: { lead: 'dialog', second: 'body', letters: 0.72 },
+  short: { lead: 'heading', second: 'caption', letters: 0.88 },
 } as const;
 
 function LaneClock({ id, variant }: Pick<TextProps, 'variant'> & { id: string }) {
@@ -44,10 +43,7 @@ function phaseNameOf(
   if (kind === 'round') return stepLabel(step);
   const prefix = hasRounds(block) ? `${t('workout.roundShort', { round })} ` : '';
   const exercises = stepsInRound(block, round, routine).filter(other => !isRest(other));
-  const names = shortNames(
-    exercises.map(numberedName),
-    Math.floor(letters * PHASE_LETTERS) - prefix.length,
-  );
+  const names = shortNames(exercises.map(numberedName), letters - prefix.length);
   return prefix + (names[exercises.findIndex(other => other.item === item)] ?? numberedName(step));
 }
 
@@ -64,13 +60,13 @@ export function LaneChip(place: ChipPlace) {
     finishMs: lane.open ? undefined : countedMsOf(lane),
     canMove: action === 'unmark' ? lane.last !== undefined : isUnderWay(lane, progress),
   }));
-  const isTall = place.minHeight >= TALL_CHIP;
+  const size = SIZES[place.minHeight >= TALL_CHIP ? 'tall' : 'short'];
   const isDone = finishMs !== undefined;
-  const phase = step && phaseNameOf(words, step, routine, place.letters);
+  const phase = step && phaseNameOf(words, step, routine, Math.floor(place.letters * size.letters));
 
   // Without a phase to tell people apart, their time does.
   const leadsWithPhase = step !== undefined && step.kind !== 'whole';
-  const variant = TIME_TYPE[leadsWithPhase ? 'second' : 'first'][isTall ? 'tall' : 'short'];
+  const variant = leadsWithPhase ? size.second : size.lead;
 
   function move() {
     if (action !== 'mark') armChips('mark');
@@ -87,7 +83,7 @@ export function LaneChip(place: ChipPlace) {
       onPress={move}
     >
       <Text
-        variant={leadsWithPhase ? 'heading' : 'caption'}
+        variant={leadsWithPhase ? size.lead : 'caption'}
         tone={leadsWithPhase ? 'chalk' : isDone ? 'ink-soft' : 'chalk-soft'}
         numberOfLines={1}
         adjustsFontSizeToFit

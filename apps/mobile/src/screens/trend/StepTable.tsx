@@ -7,7 +7,7 @@ import { Card, Text, Touchable } from '@tracker/ui';
 import { View } from 'react-native';
 import { useDigests } from '@/hooks/useDigests';
 import { useGrowingList } from '@/hooks/useGrowingList';
-import { DASH, useWords } from '@/i18n/words';
+import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 import { openWorkout } from '@/stores/history';
 
@@ -22,7 +22,9 @@ function StepRow({ step, attempts, sample }: Props & { step: Step; sample: Diges
   const words = useWords();
   const navigation = useAppNavigation();
   const { sound, best } = stepTrend(step, attempts, useDigests());
-  const efforts = { first: sound[0], latest: sound.at(-1), best };
+  const [first, latest] = [sound[0], sound.at(-1)];
+  if (!first || !latest || !best) return null;
+  const efforts = { first, latest, best };
   const demand = isAsBefore(step) ? '' : words.stepDemand(step);
   return (
     <Touchable
@@ -47,18 +49,14 @@ function StepRow({ step, attempts, sample }: Props & { step: Step; sample: Diges
           key={column}
           variant={column === 'latest' ? 'label' : 'caption'}
           tone={
-            column !== 'latest'
-              ? 'ink-soft'
-              : efforts.latest === best && sound.length > 1
-                ? 'gain'
-                : 'ink'
+            column !== 'latest' ? 'ink-soft' : latest === best && sound.length > 1 ? 'gain' : 'ink'
           }
           tabular
           maxFontSizeMultiplier={1.2}
           className={CELL_CLASS}
           testID={`step-${column}`}
         >
-          {efforts[column] ? words.effort(step, efforts[column]) : DASH}
+          {words.effort(step, efforts[column])}
         </Text>
       ))}
     </Touchable>

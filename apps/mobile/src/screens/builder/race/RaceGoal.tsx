@@ -107,9 +107,10 @@ function SaveGoal({ store, people }: GoalCardProps) {
     if (!who || !goal) return;
     rememberPeople(who.people);
     rememberGoal(who.people, goal);
+    const first = store.getInitialState();
     store.setState(({ draft }) => ({
       goal: undefined,
-      isEdited: draft !== store.getInitialState().draft,
+      isEdited: first.isEdited || draft !== first.draft,
     }));
     toast.success(t('goal.saved'));
   }
