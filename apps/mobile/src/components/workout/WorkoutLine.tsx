@@ -2,19 +2,19 @@ import { isOwnerAlone } from '@tracker/core/plan/people';
 import { isRace } from '@tracker/core/plan/race';
 import { isBest, standingOf } from '@tracker/core/results/bests';
 import type { Digest } from '@tracker/core/results/digest';
-import { Icon, IconTile, Text } from '@tracker/ui';
+import { IconTile, Text } from '@tracker/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDigests } from '@/hooks/useDigests';
 import { dotted } from '@/i18n/planWords';
 import { useWords } from '@/i18n/words';
+import { Caveat, RowFigure } from './RowParts';
 
 /** The cells of a workout's row in any list. `leading` takes the place of the mode's icon. */
 export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: ReactNode }) {
   const { t, weekday, people, earlyEnd, outcome } = useWords();
   const digests = useDigests();
   const { isDoubtful } = standingOf(digest, digests);
-  const isMarked = isBest(digest, digests);
 
   const marks = dotted(
     digest.isEntered && t('workout.entered'),
@@ -38,30 +38,11 @@ export function WorkoutLine({ digest, leading }: { digest: Digest; leading?: Rea
             {marks}
           </Text>
         )}
-        {caveat !== '' && (
-          <Text variant="caption" tone="flame-text">
-            {caveat}
-          </Text>
-        )}
+        <Caveat>{caveat}</Caveat>
       </View>
-      <View className="items-end">
-        <Text variant="dialog" tabular testID="row-time">
-          {outcome(digest)}
-        </Text>
-        {isMarked && <BestMark />}
-      </View>
+      <RowFigure isBest={isBest(digest, digests)} testID="row-time">
+        {outcome(digest)}
+      </RowFigure>
     </>
-  );
-}
-
-export function BestMark() {
-  const { t } = useWords();
-  return (
-    <View className="flex-row items-center gap-1" testID="best-mark">
-      <Icon name="best" colour="gain" size={12} />
-      <Text variant="small" tone="gain">
-        {t('workout.best')}
-      </Text>
-    </View>
   );
 }

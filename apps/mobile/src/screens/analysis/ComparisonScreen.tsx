@@ -15,6 +15,7 @@ import { TimeBars } from '@/components/charts/TimeBars';
 import { PushedScreen, ScrollBody } from '@/components/layout/Screen';
 import { ChangeText } from '@/components/workout/Difference';
 import { HeartPanel } from '@/components/workout/HeartPanel';
+import { Caveat } from '@/components/workout/RowParts';
 import { useDigests } from '@/hooks/useDigests';
 import { dotted } from '@/i18n/planWords';
 import { useWords } from '@/i18n/words';
@@ -62,11 +63,7 @@ function Entrants({ comparison: { results, differs, changes }, labels }: Props) 
                   result.isCorrected && t('workout.corrected'),
                 )}
               </Text>
-              {caveat !== '' && (
-                <Text variant="caption" tone="flame-text">
-                  {caveat}
-                </Text>
-              )}
+              <Caveat>{caveat}</Caveat>
             </View>
             <View className="items-end">
               <Text variant="heading" tabular testID="compared-result">

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { ChangeText } from '@/components/workout/Difference';
 import { RoundValues } from '@/components/workout/RoundValues';
+import { Caveat } from '@/components/workout/RowParts';
 import { useDigests } from '@/hooks/useDigests';
 import { useGrowingList } from '@/hooks/useGrowingList';
 import { dotted } from '@/i18n/planWords';
@@ -91,11 +92,7 @@ function RankRow({ workout, ranked, startsOpen, showsOutcome }: RankRowProps) {
         )}
         <View className="flex-1">
           <Text>{person(ranked.person)}</Text>
-          {caveat !== '' && (
-            <Text variant="caption" tone="flame-text">
-              {caveat}
-            </Text>
-          )}
+          <Caveat>{caveat}</Caveat>
         </View>
         {showsOutcome && (
           <View className="items-end">

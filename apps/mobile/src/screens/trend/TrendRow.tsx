@@ -1,7 +1,7 @@
 import { addressOf, type Digest } from '@tracker/core/results/digest';
 import { Icon, PressableCard, Text } from '@tracker/ui';
 import { View } from 'react-native';
-import { BestMark } from '@/components/workout/WorkoutLine';
+import { Caveat, RowFigure } from '@/components/workout/RowParts';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 
@@ -53,18 +53,11 @@ export function TrendRow({
             {detail}
           </Text>
         )}
-        {caveat !== '' && (
-          <Text variant="caption" tone="flame-text">
-            {caveat}
-          </Text>
-        )}
+        <Caveat>{caveat}</Caveat>
       </View>
-      <View className="items-end">
-        <Text variant="dialog" tabular testID="trend-time">
-          {figure}
-        </Text>
-        {isBest && <BestMark />}
-      </View>
+      <RowFigure isBest={isBest} testID="trend-time">
+        {figure}
+      </RowFigure>
     </PressableCard>
   );
 }
