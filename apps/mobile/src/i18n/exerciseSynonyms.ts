@@ -1,5 +1,5 @@
 import type { Synonyms } from '@tracker/core/results/trend';
-import { RUN_WORDS } from '@tracker/core/text/vocabulary';
+
 import { LANGUAGES } from './languages';
 
 type Key = keyof typeof LANGUAGES.en.translation.exercises;
@@ -7,7 +7,8 @@ type Key = keyof typeof LANGUAGES.en.translation.exercises;
 /** What each common exercise is called in every language, so that a race's and a typed one share a trend. */
 export const EXERCISE_SYNONYMS: Synonyms = (
   Object.keys(LANGUAGES.en.translation.exercises) as Key[]
-).map(key => [
-  ...Object.values(LANGUAGES).map(({ translation }) => translation.exercises[key]),
-  ...(key === 'run' ? RUN_WORDS : []),
-]);
+).map(key =>
+  Object.values(LANGUAGES).flatMap(({ translation: { exercises, trend } }) =>
+    key === 'run' ? [exercises.run, trend.running] : exercises[key],
+  ),
+);

@@ -1,42 +1,57 @@
-import { derivedFrom, groupBy, memoised } from '../collections';
-import type { Routine } from '../formats/schemas';
-import { bareSpelling } from '../input/spelling';
+import { groupBy } from '../collections';
+import type { Item, Routine } from '../formats/schemas';
 import { amountsOf } from './amounts';
 import { loadOf } from './race';
 import { spelledOut } from './round';
+import { isRest } from './routine';
 import { isForTime, stepsOf, type Step } from './steps';
 
-/** An exercise with one amount and load, and the columns in which a routine asks for that. */
-type Demand = { name: string; amount: string; columns: number[] };
+/** Several, for a round that takes one tap. `amount` is equal for equal amounts and loads. */
+export type Demand = { exercises: string[]; amount: string };
 
 /** Whether it gives a time or an amount that can get better. */
 export const hasTrend = (step: Step) =>
   isForTime(step) || (step.item.maxUnit !== undefined && !step.block.role);
 
-/** Equal for equal amounts and loads. The time allowed matters only to a max exercise. */
-export const amountKeyOf = (step: Step) =>
-  spelledOut([step])
-    .flatMap(({ item, target, durationMs }) => [
+/** A race's exercise goes by its slot, since its name depends on the language. */
+export const exerciseIdOf = ({ slot, name }: Item) => slot ?? name;
+
+/** The time allowed matters only to a max exercise. */
+export function demandOf(step: Step): Demand {
+  const parts = spelledOut([step]).filter(part => !isRest(part));
+  const amounts = parts.map(({ item, target, durationMs }) =>
+    [
       ...amountsOf({ target, load: loadOf(item), maxUnit: item.maxUnit }),
       item.maxUnit && durationMs,
-    ])
-    .join('/');
+    ]
+      .join()
+      .replace(/,+$/, ''),
+  );
+  return { exercises: parts.map(({ item }) => exerciseIdOf(item)), amount: amounts.join('+') };
+}
 
-/** A line for each demand. As one text, since launch parses every digest and only trends read this. */
-export const demandTextOf = derivedFrom((routine: Routine): string => {
+/**
+ * What each column asks for, with exercises as their places in `known`. As one short text, since
+ * launch reads every digest and only trends need this.
+ */
+export function demandTextOf(routine: Routine, known: readonly string[]): string {
   const steps = stepsOf(routine).filter(
     step => hasTrend(step) && !step.skipped && step.kind !== 'whole',
   );
-  const nameOf = memoised(bareSpelling);
-  return [...groupBy(steps, step => `${nameOf(step.item.name)} ${amountKeyOf(step)}`)]
-    .map(([exercise, alike]) => [exercise, ...alike.map(({ column }) => column)].join(' '))
-    .join('\n');
-});
+  function keyOf(step: Step) {
+    const { exercises, amount } = demandOf(step);
+    return `${exercises.map(name => known.indexOf(name)).join()} ${amount}`;
+  }
+  return [...groupBy(steps, keyOf)]
+    .map(([key, alike]) => `${key} ${alike.map(({ column }) => column).join()}`)
+    .join(';');
+}
 
-export const demandsIn = (text: string) =>
-  text.split('\n').map((line): Demand => {
-    const [name = '', amount = '', ...columns] = line.split(' ');
-    return { name, amount, columns: columns.map(Number) };
+export const demandsIn = (text: string, known: readonly string[]) =>
+  text.split(';').flatMap((line): (Demand & { columns: number[] }) | [] => {
+    const [places = '', amount = '', columns = ''] = line.split(' ');
+    const exercises = places.split(',').map(place => known[Number(place)] ?? '');
+    return line ? { exercises, amount, columns: columns.split(',').map(Number) } : [];
   });
 
 export const stepInColumn = (routine: Routine, column: number) =>

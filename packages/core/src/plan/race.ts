@@ -40,6 +40,9 @@ export function standardOf({ slot }: Pick<Item, 'slot'>): StationStandard | unde
   return slot && slot !== 'run' ? RACE_STANDARD[slot] : undefined;
 }
 
+/** In English. */
+export const slotName = (slot: string) => RACE_STANDARD[slot as RaceStation]?.name ?? 'Run';
+
 export function isLoadPerHand({ slot }: Pick<Item, 'slot'>): boolean {
   return slot === 'carry';
 }

@@ -1,6 +1,6 @@
 import { derivedFrom, firstOfEach, sum } from '../collections';
 import type { LocalStart, Mode, Person, Scaling, Workout } from '../formats/schemas';
-import { demandTextOf } from '../plan/demands';
+import { demandTextOf, exerciseIdOf } from '../plan/demands';
 import { hasPerson, peopleKey } from '../plan/people';
 import { runMetersOf, spelledOut } from '../plan/round';
 import { isRest, takesItsTime } from '../plan/routine';
@@ -41,7 +41,7 @@ export type Digest = LocalStart &
     name: string;
     note?: string;
     mode: Mode;
-    /** Those that anybody began, by name; in a race by slot, since its names depend on the language. */
+    /** Those that anybody began, by `exerciseIdOf`. */
     exercises: string[];
     /** For `demandsIn`. */
     demands: string;
@@ -112,7 +112,7 @@ function exercisesBegunIn(results: readonly Result[]): string[] {
   const steps = spelledOut(begun.map(({ step }) => step)).filter(
     step => !step.skipped && !isRest(step),
   );
-  return [...new Set(steps.map(({ item }) => item.slot ?? item.name))];
+  return [...new Set(steps.map(({ item }) => exerciseIdOf(item)))];
 }
 
 export function digestOf(workout: Workout): Digest {
@@ -120,6 +120,7 @@ export function digestOf(workout: Workout): Digest {
   const { name, startedAt, utcOffsetMin } = logOf(workout);
   const { mode, stationPct, runPct } = routine;
   const [whole, parts] = [figuresOf(resultOf(workout)), resultsInClass(workout).map(figuresOf)];
+  const exercises = exercisesBegunIn([resultOf(workout), ...resultsInClass(workout)]);
   return {
     ...whole,
     id,
@@ -132,8 +133,8 @@ export function digestOf(workout: Workout): Digest {
     startedAt,
     utcOffsetMin,
     isEntered,
-    exercises: exercisesBegunIn([resultOf(workout), ...resultsInClass(workout)]),
-    demands: demandTextOf(routine),
+    exercises,
+    demands: demandTextOf(routine, exercises),
     signature: signatureOf(routine),
     recordedAt: workout.recorded.startedAt,
     hasFixedLength: takesItsTime(routine),

@@ -1,8 +1,9 @@
 import { derivedFrom, memoised, minBy } from '../collections';
 import type { Person } from '../formats/schemas';
 import { bareSpelling } from '../input/spelling';
-import { amountKeyOf, demandsIn } from '../plan/demands';
+import { demandOf, demandsIn, type Demand } from '../plan/demands';
 import { peopleKey } from '../plan/people';
+import { isRace, slotName } from '../plan/race';
 import type { Step } from '../plan/steps';
 import { standingOf } from './bests';
 import { resultsIn, type Digest } from './digest';
@@ -57,26 +58,37 @@ const commonNameIn = derivedFrom((synonyms: Synonyms) => {
   return memoised((name: string) => common.get(bareSpelling(name)) ?? bareSpelling(name));
 });
 
+function keyOf({ exercises, amount }: Demand, areSlots: boolean, synonyms: Synonyms): string {
+  const names = areSlots ? exercises.map(slotName) : exercises;
+  return `${names.map(commonNameIn(synonyms)).join()} ${amount}`;
+}
+
 /** By exercise with its amount and load, latest first: the efforts in these results. */
 export function effortsByExercise(
   results: readonly Digest[],
   history: readonly Digest[],
   synonyms: Synonyms,
 ): Map<string, Effort[]> {
-  const commonName = commonNameIn(synonyms);
   const exercises = new Map<string, Effort[]>();
   const effortsAt = memoised((_key: string): Effort[] => [], exercises);
   // Once for each routine, since this passes over every split of the history.
-  const layoutOf = memoised((demands: string) =>
-    demandsIn(demands)
-      .flatMap(({ name, amount, columns }) =>
-        columns.map(column => ({ column, efforts: effortsAt(`${commonName(name)} ${amount}`) })),
-      )
-      .sort((a, b) => b.column - a.column),
-  );
+  const layouts = new Map<string, { column: number; efforts: Effort[] }[]>();
+  function layoutOf(digest: Digest) {
+    const routine = `${digest.mode} ${digest.demands} ${digest.exercises.join()}`;
+    const layout =
+      layouts.get(routine) ??
+      demandsIn(digest.demands, digest.exercises)
+        .flatMap(demand => {
+          const efforts = effortsAt(keyOf(demand, isRace(digest), synonyms));
+          return demand.columns.map(column => ({ column, efforts }));
+        })
+        .sort((a, b) => b.column - a.column);
+    layouts.set(routine, layout);
+    return layout;
+  }
   for (const digest of results) {
     const { isDoubtful } = standingOf(digest, history);
-    for (const { column, efforts } of layoutOf(digest.demands)) {
+    for (const { column, efforts } of layoutOf(digest)) {
       const effort = effortIn(digest, column, isDoubtful);
       if (effort) efforts.push(effort);
     }
@@ -92,6 +104,6 @@ export function exerciseTrend(
 ): Trend {
   const whose = peopleKey(people);
   const own = resultsIn(history).filter(digest => digest.peopleKey === whose);
-  const key = `${commonNameIn(synonyms)(step.item.name)} ${amountKeyOf(step)}`;
+  const key = keyOf(demandOf(step), step.item.slot !== undefined, synonyms);
   return trendOf(effortsByExercise(own, history, synonyms).get(key) ?? []);
 }
