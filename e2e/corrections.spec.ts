@@ -139,7 +139,7 @@ test('a name, date, note, value, split and unfinished phase reach every screen',
   await app.tap('analysis-compare');
   await app.shows({
     'compared-workout': [/^<b>Legs.*Ann, Ben.*14 Feb.*Corrected/, /^Test.*5 Mar/],
-    'split-cell': ['(1:00)', '1:00', '1:00', '1:00'],
+    'split-cell': ['(1:00)', '1:00'],
   });
 });
 

@@ -131,7 +131,8 @@ test('a Summary copies its result', async ({ app }) => {
     record(database, blocksOf(['Run', '400'], ['Dips', '12']), splitsScript([95, 40]), 1),
   );
   await app.tap('recent-row');
-  await app.tapAgain('summary-text');
+  await app.tapAgain('summary-share');
+  await app.tap('summary-text');
   await expect
     .poll(() => copied(app))
     .toBe('Test · 9 Mar 2027\nResult: 2:15\n\nRun · 400 m: 1:35\nDips · 12 reps: 0:40');

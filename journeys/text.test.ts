@@ -9,7 +9,7 @@ test('a copied workout is pasted, shared and done, and its result is shared', as
   expect(handset.sharedText).toBe('Quick one\n\n2 rounds\n- 400 m run\n- 10 dips');
   await app.tap('text-start');
   await play(90, 'next', 20, 'next', 95, 'next', 25, 'next');
-  await app.tap('summary-text');
+  await app.tap('summary-share', 'summary-text');
   expect(handset.sharedText).toMatch(/^Quick one · .*\nResult: 3:50\n\nR1 · run · 400 m: 1:30\n/);
 });
 
