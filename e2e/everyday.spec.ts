@@ -146,14 +146,14 @@ test.describe('on a small phone', () => {
 
   test('a long name takes more lines, and Enter still goes on to the next', async ({ app }) => {
     await app.open();
-    await app.build('station', ['Ausfallschritte\nmit Sandsack']);
+    await app.build('station', ['Ausfallschritte mit Sandsack\n']);
     const isWhole = input =>
       input.scrollWidth <= input.clientWidth && input.scrollHeight <= input.clientHeight;
     expect(await app.id('exercise-name').evaluate(isWhole)).toBe(true);
     await app.page.keyboard.press('Enter');
     await app.wait(0.1);
     await app.page.keyboard.type('Row');
-    expect(await valuesOf(app, 'exercise-name')).toEqual(['Ausfallschritte mit Sandsack', 'Row']);
+    expect(await valuesOf(app, 'exercise-name')).toEqual(['Ausfallschritte mit Sandsack ', 'Row']);
   });
 
   test('after a kill the clock stays in view and the gap runs on', async ({ app }) => {

@@ -67,7 +67,11 @@ test('questions hold Start until they are answered, and the side of a pair is re
     'plan-run': '4.2 km',
   });
   await expect(app.id('builder-note')).toHaveValue('every 2 minutes, stop for 5 push-ups');
-  await app.tapAgain('builder-save');
+  await app.tapAgain('builder-start');
+  await app.shows({ 'live-note': 'every 2 minutes, stop for 5 push-ups' });
+  await app.play(60, 'finish');
+  await app.tapAgain('dialog-confirm');
+  await app.shows({ 'summary-note': 'every 2 minutes, stop for 5 push-ups' });
 
   await app.killAndRelaunch();
   await app.tap('mode-station', 'builder-text');

@@ -49,6 +49,18 @@ export function SoundHint() {
   );
 }
 
+/** What a pasted workout says beyond its blocks. */
+export function WorkoutNote() {
+  const note = useShown(({ session }) => session.routine.note);
+  return (
+    note !== undefined && (
+      <Note icon="text" look="onDark" testID="live-note">
+        {note}
+      </Note>
+    )
+  );
+}
+
 export function LockHint() {
   const { t } = useWords();
   const templateId = useShown(({ session }) => session.templateId);

@@ -16,7 +16,7 @@ import { ChipGrid } from './ChipGrid';
 import { ClassBoard, ClassControls } from './ClassBoard';
 import { Controls } from './Controls';
 import { GoalTime } from './GoalTime';
-import { LockHint, SoundHint } from './Hints';
+import { LockHint, SoundHint, WorkoutNote } from './Hints';
 import { useLiveLayout } from './layout';
 import { MarkChip } from './MarkChip';
 import { MuteButton } from './MuteButton';
@@ -150,6 +150,7 @@ function OneLane() {
       {reference?.kind === 'goal' && <GoalTime reference={reference} />}
       {!isOnSide && outlook}
       {routine.blocks.some(hasFixedLength) && <SoundHint />}
+      <WorkoutNote />
       <LockHint />
       {hasSheets && !isChangingValues && (
         <RoundsSoFar onChangeValues={() => setIsChangingValues(true)} />
@@ -164,6 +165,7 @@ function SeveralLanes() {
     <Frame controls={<ClassControls />}>
       <UnsavedNotice />
       <ClassBoard />
+      <WorkoutNote />
     </Frame>
   );
 }

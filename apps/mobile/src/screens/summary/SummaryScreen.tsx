@@ -69,6 +69,7 @@ function Report({ result }: { result: Result }) {
   // Only what could be a best is set against the best.
   const best = openResult(standing.isDoubtful || result.kind !== 'own' ? undefined : standing.best);
   const ranking = people.length > 1 && <Ranking workout={workout} />;
+  const note = [workout.routine.note, workout.note].filter(Boolean).join('\n');
   // Without a finish time it holds only details.
   const ranksFirst = ranking && hasRanking(workout);
   return (
@@ -79,10 +80,10 @@ function Report({ result }: { result: Result }) {
       <Doubts result={result} />
       <Actions result={result} />
       <ProgressLink result={result} />
-      {workout.note !== undefined && (
+      {note !== '' && (
         <Card title={t('correction.note')}>
           <Text tone="ink-soft" testID="summary-note">
-            {workout.note}
+            {note}
           </Text>
         </Card>
       )}

@@ -63,7 +63,7 @@ export function Understood({ reading: { preview, problems } }: { reading: FormRe
         ))}
         {more}
         {note !== undefined && (
-          <Note icon="edit" className="pt-1" testID="text-note">
+          <Note icon="text" className="pt-1" testID="text-note">
             {note}
           </Note>
         )}
