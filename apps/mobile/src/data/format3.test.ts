@@ -8,6 +8,7 @@ import { eachResultOf } from '@tracker/core/testing/workouts';
 import { readFileSync } from 'node:fs';
 import { restoreInto } from './testing/backups';
 import entries from './testing/format-3-entries-and-race-day.json';
+import pasted from './testing/format-3-text.json';
 import format3 from './testing/format-3.json';
 import { launchOn, memoryDisk } from './testing/memoryDisk';
 
@@ -102,4 +103,23 @@ test.each([
     '["Me"]': { seconds: 5100, raceDay: '2027-04-17' },
   });
   expect(database.heard.unreadable).toEqual([]);
+});
+
+test('a pasted workout keeps its notes, and the Text view its text', () => {
+  const { templates, forms, preferences, heard } = launchOn(memoryDisk(pasted.storage));
+  const [{ routine }] = templates.list();
+  expect([routine.note, exercisesOf(routine)[0].note]).toEqual([
+    'Wear a vest',
+    'the long way over the car park, past the sleds and back up the ramp',
+  ]);
+  expect(forms.read('builder')).toMatchObject({
+    text: 'AMRAP 8\n10 di',
+    draft: { note: 'Wear a vest' },
+  });
+  expect(preferences.read()).toMatchObject({
+    pairSide: 'second',
+    hasAskedToNotify: true,
+    healthPermission: 'undisclosed',
+  });
+  expect(heard.unreadable).toEqual([]);
 });
