@@ -1,10 +1,12 @@
 import { isSame } from '../collections';
 import type { LocalStart, Log, Workout } from '../formats/schemas';
+import { createForm } from '../input/form';
 import { hasPerson, peopleOf } from '../plan/people';
-import { hasScore } from '../plan/routine';
+import { exercisesOf, hasScore } from '../plan/routine';
 import { MINUTE_MS } from '../seconds';
 import { personIdsIn, trailsOf, visitCells } from './cells';
 import { withLane, withLanePeople, withPeopleReplaced } from './people';
+import { isSimpleEntry, readSimpleRoutine } from './simpleEntry';
 
 /** What counts: the correction if there is one. */
 export function logOf({ recorded, correction }: Workout): Log {
@@ -72,7 +74,11 @@ export function revertWorkout(
   const correction = before
     ? withLane(withLanePeople(logOf(workout), index ?? -1, before.people), index, () => before)
     : uncorrectedLog(workout);
-  return correctWorkout(workout, { correction }, editId);
+  // A simple entry's one exercise has its name.
+  const routine = isSimpleEntry(workout)
+    ? readSimpleRoutine(createForm(), correction.name, {}, exercisesOf(workout.routine)[0])
+    : workout.routine;
+  return correctWorkout(workout, { correction, routine }, editId);
 }
 
 export function confirmWorkout(workout: Workout, lanes: readonly number[]): Workout {

@@ -16,9 +16,17 @@ export const isSimpleEntry = ({ isEntered, routine }: Workout) =>
 export const hasOfficialTimes = ({ isEntered, routine }: Workout) =>
   isEntered === true && isRace(routine);
 
-/** In km, unless another unit is typed with it. */
+const LEAST_BARE_METERS = 400;
+
+/** A bare number is in km, but `1500` is metres. `42,195` is the same distance in either. */
+function withUnit(typed: string): string {
+  const [, whole, decimals] = /^\s*(\d{1,3})[.,](\d{3,6})\s*(?:km)?\s*$/i.exec(typed) ?? [];
+  if (decimals) return `${Math.round(Number(`${whole}.${decimals}`) * 1000)} m`;
+  return Number(typed) >= LEAST_BARE_METERS ? `${typed} m` : typed;
+}
+
 function readDistance(typed: string): Reading<Target | undefined> {
-  const { value, problem } = readTarget(typed, 'km');
+  const { value, problem } = readTarget(withUnit(typed), 'km');
   if (problem) return { problem };
   const isDistance = !value.ladder && (!value.target || metersOf(value.target) > 0);
   return isDistance ? { value: value.target } : { problem: { code: 'notDistance' } };

@@ -1,6 +1,7 @@
 import { groupBy, minBy } from '../collections';
 import type { Routine, Scaling } from '../formats/schemas';
 import { exerciseKey } from '../input/text';
+import { takesItsTime } from '../plan/routine';
 import { isRace, scalingKey } from '../plan/race';
 import { asksTheSame } from '../plan/round';
 import { hasRounds, isRest } from '../plan/routine';
@@ -134,7 +135,8 @@ export function compareResults(
         column > 0 &&
         (!differs[column] || isRace(result.workout.routine)) &&
         isComplete(oldest) &&
-        isComplete(result)
+        isComplete(result) &&
+        (result.score ?? !takesItsTime(result.workout.routine))
           ? changeOf(result, oldest)
           : undefined,
       ),

@@ -80,7 +80,7 @@ const fastest = (times: readonly number[]) =>
     ms => ms,
   ) ?? 0;
 
-/** The best in races at one scaling. 0 stands for none. */
+/** The best in races of the same work. 0 stands for none. */
 export function bestOfRaces(finished: readonly Timed[]) {
   const split = finished.filter(({ splitsMs }) => splitsMs.length > 0);
   const bestSplits = (split[0]?.splitsMs ?? []).map((_, step) =>
@@ -89,7 +89,5 @@ export function bestOfRaces(finished: readonly Timed[]) {
   return {
     bestSplitsMs: sum(bestSplits),
     bestTransitionsMs: fastest(split.map(({ transitionsMs = 0 }) => transitionsMs)),
-    /** Their loads or base targets are not all the same. */
-    isMixed: groupBy(finished, ({ signature }) => signature).size > 1,
   };
 }

@@ -95,11 +95,10 @@ describe('the overview', () => {
     ).toEqual({ repeated: [['day-1', 'day-0']], exercises: [[62, 65, 70], [55, 60], [90]] });
   });
 
-  test('keeps races apart by their percentages, and not by their loads', () => {
+  test('keeps races apart by their percentages and their loads, as bests do', () => {
     const loaded = timed(1, withDivision(raceOf(), 'proMen'), Array(16).fill(200));
-    expect(overview([raceOn(0, 100, 100), loaded, raceOn(2, 100, 50)]).repeated).toEqual([
-      ['day-1', 'day-0'],
-    ]);
+    const races = [raceOn(0, 100, 100), loaded, raceOn(2, 100, 50), raceOn(3, 100, 100)];
+    expect(overview(races).repeated).toEqual([['day-3', 'day-0']]);
   });
 
   test('names a workout of one exercise once', () => {

@@ -1,6 +1,5 @@
 import { derivedFrom, groupBy } from '../collections';
 
-import { isRace, scalingKey } from '../plan/race';
 import { canBeBest, isSound, type Timed } from './bests';
 import { historyOfPerson, resultsIn, type Digest } from './digest';
 import { beats } from './score';
@@ -16,18 +15,11 @@ export type Series = {
 
 const NONE: readonly Digest[] = [];
 
-/** What Analysis counts as the same work. Races go together by their percentages, as in a comparison. */
-export const workOf = (digest: Digest) => (isRace(digest) ? scalingKey(digest) : digest.signature);
+const resultsByWork = derivedFrom((history: readonly Digest[]) =>
+  groupBy(resultsIn(history), ({ signature }) => signature),
+);
 
-const resultsByWork = derivedFrom((history: readonly Digest[]) => {
-  const results = resultsIn(history);
-  return new Map([
-    ...groupBy(results, ({ signature }) => signature),
-    ...groupBy(results.filter(isRace), scalingKey),
-  ]);
-});
-
-/** Everybody's, latest first. `work` is a routine's signature, or the `scalingKey` of races. */
+/** Everybody's, latest first. `work` is a routine's signature, so a race with other loads is other work. */
 export const resultsAt = (work: string, history: readonly Digest[]): readonly Digest[] =>
   resultsByWork(history).get(work) ?? NONE;
 
@@ -89,7 +81,7 @@ const isWholeWorkout = (efforts: readonly Effort[]) =>
  */
 export function overviewOf(personId: string, history: readonly Digest[], synonyms: Synonyms) {
   const own = historyOfPerson(history, personId);
-  const workouts = [...groupBy(own, digest => workOf(digest) + digest.peopleKey).values()].filter(
+  const workouts = [...groupBy(own, digest => digest.signature + digest.peopleKey).values()].filter(
     attempts => attempts.length > 1,
   );
   const exercises = [...byPeople(own).values()]

@@ -80,10 +80,10 @@ export function Combinations({
   );
 }
 
-/** The way to a combination's races over time, for whoever did the latest. */
+/** The way to the races like a combination's latest, for whoever did that. */
 export function RaceProgress({ latest }: { latest: Digest }) {
   const { t, people } = useWords();
-  const work = scalingKey(latest);
+  const work = latest.signature;
   const [own = latest] = partsOf(latest);
   const attempts = byPeople(resultsAt(work, useDigests())).get(own.peopleKey) ?? [];
   return (

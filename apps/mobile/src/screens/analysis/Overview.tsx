@@ -1,7 +1,7 @@
 import { stepInColumn } from '@tracker/core/plan/demands';
 import { isRace } from '@tracker/core/plan/race';
 import { addressOf, type Digest } from '@tracker/core/results/digest';
-import { overviewOf, workOf } from '@tracker/core/results/series';
+import { overviewOf } from '@tracker/core/results/series';
 import { trendOf, type Effort } from '@tracker/core/results/trend';
 import { Button, EmptyBox, Overline } from '@tracker/ui';
 import { useState, type ReactElement } from 'react';
@@ -25,7 +25,7 @@ function WorkoutRow({ attempts }: { attempts: readonly Digest[] }) {
   if (!latest) return null;
   return (
     <SeriesRow
-      work={workOf(latest)}
+      work={latest.signature}
       attempts={attempts}
       title={latest.name}
       detail={dotted(

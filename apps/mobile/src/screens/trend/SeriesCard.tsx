@@ -5,7 +5,7 @@ import { bestOfRaces } from '@tracker/core/results/raceReview';
 import { changeOf } from '@tracker/core/results/score';
 import type { Series } from '@tracker/core/results/series';
 import { formatDifference, formatMs, formatSeconds, wholeSeconds } from '@tracker/core/seconds';
-import { Card, Note, Text, ValueRow } from '@tracker/ui';
+import { Card, Text, ValueRow } from '@tracker/ui';
 import { View } from 'react-native';
 import { TrendChart } from '@/components/charts/TrendChart';
 import { lineOfSeries } from '@/components/charts/trendLine';
@@ -19,7 +19,7 @@ type Props = { series: Series; routine: Routine; whose: string | undefined };
 
 function RaceRows({ series: { sound }, goalSeconds }: { series: Series; goalSeconds?: number }) {
   const { t } = useWords();
-  const { bestSplitsMs, bestTransitionsMs, isMixed } = bestOfRaces(sound);
+  const { bestSplitsMs, bestTransitionsMs } = bestOfRaces(sound);
   const hasSplits = sound.length > 1 && bestSplitsMs > 0;
   return (
     <>
@@ -52,7 +52,6 @@ function RaceRows({ series: { sound }, goalSeconds }: { series: Series; goalSeco
           testID="progress-ideal"
         />
       )}
-      {isMixed && <Note icon="station">{t('goal.mixed')}</Note>}
     </>
   );
 }

@@ -22,11 +22,13 @@ function textOfForm(store: DraftStore, { language }: Words): string {
 export const openText = (store: DraftStore, words: Words) =>
   store.setState({ text: textOfForm(store, words) });
 
-export async function pasteText(store: DraftStore, { t }: Words) {
+export async function pasteText(store: DraftStore, words: Words) {
   const text = await copiedText();
-  if (isBlank(text)) toast.error(t('text.nothingCopied'));
-  // The field is still open to the system's own Paste.
-  store.editText(isBlank(text) ? (store.getState().text ?? '') : text);
+  if (isBlank(text)) toast.error(words.t('text.nothingCopied'));
+  // Without anything to paste, the field still opens for the system's own Paste.
+  const paste = () => store.editText(isBlank(text) ? (store.getState().text ?? '') : text);
+  if (isBlank(text)) paste();
+  else unlessTextIsKept(store, words, paste);
 }
 
 /** The form stays exactly as it was, unless the text says something else. */
@@ -40,14 +42,17 @@ export function fillForm(store: DraftStore, words: Words, draft: Draft | undefin
   store.setState({ text: undefined });
 }
 
-export function closeText(store: DraftStore, words: Words) {
-  const close = () => fillForm(store, words, undefined);
-  if (!isNew(store, words)) return close();
+export const closeText = (store: DraftStore, words: Words) =>
+  unlessTextIsKept(store, words, () => fillForm(store, words, undefined));
+
+/** Asks before a text of the user's own is lost. */
+function unlessTextIsKept(store: DraftStore, words: Words, discard: () => void) {
+  if (!isNew(store, words)) return discard();
   askFirst({
     title: words.t('text.leave'),
     body: words.t('text.leaveBody'),
     confirmLabel: words.t('builder.discard'),
     cancelLabel: words.t('builder.keepEditing'),
-    onConfirm: close,
+    onConfirm: discard,
   });
 }
