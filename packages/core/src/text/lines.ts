@@ -154,14 +154,27 @@ function titleIndex(all: readonly string[]): number {
 
 const isAsideLabel = ({ opens, closes }: Line) => opens === 'aside' && closes === 'colon';
 
+/** The lines of the text before, since a key changes only one. */
+let lastRead = new Map<string, Line>();
+
+function readLines(all: readonly string[], side: Side): Line[] {
+  const [known, titleAt] = [lastRead, titleIndex(all)];
+  lastRead = new Map();
+  return all.map((written, index) => {
+    const key = [index, index === titleAt, side, written].join();
+    const line = known.get(key) ?? readLine(written, index, side, index === titleAt);
+    lastRead.set(key, line);
+    return line;
+  });
+}
+
 /** One blank line stands for several. A footnote, or "Scaling:", is an aside to the end of its paragraph. */
 export function linesOf(text: string, side: Side): Line[] {
   const all = text.split(LINE_BREAK);
   const lines: Line[] = [];
-  const titleAt = titleIndex(all);
   let [hasMark, isAside] = [false, false];
-  all.forEach((written, index) => {
-    const line = readLine(written, index, side, index === titleAt);
+  readLines(all, side).forEach((line, index) => {
+    const written = all[index] ?? '';
     const above = lines.at(-1);
     isAside =
       line.text !== '' && (isAside || isAsideLabel(line) || (hasMark && FOOTNOTE.test(written)));
