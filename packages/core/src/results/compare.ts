@@ -1,10 +1,9 @@
 import { groupBy, minBy } from '../collections';
 import type { Routine, Scaling } from '../formats/schemas';
 import { exerciseKey } from '../input/text';
-import { takesItsTime } from '../plan/routine';
+import { takesItsTime, hasRounds, isRest } from '../plan/routine';
 import { isRace, scalingKey } from '../plan/race';
 import { asksTheSame } from '../plan/round';
-import { hasRounds, isRest } from '../plan/routine';
 import { signatureOf } from '../plan/signature';
 import { stepsOf, withSplits, type Step } from '../plan/steps';
 import { hasRow, isComparable, type Split } from '../record/breakdown';
