@@ -20,6 +20,17 @@ async function moveToNewPhone() {
   await app.tap('link-settings');
 }
 
+/** From a Summary: its CSV, and then in Settings a backup and the whole CSV. */
+const exportEverything = () =>
+  app.tap(
+    'summary-share',
+    'summary-csv',
+    'summary-home',
+    'link-settings',
+    'backup-save',
+    'csv-export',
+  );
+
 test('a backup is handed over, and restores on a new phone once it has room', async () => {
   await openSettingsAfterWorkout();
   await app.tap('backup-save');
@@ -47,14 +58,7 @@ test('a backup is handed over, and restores on a new phone once it has room', as
 test('CSV goes to the share sheet with its byte-order mark, and one file of a kind is kept', async () => {
   await app.open();
   await completeStations();
-  await app.tap(
-    'summary-share',
-    'summary-csv',
-    'summary-home',
-    'link-settings',
-    'backup-save',
-    'csv-export',
-  );
+  await exportEverything();
   const [one, , all] = handset.sharedFiles;
   expect([all.mimeType, all.bytes.toString('hex', 0, 3)]).toEqual(['text/csv', 'efbbbf']);
   expect(one.bytes).toEqual(all.bytes);
@@ -129,14 +133,7 @@ test('no export holds a heart value, or a figure derived from one', async () => 
   globalThis.healthStore.records = [seriesOf(Date.now(), beats)];
   await completeStations();
   app.shows({ 'heart-phase': ['145 / 149', '180 / 187'] });
-  await app.tap(
-    'summary-share',
-    'summary-csv',
-    'summary-home',
-    'link-settings',
-    'backup-save',
-    'csv-export',
-  );
+  await exportEverything();
   expect(handset.sharedFiles).toHaveLength(3);
   for (const { bytes } of handset.sharedFiles)
     expect(bytes.toString()).not.toMatch(/\b(141|145|149|162|163|173|180|187)\b|heart|health|bpm/i);

@@ -2,7 +2,7 @@ import type { Block, Item, Load, Routine, Target, Unit } from '@tracker/core/for
 import { loadOf } from '@tracker/core/plan/race';
 import type { Report } from '@tracker/core/plan/reports';
 import type { RoundStep } from '@tracker/core/plan/round';
-import { countedBlocks, hasRounds, isRest } from '@tracker/core/plan/routine';
+import { countedBlocks, hasRounds, isByMinutes } from '@tracker/core/plan/routine';
 import type { Step } from '@tracker/core/plan/steps';
 import { formatSeconds } from '@tracker/core/seconds';
 import type { TFunction } from 'i18next';
@@ -81,11 +81,7 @@ export function createPlanWords(t: TFunction) {
   function clockOf(block: Block): string | undefined {
     const { clocks, everySec, rounds, items } = block;
     if (!clocks || !everySec) return clocks && t('builder.emom');
-    const isByMinutes =
-      clocks === 'exercise' &&
-      everySec === 60 &&
-      items.every(item => !isRest(item) || item.durationSec === 60);
-    return isByMinutes
+    return isByMinutes(block)
       ? t('workout.emom', { minutes: rounds * items.length })
       : t(`workout.${clocks}Every`, { time: formatSeconds(everySec) });
   }

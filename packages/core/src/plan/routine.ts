@@ -30,6 +30,12 @@ export const roundsOf = ({ blocks }: Routine) => Math.max(...blocks.map(({ round
 
 export const hasRounds = ({ rounds, isOpen }: Block) => rounds > 1 || isOpen === true;
 
+/** An EMOM in which every exercise and rest takes one minute. */
+export const isByMinutes = ({ clocks, everySec, items }: Block) =>
+  clocks === 'exercise' &&
+  everySec === 60 &&
+  items.every(item => !isRest(item) || item.durationSec === 60);
+
 export const asksForValues = ({ blocks }: Routine) => blocks.some(block => block.asksForValues);
 
 export const countedBlocks = ({ blocks }: Routine) => blocks.filter(({ role }) => !role);

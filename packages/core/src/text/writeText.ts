@@ -3,7 +3,7 @@ import { FORMS } from '../draft/forms';
 import type { Block, Item, Load, Routine, Target } from '../formats/schemas';
 import { plainForm } from '../input/text';
 import { amountsOf } from '../plan/amounts';
-import { exercisesIn, exercisesOf, isRest, restSecAfter } from '../plan/routine';
+import { exercisesIn, exercisesOf, isByMinutes, isRest, restSecAfter } from '../plan/routine';
 import { formatSeconds } from '../seconds';
 import { itemOf } from './items';
 import { linesOf, readLine } from './lines';
@@ -154,11 +154,6 @@ function intervalLines(written: Written, [block, ...sets]: Routine['blocks']): s
   );
   return [heading, ...(isUnnamed ? [] : lines)];
 }
-
-const isByMinutes = ({ clocks, everySec, items }: Block) =>
-  clocks === 'exercise' &&
-  everySec === 60 &&
-  items.every(item => !isRest(item) || item.durationSec === 60);
 
 function structureOf(written: Written, block: Block): string {
   const { isOpen, capSec = 0, clocks, everySec = 0, rounds, items } = block;

@@ -1,4 +1,4 @@
-import { Icon, Text } from '@tracker/ui';
+import { Icon, Text, type IconName, type Tone } from '@tracker/ui';
 import { View } from 'react-native';
 import { useWords } from '@/i18n/words';
 
@@ -13,6 +13,19 @@ export function Caveat({ children }: { children: string }) {
   );
 }
 
+type RowMarkProps = { icon: IconName; tone: Tone; children: string; testID: string };
+
+export function RowMark({ icon, tone, children, testID }: RowMarkProps) {
+  return (
+    <View className="flex-row items-center gap-1" testID={testID}>
+      <Icon name={icon} colour={tone} size={12} />
+      <Text variant="small" tone={tone}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
 type RowFigureProps = { children: string; isBest: boolean; testID: string };
 
 /** The figure that ends a row of a list. */
@@ -24,12 +37,9 @@ export function RowFigure({ children, isBest, testID }: RowFigureProps) {
         {children}
       </Text>
       {isBest && (
-        <View className="flex-row items-center gap-1" testID="best-mark">
-          <Icon name="best" colour="gain" size={12} />
-          <Text variant="small" tone="gain">
-            {t('workout.best')}
-          </Text>
-        </View>
+        <RowMark icon="best" tone="gain" testID="best-mark">
+          {t('workout.best')}
+        </RowMark>
       )}
     </View>
   );

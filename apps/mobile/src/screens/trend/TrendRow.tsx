@@ -1,7 +1,7 @@
 import { addressOf, type Digest } from '@tracker/core/results/digest';
-import { Icon, PressableCard, Text } from '@tracker/ui';
+import { PressableCard, Text } from '@tracker/ui';
 import { View } from 'react-native';
-import { Caveat, RowFigure } from '@/components/workout/RowParts';
+import { Caveat, RowFigure, RowMark } from '@/components/workout/RowParts';
 import { useWords } from '@/i18n/words';
 import { useAppNavigation } from '@/navigation/routes';
 
@@ -40,12 +40,9 @@ export function TrendRow({
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text>{weekday(digest)}</Text>
           {isRace && (
-            <View className="flex-row items-center gap-1" testID="race-mark">
-              <Icon name="race" colour="flame-text" size={12} />
-              <Text variant="small" tone="flame-text">
-                {t('workout.race')}
-              </Text>
-            </View>
+            <RowMark icon="race" tone="flame-text" testID="race-mark">
+              {t('workout.race')}
+            </RowMark>
           )}
         </View>
         {detail !== '' && (
